@@ -1,0 +1,109 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+/** From the top down. A folder may import only from those after it. */
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'providers',
+  'exports',
+  'lookups',
+  'obd',
+  'backup',
+  'storage',
+  'device',
+  'services',
+  'theme',
+  'i18n',
+  'domain',
+];
+const PLAIN_LAYERS = [
+  'exports',
+  'lookups',
+  'obd',
+  'backup',
+  'storage',
+  'services',
+  'i18n',
+  'domain',
+];
+const TESTS = ['**/*.test.{ts,tsx}'];
+
+const zones = [
+  { target: ['./src', './index.ts'], from: ['./dev', './test', './e2e', './bench'] },
+  ...LAYERS.map((layer, index) => ({
+    target: `./src/${layer}`,
+    from: [
+      'App.tsx',
+      'phoneServices.ts',
+      ...LAYERS.slice(0, index),
+      ...(layer === 'device' ? [] : ['device']),
+    ]
+      .map((above) => `./src/${above}`)
+      .filter((path, at, all) => all.indexOf(path) === at),
+  })),
+];
+
+const notInHermes = (rule) => ({ ...rule, message: 'Hermes does not have it.' });
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'test-results', 'dev/android', 'dev/ios', 'android', 'ios'] },
+  expo,
+  {
+    // TypeScript checks these, and far faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['index.ts', '{src,dev}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['Buffer', 'crypto', 'Iterator'].map((name) => notInHermes({ name })),
+        '__DEV__',
+        'window',
+        'document',
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy', 'fromAsync', 'toHex', 'toBase64', 'throwIfAborted'].map(
+          (property) => notInHermes({ property }),
+        ),
+        { object: 'Alert', property: 'alert', message: 'Use Dialog.' },
+      ],
+      'no-restricted-syntax': ['error', notInHermes({ selector: 'Literal[regex.flags=/v/]' })],
+    },
+  },
+  {
+    files: PLAIN_LAYERS.map((layer) => `src/${layer}/**/*.ts`),
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^@?(react|expo)($|[-/])', message: 'This layer must run in plain Node.' },
+          ],
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,24 @@
+const ROOTS = ['src', 'dev', 'test'].map((folder) => `<rootDir>/${folder}`);
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      roots: ROOTS,
+      testMatch: ['**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/seedProperties.ts'],
+      transformIgnorePatterns: ['/node_modules/(?!modern-tar|expo/virtual)'],
+    },
+    ...['ios', 'android'].map((platform) => ({
+      preset: `jest-expo/${platform}`,
+      roots: ROOTS,
+      testMatch: ['**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupNative.ts'],
+      transformIgnorePatterns: require(
+        `jest-expo/${platform}/jest-preset`,
+      ).transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(modern-tar|')),
+    })),
+  ],
+};
