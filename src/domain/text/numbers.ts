@@ -1,0 +1,55 @@
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  // The nudge makes 1.005 round as it is written, not as the float just below it.
+  const rounded = Math.round(Math.abs(value) * scale * (1 + Number.EPSILON)) / scale;
+  return value < 0 && rounded > 0 ? -rounded : rounded;
+}
+
+const COMMA_GROUPS = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const POINT_GROUPS = /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
+const ONE_SEPARATOR = /^\d*[.,]\d*$/;
+
+/** A lone separator before three digits marks thousands only where it cannot mark decimals. */
+function withoutGrouping(digits: string, decimals: number): string {
+  const lone = ONE_SEPARATOR.test(digits);
+  if (COMMA_GROUPS.test(digits) && !(lone && decimals >= 3)) return digits.replaceAll(',', '');
+  if (POINT_GROUPS.test(digits) && !(lone && decimals > 0)) return digits.replaceAll('.', '');
+  return digits;
+}
+
+/** Reads a number as people type it and rounds it to `decimals`. Null when it is no number. */
+export function parseNumber(text: string, decimals: number): number | null {
+  const compact = text.normalize('NFKC').replace(/[\s'’]/g, '');
+  const sign = /^[-−–]/.test(compact) ? -1 : 1;
+  const digits = withoutGrouping(compact.replace(/^[-−–+]/, ''), decimals).replace(',', '.');
+  if (!/^(\d{1,12}(\.\d*)?|\.\d+)$/.test(digits)) return null;
+  return roundTo(sign * Number(digits), decimals);
+}
+
+/** Groups thousands and uses a true minus. Without `decimals`, prints as many as there are. */
+export function formatNumber(value: number, decimals?: number): string {
+  const size = Math.abs(value);
+  const digits = decimals === undefined ? String(roundTo(size, 4)) : size.toFixed(decimals);
+  const grouped =
+    size < 1000
+      ? digits
+      : digits.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+  return value < 0 ? `−${grouped}` : grouped;
+}
+
+export function withUnit(figure: string, unit: string): string {
+  return unit === '' || unit === '%' ? figure + unit : `${figure} ${unit}`;
+}
+
+export function formatDollars(amount: number): string {
+  return `$${formatNumber(amount, Number.isInteger(amount) ? 0 : 2)}`;
+}
+
+/** Points are held as a positive cost and shown as a deduction. */
+export function formatPoints(points: number): string {
+  return formatNumber(-points);
+}
+
+export function formatScore(score: number | null): string {
+  return score === null ? '–' : score.toFixed(1);
+}
