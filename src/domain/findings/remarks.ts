@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+/** What the inspector can say about any subject that may become a finding. */
+export const remarksSchema = z.object({
+  note: z.string().default(''),
+  /** In dollars. It counts only while the subject is a finding. */
+  estimate: z.number().nullable().default(null),
+});
+export type Remarks = z.infer<typeof remarksSchema>;
+
+function asSentence(phrase: string): string {
+  return /[.!?]$/.test(phrase) ? phrase : `${phrase}.`;
+}
+
+/** Where the phrase stands as a sentence of its own, or -1. */
+function sentenceIndex(note: string, phrase: string): number {
+  return `. ${note.replace(/[!?]/g, '.').replace(/\s/g, ' ')}`.indexOf(
+    `. ${asSentence(phrase).replace(/[!?]/g, '.')}`,
+  );
+}
+
+export function hasQuickNote(note: string, phrase: string): boolean {
+  return sentenceIndex(note, phrase) >= 0;
+}
+
+/** Appends the phrase as a sentence, or takes it out again if it is there. */
+export function toggleQuickNote(note: string, phrase: string): string {
+  const sentence = asSentence(phrase);
+  const at = sentenceIndex(note, phrase);
+  if (at >= 0) return (note.slice(0, at) + note.slice(at + sentence.length).trimStart()).trim();
+  return note.trim() === '' ? sentence : `${asSentence(note.trim())} ${sentence}`;
+}

@@ -1,0 +1,80 @@
+import type { Addendum } from '../lookups/lookupEntries';
+import type { Photo } from '../photos/photo';
+import type { Draft } from './draft';
+import { type Entry, type EntryKey, entryOrBlank } from './entries';
+import type { FindingSubject } from './subject';
+
+/** One row to write. A null entry deletes its row. */
+export type Change =
+  | { kind: 'entry'; key: EntryKey; entry: Entry | null }
+  | { kind: 'photo'; photo: Photo }
+  | { kind: 'addendum'; addendum: Addendum };
+
+/** Works out its changes from the draft as it is at that moment, never from a stale copy. */
+export type Edit = (draft: Draft) => Change[];
+
+export function applyChanges(draft: Draft, changes: Change[]): Draft {
+  const entries = { ...draft.entries };
+  let { photos } = draft;
+  for (const change of changes) {
+    if (change.kind === 'photo') {
+      const { photo } = change;
+      photos = [...photos.filter(({ id }) => id !== photo.id), photo].sort(
+        (a, b) => a.sequence - b.sequence,
+      );
+    } else if (change.kind === 'entry') {
+      if (change.entry) entries[change.key] = change.entry;
+      else delete entries[change.key];
+    }
+  }
+  return { ...draft, entries, photos };
+}
+
+export function putEntry<Key extends EntryKey>(key: Key, entry: Entry<Key> | null): Edit {
+  return () => [{ kind: 'entry', key, entry }];
+}
+
+export function patchEntry<Key extends EntryKey>(
+  key: Key,
+  patch: Partial<Entry<Key>> | ((entry: Entry<Key>) => Partial<Entry<Key>>),
+): Edit {
+  return (draft) => {
+    const entry = entryOrBlank(draft.entries, key);
+    const fields = typeof patch === 'function' ? patch(entry) : patch;
+    return putEntry(key, { ...entry, ...fields })(draft);
+  };
+}
+
+/** Several edits of different rows, saved as one. */
+export function together(edits: Edit[]): Edit {
+  return (draft) => edits.flatMap((edit) => edit(draft));
+}
+
+function patchPhotos(matches: (photo: Photo) => boolean, patch: Partial<Photo>): Edit {
+  return ({ photos }) =>
+    photos.filter(matches).map((photo) => ({ kind: 'photo', photo: { ...photo, ...patch } }));
+}
+
+export function patchPhoto(
+  photoId: string,
+  patch: Partial<Pick<Photo, 'subject' | 'marks' | 'deleted'>>,
+): Edit {
+  return patchPhotos(({ id }) => id === photoId, patch);
+}
+
+/** Removes a pin or a one-off item's answer, and its photos with it. */
+export function removeSubject(subject: FindingSubject): Edit {
+  return together([
+    putEntry(subject, null),
+    patchPhotos((photo) => photo.subject === subject, { deleted: true }),
+  ]);
+}
+
+/** The edit that puts back the rows which `changes` are about to overwrite. */
+export function reversal(before: Draft, changes: Change[]): Edit {
+  const restored = changes.flatMap((change): Change[] => {
+    if (change.kind === 'entry') return [{ ...change, entry: before.entries[change.key] ?? null }];
+    return change.kind === 'photo' ? patchPhoto(change.photo.id, {})(before) : [];
+  });
+  return () => restored;
+}

@@ -1,0 +1,26 @@
+import type { Grade } from '../figures/grade';
+
+export const FLUID_LEVELS = ['low', 'ok', 'high', 'notChecked'] as const;
+export const FLUID_CONDITIONS = ['clean', 'dark', 'contaminated', 'notChecked'] as const;
+
+export interface FluidState {
+  level: (typeof FLUID_LEVELS)[number] | null;
+  condition: (typeof FLUID_CONDITIONS)[number] | null;
+}
+
+/** Null is not inspected. A good level or condition alone is recorded, but is no pass. */
+export function gradeFluid({ level, condition }: FluidState): Grade | null {
+  if (condition === 'contaminated') return 'fail';
+  if (level === 'low' || level === 'high' || condition === 'dark') return 'advisory';
+  if (level === 'ok' && condition === 'clean') return 'pass';
+  return level === 'ok' || condition === 'clean' ? 'recorded' : null;
+}
+
+function inWords(state: FluidState[keyof FluidState]): string {
+  if (state === null || state === 'notChecked') return 'not checked';
+  return state === 'ok' ? 'OK' : state;
+}
+
+export function fluidText({ level, condition }: FluidState): string {
+  return `Level ${inWords(level)}, condition ${inWords(condition)}`;
+}

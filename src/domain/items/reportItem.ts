@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { failLimitText, limitText, overshootText, readingsText } from '../figures/describe';
+import { type Grade, worstReading } from '../figures/grade';
+import { evidenceSchema, type Fault } from '../findings/finding';
+import { type Entries, entryOrBlank } from '../inspection/entries';
+import type { Ledger, ScoreLine } from '../report/ledger';
+import { type TemplateItem, templateItemSchema } from '../templates/template';
+import { formatNumber, withUnit } from '../text/numbers';
+import { fluidText, gradeFluid } from './fluids';
+import { type ItemEntry, itemEntrySchema, RESULTS } from './itemEntry';
+
+const outcomeSchema = z.enum([...RESULTS, 'recorded', 'notInspected']);
+export type Outcome = z.infer<typeof outcomeSchema>;
+
+export const reportItemSchema = evidenceSchema.extend({
+  definition: templateItemSchema,
+  answer: itemEntrySchema,
+  outcome: outcomeSchema,
+  /** The inspector chose a result other than the one that the figure or fluid gives. */
+  inspectorsCall: z.boolean(),
+  /** The figures, fluid state or text, ready to print. */
+  measured: z.string(),
+  limit: z.string(),
+  failLimit: z.string(),
+  oneOff: z.boolean(),
+});
+export type ReportItem = z.infer<typeof reportItemSchema>;
+
+interface Observation {
+  grade: Grade | null;
+  measured: string;
+  detail: string;
+}
+
+const NOTHING_OBSERVED: Observation = { grade: null, measured: '', detail: '' };
+
+function observeMeasure(item: TemplateItem, { figures }: ItemEntry): Observation {
+  const worst = worstReading(item, figures);
+  if (!worst) return NOTHING_OBSERVED;
+  const measured = readingsText(item, figures);
+  return { grade: worst.grade, measured, detail: overshootText(item, worst) };
+}
+
+function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation {
+  const grade = kind === 'fluid' ? gradeFluid(answer) : null;
+  if (grade) return { grade, measured: fluidText(answer), detail: `${fluidText(answer)}.` };
+  const text = kind === 'text' ? answer.text.trim() : '';
+  return text ? { grade: 'recorded', measured: text, detail: '' } : NOTHING_OBSERVED;
+}
+
+function observe(item: TemplateItem, answer: ItemEntry): Observation {
+  if (item.kind === 'measure') return observeMeasure(item, answer);
+  const observed = observeInWords(item, answer);
+  const optional = answer.figures[0] ?? null;
+  if (optional === null) return observed;
+  const figure = withUnit(formatNumber(optional), answer.figureUnit.trim());
+  return { ...observed, measured: observed.measured ? `${observed.measured}; ${figure}` : figure };
+}
+
+function faultOf(
+  item: TemplateItem,
+  answer: ItemEntry,
+  outcome: Outcome,
+  detail: string,
+): Fault | null {
+  if (outcome !== 'advisory' && outcome !== 'fail') return null;
+  const advisory = outcome === 'advisory';
+  const severity = advisory ? 'minor' : (answer.severity ?? item.failSeverity);
+  return { severity, advisory, detail, penalties: item.penalty };
+}
+
+export function reportItem(
+  item: TemplateItem,
+  entries: Entries,
+  ledger: Ledger,
+  line: ScoreLine,
+  oneOff: boolean,
+): ReportItem {
+  const key = `item:${item.id}` as const;
+  const answer = entryOrBlank(entries, key);
+  const { grade, measured, detail } = observe(item, answer);
+  const outcome = answer.result ?? grade ?? 'notInspected';
+  if (outcome !== 'na') ledger.cover(line, outcome !== 'notInspected');
+
+  const fault = faultOf(item, answer, outcome, detail);
+  const { note, photos, finding } = ledger.file(key, item.label, line, answer, fault);
+  const isMeasure = item.kind === 'measure';
+  // Spelled out because a spread here doubles the Report's time on an engine with no JIT.
+  return {
+    subject: key,
+    title: item.label,
+    sectionTitle: line.title,
+    note,
+    photos,
+    finding,
+    definition: item,
+    answer,
+    outcome,
+    inspectorsCall: grade !== null && grade !== 'recorded' && grade !== outcome,
+    measured,
+    limit: isMeasure ? limitText(item) : '',
+    failLimit: isMeasure ? failLimitText(item) : '',
+    oneOff,
+  };
+}

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { remarksSchema } from '../findings/remarks';
+import { severitySchema } from '../findings/severity';
+
+export const PIN_TYPES = ['dent', 'scratch', 'rust', 'crack', 'leak', 'repair', 'other'] as const;
+export type PinType = (typeof PIN_TYPES)[number];
+
+export const PIN_TYPE_NAMES: Record<PinType, string> = {
+  dent: 'Dent',
+  scratch: 'Scratch',
+  rust: 'Rust',
+  crack: 'Crack',
+  leak: 'Leak',
+  repair: 'Repair',
+  other: 'Other',
+};
+
+export const diagramSchema = z.enum(['body', 'under', 'motorcycle']);
+export type Diagram = z.infer<typeof diagramSchema>;
+
+export const pinEntrySchema = remarksSchema.extend({
+  diagram: diagramSchema.default('body'),
+  /** Fractions of the drawing's box. */
+  x: z.number().min(0).max(1).default(0.5),
+  y: z.number().min(0).max(1).default(0.5),
+  /** The panel or part under the pin, in words. */
+  place: z.string().default(''),
+  type: z.enum(PIN_TYPES).default('other'),
+  severity: severitySchema.default('minor'),
+  sequence: z.number().default(0),
+});

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { unitSystemSchema } from '../figures/units';
+import { tread, treadSchema, treadUnitSchema } from '../tires/tread';
+
+export const settingsSchema = z.object({
+  inspectorName: z.string().default(''),
+  inspectorCredentials: z.string().default(''),
+  units: unitSystemSchema.default('us'),
+  treadUnit: treadUnitSchema.default('32nds'),
+  treadThreshold: treadSchema.default(tread(4, '32nds')),
+  motorcycleTreadThreshold: treadSchema.default(tread(2, 'mm')),
+  appearance: z.enum(['system', 'light', 'dark']).default('system'),
+});
+export type Settings = z.infer<typeof settingsSchema>;

@@ -1,0 +1,39 @@
+import { catalogue, check, measure } from './authoring';
+
+export const body = catalogue('body', {
+  windshieldDamage: measure('Largest windshield chip or crack', 'mm', {
+    plausible: [0, 2000],
+    pass: [null, 0],
+    failOutside: [null, 10],
+    hint: 'Across its longest side. Enter 0 for none.',
+    notes: ['In the driver’s view', 'Spreading', 'Repaired before'],
+  }),
+  gaps: check('Panel gaps and alignment', [
+    'Uneven side to side',
+    'Panel sits proud',
+    'Edges rubbing',
+  ]),
+  finish: check(
+    'Paint finish and color match',
+    ['Overspray', 'Color mismatch', 'Clear coat peeling'],
+    { severity: 'minor' },
+  ),
+  rust: check('Arches and door bottoms free of rust', [
+    'Bubbling',
+    'Surface rust',
+    'Rusted through',
+  ]),
+  doors: check('Doors, hinges and latches', ['Door drops', 'Hinge bolts turned', 'Latch sticks']),
+  hood: check('Hood and safety catch', ['Catch sticks', 'Struts weak', 'Hinge bolts turned']),
+  glassDates: check(
+    'Glass and lamp dates match',
+    ['One lamp is newer', 'Side glass replaced', 'Aftermarket part'],
+    { severity: 'minor', hint: 'A newer part on one corner points to crash repair.' },
+  ),
+  headlamps: check('Headlamps, low and high beam', ['One out', 'Lens cloudy', 'Water inside']),
+  signalLamps: check('Brake, tail and turn lamps', ['Bulb out', 'Lens cracked', 'Flashes fast']),
+  wipers: check('Wipers and washers', ['Blades streak', 'No spray', 'Do not park'], {
+    severity: 'minor',
+  }),
+  mirrors: check('Mirrors', ['Glass cracked', 'Does not adjust', 'Loose'], { severity: 'minor' }),
+});

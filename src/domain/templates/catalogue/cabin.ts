@@ -1,0 +1,46 @@
+import { catalogue, check, measure } from './authoring';
+
+export const cabin = catalogue('cabin', {
+  coldVent: measure('Vent temperature, full cold', '°F', {
+    plausible: [20, 140],
+    pass: [null, 50],
+    failOutside: [null, 60],
+    hint: 'Center vent, recirculating, after five minutes. The limit is for a mild day.',
+    notes: ['Compressor does not engage', 'Slow to cool'],
+  }),
+  hotVent: measure('Vent temperature, full heat', '°F', {
+    plausible: [0, 200],
+    pass: [120, null],
+    failOutside: [100, null],
+    hint: 'Center vent, with the engine fully warm.',
+    notes: ['Lukewarm', 'Smells of coolant'],
+  }),
+  steeringPlay: measure('Steering free play', 'in', {
+    decimals: 1,
+    plausible: [0, 10],
+    pass: [null, 1],
+    failOutside: [null, 2],
+    severity: 'safety',
+    hint: 'At the rim, with assistance on, before the road wheels move.',
+    notes: ['Knocks', 'Wanders'],
+  }),
+  belts: check('Seat belts', ['Frayed', 'Does not lock', 'Slow to retract'], {
+    severity: 'safety',
+  }),
+  flood: check(
+    'No signs of flooding',
+    ['Silt in the spare well', 'Rusty seat rails', 'Tide line on a belt', 'Musty smell'],
+    { severity: 'major', hint: 'Draw each belt right out, and lift the cargo floor.' },
+  ),
+  wear: check(
+    'Wear matches the odometer',
+    ['Pedals worn through', 'Wheel worn shiny', 'Seat bolster collapsed'],
+    { severity: 'major' },
+  ),
+  seats: check('Seats and adjusters', ['Torn', 'Stained', 'Does not adjust'], {
+    severity: 'minor',
+  }),
+  windows: check('Windows and locks', ['Window slow', 'Window dead', 'Lock dead'], {
+    severity: 'minor',
+  }),
+});

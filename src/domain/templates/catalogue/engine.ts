@@ -1,0 +1,37 @@
+import { catalogue, check, measure } from './authoring';
+
+export const engine = catalogue('engine', {
+  coldTemperature: measure('Engine temperature before starting', '°F', {
+    plausible: [-40, 260],
+    hint: 'Infrared, on the block. Well above the air temperature means that it was warmed up before you came.',
+    notes: ['Already warm on arrival', 'Seller had just driven it'],
+  }),
+  restingVoltage: measure('Battery voltage at rest', 'V', {
+    decimals: 2,
+    plausible: [0, 17],
+    pass: [12.4, null],
+    failOutside: [12.01, null],
+    severity: 'minor',
+    hint: '12 V lead-acid, switched off for an hour or more. It shows charge, not health.',
+    notes: ['Slow crank', 'Corroded posts', 'Swollen case'],
+  }),
+  mounts: check('Engine mounts', ['Rubber split', 'Collapsed', 'Fluid leaking']),
+  valveCover: check('Valve cover gasket', ['Seeping', 'Oil dripping', 'Oil on the exhaust']),
+  belt: check('Drive belt and tensioner', ['Cracked', 'Glazed', 'Frayed edge', 'Tensioner weak']),
+  hoses: check('Coolant hoses and clamps', [
+    'Soft or swollen',
+    'Dried coolant at a joint',
+    'Chafed',
+  ]),
+  radiator: check('Radiator and fans', ['Seeping at a tank', 'Fins crushed', 'Fan damaged']),
+  oilCoolantMix: check(
+    'No mixing of oil and coolant',
+    ['Milky filler cap', 'Oil in the coolant', 'Sealer in the coolant'],
+    { severity: 'major', hint: 'Look under both caps, with the engine cold.' },
+  ),
+  aprons: check(
+    'Aprons and radiator support',
+    ['Fender bolts turned', 'Uneven sealer', 'Kinked or rewelded'],
+    { severity: 'major' },
+  ),
+});

@@ -1,0 +1,34 @@
+import { catalogue, fluid, measure } from './authoring';
+
+export const fluids = catalogue('fluids', {
+  oil: fluid('Engine oil', ['Change overdue', 'Smells of fuel', 'Milky', 'Metal flakes'], {
+    severity: 'major',
+  }),
+  coolant: fluid('Coolant', ['Rusty', 'Oily film', 'Mixed types'], {
+    hint: 'Open the system only when it is cold.',
+  }),
+  brake: fluid('Brake fluid', ['Change overdue', 'Sediment', 'Wet around the reservoir']),
+  transmission: fluid(
+    'Transmission fluid',
+    ['Smells burnt', 'Sealed, no dipstick', 'Metal flakes'],
+    { severity: 'major' },
+  ),
+  steering: fluid('Power steering fluid', ['Foamy', 'Smells burnt', 'Wet around the pump'], {
+    hint: 'N/A with electric or manual steering.',
+  }),
+  brakeMoisture: measure('Brake fluid moisture', '%', {
+    decimals: 1,
+    plausible: [0, 10],
+    pass: [null, 1.9],
+    failOutside: [null, 2.9],
+    hint: 'Tester in the reservoir. Not for silicone DOT 5.',
+    notes: ['Flush due', 'No change on record'],
+  }),
+  freezePoint: measure('Coolant freeze point', '°F', {
+    plausible: [-70, 32],
+    pass: [null, -25],
+    failOutside: [null, 5],
+    hint: 'Refractometer, on a cold sample.',
+    notes: ['Topped up with water', 'Change due'],
+  }),
+});

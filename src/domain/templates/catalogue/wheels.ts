@@ -1,0 +1,45 @@
+import { catalogue, check, measure } from './authoring';
+
+export const wheels = catalogue('wheels', {
+  placardPressure: measure('Placard pressure', 'psi', {
+    plausible: [10, 120],
+    readings: ['Front', 'Rear'],
+    hint: 'From the vehicle’s own label.',
+  }),
+  coldPressure: measure('Cold tire pressure', 'psi', {
+    plausible: [0, 130],
+    readings: ['LF', 'RF', 'LR', 'RR'],
+    severity: 'minor',
+    hint: 'Before the drive. Advise beyond 10% of the placard; fail at 25% low.',
+    notes: ['One tire low', 'All low', 'Overinflated'],
+  }),
+  matching: check('Tires match in size and type', [
+    'Mixed brands',
+    'Wrong size',
+    'Load rating too low',
+  ]),
+  sidewalls: check('Sidewalls', ['Bulge', 'Cut to the cords', 'Dry cracking'], {
+    severity: 'safety',
+  }),
+  rims: check('Wheels, lug nuts and lock key', [
+    'Curb damage',
+    'Bent rim',
+    'Lug nut missing',
+    'No lock key',
+  ]),
+  padLining: measure('Thinnest pad lining', 'mm', {
+    decimals: 1,
+    plausible: [0, 20],
+    hint: 'Without the backing plate. Only recorded: pad life on the Brakes screen is what scores.',
+  }),
+  brakeHoses: check(
+    'Brake hoses and calipers',
+    ['Hose cracked', 'Fluid leaking', 'Caliper seized'],
+    { severity: 'safety' },
+  ),
+  pedal: check('Brake pedal holds firm', ['Sinks', 'Spongy', 'No assistance'], {
+    severity: 'safety',
+    hint: 'Press hard for ten seconds.',
+  }),
+  parkingBrake: check('Parking brake', ['Does not hold', 'Long travel', 'Does not release']),
+});

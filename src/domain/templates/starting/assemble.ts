@@ -1,0 +1,36 @@
+import {
+  inOrder,
+  type SectionIcon,
+  sectionRoleSchema,
+  type Template,
+  type TemplateItem,
+  type TemplateSection,
+  type VehicleClass,
+} from '../template';
+
+/** A section drawn with the body, tires or brakes icon holds that role. */
+export function section(
+  title: string,
+  icon: SectionIcon,
+  weight: number,
+  items: TemplateItem[],
+): TemplateSection {
+  const id = title.toLowerCase().replace(/\W+/g, '-');
+  const role = sectionRoleSchema.safeParse(icon).data ?? null;
+  return { id, title, icon, weight, role, order: 0, items: inOrder(items) };
+}
+
+export function startingTemplate(
+  vehicleClass: VehicleClass,
+  name: string,
+  sections: TemplateSection[],
+): Template {
+  return {
+    id: vehicleClass,
+    name,
+    builtIn: true,
+    vehicleClass,
+    sections: inOrder(sections),
+    updatedAt: '2027-01-07T00:00:00+00:00',
+  };
+}

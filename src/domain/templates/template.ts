@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { DEFAULT_PENALTIES, penaltiesSchema, severitySchema } from '../findings/severity';
+
+export const VEHICLE_CLASSES = [
+  'sedan',
+  'pickup',
+  'ev',
+  'classic',
+  'motorcycle',
+  'import',
+] as const;
+export const vehicleClassSchema = z.enum(VEHICLE_CLASSES);
+export type VehicleClass = z.infer<typeof vehicleClassSchema>;
+
+/** Both ends are inside the band; null leaves that end open. */
+const bandSchema = z.object({ min: z.number().nullable(), max: z.number().nullable() });
+export type Band = z.infer<typeof bandSchema>;
+export const OPEN_BAND: Band = { min: null, max: null };
+
+export const templateItemSchema = z.object({
+  id: z.string(),
+  label: z.string(),
+  kind: z.enum(['check', 'measure', 'text', 'fluid']),
+  order: z.number(),
+  penalty: penaltiesSchema,
+  hint: z.string(),
+  failSeverity: severitySchema,
+  quickNotes: z.array(z.string()),
+  unit: z.string(),
+  /** Never converted, as for kilometres copied from an auction sheet. */
+  fixedUnit: z.boolean(),
+  decimals: z.number().int().min(0).max(4),
+  /** A figure outside it is probably a slip, so the pad asks first. */
+  plausible: bandSchema,
+  pass: bandSchema,
+  /** A figure outside it fails. Between this and the pass band lies Advisory. */
+  failOutside: bandSchema,
+  /** Labels of separate readings, such as one per tire. Empty for a single figure. */
+  readings: z.array(z.string()),
+});
+export type TemplateItem = z.infer<typeof templateItemSchema>;
+
+/** Pins and paint count under the section that holds Body; tires and brakes under theirs. */
+export const sectionRoleSchema = z.enum(['body', 'tires', 'brakes']);
+export type SectionRole = z.infer<typeof sectionRoleSchema>;
+
+export const sectionIconSchema = z.enum([
+  'papers',
+  'engine',
+  'fluids',
+  'start',
+  'body',
+  'lamps',
+  'tires',
+  'brakes',
+  'underside',
+  'cabin',
+  'climate',
+  'drive',
+  'recheck',
+  'fuel',
+  'towing',
+  'battery',
+  'charging',
+  'steering',
+  'drivetrain',
+  'motorcycle',
+  'tools',
+  'list',
+]);
+export type SectionIcon = z.infer<typeof sectionIconSchema>;
+
+export const MAX_SECTION_WEIGHT = 3;
+
+const templateSectionSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  weight: z.number().min(0).max(MAX_SECTION_WEIGHT),
+  order: z.number(),
+  role: sectionRoleSchema.nullable(),
+  icon: sectionIconSchema,
+  items: z.array(templateItemSchema),
+});
+export type TemplateSection = z.infer<typeof templateSectionSchema>;
+
+export const templateSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  builtIn: z.boolean(),
+  vehicleClass: vehicleClassSchema,
+  sections: z.array(templateSectionSchema),
+  updatedAt: z.string(),
+});
+export type Template = z.infer<typeof templateSchema>;
+
+export function newItem(
+  fields: Pick<TemplateItem, 'id' | 'label' | 'kind'> & Partial<TemplateItem>,
+): TemplateItem {
+  return {
+    order: 0,
+    penalty: DEFAULT_PENALTIES,
+    hint: '',
+    failSeverity: 'moderate',
+    quickNotes: [],
+    unit: '',
+    fixedUnit: false,
+    decimals: 2,
+    plausible: OPEN_BAND,
+    pass: OPEN_BAND,
+    failOutside: OPEN_BAND,
+    readings: [],
+    ...fields,
+  };
+}
+
+/** Sets each `order` to its place in the list. */
+export function inOrder<Ordered extends { order: number }>(list: Ordered[]): Ordered[] {
+  return list.map((entry, order) => (entry.order === order ? entry : { ...entry, order }));
+}
+
+export function countItems(template: Template): number {
+  return template.sections.reduce((count, section) => count + section.items.length, 0);
+}
