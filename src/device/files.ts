@@ -1,0 +1,48 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { CACHE_FOLDER, type Files } from '../services/files';
+
+function rootOf(path: string): Directory {
+  return path.split('/')[0] === CACHE_FOLDER ? Paths.cache : Paths.document;
+}
+
+export function folderAt(path: string): Directory {
+  return new Directory(rootOf(path), path);
+}
+
+export function fileAt(path: string): File {
+  return new File(rootOf(path), path);
+}
+
+function emptyFileAt(path: string): File {
+  const file = fileAt(path);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+export const phoneFiles: Files = {
+  uri: async (path) => fileAt(path).uri,
+  read: async (path) => fileAt(path).bytes(),
+  readBase64: async (path) => fileAt(path).base64(),
+  write: async (path, bytes) => emptyFileAt(path).write(bytes),
+  async openWriter(path) {
+    const handle = emptyFileAt(path).open();
+    return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+  },
+  async adopt(sourceUri, path) {
+    const target = fileAt(path);
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(sourceUri).move(target, { overwrite: true });
+  },
+  async size(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+  },
+  async list(path) {
+    const folder = folderAt(path);
+    return folder.exists ? folder.list().map((entry) => entry.name) : [];
+  },
+  async remove(path) {
+    [folderAt(path), fileAt(path)].find((entry) => entry.exists)?.delete();
+  },
+  freeBytes: async () => Paths.availableDiskSpace,
+};

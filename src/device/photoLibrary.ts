@@ -1,0 +1,26 @@
+import {
+  getPendingResultAsync,
+  type ImagePickerResult,
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import type { PhotoLibrary, PickedPhoto } from '../services/images';
+
+function photosIn({ assets }: ImagePickerResult): PickedPhoto[] {
+  return (assets ?? []).map(({ uri, fileSize = 0 }) => ({ uri, bytes: fileSize }));
+}
+
+export const phonePhotoLibrary: PhotoLibrary = {
+  pick: async () =>
+    photosIn(
+      await launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: true,
+        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      }),
+    ),
+  async recoverPicked() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? photosIn(result) : [];
+  },
+};

@@ -1,0 +1,41 @@
+import type { Connection, Query } from '../services/database';
+import { createTurns } from './turns';
+
+/** One connection behind one queue, since overlapping transactions corrupt each other. */
+export interface Database {
+  query: Query;
+  /** Inside, use only the query that is passed in: `database.query` would wait forever. */
+  transaction<Result>(work: (query: Query) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+// NORMAL can lose the last commits when the power goes.
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'busy_timeout = 5000',
+  'foreign_keys = ON',
+];
+
+export async function queueDatabase(connection: Connection): Promise<Database> {
+  const { query } = connection;
+  for (const pragma of PRAGMAS) await query(`PRAGMA ${pragma}`);
+  const inTurn = createTurns();
+  return {
+    query: (sql, params) => inTurn(() => query(sql, params)),
+    transaction: (work) =>
+      inTurn(async () => {
+        await query('BEGIN IMMEDIATE');
+        try {
+          const result = await work(query);
+          await query('COMMIT');
+          return result;
+        } catch (error) {
+          // After a full disk SQLite has already rolled back, and refuses to do it twice.
+          await query('ROLLBACK').catch(() => undefined);
+          throw error;
+        }
+      }),
+    close: () => inTurn(() => connection.close()),
+  };
+}

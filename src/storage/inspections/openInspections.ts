@@ -1,0 +1,92 @@
+import { applyChanges, type Change, type Edit } from '../../domain/inspection/edits';
+import type { Inspection } from '../../domain/inspection/inspection';
+import type { Database } from '../database';
+import { createTurns } from '../turns';
+import type { WriteQueue } from '../writeQueue';
+import { affectsSearch, writeSearchText } from './listing';
+import { readInspection } from './readInspection';
+import { writeChange } from './writeChange';
+
+/** Where open inspections live: the query cache in the app, a Map anywhere else. */
+export interface InspectionCache {
+  /** Null once it is known not to exist. */
+  get(id: string): Inspection | null | undefined;
+  set(id: string, inspection: Inspection | null): unknown;
+}
+
+/** An inspection is read once. After that, every change patches cache and database together. */
+export class OpenInspections {
+  /** Signing, deleting, backing up and results that arrive late take turns here. */
+  readonly inTurn = createTurns();
+  private readonly frozen = new Set<string>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly queue: WriteQueue,
+    private readonly cache: InspectionCache,
+  ) {}
+
+  async open(id: string): Promise<Inspection | null> {
+    if (this.cache.get(id) === undefined) {
+      const stored = await readInspection(this.database.query, id);
+      // Another reader may have finished first, and its copy may have been edited since.
+      if (this.cache.get(id) === undefined) this.cache.set(id, stored);
+    }
+    return this.cache.get(id) ?? null;
+  }
+
+  /** Edits an open draft at once. False when it is signed, being signed or gone. */
+  edit(id: string, edit: Edit): boolean {
+    const draft = this.cache.get(id);
+    if (draft?.status !== 'draft' || this.frozen.has(id)) return false;
+    this.commit(draft, edit(draft));
+    return true;
+  }
+
+  /**
+   * For work that ends later than it starts, such as a photo or a lookup. It waits for a signing
+   * under way, opens the inspection if need be, and does nothing if that has been deleted.
+   */
+  update(id: string, work: (inspection: Inspection) => Change[]): Promise<void> {
+    return this.inTurn(async () => {
+      await this.open(id);
+      const inspection = this.cache.get(id);
+      if (inspection) this.commit(inspection, work(inspection));
+    });
+  }
+
+  /** Refuses edits while `work` turns the inspection into something else, or into nothing. */
+  replace(
+    id: string,
+    work: (current: Inspection | null) => Promise<Inspection | null>,
+  ): Promise<void> {
+    return this.inTurn(async () => {
+      this.frozen.add(id);
+      try {
+        // One that cannot be read must still be deletable.
+        this.cache.set(id, await work(await this.open(id).catch(() => null)));
+      } finally {
+        this.frozen.delete(id);
+      }
+    });
+  }
+
+  private commit(before: Inspection, changes: Change[]): void {
+    // A signed inspection takes only an addendum, and a draft never has one.
+    const signed = before.status === 'signed';
+    const allowed = changes.filter((change) => (change.kind === 'addendum') === signed);
+    if (allowed.length === 0) return;
+
+    const { id } = before;
+    const addendum = allowed.findLast((change) => change.kind === 'addendum')?.addendum ?? {};
+    const after = signed ? { ...before, addendum } : applyChanges(before, allowed);
+    for (const change of allowed) {
+      const [row, write] = writeChange(id, change);
+      this.queue.put(`${id}/${row}`, write);
+    }
+    if (after.status === 'draft' && allowed.some(affectsSearch)) {
+      this.queue.put(`${id}/search`, writeSearchText(after));
+    }
+    this.cache.set(id, after);
+  }
+}

@@ -1,0 +1,58 @@
+import { buildReport } from '../../domain/report/buildReport';
+import { summarize } from '../../domain/report/summary';
+import type { Settings } from '../../domain/settings/settings';
+import { signingNeed } from '../../domain/signing/readiness';
+import { RECORD_FORMAT, signedRecordSchema } from '../../domain/signing/record';
+import { timestamp } from '../../domain/text/dates';
+import type { DamagedPhoto } from '../photos/photoFiles';
+import type { Storage } from '../storage';
+import { emptyTrash, trashDeletedPhotos } from '../trash';
+
+export class DamagedPhotosError extends Error {
+  constructor(readonly damaged: DamagedPhoto[]) {
+    super('A photo is missing or altered.');
+  }
+}
+
+export async function signInspection(
+  storage: Storage,
+  id: string,
+  settings: Settings,
+): Promise<void> {
+  const { services, database, queue, photoFiles } = storage;
+  await photoFiles.saved();
+  await storage.inspections.replace(id, async (draft) => {
+    if (draft?.status !== 'draft') throw new Error('Only a draft can be signed.');
+    await queue.flush();
+    const report = buildReport(draft, settings);
+    const need = signingNeed(report);
+    if (need) throw new Error(`The inspection is not ready to sign: it has no ${need}.`);
+
+    const damaged: DamagedPhoto[] = [];
+    for (const photo of report.photos) {
+      const { damage } = await photoFiles.readOriginal(id, photo);
+      if (damage) damaged.push({ photo, damage });
+    }
+    if (damaged.length > 0) throw new DamagedPhotosError(damaged);
+
+    const signedAt = timestamp(services.clock.now());
+    // Parsing proves that the record will open again, before it becomes the only truth.
+    const record = signedRecordSchema.parse({ format: RECORD_FORMAT, signedAt, report });
+    const recordJson = JSON.stringify(record);
+    const fingerprint = await services.hashes.sha256(new TextEncoder().encode(recordJson));
+    await database.transaction(async (query) => {
+      await trashDeletedPhotos(query, id);
+      await query(
+        'INSERT INTO signed_records (inspection_id, fingerprint, record) VALUES (?, ?, ?)',
+        [id, fingerprint, recordJson],
+      );
+      await query('UPDATE inspections SET signed_at = ?, summary = ? WHERE id = ?', [
+        signedAt,
+        JSON.stringify(summarize(report)),
+        id,
+      ]);
+    });
+    return { status: 'signed', id, record, recordJson, fingerprint, addendum: {} };
+  });
+  await emptyTrash(storage);
+}

@@ -1,0 +1,49 @@
+import type { Change } from '../../domain/inspection/edits';
+import type { Entry, EntryKey } from '../../domain/inspection/entries';
+import type { Addendum } from '../../domain/lookups/lookupEntries';
+import type { Photo } from '../../domain/photos/photo';
+import type { Write } from '../writeQueue';
+
+function writeEntry(inspectionId: string, key: EntryKey, entry: Entry | null): Write {
+  return (query) =>
+    entry
+      ? query(
+          `INSERT INTO entries (inspection_id, key, entry) VALUES (?, ?, ?)
+           ON CONFLICT DO UPDATE SET entry = excluded.entry`,
+          [inspectionId, key, JSON.stringify(entry)],
+        )
+      : query('DELETE FROM entries WHERE inspection_id = ? AND key = ?', [inspectionId, key]);
+}
+
+function writePhoto(inspectionId: string, photo: Photo): Write {
+  const { id, subject, sha256, bytes, deleted, ...details } = photo;
+  return (query) =>
+    query(
+      `INSERT INTO photos (inspection_id, id, subject, sha256, bytes, deleted, details)
+       VALUES (?, ?, ?, ?, ?, ?, ?)
+       ON CONFLICT DO UPDATE
+       SET subject = excluded.subject, deleted = excluded.deleted, details = excluded.details`,
+      [inspectionId, id, subject, sha256, bytes, Number(deleted), JSON.stringify(details)],
+    );
+}
+
+function writeAddendum(inspectionId: string, addendum: Addendum): Write {
+  return (query) =>
+    query(
+      `INSERT INTO addenda (inspection_id, addendum) VALUES (?, ?)
+       ON CONFLICT DO UPDATE SET addendum = excluded.addendum`,
+      [inspectionId, JSON.stringify(addendum)],
+    );
+}
+
+/** The row that a change touches within its inspection, and the write that saves it. */
+export function writeChange(inspectionId: string, change: Change): [row: string, write: Write] {
+  switch (change.kind) {
+    case 'entry':
+      return [change.key, writeEntry(inspectionId, change.key, change.entry)];
+    case 'photo':
+      return [`photo:${change.photo.id}`, writePhoto(inspectionId, change.photo)];
+    case 'addendum':
+      return ['addendum', writeAddendum(inspectionId, change.addendum)];
+  }
+}
