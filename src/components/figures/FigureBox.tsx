@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+import { withUnit } from '../../domain/text/numbers';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { type Tone, TONES } from '../../theme/tones';
+import { useKeptInView } from '../frame/reveal';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { usePad } from './padController';
+
+interface Props {
+  fieldId: string;
+  label: string;
+  /** The saved figure, formatted; empty when blank. */
+  figure: string;
+  unit?: string;
+  prefix?: string;
+  tone?: Tone;
+  style?: StyleProp<ViewStyle>;
+}
+
+const PLAIN = { tint: 'surface', ink: 'text' } as const;
+
+/** Shows a figure with its unit, and opens the docked pad on it. */
+export function FigureBox({
+  fieldId,
+  label,
+  figure,
+  unit = '',
+  prefix = '',
+  tone,
+  style,
+}: Props): ReactNode {
+  const pad = usePad();
+  const colors = useColors();
+  const { locked } = useOpenInspection();
+  const active = useStore(pad.state, (state) => state.fieldId === fieldId);
+  const typed = useStore(pad.state, (state) => (state.fieldId === fieldId ? state.typed : null));
+  const shown = typed?.replace('-', '−') ?? figure;
+  const { tint, ink } = tone && !active ? TONES[tone] : PLAIN;
+  const willBeReplaced = active && typed === null;
+  return (
+    <Touch
+      ref={useKeptInView(active)}
+      aria-label={`${label}: ${shown ? withUnit(prefix + shown, unit) : t('figures.blank')}`}
+      ground={tint}
+      edge={active ? 'primary' : tone ? ink : 'outline'}
+      style={[styles.box, active && styles.active, style]}
+      onPress={() => pad.open(fieldId)}
+    >
+      {shown !== '' && (
+        <Text
+          variant="figure"
+          color={ink}
+          numberOfLines={1}
+          style={[layout.shrink, willBeReplaced && { backgroundColor: colors.primaryTint }]}
+        >
+          {prefix + shown}
+        </Text>
+      )}
+      {shown === '' && !active && (
+        <Text variant="bodyStrong" color={locked ? 'muted' : 'primary'} style={styles.prompt}>
+          {locked ? '–' : t('figures.enter')}
+        </Text>
+      )}
+      {active && <View style={[styles.caret, { backgroundColor: colors.primary }]} />}
+      {unit !== '' && (
+        <Text color={tone && !active ? ink : 'muted'} numberOfLines={1} style={styles.unit}>
+          {unit}
+        </Text>
+      )}
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.tight,
+    minWidth: 112,
+    paddingHorizontal: SPACE.gutter,
+    borderRadius: RADIUS.field,
+  },
+  active: { borderWidth: 2, paddingHorizontal: SPACE.gutter - 1 },
+  prompt: { flexGrow: 1 },
+  caret: { width: 2, height: 26, marginLeft: -2 },
+  unit: { maxWidth: 72 },
+});

@@ -1,0 +1,112 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useStack } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { layout, SPACE } from '../../theme/layout';
+import { InSheet } from '../frame/inSheet';
+import { Badge } from '../ui/Badge';
+import { Dialog } from '../ui/Dialog';
+import { IconButton } from '../ui/IconButton';
+import { KeyCatcher } from '../ui/KeyCatcher';
+import { Text } from '../ui/Text';
+import type { FigureField } from './figureField';
+import { KeyBed } from './Key';
+import { NumberKeys } from './NumberKeys';
+import { usePad } from './padController';
+
+interface Props {
+  fields: FigureField[];
+  /** The bottom bar, whose place the pad takes. */
+  whenClosed: ReactNode;
+}
+
+export function FigurePad({ fields, whenClosed }: Props): ReactNode {
+  const pad = usePad();
+  const colors = useColors();
+  const navigation = useStack();
+  const inSheet = use(InSheet);
+  const { fieldId, typed, refusal, question } = useStore(pad.state);
+  // Going back leaves the field too. A sheet sees to that for its own pad.
+  usePreventRemove(typed !== null && !inSheet, ({ data }) =>
+    pad.leave(() => navigation.dispatch(data.action)),
+  );
+
+  const index = fields.findIndex(({ id }) => id === fieldId);
+  const field = fields[index];
+  if (!field) return whenClosed;
+
+  const next = fields[index + 1];
+  const verdict = field.judge(typed ?? field.text);
+  const note = refusal || field.hint;
+  return (
+    <View
+      role="group"
+      aria-label={t('figures.pad')}
+      style={[styles.pad, { backgroundColor: colors.surface, borderColor: colors.line }]}
+    >
+      <View style={[layout.column, styles.bar]}>
+        <KeyCatcher
+          aria-label={t('figures.typeHere', { label: field.label })}
+          value={typed ?? ''}
+          onChangeText={(text) => pad.type(text)}
+          onKeyPress={(event) => {
+            if (event.nativeEvent.key !== 'Backspace' || typed !== null) return;
+            event.preventDefault();
+            pad.backspace();
+          }}
+          onSubmitEditing={() => pad.step(1)}
+        />
+        <View style={layout.fill}>
+          <View style={[layout.spread, styles.title]}>
+            <Text variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
+              {field.label}
+            </Text>
+            {'edit' in verdict && verdict.badge && <Badge {...verdict.badge} />}
+          </View>
+          {!!note && (
+            <Text
+              role={refusal ? 'alert' : undefined}
+              variant={refusal ? 'metaStrong' : 'meta'}
+              color={refusal ? 'fail' : 'muted'}
+              numberOfLines={3}
+            >
+              {note}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon="keyboard-close-outline"
+          label={t('figures.hide')}
+          onPress={() => pad.leave()}
+        />
+      </View>
+      <KeyBed>
+        <NumberKeys hasPrevious={index > 0} nextLabel={next?.shortLabel ?? next?.label} />
+      </KeyBed>
+      {question && (
+        <Dialog
+          title={t('figures.unusualTitle')}
+          detail={question.text}
+          dismissLabel={t('figures.fix')}
+          onDismiss={() => pad.retype()}
+          action={{ label: t('figures.keep'), onPress: question.keep }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { borderTopWidth: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+    padding: SPACE.tight,
+    paddingLeft: SPACE.sheet,
+  },
+  title: { minHeight: 26 },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../../providers/theme';
+import type { ColorName } from '../../theme/colors';
+import { layout, RADIUS } from '../../theme/layout';
+import { buzz } from '../haptics';
+import { Touch } from '../ui/Touch';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  ground?: ColorName;
+  span?: number;
+  disabled?: boolean;
+  children: ReactNode;
+}
+
+/** A key for gloves, on the number pad and the VIN keypad. */
+export function Key({
+  label,
+  onPress,
+  ground = 'key',
+  span = 1,
+  disabled,
+  children,
+}: Props): ReactNode {
+  return (
+    <Touch
+      aria-label={label}
+      ground={ground}
+      disabled={disabled}
+      style={[layout.centered, layout.raised, styles.key, { flex: span }]}
+      onPress={() => {
+        buzz();
+        onPress();
+      }}
+    >
+      {children}
+    </Touch>
+  );
+}
+
+/** The ground that keys stand on, down to the home bar. */
+export function KeyBed({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View
+      style={{ backgroundColor: useColors().keypad, paddingBottom: useSafeAreaInsets().bottom }}
+    >
+      <View style={layout.column}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ key: { minWidth: 0, borderRadius: RADIUS.field } });

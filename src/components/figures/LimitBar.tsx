@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { gradeFigure, passingBand } from '../../domain/figures/grade';
+import type { Band, TemplateItem } from '../../domain/templates/template';
+import { useColors } from '../../providers/theme';
+import { TONES } from '../../theme/tones';
+import { OUTCOME_LOOKS } from '../findings/looks';
+import { Icon } from '../ui/Icon';
+
+interface Props {
+  item: TemplateItem;
+  figures: number[];
+}
+
+const MARKER = 32;
+
+/** Where the figures lie against the pass band and the fail limits. The words beside it say the same. */
+export function LimitBar({ item, figures }: Props): ReactNode {
+  const colors = useColors();
+  const limits = [item.pass, item.failOutside]
+    .flatMap(({ min, max }) => [min, max])
+    .filter((limit) => limit !== null);
+  if (limits.length === 0) return null;
+
+  const lowest = Math.min(...limits, ...figures);
+  const span = Math.max(...limits, ...figures) - lowest;
+  const percent = (value: number): number =>
+    span === 0 ? 50 : 20 + ((value - lowest) * 60) / span;
+  const stretch = ({ min, max }: Band, backgroundColor: string): ViewStyle => ({
+    left: `${min === null ? 0 : percent(min)}%`,
+    right: `${max === null ? 0 : 100 - percent(max)}%`,
+    backgroundColor,
+  });
+  return (
+    <View aria-hidden style={styles.frame}>
+      <View style={[styles.track, { backgroundColor: colors.fail }]}>
+        <View style={[styles.band, stretch(item.failOutside, colors.amber)]} />
+        <View style={[styles.band, stretch(passingBand(item), colors.pass)]} />
+      </View>
+      {figures.map((figure, index) => (
+        <View key={index} style={[styles.marker, { left: `${percent(figure)}%` }]}>
+          <Icon
+            name="triangle-small-down"
+            size={MARKER}
+            color={TONES[OUTCOME_LOOKS[gradeFigure(item, figure)].tone].ink}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingTop: 12, pointerEvents: 'none' },
+  track: { height: 8, borderRadius: 4, overflow: 'hidden' },
+  band: { position: 'absolute', top: 0, bottom: 0 },
+  marker: { position: 'absolute', top: -12, marginLeft: -MARKER / 2 },
+});

@@ -1,0 +1,84 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { t } from '../../i18n';
+import { TARGET } from '../../theme/layout';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Key } from './Key';
+import { usePad } from './padController';
+
+interface Props {
+  hasPrevious: boolean;
+  /** The field that Next leads to; at the last one it only saves. */
+  nextLabel: string | undefined;
+}
+
+const ROWS = ['123', '456', '789', '.0±'];
+const GAP = 6;
+const SHORT_SCREEN = 640;
+
+export const NumberKeys = memo(function NumberKeys({ hasPrevious, nextLabel }: Props): ReactNode {
+  const pad = usePad();
+  const keyHeight = useWindowDimensions().height < SHORT_SCREEN ? TARGET.least : TARGET.main;
+  const spoken: Record<string, string> = { '.': t('figures.decimal'), '±': t('figures.minus') };
+  const row = [styles.row, { minHeight: keyHeight }];
+  return (
+    <View style={styles.keys}>
+      <View style={styles.digits}>
+        {ROWS.map((keys) => (
+          <View key={keys} style={row}>
+            {[...keys].map((key) => (
+              <Key
+                key={key}
+                label={spoken[key] ?? key}
+                onPress={() => (key === '±' ? pad.flipSign() : pad.append(key))}
+              >
+                <Text variant="figure">{key === '±' ? '+/−' : key}</Text>
+              </Key>
+            ))}
+          </View>
+        ))}
+      </View>
+      <View style={styles.actions}>
+        <View style={row}>
+          <Key label={t('figures.backspace')} ground="quietKey" onPress={() => pad.backspace()}>
+            <Icon name="backspace-outline" />
+          </Key>
+        </View>
+        <View style={row}>
+          <Key
+            label={t('figures.previous')}
+            ground="quietKey"
+            disabled={!hasPrevious}
+            onPress={() => pad.step(-1)}
+          >
+            <Text
+              variant="bodyStrong"
+              color={hasPrevious ? 'text' : 'outline'}
+              maxFontSizeMultiplier={1.1}
+            >
+              {t('figures.previous')}
+            </Text>
+          </Key>
+        </View>
+        <Key label={t('figures.next')} ground="primary" onPress={() => pad.step(1)}>
+          <Icon name={nextLabel ? 'arrow-down' : 'check-bold'} color="on" />
+          <Text variant="title" color="on" maxFontSizeMultiplier={1.3}>
+            {t('figures.next')}
+          </Text>
+          <Text variant="meta" color="on" centered numberOfLines={2} style={styles.nextLabel}>
+            {nextLabel ?? t('figures.last')}
+          </Text>
+        </Key>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  keys: { flexDirection: 'row', gap: GAP, padding: GAP },
+  digits: { flex: 3, gap: GAP },
+  actions: { flex: 1, gap: GAP },
+  row: { flexDirection: 'row', gap: GAP },
+  nextLabel: { alignSelf: 'stretch', paddingHorizontal: 2 },
+});

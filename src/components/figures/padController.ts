@@ -1,0 +1,120 @@
+import { createStore } from 'zustand';
+import { type Edit, putEntry, together } from '../../domain/inspection/edits';
+import { requiredContext } from '../../providers/requiredContext';
+import { buzz } from '../haptics';
+import type { FigureField } from './figureField';
+
+interface PadState {
+  fieldId: string | null;
+  /** Null until a key is pressed; the first digit replaces the saved figure. */
+  typed: string | null;
+  refusal: string;
+  question: { text: string; keep: () => void } | null;
+}
+
+/** What the pad needs from the screen that it is docked in. */
+export interface PadHost {
+  fields: FigureField[];
+  /** False, with the locked notice shown, when the inspection is signed. */
+  edit(edit: Edit): boolean;
+  onFocus(fieldId: string): void;
+}
+
+const CLOSED: PadState = { fieldId: null, typed: null, refusal: '', question: null };
+const LONGEST_TYPED = 24;
+
+/** Typed digits are saved as pending text, and count only when the field is left. */
+export class PadController {
+  readonly state = createStore<PadState>(() => CLOSED);
+
+  constructor(private host: PadHost) {}
+
+  setHost(host: PadHost): void {
+    this.host = host;
+  }
+
+  open(fieldId: string, typed: string | null = null): void {
+    if (fieldId === this.state.getState().fieldId || !this.host.edit(() => [])) return;
+    this.leave(() => {
+      this.state.setState({ fieldId, typed });
+      this.host.onFocus(fieldId);
+    });
+  }
+
+  type(text: string): void {
+    const field = this.field();
+    if (!field || text.length > LONGEST_TYPED) return;
+    this.state.setState({ typed: text, refusal: '' });
+    this.host.edit(putEntry(`pending:${field.id}`, { text }));
+  }
+
+  append(key: string): void {
+    const typed = this.state.getState().typed ?? '';
+    if (key !== '.' || !/[.,]/.test(typed)) this.type(typed + key);
+  }
+
+  backspace(): void {
+    this.type(this.shownText().slice(0, -1));
+  }
+
+  flipSign(): void {
+    const typed = this.state.getState().typed ?? '';
+    this.type(typed.startsWith('-') ? typed.slice(1) : `-${typed}`);
+  }
+
+  /** Saves and moves on; past either end the pad closes. */
+  step(by: 1 | -1): void {
+    const { fields } = this.host;
+    const target = fields[fields.findIndex((field) => field === this.field()) + by];
+    if (target) this.open(target.id);
+    else this.leave();
+  }
+
+  /** Saves the figure, closes and runs `then`. False if it was refused or needs an answer first. */
+  leave(then?: () => void): boolean {
+    const field = this.field();
+    const { typed, fieldId } = this.state.getState();
+    const close = (): void => {
+      if (fieldId !== null) this.state.setState(CLOSED);
+      then?.();
+    };
+    if (!field || typed === null) {
+      close();
+      return true;
+    }
+
+    const dropPending = putEntry(`pending:${field.id}`, null);
+    const verdict = field.judge(typed);
+    if ('refusal' in verdict) {
+      buzz('fail');
+      this.host.edit(dropPending);
+      this.state.setState({ typed: null, refusal: verdict.refusal });
+      return false;
+    }
+    const keep = (): void => {
+      buzz(verdict.badge?.tone);
+      this.host.edit(together([dropPending, verdict.edit]));
+      close();
+    };
+    if (verdict.question) this.state.setState({ question: { text: verdict.question, keep } });
+    else keep();
+    return !verdict.question;
+  }
+
+  /** Drops a figure that was a slip, leaving the one from before. */
+  retype(): void {
+    this.host.edit(putEntry(`pending:${this.state.getState().fieldId}`, null));
+    this.state.setState({ typed: null, question: null });
+  }
+
+  private field(): FigureField | undefined {
+    const { fieldId } = this.state.getState();
+    return this.host.fields.find((field) => field.id === fieldId);
+  }
+
+  private shownText(): string {
+    return this.state.getState().typed ?? this.field()?.text ?? '';
+  }
+}
+
+export const [PadProvider, usePad] = requiredContext<PadController>('number pad');

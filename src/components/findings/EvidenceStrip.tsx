@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Evidence } from '../../domain/findings/finding';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
+import { useOpenCamera } from '../photos/CameraButton';
+import { Thumbnail } from '../photos/Thumbnail';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { findingBadge, findingCost } from './looks';
+
+interface Props {
+  evidence: Evidence;
+  /** Opens the subject's sheet. */
+  onPress: () => void;
+}
+
+const MOST_THUMBNAILS = 2;
+
+/** A subject's finding, note and first photos in one line. With none of them it draws nothing. */
+export function EvidenceStrip({ evidence, onPress }: Props): ReactNode {
+  const { subject, title, finding, note, photos } = evidence;
+  const openCamera = useOpenCamera(subject);
+  const { locked } = useOpenInspection();
+  if (!finding && !note && photos.length === 0) return null;
+  return (
+    <View style={styles.strip}>
+      {photos.slice(0, MOST_THUMBNAILS).map((photo) => (
+        <Thumbnail key={photo.id} photo={photo} />
+      ))}
+      {finding && photos.length === 0 && !locked && (
+        <Touch edge="primary" style={[layout.centered, styles.addPhoto]} onPress={openCamera}>
+          <Text variant="metaStrong" color="primary" centered maxFontSizeMultiplier={1.2}>
+            {t('photos.add')}
+          </Text>
+        </Touch>
+      )}
+      <Touch
+        accessibilityHint={t('findings.details', { title })}
+        style={[layout.fill, styles.strip, styles.summary]}
+        onPress={onPress}
+      >
+        <View style={[layout.fill, styles.words]}>
+          {finding && (
+            <View style={layout.badges}>
+              <Badge {...findingBadge(finding)} />
+              <Text variant="metaStrong">{findingCost(finding)}</Text>
+            </View>
+          )}
+          <Text variant="meta" color="muted" numberOfLines={2}>
+            {`${finding?.detail ?? ''} ${note}`.trim() || t('findings.noNote')}
+          </Text>
+        </View>
+        <Icon name="chevron-right" color="muted" />
+      </Touch>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+  summary: { paddingLeft: SPACE.tight },
+  words: { gap: 2 },
+  addPhoto: { width: TARGET.main, borderRadius: RADIUS.photo, borderStyle: 'dashed' },
+});

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Evidence } from '../../domain/findings/finding';
+import { patchEntry } from '../../domain/inspection/edits';
+import type { FindingSubject } from '../../domain/inspection/subject';
+import { formatDollars } from '../../domain/text/numbers';
+import { useEdit } from '../../hooks/useEdit';
+import { t } from '../../i18n';
+import { layout } from '../../theme/layout';
+import { FigureBox } from '../figures/FigureBox';
+import { type FigureField, numberField } from '../figures/figureField';
+import { PhotoShelf } from '../photos/PhotoShelf';
+import { Heading } from '../ui/Heading';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { QuickNotes } from './QuickNotes';
+
+const LARGEST_ESTIMATE = 1_000_000;
+
+function estimateFieldId({ subject }: Evidence): string {
+  return `${subject}/estimate`;
+}
+
+/** Give these to the Sheet that holds a FindingEditor. */
+export function estimateFields(evidence: Evidence): FigureField[] {
+  if (!evidence.finding) return [];
+  return [
+    numberField({
+      id: estimateFieldId(evidence),
+      label: t('findings.estimate'),
+      value: evidence.finding.estimate,
+      decimals: 2,
+      judge: (estimate) =>
+        estimate !== null && (estimate < 0 || estimate > LARGEST_ESTIMATE)
+          ? { refusal: t('findings.estimateRange', { most: formatDollars(LARGEST_ESTIMATE) }) }
+          : { edit: patchEntry(evidence.subject as FindingSubject, { estimate }) },
+    }),
+  ];
+}
+
+interface Props {
+  evidence: Evidence;
+  quickNotes: string[];
+}
+
+/** The note, photos and estimate of an item, a tire, a brake corner, a panel or a pin. */
+export function FindingEditor({ evidence, quickNotes }: Props): ReactNode {
+  const edit = useEdit();
+  const { finding } = evidence;
+  return (
+    <>
+      <View style={layout.stack}>
+        <Heading flush title={t('findings.note')} />
+        <QuickNotes evidence={evidence} phrases={quickNotes} />
+        <TextField
+          key={evidence.subject}
+          label={t('findings.note')}
+          hideLabel
+          multiline
+          placeholder={t('findings.notePlaceholder')}
+          value={evidence.note}
+          onChangeText={(note) => edit(patchEntry(evidence.subject as FindingSubject, { note }))}
+        />
+      </View>
+      <PhotoShelf evidence={evidence} />
+      {finding && (
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Text variant="bodyStrong">{t('findings.estimate')}</Text>
+            <Text variant="meta" color="muted">
+              {t('findings.estimateHint')}
+            </Text>
+          </View>
+          <FigureBox
+            fieldId={estimateFieldId(evidence)}
+            label={t('findings.estimate')}
+            prefix="$"
+            figure={finding.estimate === null ? '' : formatDollars(finding.estimate).slice(1)}
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import type { Evidence } from '../../domain/findings/finding';
+import { hasQuickNote, toggleQuickNote } from '../../domain/findings/remarks';
+import { patchEntry } from '../../domain/inspection/edits';
+import type { FindingSubject } from '../../domain/inspection/subject';
+import { useEdit } from '../../hooks/useEdit';
+import { t } from '../../i18n';
+import { Chips } from '../ui/Chips';
+
+interface Props {
+  evidence: Evidence;
+  phrases: string[];
+}
+
+export function QuickNotes({ evidence, phrases }: Props): ReactNode {
+  const edit = useEdit();
+  return (
+    <Chips
+      label={t('findings.quickNotes')}
+      phrases={phrases}
+      isOn={(phrase) => hasQuickNote(evidence.note, phrase)}
+      onToggle={(phrase) =>
+        edit(
+          patchEntry(evidence.subject as FindingSubject, ({ note }) => ({
+            note: toggleQuickNote(note, phrase),
+          })),
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatScore } from '../../domain/text/numbers';
+import { useReport } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** The running score in a header, with the coverage and safety count that qualify it. */
+export function ScorePill(): ReactNode {
+  const totals = useReport(({ score, coverage, safetyCount }) => ({
+    score: formatScore(score),
+    ...coverage,
+    safety: safetyCount,
+  }));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('findings.scoreSpoken', totals)}
+      style={[layout.centered, styles.pill, { backgroundColor: useColors().headerChip }]}
+    >
+      <View style={styles.line}>
+        <Text variant="metaStrong" color="onHeader">
+          {t('findings.score')}
+        </Text>
+        <Text variant="item" color="onHeader" tabular>
+          {totals.score}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <Text variant="meta" color="onHeader" tabular>
+          {totals.inspected}/{totals.total}
+        </Text>
+        <Icon
+          name={totals.safety > 0 ? 'alert-octagon' : 'alert-octagon-outline'}
+          size={14}
+          color={totals.safety > 0 ? 'amber' : 'onHeader'}
+        />
+        <Text variant="meta" color="onHeader" tabular>
+          {totals.safety}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { minHeight: TARGET.least, minWidth: 96, paddingHorizontal: 10, borderRadius: RADIUS.card },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { formatScore } from '../../domain/text/numbers';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { layout } from '../../theme/layout';
+import { Text } from '../ui/Text';
+
+interface Props {
+  score: number | null;
+  large?: boolean;
+  caption?: string;
+}
+
+/** Always blue: the score is not the recommendation. */
+export function ScoreRing({ score, large, caption }: Props): ReactNode {
+  const colors = useColors();
+  const size = large ? 92 : 66;
+  const strokeWidth = large ? 6 : 5;
+  const ring = {
+    cx: size / 2,
+    cy: size / 2,
+    r: (size - strokeWidth) / 2,
+    fill: 'none',
+    strokeWidth,
+  };
+  const around = 2 * Math.PI * ring.r;
+  return (
+    <View
+      role="img"
+      aria-label={`${t('findings.score')} ${formatScore(score)}`}
+      style={[layout.centered, { width: size, height: size }]}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.fromTheTop]}>
+        <Svg width={size} height={size}>
+          <Circle {...ring} stroke={colors.line} />
+          {!!score && (
+            <Circle
+              {...ring}
+              stroke={colors.primary}
+              strokeLinecap="round"
+              strokeDasharray={[(around * score) / 100, around]}
+            />
+          )}
+        </Svg>
+      </View>
+      <Text variant={large ? 'figure' : 'item'} maxFontSizeMultiplier={1.1}>
+        {formatScore(score)}
+      </Text>
+      {!!caption && (
+        <Text variant="meta" color="muted" maxFontSizeMultiplier={1.1}>
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fromTheTop: { transform: [{ rotate: '-90deg' }] } });

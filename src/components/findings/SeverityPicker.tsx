@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Finding } from '../../domain/findings/finding';
+import {
+  DEFAULT_PENALTIES,
+  type Penalties,
+  SEVERITIES,
+  type Severity,
+} from '../../domain/findings/severity';
+import { weigh } from '../../domain/report/ledger';
+import { formatPoints } from '../../domain/text/numbers';
+import { t } from '../../i18n';
+import { layout } from '../../theme/layout';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Heading } from '../ui/Heading';
+import { SEVERITY_LOOKS } from './looks';
+
+interface Props {
+  finding: Finding;
+  penalties?: Penalties;
+  onChoose: (severity: Severity) => void;
+}
+
+export function SeverityPicker({
+  finding,
+  penalties = DEFAULT_PENALTIES,
+  onChoose,
+}: Props): ReactNode {
+  const { weight } = finding;
+  return (
+    <View style={layout.stack}>
+      <Heading
+        flush
+        title={t('findings.severityLabel')}
+        aside={t('findings.pointsAtWeight', { weight })}
+      />
+      <ChoiceRow
+        label={t('findings.severityLabel')}
+        chosen={finding.severity}
+        onChoose={onChoose}
+        choices={SEVERITIES.map((value) => ({
+          value,
+          label: t(`findings.severity.${value}`),
+          detail: formatPoints(weigh(penalties[value], weight)),
+          tone: SEVERITY_LOOKS[value].tone,
+        }))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import type { FigureField } from '../figures/figureField';
+import { FigurePad } from '../figures/FigurePad';
+import { PadProvider } from '../figures/padController';
+import { usePadController } from '../figures/usePadController';
+import { ScorePill } from '../findings/ScorePill';
+import { Screen, type ScreenFrame } from './Screen';
+
+interface Props extends ScreenFrame {
+  /** What the docked number pad can type into, in the order that Next follows. */
+  figures?: FigureField[];
+  onFigureFocus?: (fieldId: string) => void;
+}
+
+/** A screen of an open inspection: the running score above, and the number pad below. */
+export function InspectionScreen({
+  figures = [],
+  onFigureFocus,
+  action = <ScorePill />,
+  footer,
+  ...frame
+}: Props): ReactNode {
+  const fields = frame.sheet ? [] : figures;
+  const pad = usePadController(fields, onFigureFocus);
+  return (
+    <PadProvider value={pad}>
+      <Screen
+        action={action}
+        footer={<FigurePad fields={fields} whenClosed={footer} />}
+        {...frame}
+      />
+    </PadProvider>
+  );
+}

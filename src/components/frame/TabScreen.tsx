@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../../providers/theme';
+import { darkColors } from '../../theme/colors';
+import { layout, SPACE } from '../../theme/layout';
+import { Text } from '../ui/Text';
+import { UnsavedNotice } from './UnsavedNotice';
+
+interface Props {
+  title: string;
+  /** Under the title, such as a search field. */
+  strip?: ReactNode;
+  children: ReactNode;
+}
+
+export function TabScreen({ title, strip, children }: Props): ReactNode {
+  const colors = useColors();
+  const focused = useIsFocused();
+  const paddingTop = useSafeAreaInsets().top;
+  return (
+    <View style={layout.fill}>
+      {focused && <StatusBar style={colors === darkColors ? 'light' : 'dark'} />}
+      <View
+        style={[
+          styles.header,
+          { paddingTop, backgroundColor: colors.surface, borderColor: colors.line },
+        ]}
+      >
+        <View style={[layout.column, styles.title]}>
+          <Text role="heading" variant="tabTitle">
+            {title}
+          </Text>
+          {strip}
+        </View>
+      </View>
+      <UnsavedNotice />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { borderBottomWidth: 1 },
+  title: { padding: SPACE.sheet, paddingBottom: SPACE.gutter, gap: SPACE.gutter },
+});

@@ -1,0 +1,77 @@
+import {
+  createContext,
+  type ReactNode,
+  type RefObject,
+  use,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { type ScrollViewProps, View } from 'react-native';
+import { layout, SPACE } from '../../theme/layout';
+
+/** Keeps the field being typed in clear of the number pad or the keyboard. */
+class Revealer {
+  private frame: View | null = null;
+  private target: View | null = null;
+  private offset = 0;
+
+  constructor(private readonly scrollTo: (offset: number) => void) {}
+
+  readonly scrollProps: ScrollViewProps = {
+    onScroll: (event) => (this.offset = event.nativeEvent.contentOffset.y),
+    onContentSizeChange: () => this.reveal(),
+    scrollEventThrottle: 16,
+    keyboardShouldPersistTaps: 'handled',
+  };
+
+  readonly setFrame = (frame: View | null): void => {
+    this.frame = frame;
+  };
+
+  readonly reveal = (): void => {
+    this.target?.measureInWindow((_x, top, _width, height) => {
+      this.frame?.measureInWindow((_frameX, frameTop, _frameWidth, frameHeight) => {
+        const roomAbove = top - frameTop - SPACE.gutter;
+        const hiddenBelow = top + height + SPACE.gutter - frameTop - frameHeight;
+        const shift = Math.min(roomAbove, Math.max(0, hiddenBelow));
+        if (shift !== 0) this.scrollTo(Math.max(0, this.offset + shift));
+      });
+    });
+  };
+
+  follow(target: View | null): () => void {
+    this.target = target;
+    const frame = requestAnimationFrame(this.reveal);
+    return () => {
+      cancelAnimationFrame(frame);
+      if (this.target === target) this.target = null;
+    };
+  }
+}
+
+const RevealerContext = createContext<Revealer | null>(null);
+
+interface Props {
+  scrollTo: (offset: number) => void;
+  /** Renders the scroll view or list, with these props on it. */
+  children: (scrollProps: ScrollViewProps) => ReactNode;
+}
+
+export function RevealArea({ scrollTo, children }: Props): ReactNode {
+  const [revealer] = useState(() => new Revealer(scrollTo));
+  const { setFrame, reveal, scrollProps } = revealer;
+  return (
+    <View ref={setFrame} collapsable={false} onLayout={reveal} style={layout.fill}>
+      <RevealerContext value={revealer}>{children(scrollProps)}</RevealerContext>
+    </View>
+  );
+}
+
+/** While `active`, the view given this ref is scrolled into sight. */
+export function useKeptInView(active: boolean): RefObject<View | null> {
+  const revealer = use(RevealerContext);
+  const view = useRef<View>(null);
+  useEffect(() => (active ? revealer?.follow(view.current) : undefined), [active, revealer]);
+  return view;
+}

@@ -1,0 +1,59 @@
+import type { Evidence } from '../../domain/findings/finding';
+import type { Flag } from '../../domain/findings/flags';
+import { worstOf } from '../../domain/findings/severity';
+import type { Report } from '../../domain/report/report';
+import type { SectionRole } from '../../domain/templates/template';
+import { t } from '../../i18n';
+import { SEVERITY_LOOKS } from '../findings/looks';
+import type { BadgeProps } from '../ui/Badge';
+import type { IconName } from '../ui/Icon';
+
+/** A measuring screen, with how far it has got. */
+export interface Tool {
+  screen: 'Tires' | 'Brakes' | 'Paint' | 'Diagram';
+  role: SectionRole;
+  icon: IconName;
+  badge: BadgeProps;
+}
+
+function progressBadge(done: number, total: number): BadgeProps {
+  return { tone: done > 0 ? 'primary' : 'neutral', label: t('common.countOf', { done, total }) };
+}
+
+function findingsBadge(subjects: Evidence[], label: (count: number) => string): BadgeProps | null {
+  const findings = subjects.flatMap(({ finding }) => finding ?? []);
+  const worst = worstOf(findings);
+  return worst && { ...SEVERITY_LOOKS[worst.severity], label: label(findings.length) };
+}
+
+function wheelsBadge(wheels: (Evidence & { flags: Flag[]; inspected: boolean })[]): BadgeProps {
+  const count = wheels.flatMap(({ flags }) => flags).length;
+  return (
+    findingsBadge(wheels, () => t('overview.flags', { count })) ??
+    progressBadge(wheels.filter(({ inspected }) => inspected).length, wheels.length)
+  );
+}
+
+export function toolsOf({ tires, brakes, paint, pins }: Report): Tool[] {
+  const fitted = tires.tires.filter(({ notFitted }) => !notFitted);
+  const pinLabel = (count: number): string => t('overview.pins', { count });
+  const tools: (Tool | null)[] = [
+    { screen: 'Tires', role: 'tires', icon: 'tire', badge: wheelsBadge(fitted) },
+    { screen: 'Brakes', role: 'brakes', icon: 'car-brake-alert', badge: wheelsBadge(brakes) },
+    paint && {
+      screen: 'Paint',
+      role: 'body',
+      icon: 'format-paint',
+      badge:
+        findingsBadge(paint.panels, (count) => t('overview.outliers', { count })) ??
+        progressBadge(paint.measuredCount, paint.panels.length),
+    },
+    {
+      screen: 'Diagram',
+      role: 'body',
+      icon: 'map-marker-radius-outline',
+      badge: findingsBadge(pins, pinLabel) ?? { label: pinLabel(0) },
+    },
+  ];
+  return tools.filter((tool) => tool !== null);
+}

@@ -1,0 +1,70 @@
+import { type ReactNode, use } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { Evidence } from '../../domain/findings/finding';
+import type { Subject } from '../../domain/inspection/subject';
+import { useLockedNotice } from '../../hooks/useEdit';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { useStack } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { layout, RADIUS, TARGET } from '../../theme/layout';
+import { PadProvider } from '../figures/padController';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+
+export function useOpenCamera(subject: Subject): () => void {
+  const navigation = useStack();
+  const { inspectionId, locked } = useOpenInspection();
+  const showLocked = useLockedNotice();
+  const pad = use(PadProvider);
+  const open = (): void => {
+    Keyboard.dismiss();
+    navigation.navigate('Camera', { inspectionId, subject });
+  };
+  if (locked) return showLocked;
+  return pad ? () => pad.leave(open) : open;
+}
+
+export function CameraButton({
+  evidence: { subject, title, photos },
+}: {
+  evidence: Evidence;
+}): ReactNode {
+  const colors = useColors();
+  return (
+    <Touch
+      aria-label={t('photos.photograph', { title })}
+      ground="primaryTint"
+      style={[layout.centered, styles.button]}
+      onPress={useOpenCamera(subject)}
+    >
+      <Icon name={photos.length > 0 ? 'camera' : 'camera-outline'} color="primary" />
+      {photos.length > 0 && (
+        <View style={[layout.centered, styles.count, { backgroundColor: colors.primary }]}>
+          <Text variant="metaStrong" color="on">
+            {photos.length}
+          </Text>
+        </View>
+      )}
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TARGET.result,
+    height: TARGET.result,
+    flexShrink: 1,
+    borderRadius: RADIUS.field,
+  },
+  count: {
+    position: 'absolute',
+    top: -6,
+    right: -4,
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 4,
+    borderRadius: 10,
+  },
+});

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import type { ReportPhoto } from '../../domain/photos/photo';
+import { usePhotoUri } from '../../hooks/usePhotos';
+import type { CopySize } from '../../storage/photos/paths';
+import { layout } from '../../theme/layout';
+import { Icon } from '../ui/Icon';
+
+interface Props {
+  photo: ReportPhoto;
+  size: CopySize | 'original';
+}
+
+/** Covers its parent with the photo. The parent names it for screen readers. */
+export function PhotoImage({ photo, size }: Props): ReactNode {
+  const { data: uri, isError } = usePhotoUri(photo.id, size);
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, layout.centered]}>
+      {uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
+      {isError && <Icon name="image-broken-variant" color="fail" />}
+    </View>
+  );
+}

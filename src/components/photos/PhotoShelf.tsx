@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Evidence } from '../../domain/findings/finding';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { useLibraryImport } from '../../hooks/usePhotos';
+import { t } from '../../i18n';
+import { layout, RADIUS } from '../../theme/layout';
+import { Heading } from '../ui/Heading';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
+import { useOpenCamera } from './CameraButton';
+import { Thumbnail } from './Thumbnail';
+
+function SourceTile({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Touch ground="primaryTint" style={[layout.centered, styles.tile]} onPress={onPress}>
+      <Icon name={icon} color="primary" />
+      <Text variant="metaStrong" color="primary">
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+/** All of a subject's photos, and the two ways to add one. */
+export function PhotoShelf({ evidence: { subject, photos } }: { evidence: Evidence }): ReactNode {
+  const { locked } = useOpenInspection();
+  const openCamera = useOpenCamera(subject);
+  const library = useLibraryImport(subject);
+  if (locked && photos.length === 0) return null;
+  return (
+    <View style={layout.stack}>
+      <Heading
+        flush
+        title={t('photos.heading')}
+        aside={library.isPending ? t('photos.saving') : undefined}
+      />
+      <View style={layout.wrap}>
+        {photos.map((photo) => (
+          <Thumbnail key={photo.id} photo={photo} style={styles.tile} />
+        ))}
+        {!locked && (
+          <>
+            <SourceTile
+              icon="camera-plus-outline"
+              label={t('photos.camera')}
+              onPress={openCamera}
+            />
+            <SourceTile
+              icon="image-outline"
+              label={t('photos.library')}
+              onPress={() => library.mutate()}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { minWidth: 80, minHeight: 64, borderRadius: RADIUS.photo },
+});

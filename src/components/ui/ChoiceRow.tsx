@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
+import { type Tone, toneColors } from '../../theme/tones';
+import { buzz } from '../haptics';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  /** Above the label: an icon, or a drawing in the given ink. */
+  icon?: IconName | ((ink: ColorName) => ReactNode);
+  /** Under the label. */
+  detail?: string;
+  tone?: Tone;
+}
+
+interface Props<Value> {
+  label: string;
+  choices: Choice<Value>[];
+  chosen: Value | null;
+  onChoose: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const LETTER_WIDTH = 7.7;
+
+/** Equal widths where there is room, but never so narrow that a word breaks. */
+function leastWidth(label: string): number {
+  const letters = Math.max(...label.split(' ').map((word) => word.length));
+  return Math.max(TARGET.least, letters * LETTER_WIDTH * PixelRatio.getFontScale() + 2);
+}
+
+/** Options are outlined until one is chosen; then it is solid and the rest recede. */
+export function ChoiceRow<Value extends string | number>({
+  label,
+  choices,
+  chosen,
+  onChoose,
+  style,
+}: Props<Value>): ReactNode {
+  const rest =
+    chosen === null ? ({ ground: 'surface', ink: 'text' } as const) : toneColors('neutral', false);
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
+      {choices.map(({ value, label: name, icon, detail, tone = 'primary' }) => {
+        const checked = value === chosen;
+        const { ground, ink } = checked ? toneColors(tone, true) : rest;
+        return (
+          <Touch
+            key={value}
+            role="radio"
+            aria-checked={checked}
+            ground={ground}
+            edge={chosen === null ? 'outline' : ground}
+            style={[layout.centered, styles.choice, { minWidth: leastWidth(name) }]}
+            onPress={() => {
+              buzz(tone);
+              onChoose(value);
+            }}
+          >
+            {typeof icon === 'function'
+              ? icon(ink)
+              : icon && <Icon name={icon} size={20} color={ink} />}
+            <View style={styles.name}>
+              {checked && !icon && !detail && <Icon name="check-bold" size={14} color={ink} />}
+              <Text variant="metaStrong" color={ink} centered style={layout.shrink}>
+                {name}
+              </Text>
+            </View>
+            {!!detail && (
+              <View style={styles.name}>
+                {checked && <Icon name="check-bold" size={14} color={ink} />}
+                <Text variant="item" color={ink} tabular>
+                  {detail}
+                </Text>
+              </View>
+            )}
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+  choice: {
+    flex: 1,
+    minHeight: TARGET.result,
+    paddingVertical: SPACE.tight,
+    borderRadius: RADIUS.field,
+  },
+  name: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 2,
+  },
+});

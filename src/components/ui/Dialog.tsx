@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { Button, type ButtonProps } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  detail?: string;
+  onDismiss: () => void;
+  dismissLabel?: string;
+  action?: ButtonProps;
+  /** Drawn above the navigator, so it takes its data as props, not from a screen's hooks. */
+  children?: ReactNode;
+}
+
+/** Open while it is mounted. */
+export function Dialog({
+  title,
+  detail,
+  onDismiss,
+  dismissLabel = t('common.cancel'),
+  action,
+  children,
+}: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View style={layout.fill}>
+          <Modal
+            visible
+            onDismiss={onDismiss}
+            overlayAccessibilityLabel={t('common.close')}
+            style={styles.backdrop}
+            contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+          >
+            <View role="dialog" aria-label={title} style={styles.content}>
+              <ScrollView contentContainerStyle={styles.words} keyboardShouldPersistTaps="handled">
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+                {!!detail && <Text color="muted">{detail}</Text>}
+                {children}
+              </ScrollView>
+              <View style={layout.row}>
+                <Button look="tint" grow={1} label={dismissLabel} onPress={onDismiss} />
+                {action && <Button grow={1} {...action} />}
+              </View>
+            </View>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { padding: SPACE.sheet },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    maxHeight: '100%',
+    alignSelf: 'center',
+    borderRadius: RADIUS.sheet,
+  },
+  content: { flexShrink: 1, padding: SPACE.sheet, gap: SPACE.sheet },
+  words: { gap: SPACE.gutter },
+});

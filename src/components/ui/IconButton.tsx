@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { layout, RADIUS } from '../../theme/layout';
+import { Icon, type IconName } from './Icon';
+import { Touch } from './Touch';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+  ground?: ColorName;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, color, ground, disabled }: Props): ReactNode {
+  return (
+    <Touch
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      ground={ground}
+      style={[layout.centered, styles.button, disabled && styles.disabled]}
+    >
+      <Icon name={icon} color={color} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS.field },
+  disabled: { opacity: 0.35 },
+});

@@ -1,0 +1,24 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+/** An unseen field that lets a hardware keyboard, a scanner or a paste type into our keypads. */
+export function KeyCatcher(props: TextInputProps): ReactNode {
+  const input = useRef<TextInput>(null);
+  // Tapping an on-screen key can take the focus away, and every such tap redraws this.
+  useEffect(() => input.current?.focus());
+  return (
+    <TextInput
+      ref={input}
+      showSoftInputOnFocus={false}
+      autoCorrect={false}
+      autoComplete="off"
+      caretHidden
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      style={[StyleSheet.absoluteFill, styles.unseen]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ unseen: { opacity: 0, pointerEvents: 'none' } });

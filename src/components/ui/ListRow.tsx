@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../providers/theme';
+import { layout, SPACE, TARGET } from '../../theme/layout';
+import { type Tone, TONES } from '../../theme/tones';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+interface Props {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A chevron unless given; null for none. */
+  endIcon?: IconName | null;
+  expanded?: boolean;
+  onPress: () => void;
+}
+
+export function ListRow({
+  title,
+  detail,
+  leading,
+  trailing,
+  endIcon = 'chevron-right',
+  expanded,
+  onPress,
+}: Props): ReactNode {
+  return (
+    <Touch onPress={() => onPress()} aria-expanded={expanded} style={styles.row}>
+      {leading}
+      <View style={layout.fill}>
+        <Text variant="bodyStrong">{title}</Text>
+        {!!detail && (
+          <Text variant="meta" color="muted" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      {endIcon && <Icon name={endIcon} color="muted" />}
+    </Touch>
+  );
+}
+
+/** An icon on a tinted disc, to lead a row. */
+export function IconDisc({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }): ReactNode {
+  return (
+    <View
+      style={[layout.centered, styles.disc, { backgroundColor: useColors()[TONES[tone].tint] }]}
+    >
+      <Icon name={icon} size={22} color={TONES[tone].ink} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gutter,
+    minHeight: TARGET.result,
+    paddingVertical: 10,
+  },
+  disc: { width: 44, height: 44, borderRadius: 22 },
+});

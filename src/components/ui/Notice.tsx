@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../providers/theme';
+import { RADIUS, SPACE } from '../../theme/layout';
+import { type Tone, TONES } from '../../theme/tones';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** What to do about it. */
+  detail?: string;
+  tone?: Tone;
+  children?: ReactNode;
+}
+
+export function Notice({ icon, title, detail, tone = 'primary', children }: Props): ReactNode {
+  const { tint, ink } = TONES[tone];
+  return (
+    <View
+      role={tone === 'fail' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: useColors()[tint] }]}
+    >
+      <Icon name={icon} size={20} color={ink} />
+      <View style={styles.words}>
+        <Text variant="bodyStrong" color={ink}>
+          {title}
+        </Text>
+        {!!detail && <Text variant="meta">{detail}</Text>}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 10, padding: SPACE.gutter, borderRadius: RADIUS.card },
+  words: { flex: 1, gap: 2 },
+});

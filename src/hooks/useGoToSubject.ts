@@ -1,0 +1,34 @@
+import { reportOf } from '../domain/inspection/inspection';
+import { kindOf, type Subject } from '../domain/inspection/subject';
+import { sectionHolding } from '../domain/report/subjects';
+import { useStorage } from '../providers/services';
+import { useOpenInspection } from './useInspection';
+import { useSettings } from './useSettings';
+import { useStack } from './useStack';
+
+const SCREEN_OF_KIND = {
+  tire: 'Tires',
+  brake: 'Brakes',
+  panel: 'Paint',
+  pin: 'Diagram',
+  view: 'VehicleDetails',
+  scan: 'Codes',
+} as const;
+
+/** Opens the screen where a subject is answered, at that subject. */
+export function useGoToSubject(
+  how: 'push' | 'popTo' = 'push',
+): (subject: Subject) => Promise<void> {
+  const navigation = useStack();
+  const { inspections } = useStorage();
+  const { inspectionId } = useOpenInspection();
+  const settings = useSettings();
+  return async (focus) => {
+    const kind = kindOf(focus);
+    const go: typeof navigation.push = navigation[how];
+    if (kind !== 'item') return go(SCREEN_OF_KIND[kind], { inspectionId, focus });
+    const inspection = await inspections.open(inspectionId);
+    const section = inspection && sectionHolding(reportOf(inspection, settings), focus);
+    if (section) go('Section', { inspectionId, sectionId: section.id, focus });
+  };
+}

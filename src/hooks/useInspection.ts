@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type Inspection, reportOf } from '../domain/inspection/inspection';
+import type { Report } from '../domain/report/report';
+import { requiredContext } from '../providers/requiredContext';
+import { useStorage } from '../providers/services';
+import { inspectionKey } from './queryClient';
+import { useSettings } from './useSettings';
+
+/** Provided around every screen of an inspection, once that inspection has been read. */
+export const [OpenInspectionProvider, useOpenInspection] = requiredContext<{
+  inspectionId: string;
+  locked: boolean;
+}>('inspection');
+
+/** Reads an inspection into the cache. Its data is false when there is no such inspection. */
+export function useLoadInspection(id: string): UseQueryResult<boolean> {
+  const { inspections } = useStorage();
+  return useQuery({
+    queryKey: ['inspection-load', id],
+    queryFn: async () => (await inspections.open(id)) !== null,
+  });
+}
+
+/** Null until it is loaded, and once it is deleted. */
+export function useCachedInspection<Selected>(
+  id: string,
+  select: (inspection: Inspection) => Selected,
+): Selected | null {
+  const { data } = useQuery({
+    queryKey: inspectionKey(id),
+    // Only storage writes this key: the result of a fetch could land on top of a newer edit.
+    queryFn: skipToken,
+    select: (inspection: Inspection | null) => inspection && select(inspection),
+    // Screens under the top one catch up when they return, so a tap never pays for them.
+    subscribed: useIsFocused(),
+  });
+  return data ?? null;
+}
+
+/** Parts of the result that did not change keep their identity, so memoised rows stay put. */
+export function useInspection<Selected>(select: (inspection: Inspection) => Selected): Selected {
+  return useCachedInspection(useOpenInspection().inspectionId, select) as Selected;
+}
+
+/** Select only what the component shows: it redraws when that changes. */
+export function useReport<Selected>(select: (report: Report) => Selected): Selected {
+  const settings = useSettings();
+  return useInspection((inspection) => select(reportOf(inspection, settings)));
+}
+
+/** Null for a draft. */
+export function useSignedAt(): string | null {
+  return useInspection((inspection) =>
+    inspection.status === 'signed' ? inspection.record.signedAt : null,
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import type { Template } from '../domain/templates/template';
+import { t } from '../i18n';
+import { useStorage } from '../providers/services';
+import { deleteInspection } from '../storage/inspections/deleteInspection';
+import { type Listed, listInspections, PAGE_SIZE } from '../storage/inspections/listing';
+import { startInspection } from '../storage/inspections/startInspection';
+import { useFailureToast } from './useFailureToast';
+import { useSettings } from './useSettings';
+
+const LIST_KEY = ['inspections'];
+
+/** Read again each time the list comes back into view. */
+export function useInspectionList(search: string): UseInfiniteQueryResult<Listed[]> {
+  const { database, queue } = useStorage();
+  return useInfiniteQuery({
+    queryKey: [...LIST_KEY, search],
+    queryFn: ({ pageParam }) =>
+      queue.drain().then(() => listInspections(database.query, search, pageParam)),
+    initialPageParam: 0,
+    getNextPageParam: (last, pages) => (last.length === PAGE_SIZE ? pages.length : null),
+    select: ({ pages }) => pages.flat(),
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+    enabled: useIsFocused(),
+  });
+}
+
+export function useStartInspection(): UseMutationResult<string, unknown, Template> {
+  const storage = useStorage();
+  const settings = useSettings();
+  return useMutation({
+    mutationFn: (template) => startInspection(storage, template, settings),
+    onError: useFailureToast(t('inspections.startFailed')),
+  });
+}
+
+export function useDeleteInspection(): UseMutationResult<void, unknown, string> {
+  const storage = useStorage();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (id) => deleteInspection(storage, id),
+    onSuccess: () => client.invalidateQueries({ queryKey: LIST_KEY }),
+    onError: useFailureToast(t('inspections.deleteFailed')),
+  });
+}

@@ -1,0 +1,68 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { Subject } from '../domain/inspection/subject';
+import { t } from '../i18n';
+import { useServices, useStorage } from '../providers/services';
+import { importPhoto } from '../storage/photos/addPhoto';
+import type { CopySize } from '../storage/photos/paths';
+import { useFailureToast } from './useFailureToast';
+import { useOpenInspection } from './useInspection';
+
+/** Fails when the photo's file is missing. */
+export function usePhotoUri(photoId: string, size: CopySize | 'original'): UseQueryResult<string> {
+  const { photoFiles, services } = useStorage();
+  const { inspectionId } = useOpenInspection();
+  return useQuery({
+    queryKey: ['photo', inspectionId, photoId, size],
+    async queryFn() {
+      const path =
+        size === 'original'
+          ? photoFiles.original(inspectionId, photoId)
+          : await photoFiles.copy(inspectionId, photoId, size);
+      if ((await services.files.size(path)) === null) throw new Error(t('photos.missing'));
+      return services.files.uri(path);
+    },
+  });
+}
+
+/** One bad file among those picked is reported, and the others are still filed. */
+export function useLibraryImport(subject: Subject): UseMutationResult<void, unknown, void> {
+  const storage = useStorage();
+  const { photoLibrary } = useServices();
+  const { inspectionId } = useOpenInspection();
+  const showFailure = useFailureToast(t('photos.failed'));
+  return useMutation({
+    async mutationFn() {
+      const target = { inspectionId, subject };
+      storage.preferences.setState({ pickingFor: target });
+      const picked = await photoLibrary
+        .pick()
+        .finally(() => storage.preferences.setState({ pickingFor: null }));
+      await Promise.all(
+        picked.map((photo) => importPhoto(storage, target, photo).catch(showFailure)),
+      );
+    },
+    onError: showFailure,
+  });
+}
+
+/** Files the photos that were picked while Android had the app killed. */
+export function useRecoverPickedPhotos(): void {
+  const storage = useStorage();
+  const { photoLibrary } = useServices();
+  const showFailure = useFailureToast(t('photos.failed'));
+  useEffect(() => {
+    const target = storage.preferences.getState().pickingFor;
+    if (!target) return;
+    storage.preferences.setState({ pickingFor: null });
+    photoLibrary
+      .recoverPicked()
+      .then((picked) => Promise.all(picked.map((photo) => importPhoto(storage, target, photo))))
+      .catch(showFailure);
+  }, [storage, photoLibrary, showFailure]);
+}

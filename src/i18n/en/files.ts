@@ -1,0 +1,4 @@
+export const files = {
+  shareFull: 'Share full report',
+  failed: 'The file was not made',
+};

@@ -1,0 +1,35 @@
+import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { type Colors, darkColors } from './colors';
+import { FONTS } from './typography';
+
+export function paperTheme(colors: Colors): MD3Theme {
+  const base = colors === darkColors ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: FONTS.regular } }),
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      surface: colors.surface,
+      onSurface: colors.text,
+      inverseSurface: colors.text,
+      backdrop: colors.scrim,
+    },
+  };
+}
+
+export function navigationTheme(colors: Colors): Theme {
+  const base = colors === darkColors ? DarkTheme : DefaultTheme;
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      background: colors.bg,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.line,
+    },
+  };
+}
