@@ -1,0 +1,24 @@
+import type { Inspection } from '../domain/inspection/inspection';
+import type { Report } from '../domain/report/report';
+import type { Printer } from '../services/printer';
+import type { DamagedPhoto } from '../storage/photos/photoFiles';
+import type { Storage } from '../storage/storage';
+
+/** What each of the four exports is given. */
+export interface ExportJob {
+  storage: Storage;
+  printer: Printer;
+  inspection: Inspection;
+  report: Report;
+  /** Where to write, without the extension. Its folder is removed if the export fails. */
+  basePath: string;
+  /** Call it between steps, with 0 to 1. It lets the screen draw, and throws once cancelled. */
+  progress(fraction: number): Promise<void>;
+}
+
+export interface ExportResult {
+  /** One file, or several for a ZIP that had to be split. */
+  paths: string[];
+  pages?: number;
+  damaged: DamagedPhoto[];
+}

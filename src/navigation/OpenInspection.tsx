@@ -1,0 +1,47 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactNode, useMemo } from 'react';
+import { Screen } from '../components/frame/Screen';
+import { Button } from '../components/ui/Button';
+import { Busy, EmptyState } from '../components/ui/EmptyState';
+import {
+  OpenInspectionProvider,
+  useCachedInspection,
+  useLoadInspection,
+} from '../hooks/useInspection';
+import { useStack } from '../hooks/useStack';
+import { t } from '../i18n';
+import { describeError } from '../i18n/describeError';
+
+interface Props {
+  inspectionId: string;
+  children: ReactNode;
+}
+
+/** Wraps every screen of an inspection, which can then count on it being in the cache. */
+export function OpenInspection({ inspectionId, children }: Props): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const navigation = useStack();
+  const { isPending, error } = useLoadInspection(inspectionId);
+  const status = useCachedInspection(inspectionId, (inspection) => inspection.status);
+  const open = useMemo(
+    () => ({ inspectionId, locked: status === 'signed' }),
+    [inspectionId, status],
+  );
+
+  if (status) return <OpenInspectionProvider value={open}>{children}</OpenInspectionProvider>;
+  return (
+    <Screen title={t('common.inspection')}>
+      {isPending ? (
+        <Busy />
+      ) : (
+        <EmptyState
+          icon="file-alert-outline"
+          title={t('common.inspectionFailed')}
+          detail={error ? describeError(error) : t('common.inspectionGone')}
+        >
+          <Button label={t('common.crashAction')} onPress={navigation.popToTop} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

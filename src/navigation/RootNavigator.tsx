@@ -1,0 +1,61 @@
+import { NavigationContainer, type ParamListBase } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
+import { useRecoverPickedPhotos } from '../hooks/usePhotos';
+import type { ScreenProps, StackParams } from '../hooks/useStack';
+import { useStorage } from '../providers/services';
+import { useColors } from '../providers/theme';
+import { TemplatePickerScreen } from '../screens/start/TemplatePickerScreen';
+import { navigationTheme } from '../theme/libraryThemes';
+import { type InInspection, inspectionScreens } from './inspectionScreens';
+import { MainTabs } from './MainTabs';
+import { OpenInspection } from './OpenInspection';
+import { openScreensOf, resumedState } from './resume';
+
+declare global {
+  interface StackRoutes {
+    Tabs: undefined;
+    TemplatePicker: undefined;
+  }
+}
+
+const Stack = createNativeStackNavigator<ParamListBase>();
+
+function stackScreens(screens: {
+  [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>>;
+}): ReactNode {
+  return Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component as ComponentType} />
+  ));
+}
+
+export function RootNavigator(): ReactNode {
+  const { preferences } = useStorage();
+  const colors = useColors();
+  const theme = useMemo(() => navigationTheme(colors), [colors]);
+  const [initialState] = useState(() => resumedState(preferences.getState().openScreens));
+  useRecoverPickedPhotos();
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      initialState={initialState}
+      onStateChange={(state) => preferences.setState({ openScreens: openScreensOf(state) })}
+    >
+      {/* Every screen is a card: a native modal would cover dialogs and notices. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+        {stackScreens({ Tabs: MainTabs, TemplatePicker: TemplatePickerScreen })}
+        <Stack.Group
+          screenLayout={({ route, children }) => (
+            <OpenInspection inspectionId={(route.params as InInspection).inspectionId}>
+              {children}
+            </OpenInspection>
+          )}
+        >
+          {stackScreens(inspectionScreens)}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

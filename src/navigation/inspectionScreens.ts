@@ -1,0 +1,61 @@
+import type { Subject } from '../domain/inspection/subject';
+import { ExportsScreen } from '../screens/exports/ExportsScreen';
+import { FinishScreen } from '../screens/finish/FinishScreen';
+import { OverviewScreen } from '../screens/overview/OverviewScreen';
+import { CameraScreen } from '../screens/photos/CameraScreen';
+import { MovePhotoScreen } from '../screens/photos/MovePhotoScreen';
+import { PhotoScreen } from '../screens/photos/PhotoScreen';
+import { FindItemScreen } from '../screens/section/FindItemScreen';
+import { SectionScreen } from '../screens/section/SectionScreen';
+import { VehicleDetailsScreen } from '../screens/vehicle/VehicleDetailsScreen';
+import { VinScreen } from '../screens/vin/VinScreen';
+
+export interface InInspection {
+  inspectionId: string;
+}
+
+interface AtSubject extends InInspection {
+  /** The subject to start at. */
+  focus?: Subject;
+  /** The subject whose sheet is up. As a parameter, it is up again after a restart. */
+  sheet?: Subject;
+}
+
+interface AtPhoto extends InInspection {
+  photoId: string;
+}
+
+declare global {
+  interface StackRoutes {
+    Vin: InInspection;
+    Overview: InInspection;
+    VehicleDetails: AtSubject;
+    Section: AtSubject & { sectionId: string };
+    FindItem: InInspection;
+    Tires: AtSubject;
+    Brakes: AtSubject;
+    Paint: AtSubject;
+    Diagram: AtSubject;
+    Codes: AtSubject;
+    Recalls: AtSubject;
+    Camera: InInspection & { subject: Subject };
+    Photo: AtPhoto;
+    Markup: AtPhoto;
+    MovePhoto: AtPhoto;
+    Finish: InInspection;
+    Exports: InInspection;
+  }
+}
+
+export const inspectionScreens = {
+  Vin: VinScreen,
+  Overview: OverviewScreen,
+  VehicleDetails: VehicleDetailsScreen,
+  Section: SectionScreen,
+  FindItem: FindItemScreen,
+  Camera: CameraScreen,
+  Photo: PhotoScreen,
+  MovePhoto: MovePhotoScreen,
+  Finish: FinishScreen,
+  Exports: ExportsScreen,
+};

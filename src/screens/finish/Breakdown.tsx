@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FindingCounts } from '../../components/findings/FindingCounts';
+import { ScoreRing } from '../../components/findings/ScoreRing';
+import { RowCard } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { Text } from '../../components/ui/Text';
+import type { Report } from '../../domain/report/report';
+import { formatNumber, formatPoints, formatScore } from '../../domain/text/numbers';
+import { useGoToSubject } from '../../hooks/useGoToSubject';
+import { t } from '../../i18n';
+import { layout, SPACE } from '../../theme/layout';
+
+function sumText({ score, pointsOff }: Report): string {
+  if (score === null) return t('finish.nothingRecorded');
+  return t(pointsOff > 100 ? 'finish.sumFloored' : 'finish.sum', {
+    points: formatNumber(pointsOff),
+    score: formatScore(score),
+  });
+}
+
+export function Breakdown({ report }: { report: Report }): ReactNode {
+  const goToSubject = useGoToSubject();
+  const lines = [...report.breakdown].sort((a, b) => b.points - a.points);
+  return (
+    <RowCard role="group" aria-label={t('finish.breakdown')}>
+      <View style={[layout.row, styles.total]}>
+        <ScoreRing large score={report.score} />
+        <View style={[layout.fill, styles.sum]}>
+          <Text variant="item">{sumText(report)}</Text>
+          <Text variant="meta" color="muted">
+            {t('findings.inspectedOf', report.coverage)}
+          </Text>
+          <FindingCounts />
+        </View>
+      </View>
+      {lines.map(({ id, title, penalties, weight, points }) => {
+        const first = report.findings.find((finding) => finding.sectionId === id);
+        return (
+          first && (
+            <ListRow
+              key={id}
+              title={title}
+              onPress={() => goToSubject(first.subject)}
+              trailing={
+                <>
+                  <Text variant="meta" color="muted" tabular>
+                    {formatNumber(penalties)} × {formatNumber(weight)}
+                  </Text>
+                  <Text variant="bodyStrong" tabular style={styles.points}>
+                    {formatPoints(points)}
+                  </Text>
+                </>
+              }
+            />
+          )
+        );
+      })}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { gap: SPACE.gutter, paddingVertical: SPACE.gutter },
+  sum: { gap: SPACE.tight },
+  points: { minWidth: 44, textAlign: 'right' },
+});

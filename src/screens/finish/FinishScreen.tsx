@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { BottomBar } from '../../components/frame/BottomBar';
+import { Screen } from '../../components/frame/Screen';
+import { ScrollBody } from '../../components/frame/ScrollBody';
+import { Button } from '../../components/ui/Button';
+import { useReport, useSignedAt } from '../../hooks/useInspection';
+import type { ScreenProps } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { Breakdown } from './Breakdown';
+import { SignatureCard, SignedCard } from './SignatureCard';
+import { SignBar } from './SignBar';
+import { StillOpen } from './StillOpen';
+import { Verdict } from './Verdict';
+
+export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): ReactNode {
+  const report = useReport((whole) => whole);
+  const signedAt = useSignedAt();
+  const exportsBar = (
+    <BottomBar>
+      <Button
+        grow={1}
+        icon="export-variant"
+        label={t('overview.exports')}
+        onPress={() => navigation.navigate('Exports', route.params)}
+      />
+    </BottomBar>
+  );
+  return (
+    <Screen
+      title={t(signedAt ? 'overview.signoff' : 'finish.title')}
+      subtitle={report.vehicle.title}
+      footer={<SignBar report={report} onceSigned={exportsBar} />}
+    >
+      <ScrollBody>
+        <Breakdown report={report} />
+        {!signedAt && <StillOpen report={report} />}
+        <Verdict {...report.signoff} />
+        {signedAt ? (
+          <SignedCard report={report} signedAt={signedAt} />
+        ) : (
+          <SignatureCard report={report} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

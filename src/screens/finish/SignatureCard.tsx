@@ -1,0 +1,110 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Heading } from '../../components/ui/Heading';
+import { Icon } from '../../components/ui/Icon';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import { patchEntry } from '../../domain/inspection/edits';
+import type { Report } from '../../domain/report/report';
+import { FEWEST_REASON_WORDS } from '../../domain/signing/signoff';
+import { formatDateTime } from '../../domain/text/dates';
+import { countWords, dotted } from '../../domain/text/phrases';
+import { useEdit } from '../../hooks/useEdit';
+import { useInspection } from '../../hooks/useInspection';
+import { useChangeSettings } from '../../hooks/useSettings';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { SignaturePad } from './SignaturePad';
+
+function Signer({ name, credentials }: Report['inspector']): ReactNode {
+  return (
+    <Text variant="meta" color="muted">
+      {dotted(name, credentials)}
+    </Text>
+  );
+}
+
+export function SignatureCard({ report: { signoff, inspector } }: { report: Report }): ReactNode {
+  const colors = useColors();
+  const edit = useEdit();
+  const changeSettings = useChangeSettings();
+  const [asksForName] = useState(inspector.name === '');
+  const wordsMissing = FEWEST_REASON_WORDS - countWords(signoff.reason);
+
+  if (wordsMissing > 0) {
+    return (
+      <View
+        role="group"
+        aria-label={t('finish.signaturePad')}
+        aria-disabled
+        style={[layout.row, layout.centered, styles.shut, { borderColor: colors.outline }]}
+      >
+        <Icon name="draw" size={20} color="muted" />
+        <Text variant="bodyStrong" color="muted" style={layout.shrink}>
+          {t('finish.wordsMissing', { count: wordsMissing })}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <>
+      <Card>
+        {asksForName && (
+          <TextField
+            label={t('finish.inspectorName')}
+            autoCapitalize="words"
+            value={inspector.name}
+            onChangeText={(inspectorName) => changeSettings({ inspectorName })}
+          />
+        )}
+        <View style={layout.spread}>
+          <Heading flush title={t('finish.signature')} />
+          <Button
+            compact
+            look="plain"
+            label={t('finish.clear')}
+            disabled={signoff.signature === ''}
+            onPress={() => edit(patchEntry('signoff', { signature: '' }))}
+          />
+        </View>
+        <SignaturePad
+          signature={signoff.signature}
+          onStroke={(path) =>
+            edit(patchEntry('signoff', ({ signature }) => ({ signature: signature + path })))
+          }
+        />
+        <Signer {...inspector} />
+      </Card>
+      <Notice icon="lock-outline" title={t('finish.lockTitle')} detail={t('finish.lockDetail')} />
+    </>
+  );
+}
+
+export function SignedCard({ report, signedAt }: { report: Report; signedAt: string }): ReactNode {
+  const fingerprint = useInspection(
+    (inspection) => inspection.status === 'signed' && inspection.fingerprint,
+  );
+  return (
+    <>
+      <Card>
+        <Heading flush title={t('finish.signature')} />
+        <SignaturePad signature={report.signoff.signature} />
+        <Signer {...report.inspector} />
+      </Card>
+      <Notice icon="lock-outline" title={t('finish.signedTitle')} detail={formatDateTime(signedAt)}>
+        <Text variant="metaStrong">{t('finish.fingerprint')}</Text>
+        <Text variant="meta" tabular selectable>
+          {fingerprint}
+        </Text>
+      </Notice>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shut: { padding: SPACE.sheet, borderWidth: 1, borderStyle: 'dashed', borderRadius: RADIUS.card },
+});

@@ -1,0 +1,117 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RowCard } from '../../components/ui/Card';
+import { Heading } from '../../components/ui/Heading';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { gapsBySection } from '../../domain/report/gaps';
+import type { Report } from '../../domain/report/report';
+import { coverPhoto } from '../../domain/report/subjects';
+import { dotted } from '../../domain/text/phrases';
+import { useGoToSubject } from '../../hooks/useGoToSubject';
+import { useStack } from '../../hooks/useStack';
+import { t } from '../../i18n';
+
+interface Link {
+  title: string;
+  detail: string;
+  onPress: () => void;
+}
+
+function LinkGroup({
+  icon,
+  title,
+  links,
+}: {
+  icon: IconName;
+  title: string;
+  links: Link[];
+}): ReactNode {
+  const [expanded, setExpanded] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={title}
+        leading={<Icon name={icon} color="muted" />}
+        endIcon={expanded ? 'chevron-up' : 'chevron-down'}
+        expanded={expanded}
+        onPress={() => setExpanded(!expanded)}
+      />
+      {expanded && (
+        <View style={styles.links}>
+          {links.map((link, index) => (
+            <ListRow key={index} {...link} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+export function StillOpen({ report }: { report: Report }): ReactNode {
+  const navigation = useStack();
+  const goToSubject = useGoToSubject();
+  const { inspectionId } = report;
+  const gaps = gapsBySection(report).flatMap((section) =>
+    section.gaps.map(({ subject, title, reason }) => ({
+      title,
+      detail: dotted(section.sectionTitle, reason),
+      onPress: () => goToSubject(subject),
+    })),
+  );
+  const unphotographed = report.findings
+    .filter(({ photos }) => photos.length === 0)
+    .map(({ subject, title, sectionTitle }) => ({
+      title,
+      detail: sectionTitle,
+      onPress: () => navigation.navigate('Camera', { inspectionId, subject }),
+    }));
+  const link = (icon: IconName, title: string, onPress: () => void): ReactNode => (
+    <ListRow
+      key={title}
+      title={title}
+      leading={<Icon name={icon} color="muted" />}
+      onPress={onPress}
+    />
+  );
+
+  const rows = [
+    gaps.length > 0 && (
+      <LinkGroup
+        key="gaps"
+        icon="eye-off-outline"
+        title={t('finish.notInspected', { count: gaps.length })}
+        links={gaps}
+      />
+    ),
+    unphotographed.length > 0 && (
+      <LinkGroup
+        key="photos"
+        icon="camera-off-outline"
+        title={t('finish.noPhoto', { count: unphotographed.length })}
+        links={unphotographed}
+      />
+    ),
+    report.scan.state === 'notRecorded' &&
+      link('engine-outline', t('finish.noScan'), () => goToSubject('scan')),
+    report.vehicle.odometer === null &&
+      link('counter', t('finish.noOdometer'), () =>
+        navigation.navigate('VehicleDetails', { inspectionId }),
+      ),
+    !coverPhoto(report) &&
+      link('image-outline', t('finish.noCover'), () => goToSubject('view:front-left')),
+  ].filter(Boolean);
+
+  if (rows.length === 0) return <Notice icon="check-all" title={t('finish.nothingOpen')} />;
+  return (
+    <>
+      <Heading title={t('finish.stillOpen')} aside={t('finish.notBlocking')} />
+      <RowCard role="group" aria-label={t('finish.stillOpen')}>
+        {rows}
+      </RowCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ links: { paddingLeft: 36 } });

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { recommendationBadge, safetyBadge, statusBadge } from '../../components/findings/looks';
+import { ScoreRing } from '../../components/findings/ScoreRing';
+import { Badge } from '../../components/ui/Badge';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Text } from '../../components/ui/Text';
+import type { Summary } from '../../domain/report/summary';
+import { formatTime } from '../../domain/text/dates';
+import { dotted } from '../../domain/text/phrases';
+import { t } from '../../i18n';
+import { layout } from '../../theme/layout';
+
+interface Props {
+  summary: Summary;
+  createdAt: string;
+  signed: boolean;
+}
+
+export function InspectionCard({ summary, createdAt, signed }: Props): ReactNode {
+  const progress = { done: summary.coverage.inspected, total: summary.coverage.total };
+  return (
+    <>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text variant="item" numberOfLines={2}>
+            {summary.title}
+          </Text>
+          <Text variant="meta" color="muted" tabular numberOfLines={1}>
+            {summary.vin || t('inspections.noVin')}
+          </Text>
+          <Text variant="meta" color="muted" numberOfLines={1}>
+            {dotted(summary.clientName || summary.templateName, formatTime(createdAt))}
+          </Text>
+        </View>
+        <ScoreRing score={summary.score} />
+      </View>
+      <View style={layout.wrap}>
+        <Badge {...statusBadge(signed)} />
+        {signed && summary.recommendation && (
+          <Badge {...recommendationBadge(summary.recommendation)} />
+        )}
+        {summary.safetyCount > 0 && <Badge {...safetyBadge(summary.safetyCount)} />}
+        <View style={layout.fill}>{!signed && <ProgressBar {...progress} />}</View>
+        <Text variant="meta" color="muted" tabular>
+          {t('common.countOf', progress)}
+        </Text>
+      </View>
+    </>
+  );
+}

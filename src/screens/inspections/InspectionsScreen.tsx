@@ -1,0 +1,122 @@
+import dayjs from 'dayjs';
+import { type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { TabScreen } from '../../components/frame/TabScreen';
+import { CarDrawing } from '../../components/inspections/CarDrawing';
+import { Button } from '../../components/ui/Button';
+import { Busy, EmptyState } from '../../components/ui/EmptyState';
+import { FAB_CLEARANCE, Fab } from '../../components/ui/Fab';
+import { Heading } from '../../components/ui/Heading';
+import { SearchField } from '../../components/ui/SearchField';
+import { wallClock } from '../../domain/text/dates';
+import { useInspectionList } from '../../hooks/useInspections';
+import { useStack } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { describeError } from '../../i18n/describeError';
+import { useServices } from '../../providers/services';
+import type { Listed } from '../../storage/inspections/listing';
+import { layout } from '../../theme/layout';
+import { InspectionRow } from './InspectionRow';
+
+function dayName({ createdAt }: Listed, now: Date): string {
+  const day = wallClock(createdAt);
+  if (day.isSame(now, 'day')) return t('inspections.today');
+  if (day.isSame(dayjs(now).subtract(1, 'day'), 'day')) return t('inspections.yesterday');
+  return day.format(day.isSame(now, 'year') ? 'dddd, MMMM D' : 'MMMM D, YYYY');
+}
+
+function ListByDay({
+  rows,
+  onEndReached,
+}: {
+  rows: Listed[];
+  onEndReached: () => void;
+}): ReactNode {
+  const now = useServices().clock.now();
+  return (
+    <FlatList
+      data={rows}
+      initialNumToRender={6}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[layout.page, styles.list]}
+      onEndReached={onEndReached}
+      renderItem={({ item, index }) => {
+        const day = dayName(item, now);
+        const above = rows[index - 1];
+        return (
+          <View style={layout.stack}>
+            {(!above || dayName(above, now) !== day) && <Heading title={day} />}
+            <InspectionRow listed={item} />
+          </View>
+        );
+      }}
+    />
+  );
+}
+
+export function InspectionsScreen(): ReactNode {
+  const navigation = useStack();
+  const [search, setSearch] = useState('');
+  const {
+    data: rows,
+    error,
+    refetch,
+    fetchNextPage,
+    isPlaceholderData,
+  } = useInspectionList(search);
+  const start = (): void => navigation.navigate('TemplatePicker');
+  const firstRun = search === '' && !isPlaceholderData && !rows?.length;
+
+  const body = (): ReactNode => {
+    if (error) {
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('inspections.listFailed')}
+          detail={describeError(error)}
+        >
+          <Button label={t('common.retry')} onPress={refetch} />
+        </EmptyState>
+      );
+    }
+    if (!rows) return <Busy />;
+    if (firstRun) {
+      return (
+        <EmptyState
+          drawing={<CarDrawing />}
+          title={t('inspections.emptyTitle')}
+          detail={t('inspections.emptyDetail')}
+        >
+          <Button icon="plus" label={t('inspections.newInspection')} onPress={start} />
+        </EmptyState>
+      );
+    }
+    if (rows.length === 0)
+      return (
+        <EmptyState
+          icon="magnify"
+          title={t('inspections.noMatchTitle')}
+          detail={t('inspections.noMatchDetail')}
+        />
+      );
+    return <ListByDay rows={rows} onEndReached={() => fetchNextPage({ cancelRefetch: false })} />;
+  };
+
+  return (
+    <TabScreen
+      title={t('common.tabs.Inspections')}
+      strip={
+        !firstRun && (
+          <SearchField label={t('inspections.search')} value={search} onChangeText={setSearch} />
+        )
+      }
+    >
+      {body()}
+      {!firstRun && <Fab label={t('inspections.new')} onPress={start} />}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingBottom: FAB_CLEARANCE } });

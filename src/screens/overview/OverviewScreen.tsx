@@ -1,0 +1,138 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BottomBar } from '../../components/frame/BottomBar';
+import { Screen } from '../../components/frame/Screen';
+import { ScrollBody } from '../../components/frame/ScrollBody';
+import { DeleteInspectionDialog } from '../../components/inspections/DeleteInspectionDialog';
+import { toolsOf } from '../../components/inspections/tools';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { OverflowMenu } from '../../components/ui/OverflowMenu';
+import { nextGap } from '../../domain/report/gaps';
+import { formatDateTime } from '../../domain/text/dates';
+import { dotted } from '../../domain/text/phrases';
+import { odometerText } from '../../domain/vehicle/describeVehicle';
+import { useGoToSubject } from '../../hooks/useGoToSubject';
+import { useReport, useSignedAt } from '../../hooks/useInspection';
+import { useDeleteInspection } from '../../hooks/useInspections';
+import type { ScreenProps } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { SPACE } from '../../theme/layout';
+import { ScoreCard } from './ScoreCard';
+import { SectionList } from './SectionList';
+import { ToolTile } from './ToolTile';
+
+export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): ReactNode {
+  const { inspectionId } = route.params;
+  const { vehicle, next, tools } = useReport((report) => ({
+    vehicle: report.vehicle,
+    next: nextGap(report),
+    tools: toolsOf(report),
+  }));
+  const signedAt = useSignedAt();
+  const goToSubject = useGoToSubject();
+  const deletion = useDeleteInspection();
+  const [deleting, setDeleting] = useState(false);
+  const opens = (screen: 'FindItem' | 'VehicleDetails' | 'Exports' | 'Finish') => (): void =>
+    navigation.navigate(screen, { inspectionId });
+
+  const actions = signedAt ? (
+    <>
+      <Button
+        look="tint"
+        grow={1}
+        icon="draw"
+        label={t('overview.signoff')}
+        onPress={opens('Finish')}
+      />
+      <Button
+        grow={3}
+        icon="export-variant"
+        label={t('overview.exports')}
+        onPress={opens('Exports')}
+      />
+    </>
+  ) : (
+    <>
+      <Button
+        look={next ? 'tint' : 'solid'}
+        grow={1}
+        icon="flag-checkered"
+        label={t('overview.finish')}
+        onPress={opens('Finish')}
+      />
+      {next && (
+        <Button
+          grow={4}
+          trailingIcon="arrow-right"
+          label={t('overview.continueTo', { section: next.sectionTitle })}
+          onPress={() => goToSubject(next.subject)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={vehicle.title}
+      subtitle={dotted(vehicle.vin, odometerText(vehicle))}
+      footer={<BottomBar>{actions}</BottomBar>}
+      action={
+        <OverflowMenu
+          title={vehicle.title}
+          options={[
+            { icon: 'magnify', label: t('section.find'), onPress: opens('FindItem') },
+            {
+              icon: 'card-text-outline',
+              label: t('vehicle.details'),
+              onPress: opens('VehicleDetails'),
+            },
+            {
+              icon: 'export-variant',
+              label: t(signedAt ? 'overview.exports' : 'overview.draftExports'),
+              onPress: opens('Exports'),
+            },
+            {
+              icon: 'trash-can-outline',
+              tone: 'fail',
+              label: t('overview.deleteInspection'),
+              onPress: () => setDeleting(true),
+            },
+          ]}
+        />
+      }
+    >
+      <ScrollBody>
+        {signedAt && (
+          <Notice
+            icon="lock-outline"
+            title={t('common.signedOn', { date: formatDateTime(signedAt) })}
+            detail={t('common.lockedDetail')}
+          />
+        )}
+        <ScoreCard />
+        <View role="group" aria-label={t('overview.toolsLabel')} style={styles.tiles}>
+          {tools.map((tool) => (
+            <ToolTile key={tool.screen} {...tool} />
+          ))}
+        </View>
+        <SectionList />
+      </ScrollBody>
+      {deleting && (
+        <DeleteInspectionDialog
+          title={vehicle.title}
+          signed={signedAt !== null}
+          onClose={() => setDeleting(false)}
+          onDelete={() => {
+            navigation.popToTop();
+            deletion.mutate(inspectionId);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+});

@@ -1,0 +1,158 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { FigureBox } from '../../components/figures/FigureBox';
+import { usePad } from '../../components/figures/padController';
+import { OUTCOME_LOOKS } from '../../components/findings/looks';
+import { type Choice, ChoiceRow } from '../../components/ui/ChoiceRow';
+import type { IconName } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import { gradeFigure } from '../../domain/figures/grade';
+import { entryOrBlank } from '../../domain/inspection/entries';
+import { canPass, chooseResult, patchAnswer, recordFluid } from '../../domain/items/answers';
+import { FLUID_CONDITIONS, FLUID_LEVELS, type FluidState } from '../../domain/items/fluids';
+import { type Result, RESULTS } from '../../domain/items/itemEntry';
+import type { ReportItem } from '../../domain/items/reportItem';
+import { formatNumber } from '../../domain/text/numbers';
+import { useEdit } from '../../hooks/useEdit';
+import { t } from '../../i18n';
+import { layout, SPACE } from '../../theme/layout';
+import type { Tone } from '../../theme/tones';
+import { figureId, figureLabel, readingNames } from './itemFigures';
+
+interface Props {
+  item: ReportItem;
+  style?: StyleProp<ViewStyle>;
+}
+
+const RESTING_ICONS: Record<Result, IconName> = {
+  pass: 'check',
+  advisory: 'alert-outline',
+  fail: 'close',
+  na: 'minus',
+};
+
+export function ResultButtons({ item, style }: Props): ReactNode {
+  const edit = useEdit();
+  const pad = usePad();
+  const { definition, outcome } = item;
+  const answer = (result: Result): void => {
+    let needsFigure = false;
+    edit((draft) => {
+      // Read from the draft: leaving the pad may just have saved the figure.
+      const saved = entryOrBlank(draft.entries, `item:${definition.id}`);
+      needsFigure =
+        result === 'pass' && definition.kind === 'measure' && !canPass(definition, saved);
+      return chooseResult(definition, result)(draft);
+    });
+    if (needsFigure) pad.open(figureId(item, 0));
+  };
+  return (
+    <ChoiceRow
+      label={t('section.resultOf', { title: item.title })}
+      chosen={RESULTS.find((result) => result === outcome) ?? null}
+      onChoose={(result) => pad.leave(() => answer(result))}
+      style={style}
+      choices={RESULTS.map((value) => ({
+        value,
+        label: t(`findings.outcome.${value}`),
+        tone: OUTCOME_LOOKS[value].tone,
+        icon: value === outcome ? OUTCOME_LOOKS[value].icon : RESTING_ICONS[value],
+      }))}
+    />
+  );
+}
+
+type FluidWord = NonNullable<FluidState[keyof FluidState]>;
+
+const FLUID_TONES: Record<FluidWord, Tone> = {
+  low: 'advisory',
+  ok: 'pass',
+  high: 'advisory',
+  clean: 'pass',
+  dark: 'advisory',
+  contaminated: 'fail',
+  notChecked: 'neutral',
+};
+
+function fluidChoice<Word extends FluidWord>(value: Word): Choice<Word> {
+  const word: FluidWord = value;
+  return { value, label: t(`section.fluid.${word}`), tone: FLUID_TONES[word] };
+}
+
+export function FluidButtons({ item: { title, definition, answer } }: Props): ReactNode {
+  const edit = useEdit();
+  const pad = usePad();
+  const record = (state: Partial<FluidState>): boolean =>
+    pad.leave(() => edit(recordFluid(definition, state)));
+  return (
+    <View style={styles.fluid}>
+      <ChoiceRow
+        label={t('section.levelOf', { title })}
+        choices={FLUID_LEVELS.map(fluidChoice)}
+        chosen={answer.level}
+        onChoose={(level) => record({ level })}
+      />
+      <ChoiceRow
+        label={t('section.conditionOf', { title })}
+        choices={FLUID_CONDITIONS.map(fluidChoice)}
+        chosen={answer.condition}
+        onChoose={(condition) => record({ condition })}
+      />
+    </View>
+  );
+}
+
+export function TextAnswer({ item }: Props): ReactNode {
+  const edit = useEdit();
+  return (
+    <TextField
+      key={item.subject}
+      label={item.title}
+      hideLabel
+      placeholder={t('section.textPlaceholder')}
+      autoCorrect={false}
+      value={item.answer.text}
+      onChangeText={(text) => edit(patchAnswer(item.definition, { text }))}
+    />
+  );
+}
+
+export function ItemFigure({ item, index = 0, style }: Props & { index?: number }): ReactNode {
+  const { definition, answer } = item;
+  const value = answer.figures[index] ?? null;
+  const isMeasure = definition.kind === 'measure';
+  const grade = isMeasure && value !== null ? gradeFigure(definition, value) : 'recorded';
+  return (
+    <FigureBox
+      fieldId={figureId(item, index)}
+      label={figureLabel(item, readingNames(definition)[index] ?? '')}
+      figure={
+        value === null ? '' : formatNumber(value, isMeasure ? definition.decimals : undefined)
+      }
+      unit={isMeasure ? definition.unit : ''}
+      tone={grade === 'recorded' ? undefined : OUTCOME_LOOKS[grade].tone}
+      style={style}
+    />
+  );
+}
+
+export function LabelledReadings({ item }: Props): ReactNode {
+  return (
+    <View style={layout.wrap}>
+      {item.definition.readings.map((reading, index) => (
+        <View key={index} style={styles.reading}>
+          <Text variant="metaStrong" color="muted" numberOfLines={1}>
+            {reading}
+          </Text>
+          <ItemFigure item={item} index={index} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fluid: { gap: SPACE.tight },
+  reading: { flexGrow: 1, flexBasis: '40%', maxWidth: '50%', gap: 2 },
+});

@@ -1,0 +1,98 @@
+import {
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { FlatList, type ListRenderItem, type ViewToken } from 'react-native';
+import { RevealArea } from '../../components/frame/reveal';
+import { Text } from '../../components/ui/Text';
+import type { Subject } from '../../domain/inspection/subject';
+import type { ReportItem } from '../../domain/items/reportItem';
+import type { ReportSection } from '../../domain/report/report';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { layout, SPACE } from '../../theme/layout';
+import { ItemRow } from './ItemRow';
+import { SectionEnd } from './SectionEnd';
+import { SectionTools } from './SectionTools';
+import { SignedItemRow } from './SignedItemRow';
+
+export interface ItemListHandle {
+  /** Scrolls to the row unless some of it is in sight already. */
+  bringIntoView(index: number): void;
+}
+
+interface Props {
+  section: ReportSection;
+  /** The item to start at. */
+  focus?: Subject;
+  onOpen: (subject: Subject) => void;
+  ref: Ref<ItemListHandle>;
+}
+
+const ROW_DRAWING_MS = 60;
+
+function keyOf(item: ReportItem): string {
+  return item.subject;
+}
+
+export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
+  const { locked } = useOpenInspection();
+  const list = useRef<FlatList<ReportItem>>(null);
+  const inSight = useRef<ViewToken[]>([]);
+  const scrollToRow = useCallback((index: number) => {
+    list.current?.scrollToIndex({ index, animated: false, viewOffset: SPACE.gap });
+  }, []);
+  const noteInSight = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    inSight.current = viewableItems;
+  }, []);
+  const renderItem = useCallback<ListRenderItem<ReportItem>>(
+    ({ item }) =>
+      locked ? <SignedItemRow item={item} /> : <ItemRow item={item} onOpen={onOpen} />,
+    [locked, onOpen],
+  );
+
+  useImperativeHandle(ref, () => ({
+    bringIntoView(index) {
+      if (index >= 0 && !inSight.current.some((row) => row.index === index)) scrollToRow(index);
+    },
+  }));
+  const focusIndex = section.items.findIndex((item) => item.subject === focus);
+  useEffect(() => {
+    if (focusIndex > 0) scrollToRow(focusIndex);
+  }, [focusIndex, scrollToRow]);
+
+  return (
+    <RevealArea scrollTo={(offset) => list.current?.scrollToOffset({ offset, animated: false })}>
+      {(scrollProps) => (
+        <FlatList
+          {...scrollProps}
+          ref={list}
+          data={section.items}
+          keyExtractor={keyOf}
+          renderItem={renderItem}
+          initialNumToRender={6}
+          windowSize={9}
+          removeClippedSubviews={false}
+          contentContainerStyle={layout.page}
+          onViewableItemsChanged={noteInSight}
+          onScrollToIndexFailed={({ index, averageItemLength }) => {
+            // The row is not drawn yet: get near it, so that it will be.
+            list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+            setTimeout(() => scrollToRow(index), ROW_DRAWING_MS);
+          }}
+          ListHeaderComponent={section.role && <SectionTools role={section.role} />}
+          ListEmptyComponent={
+            <Text color="muted" centered>
+              {t('section.empty')}
+            </Text>
+          }
+          ListFooterComponent={locked ? null : <SectionEnd section={section} />}
+        />
+      )}
+    </RevealArea>
+  );
+}

@@ -1,0 +1,96 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePad } from '../../components/figures/padController';
+import { EvidenceStrip } from '../../components/findings/EvidenceStrip';
+import { outcomeBadge } from '../../components/findings/looks';
+import { QuickNotes } from '../../components/findings/QuickNotes';
+import { CameraButton } from '../../components/photos/CameraButton';
+import { Badge } from '../../components/ui/Badge';
+import { Card } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import { Touch } from '../../components/ui/Touch';
+import type { Subject } from '../../domain/inspection/subject';
+import { isUnanswered, isWaiting } from '../../domain/items/answers';
+import type { ReportItem } from '../../domain/items/reportItem';
+import { dotted } from '../../domain/text/phrases';
+import { t } from '../../i18n';
+import { layout, SPACE } from '../../theme/layout';
+import {
+  FluidButtons,
+  ItemFigure,
+  LabelledReadings,
+  ResultButtons,
+  TextAnswer,
+} from './ItemControls';
+
+interface Props {
+  item: ReportItem;
+  onOpen: (subject: Subject) => void;
+}
+
+export function skipNote(item: ReportItem): string {
+  const skipped = isUnanswered(item) && !isWaiting(item);
+  return skipped ? t('section.skipped', { reason: item.answer.skipReason }) : '';
+}
+
+function underLabel({ definition, outcome, limit, measured }: ReportItem): string {
+  if (definition.kind === 'fluid') return t('section.fluidOrder');
+  if (outcome === 'recorded') return t('findings.outcome.recorded');
+  if (definition.kind === 'measure') return limit || t('section.noLimit');
+  return definition.kind === 'check' && measured ? measured : definition.hint;
+}
+
+export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode {
+  const pad = usePad();
+  const { kind, readings, quickNotes } = item.definition;
+  const open = (): boolean => pad.leave(() => onOpen(item.subject));
+  const caption =
+    skipNote(item) || dotted(underLabel(item), item.inspectorsCall && t('section.inspectorsCall'));
+  return (
+    <Card role="group" aria-label={item.title}>
+      <View style={layout.row}>
+        <Touch style={[layout.fill, styles.label]} onPress={open}>
+          <Text variant="item">{item.title}</Text>
+          {caption !== '' && (
+            <Text variant="meta" color="muted" numberOfLines={2}>
+              {caption}
+            </Text>
+          )}
+        </Touch>
+        {kind === 'measure' && readings.length === 0 && (
+          <ItemFigure item={item} style={styles.figure} />
+        )}
+        {kind === 'fluid' && !isUnanswered(item) && !item.finding && (
+          <Badge {...outcomeBadge(item.outcome)} />
+        )}
+        {kind === 'fluid' && <CameraButton evidence={item} />}
+      </View>
+      {kind === 'measure' && readings.length > 0 && <LabelledReadings item={item} />}
+      {kind === 'text' && <TextAnswer item={item} />}
+      {kind === 'fluid' ? (
+        <FluidButtons item={item} />
+      ) : (
+        <View style={styles.answers}>
+          <ResultButtons item={item} style={styles.results} />
+          <CameraButton evidence={item} />
+        </View>
+      )}
+      <EvidenceStrip evidence={item} onPress={open} />
+      {item.finding && item.note === '' && <QuickNotes evidence={item} phrases={quickNotes} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The target reaches into the card's padding, so a short label costs no height.
+  label: {
+    justifyContent: 'center',
+    marginTop: -SPACE.gutter,
+    paddingTop: SPACE.gutter,
+    marginBottom: -SPACE.gap,
+    paddingBottom: SPACE.gap,
+  },
+  figure: { maxWidth: '62%' },
+  answers: { flexDirection: 'row', gap: SPACE.tight },
+  results: { flex: 1, minWidth: 220 },
+});

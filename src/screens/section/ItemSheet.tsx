@@ -1,0 +1,176 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LimitBar } from '../../components/figures/LimitBar';
+import { usePad } from '../../components/figures/padController';
+import { estimateFields, FindingEditor } from '../../components/findings/FindingEditor';
+import { OUTCOME_LOOKS } from '../../components/findings/looks';
+import { SeverityPicker } from '../../components/findings/SeverityPicker';
+import { Sheet } from '../../components/frame/Sheet';
+import { Button } from '../../components/ui/Button';
+import { Heading } from '../../components/ui/Heading';
+import { IconButton } from '../../components/ui/IconButton';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import type { Subject } from '../../domain/inspection/subject';
+import {
+  chooseResult,
+  chooseSeverity,
+  isUnanswered,
+  patchAnswer,
+  removeOneOffItem,
+} from '../../domain/items/answers';
+import type { ReportItem } from '../../domain/items/reportItem';
+import type { ReportSection } from '../../domain/report/report';
+import { SIZE_LIMITS } from '../../domain/sizeLimits';
+import { dotted } from '../../domain/text/phrases';
+import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
+import { t } from '../../i18n';
+import { layout } from '../../theme/layout';
+import { TONES } from '../../theme/tones';
+import {
+  FluidButtons,
+  ItemFigure,
+  LabelledReadings,
+  ResultButtons,
+  TextAnswer,
+} from './ItemControls';
+import { itemFigureFields } from './itemFigures';
+import { SkipReasonField } from './SkipReasonField';
+
+function Measurement({ item }: { item: ReportItem }): ReactNode {
+  const { definition, answer, finding, limit, failLimit } = item;
+  const single = definition.readings.length === 0;
+  return (
+    <View style={layout.stack}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Heading flush title={t('section.figure')} />
+          {!!finding?.detail && (
+            <Text variant="bodyStrong" color={TONES[OUTCOME_LOOKS[item.outcome].tone].ink}>
+              {finding.detail}
+            </Text>
+          )}
+        </View>
+        {single && <ItemFigure item={item} />}
+      </View>
+      {!single && <LabelledReadings item={item} />}
+      <LimitBar item={definition} figures={answer.figures.filter((figure) => figure !== null)} />
+      <Text variant="meta" color="muted">
+        {limit ? dotted(`${t('section.typicalLimit')}: ${limit}`, failLimit) : t('section.noLimit')}
+      </Text>
+    </View>
+  );
+}
+
+function OptionalFigure({ item }: { item: ReportItem }): ReactNode {
+  const edit = useEdit();
+  return (
+    <View style={layout.stack}>
+      <Heading flush title={t('section.figure')} aside={t('section.optionalFigure')} />
+      <View style={layout.row}>
+        <ItemFigure item={item} style={layout.fill} />
+        <TextField
+          key={item.subject}
+          label={t('section.unit')}
+          hideLabel
+          placeholder={t('section.unit')}
+          limit={SIZE_LIMITS.unitCharacters}
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={item.answer.figureUnit}
+          onChangeText={(figureUnit) => edit(patchAnswer(item.definition, { figureUnit }))}
+          style={styles.unit}
+        />
+      </View>
+    </View>
+  );
+}
+
+function NextItemButton({ onPress }: { onPress: () => void }): ReactNode {
+  const pad = usePad();
+  return (
+    <Button look="tint" grow={1} label={t('section.nextItem')} onPress={() => pad.leave(onPress)} />
+  );
+}
+
+interface Props {
+  section: ReportSection;
+  item: ReportItem;
+  /** Shows another item, or none. */
+  onShow: (subject?: Subject) => void;
+}
+
+export function ItemSheet({ section, item, onShow }: Props): ReactNode {
+  const edit = useEdit();
+  const editWithUndo = useUndoableEdit();
+  const { definition, answer, finding } = item;
+  const position = section.items.indexOf(item) + 1;
+  const next = section.items[position];
+  const remove = (): void => {
+    onShow();
+    editWithUndo(t('section.itemRemoved'), removeOneOffItem(definition));
+  };
+  return (
+    <Sheet
+      title={item.title}
+      subtitle={t('section.itemOf', {
+        section: section.title,
+        position,
+        total: section.items.length,
+      })}
+      action={
+        item.oneOff && (
+          <IconButton
+            icon="trash-can-outline"
+            color="fail"
+            ground="failTint"
+            label={t('section.removeItem')}
+            onPress={remove}
+          />
+        )
+      }
+      secondary={next && <NextItemButton onPress={() => onShow(next.subject)} />}
+      figures={[...itemFigureFields(item), ...estimateFields(item)]}
+      onClose={() => onShow()}
+    >
+      {definition.hint !== '' && (
+        <Text variant="meta" color="muted">
+          {definition.hint}
+        </Text>
+      )}
+      <ResultButtons item={item} />
+      {definition.kind === 'fluid' && <FluidButtons item={item} />}
+      {definition.kind === 'text' && <TextAnswer item={item} />}
+      {finding && (
+        <SeverityPicker
+          finding={finding}
+          penalties={definition.penalty}
+          onChoose={(severity) => edit(chooseSeverity(item, severity))}
+        />
+      )}
+      {definition.kind === 'measure' && <Measurement item={item} />}
+      <FindingEditor evidence={item} quickNotes={definition.quickNotes} />
+      {definition.kind !== 'measure' && <OptionalFigure item={item} />}
+      {isUnanswered(item) && (
+        <SkipReasonField
+          key={item.subject}
+          label={t('section.skipReason')}
+          reason={answer.skipReason}
+          onChange={(skipReason) => edit(patchAnswer(definition, { skipReason }))}
+        />
+      )}
+      {answer.result !== null && (
+        <Button
+          compact
+          look="tint"
+          tone="neutral"
+          icon="eraser"
+          label={t('section.clearResult')}
+          onPress={() => edit(chooseResult(definition, null))}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ unit: { width: 112 } });

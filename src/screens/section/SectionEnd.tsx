@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { usePad } from '../../components/figures/padController';
+import { Button } from '../../components/ui/Button';
+import { addOneOffItem, answerAll, isUnanswered, isWaiting } from '../../domain/items/answers';
+import type { ReportSection } from '../../domain/report/report';
+import { newItem } from '../../domain/templates/template';
+import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
+import { t } from '../../i18n';
+import { useServices } from '../../providers/services';
+import { layout } from '../../theme/layout';
+import { AddItemDialog, SkipRestDialog } from './SectionDialogs';
+
+/** The buttons under a draft section's last item. */
+export function SectionEnd({ section }: { section: ReportSection }): ReactNode {
+  const { hashes } = useServices();
+  const edit = useEdit();
+  const editWithUndo = useUndoableEdit();
+  const pad = usePad();
+  const [dialog, setDialog] = useState<'add' | 'skip' | null>(null);
+  const close = (): void => setDialog(null);
+  // An item's own reason is left alone, unless every unanswered item already has one.
+  const skippable = section.items.filter(section.items.some(isWaiting) ? isWaiting : isUnanswered);
+
+  const skip = (reason: string | null): void => {
+    const { apply, undo } =
+      reason === null
+        ? answerAll(skippable, 'result', 'na')
+        : answerAll(skippable, 'skipReason', reason);
+    editWithUndo(t('section.marked', { count: skippable.length }), apply, undo);
+  };
+  return (
+    <View style={layout.row}>
+      <Button
+        compact
+        look="tint"
+        grow={1}
+        icon="plus"
+        label={t('section.addItem')}
+        onPress={() => pad.leave(() => setDialog('add'))}
+      />
+      {skippable.length > 0 && (
+        <Button
+          compact
+          look="tint"
+          grow={1}
+          icon="eye-off-outline"
+          label={t('section.skipRest')}
+          onPress={() => pad.leave(() => setDialog('skip'))}
+        />
+      )}
+      {dialog === 'add' && (
+        <AddItemDialog
+          onClose={close}
+          onAdd={(fields) =>
+            edit(addOneOffItem(section.id, newItem({ ...fields, id: hashes.newId() })))
+          }
+        />
+      )}
+      {dialog === 'skip' && (
+        <SkipRestDialog count={skippable.length} onSkip={skip} onClose={close} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { type ReactNode, useCallback, useRef } from 'react';
+import { InspectionScreen } from '../../components/frame/InspectionScreen';
+import type { Subject } from '../../domain/inspection/subject';
+import { formatDate } from '../../domain/text/dates';
+import { dotted } from '../../domain/text/phrases';
+import { useReport, useSignedAt } from '../../hooks/useInspection';
+import { useSaveFailure } from '../../hooks/useSaveFailure';
+import type { ScreenProps } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { itemFigureFields } from './itemFigures';
+import { ItemList, type ItemListHandle } from './ItemList';
+import { ItemSheet } from './ItemSheet';
+import { SectionBar } from './SectionBar';
+import { SectionStrip } from './SectionStrip';
+
+export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): ReactNode {
+  const { sectionId, focus, sheet } = route.params;
+  const signedAt = useSignedAt();
+  const saveFailure = useSaveFailure();
+  const list = useRef<ItemListHandle>(null);
+  const { section, nextId } = useReport(({ sections }) => {
+    const index = sections.findIndex(({ id }) => id === sectionId);
+    return { section: sections[index], nextId: sections[index + 1]?.id };
+  });
+  const showSheet = useCallback(
+    (subject?: Subject) => navigation.setParams({ sheet: subject }),
+    [navigation],
+  );
+  const showSection = (id: string): void =>
+    navigation.setParams({ sectionId: id, focus: undefined });
+  if (!section) throw new Error(`This inspection has no section ${sectionId}.`);
+
+  const { items } = section;
+  const sheetItem = signedAt ? undefined : items.find((item) => item.subject === sheet);
+  return (
+    <InspectionScreen
+      title={section.title}
+      subtitle={
+        signedAt
+          ? t('common.signedOn', { date: formatDate(signedAt) })
+          : dotted(
+              t('section.weight', { weight: section.weight }),
+              t(saveFailure ? 'common.unsaved' : 'common.saved'),
+            )
+      }
+      strip={<SectionStrip sectionId={sectionId} onChoose={showSection} />}
+      figures={items.filter((item) => item.definition.kind === 'measure').flatMap(itemFigureFields)}
+      onFigureFocus={(fieldId) =>
+        list.current?.bringIntoView(
+          items.findIndex((item) => fieldId.startsWith(`${item.subject}/`)),
+        )
+      }
+      footer={
+        <SectionBar
+          section={section}
+          onNext={nextId === undefined ? undefined : () => showSection(nextId)}
+        />
+      }
+      sheet={sheetItem && <ItemSheet section={section} item={sheetItem} onShow={showSheet} />}
+    >
+      <ItemList
+        key={`${sectionId} ${focus}`}
+        ref={list}
+        section={section}
+        focus={focus}
+        onOpen={showSheet}
+      />
+    </InspectionScreen>
+  );
+}

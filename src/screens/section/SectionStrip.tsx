@@ -1,0 +1,74 @@
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { usePad } from '../../components/figures/padController';
+import { HeaderTabs } from '../../components/frame/HeaderTabs';
+import { IconButton } from '../../components/ui/IconButton';
+import { useOpenInspection, useReport } from '../../hooks/useInspection';
+import { useStack } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { RADIUS, SPACE } from '../../theme/layout';
+
+interface Props {
+  sectionId: string;
+  onChoose: (sectionId: string) => void;
+}
+
+/** How much of the previous tab stays in sight. */
+const LEAD_IN = 56;
+
+export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
+  const navigation = useStack();
+  const pad = usePad();
+  const { inspectionId } = useOpenInspection();
+  const tabs = useReport(({ sections }) =>
+    sections.map(({ id, title, inspected, total }) => ({
+      value: id,
+      label: title,
+      count: total === 0 ? t('findings.outcome.na') : `${inspected}/${total}`,
+    })),
+  );
+  const scroller = useRef<ScrollView>(null);
+  const lefts = useRef(new Map<string, number>());
+  const showChosen = useCallback(() => {
+    const x = Math.max(0, (lefts.current.get(sectionId) ?? 0) - LEAD_IN);
+    scroller.current?.scrollTo({ x, animated: false });
+  }, [sectionId]);
+  useEffect(showChosen, [showChosen]);
+
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.tabs}
+      >
+        <HeaderTabs
+          chosen={sectionId}
+          onChoose={(chosen) => pad.leave(() => onChoose(chosen))}
+          tabs={tabs.map((tab) => ({
+            ...tab,
+            onLayout({ nativeEvent }) {
+              const firstLayout = !lefts.current.has(tab.value);
+              lefts.current.set(tab.value, nativeEvent.layout.x);
+              if (firstLayout && tab.value === sectionId) showChosen();
+            },
+          }))}
+        />
+      </ScrollView>
+      <IconButton
+        icon="magnify"
+        color="onHeader"
+        ground="headerChip"
+        label={t('section.find')}
+        onPress={() => pad.leave(() => navigation.navigate('FindItem', { inspectionId }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', gap: SPACE.gap },
+  tabs: { borderRadius: RADIUS.card },
+});

@@ -1,0 +1,62 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findingBadge, findingCost, outcomeBadge } from '../../components/findings/looks';
+import { Thumbnail } from '../../components/photos/Thumbnail';
+import { Badge } from '../../components/ui/Badge';
+import { Card } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import { Touch } from '../../components/ui/Touch';
+import type { ReportItem } from '../../domain/items/reportItem';
+import { dotted } from '../../domain/text/phrases';
+import { useLockedNotice } from '../../hooks/useEdit';
+import { t } from '../../i18n';
+import { layout, SPACE } from '../../theme/layout';
+import { skipNote } from './ItemRow';
+
+export const SignedItemRow = memo(function SignedItemRow({
+  item,
+}: {
+  item: ReportItem;
+}): ReactNode {
+  const showLocked = useLockedNotice();
+  const { finding, photos, note, measured } = item;
+  const context = dotted(
+    item.limit,
+    item.inspectorsCall && t('section.inspectorsCall'),
+    skipNote(item),
+  );
+  return (
+    <Card role="group" aria-label={item.title}>
+      <Touch style={[layout.row, styles.summary]} onPress={showLocked}>
+        <View style={layout.fill}>
+          <Text variant="item">{item.title}</Text>
+          {measured !== '' && <Text variant="metaStrong">{measured}</Text>}
+          {context !== '' && (
+            <Text variant="meta" color="muted">
+              {context}
+            </Text>
+          )}
+        </View>
+        <Badge {...(finding ? findingBadge(finding) : outcomeBadge(item.outcome))} />
+      </Touch>
+      {photos.length > 0 && (
+        <View style={layout.wrap}>
+          {photos.map((photo) => (
+            <Thumbnail key={photo.id} photo={photo} style={styles.photo} />
+          ))}
+        </View>
+      )}
+      {(finding || note !== '') && (
+        <View style={layout.spread}>
+          <Text style={layout.fill}>{note}</Text>
+          {finding && <Text variant="metaStrong">{findingCost(finding)}</Text>}
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { marginVertical: -SPACE.gap, paddingVertical: SPACE.gap },
+  photo: { width: '48%', aspectRatio: 4 / 3 },
+});

@@ -1,0 +1,51 @@
+import { type FigureField, numberField, type Verdict } from '../../components/figures/figureField';
+import { OUTCOME_LOOKS } from '../../components/findings/looks';
+import { figureText, limitText } from '../../domain/figures/describe';
+import { gradeFigure, isInside } from '../../domain/figures/grade';
+import { recordFigure } from '../../domain/items/answers';
+import type { ReportItem } from '../../domain/items/reportItem';
+import type { TemplateItem } from '../../domain/templates/template';
+import { t } from '../../i18n';
+
+const OPTIONAL_FIGURE_DECIMALS = 3;
+
+export function figureId({ subject }: ReportItem, index: number): string {
+  return `${subject}/${index}`;
+}
+
+/** One per figure of the item; a single figure has an empty one. */
+export function readingNames({ kind, readings }: TemplateItem): string[] {
+  return kind === 'measure' && readings.length > 0 ? readings : [''];
+}
+
+export function figureLabel({ title }: ReportItem, reading: string): string {
+  return reading ? `${title}, ${reading}` : title;
+}
+
+function judgeFigure(item: TemplateItem, index: number, value: number | null): Verdict {
+  const edit = recordFigure(item, index, value);
+  if (value === null || item.kind !== 'measure') return { edit };
+  const grade = gradeFigure(item, value);
+  const question = isInside(value, item.plausible)
+    ? undefined
+    : t('figures.unusual', {
+        figure: figureText(item, value),
+        range: limitText(item, item.plausible),
+      });
+  return { edit, question, badge: { ...OUTCOME_LOOKS[grade], label: t(`figures.grade.${grade}`) } };
+}
+
+export function itemFigureFields(item: ReportItem): FigureField[] {
+  const { definition, answer } = item;
+  return readingNames(definition).map((reading, index) =>
+    numberField({
+      id: figureId(item, index),
+      label: figureLabel(item, reading),
+      shortLabel: index > 0 ? reading : item.title,
+      hint: definition.hint,
+      value: answer.figures[index] ?? null,
+      decimals: definition.kind === 'measure' ? definition.decimals : OPTIONAL_FIGURE_DECIMALS,
+      judge: (value) => judgeFigure(definition, index, value),
+    }),
+  );
+}

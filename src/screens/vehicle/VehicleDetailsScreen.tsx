@@ -1,0 +1,120 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FigureBox } from '../../components/figures/FigureBox';
+import { type FigureField, numberField } from '../../components/figures/figureField';
+import { BottomBar } from '../../components/frame/BottomBar';
+import { InspectionScreen } from '../../components/frame/InspectionScreen';
+import { ScrollBody } from '../../components/frame/ScrollBody';
+import { LockableField } from '../../components/inspections/LockableField';
+import { Button } from '../../components/ui/Button';
+import { Card, RowCard } from '../../components/ui/Card';
+import { ChoiceRow } from '../../components/ui/ChoiceRow';
+import { Heading } from '../../components/ui/Heading';
+import { IconDisc, ListRow } from '../../components/ui/ListRow';
+import { patchEntry } from '../../domain/inspection/edits';
+import { formatNumber } from '../../domain/text/numbers';
+import { dotted } from '../../domain/text/phrases';
+import { useEdit, useLockedNotice } from '../../hooks/useEdit';
+import { useOpenInspection, useReport } from '../../hooks/useInspection';
+import type { ScreenProps } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { layout } from '../../theme/layout';
+import { VehicleFields } from './VehicleFields';
+import { VehiclePhotos } from './VehiclePhotos';
+
+const HIGHEST_ODOMETER = 1_999_999;
+const ODOMETER_UNITS = (['mi', 'km'] as const).map((value) => ({ value, label: value }));
+
+function odometerField(value: number | null): FigureField {
+  return numberField({
+    id: 'odometer',
+    label: t('vehicle.odometer'),
+    value,
+    decimals: 0,
+    judge: (odometer) =>
+      odometer !== null && (odometer < 0 || odometer > HIGHEST_ODOMETER)
+        ? { refusal: t('vehicle.odometerRange', { most: formatNumber(HIGHEST_ODOMETER) }) }
+        : { edit: patchEntry('details', { odometer }) },
+  });
+}
+
+export function VehicleDetailsScreen({
+  navigation,
+  route,
+}: ScreenProps<'VehicleDetails'>): ReactNode {
+  const { inspectionId, locked } = useOpenInspection();
+  const vehicle = useReport((report) => report.vehicle);
+  const edit = useEdit();
+  const showLocked = useLockedNotice();
+  const odometer = odometerField(vehicle.odometer);
+  return (
+    <InspectionScreen
+      title={t('vehicle.details')}
+      subtitle={vehicle.title}
+      action={null}
+      figures={[odometer]}
+      footer={
+        <BottomBar>
+          <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />
+        </BottomBar>
+      }
+    >
+      <ScrollBody>
+        <Heading title={t('vehicle.job')} />
+        <Card>
+          <LockableField
+            label={t('vehicle.client')}
+            value={vehicle.clientName}
+            autoCapitalize="words"
+            onChangeText={(clientName) => edit(patchEntry('details', { clientName }))}
+          />
+          <LockableField
+            label={t('vehicle.location')}
+            value={vehicle.location}
+            autoCapitalize="words"
+            onChangeText={(location) => edit(patchEntry('details', { location }))}
+          />
+          <Heading flush title={odometer.label} />
+          <View style={layout.row}>
+            <FigureBox
+              fieldId={odometer.id}
+              label={odometer.label}
+              figure={vehicle.odometer === null ? '' : formatNumber(vehicle.odometer)}
+              unit={vehicle.odometerUnit}
+              style={layout.fill}
+            />
+            {!locked && (
+              <ChoiceRow
+                label={t('vehicle.odometerUnit')}
+                choices={ODOMETER_UNITS}
+                chosen={vehicle.odometerUnit}
+                onChoose={(odometerUnit) => edit(patchEntry('details', { odometerUnit }))}
+                style={styles.units}
+              />
+            )}
+          </View>
+        </Card>
+        <Heading title={t('vehicle.heading')} />
+        <RowCard>
+          <ListRow
+            title={vehicle.vin}
+            detail={dotted(
+              vehicle.nonStandard
+                ? t('vehicle.unverified')
+                : t(`vehicle.source.${vehicle.vinSource}`),
+              vehicle.fromVin.region,
+              !locked && t('vehicle.changeVin'),
+            )}
+            leading={<IconDisc icon="barcode" />}
+            endIcon={locked ? 'lock-outline' : 'chevron-right'}
+            onPress={locked ? showLocked : () => navigation.navigate('Vin', { inspectionId })}
+          />
+        </RowCard>
+        <VehicleFields />
+        <VehiclePhotos focused={route.params.focus !== undefined} />
+      </ScrollBody>
+    </InspectionScreen>
+  );
+}
+
+const styles = StyleSheet.create({ units: { width: 108 } });

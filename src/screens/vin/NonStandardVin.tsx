@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from 'react';
+import { BottomBar } from '../../components/frame/BottomBar';
+import { ScrollBody } from '../../components/frame/ScrollBody';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
+import { TextField } from '../../components/ui/TextField';
+import { cleanNonStandard, NON_STANDARD_MAX_LENGTH } from '../../domain/vin/input';
+import { t } from '../../i18n';
+
+interface Props {
+  initial: string;
+  onConfirm: (vin: string) => void;
+}
+
+export function NonStandardVin({ initial, onConfirm }: Props): ReactNode {
+  const [text, setText] = useState(initial);
+  const vin = cleanNonStandard(text);
+  const tooLong = vin.length > NON_STANDARD_MAX_LENGTH;
+  const acceptable = vin !== '' && !tooLong;
+  return (
+    <>
+      <ScrollBody>
+        <Card>
+          <TextField
+            label={t('vin.nonStandardLabel')}
+            value={text}
+            onChangeText={setText}
+            error={tooLong ? t('common.tooLong', { most: NON_STANDARD_MAX_LENGTH }) : undefined}
+            autoFocus
+            autoCapitalize="characters"
+            autoCorrect={false}
+            onSubmitEditing={() => acceptable && onConfirm(vin)}
+          />
+        </Card>
+        <Notice
+          icon="information-outline"
+          title={t('vin.nonStandardTitle')}
+          detail={t('vin.nonStandardDetail')}
+        />
+      </ScrollBody>
+      <BottomBar>
+        <Button
+          grow={1}
+          label={t('vin.confirmVin')}
+          disabled={!acceptable}
+          onPress={() => onConfirm(vin)}
+        />
+      </BottomBar>
+    </>
+  );
+}
