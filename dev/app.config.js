@@ -1,0 +1,10 @@
+const { expo } = require('../app.json');
+
+// This folder is its own Expo project, so the pictures are one folder up.
+const shared = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/'));
+
+module.exports = {
+  ...shared,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../assets/icon.png' },
+};

@@ -1,0 +1,29 @@
+import { TextInput } from 'react-native';
+import { phoneHashes } from '../../src/device/hashes';
+import { phonePhotoLibrary } from '../../src/device/photoLibrary';
+import type { Services } from '../../src/services';
+import { browserClock } from './clock';
+import { browserDatabases } from './database';
+import { browserFiles } from './files';
+import { browserImages } from './images';
+import { browserPrinter } from './printer';
+import { browserSharing } from './sharing';
+
+const SETTINGS_NOTE =
+  'On a phone this opens Treadmark’s settings. In a browser, use the icon beside the address.';
+
+export function browserServices(): Services {
+  // react-native-web lacks this, and a text field in a bottom sheet throws on blur without it.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  return {
+    databases: browserDatabases,
+    files: browserFiles,
+    images: browserImages,
+    hashes: phoneHashes,
+    clock: browserClock,
+    photoLibrary: phonePhotoLibrary,
+    printer: browserPrinter,
+    sharing: browserSharing,
+    systemSettings: { open: async () => alert(SETTINGS_NOTE) },
+  };
+}

@@ -1,0 +1,3 @@
+import { runExpo } from './expo';
+
+void runExpo(['export', '--platform', 'web', 'dev']);

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { today } from '../browser/clock';
+import { disk } from '../browser/disk';
+import { useKnob } from '../browser/knobs';
+import { KnobSelect } from './KnobSelect';
+
+export function PhonePanel(): ReactNode {
+  return (
+    <fieldset>
+      <legend>Phone</legend>
+      <label>
+        Today’s date
+        <input
+          type="date"
+          value={useKnob(today)}
+          onChange={(event) => today.set(event.target.value)}
+        />
+      </label>
+      <KnobSelect
+        label="Storage"
+        knob={disk}
+        options={{ sound: 'Working', slow: 'Slow', failing: 'Failing', full: 'Full' }}
+      />
+    </fieldset>
+  );
+}

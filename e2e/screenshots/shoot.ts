@@ -1,0 +1,55 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { PHONE } from '../support/browser';
+import type { Inspector } from '../support/inspector';
+
+const SIZES = {
+  390: PHONE.viewport,
+  320: { width: 320, height: 568 },
+  820: { width: 820, height: 1180 },
+};
+const ALL_VIEWS = '390-light,390-dark,320-dark,320-light,820-light,820-dark';
+
+function smallTargets(page: Page) {
+  return page.evaluate(() =>
+    [
+      ...document.querySelectorAll(
+        'button, input, textarea, [role=radio], [role=checkbox], [role=tab], [role=switch], [role=link]',
+      ),
+    ]
+      .filter((control) => control.checkVisibility({ opacityProperty: true }))
+      .filter((control) => !(innerWidth < 372 && control.closest('[aria-label="VIN keypad"]')))
+      .filter((control) => {
+        const { width, height } = control.getBoundingClientRect();
+        return Math.min(width, height) < 47.5;
+      })
+      .map((control) => control.ariaLabel ?? control.textContent),
+  );
+}
+
+async function seriousViolations(page: Page) {
+  // The legacy mode opens no second tab, which would take the focus from the app.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        ({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
+      ),
+    );
+}
+
+/** Captures the screen in each size and appearance (or those in VIEWS), and checks its access. */
+export async function shoot({ page }: Inspector, name: string) {
+  for (const view of (process.env.VIEWS ?? ALL_VIEWS).split(',')) {
+    const [width, colorScheme] = view.split('-') as [string, 'light' | 'dark'];
+    await page.setViewportSize(SIZES[width]);
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(350);
+    await page.screenshot({ path: `screenshots/${view}/${name}.png` });
+    expect.soft(await smallTargets(page), `${name} ${view}: targets under 48`).toEqual([]);
+    if (width === '390') expect.soft(await seriousViolations(page), `${name} ${view}`).toEqual([]);
+  }
+  await page.setViewportSize(PHONE.viewport);
+  await page.emulateMedia({ colorScheme: 'light' });
+}
