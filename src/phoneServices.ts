@@ -7,6 +7,11 @@ import { phonePhotoLibrary } from './device/photoLibrary';
 import { phonePrinter } from './device/printer';
 import { phoneSharing } from './device/sharing';
 import type { Services } from './services';
+import { liveNhtsa } from './lookups/nhtsaClient';
+import { phoneConnectivity } from './device/connectivity';
+import { phoneTextRecognition } from './device/textRecognition';
+import { bluetoothAdapters } from './device/bluetooth';
+import { phoneBackupPickers } from './device/backupPickers';
 
 export function phoneServices(): Services {
   return {
@@ -18,6 +23,12 @@ export function phoneServices(): Services {
     photoLibrary: phonePhotoLibrary,
     printer: phonePrinter,
     sharing: phoneSharing,
+    vehicleLookup: liveNhtsa(),
+    connectivity: phoneConnectivity(),
+    textRecognition: phoneTextRecognition(),
+    adapters: bluetoothAdapters(),
+    backupPickers: phoneBackupPickers(),
+    billing: null,
     systemSettings: { open: openSettings },
   };
 }

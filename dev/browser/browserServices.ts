@@ -8,6 +8,12 @@ import { browserFiles } from './files';
 import { browserImages } from './images';
 import { browserPrinter } from './printer';
 import { browserSharing } from './sharing';
+import { browserVehicleLookup } from './vehicleLookup';
+import { browserConnectivity } from './connectivity';
+import { browserTextRecognition } from './textRecognition';
+import { simulatedAdapters } from '../adapter/simulatedAdapters';
+import { browserBackupPickers } from './backupPickers';
+import { installBarcodeReader } from './barcodes';
 
 const SETTINGS_NOTE =
   'On a phone this opens Treadmark’s settings. In a browser, use the icon beside the address.';
@@ -15,6 +21,7 @@ const SETTINGS_NOTE =
 export function browserServices(): Services {
   // react-native-web lacks this, and a text field in a bottom sheet throws on blur without it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  installBarcodeReader();
   return {
     databases: browserDatabases,
     files: browserFiles,
@@ -24,6 +31,12 @@ export function browserServices(): Services {
     photoLibrary: phonePhotoLibrary,
     printer: browserPrinter,
     sharing: browserSharing,
+    vehicleLookup: browserVehicleLookup(),
+    connectivity: browserConnectivity(),
+    textRecognition: browserTextRecognition(),
+    adapters: simulatedAdapters(),
+    backupPickers: browserBackupPickers(),
+    billing: null,
     systemSettings: { open: async () => alert(SETTINGS_NOTE) },
   };
 }

@@ -3,6 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import sirv from 'sirv';
+import { nhtsaStandIn } from '../../test/nhtsa/standIn';
 import { printPdf } from './printPdf';
 
 export interface Host {
@@ -24,11 +25,13 @@ async function print(request: IncomingMessage, response: ServerResponse): Promis
 /** What the browser preview needs from this computer, on a free loopback port. */
 export async function startHost(staticFolder?: string): Promise<Host> {
   const serveFile = staticFolder ? sirv(staticFolder, { dev: true, etag: true }) : null;
+  const answerAsNhtsa = nhtsaStandIn();
   const server = createServer((request, response) => {
     const { origin } = request.headers;
     if (origin && !LOOPBACK_ORIGIN.test(origin)) return response.writeHead(403).end();
     if (origin) response.setHeader('Access-Control-Allow-Origin', origin);
     if (request.method === 'POST' && request.url === '/print') return print(request, response);
+    if (request.url?.startsWith('/nhtsa/')) return answerAsNhtsa(request, response);
     return serveFile ? serveFile(request, response) : response.writeHead(404).end();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -4,6 +4,10 @@ import { App } from '../../src/App';
 import type { Services } from '../../src/services';
 import { PhonePanel } from './PhonePanel';
 import { ExposeRunningApp } from './runningApp';
+import { SamplePanel } from './SamplePanel';
+import { LookupPanel } from './LookupPanel';
+import { AdapterPanel } from './AdapterPanel';
+import { BillingPanel } from './BillingPanel';
 
 const WIDE_WINDOW = 900;
 
@@ -45,6 +49,10 @@ export function PreviewFrame({ services }: { services: Services }): ReactNode {
       {wide && (
         <aside>
           <h2>Treadmark development panel</h2>
+          <SamplePanel />
+          <LookupPanel />
+          <AdapterPanel />
+          <BillingPanel />
           <PhonePanel />
         </aside>
       )}

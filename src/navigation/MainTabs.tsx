@@ -8,6 +8,8 @@ import { t } from '../i18n';
 import { useColors } from '../providers/theme';
 import { InspectionsScreen } from '../screens/inspections/InspectionsScreen';
 import { layout } from '../theme/layout';
+import { TemplatesScreen } from '../screens/templates/TemplatesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const TAB_ICONS = {
   Inspections: 'clipboard-check',
@@ -70,6 +72,8 @@ export function MainTabs(): ReactNode {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Inspections" component={InspectionsScreen} />
+      <Tabs.Screen name="Templates" component={TemplatesScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

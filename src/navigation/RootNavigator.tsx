@@ -1,6 +1,7 @@
 import { NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
+import { useLookupQueue } from '../hooks/useLookupQueue';
 import { useRecoverPickedPhotos } from '../hooks/usePhotos';
 import type { ScreenProps, StackParams } from '../hooks/useStack';
 import { useStorage } from '../providers/services';
@@ -11,6 +12,8 @@ import { type InInspection, inspectionScreens } from './inspectionScreens';
 import { MainTabs } from './MainTabs';
 import { OpenInspection } from './OpenInspection';
 import { openScreensOf, resumedState } from './resume';
+import { settingsScreens } from './settingsScreens';
+import { templateScreens } from './templateScreens';
 
 declare global {
   interface StackRoutes {
@@ -35,6 +38,7 @@ export function RootNavigator(): ReactNode {
   const theme = useMemo(() => navigationTheme(colors), [colors]);
   const [initialState] = useState(() => resumedState(preferences.getState().openScreens));
   useRecoverPickedPhotos();
+  useLookupQueue();
 
   return (
     <NavigationContainer
@@ -46,6 +50,8 @@ export function RootNavigator(): ReactNode {
       {/* Every screen is a card: a native modal would cover dialogs and notices. */}
       <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         {stackScreens({ Tabs: MainTabs, TemplatePicker: TemplatePickerScreen })}
+        {stackScreens(templateScreens)}
+        {stackScreens(settingsScreens)}
         <Stack.Group
           screenLayout={({ route, children }) => (
             <OpenInspection inspectionId={(route.params as InInspection).inspectionId}>

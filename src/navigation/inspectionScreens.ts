@@ -9,6 +9,13 @@ import { FindItemScreen } from '../screens/section/FindItemScreen';
 import { SectionScreen } from '../screens/section/SectionScreen';
 import { VehicleDetailsScreen } from '../screens/vehicle/VehicleDetailsScreen';
 import { VinScreen } from '../screens/vin/VinScreen';
+import { TiresScreen } from '../screens/tires/TiresScreen';
+import { BrakesScreen } from '../screens/brakes/BrakesScreen';
+import { PaintScreen } from '../screens/paint/PaintScreen';
+import { DiagramScreen } from '../screens/diagram/DiagramScreen';
+import { CodesScreen } from '../screens/codes/CodesScreen';
+import { RecallsScreen } from '../screens/recalls/RecallsScreen';
+import { MarkupScreen } from '../screens/markup/MarkupScreen';
 
 export interface InInspection {
   inspectionId: string;
@@ -53,6 +60,13 @@ export const inspectionScreens = {
   VehicleDetails: VehicleDetailsScreen,
   Section: SectionScreen,
   FindItem: FindItemScreen,
+  Tires: TiresScreen,
+  Brakes: BrakesScreen,
+  Paint: PaintScreen,
+  Diagram: DiagramScreen,
+  Codes: CodesScreen,
+  Recalls: RecallsScreen,
+  Markup: MarkupScreen,
   Camera: CameraScreen,
   Photo: PhotoScreen,
   MovePhoto: MovePhotoScreen,

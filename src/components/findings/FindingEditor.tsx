@@ -9,10 +9,10 @@ import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
 import { FigureBox } from '../figures/FigureBox';
 import { type FigureField, numberField } from '../figures/figureField';
+import { LockableField } from '../inspections/LockableField';
 import { PhotoShelf } from '../photos/PhotoShelf';
 import { Heading } from '../ui/Heading';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
 import { QuickNotes } from './QuickNotes';
 
 const LARGEST_ESTIMATE = 1_000_000;
@@ -52,7 +52,7 @@ export function FindingEditor({ evidence, quickNotes }: Props): ReactNode {
       <View style={layout.stack}>
         <Heading flush title={t('findings.note')} />
         <QuickNotes evidence={evidence} phrases={quickNotes} />
-        <TextField
+        <LockableField
           key={evidence.subject}
           label={t('findings.note')}
           hideLabel

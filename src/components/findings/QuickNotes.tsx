@@ -4,6 +4,7 @@ import { hasQuickNote, toggleQuickNote } from '../../domain/findings/remarks';
 import { patchEntry } from '../../domain/inspection/edits';
 import type { FindingSubject } from '../../domain/inspection/subject';
 import { useEdit } from '../../hooks/useEdit';
+import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { Chips } from '../ui/Chips';
 
@@ -14,6 +15,7 @@ interface Props {
 
 export function QuickNotes({ evidence, phrases }: Props): ReactNode {
   const edit = useEdit();
+  if (useOpenInspection().locked) return null;
   return (
     <Chips
       label={t('findings.quickNotes')}

@@ -9,11 +9,14 @@ import {
 } from '../../domain/findings/severity';
 import { weigh } from '../../domain/report/ledger';
 import { formatPoints } from '../../domain/text/numbers';
+import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
+import { Badge } from '../ui/Badge';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Heading } from '../ui/Heading';
-import { SEVERITY_LOOKS } from './looks';
+import { Text } from '../ui/Text';
+import { findingBadge, SEVERITY_LOOKS } from './looks';
 
 interface Props {
   finding: Finding;
@@ -27,6 +30,14 @@ export function SeverityPicker({
   onChoose,
 }: Props): ReactNode {
   const { weight } = finding;
+  if (useOpenInspection().locked) {
+    return (
+      <View style={layout.row}>
+        <Badge {...findingBadge(finding)} />
+        <Text variant="metaStrong">{formatPoints(finding.points)}</Text>
+      </View>
+    );
+  }
   return (
     <View style={layout.stack}>
       <Heading

@@ -1,25 +1,49 @@
+import { backup } from './backup';
+import { brakes } from './brakes';
+import { codes } from './codes';
 import { common } from './common';
+import { diagram } from './diagram';
 import { figures } from './figures';
 import { files } from './files';
 import { findings } from './findings';
 import { finish } from './finish';
 import { inspections } from './inspections';
+import { markup } from './markup';
 import { overview } from './overview';
+import { paint } from './paint';
+import { paywall } from './paywall';
 import { photos } from './photos';
+import { recalls } from './recalls';
+import { report } from './report';
 import { section } from './section';
+import { settings } from './settings';
+import { templates } from './templates';
+import { tires } from './tires';
 import { vehicle } from './vehicle';
 import { vin } from './vin';
 
 export const en = {
+  backup,
+  brakes,
+  codes,
   common,
+  diagram,
   figures,
   files,
   findings,
   finish,
   inspections,
+  markup,
   overview,
+  paint,
+  paywall,
   photos,
+  recalls,
+  report,
   section,
+  settings,
+  templates,
+  tires,
   vehicle,
   vin,
 };

@@ -28,6 +28,7 @@ export const photos = {
   zoomHint: 'Pinch or double-tap to zoom.',
   delete: 'Delete photo',
   deleted: 'Photo deleted',
+  markUp: 'Mark up',
   move: 'Move',
   moveTitle: 'Move photo to',
   moved: 'Photo moved to {{title}}',

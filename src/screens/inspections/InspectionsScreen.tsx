@@ -90,6 +90,12 @@ export function InspectionsScreen(): ReactNode {
           detail={t('inspections.emptyDetail')}
         >
           <Button icon="plus" label={t('inspections.newInspection')} onPress={start} />
+          <Button
+            compact
+            look="plain"
+            label={t('inspections.restore')}
+            onPress={() => navigation.navigate('Restore')}
+          />
         </EmptyState>
       );
     }

@@ -18,6 +18,8 @@ import { useDeleteInspection } from '../../hooks/useInspections';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
+import { CodesTile } from './CodesTile';
+import { RecallsTile } from './RecallsTile';
 import { ScoreCard } from './ScoreCard';
 import { SectionList } from './SectionList';
 import { ToolTile } from './ToolTile';
@@ -115,6 +117,8 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
           {tools.map((tool) => (
             <ToolTile key={tool.screen} {...tool} />
           ))}
+          <CodesTile />
+          <RecallsTile />
         </View>
         <SectionList />
       </ScrollBody>

@@ -55,6 +55,15 @@ export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactN
       }
       footer={
         <BottomBar>
+          {!locked && !missing && (
+            <Button
+              look="tint"
+              grow={1}
+              icon="draw"
+              label={t('photos.markUp')}
+              onPress={() => navigation.navigate('Markup', route.params)}
+            />
+          )}
           {!locked && (
             <Button
               look="tint"

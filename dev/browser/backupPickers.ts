@@ -1,0 +1,6 @@
+import type { BackupPickers } from '../../src/services/backupPickers';
+
+// UNBUILT
+export function browserBackupPickers(): BackupPickers {
+  return {};
+}

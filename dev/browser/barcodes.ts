@@ -1,0 +1,2 @@
+// UNBUILT
+export function installBarcodeReader(): void {}

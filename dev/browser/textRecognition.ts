@@ -1,0 +1,6 @@
+import type { TextRecognition } from '../../src/services/textRecognition';
+
+// UNBUILT
+export function browserTextRecognition(): TextRecognition {
+  return {};
+}

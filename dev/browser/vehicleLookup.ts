@@ -1,0 +1,6 @@
+import type { VehicleLookup } from '../../src/services/vehicleLookup';
+
+// UNBUILT
+export function browserVehicleLookup(): VehicleLookup {
+  return {};
+}

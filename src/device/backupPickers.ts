@@ -1,0 +1,6 @@
+import type { BackupPickers } from '../services/backupPickers';
+
+// UNBUILT
+export function phoneBackupPickers(): BackupPickers {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Adapters } from '../services/adapters';
+
+// UNBUILT
+export function bluetoothAdapters(): Adapters {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Connectivity } from '../services/connectivity';
+
+// UNBUILT
+export function phoneConnectivity(): Connectivity {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { TextRecognition } from '../services/textRecognition';
+
+// UNBUILT
+export function phoneTextRecognition(): TextRecognition {
+  return {};
+}

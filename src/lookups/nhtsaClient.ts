@@ -1,0 +1,6 @@
+import type { VehicleLookup } from '../services/vehicleLookup';
+
+// UNBUILT
+export function liveNhtsa(): VehicleLookup {
+  return {};
+}

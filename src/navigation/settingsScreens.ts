@@ -1,0 +1,8 @@
+declare global {
+  interface StackRoutes {
+    Restore: undefined;
+  }
+}
+
+// UNBUILT
+export const settingsScreens = {};

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// UNBUILT
+export function BrakesScreen(): ReactNode {
+  return null;
+}

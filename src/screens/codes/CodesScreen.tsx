@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// UNBUILT
+export function CodesScreen(): ReactNode {
+  return null;
+}
