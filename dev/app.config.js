@@ -6,5 +6,5 @@ const shared = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../asset
 module.exports = {
   ...shared,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single' },
 };

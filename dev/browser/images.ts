@@ -5,20 +5,16 @@ import { knob, pause } from './knobs';
 const captureMs = knob<number>('captureMs', 0);
 
 /** A browser says that its camera is ready before the first frame has come. */
-async function firstFrame(): Promise<void> {
+async function nextFrame(): Promise<void> {
   const video = document.querySelector('video');
-  if (video && video.readyState < video.HAVE_ENOUGH_DATA) {
-    await new Promise((resolve) =>
-      video.addEventListener('canplaythrough', resolve, { once: true }),
-    );
-  }
+  if (video) await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
 }
 
 export const browserImages: Images = {
   capture: (shutter) =>
     phoneImages.capture({
       async takePictureAsync(options) {
-        await firstFrame();
+        await nextFrame();
         await pause(captureMs.get());
         return shutter.takePictureAsync({ ...options, imageType: 'jpg' });
       },
