@@ -49,3 +49,7 @@ export async function exportFullPdf({
   await files.adopt(await printer.toPdf(page.text), path);
   return { paths: [path], damaged: [] };
 }
+
+export function exportSummaryPdf(job: ExportJob): Promise<ExportResult> {
+  return exportFullPdf(job);
+}
