@@ -9,6 +9,8 @@ export const figures = {
   backspace: 'Backspace',
   decimal: 'Decimal point',
   minus: 'Minus',
+  decrease: 'Decrease {{label}}',
+  increase: 'Increase {{label}}',
   hide: 'Hide the number pad',
   notANumber: '“{{text}}” is not a number.',
   unusualTitle: 'Is that figure right?',
