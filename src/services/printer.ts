@@ -1,6 +1,26 @@
+import { PAGE, PRINT_FONT, type PrintWeight } from '../theme/print';
+
 export interface Printer {
-  /** Prints to a US Letter PDF and returns its address, for `Files.adopt`. */
+  /**
+   * Prints a whole HTML document on PAGE, with PRINT_FONT supplied, and returns the PDF's address
+   * for `Files.adopt`.
+   */
   toPdf(html: string): Promise<string>;
   /** Opens the system's print preview of a PDF. */
   preview(uri: string): Promise<void>;
+}
+
+const { top, right, bottom, left } = PAGE.margins;
+
+/** How Chromium, and so Android, is told the margins. */
+export const MARGIN_RULE = `@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt }`;
+
+/** Embedded, because a linked font can print as blank text. */
+export function fontRule(weight: PrintWeight, base64: string): string {
+  const source = `url(data:font/ttf;base64,${base64})`;
+  return `@font-face { font-family: '${PRINT_FONT}'; font-weight: ${weight}; font-display: swap; src: ${source} }`;
+}
+
+export function withRules(html: string, rules: string[]): string {
+  return html.replace('</head>', `<style>${rules.join('\n')}</style></head>`);
 }
