@@ -3,7 +3,32 @@ import { evidenceSchema } from '../findings/finding';
 import type { Draft } from '../inspection/draft';
 import { entryOrBlank } from '../inspection/entries';
 import type { Ledger } from '../report/ledger';
-import { scanSchema } from './scan';
+import { dotted } from '../text/phrases';
+import { readingFacts, readingStatements } from './describeReading';
+import { codeTitle } from './meaning';
+import { clearedNotice } from './memoryReset';
+import { MONITOR_IDS, MONITOR_NAMES } from './monitors';
+import { isComplete } from './reading';
+import { CODE_KINDS, type CodeKind, type Scan, troubleCodeSchema } from './scan';
+import { CODE_TITLES } from './titles';
+
+const reportCodeSchema = troubleCodeSchema.extend({
+  source: z.enum(['adapter', 'manual']),
+  title: z.string(),
+  /** The kind as it prints. */
+  label: z.string(),
+  /** Where the code and its title came from, as it prints. */
+  origin: z.string(),
+});
+export type ReportCode = z.infer<typeof reportCodeSchema>;
+
+const reportMonitorSchema = z.object({
+  name: z.string(),
+  status: z.enum(['complete', 'incomplete', 'na']),
+  /** The status as it prints. */
+  label: z.string(),
+});
+export type ReportMonitor = z.infer<typeof reportMonitorSchema>;
 
 export const reportScanSchema = evidenceSchema.extend({
   state: z.enum(['notRecorded', 'noScan', 'typed', 'partial', 'complete']),
@@ -15,20 +40,103 @@ export const reportScanSchema = evidenceSchema.extend({
   facts: z.array(z.object({ label: z.string(), value: z.string() })),
   /** Why codes may have been cleared recently; empty when nothing suggests it. */
   clearedNotice: z.string(),
-  codes: z.array(scanSchema.shape.codes.unwrap().element.extend({ title: z.string() })),
-  monitors: scanSchema.shape.monitors,
+  /** The heading of that notice; empty with it. */
+  clearedTitle: z.string(),
+  /** Stored before pending, each in order of code. */
+  codes: z.array(reportCodeSchema),
+  /** Incomplete ones first, unsupported ones last. */
+  monitors: z.array(reportMonitorSchema),
+  /** Such as "5 of 8 complete"; empty when the vehicle named no monitor. */
+  monitorSummary: z.string(),
+  adapter: z.object({ name: z.string(), readAt: z.string() }).nullable(),
+  lampOn: z.boolean().nullable(),
+  /** Both lists were read whole, and no code was read or typed. */
+  noCodes: z.boolean(),
+  noScanReason: z.string(),
 });
 export type ReportScan = z.infer<typeof reportScanSchema>;
 
+const KIND_LABELS = { stored: 'Stored', pending: 'Pending' };
+const SOURCE_LABELS = { adapter: 'From the adapter', manual: 'Typed by the inspector' };
+const MONITOR_STATES = [
+  { read: 'incomplete', status: 'incomplete', label: 'Incomplete' },
+  { read: 'complete', status: 'complete', label: 'Complete' },
+  { read: 'n/a', status: 'na', label: 'N/A' },
+] as const;
+
+function reportCodes({ reading, typed }: Scan): ReportCode[] {
+  return CODE_KINDS.flatMap((kind) => {
+    const read = reading?.[kind]?.codes ?? [];
+    const byHand = typed.filter((entry) => entry.kind === kind).map(({ code }) => code);
+    return [...new Set([...read, ...byHand])].sort().map((code): ReportCode => {
+      const source = read.includes(code) ? 'adapter' : 'manual';
+      const origin = dotted(SOURCE_LABELS[source], code in CODE_TITLES && 'generic meaning');
+      return { code, kind, source, title: codeTitle(code), label: KIND_LABELS[kind], origin };
+    });
+  });
+}
+
+function reportMonitors({ reading }: Scan): Pick<ReportScan, 'monitors' | 'monitorSummary'> {
+  const monitors = MONITOR_STATES.flatMap(({ read, status, label }) =>
+    MONITOR_IDS.filter((id) => reading?.readiness?.monitors[id] === read).map((id) => ({
+      name: MONITOR_NAMES[id],
+      status,
+      label,
+    })),
+  );
+  const supported = monitors.filter(({ status }) => status !== 'na').length;
+  const complete = monitors.filter(({ status }) => status === 'complete').length;
+  return { monitors, monitorSummary: supported > 0 ? `${complete} of ${supported} complete` : '' };
+}
+
+type Summary = Pick<ReportScan, 'state' | 'headline' | 'statements'>;
+
+function summarizeScan({ reading, noScanReason }: Scan, codes: ReportCode[]): Summary {
+  const total = `${codes.length} ${codes.length === 1 ? 'code' : 'codes'}`;
+  const tally = (kind: CodeKind): string => {
+    const count = codes.filter((code) => code.kind === kind).length;
+    const known = count > 0 || reading?.[kind]?.extent === 'whole';
+    return known ? `${count} ${kind}` : `${kind} not reported`;
+  };
+  if (reading) {
+    const statements = readingStatements(reading);
+    if (isComplete(reading)) {
+      return { state: 'complete', headline: CODE_KINDS.map(tally).join(', '), statements };
+    }
+    const headline = codes.length > 0 ? `Partial scan, ${total}` : 'Partial scan';
+    return { state: 'partial', headline, statements };
+  }
+  if (codes.length > 0) {
+    const statements = [
+      'The inspector typed these codes. This app did not read the vehicle, so there may be others.',
+    ];
+    return { state: 'typed', headline: `${total} typed`, statements };
+  }
+  if (noScanReason) {
+    const statements = [`No code scan was done. Reason: ${noScanReason}`];
+    return { state: 'noScan', headline: 'No scan done', statements };
+  }
+  const statements = ['No code scan was recorded.'];
+  return { state: 'notRecorded', headline: 'No scan recorded', statements };
+}
+
 export function reportScan({ entries }: Draft, ledger: Ledger): ReportScan {
+  const scan = entryOrBlank(entries, 'scan');
+  const { reading, noScanReason } = scan;
+  const { odometerUnit } = entryOrBlank(entries, 'details');
+  const codes = reportCodes(scan);
+  const notice = reading ? clearedNotice(reading, odometerUnit) : '';
   return {
     ...ledger.fileUnscored('scan', 'Code scan', 'Codes'),
-    state: 'notRecorded',
-    headline: 'No scan recorded',
-    statements: ['No code scan was recorded.'],
-    facts: [],
-    clearedNotice: '',
-    codes: [],
-    monitors: entryOrBlank(entries, 'scan').monitors,
+    ...summarizeScan(scan, codes),
+    facts: reading ? readingFacts(reading, odometerUnit) : [],
+    clearedNotice: notice,
+    clearedTitle: notice && 'Codes may have been cleared recently',
+    codes,
+    ...reportMonitors(scan),
+    adapter: reading && { name: reading.adapterName, readAt: reading.readAt },
+    lampOn: reading?.readiness?.mil ?? null,
+    noCodes: codes.length === 0 && CODE_KINDS.every((kind) => reading?.[kind]?.extent === 'whole'),
+    noScanReason,
   };
 }

@@ -1,18 +1,20 @@
 import { z } from 'zod';
+import { readingSchema } from './reading';
 
-const troubleCodeSchema = z.object({
-  code: z.string(),
-  kind: z.enum(['stored', 'pending']),
-  source: z.enum(['adapter', 'manual']),
-});
+export const CODE_KINDS = ['stored', 'pending'] as const;
+export type CodeKind = (typeof CODE_KINDS)[number];
 
-const monitorSchema = z.object({
-  name: z.string(),
-  status: z.enum(['complete', 'incomplete', 'na']),
-});
+export const troubleCodeSchema = z.object({ code: z.string(), kind: z.enum(CODE_KINDS) });
+export type TroubleCode = z.infer<typeof troubleCodeSchema>;
 
 export const scanSchema = z.object({
-  codes: z.array(troubleCodeSchema).default([]),
-  monitors: z.array(monitorSchema).default([]),
+  reading: readingSchema.nullable().default(null),
+  /** Kept apart from the reading, so that reading again leaves them alone. */
+  typed: z.array(troubleCodeSchema).default([]),
   noScanReason: z.string().default(''),
 });
+export type Scan = z.infer<typeof scanSchema>;
+
+export function isSameCode(a: TroubleCode, b: TroubleCode): boolean {
+  return a.code === b.code && a.kind === b.kind;
+}

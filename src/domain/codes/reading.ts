@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { readinessSchema } from './monitors';
+
+const codeListSchema = z.object({
+  codes: z.array(z.string()),
+  /** Only a whole list that is empty means "no codes". */
+  extent: z.enum(['whole', 'partial', 'notReported']),
+});
+export type CodeList = z.infer<typeof codeListSchema>;
+
+/** What an adapter read. A part is null until it has arrived. */
+export const readingSchema = z.object({
+  adapterName: z.string(),
+  readAt: z.string(),
+  /** Set while results of an earlier read fill the gaps of this one. */
+  earlierReadAt: z.string().nullable().default(null),
+  readiness: readinessSchema.nullable().default(null),
+  stored: codeListSchema.nullable().default(null),
+  pending: codeListSchema.nullable().default(null),
+  kmWithLampOn: z.number().nullable().default(null),
+  warmUpsSinceReset: z.number().nullable().default(null),
+  kmSinceReset: z.number().nullable().default(null),
+  /** The read ran to its last request. */
+  finished: z.boolean().default(false),
+});
+export type Reading = z.infer<typeof readingSchema>;
+
+/** Some vehicles never report pending codes, and no second try changes that. */
+export function isComplete({ finished, readiness, stored, pending }: Reading): boolean {
+  const pendingSettled = pending !== null && pending.extent !== 'partial';
+  return finished && readiness !== null && stored?.extent === 'whole' && pendingSettled;
+}
+
+function combineLists(
+  earlier: CodeList | null,
+  latest: CodeList | null,
+  outdated = false,
+): CodeList | null {
+  if (!earlier) return latest;
+  const codes = [...new Set([...earlier.codes, ...(latest?.codes ?? [])])];
+  if (latest?.extent === 'whole') return { codes, extent: 'whole' };
+  return {
+    codes,
+    extent: outdated || codes.length > earlier.codes.length ? 'partial' : earlier.extent,
+  };
+}
+
+/** Only a complete read replaces the one before it. Until then it adds to it and loses nothing. */
+export function combineReadings(earlier: Reading | null, latest: Reading): Reading {
+  if (!earlier || isComplete(latest)) return latest;
+  const firstReadAt = earlier.earlierReadAt ?? earlier.readAt;
+  const readiness = latest.readiness ?? earlier.readiness;
+  const countChanged = readiness?.count !== earlier.readiness?.count;
+  return {
+    ...latest,
+    earlierReadAt: firstReadAt === latest.readAt ? null : firstReadAt,
+    readiness,
+    stored: combineLists(earlier.stored, latest.stored, countChanged),
+    pending: combineLists(earlier.pending, latest.pending),
+    kmWithLampOn: latest.kmWithLampOn ?? earlier.kmWithLampOn,
+    warmUpsSinceReset: latest.warmUpsSinceReset ?? earlier.warmUpsSinceReset,
+    kmSinceReset: latest.kmSinceReset ?? earlier.kmSinceReset,
+    finished: latest.finished || earlier.finished,
+  };
+}
