@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Draft } from '../inspection/draft';
 import { entryOrBlank } from '../inspection/entries';
+import { reportDecode, reportDecodeSchema } from '../lookups/reportDecode';
 import { wallClock } from '../text/dates';
 import { formatNumber } from '../text/numbers';
 import { decodeVin, vinFactsSchema, yearText } from '../vin/decode';
@@ -19,6 +20,8 @@ export const vehicleSchema = identitySchema.extend({
   title: z.string(),
   fromVin: vinFactsSchema,
   fields: z.record(z.enum(VEHICLE_FIELDS), shownFieldSchema),
+  /** Its `statements` print under the fields. */
+  decode: reportDecodeSchema,
   clientName: z.string(),
   location: z.string(),
   odometer: z.number().nullable(),
@@ -59,6 +62,7 @@ export function describeVehicle({ entries, template, createdAt }: Draft): Vehicl
     title: name.join(' ') || 'Unnamed vehicle',
     fromVin,
     fields,
+    decode: reportDecode(decode),
     clientName: details.clientName.trim(),
     location: details.location.trim(),
     odometer: details.odometer,
