@@ -1,0 +1,54 @@
+import type { Material } from '../domain/diagrams/drawing';
+import type { HeatBand } from '../domain/paint/heatBands';
+import type { Mark } from '../domain/photos/marks';
+import { darkColors, lightColors } from './colors';
+
+export type DrawingPalette = Record<Material, string>;
+
+/** Light in both appearances, so that the figures on them are always dark. */
+export const HEAT_FILLS: Record<HeatBand, string> = {
+  measured: lightColors.line,
+  near: lightColors.primaryTint,
+  apart: '#91caff',
+  outlier: lightColors.amber,
+};
+
+/** The PDF's palette too. */
+export const lightDrawing: DrawingPalette = {
+  ...HEAT_FILLS,
+  panel: lightColors.surface,
+  trim: lightColors.bg,
+  frame: lightColors.line,
+  rubber: '#434343',
+  glass: '#d6e8fa',
+  headlamp: '#fff1b8',
+  tailLamp: '#ffccc7',
+  outline: '#434343',
+  crease: lightColors.outline,
+  label: lightColors.muted,
+  figure: lightColors.text,
+  tag: lightColors.text,
+  onTag: lightColors.on,
+};
+
+export const darkDrawing: DrawingPalette = {
+  ...lightDrawing,
+  panel: darkColors.surface,
+  trim: darkColors.fill,
+  frame: darkColors.line,
+  rubber: '#595959',
+  glass: darkColors.primaryTint,
+  headlamp: '#7c5914',
+  tailLamp: '#791a1f',
+  outline: darkColors.muted,
+  label: darkColors.muted,
+};
+
+export const MARK_COLORS: Record<Mark['color'], string> = {
+  amber: lightColors.amber,
+  red: '#f5222d',
+  white: '#ffffff',
+};
+
+/** Drawn under each mark, so that it shows on a photo of any colour. */
+export const MARK_EDGE = '#000000';
