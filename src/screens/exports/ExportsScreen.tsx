@@ -1,64 +1,79 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { ScoreRing } from '../../components/findings/ScoreRing';
+import { type ReactNode, useState } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { exportFullPdf } from '../../exports/pdf/exportPdf';
-import { useFailureToast } from '../../hooks/useFailureToast';
-import { useInspection, useReport } from '../../hooks/useInspection';
+import { RowCard } from '../../components/ui/Card';
+import { Heading } from '../../components/ui/Heading';
+import type { Exported } from '../../exports/exporter';
+import { EXPORT_KINDS, type ExportKind } from '../../exports/exportKinds';
+import { type Destination, useExportMaker, useHandOver } from '../../hooks/useExports';
+import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
-import { useServices, useStorage } from '../../providers/services';
-import { CACHE_FOLDER } from '../../services/files';
+import { CoverCard } from './CoverCard';
+import { FileRow } from './FileRow';
+import { HandOverDialog } from './HandOverDialog';
 
 export function ExportsScreen(): ReactNode {
-  const storage = useStorage();
-  const { printer, sharing, files } = useServices();
-  const inspection = useInspection((whole) => whole);
-  const report = useReport((whole) => whole);
-  const share = useMutation({
-    async mutationFn() {
-      await storage.queue.flush();
-      const basePath = `${CACHE_FOLDER}/exports/Report`;
-      await exportFullPdf({
-        storage,
-        printer,
-        inspection,
-        report,
-        basePath,
-        progress: async () => undefined,
-      });
-      await sharing.share({
-        uri: await files.uri(`${basePath}.pdf`),
-        name: 'Report.pdf',
-        mimeType: 'application/pdf',
-      });
-    },
-    onError: useFailureToast(t('files.failed')),
-  });
+  const { locked } = useOpenInspection();
+  const title = useReport(({ vehicle }) => vehicle.title);
+  const { making, make, cancel } = useExportMaker();
+  const { open, handOver } = useHandOver();
+  const [held, setHeld] = useState<{ exported: Exported; to: Destination } | null>(null);
+  const busy = making !== null || open;
+
+  const send = (kind: ExportKind, to: Destination): void =>
+    make(kind, (exported) => {
+      const [file, ...otherParts] = exported.files;
+      if (file && otherParts.length === 0 && exported.damaged.length === 0) handOver(file, to);
+      else setHeld({ exported, to });
+    });
+
   return (
     <Screen
       title={t('overview.exports')}
-      subtitle={report.vehicle.title}
+      subtitle={title}
       footer={
-        <BottomBar>
+        <BottomBar reason={making ? t(`files.kinds.${making.kind}.making`) : undefined}>
           <Button
+            look="tint"
             grow={1}
+            label={t(making ? 'common.cancel' : 'files.preview')}
+            disabled={open}
+            onPress={making ? cancel : () => send('full', 'preview')}
+          />
+          <Button
+            grow={4}
             icon="export-variant"
             label={t('files.shareFull')}
-            busy={share.isPending}
-            onPress={share.mutate}
+            disabled={busy}
+            onPress={() => send('full', 'share')}
           />
         </BottomBar>
       }
     >
       <ScrollBody>
-        <Card>
-          <ScoreRing score={report.score} />
-        </Card>
+        <CoverCard />
+        <Heading title={t('files.heading')} aside={locked ? undefined : t('files.allDraft')} />
+        <RowCard role="group" aria-label={t('files.heading')}>
+          {EXPORT_KINDS.map((kind) => (
+            <FileRow
+              key={kind}
+              kind={kind}
+              fraction={making?.kind === kind ? making.fraction : null}
+              disabled={busy}
+              onPress={() => send(kind, 'share')}
+            />
+          ))}
+        </RowCard>
       </ScrollBody>
+      {held && (
+        <HandOverDialog
+          {...held}
+          onChoose={(file) => open || handOver(file, held.to)}
+          onDismiss={() => setHeld(null)}
+        />
+      )}
     </Screen>
   );
 }

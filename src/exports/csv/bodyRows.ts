@@ -1,0 +1,37 @@
+import type { ReportPaint, ReportPanel } from '../../domain/paint/reportPaint';
+import { PIN_TYPE_NAMES } from '../../domain/pins/pinEntry';
+import type { ReportPin } from '../../domain/pins/reportPins';
+import { formatNumber } from '../../domain/text/numbers';
+import { t } from '../../i18n';
+import { type Row, subjectRows } from './columns';
+
+const MICRONS = 'µm';
+
+function panelRows(panel: ReportPanel): Row[] {
+  const { finding, microns, percentOff } = panel;
+  const outcome = microns === null ? 'notInspected' : 'recorded';
+  return subjectRows(panel, {
+    type: 'panel',
+    result: finding ? t('files.csv.flagged') : t(`findings.outcome.${outcome}`),
+    figure: microns,
+    unit: MICRONS,
+    text:
+      percentOff === null ? '' : t('files.csv.percentOff', { percent: formatNumber(percentOff) }),
+  });
+}
+
+export function paintRows({ panels, median, notice }: ReportPaint): Row[] {
+  const rows = panels.flatMap(panelRows);
+  if (median === null) return rows;
+  const name = t('files.csv.median');
+  return [...rows, { type: 'summary', name, figure: median, unit: MICRONS, detail: notice }];
+}
+
+export function pinRows(pin: ReportPin): Row[] {
+  return subjectRows(pin, {
+    type: 'pin',
+    reading: t(`files.csv.diagram.${pin.diagram}`),
+    result: PIN_TYPE_NAMES[pin.type],
+    text: pin.place,
+  });
+}

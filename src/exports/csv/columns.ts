@@ -1,0 +1,62 @@
+import type { Evidence } from '../../domain/findings/finding';
+import { t } from '../../i18n';
+import type { CsvRow } from './csvFile';
+
+export const COLUMNS = [
+  'status',
+  'vin',
+  'type',
+  'section',
+  'name',
+  'reading',
+  'result',
+  'figure',
+  'unit',
+  'text',
+  'typical_limit',
+  'fail_limit',
+  'finding',
+  'severity',
+  'points_off',
+  'estimate_usd',
+  'detail',
+  'note',
+  'photos',
+  'consequence',
+  'remedy',
+  'source',
+  'fetched_at',
+] as const;
+export type Row = CsvRow<(typeof COLUMNS)[number]>;
+
+export function sentences(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' ');
+}
+
+/**
+ * A row for each of a subject's readings. Its points, estimate and remarks are on the first row
+ * only, so that a column's sum is the report's total.
+ */
+export function subjectRows(
+  { title, sectionTitle, note, photos, finding }: Evidence,
+  { detail, ...shared }: Row & { detail?: string },
+  readings: Row[] = [{}],
+): Row[] {
+  const numbers = photos.map(({ number }) => number);
+  const once: Row = {
+    points_off: finding?.points,
+    estimate_usd: finding?.estimate,
+    detail: sentences(finding?.detail, detail),
+    note,
+    photos: numbers.length === 1 ? numbers[0] : numbers.join('; '),
+  };
+  return readings.map((reading, index) => ({
+    section: sectionTitle,
+    name: title,
+    finding: finding?.number,
+    severity: finding && t(`findings.severity.${finding.severity}`),
+    ...shared,
+    ...reading,
+    ...(index === 0 && once),
+  }));
+}

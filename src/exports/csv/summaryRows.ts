@@ -1,0 +1,51 @@
+import type { Inspection } from '../../domain/inspection/inspection';
+import type { Report } from '../../domain/report/report';
+import { dotted } from '../../domain/text/phrases';
+import { t } from '../../i18n';
+import type { Row } from './columns';
+
+function signingRows(inspection: Inspection): Row[] {
+  if (inspection.status === 'draft') return [];
+  return [
+    { name: t('common.signed'), text: inspection.record.signedAt },
+    { name: t('finish.fingerprint'), text: inspection.fingerprint },
+  ];
+}
+
+/** What the report's cover says. */
+export function summaryRows(inspection: Inspection, report: Report): Row[] {
+  const { vehicle, inspector, estimate, signoff } = report;
+  const rows: Row[] = [
+    {
+      name: t('files.csv.vehicle'),
+      text: dotted(vehicle.title, vehicle.fields.body.value, vehicle.fields.engine.value),
+      detail: vehicle.nonStandard ? t('files.csv.unverifiedVin') : '',
+    },
+    { name: t('files.csv.odometer'), figure: vehicle.odometer, unit: vehicle.odometerUnit },
+    { name: t('files.csv.client'), text: vehicle.clientName },
+    { name: t('files.csv.location'), text: vehicle.location },
+    { name: t('files.csv.inspector'), text: inspector.name, detail: inspector.credentials },
+    { name: t('files.csv.started'), text: report.createdAt },
+    ...signingRows(inspection),
+    {
+      name: t('findings.score'),
+      figure: report.score,
+      text: dotted(
+        t('findings.inspectedOf', report.coverage),
+        t('findings.safetyCount', { count: report.safetyCount }),
+      ),
+    },
+    {
+      name: t('files.csv.estimate'),
+      figure: estimate.pricedCount > 0 ? estimate.total : null,
+      unit: 'USD',
+      text: t('files.csv.priced', { priced: estimate.pricedCount, total: report.findings.length }),
+    },
+    {
+      name: t('finish.recommendation'),
+      result: signoff.recommendation && t(`findings.recommendation.${signoff.recommendation}`),
+      text: signoff.reason.trim(),
+    },
+  ];
+  return rows.map((row) => ({ ...row, type: 'summary' }));
+}

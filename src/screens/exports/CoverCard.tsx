@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { recommendationBadge, safetyBadge, statusBadge } from '../../components/findings/looks';
+import { ScoreRing } from '../../components/findings/ScoreRing';
+import { PhotoImage } from '../../components/photos/PhotoImage';
+import { VEHICLE_ICONS } from '../../components/templates/icons';
+import { Badge } from '../../components/ui/Badge';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { coverPhoto } from '../../domain/report/subjects';
+import { formatDateTime } from '../../domain/text/dates';
+import { useReport, useSignedAt } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { layout, RADIUS, SPACE } from '../../theme/layout';
+
+function Cover(): ReactNode {
+  const photo = useReport(coverPhoto);
+  const icon = useReport(({ vehicleClass }) => VEHICLE_ICONS[vehicleClass]);
+  const frame = [styles.cover, { backgroundColor: useColors().primaryTint }];
+  return photo ? (
+    <View role="img" aria-label={t('files.cover')} style={[frame, styles.photo]}>
+      <PhotoImage photo={photo} size={800} />
+    </View>
+  ) : (
+    <View style={[frame, layout.centered, styles.noPhoto]}>
+      <Icon name={icon} size={72} color="primary" />
+    </View>
+  );
+}
+
+function headline(signed: boolean, client: string): string {
+  if (signed) return client ? t('files.readyFor', { client }) : t('files.ready');
+  return client ? t('files.draftFor', { client }) : t('files.draft');
+}
+
+export function CoverCard(): ReactNode {
+  const signedAt = useSignedAt();
+  const { score, coverage, safetyCount, client, recommendation } = useReport((report) => ({
+    score: report.score,
+    coverage: report.coverage,
+    safetyCount: report.safetyCount,
+    client: report.vehicle.clientName,
+    recommendation: report.signoff.recommendation,
+  }));
+  const signed = signedAt !== null;
+  return (
+    <Card style={styles.card}>
+      <Cover />
+      <View style={styles.verdict}>
+        <View style={[layout.row, styles.scoreRow]}>
+          <ScoreRing score={score} />
+          <View style={layout.fill}>
+            <Text variant="item" numberOfLines={2}>
+              {headline(signed, client)}
+            </Text>
+            {signed && (
+              <Text variant="meta" color="muted">
+                {t('common.signedOn', { date: formatDateTime(signedAt) })}
+              </Text>
+            )}
+            <Text variant="meta" color="muted">
+              {t('findings.inspectedOf', coverage)}
+            </Text>
+          </View>
+        </View>
+        <View style={layout.badges}>
+          <Badge {...statusBadge(signed)} />
+          {signed && recommendation && <Badge {...recommendationBadge(recommendation)} />}
+          <Badge {...safetyBadge(safetyCount)} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  cover: {
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  photo: { aspectRatio: 2 },
+  noPhoto: { padding: SPACE.gutter },
+  verdict: { padding: SPACE.gutter, gap: SPACE.gap },
+  scoreRow: { gap: SPACE.gutter },
+});
