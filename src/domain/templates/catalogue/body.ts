@@ -36,4 +36,12 @@ export const body = catalogue('body', {
     severity: 'minor',
   }),
   mirrors: check('Mirrors', ['Glass cracked', 'Does not adjust', 'Loose'], { severity: 'minor' }),
+  bumpers: check('Bumpers and grille', ['Scuffed', 'Cracked', 'Mounts broken', 'Sits crooked'], {
+    severity: 'minor',
+  }),
+  trunk: check(
+    'Trunk or tailgate, and its floor',
+    ['Floor rippled', 'Sealer not factory', 'Water in the well', 'Does not stay up'],
+    { hint: 'Lift the carpet: a rear impact shows in the floor and its seams.' },
+  ),
 });

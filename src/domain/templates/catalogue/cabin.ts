@@ -43,4 +43,30 @@ export const cabin = catalogue('cabin', {
   windows: check('Windows and locks', ['Window slow', 'Window dead', 'Lock dead'], {
     severity: 'minor',
   }),
+  airbags: check(
+    'Airbag covers undisturbed',
+    ['Cover reglued', 'Color differs', 'Seat seam resewn'],
+    { severity: 'safety', hint: 'Wheel, dash, pillars and seat sides. N/A if none was fitted.' },
+  ),
+  gauges: check('Gauges, horn and switches', [
+    'Gauge dead',
+    'Horn dead',
+    'Switch broken',
+    'Backlight out',
+  ]),
+  blower: check('Blower, vents and defrosters', [
+    'One speed dead',
+    'Air does not redirect',
+    'Defroster dead',
+  ]),
+  screens: check(
+    'Screen, audio and cameras',
+    ['Touch dead in places', 'Speaker dead', 'Camera blank', 'Restarts by itself'],
+    { severity: 'minor' },
+  ),
+  headliner: check(
+    'Headliner and sunroof',
+    ['Water stains', 'Sagging', 'Sunroof sticks', 'Smells of smoke'],
+    { severity: 'minor' },
+  ),
 });

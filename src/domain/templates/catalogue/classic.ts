@@ -1,4 +1,4 @@
-import { catalogue, text } from './authoring';
+import { catalogue, check, measure, text } from './authoring';
 
 export const classic = catalogue('classic', {
   stamping: text(
@@ -14,4 +14,173 @@ export const classic = catalogue('classic', {
     ['Dated after the car', 'Not the engine it is sold as'],
     { severity: 'major', hint: 'Write the numbers that you read, not that they match.' },
   ),
+  disagreeing: measure('Stampings that disagree with the title', 'stampings', {
+    plausible: [0, 10],
+    failOutside: [null, 0],
+    severity: 'major',
+    hint: 'Count only those that you read yourself, and name them in the note.',
+    notes: ['Door tag differs', 'Frame number differs', 'Hidden number not reached'],
+  }),
+  bodyTag: text(
+    'Body, trim and paint codes',
+    ['Color changed', 'Reproduction tag', 'Tag missing'],
+    { hint: 'Copy the tag exactly and photograph it with its rivets.' },
+  ),
+  soldAs: check(
+    'Codes agree with what it is sold as',
+    ['Tribute of a higher model', 'Transmission changed', 'Options added later'],
+    { severity: 'major' },
+  ),
+  odometerStatus: check(
+    'Five-digit odometer accounted for',
+    ['Has likely rolled over', 'Reset at restoration', 'Title says exempt'],
+    { severity: 'minor', hint: 'Only dated papers can show how often it has gone round.' },
+  ),
+  restoration: check(
+    'Restoration photos and invoices',
+    ['None offered', 'No bare-metal photos', 'Cosmetic work only'],
+    { severity: 'minor', hint: 'N/A if it is sold as unrestored.' },
+  ),
+  doorDrop: measure('Door drop at the latch', 'mm', {
+    plausible: [0, 40],
+    pass: [null, 3],
+    readings: ['Left', 'Right'],
+    hint: 'Front doors, just ajar, against the body line.',
+    notes: ['Hinge pins worn', 'Hinge post flexes'],
+  }),
+  sightLines: check(
+    'Sides straight along their length',
+    ['Ripples', 'Body line lost', 'Arches differ'],
+    { hint: 'Crouch at each corner and sight along a reflection.' },
+  ),
+  filler: check(
+    'Rockers and arches free of filler',
+    ['Magnet does not hold', 'Filler cracking', 'Lip feels thick'],
+    { severity: 'major', hint: 'Use a wrapped magnet. N/A on fiberglass or aluminum.' },
+  ),
+  chrome: check(
+    'Chrome, trim and badges',
+    ['Pitted', 'Dented', 'Pieces missing', 'Wrong for the year'],
+    { severity: 'minor' },
+  ),
+  seals: check('Glass channels and weatherstrips', [
+    'Perished',
+    'Rust under the trim',
+    'Glass delaminating',
+  ]),
+  top: check('Convertible top or vinyl roof', ['Torn', 'Frame binds', 'Bubbles under the vinyl'], {
+    hint: 'N/A with a painted roof.',
+  }),
+  cowl: check(
+    'Cowl and firewall watertight',
+    ['Leaks into a footwell', 'Rusted through', 'Smeared with sealer'],
+    {
+      severity: 'major',
+      hint: 'With consent, pour water into the cowl vent and watch under the dash.',
+    },
+  ),
+  torqueBoxes: check(
+    'Torque boxes and body mounts',
+    ['Rusted through', 'Plated over', 'Mount collapsed'],
+    { severity: 'safety' },
+  ),
+  springMounts: check(
+    'Suspension towers and spring mounts',
+    ['Cracked', 'Rewelded', 'Rusted through'],
+    { severity: 'safety' },
+  ),
+  trunkDrops: check(
+    'Trunk floor and drop-offs',
+    ['Pinholes', 'Patched', 'Rusted at the tank flange'],
+    { severity: 'major' },
+  ),
+  patches: check(
+    'Patch panels properly welded',
+    ['Lapped over rust', 'Riveted or glued', 'Only tacked'],
+    { severity: 'major', hint: 'N/A if you found none.' },
+  ),
+  fuelHoses: check(
+    'Fuel hoses, pump and carburetor dry',
+    ['Fuel seeping', 'Hose hard or cracked', 'Line near the exhaust'],
+    { severity: 'safety', hint: 'Before any start. Do not start an engine that leaks fuel.' },
+  ),
+  tank: check('Fuel tank and filler', ['Stale fuel', 'Rust inside', 'Seeping', 'Straps corroded']),
+  ignition: check('Distributor, coil and leads', [
+    'Shaft has play',
+    'Leads cracked',
+    'Points burnt',
+  ]),
+  sixVoltResting: measure('Battery voltage at rest, 6 V', 'V', {
+    decimals: 2,
+    plausible: [0, 9],
+    pass: [6.2, null],
+    failOutside: [6.01, null],
+    severity: 'minor',
+    hint: 'Switched off for an hour or more. With positive ground, leave out the minus sign.',
+    notes: ['Slow crank', 'Corroded posts'],
+  }),
+  sixVoltCharging: measure('Charging voltage, 6 V', 'V', {
+    decimals: 1,
+    plausible: [0, 10],
+    pass: [6.8, 7.6],
+    hint: 'At a fast idle: a generator gives little at a slow one.',
+    notes: ['Undercharging', 'Overcharging', 'Regulator sticks'],
+  }),
+  electrics: text(
+    'System voltage and ground',
+    ['Converted to 12 V', 'Polarity changed', 'Alternator fitted'],
+    {
+      severity: 'minor',
+      hint: 'Such as “6 V, positive ground”. Then set the section for the other voltage to N/A.',
+    },
+  ),
+  hoseAge: measure('Age of the rubber brake hoses', 'years', {
+    plausible: [0, 100],
+    pass: [null, 9],
+    hint: 'The oldest, from its printed date or an invoice.',
+    notes: ['No date found', 'Look original'],
+  }),
+  masterCylinder: check(
+    'Master cylinder and brake circuits',
+    ['Single circuit', 'Leaks down the firewall', 'Poor conversion'],
+    {
+      severity: 'safety',
+      hint: 'Advise on a single circuit, even if original: one leak loses every brake.',
+    },
+  ),
+  drums: check('Drums and wheel cylinders', ['Backing plate wet', 'Drags', 'Out of adjustment'], {
+    severity: 'safety',
+  }),
+  agedTires: check(
+    'Tires free of storage damage',
+    ['Flat-spotted', 'Hard despite deep tread', 'Cracks between the treads'],
+    {
+      severity: 'safety',
+      hint: 'Deep tread says nothing of age. Enter each date on the Tires screen.',
+    },
+  ),
+  choke: check('Choke and throttle linkage', [
+    'Choke sticks',
+    'Throttle slow to return',
+    'Stumbles off idle',
+  ]),
+  loom: check(
+    'Wiring and fuses',
+    ['Unfused circuit', 'Insulation crumbling', 'Twisted splices', 'Fuse bypassed'],
+    { severity: 'safety' },
+  ),
+  heaterCore: check('Heater core and carpets dry', [
+    'Coolant in a footwell',
+    'Heater bypassed',
+    'Damp underlay',
+  ]),
+  belts: check(
+    'Seat belts and anchors, where fitted',
+    ['Frayed', 'Anchored to thin metal', 'Removed'],
+    { severity: 'safety', hint: 'Equipment that was never fitted is N/A, not a fault.' },
+  ),
+  walkingStop: check('Brakes at walking pace', ['Pulls hard', 'Grabs', 'Needs pumping'], {
+    severity: 'safety',
+    hint: 'Before you join the road. Go no further if it fails.',
+  }),
 });

@@ -21,4 +21,27 @@ export const drive = catalogue('drive', {
   bearings: check('Wheel bearing noise', ['Hum rises with speed', 'Changes in a bend'], {
     severity: 'safety',
   }),
+  shudder: check('CVT or dual-clutch takes up smoothly', ['Shudders', 'Whines', 'Revs flare'], {
+    severity: 'major',
+    hint: 'Warm, creeping uphill on a light throttle. N/A for other transmissions.',
+  }),
+  vibration: check('No vibration at speed', [
+    'In the steering wheel',
+    'Through the seat',
+    'Only under load',
+  ]),
+  bumps: check('Suspension quiet over bumps', ['Front knock', 'Rear knock', 'Keeps bouncing']),
+  fullLock: check('Steering at full lock', ['Joint clicks', 'Groans', 'Tire rubs', 'Binds'], {
+    hint: 'Drive a slow circle each way.',
+  }),
+  aids: check(
+    'Cruise control and driver aids',
+    ['Cruise does not set', 'Lane keeping unavailable', 'Sensor fault shown'],
+    { hint: 'Try only what can be tried safely.' },
+  ),
+  axleNoise: check('Axle and driveline quiet', [
+    'Whines under load',
+    'Whines coasting',
+    'Clunks on take-up',
+  ]),
 });

@@ -34,4 +34,26 @@ export const engine = catalogue('engine', {
     ['Fender bolts turned', 'Uneven sealer', 'Kinked or rewelded'],
     { severity: 'major' },
   ),
+  ratedAmps: measure('Rated cold cranking amps', 'A', {
+    plausible: [30, 1500],
+    hint: 'From the battery’s label.',
+    notes: ['Too small for the engine', 'Label unreadable'],
+  }),
+  measuredAmps: measure('Measured cold cranking amps', 'A', {
+    plausible: [0, 2000],
+    hint: 'Battery tester, engine off. Advise under 80% of the rating; fail under 65%.',
+    notes: ['Near the end of its life', 'Tester says replace'],
+  }),
+  battery: check('Battery terminals and hold-down', [
+    'Corroded',
+    'Clamp loose',
+    'Not held down',
+    'Tray rusted',
+  ]),
+  intake: check(
+    'Air filter and intake ducts',
+    ['Filter clogged', 'Duct split', 'Aftermarket intake'],
+    { severity: 'minor' },
+  ),
+  wiring: check('Wiring under the hood', ['Rodent damage', 'Taped splices', 'Connector broken']),
 });

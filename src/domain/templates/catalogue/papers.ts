@@ -36,4 +36,14 @@ export const papers = catalogue('papers', {
     plausible: [-40, 130],
     hint: 'In the shade beside the vehicle. It gives the other temperatures their context.',
   }),
+  history: check(
+    'History report agrees with the seller',
+    ['Accident recorded', 'Total loss recorded', 'More owners than stated', 'Rental or fleet use'],
+    { hint: 'Leave it not inspected if no report was seen.' },
+  ),
+  emissionsTest: check(
+    'Emissions or safety certificate',
+    ['Expired', 'Failed its last test', 'None offered'],
+    { severity: 'minor', hint: 'N/A where none is required.' },
+  ),
 });

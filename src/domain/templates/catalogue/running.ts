@@ -66,4 +66,41 @@ export const running = catalogue('running', {
   freshLeaks: check('No fresh leaks after the drive', ['Oil', 'Coolant', 'Transmission fluid']),
   hotRestart: check('Hot restart', ['Long crank', 'Stalls', 'Puff of smoke']),
   newLamps: check('No new warnings after the drive', ['Engine lamp came on', 'New pending code']),
+  otherLamps: check(
+    'Oil, charge and brake lamps go out',
+    ['Oil lamp slow to go out', 'Charge lamp on', 'Brake lamp on', 'One never lights'],
+    {
+      severity: 'major',
+      hint: 'Each must light at key-on. Release the parking brake before judging.',
+    },
+  ),
+  fan: check('Cooling fan cuts in', ['Never runs', 'Runs all the time', 'Noisy'], {
+    hint: 'Let it idle hot. N/A if air-cooled.',
+  }),
+  vacuum: measure('Manifold vacuum at idle', 'inHg', {
+    decimals: 1,
+    plausible: [0, 30],
+    pass: [17, 22],
+    hint: 'Warm gasoline engine, stock camshaft, near sea level. It reads lower at altitude.',
+    notes: ['Needle flickers', 'Low and steady', 'Drifts slowly'],
+  }),
+  oilPressure: measure('Oil pressure, hot idle', 'psi', {
+    plausible: [0, 150],
+    severity: 'major',
+    hint: 'From the gauge, straight after the drive. Compare with the maker’s figure.',
+    notes: ['Low when hot', 'Lamp flickers', 'Gauge dead'],
+  }),
+  gaugeTemperature: measure('Coolant temperature, hot idle', '°F', {
+    plausible: [32, 300],
+    severity: 'major',
+    hint: 'Infrared, on the thermostat housing, after five minutes at idle. N/A if air-cooled.',
+    notes: ['Climbs at idle', 'Boils over', 'Never warms up'],
+  }),
+  compression: measure('Compression', 'psi', {
+    plausible: [0, 350],
+    readings: ['Lowest', 'Highest'],
+    severity: 'major',
+    hint: 'With the seller’s consent: warm, throttle open, every cylinder or rotor face. Advise if the lowest is under 90% of the highest; fail under 75%.',
+    notes: ['One cylinder low', 'Two neighbors low', 'All low'],
+  }),
 });

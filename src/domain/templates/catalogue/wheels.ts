@@ -42,4 +42,22 @@ export const wheels = catalogue('wheels', {
     hint: 'Press hard for ten seconds.',
   }),
   parkingBrake: check('Parking brake', ['Does not hold', 'Long travel', 'Does not release']),
+  sparePressure: measure('Spare tire pressure', 'psi', {
+    plausible: [0, 130],
+    severity: 'minor',
+    hint: 'Cold. Advise beyond 10% of the spare’s own label. N/A with no spare.',
+    notes: ['Flat', 'Low'],
+  }),
+  jack: check(
+    'Jack and tools, or repair kit',
+    ['Jack missing', 'Wrench missing', 'Sealant expired'],
+    { severity: 'minor' },
+  ),
+  brakeHeat: measure('Brake temperature, left against right', 'Δ°F', {
+    plausible: [0, 700],
+    pass: [null, 50],
+    readings: ['Front', 'Rear'],
+    hint: 'Infrared, as soon as you stop. Enter the difference across each axle.',
+    notes: ['One brake drags', 'One brake does no work'],
+  }),
 });

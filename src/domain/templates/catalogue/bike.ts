@@ -1,0 +1,106 @@
+import { catalogue, check, fluid, measure, text } from './authoring';
+
+export const bike = catalogue('bike', {
+  frameNumber: check(
+    'Frame number matches the title',
+    ['Numbers differ', 'Restamped', 'Label missing'],
+    { severity: 'major', hint: 'Read the stamping on the neck, not only the label.' },
+  ),
+  engineNumber: text('Engine number', ['Differs from the papers', 'Ground off'], {
+    severity: 'major',
+    hint: 'Copy it exactly and photograph it.',
+  }),
+  masterKey: check('Master key and locks', [
+    'Master key or code missing',
+    'Tank takes another key',
+    'Steering lock broken',
+  ]),
+  leaks: check('Gaskets and seals dry', [
+    'Cam cover weeps',
+    'Base gasket weeps',
+    'Output seal leaks',
+  ]),
+  cooling: check('Radiator, hoses or cooling fins', ['Radiator bent', 'Weeping', 'Fins broken']),
+  tank: check('Inside of the fuel tank', ['Rust', 'Liner peeling', 'Stale fuel'], {
+    severity: 'major',
+  }),
+  fuelLines: check(
+    'Fuel lines and intake boots',
+    ['Fuel seeping', 'Line hardened', 'Boot cracked'],
+    { severity: 'safety' },
+  ),
+  exhaust: check('Headers and muffler', ['Scraped', 'Blowing', 'Baffle removed', 'Stud broken']),
+  coolant: fluid('Coolant', ['Rusty', 'Oily film', 'Tank empty'], {
+    hint: 'Cold and upright. N/A if cooled by air or oil.',
+  }),
+  gearOil: fluid('Gearbox or final drive oil', ['Milky', 'Metal flakes', 'Change overdue'], {
+    hint: 'N/A where the engine’s oil serves the gearbox and there is no shaft.',
+  }),
+  throttlePlay: measure('Throttle free play', 'mm', {
+    plausible: [0, 30],
+    pass: [2, 6],
+    severity: 'minor',
+    hint: 'At the grip’s flange, engine off. N/A with no cable.',
+    notes: ['Slack', 'Changes with the steering'],
+  }),
+  clutchPlay: measure('Clutch lever free play', 'mm', {
+    plausible: [0, 50],
+    severity: 'minor',
+    hint: 'At the lever’s tip. Compare with the maker’s figure.',
+    notes: ['No play', 'Cable frayed', 'No adjustment left'],
+  }),
+  throttle: check(
+    'Throttle snaps shut at both locks',
+    ['Sticks', 'Slow to return', 'Cable pulls at full lock'],
+    { severity: 'safety' },
+  ),
+  cutOuts: check(
+    'Kill, stand and clutch switches',
+    ['Kill switch dead', 'Stand switch bypassed', 'Starts in gear'],
+    { severity: 'safety' },
+  ),
+  lamps: check('Brake lamp and turn signals', [
+    'No lamp from the lever',
+    'No lamp from the pedal',
+    'Signal out',
+    'Signals removed',
+  ]),
+  wiring: check('Wiring and accessories', [
+    'Unfused accessory',
+    'Chafed at the neck',
+    'Regulator plug burnt',
+  ]),
+  charging: measure('Charging voltage', 'V', {
+    decimals: 2,
+    plausible: [0, 20],
+    pass: [13.5, 15],
+    failOutside: [13, 15.5],
+    hint: 'At the battery, between 4,000 and 5,000 rpm.',
+    notes: ['Undercharging', 'Overcharging', 'Falls as revs rise'],
+  }),
+  warningLamps: check(
+    'Warning lamps light, then go out',
+    ['Engine lamp stays on', 'Oil lamp stays on', 'ABS lamp stays on', 'One never lights'],
+    { severity: 'major', hint: 'The ABS lamp goes out only once the wheels turn.' },
+  ),
+  gears: check(
+    'Holds every gear under load',
+    ['Jumps out of second', 'False neutrals', 'Neutral hard to find'],
+    {
+      severity: 'major',
+      hint: 'If the seller refuses a ride, give that as the reason for this whole section. It is never a pass.',
+    },
+  ),
+  clutch: check('Clutch', ['Slips in top gear', 'Drags', 'Grabs']),
+  stability: check(
+    'Runs straight and steady',
+    ['Pulls to one side', 'Bars shake when slowing', 'Weaves'],
+    { severity: 'safety' },
+  ),
+  idleSpeed: measure('Idle speed, warm', 'rpm', {
+    plausible: [200, 3500],
+    hint: 'In neutral, choke off. Compare with the maker’s figure.',
+    notes: ['Hunts', 'Hangs high', 'Stalls'],
+  }),
+  freshLeaks: check('No fresh leaks after the ride', ['Oil', 'Coolant', 'Fork oil', 'Fuel']),
+});

@@ -1,0 +1,113 @@
+import { catalogue, check, measure } from './authoring';
+
+export const bikeChassis = catalogue('bikeChassis', {
+  stops: check('Steering stops', ['Bent', 'Rewelded', 'Broken off'], {
+    severity: 'major',
+    hint: 'A crash drives the fork into them.',
+  }),
+  neck: check('Frame neck and welds', ['Paint cracked', 'Rippled', 'Rewelded', 'Dented'], {
+    severity: 'safety',
+  }),
+  subframe: check('Rear subframe straight', ['Tail sits crooked', 'Cracked', 'Cut short'], {
+    severity: 'major',
+  }),
+  scrapes: check(
+    'Bar ends, levers and pegs unmarked',
+    ['Scraped on the left', 'Scraped on the right', 'Lever bent', 'New on one side only'],
+    { severity: 'minor' },
+  ),
+  cases: check('Engine cases unmarked', ['Ground down', 'Cracked', 'Filled or repainted']),
+  fairings: check('Fairings, tank and fenders', [
+    'New panels on an old bike',
+    'Tabs broken',
+    'Tank dented',
+    'Colors differ',
+  ]),
+  trackUse: check('No signs of track use', [
+    'Bolts drilled for safety wire',
+    'Tire edges balled',
+    'Race bodywork',
+  ]),
+  seat: check('Seat and its lock', ['Torn', 'Does not latch', 'Different key'], {
+    severity: 'minor',
+  }),
+  stands: check('Stands and their springs', ['Spring weak', 'Bent', 'Pivot worn']),
+  pressure: measure('Cold tire pressure', 'psi', {
+    plausible: [0, 70],
+    readings: ['Front', 'Rear'],
+    severity: 'minor',
+    hint: 'Before the ride. Advise beyond 10% of the label; fail at 25% low.',
+    notes: ['Low', 'Overinflated'],
+  }),
+  profile: check('Tire profile and fitment', [
+    'Squared off',
+    'Cupped',
+    'Mounted backwards',
+    'Plugged',
+  ]),
+  rims: check('Rims and spokes', ['Rim dented', 'Cracked', 'Spokes loose', 'Runs out of true'], {
+    severity: 'safety',
+  }),
+  wheelBearings: check(
+    'Wheel bearings and axle nuts',
+    ['Side play', 'Rumbles', 'Locking pin missing'],
+    { severity: 'safety' },
+  ),
+  padLining: measure('Thinnest pad lining', 'mm', {
+    decimals: 1,
+    plausible: [0, 10],
+    readings: ['Front', 'Rear'],
+    hint: 'Lining alone, in the worst caliper. Only recorded: the Brakes screen scores pad life.',
+  }),
+  brakeFeel: check(
+    'Brake lever and pedal hold firm',
+    ['Lever reaches the grip', 'Spongy', 'Slow to release'],
+    { severity: 'safety' },
+  ),
+  forkSag: measure('Fork sag with rider', 'mm', {
+    plausible: [0, 150],
+    hint: 'From fully extended, feet up. A quarter to a third of the travel is usual.',
+    notes: ['Springs soft', 'Fork sticks'],
+  }),
+  rearSag: measure('Rear sag with rider', 'mm', {
+    plausible: [0, 160],
+    hint: 'From fully extended, straight above the axle, feet up.',
+    notes: ['Spring soft', 'Lowering link fitted'],
+  }),
+  forkSeals: check('Fork seals', ['Oil ring on a tube', 'Dripping', 'Oil on the brake'], {
+    severity: 'major',
+    hint: 'Pump the fork, then wipe each tube. Oil on a brake is a safety finding.',
+  }),
+  forkTubes: check(
+    'Fork tubes straight and smooth',
+    ['Pitted', 'Twisted in the clamps', 'Bent or creased'],
+    { severity: 'safety' },
+  ),
+  headBearings: check('Steering head bearings', ['Notched at center', 'Knock', 'Too tight'], {
+    severity: 'safety',
+    hint: 'Front wheel off the ground, lock to lock.',
+  }),
+  shock: check('Rear shock and linkage', ['Leaking', 'No damping', 'Play in the linkage']),
+  swingarm: check('Swingarm and pivot', ['Side play', 'Dented', 'Worn by the chain'], {
+    severity: 'safety',
+  }),
+  chainSlack: measure('Chain slack', 'mm', {
+    plausible: [0, 120],
+    readings: ['Tightest', 'Loosest'],
+    hint: 'Midway along the lower run, turning the wheel. Photograph the swingarm label. N/A with a belt or shaft.',
+    notes: ['Too loose', 'Too tight', 'Tight spot'],
+  }),
+  finalDrive: check('Chain, belt or shaft', [
+    'Stiff or rusty links',
+    'Belt cracked',
+    'Drive housing leaks',
+  ]),
+  sprockets: check('Sprockets or pulleys', ['Teeth hooked', 'Teeth missing', 'Worn on one side'], {
+    hint: 'N/A with a shaft.',
+  }),
+  alignment: check('Rear wheel alignment', [
+    'Adjusters uneven',
+    'No adjustment left',
+    'Wheels out of line',
+  ]),
+});

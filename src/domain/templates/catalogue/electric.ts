@@ -1,0 +1,120 @@
+import { catalogue, check, fluid, measure } from './authoring';
+
+export const electric = catalogue('electric', {
+  warrantyMonths: measure('Battery warranty time left', 'months', {
+    plausible: [0, 180],
+    hint: 'Counted from the date of first sale. Enter 0 if it has ended.',
+  }),
+  warrantyDistance: measure('Battery warranty distance left', 'mi', {
+    plausible: [0, 300_000],
+    hint: 'The warranty’s limit less today’s odometer.',
+  }),
+  warrantyTransfer: check(
+    'Warranty passes to the buyer',
+    ['Void with a branded title', 'First owner only', 'Seller’s word only'],
+    { severity: 'major' },
+  ),
+  paidFeatures: check(
+    'Paid features pass to the buyer',
+    ['Subscription only', 'Tied to the seller', 'Restricted by the title'],
+    { hint: 'Read them on the car’s own screen, and photograph it.' },
+  ),
+  account: check('Seller can release the maker’s account', [
+    'In another name',
+    'Still leased',
+    'Phone keys still paired',
+  ]),
+  lowVoltage: measure('Low-voltage battery, car asleep', 'V', {
+    decimals: 2,
+    plausible: [0, 60],
+    severity: 'minor',
+    hint: 'Note its chemistry. Advise under 12.4 V for lead-acid; lithium follows the maker’s figure.',
+    notes: ['Lead-acid', 'Lithium', 'Replacement alert shown'],
+  }),
+  converter: measure('DC-DC converter output', 'V', {
+    decimals: 2,
+    plausible: [0, 60],
+    severity: 'major',
+    hint: 'At the low-voltage battery, with the car in Ready. Compare with the maker’s figure.',
+    notes: ['No rise in Ready', 'Unsteady'],
+  }),
+  pumps: check('Coolant pumps, valves and hoses', [
+    'Pump noisy',
+    'Dried coolant at a valve',
+    'Hose chafed',
+  ]),
+  radiators: check('Radiator, condenser and shutters', [
+    'Packed with leaves',
+    'Shutter stuck',
+    'Fins crushed',
+  ]),
+  coolant: fluid('Battery and drive coolant', ['Wrong type', 'Cloudy', 'One loop low'], {
+    severity: 'major',
+    hint: 'Every loop, through the side of its tank. Leave sealed caps shut.',
+  }),
+  sensors: check('Cameras and sensors', ['Lens fogged', 'Sensor pushed in', 'Painted over']),
+  glassRoof: check('Roof glass and seals', ['Cracked', 'Chipped', 'Seal lifting'], {
+    hint: 'N/A with a metal roof.',
+  }),
+  handles: check('Door handles and powered lids', [
+    'Handle does not present',
+    'Lid stalls',
+    'Window does not drop',
+  ]),
+  tireRating: check('Tires rated for the car’s weight', [
+    'Load index too low',
+    'Mixed types',
+    'Wrong size',
+  ]),
+  discRust: check(
+    'Friction brakes in regular use',
+    ['Rust on the swept face', 'Slide pins seized', 'Pads stuck'],
+    { hint: 'Regeneration leaves them idle. Look at the inner faces.' },
+  ),
+  driveUnits: check('Drive units and mounts', ['Oil leaking', 'Coolant at a seal', 'Mount split'], {
+    severity: 'major',
+  }),
+  heat: measure('Vent temperature, electric heat', '°F', {
+    plausible: [0, 200],
+    hint: 'Center vent, full heat, after five minutes.',
+    notes: ['No heat', 'Heat pump loud', 'Slow to warm'],
+  }),
+  releases: check('Manual door releases', ['Does not open', 'Cable loose', 'Cover missing'], {
+    severity: 'safety',
+    hint: 'N/A with mechanical latches.',
+  }),
+  software: check(
+    'Software and connection',
+    ['Update fails', 'Long out of date', 'Modem no longer supported'],
+    { severity: 'minor' },
+  ),
+  consumption: measure('Consumption on the drive', 'Wh/mi', {
+    plausible: [-500, 1500],
+    hint: 'From the trip display, reset as you set off.',
+  }),
+  power: check('Full electric power', ['Power limited', 'Shudders', 'Cuts out'], {
+    severity: 'major',
+  }),
+  regeneration: check('Regenerative braking', ['Weak', 'None', 'Jerks as the brakes take over'], {
+    hint: 'A full or cold battery limits it by design.',
+  }),
+  driveNoise: check('Drive unit noise', ['Loud whine', 'Milling sound', 'Clunks on take-up'], {
+    severity: 'major',
+  }),
+  pedestrianSound: check('Pedestrian warning sound', ['Silent', 'Speaker unplugged'], {
+    hint: 'At walking pace, window down. N/A if built without one.',
+  }),
+  newAlerts: check(
+    'No new alerts after the drive',
+    ['Battery alert', 'Cooling alert', 'Driver aid alert'],
+    { severity: 'major' },
+  ),
+  freshLeaks: check('Dry underneath after the drive', ['Coolant', 'Gear oil'], {
+    hint: 'Clear water from the air conditioning is normal.',
+  }),
+  engineRuns: check(
+    'Engine starts on demand',
+    ['Does not start', 'Shakes when cold', 'Stale fuel warning'],
+    { severity: 'major', hint: 'Unplug, then force it on with the hold or maintenance mode.' },
+  ),
+});

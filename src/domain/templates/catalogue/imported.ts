@@ -1,0 +1,158 @@
+import { catalogue, check, measure, text } from './authoring';
+
+export const imported = catalogue('import', {
+  auctionOdometer: measure('Odometer on the auction sheet', 'km', {
+    fixedUnit: true,
+    plausible: [0, 999_999],
+    severity: 'major',
+    hint: 'Fail it if it is above today’s reading. A star or other mark beside it means that the auction doubted it.',
+    notes: ['Higher than the odometer', 'Marked as doubtful'],
+  }),
+  exportOdometer: measure('Odometer on the export certificate', 'km', {
+    fixedUnit: true,
+    plausible: [0, 999_999],
+    severity: 'major',
+    hint: 'The newest entry. Every dated reading must be above the one before it.',
+    notes: ['Higher than the odometer', 'Readings out of order'],
+  }),
+  entryAge: measure('Age at US entry', 'months', {
+    plausible: [0, 1200],
+    pass: [300, null],
+    severity: 'major',
+    hint: 'From the month it was built. Under 25 years, ask for conformity or exemption papers. N/A outside the US.',
+    notes: ['No exemption papers', 'Build month not proven'],
+  }),
+  chassisNumber: check(
+    'Chassis number agrees everywhere',
+    ['Plate differs', 'Export certificate differs', 'Title differs'],
+    {
+      severity: 'major',
+      hint: 'Firewall, build plate, export certificate and title. Photograph each.',
+    },
+  ),
+  stamping: check(
+    'Firewall stamping and plate undisturbed',
+    ['Welds around the stamping', 'Repainted there', 'Plate rivets changed'],
+    { severity: 'major' },
+  ),
+  entryPapers: text(
+    'Entry papers seen',
+    ['No HS-7', 'No EPA 3520-1', 'No customs entry summary', 'Copies only'],
+    { severity: 'major', hint: 'List them, such as HS-7 and EPA 3520-1. Give no legal opinion.' },
+  ),
+  auctionGrade: text(
+    'Auction grade',
+    ['Repair history grade', 'Sheet looks altered', 'No sheet offered'],
+    { hint: 'As written, such as 4 B, R or RA.' },
+  ),
+  engineCode: check(
+    'Engine code matches the build plate',
+    ['Engine swapped', 'Number unreadable'],
+    {
+      severity: 'major',
+      hint: 'A swap can cost the emissions exemption for age. Record what you see.',
+    },
+  ),
+  beltAge: measure('Time since the timing belt was changed', 'months', {
+    plausible: [0, 600],
+    severity: 'major',
+    hint: 'From an invoice or the sticker on the cover, which may give a Japanese era year. N/A with no belt.',
+    notes: ['Overdue', 'No proof of a change'],
+  }),
+  turbo: check(
+    'Turbo, oil feed and boost pipes',
+    ['Oil in the pipes', 'Shaft has play', 'Vacuum hoses brittle'],
+    { severity: 'major', hint: 'Cold. N/A with no turbo.' },
+  ),
+  towers: check('Strut towers', ['Seams swollen with rust', 'Cracked', 'Filled and painted'], {
+    severity: 'major',
+  }),
+  clearance: measure('Lowest ground clearance', 'mm', {
+    plausible: [20, 400],
+    hint: 'Unladen, on level ground. Note which part is lowest.',
+    notes: ['Exhaust scraped', 'Lowered'],
+  }),
+  management: check('Engine management and boost control', [
+    'Unknown tune',
+    'Piggyback unit',
+    'Boost raised on stock fueling',
+  ]),
+  suspension: check('Suspension changes', ['Coilovers seized', 'Springs cut', 'Extreme camber']),
+  cage: check('No signs of track or drift use', [
+    'Roll cage holes',
+    'Differential welded',
+    'Hydraulic handbrake',
+    'Arches hammered',
+  ]),
+  addedWiring: check('Added electronics', [
+    'Turbo timer spliced in',
+    'Dead alarm or toll reader',
+    'Unfused gauges',
+  ]),
+  selfDiagnosis: text(
+    'Maker’s self-diagnosis',
+    ['Fault code stored', 'Lamp removed', 'Does not enter the test'],
+    {
+      hint: 'Many older home-market cars have no OBD-II. Write the method and the codes that it flashed.',
+    },
+  ),
+  auctionMap: check(
+    'Body agrees with the auction map',
+    ['New damage', 'Marked damage now hidden', 'Replaced panel not marked'],
+    { hint: 'N/A with no auction sheet.' },
+  ),
+  beam: check(
+    'Beam pattern suits this side of the road',
+    ['Kicks up toward oncoming traffic', 'Masked with tape', 'No clear cutoff'],
+    { hint: 'Low beam, against a wall.' },
+  ),
+  aero: check(
+    'Body kit, seals and model-only trim',
+    ['Replica parts', 'Sun-cracked', 'Pieces missing'],
+    { severity: 'minor' },
+  ),
+  fitment: check(
+    'Wheel fitment and spacers',
+    ['Rubs the arch', 'Slip-on spacers', 'Too little thread'],
+    { severity: 'safety' },
+  ),
+  tireMarkings: check('Tire approval markings', [
+    'No DOT mark',
+    'Home-market winter tires',
+    'Stretched on the rim',
+  ]),
+  sills: check(
+    'Sills, jacking points and rear arches',
+    ['Sill crushed', 'Rusted through', 'Filler'],
+    { severity: 'major' },
+  ),
+  cluster: check(
+    'Cluster original, and its unit clear',
+    [
+      'Aftermarket cluster',
+      'Converted to miles',
+      'Kilometers advertised as miles',
+      'Screws disturbed',
+    ],
+    { severity: 'major' },
+  ),
+  boost: measure('Peak boost', 'psi', {
+    decimals: 1,
+    plausible: [0, 70],
+    hint: 'Warm, in a middle gear at full throttle. Compare with the stock figure. N/A with no turbo.',
+    notes: ['Above stock', 'Spikes', 'Slow to build'],
+  }),
+  allWheelDrive: check(
+    'All-wheel drive works',
+    ['Warning lamp on', 'No drive to one axle', 'Removed but not declared'],
+    {
+      severity: 'major',
+      hint: 'On a GT-R, watch the front torque gauge. N/A with two-wheel drive.',
+    },
+  ),
+  rearSteering: check(
+    'Rear steering works, or is declared removed',
+    ['Warning lamp on', 'Rear wanders', 'Lock bar not declared'],
+    { severity: 'major', hint: 'N/A if it was never fitted.' },
+  ),
+});

@@ -1,0 +1,94 @@
+import { catalogue, check, measure, text } from './authoring';
+
+/** High-voltage figures come from a display or a tool. No item has anyone touch an orange cable. */
+export const traction = catalogue('traction', {
+  charge: measure('State of charge', '%', {
+    plausible: [0, 100],
+    hint: 'From the dash, on arrival.',
+  }),
+  range: measure('Displayed electric range', 'mi', {
+    plausible: [0, 900],
+    hint: 'At that charge, with the climate off. It follows recent driving and is no measure of health.',
+  }),
+  ratedRange: measure('Rated electric range when new', 'mi', {
+    plausible: [5, 900],
+    hint: 'The published figure for this trim and wheel size.',
+  }),
+  health: measure('Battery state of health', '%', {
+    plausible: [0, 110],
+    pass: [85, null],
+    failOutside: [70, null],
+    severity: 'major',
+    hint: 'From the car’s own test or a diagnostic tool; photograph the reading. With no reading, leave it not inspected and say why.',
+    notes: ['Low for its age', 'May qualify for warranty'],
+  }),
+  cellSpread: measure('Highest minus lowest cell', 'mV', {
+    plausible: [0, 2000],
+    pass: [null, 30],
+    severity: 'major',
+    hint: 'From a diagnostic tool, at rest, between 30 and 80% charge.',
+    notes: ['One weak cell group', 'Widens under load'],
+  }),
+  healthMethod: text('How battery health was read', ['Seller’s figure only', 'Recently reset'], {
+    hint: 'Name the tool, app or menu.',
+  }),
+  alerts: check(
+    'No battery or drive alerts',
+    ['Isolation fault', 'Power reduced', 'Charge level limited', 'Alert in the history'],
+    { severity: 'major', hint: 'Read the alert list before anything is used.' },
+  ),
+  ready: check(
+    'Powers up to Ready',
+    ['Needs several tries', 'Contactors chatter', 'Low-voltage warning'],
+    { severity: 'major' },
+  ),
+  acPower: measure('AC charging power', 'kW', {
+    decimals: 1,
+    plausible: [0, 25],
+    hint: 'From the car’s display, after five minutes. Put the supply’s rating in the note.',
+    notes: ['Well under the supply’s rating', 'Power keeps dropping'],
+  }),
+  portPins: check('Charge port pins', ['Heat marks', 'Corroded', 'Bent', 'Insulator cracked'], {
+    severity: 'major',
+    hint: 'By eye and lamp only.',
+  }),
+  portLatch: check('Port door and latch', [
+    'Door sticks',
+    'Plug does not lock',
+    'Plug does not release',
+  ]),
+  acCharge: check('Holds an AC charge', ['Does not start', 'Stops early', 'Plug gets hot'], {
+    severity: 'major',
+    hint: 'Start a real charge now, and leave it running while you walk round.',
+  }),
+  dcCharge: check('DC fast charge', ['Does not start', 'Very slow', 'Blocked by the maker'], {
+    severity: 'major',
+    hint: 'If it was not tried, give that as the reason. N/A with no DC port.',
+  }),
+  cables: check('Charging cable and adapters', ['Missing', 'Sheath cut', 'Plug scorched']),
+  orangeCables: check(
+    'Orange cables, by eye only',
+    ['Chafed', 'Rodent damage', 'Taped repair', 'Clip broken'],
+    { severity: 'safety', hint: 'Never touch, probe or unplug them.' },
+  ),
+  dent: measure('Deepest dent in the pack case', 'mm', {
+    plausible: [0, 100],
+    pass: [null, 0],
+    severity: 'major',
+    hint: 'Against a straightedge. Enter 0 for none. Keep clear of a holed or leaking case.',
+    notes: ['Road strike', 'Jacked on the pack'],
+  }),
+  packCase: check(
+    'Pack case sealed and sound',
+    ['Punctured', 'Leaking', 'Seam corroded', 'Silt or a tide line'],
+    { severity: 'safety' },
+  ),
+  liftPoints: check('Lift points and shields', [
+    'Lift point crushed',
+    'Shield torn',
+    'Shield missing',
+  ]),
+  fittings: check('Pack coolant fittings', ['Wet', 'Dried coolant', 'Cracked by a strike'], {
+    severity: 'major',
+  }),
+});

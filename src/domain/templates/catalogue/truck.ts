@@ -1,0 +1,183 @@
+import { catalogue, check, measure } from './authoring';
+
+export const truck = catalogue('truck', {
+  weightRating: measure('Gross vehicle weight rating', 'lb', {
+    plausible: [3000, 26_000],
+    hint: 'From the door label.',
+  }),
+  engineHours: measure('Engine hours', 'h', {
+    plausible: [0, 50_000],
+    hint: 'From the cluster’s menu. N/A if it keeps none.',
+    notes: ['High for the odometer', 'Counter was reset'],
+  }),
+  idleHours: measure('Idle hours', 'h', {
+    plausible: [0, 50_000],
+    severity: 'minor',
+    hint: 'From the cluster’s menu. Advise above 35% of the engine hours.',
+    notes: ['Long spells of idling', 'Counter was reset'],
+  }),
+  workHistory: check('No undeclared fleet or plow use', [
+    'Plow mount or wiring',
+    'Outline of old lettering',
+    'Beacon holes',
+    'Salt spreader marks',
+  ]),
+  cabCorners: check('Cab corners, rockers and arches', [
+    'Bubbling',
+    'Rusted through',
+    'Hidden by flares or covers',
+  ]),
+  roofSeams: check('Roof seams and high brake lamp', [
+    'Sealer cracked',
+    'Rack holes unsealed',
+    'Leaks into the cab',
+  ]),
+  cargoFloor: check('Bed or cargo floor', [
+    'Caved in',
+    'Rust under the liner',
+    'Tie-downs torn out',
+  ]),
+  cargoDoors: check('Tailgate, sliding and rear doors', [
+    'Cable frayed',
+    'Roller worn',
+    'Does not latch',
+    'Bowed',
+  ]),
+  upfit: check(
+    'Racks, shelves and added wiring',
+    ['Loose', 'Unfused feed', 'Wire through bare metal'],
+    { hint: 'N/A if nothing was added.' },
+  ),
+  loadRange: check(
+    'Tire size and load range meet the label',
+    ['Load range too low', 'Passenger tires', 'Oversize', 'Mixed on one axle'],
+    { severity: 'safety' },
+  ),
+  duals: check(
+    'Dual rear tires',
+    ['Inner tire flat', 'Tires touch', 'Pair does not match', 'Stone between them'],
+    {
+      severity: 'safety',
+      hint: 'Gauge the inner pair too, and add it on the Tires screen. N/A with single rear wheels.',
+    },
+  ),
+  spareWinch: check(
+    'Spare carrier, jack and tools',
+    ['Winch seized', 'Cable frayed', 'Tools missing'],
+    { severity: 'minor' },
+  ),
+  framePoints: check(
+    'Frame at hangers, steering box and hitch',
+    ['Cracked', 'Plated or welded', 'Rusted thin'],
+    { severity: 'safety' },
+  ),
+  cabMounts: check(
+    'Cab mounts and bed crossmembers',
+    ['Mount rusted out', 'Bushing collapsed', 'Crossmember holed'],
+    { severity: 'major' },
+  ),
+  leafSprings: check('Springs, shackles and dampers', [
+    'Leaf broken',
+    'Sags at the rear',
+    'Damper leaking',
+    'Lift blocks fitted',
+  ]),
+  transferCase: check(
+    'Transfer case and axle oil',
+    ['Low', 'Milky', 'Metal on the plug', 'Case leaking'],
+    { hint: 'At the fill plugs, on level ground.' },
+  ),
+  shimmy: check(
+    'No shimmy after a bump',
+    ['Brief shimmy', 'Violent wobble', 'Kicks through the wheel'],
+    { severity: 'safety' },
+  ),
+  fourWheelDrive: check(
+    'Four-wheel drive, high and low range',
+    ['Does not engage', 'No low range', 'Hub does not lock', 'Grinds'],
+    { severity: 'major', hint: 'On loose ground only. N/A with two-wheel drive.' },
+  ),
+});
+
+export const diesel = catalogue('diesel', {
+  secondBattery: measure('Second battery voltage at rest', 'V', {
+    decimals: 2,
+    plausible: [0, 17],
+    pass: [12.4, null],
+    failOutside: [12.01, null],
+    severity: 'minor',
+    hint: 'Separated from the first, before starting. N/A with one battery.',
+    notes: ['Weaker than the first', 'Different ages'],
+  }),
+  urea: measure('DEF urea concentration', '%', {
+    decimals: 1,
+    plausible: [0, 45],
+    pass: [31.8, 33.2],
+    failOutside: [30, 35],
+    hint: 'Refractometer, on a sample from the tank. N/A if built without DEF.',
+    notes: ['Watered down', 'Crystals at the filler'],
+  }),
+  emissions: check(
+    'Particulate filter, EGR and DEF in place',
+    ['Filter removed', 'EGR blanked', 'DEF unplugged', 'Soot in the tailpipe'],
+    { severity: 'major', hint: 'See each part that the emissions label lists.' },
+  ),
+  tuner: check(
+    'No signs of a tuner',
+    ['Tuner fitted', 'Mount or cable left behind', 'Monitors show as unsupported'],
+    {
+      severity: 'major',
+      hint: 'Compare the monitors on the Codes screen with the equipment fitted.',
+    },
+  ),
+  fuelFilter: check(
+    'Fuel filter and water separator',
+    ['Metal glitter', 'Water in the bowl', 'Change overdue'],
+    { severity: 'major', hint: 'Drain a little into a clear jar.' },
+  ),
+  oilDilution: check('No fuel in the oil', ['Level above full', 'Smells of diesel', 'Runs thin'], {
+    severity: 'major',
+  }),
+  turbo: check(
+    'Turbo and charge pipes',
+    ['Oil at the joints', 'Boot split', 'Soot at the up-pipes'],
+    { severity: 'major' },
+  ),
+  preheat: check(
+    'Glow plugs or intake heater',
+    ['Wait lamp never lights', 'White smoke when cold', 'Block heater was plugged in'],
+    { hint: 'Judge it at the first start.' },
+  ),
+  blowBy: check(
+    'Blow-by at the oil filler',
+    ['Steady vapor', 'Puffs in rhythm', 'Blows the cap off'],
+    { severity: 'major', hint: 'At idle, with the cap resting loose on the filler.' },
+  ),
+});
+
+export const towing = catalogue('towing', {
+  socketVoltage: measure('Trailer socket power pin', 'V', {
+    decimals: 1,
+    plausible: [0, 16],
+    pass: [12, null],
+    severity: 'minor',
+    hint: 'Engine running. Some trucks feed it only when they sense a trailer.',
+    notes: ['No power', 'Pins corroded'],
+  }),
+  socketLamps: check(
+    'Trailer lamp circuits',
+    ['Turn signal dead', 'Running lamps dead', 'Spliced wiring'],
+    { severity: 'minor' },
+  ),
+  hitch: check(
+    'Receiver and its bolts',
+    ['Pin hole stretched', 'Weld cracked', 'Bent', 'Heavy rust'],
+    { severity: 'safety' },
+  ),
+  bedHitch: check(
+    'No undeclared fifth wheel or gooseneck',
+    ['Holes in the bed', 'Rails fitted', 'Brackets on the frame'],
+    { severity: 'minor', hint: 'Either one points to heavy towing.' },
+  ),
+  controller: check('Trailer brake controller', ['Shows a fault', 'No output', 'Poorly wired']),
+});

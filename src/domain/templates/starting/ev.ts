@@ -1,0 +1,143 @@
+import { body } from '../catalogue/body';
+import { cabin } from '../catalogue/cabin';
+import { drive } from '../catalogue/drive';
+import { electric } from '../catalogue/electric';
+import { engine } from '../catalogue/engine';
+import { fluids } from '../catalogue/fluids';
+import { papers } from '../catalogue/papers';
+import { running } from '../catalogue/running';
+import { traction } from '../catalogue/traction';
+import { underside } from '../catalogue/underside';
+import { wheels } from '../catalogue/wheels';
+import { section, startingTemplate } from './assemble';
+
+export const ev = startingTemplate('ev', 'EV, PHEV', [
+  section('Documents', 'papers', 1, [
+    papers.documentedOdometer,
+    papers.keys,
+    papers.airTemperature,
+    electric.warrantyMonths,
+    electric.warrantyDistance,
+    papers.vinMatch,
+    papers.title,
+    papers.history,
+    electric.warrantyTransfer,
+    electric.paidFeatures,
+    electric.account,
+  ]),
+  section('Traction battery', 'battery', 2, [
+    traction.ready,
+    traction.alerts,
+    traction.charge,
+    traction.range,
+    traction.ratedRange,
+    traction.health,
+    traction.cellSpread,
+    traction.healthMethod,
+  ]),
+  section('Front compartment', 'tools', 1.25, [
+    electric.lowVoltage,
+    electric.converter,
+    traction.orangeCables,
+    electric.pumps,
+    electric.radiators,
+    engine.wiring,
+    engine.aprons,
+  ]),
+  section('Fluids', 'fluids', 1, [
+    electric.coolant,
+    fluids.brake,
+    fluids.brakeMoisture,
+    fluids.freezePoint,
+  ]),
+  section('Hybrid engine', 'engine', 1.25, [
+    fluids.oil,
+    fluids.coolant,
+    fluids.transmission,
+    engine.oilCoolantMix,
+    engine.valveCover,
+    engine.coldTemperature,
+    running.fuelTrim,
+    electric.engineRuns,
+    running.engineLamp,
+    running.noise,
+    running.smoke,
+    underside.converter,
+  ]),
+  section('Charging', 'charging', 1.5, [
+    traction.cables,
+    traction.portPins,
+    traction.portLatch,
+    traction.acCharge,
+    traction.acPower,
+    traction.dcCharge,
+  ]),
+  section('Body', 'body', 1, [
+    body.windshieldDamage,
+    body.gaps,
+    body.finish,
+    body.bumpers,
+    body.doors,
+    electric.handles,
+    electric.sensors,
+    electric.glassRoof,
+    body.trunk,
+    body.glassDates,
+    body.headlamps,
+    body.signalLamps,
+    body.wipers,
+  ]),
+  section('Tires', 'tires', 1, [
+    wheels.placardPressure,
+    wheels.coldPressure,
+    electric.tireRating,
+    wheels.sidewalls,
+    wheels.rims,
+    wheels.jack,
+  ]),
+  section('Brakes', 'brakes', 1.25, [
+    wheels.padLining,
+    electric.discRust,
+    wheels.brakeHoses,
+    wheels.pedal,
+    wheels.parkingBrake,
+  ]),
+  section('Underside and pack', 'underside', 2, [
+    traction.dent,
+    traction.packCase,
+    traction.liftPoints,
+    traction.fittings,
+    electric.driveUnits,
+    underside.subframes,
+    underside.joints,
+    underside.bushings,
+    underside.dampers,
+  ]),
+  section('Cabin', 'cabin', 0.75, [
+    cabin.coldVent,
+    electric.heat,
+    cabin.steeringPlay,
+    running.airbagLamp,
+    cabin.belts,
+    cabin.flood,
+    cabin.seats,
+    cabin.windows,
+    electric.releases,
+    cabin.screens,
+    electric.software,
+  ]),
+  section('Test drive', 'drive', 1.5, [
+    electric.pedestrianSound,
+    electric.power,
+    electric.regeneration,
+    drive.braking,
+    electric.driveNoise,
+    drive.tracking,
+    drive.bumps,
+    drive.aids,
+    drive.distance,
+    drive.topSpeed,
+    electric.consumption,
+  ]),
+  section('Recheck', 'recheck', 1.25, [wheels.brakeHeat, electric.newAlerts, electric.freshLeaks]),
+]);

@@ -1,0 +1,117 @@
+import { bike } from '../catalogue/bike';
+import { bikeChassis } from '../catalogue/bikeChassis';
+import { body } from '../catalogue/body';
+import { cabin } from '../catalogue/cabin';
+import { drive } from '../catalogue/drive';
+import { engine } from '../catalogue/engine';
+import { fluids } from '../catalogue/fluids';
+import { papers } from '../catalogue/papers';
+import { running } from '../catalogue/running';
+import { wheels } from '../catalogue/wheels';
+import { section, startingTemplate } from './assemble';
+
+export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
+  section('Documents', 'papers', 1, [
+    papers.documentedOdometer,
+    papers.keys,
+    papers.airTemperature,
+    bike.frameNumber,
+    bike.engineNumber,
+    papers.title,
+    papers.service,
+    bike.masterKey,
+  ]),
+  section('Engine, cold', 'engine', 1.5, [
+    engine.coldTemperature,
+    engine.restingVoltage,
+    bike.leaks,
+    bike.cooling,
+    bike.tank,
+    bike.fuelLines,
+    bike.exhaust,
+  ]),
+  section('Fluids', 'fluids', 1, [
+    fluids.oil,
+    bike.coolant,
+    fluids.brake,
+    bike.gearOil,
+    fluids.brakeMoisture,
+    fluids.freezePoint,
+  ]),
+  {
+    ...section('Frame and bodywork', 'motorcycle', 1.5, [
+      bikeChassis.stops,
+      bikeChassis.neck,
+      bikeChassis.subframe,
+      bikeChassis.scrapes,
+      bikeChassis.cases,
+      bikeChassis.fairings,
+      bikeChassis.trackUse,
+      bikeChassis.seat,
+      bikeChassis.stands,
+    ]),
+    role: 'body',
+  },
+  section('Tires', 'tires', 1.5, [
+    wheels.placardPressure,
+    bikeChassis.pressure,
+    bikeChassis.profile,
+    wheels.sidewalls,
+    bikeChassis.rims,
+    bikeChassis.wheelBearings,
+  ]),
+  section('Brakes', 'brakes', 1.5, [
+    bikeChassis.padLining,
+    wheels.brakeHoses,
+    bikeChassis.brakeFeel,
+  ]),
+  section('Suspension', 'tools', 1.25, [
+    bikeChassis.forkSag,
+    bikeChassis.rearSag,
+    bikeChassis.forkSeals,
+    bikeChassis.forkTubes,
+    bikeChassis.headBearings,
+    bikeChassis.shock,
+    bikeChassis.swingarm,
+  ]),
+  section('Final drive', 'drivetrain', 1, [
+    bikeChassis.chainSlack,
+    bikeChassis.finalDrive,
+    bikeChassis.sprockets,
+    bikeChassis.alignment,
+  ]),
+  section('Controls and lamps', 'lamps', 1, [
+    bike.throttlePlay,
+    bike.clutchPlay,
+    bike.throttle,
+    body.headlamps,
+    bike.lamps,
+    cabin.gauges,
+    body.mirrors,
+    bike.wiring,
+  ]),
+  section('Cold start', 'start', 1.25, [
+    running.crankingVoltage,
+    bike.charging,
+    bike.warningLamps,
+    running.coldStart,
+    running.noise,
+    running.smoke,
+    bike.cutOuts,
+  ]),
+  section('Test ride', 'drive', 1.5, [
+    bike.clutch,
+    bike.gears,
+    drive.power,
+    drive.braking,
+    bike.stability,
+    drive.distance,
+    drive.topSpeed,
+  ]),
+  section('Hot recheck', 'recheck', 1.25, [
+    bike.idleSpeed,
+    running.fan,
+    bike.freshLeaks,
+    running.hotRestart,
+  ]),
+]);

@@ -1,0 +1,124 @@
+import { startingTemplates } from '.';
+import { convertTemplate } from '../../figures/units';
+import {
+  countItems,
+  type Template,
+  type TemplateItem,
+  templateSchema,
+  VEHICLE_CLASSES,
+} from '../template';
+import { ev } from './ev';
+import { motorcycle } from './motorcycle';
+import { sedan } from './sedan';
+
+const itemsOf = ({ sections }: Pick<Template, 'sections'>) =>
+  sections.flatMap(({ items }) => items);
+const ofKind = (items: TemplateItem[], kind: TemplateItem['kind']) =>
+  items.filter((item) => item.kind === kind);
+const labels = (items: TemplateItem[]) => items.map(({ label }) => label);
+
+test('there is one template for each class, with about 600 items in all', () => {
+  expect(startingTemplates.map(({ vehicleClass }) => vehicleClass)).toEqual(VEHICLE_CLASSES);
+  expect(Math.abs(startingTemplates.flatMap(itemsOf).length - 600)).toBeLessThanOrEqual(20);
+});
+
+describe.each(startingTemplates)('$name', (template) => {
+  const items = itemsOf(template);
+  const measures = ofKind(items, 'measure');
+
+  test('is valid, and repeats no id or label', () => {
+    expect(templateSchema.parse(template)).toEqual(template);
+    expect(new Set(items.map(({ id }) => id)).size).toBe(items.length);
+    expect(new Set(labels(items)).size).toBe(items.length);
+    expect(new Set(template.sections.map(({ id }) => id)).size).toBe(template.sections.length);
+  });
+
+  test('has fluids, a test drive, each role once and more than one weight', () => {
+    const titles = template.sections.map(({ title }) => title);
+    expect(titles).toEqual(
+      expect.arrayContaining(['Fluids', expect.stringMatching(/^Test (drive|ride)$/)]),
+    );
+    expect(template.sections.flatMap(({ role }) => role ?? []).sort()).toEqual([
+      'body',
+      'brakes',
+      'tires',
+    ]);
+    expect(new Set(template.sections.map(({ weight }) => weight)).size).toBeGreaterThan(2);
+  });
+
+  test('has at least 15 measures, each with a unit and a test condition', () => {
+    expect(measures.length).toBeGreaterThanOrEqual(15);
+    expect(labels(measures.filter(({ unit, hint }) => !unit || !hint))).toEqual([]);
+  });
+
+  test('keeps the measures of a section together, for the pad to walk through', () => {
+    for (const section of template.sections) {
+      const kinds = section.items.map(({ kind }) => (kind === 'measure' ? 'm' : '-')).join('');
+      expect(`${section.title}: ${kinds}`).toMatch(/: -*m*-*$/);
+    }
+  });
+
+  test('gives every check two to four quick notes', () => {
+    const odd = ofKind(items, 'check').filter(
+      ({ quickNotes: { length } }) => length < 2 || length > 4,
+    );
+    expect(labels(odd)).toEqual([]);
+  });
+
+  test('words no figure in a unit that converts', () => {
+    const converting = /\d\s*(°|(psi|kPa|mi|miles?|mph|km|lb|kg|ft)\b)/;
+    const wording = items.flatMap(({ label, hint, quickNotes }) => [label, hint, ...quickNotes]);
+    expect(wording.filter((words) => converting.test(words))).toEqual([]);
+  });
+
+  test.each(['us', 'metric'] as const)('has its limits in order in %s units', (system) => {
+    for (const { id, plausible, failOutside, pass } of itemsOf(convertTemplate(template, system))) {
+      const ends = [
+        plausible.min,
+        failOutside.min,
+        pass.min,
+        pass.max,
+        failOutside.max,
+        plausible.max,
+      ].filter((end) => end !== null);
+      expect([id, ...ends]).toEqual([id, ...[...ends].sort((a, b) => a - b)]);
+    }
+  });
+});
+
+test('a motorcycle is asked nothing about a car', () => {
+  const carParts = /door|hood|windshield|seat belt|airbag|power steering|spare|trunk|\bvent/i;
+  expect(labels(itemsOf(motorcycle)).filter((label) => carParts.test(label))).toEqual([]);
+});
+
+test('an EV is asked about an engine only in the section for hybrids', () => {
+  const sections = ev.sections.filter(({ title }) => title !== 'Hybrid engine');
+  const engineParts = /engine|exhaust|fuel|catalytic|transmission|crank|\bidle speed/i;
+  const asked = itemsOf({ sections }).filter(({ label, hint }) =>
+    engineParts.test(`${label} ${hint}`),
+  );
+  expect(labels(asked)).toEqual([]);
+});
+
+test('the sedan takes at most 1.2 taps an item with Pass remaining, and 1.7 without', () => {
+  const FINDINGS = 10;
+  const items = itemsOf(sedan);
+  const sectionsWith = (kind: TemplateItem['kind']) =>
+    sedan.sections.filter((section) => ofKind(section.items, kind).length > 0).length;
+  const figures = ofKind(items, 'measure').reduce(
+    (count, { readings }) => count + Math.max(1, readings.length),
+    0,
+  );
+  const eitherWay =
+    5 * FINDINGS +
+    figures +
+    sectionsWith('measure') +
+    2 * ofKind(items, 'fluid').length +
+    sedan.sections.length;
+
+  expect(sedan.sections.length).toBeLessThanOrEqual(11);
+  expect((eitherWay + sectionsWith('check')) / countItems(sedan)).toBeLessThanOrEqual(1.2);
+  expect(
+    (eitherWay + ofKind(items, 'check').length - FINDINGS) / countItems(sedan),
+  ).toBeLessThanOrEqual(1.7);
+});
