@@ -14,7 +14,8 @@ import { vehicleViews } from '../vehicle/views';
 import { Ledger } from './ledger';
 import type { Report, ReportSection } from './report';
 
-function reportSections({ template, entries }: Draft, ledger: Ledger): ReportSection[] {
+/** Each section is read out last, once its line has the tires, brakes, paint and pins too. */
+function fileSections({ template, entries }: Draft, ledger: Ledger): (() => ReportSection)[] {
   const oneOffs = entriesOfKind(entries, 'added')
     .map(([, added]) => added)
     .sort((a, b) => a.item.order - b.item.order);
@@ -24,7 +25,7 @@ function reportSections({ template, entries }: Draft, ledger: Ledger): ReportSec
     for (const { sectionId, item } of oneOffs) {
       if (sectionId === section.id) items.push(reportItem(item, entries, ledger, line, true));
     }
-    return { ...line, icon: section.icon, items };
+    return () => ({ ...line, icon: section.icon, items });
   });
 }
 
@@ -59,7 +60,7 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     views: vehicleViews(template.vehicleClass).map(([id, name]) =>
       ledger.fileUnscored(`view:${id}`, name, 'Vehicle'),
     ),
-    sections: reportSections(draft, ledger),
+    sections: fileSections(draft, ledger),
     tires: reportTires(draft, settings, ledger),
     brakes: reportBrakes(draft, ledger),
     paint: reportPaint(draft, ledger),
@@ -77,6 +78,7 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     },
     vehicle: describeVehicle(draft),
     ...subjects,
+    sections: subjects.sections.map((readOut) => readOut()),
     recalls: reportRecalls(entryOrBlank(entries, 'recalls')),
     findings: ledger.findings,
     photos: ledger.photos,
