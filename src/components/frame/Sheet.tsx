@@ -138,6 +138,8 @@ export function Sheet({
 const styles = StyleSheet.create({
   clipped: { overflow: 'hidden' },
   lip: {
+    // Overlaps the content, or a hairline of the backdrop shows between the two.
+    marginBottom: -1,
     height: 24,
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.sheet,

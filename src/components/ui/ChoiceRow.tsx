@@ -31,7 +31,8 @@ const LETTER_WIDTH = 7.7;
 /** Equal widths where there is room, but never so narrow that a word breaks. */
 function leastWidth(label: string): number {
   const letters = Math.max(...label.split(' ').map((word) => word.length));
-  return Math.max(TARGET.least, letters * LETTER_WIDTH * PixelRatio.getFontScale() + 2);
+  const edges = label.includes(' ') ? 8 : 2;
+  return Math.max(TARGET.least, letters * LETTER_WIDTH * PixelRatio.getFontScale() + edges);
 }
 
 /** Options are outlined until one is chosen; then it is solid and the rest recede. */
@@ -67,7 +68,12 @@ export function ChoiceRow<Value extends string | number>({
               : icon && <Icon name={icon} size={20} color={ink} />}
             <View style={styles.name}>
               {checked && !icon && !detail && <Icon name="check-bold" size={14} color={ink} />}
-              <Text variant="metaStrong" color={ink} centered style={layout.shrink}>
+              <Text
+                variant="metaStrong"
+                color={ink}
+                centered
+                style={[layout.shrink, name.includes(' ') && styles.twoWords]}
+              >
                 {name}
               </Text>
             </View>
@@ -94,6 +100,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.tight,
     borderRadius: RADIUS.field,
   },
+  twoWords: { paddingHorizontal: 3 },
   name: {
     alignSelf: 'stretch',
     flexDirection: 'row',

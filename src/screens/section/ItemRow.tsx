@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePad } from '../../components/figures/padController';
 import { EvidenceStrip } from '../../components/findings/EvidenceStrip';
@@ -44,6 +44,9 @@ export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode
   const pad = usePad();
   const { kind, readings, quickNotes } = item.definition;
   const open = (): boolean => pad.leave(() => onOpen(item.subject));
+  // Once offered, the quick notes stay, so that choosing one does not collapse the row.
+  const [offersNotes, setOffersNotes] = useState(false);
+  if (!offersNotes && item.finding && item.note === '') setOffersNotes(true);
   const caption =
     skipNote(item) || dotted(underLabel(item), item.inspectorsCall && t('section.inspectorsCall'));
   return (
@@ -76,7 +79,7 @@ export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode
         </View>
       )}
       <EvidenceStrip evidence={item} onPress={open} />
-      {item.finding && item.note === '' && <QuickNotes evidence={item} phrases={quickNotes} />}
+      {item.finding && offersNotes && <QuickNotes evidence={item} phrases={quickNotes} />}
     </Card>
   );
 });
