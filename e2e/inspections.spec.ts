@@ -1,0 +1,74 @@
+import { CIVIC } from './support/inspector';
+import { expect, test } from './support/test';
+
+const card = (app) => app.button(new RegExp(CIVIC));
+
+async function swipeAndDelete(app) {
+  await app.drag(card(app), [0.8, 0.5], [0.6, 0.5], [0.2, 0.5]);
+  await app.tap('Delete');
+}
+
+test('acceptance 1: a fresh install is empty, and a new Classic draft appears in the list', async ({
+  app,
+}) => {
+  await expect(app.heading('No inspections yet')).toBeVisible();
+  await app.start('Classic');
+  await app.back();
+  await expect(card(app)).toContainText(/2019 Honda.*Classic.*Draft/);
+});
+
+test('a draft with no VIN stays in the list and reopens at VIN entry', async ({ app }) => {
+  await app.chooseTemplate('Sedan');
+  await app.back();
+  await app.tap(/No VIN yet/);
+  await expect(app.heading('VIN')).toBeVisible();
+});
+
+test('the list shows edited details, finds them, and deletes a draft after asking', async ({
+  app,
+}) => {
+  await app.start();
+  await app.openFromMenu('Vehicle details');
+  await app.field('Client').pressSequentially('Zoë Motors');
+  await app.figure('Odometer').click();
+  await app.page.keyboard.type('68,420\n');
+  await app.tap('Done');
+  await expect(app.text(`${CIVIC} · 68,420 mi`)).toBeVisible();
+  await app.back();
+
+  const search = app.page.getByRole('searchbox');
+  await search.fill('ford');
+  await expect(app.heading('Nothing matches')).toBeVisible();
+  await search.fill('zoe 5419');
+  await expect(card(app)).toContainText('Zoë Motors');
+  await app.tap('Clear search');
+
+  await swipeAndDelete(app);
+  await expect(app.dialog).toContainText('Delete this draft?');
+  await app.tap('Delete', app.dialog);
+  await expect(app.heading('No inspections yet')).toBeVisible();
+});
+
+test('a signed inspection is deleted, files and all, only after typing DELETE', async ({ app }) => {
+  const photoFolders = () =>
+    app.page.evaluate(() =>
+      treadmark.storage.services.files.list(`${treadmark.storage.folder}/photos`),
+    );
+  await app.start();
+  await app.openSection('Engine bay');
+  await app.answer('Engine mounts', 'Pass');
+  await app.photograph('Engine mounts');
+  await app.back();
+  await app.sign();
+  await app.back();
+  await app.back();
+  expect(await photoFolders()).toHaveLength(1);
+
+  await swipeAndDelete(app);
+  await app.field('Type DELETE to confirm').fill('DELET');
+  await expect(app.button('Delete', app.dialog)).toBeDisabled();
+  await app.field('Type DELETE to confirm').fill('DELETE');
+  await app.tap('Delete', app.dialog);
+  await expect(app.heading('No inspections yet')).toBeVisible();
+  expect(await photoFolders()).toEqual([]);
+});

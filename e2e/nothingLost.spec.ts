@@ -1,0 +1,54 @@
+import { launchKillable } from './support/killableBrowser';
+import { expect, test } from './support/test';
+
+const MOUNTS = 'Engine mounts';
+
+test('acceptance 12: a note survives the app being killed while it is typed', async ({
+  appUrl,
+}, testInfo) => {
+  const profile = testInfo.outputPath('profile');
+  const { app, kill } = await launchKillable(profile, appUrl);
+  await app.start();
+  await app.openSection('Engine bay');
+  await app.openItem(MOUNTS);
+  await app.field('Note').pressSequentially('Right mount split');
+  await app.page.waitForTimeout(1000);
+  await app.field('Note').pressSequentially(' and leak');
+  await kill();
+
+  const reopened = await launchKillable(profile, appUrl);
+  await expect(reopened.app.field('Note')).toHaveValue(/^Right mount split/);
+  await reopened.close();
+});
+
+test('an answer given while writes are slow survives leaving and coming back', async ({ app }) => {
+  await app.start();
+  await app.openSection('Engine bay');
+  await app.turnKnob('disk', 'slow');
+  await app.answer(MOUNTS, 'Pass');
+  await app.answer(MOUNTS, 'Fail');
+  await app.back();
+  await app.openSection('Engine bay');
+  await expect(app.option('Fail', app.group(MOUNTS))).toBeChecked();
+  await app.turnKnob('disk', 'sound');
+  await app.relaunch();
+  await expect(app.option('Fail', app.group(MOUNTS))).toBeChecked();
+});
+
+test('a full disk is said clearly, and the answer is saved once there is room', async ({ app }) => {
+  await app.start();
+  await app.openSection('Engine bay');
+  await app.answer(MOUNTS, 'Pass');
+  await app.turnKnob('disk', 'full');
+  await app.answer('Valve cover gasket', 'Advisory');
+  await expect(app.page.getByRole('alert')).toContainText(/not saved yet.*storage is full/);
+  await app.tap(`Photograph ${MOUNTS}`);
+  await app.tap('Take photo');
+  await expect(app.text('The photo was not saved')).toBeVisible();
+  await app.tap('Close');
+
+  await app.turnKnob('disk', 'sound');
+  await expect(app.text('Weight ×1.5 · Saved')).toBeVisible();
+  await app.page.reload();
+  await expect(app.score).toHaveAccessibleName(/Score 97\.0, 2 of/);
+});

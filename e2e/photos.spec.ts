@@ -1,0 +1,91 @@
+import { createHash } from 'node:crypto';
+import { expect, test } from './support/test';
+
+const MOUNTS = 'Engine mounts';
+
+async function storedPhotos(app) {
+  const rows = await app.sql('SELECT inspection_id, id, sha256 FROM photos');
+  const contents = await app.page.evaluate((photos) => {
+    const { services, photoFiles } = treadmark.storage;
+    return Promise.all(
+      photos.map((photo) =>
+        services.files.readBase64(photoFiles.original(photo.inspection_id, photo.id)),
+      ),
+    );
+  }, rows);
+  return rows.map(({ sha256 }, index) => ({
+    sha256,
+    bytes: Buffer.from(contents[index], 'base64'),
+  }));
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.start();
+  await app.openSection('Engine bay');
+});
+
+test('photos whose capture takes a second survive an immediate Done', async ({ app }) => {
+  await app.turnKnob('captureMs', 1000);
+  await app.photograph(MOUNTS, 2);
+  await app.relaunch();
+  await expect(app.button(`Photo 2 of ${MOUNTS}`)).toBeVisible();
+  for (const { sha256, bytes } of await storedPhotos(app)) {
+    expect(createHash('sha256').update(bytes).digest('hex')).toBe(sha256);
+    expect(bytes.toString('hex', 0, 2)).toBe('ffd8');
+  }
+});
+
+test('a photo is deleted with Undo and moved to another item', async ({ app }) => {
+  await app.photograph(MOUNTS);
+  await app.tap(`Photo 1 of ${MOUNTS}`);
+  await app.tap('Delete photo');
+  await expect(app.heading('Engine bay')).toBeVisible();
+  await expect(app.button(/^Photo 1/)).toBeHidden();
+  await app.tap('Undo');
+
+  await app.tap(`Photo 1 of ${MOUNTS}`);
+  await app.tap('Move');
+  await app.page.getByRole('searchbox').fill('valve cover');
+  await app.tap(/^Valve cover gasket/);
+  await app.tap('Done');
+  await expect(app.button(/^Photo \d/)).toHaveAccessibleName('Photo 1 of Valve cover gasket');
+});
+
+test('a library photo loses its metadata and is labelled, and a bad file is named', async ({
+  app,
+}) => {
+  const jpeg = await app.page.screenshot({ type: 'jpeg' });
+  const location = Buffer.from('Exif\0\0GPS 39.96 -82.99');
+  const tagged = Buffer.concat([
+    jpeg.subarray(0, 2),
+    Buffer.from([0xff, 0xe1, 0, location.length + 2]),
+    location,
+    jpeg.subarray(2),
+  ]);
+  await app.openItem(MOUNTS);
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Library')]);
+  await chooser.setFiles([
+    { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') },
+    { name: 'mount.jpg', mimeType: 'image/jpeg', buffer: tagged },
+  ]);
+  await expect(app.text('could not be read as a picture')).toBeVisible();
+  await app.tap('Dismiss');
+  await app.tap(`Photo 1 of ${MOUNTS}`);
+  await expect(app.text('Photo 1 of 1 · Imported')).toBeVisible();
+  expect((await storedPhotos(app))[0].bytes.includes('GPS 39.96')).toBe(false);
+});
+
+test.describe('with the camera denied', () => {
+  test.use({ permissions: [] });
+
+  test('the camera says why, and links to the settings', async ({ app }) => {
+    await app.tap(`Photograph ${MOUNTS}`);
+    await expect(app.heading('Treadmark can’t use the camera')).toBeVisible();
+    await expect(app.button('Take photo')).toBeDisabled();
+    const shown = app.page
+      .waitForEvent('dialog')
+      .then((dialog) => dialog.dismiss().then(() => dialog.message()));
+    await app.tap('Open settings');
+    expect(await shown).toContain('opens Treadmark’s settings');
+  });
+});

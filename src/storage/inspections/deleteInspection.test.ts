@@ -1,0 +1,37 @@
+import { readdirSync } from 'node:fs';
+import { readyToSign, settings } from '../../../test/drafts';
+import { startWith, takePhoto, testStorage } from '../../../test/testStorage';
+import { deleteInspection } from './deleteInspection';
+import { signInspection } from './signInspection';
+
+const filesOf = (storage, id) =>
+  readdirSync(storage.services.root, { recursive: true }).filter((path) => path.includes(id));
+
+it('removes a signed inspection’s rows and files, and nothing of another’s', async () => {
+  const storage = await testStorage();
+  const [id, other] = [await startWith(storage, [readyToSign]), await startWith(storage)];
+  await takePhoto(storage, id, 'scan');
+  await takePhoto(storage, other, 'scan');
+  await signInspection(storage, id, settings);
+  await deleteInspection(storage, id);
+
+  expect(await storage.inspections.open(id)).toBeNull();
+  expect(filesOf(storage, id)).toEqual([]);
+  expect(filesOf(storage, other)).not.toEqual([]);
+  for (const table of ['entries', 'photos', 'frozen_templates', 'signed_records']) {
+    expect(
+      await storage.database.query(`SELECT 1 FROM ${table} WHERE inspection_id = ?`, [id]),
+    ).toEqual([]);
+  }
+});
+
+it('finishes removing files at the next launch if it was cut short', async () => {
+  const storage = await testStorage();
+  const id = await startWith(storage);
+  await takePhoto(storage, id, 'scan');
+  jest.spyOn(storage.services.files, 'remove').mockRejectedValueOnce(new Error('Killed'));
+  await deleteInspection(storage, id);
+  expect(filesOf(storage, id)).not.toEqual([]);
+  await storage.close();
+  expect(filesOf(await testStorage(storage.services), id)).toEqual([]);
+});

@@ -1,0 +1,32 @@
+import { startWith, testStorage } from '../../test/testStorage';
+import { migrate } from './migrate';
+import { MIGRATIONS } from './migrations';
+
+it('runs only the versions that are missing, and keeps the data', async () => {
+  const storage = await testStorage();
+  const id = await startWith(storage);
+  await migrate(storage.database, [
+    ...MIGRATIONS,
+    ['ALTER TABLE inspections ADD COLUMN fee INTEGER DEFAULT 7'],
+  ]);
+  expect(await storage.database.query('SELECT id, fee FROM inspections')).toEqual([{ id, fee: 7 }]);
+  expect(await storage.database.query('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
+});
+
+it('rolls back a version that would orphan records', async () => {
+  const storage = await testStorage();
+  await startWith(storage);
+  await expect(
+    migrate(storage.database, [...MIGRATIONS, ['DELETE FROM inspections']]),
+  ).rejects.toThrow('without a parent');
+  expect(await storage.database.query('SELECT id FROM inspections')).toHaveLength(1);
+  expect(await storage.database.query('PRAGMA user_version')).toEqual([
+    { user_version: MIGRATIONS.length },
+  ]);
+});
+
+it('refuses data from a newer release', async () => {
+  const { database } = await testStorage();
+  await database.query('PRAGMA user_version = 99');
+  await expect(migrate(database)).rejects.toThrow('newer release');
+});

@@ -1,0 +1,61 @@
+import { gasket, mounts } from '../../test/drafts';
+import { failAfter } from '../../test/faults';
+import { startWith, testStorage } from '../../test/testStorage';
+import { chooseResult, patchAnswer } from '../domain/items/answers';
+import { describeError } from '../i18n/describeError';
+import { readInspection } from './inspections/readInspection';
+
+it('writes one row for one answer', async () => {
+  const storage = await testStorage();
+  const id = await startWith(storage);
+  const writes = [];
+  storage.services.beforeWrite = (sql) => writes.push(sql.split(' (')[0]);
+  storage.inspections.edit(id, chooseResult(gasket, 'pass'));
+  await storage.queue.flush();
+  expect(writes).toEqual(['INSERT INTO entries', 'COMMIT']);
+});
+
+it('ends with the latest text when typing outruns a slow disk', async () => {
+  const storage = await testStorage();
+  const id = await startWith(storage);
+  const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+  storage.services.beforeWrite = () => pause(7);
+  for (let length = 1; length <= 20; length++) {
+    storage.inspections.edit(id, patchAnswer(gasket, { note: 'x'.repeat(length) }));
+    await pause(2);
+  }
+  await storage.queue.flush();
+  expect(await readInspection(storage.database.query, id)).toMatchObject({
+    entries: { 'item:gasket': { note: 'x'.repeat(20) } },
+  });
+});
+
+it('keeps a failed write, says why, and saves it once the disk recovers', async () => {
+  const storage = await testStorage();
+  const id = await startWith(storage, [chooseResult(mounts, 'pass')]);
+  const saved = await readInspection(storage.database.query, id);
+  const repair = failAfter(storage.services, 0, 'database or disk is full');
+  storage.inspections.edit(id, chooseResult(gasket, 'fail'));
+
+  expect(await storage.queue.flush().catch(describeError)).toMatch('storage is full');
+  expect(await readInspection(storage.database.query, id)).toEqual(saved);
+  repair();
+  await storage.queue.flush();
+  expect(await readInspection(storage.database.query, id)).toEqual(
+    await storage.inspections.open(id),
+  );
+  expect(storage.queue.status.getState().failure).toBeNull();
+});
+
+it('recovers from SQLite’s own full disk', async () => {
+  const storage = await testStorage();
+  const id = await startWith(storage);
+  await storage.database.query('PRAGMA max_page_count = 1');
+  storage.inspections.edit(id, patchAnswer(gasket, { note: 'x'.repeat(10_000) }));
+  expect(await storage.queue.flush().catch(describeError)).toMatch('storage is full');
+  await storage.database.query('PRAGMA max_page_count = 100000');
+  await storage.queue.flush();
+  expect(await readInspection(storage.database.query, id)).toEqual(
+    await storage.inspections.open(id),
+  );
+});
