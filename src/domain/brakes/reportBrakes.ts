@@ -12,6 +12,7 @@ export const reportBrakeSchema = evidenceSchema.extend({
   name: z.string(),
   inspected: z.boolean(),
   padPct: z.number().nullable(),
+  padLow: z.boolean(),
   padNotVisible: z.boolean(),
   rotor: z.enum(ROTOR_STATES).nullable(),
   flags: z.array(flagSchema),
@@ -21,7 +22,7 @@ export type ReportBrake = z.infer<typeof reportBrakeSchema>;
 const WORN_OUT_PAD_PCT = 10;
 export const LOW_PAD_PCT = 25;
 
-function padFlag(padPct: number | null): Flag | null {
+export function padFlag(padPct: number | null): Flag | null {
   if (padPct === null || padPct >= LOW_PAD_PCT) return null;
   const detail = `${padPct}% of the pad is left`;
   return padPct <= WORN_OUT_PAD_PCT
@@ -46,7 +47,8 @@ export function reportBrakes({ template, entries }: Draft, ledger: Ledger): Repo
     const entry = entryOrBlank(entries, subject);
     const { padNotVisible, rotor } = entry;
     const padPct = padNotVisible ? null : entry.padPct;
-    const flags = [padFlag(padPct), rotorFlag(rotor)].filter((flag) => flag !== null);
+    const pad = padFlag(padPct);
+    const flags = [pad, rotorFlag(rotor)].filter((flag) => flag !== null);
     // A hidden pad with no word on the rotor or drum establishes nothing.
     const inspected = padPct !== null || (padNotVisible && rotor !== null);
     ledger.cover(line, inspected);
@@ -54,6 +56,16 @@ export function reportBrakes({ template, entries }: Draft, ledger: Ledger): Repo
     const name = WHEEL_NAMES[corner];
     const fault = faultFromFlags(flags, entry);
     const evidence = ledger.file(subject, `${name} brake`, line, entry, fault);
-    return { ...evidence, corner, name, inspected, padPct, padNotVisible, rotor, flags };
+    return {
+      ...evidence,
+      corner,
+      name,
+      inspected,
+      padPct,
+      padLow: pad !== null,
+      padNotVisible,
+      rotor,
+      flags,
+    };
   });
 }

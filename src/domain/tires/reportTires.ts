@@ -6,8 +6,9 @@ import { entryOrBlank } from '../inspection/entries';
 import type { Ledger } from '../report/ledger';
 import type { Settings } from '../settings/settings';
 import { wallClock } from '../text/dates';
-import { tirePositions, WHEEL_NAMES, wheelSchema } from '../vehicle/wheels';
-import { readDotCode } from './dot';
+import { tireName, tirePositions, wheelSchema } from '../vehicle/wheels';
+import { dotDateDigits, readDotCode } from './dot';
+import { hasDualRear } from './dualRear';
 import { TREAD_POINTS } from './tireEntry';
 import { ageNotice, isLow, tireFlags, type TireRules } from './tireFlags';
 import { treadSchema, treadUnitSchema } from './tread';
@@ -26,7 +27,10 @@ const reportTireSchema = evidenceSchema.extend({
       low: z.boolean(),
     }),
   ),
+  /** The date or the whole number, whichever was typed. */
   dot: z.string(),
+  /** Its last three or four digits. */
+  dotDate: z.string(),
   made: z.object({ week: z.number(), year: z.number(), ageMonths: z.number() }).nullable(),
   madeBefore2000: z.boolean(),
   flags: z.array(flagSchema),
@@ -36,6 +40,7 @@ export type ReportTire = z.infer<typeof reportTireSchema>;
 
 export const reportTiresSchema = z.object({
   threshold: treadSchema,
+  wornOutMm: z.number(),
   /** The unit that the next reading is typed in. */
   unit: treadUnitSchema,
   dualRear: z.boolean(),
@@ -61,7 +66,8 @@ export function reportTires(draft: Draft, settings: Settings, ledger: Ledger): R
   const rules = rulesFor(draft, settings);
   const line = ledger.lineFor('tires');
   const inspectedOn = wallClock(draft.createdAt).toDate();
-  const { dualRear, treadUnit } = entryOrBlank(draft.entries, 'details');
+  const { treadUnit } = entryOrBlank(draft.entries, 'details');
+  const dualRear = hasDualRear(draft);
 
   const tires = tirePositions(draft.template.vehicleClass, dualRear).map((position): ReportTire => {
     const subject = `tire:${position}` as const;
@@ -74,7 +80,7 @@ export function reportTires(draft: Draft, settings: Settings, ledger: Ledger): R
     const inspected = TREAD_POINTS.every((point) => measured[point] !== null);
     if (!entry.notFitted) ledger.cover(line, inspected);
 
-    const name = WHEEL_NAMES[position];
+    const name = tireName(position, dualRear);
     return {
       ...ledger.file(subject, `${name} tire`, line, entry, faultFromFlags(flags, entry)),
       position,
@@ -86,6 +92,7 @@ export function reportTires(draft: Draft, settings: Settings, ledger: Ledger): R
         return { point, name: rules.pointNames[point], depth, low: !!depth && isLow(depth, rules) };
       }),
       dot: measured.dot,
+      dotDate: dotDateDigits(measured.dot) ?? '',
       made:
         date.status === 'ok'
           ? { week: date.week, year: date.year, ageMonths: date.ageMonths }
@@ -95,5 +102,6 @@ export function reportTires(draft: Draft, settings: Settings, ledger: Ledger): R
       notice: ageNotice(date),
     };
   });
-  return { threshold: rules.threshold, unit: treadUnit, dualRear, tires };
+  const { threshold, wornOutMm } = rules;
+  return { threshold, wornOutMm, unit: treadUnit, dualRear, tires };
 }

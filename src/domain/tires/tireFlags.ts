@@ -3,10 +3,13 @@ import type { DotReading } from './dot';
 import { type TireEntry, TREAD_POINTS, type TreadPoint } from './tireEntry';
 import { exactMm, type Tread, tread, treadText } from './tread';
 
-export interface TireRules {
+interface TreadLimits {
   threshold: Tread;
   /** At or under this depth the tire is a safety finding. */
   wornOutMm: number;
+}
+
+export interface TireRules extends TreadLimits {
   pointNames: Record<TreadPoint, string>;
 }
 
@@ -14,7 +17,7 @@ const SHOULDER_GAP_MM = tread(2, '32nds').mm;
 const TOO_OLD_MONTHS = 120;
 const AGEING_MONTHS = 72;
 
-export function isLow(depth: Tread, { threshold, wornOutMm }: TireRules): boolean {
+export function isLow(depth: Tread, { threshold, wornOutMm }: TreadLimits): boolean {
   return depth.mm < threshold.mm || depth.mm <= wornOutMm;
 }
 
@@ -50,8 +53,9 @@ function ageFlag(date: DotReading): Flag | null {
   return { ...flag, detail: `${Math.floor(date.ageMonths / 12)} years old` };
 }
 
+/** The most serious first, which still names the finding on a spare, where all are minor. */
 export function tireFlags(tire: TireEntry, date: DotReading, rules: TireRules): Flag[] {
-  return [depthFlag(tire, rules), shoulderFlag(tire, rules), ageFlag(date)].filter(
+  return [depthFlag(tire, rules), ageFlag(date), shoulderFlag(tire, rules)].filter(
     (flag) => flag !== null,
   );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { VehicleClass } from '../templates/template';
 import { formatNumber, roundTo } from '../text/numbers';
 
 export const treadUnitSchema = z.enum(['32nds', 'mm']);
@@ -9,6 +10,14 @@ export const treadSchema = z.object({ mm: z.number(), unit: treadUnitSchema });
 export type Tread = z.infer<typeof treadSchema>;
 
 const MM_PER_32ND = 0.79375;
+
+/** One inch, where a tread gauge ends. */
+export const DEEPEST_TREAD: Record<TreadUnit, number> = { '32nds': 32, mm: 25.4 };
+
+/** Whether a gauge can show it. Half a 32nd is refused, since rounding could lift it over the limit. */
+export function isTreadReading(value: number, unit: TreadUnit): boolean {
+  return value >= 0 && value <= DEEPEST_TREAD[unit] && (unit === 'mm' || Number.isInteger(value));
+}
 
 /** Five decimals hold any number of 32nds exactly, so depths compare without float error. */
 export function exactMm(mm: number): number {
@@ -23,7 +32,16 @@ export function treadValue({ mm, unit }: Tread): number {
   return roundTo(unit === 'mm' ? mm : mm / MM_PER_32ND, 1);
 }
 
+/** The depth without its unit: "3.0" in millimetres, "4" in 32nds. */
+export function treadFigure(depth: Tread): string {
+  return formatNumber(treadValue(depth), depth.unit === 'mm' ? 1 : undefined);
+}
+
 export function treadText(depth: Tread): string {
-  const value = treadValue(depth);
-  return depth.unit === 'mm' ? `${formatNumber(value, 1)} mm` : `${formatNumber(value)}/32`;
+  return treadFigure(depth) + (depth.unit === 'mm' ? ' mm' : '/32');
+}
+
+/** Deeper than such a vehicle's tires come new, so probably 16 typed for 1.6. */
+export function isLikelySlip({ mm, unit }: Tread, vehicleClass: VehicleClass): boolean {
+  return unit === 'mm' && mm > (vehicleClass === 'pickup' ? 15 : 11);
 }

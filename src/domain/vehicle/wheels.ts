@@ -26,6 +26,11 @@ export const WHEEL_NAMES: Record<Wheel, string> = {
   rear: 'Rear',
 };
 
+export function tireName(position: Wheel, dualRear: boolean): string {
+  const paired = dualRear && (position === 'lr' || position === 'rr');
+  return paired ? `${WHEEL_NAMES[position]} outer` : WHEEL_NAMES[position];
+}
+
 export function brakeCorners(vehicleClass: VehicleClass): Wheel[] {
   return vehicleClass === 'motorcycle' ? ['front', 'rear'] : ['lf', 'rf', 'lr', 'rr'];
 }
