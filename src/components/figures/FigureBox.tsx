@@ -5,7 +5,7 @@ import { withUnit } from '../../domain/text/numbers';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
-import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
 import { type Tone, TONES } from '../../theme/tones';
 import { useKeptInView } from '../frame/reveal';
 import { Text } from '../ui/Text';
@@ -20,10 +20,13 @@ interface Props {
   unit?: string;
   prefix?: string;
   tone?: Tone;
+  /** One of several that share a row equally. */
+  narrow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 const PLAIN = { tint: 'surface', ink: 'text' } as const;
+const LOCKED = { tint: 'fill', ink: 'text' } as const;
 
 /** Shows a figure with its unit, and opens the docked pad on it. */
 export function FigureBox({
@@ -33,6 +36,7 @@ export function FigureBox({
   unit = '',
   prefix = '',
   tone,
+  narrow,
   style,
 }: Props): ReactNode {
   const pad = usePad();
@@ -41,15 +45,16 @@ export function FigureBox({
   const active = useStore(pad.state, (state) => state.fieldId === fieldId);
   const typed = useStore(pad.state, (state) => (state.fieldId === fieldId ? state.typed : null));
   const shown = typed?.replace('-', '−') ?? figure;
-  const { tint, ink } = tone && !active ? TONES[tone] : PLAIN;
+  const { tint, ink } = tone && !active ? TONES[tone] : locked ? LOCKED : PLAIN;
+  const restingEdge = locked ? tint : tone ? ink : 'outline';
   const willBeReplaced = active && typed === null;
   return (
     <Touch
       ref={useKeptInView(active)}
       aria-label={`${label}: ${shown ? withUnit(prefix + shown, unit) : t('figures.blank')}`}
       ground={tint}
-      edge={active ? 'primary' : tone ? ink : 'outline'}
-      style={[styles.box, active && styles.active, style]}
+      edge={active ? 'primary' : restingEdge}
+      style={[styles.box, active && styles.active, narrow && styles.narrow, style]}
       onPress={() => pad.open(fieldId)}
     >
       {shown !== '' && (
@@ -63,13 +68,22 @@ export function FigureBox({
         </Text>
       )}
       {shown === '' && !active && (
-        <Text variant="bodyStrong" color={locked ? 'muted' : 'primary'} style={styles.prompt}>
+        <Text
+          variant="bodyStrong"
+          color={locked ? 'muted' : 'primary'}
+          style={!narrow && styles.prompt}
+        >
           {locked ? '–' : t('figures.enter')}
         </Text>
       )}
       {active && <View style={[styles.caret, { backgroundColor: colors.primary }]} />}
       {unit !== '' && (
-        <Text color={tone && !active ? ink : 'muted'} numberOfLines={1} style={styles.unit}>
+        <Text
+          variant={narrow ? 'meta' : 'body'}
+          color={tone && !active ? ink : 'muted'}
+          numberOfLines={1}
+          style={styles.unit}
+        >
           {unit}
         </Text>
       )}
@@ -88,6 +102,16 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   active: { borderWidth: 2, paddingHorizontal: SPACE.gutter - 1 },
+  narrow: {
+    flex: 1,
+    minWidth: TARGET.least,
+    justifyContent: 'center',
+    alignContent: 'center',
+    flexWrap: 'wrap',
+    columnGap: 3,
+    rowGap: 0,
+    paddingHorizontal: 0,
+  },
   prompt: { flexGrow: 1 },
   caret: { width: 2, height: 26, marginLeft: -2 },
   unit: { maxWidth: 72 },

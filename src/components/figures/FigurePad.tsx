@@ -12,7 +12,8 @@ import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
 import { KeyCatcher } from '../ui/KeyCatcher';
 import { Text } from '../ui/Text';
-import type { FigureField } from './figureField';
+import { fieldBeside, type FigureField } from './figureField';
+import { GridKeys } from './GridKeys';
 import { KeyBed } from './Key';
 import { NumberKeys } from './NumberKeys';
 import { usePad } from './padController';
@@ -34,11 +35,11 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
     pad.leave(() => navigation.dispatch(data.action)),
   );
 
-  const index = fields.findIndex(({ id }) => id === fieldId);
-  const field = fields[index];
+  const field = fields.find(({ id }) => id === fieldId);
   if (!field) return whenClosed;
 
-  const next = fields[index + 1];
+  const next = fieldBeside(fields, field, 1);
+  const hasPrevious = fieldBeside(fields, field, -1) !== undefined;
   const verdict = field.judge(typed ?? field.text);
   const note = refusal || field.hint;
   return (
@@ -84,7 +85,11 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
         />
       </View>
       <KeyBed>
-        <NumberKeys hasPrevious={index > 0} nextLabel={next?.shortLabel ?? next?.label} />
+        {field.grid ? (
+          <GridKeys field={field} pages={field.grid} hasPrevious={hasPrevious} hasNext={!!next} />
+        ) : (
+          <NumberKeys hasPrevious={hasPrevious} nextLabel={next?.shortLabel ?? next?.label} />
+        )}
       </KeyBed>
       {question && (
         <Dialog

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
-import { layout, RADIUS } from '../../theme/layout';
+import { layout, RADIUS, TARGET } from '../../theme/layout';
 import { buzz } from '../haptics';
 import { Touch } from '../ui/Touch';
 
@@ -14,6 +14,12 @@ interface Props {
   span?: number;
   disabled?: boolean;
   children: ReactNode;
+}
+
+const SHORT_SCREEN = 640;
+
+export function useKeyHeight(): number {
+  return useWindowDimensions().height < SHORT_SCREEN ? TARGET.least : TARGET.main;
 }
 
 /** A key for gloves, on the number pad and the VIN keypad. */

@@ -1,10 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { TARGET } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Key } from './Key';
+import { Key, useKeyHeight } from './Key';
 import { usePad } from './padController';
 
 interface Props {
@@ -15,13 +14,11 @@ interface Props {
 
 const ROWS = ['123', '456', '789', '.0±'];
 const GAP = 6;
-const SHORT_SCREEN = 640;
 
 export const NumberKeys = memo(function NumberKeys({ hasPrevious, nextLabel }: Props): ReactNode {
   const pad = usePad();
-  const keyHeight = useWindowDimensions().height < SHORT_SCREEN ? TARGET.least : TARGET.main;
   const spoken: Record<string, string> = { '.': t('figures.decimal'), '±': t('figures.minus') };
-  const row = [styles.row, { minHeight: keyHeight }];
+  const row = [styles.row, { minHeight: useKeyHeight() }];
   return (
     <View style={styles.keys}>
       <View style={styles.digits}>

@@ -22,26 +22,53 @@ export interface FigureField {
   /** Its name on the Next key, where the label would not tell it from its neighbours. */
   shortLabel?: string;
   hint?: string;
+  /** Next and Previous stay among the fields of one run, and the pad closes at its end. */
+  run?: string;
+  /** Pages of whole values that take the place of the number keys: one tap saves and moves on. */
+  grid?: number[][];
   /** The saved figure as it would be typed; empty when blank. */
   text: string;
   /** Empty text clears the figure. */
   judge(text: string): Verdict;
 }
 
+/** Where Next or Previous leads. */
+export function fieldBeside(
+  fields: FigureField[],
+  field: FigureField | undefined,
+  by: 1 | -1,
+): FigureField | undefined {
+  const run = fields.filter((other) => other.run === field?.run);
+  return field && run[run.indexOf(field) + by];
+}
+
 interface NumberField extends Omit<FigureField, 'text' | 'judge'> {
   value: number | null;
   decimals: number;
+  /** May follow a typed or pasted figure, as in "45%". */
+  unit?: string;
   /** Null is blank, which is never zero. */
   judge(value: number | null): Verdict;
 }
 
-export function numberField({ value, decimals, judge, ...names }: NumberField): FigureField {
+function withoutUnit(text: string, unit: string): string {
+  const follows = unit !== '' && text.toLowerCase().endsWith(unit.toLowerCase());
+  return follows ? text.slice(0, -unit.length) : text;
+}
+
+export function numberField({
+  value,
+  decimals,
+  unit = '',
+  judge,
+  ...names
+}: NumberField): FigureField {
   return {
     ...names,
     text: value === null ? '' : String(value),
     judge(text) {
       if (text.trim() === '') return judge(null);
-      const typed = parseNumber(text, decimals);
+      const typed = parseNumber(withoutUnit(text.trim(), unit), decimals);
       return typed === null ? { refusal: t('figures.notANumber', { text }) } : judge(typed);
     },
   };

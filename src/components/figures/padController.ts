@@ -1,8 +1,9 @@
 import { createStore } from 'zustand';
 import { type Edit, putEntry, together } from '../../domain/inspection/edits';
+import { t } from '../../i18n';
 import { requiredContext } from '../../providers/requiredContext';
 import { buzz } from '../haptics';
-import type { FigureField } from './figureField';
+import { fieldBeside, type FigureField } from './figureField';
 
 interface PadState {
   fieldId: string | null;
@@ -21,7 +22,7 @@ export interface PadHost {
 }
 
 const CLOSED: PadState = { fieldId: null, typed: null, refusal: '', question: null };
-const LONGEST_TYPED = 24;
+const LONGEST_TYPED = 32;
 
 /** Typed digits are saved as pending text, and count only when the field is left. */
 export class PadController {
@@ -43,7 +44,11 @@ export class PadController {
 
   type(text: string): void {
     const field = this.field();
-    if (!field || text.length > LONGEST_TYPED) return;
+    if (!field) return;
+    if (text.length > LONGEST_TYPED) {
+      this.state.setState({ refusal: t('common.tooLong', { most: LONGEST_TYPED }) });
+      return;
+    }
     this.state.setState({ typed: text, refusal: '' });
     this.host.edit(putEntry(`pending:${field.id}`, { text }));
   }
@@ -62,10 +67,30 @@ export class PadController {
     this.type(typed.startsWith('-') ? typed.slice(1) : `-${typed}`);
   }
 
+  /** A value on the grid is a whole figure, so it counts at once. */
+  pick(value: number): void {
+    this.state.setState({ typed: String(value) });
+    this.step(1);
+  }
+
+  /** Blanks the figure and stays on it. */
+  clear(): void {
+    this.state.setState({ typed: '' });
+    this.saveAndStay();
+  }
+
+  /** Saves the figure and runs `then`, with the pad left where it is. */
+  saveAndStay(then?: () => void): void {
+    const { fieldId } = this.state.getState();
+    this.leave(() => {
+      this.state.setState({ fieldId });
+      then?.();
+    });
+  }
+
   /** Saves and moves on; past either end the pad closes. */
   step(by: 1 | -1): void {
-    const { fields } = this.host;
-    const target = fields[fields.findIndex((field) => field === this.field()) + by];
+    const target = fieldBeside(this.host.fields, this.field(), by);
     if (target) this.open(target.id);
     else this.leave();
   }

@@ -1,18 +1,44 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Evidence } from '../../domain/findings/finding';
 import type { Flag } from '../../domain/findings/flags';
+import { worstOf } from '../../domain/findings/severity';
 import { chooseFlagSeverity } from '../../domain/inspection/severityChoices';
 import { useEdit } from '../../hooks/useEdit';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { toneColors } from '../../theme/tones';
 import { Sheet } from '../frame/Sheet';
-import { Notice } from '../ui/Notice';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 import { estimateFields, FindingEditor } from './FindingEditor';
 import { SEVERITY_LOOKS } from './looks';
 import { SeverityPicker } from './SeverityPicker';
 
 export function FlagNotices({ flags }: { flags: Flag[] }): ReactNode {
-  return flags.map(({ code, title, detail, severity }) => (
-    <Notice key={code} {...SEVERITY_LOOKS[severity]} title={title} detail={detail} />
-  ));
+  const colors = useColors();
+  return flags.map(({ code, title, detail, severity }) => {
+    const { tone, icon, solid = false } = SEVERITY_LOOKS[severity];
+    const { ground, ink } = toneColors(tone, solid);
+    return (
+      <View
+        key={code}
+        role="status"
+        style={[layout.row, styles.flag, { backgroundColor: colors[ground] }]}
+      >
+        <Icon name={icon} size={20} color={ink} />
+        <View style={[layout.fill, layout.spread, styles.words]}>
+          <Text variant="bodyStrong" color={ink} style={layout.shrink}>
+            {title}
+          </Text>
+          <Text variant="meta" color={ink} style={layout.shrink}>
+            {detail}
+          </Text>
+        </View>
+      </View>
+    );
+  });
 }
 
 interface Props {
@@ -24,6 +50,7 @@ interface Props {
 /** The sheet of a tire, a brake corner or a paint panel. */
 export function FlaggedSheet({ flagged, quickNotes, onClose }: Props): ReactNode {
   const edit = useEdit();
+  const worst = worstOf(flagged.flags);
   return (
     <Sheet
       title={flagged.title}
@@ -38,7 +65,19 @@ export function FlaggedSheet({ flagged, quickNotes, onClose }: Props): ReactNode
           onChoose={(severity) => edit(chooseFlagSeverity(flagged, severity))}
         />
       )}
+      {worst && worst.severity !== flagged.finding?.severity && (
+        <Text variant="meta" color="muted">
+          {t('figures.ownSeverity', {
+            severity: t(`findings.severity.${worst.severity}`).toLowerCase(),
+          })}
+        </Text>
+      )}
       <FindingEditor evidence={flagged} quickNotes={quickNotes} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  flag: { paddingHorizontal: 10, paddingVertical: SPACE.gap, borderRadius: RADIUS.field },
+  words: { flexWrap: 'wrap', rowGap: 0 },
+});

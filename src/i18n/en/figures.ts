@@ -6,6 +6,8 @@ export const figures = {
   next: 'Next',
   last: 'Save and close',
   previous: 'Previous',
+  clear: 'Clear',
+  values: '{{first}} to {{last}}',
   backspace: 'Backspace',
   decimal: 'Decimal point',
   minus: 'Minus',
@@ -17,5 +19,6 @@ export const figures = {
   unusual: '{{figure}} is outside what this item usually reads ({{range}}).',
   fix: 'Fix it',
   keep: 'Keep it',
+  ownSeverity: 'Inspector’s call. The figures alone make it {{severity}}.',
   grade: { pass: 'Within limit', advisory: 'Advisory', fail: 'Fail', recorded: 'Recorded' },
 };
