@@ -1,1 +1,30 @@
-export const brakes = {};
+export const brakes = {
+  title: 'Brakes',
+  recorded: '{{done}} of {{total}} corners recorded',
+  place: 'Corner {{number}} of {{total}}',
+  motorcycle: {
+    recorded: '{{done}} of {{total}} brakes recorded',
+    place: 'Brake {{number}} of {{total}}',
+  },
+  all: 'All brakes',
+  pad: 'Pad life left',
+  padField: '{{name}} pad',
+  padHint: '0 to 100%',
+  padRange: 'Pad life is a whole number from 0 to 100%.',
+  padSpoken: 'pad {{pad}}',
+  notVisible: 'Not visible',
+  notVisibleHint: 'Hidden, as in a drum brake',
+  notMeasured: 'Not measured',
+  rotor: 'Rotor',
+  rotorOrDrum: 'Rotor or drum',
+  rotorSpoken: 'rotor {{rotor}}',
+  notRated: 'Not rated',
+  rotorCleared: 'Rotor rating cleared',
+  quickNotes: {
+    uneven: 'Inner and outer pads worn unevenly',
+    outerOnly: 'Only the outer pad could be seen',
+    heat: 'Heat spots on the rotor',
+    rust: 'Rust on the braking surface',
+    leak: 'Fluid on the caliper',
+  },
+};

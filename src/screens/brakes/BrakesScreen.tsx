@@ -1,6 +1,44 @@
 import type { ReactNode } from 'react';
+import { FlagNotices } from '../../components/findings/FlaggedSheet';
+import { ScrollBody } from '../../components/frame/ScrollBody';
+import { useWheelWalk } from '../../components/wheels/useWheelWalk';
+import { WheelCard } from '../../components/wheels/WheelCard';
+import { WheelScreen } from '../../components/wheels/WheelScreen';
+import { useOpenInspection, useReport } from '../../hooks/useInspection';
+import type { ScreenProps } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { BrakeControls } from './BrakeControls';
+import { CornerMap } from './CornerMap';
+import { padField } from './padField';
+import { SignedBrake } from './SignedBrake';
 
-// UNBUILT
-export function BrakesScreen(): ReactNode {
-  return null;
+export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
+  const { locked } = useOpenInspection();
+  const brakes = useReport((report) => report.brakes);
+  const vehicleClass = useReport((report) => report.vehicleClass);
+  const walk = useWheelWalk(brakes, route.params);
+  const { open } = walk;
+  const words = vehicleClass === 'motorcycle' ? 'brakes.motorcycle' : 'brakes';
+  const done = brakes.filter(({ inspected }) => inspected).length;
+  const total = brakes.length;
+  return (
+    <WheelScreen
+      title={t('brakes.title')}
+      subtitle={t(`${words}.recorded`, { done, total })}
+      walk={walk}
+      figures={brakes.map(padField)}
+      quickNotes={Object.values(t('brakes.quickNotes', { returnObjects: true }))}
+    >
+      <ScrollBody>
+        <CornerMap walk={walk} vehicleClass={vehicleClass} />
+        <WheelCard
+          walk={walk}
+          caption={t(`${words}.place`, { number: brakes.indexOf(open) + 1, total })}
+        >
+          {locked ? <SignedBrake brake={open} /> : <BrakeControls brake={open} />}
+          <FlagNotices flags={open.flags} />
+        </WheelCard>
+      </ScrollBody>
+    </WheelScreen>
+  );
 }

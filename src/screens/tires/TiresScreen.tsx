@@ -1,6 +1,53 @@
 import type { ReactNode } from 'react';
+import { ScrollBody } from '../../components/frame/ScrollBody';
+import { RowCard } from '../../components/ui/Card';
+import { useWheelWalk } from '../../components/wheels/useWheelWalk';
+import { WheelScreen } from '../../components/wheels/WheelScreen';
+import { canHaveDualRear } from '../../domain/tires/dualRear';
+import { treadText } from '../../domain/tires/tread';
+import { useOpenInspection, useReport } from '../../hooks/useInspection';
+import type { ScreenProps } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { RearAxle } from './RearAxle';
+import { TireCard } from './TireCard';
+import { tireFigures } from './tireFigures';
+import { TireRow } from './TireRow';
+import { UnitToggle } from './UnitToggle';
 
-// UNBUILT
-export function TiresScreen(): ReactNode {
-  return null;
+export function TiresScreen({ route }: ScreenProps<'Tires'>): ReactNode {
+  const { locked } = useOpenInspection();
+  const report = useReport(({ tires, vehicleClass, createdAt }) => ({
+    tires,
+    vehicleClass,
+    createdAt,
+  }));
+  const { tires, threshold, unit, dualRear } = report.tires;
+  const walk = useWheelWalk(tires, route.params);
+  return (
+    <WheelScreen
+      title={t('tires.title')}
+      subtitle={t('tires.flaggedBelow', { threshold: treadText(threshold) })}
+      action={locked ? undefined : <UnitToggle unit={unit} />}
+      walk={walk}
+      figures={tireFigures(report)}
+      quickNotes={Object.values(t('tires.quickNotes', { returnObjects: true }))}
+    >
+      {/* Keyed, so that each tire opens scrolled to its card. */}
+      <ScrollBody key={walk.open.subject}>
+        <TireCard walk={walk} threshold={threshold} unit={unit} />
+        <RowCard role="group" aria-label={t('tires.all')}>
+          {canHaveDualRear(report.vehicleClass) && !locked && <RearAxle dual={dualRear} />}
+          {tires.map((tire) => (
+            <TireRow
+              key={tire.subject}
+              tire={tire}
+              threshold={threshold}
+              open={tire === walk.open}
+              onOpen={walk.goTo}
+            />
+          ))}
+        </RowCard>
+      </ScrollBody>
+    </WheelScreen>
+  );
 }

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FigureBox } from '../../components/figures/FigureBox';
+import { usePad } from '../../components/figures/padController';
+import { type Choice, ChoiceRow } from '../../components/ui/ChoiceRow';
+import { Heading } from '../../components/ui/Heading';
+import { Text } from '../../components/ui/Text';
+import { setPad, setPadNotVisible, setRotor } from '../../domain/brakes/brakeEdits';
+import { ROTOR_NAMES, ROTOR_STATES, type RotorState } from '../../domain/brakes/brakeEntry';
+import type { ReportBrake } from '../../domain/brakes/reportBrakes';
+import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
+import { t } from '../../i18n';
+import { layout } from '../../theme/layout';
+import { rotorLabel } from './brakeWords';
+import { padField } from './padField';
+import { RotorDrawing } from './RotorDrawing';
+
+type PadChoice = number | 'notVisible';
+
+const PAD_PRESETS = [10, 25, 50, 75, 100];
+
+const ROTOR_CHOICES = ROTOR_STATES.map((value): Choice<RotorState> => ({
+  value,
+  label: ROTOR_NAMES[value],
+  icon: (ink) => <RotorDrawing state={value} ink={ink} size={36} />,
+}));
+
+export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
+  const numberPad = usePad();
+  const edit = useEdit();
+  const editWithUndo = useUndoableEdit();
+  const { corner, padPct, padNotVisible, rotor } = brake;
+  const { id, label, text } = padField(brake);
+  const preset = PAD_PRESETS.find((value) => value === padPct) ?? null;
+
+  const choosePad = (choice: PadChoice): boolean =>
+    edit(
+      choice === 'notVisible' ? setPadNotVisible(corner, !padNotVisible) : setPad(corner, choice),
+    );
+  // A second tap clears the rating, and says so, since a glove can tap twice by itself.
+  const chooseRotor = (state: RotorState): boolean =>
+    state === rotor
+      ? editWithUndo(t('brakes.rotorCleared'), setRotor(corner, null), setRotor(corner, rotor))
+      : edit(setRotor(corner, state));
+  return (
+    <>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text variant="bodyStrong">{t('brakes.pad')}</Text>
+          <Text variant="meta" color="muted">
+            {t(padNotVisible ? 'brakes.notVisibleHint' : 'brakes.padHint')}
+          </Text>
+        </View>
+        <FigureBox
+          fieldId={id}
+          label={label}
+          figure={text}
+          unit="%"
+          tone={brake.padLow ? 'fail' : undefined}
+          style={styles.figure}
+        />
+      </View>
+      <ChoiceRow<PadChoice>
+        label={t('brakes.pad')}
+        choices={[
+          ...PAD_PRESETS.map((value) => ({ value, label: `${value}%` })),
+          { value: 'notVisible', label: t('brakes.notVisible'), tone: 'neutral' },
+        ]}
+        chosen={padNotVisible ? 'notVisible' : preset}
+        onChoose={(choice) => numberPad.leave(() => choosePad(choice))}
+      />
+      <Heading flush title={rotorLabel(brake)} />
+      <ChoiceRow
+        label={rotorLabel(brake)}
+        choices={ROTOR_CHOICES}
+        chosen={rotor}
+        onChoose={(state) => numberPad.leave(() => chooseRotor(state))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { maxWidth: '55%' } });

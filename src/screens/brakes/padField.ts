@@ -1,0 +1,27 @@
+import { type FigureField, numberField } from '../../components/figures/figureField';
+import { SEVERITY_LOOKS } from '../../components/findings/looks';
+import { isPadPercent, setPad } from '../../domain/brakes/brakeEdits';
+import { padFlag, type ReportBrake } from '../../domain/brakes/reportBrakes';
+import { t } from '../../i18n';
+
+export function padField({ subject, corner, name, padPct }: ReportBrake): FigureField {
+  return numberField({
+    id: `${subject}/pad`,
+    label: t('brakes.padField', { name }),
+    hint: t('brakes.padHint'),
+    // A run of its own: the same corner's rotor comes next, and the keys would cover it.
+    run: subject,
+    value: padPct,
+    // Read finely and refused, so that 24.6 is not rounded out of its flag.
+    decimals: 2,
+    unit: '%',
+    judge(value) {
+      if (value !== null && !isPadPercent(value)) return { refusal: t('brakes.padRange') };
+      const flag = padFlag(value);
+      return {
+        edit: setPad(corner, value),
+        badge: flag ? { ...SEVERITY_LOOKS[flag.severity], label: flag.title } : undefined,
+      };
+    },
+  });
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
+import { Text } from '../../components/ui/Text';
+import { treadProfile } from '../../domain/tires/profile';
+import type { ReportTire } from '../../domain/tires/reportTires';
+import { type Tread, treadText } from '../../domain/tires/tread';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { SPACE } from '../../theme/layout';
+
+interface Props {
+  tire: ReportTire;
+  threshold: Tread;
+  /** For a row, without the limit's label. */
+  small?: boolean;
+}
+
+const LARGE = { width: 342, height: 80 };
+const SMALL = { width: 56, height: 26 };
+
+/** The tire in cross-section. Decorative: the figures beside it say the same. */
+export function TreadSection({ tire, threshold, small }: Props): ReactNode {
+  const colors = useColors();
+  const size = small ? SMALL : LARGE;
+  const { blocks, casing, limitY } = treadProfile(tire.points, threshold, size);
+  const limit = { x1: 0, x2: size.width, y1: limitY, y2: limitY };
+  const paints = {
+    ok: { fill: colors.muted },
+    low: { fill: colors.fail },
+    blank: { fill: 'none', stroke: colors.outline, strokeDasharray: '2 3' },
+  };
+  return (
+    <View aria-hidden style={small && SMALL}>
+      <Svg
+        width="100%"
+        height={size.height}
+        viewBox={`0 0 ${size.width} ${size.height}`}
+        preserveAspectRatio="none"
+      >
+        {blocks.map(({ path, state }, index) => (
+          <Path key={index} d={path} {...paints[state]} />
+        ))}
+        <Rect {...casing} fill={colors.text} />
+        <Line {...limit} stroke={colors.surface} strokeWidth={small ? 1 : 3} />
+        <Line
+          {...limit}
+          stroke={colors.text}
+          strokeWidth={small ? 1 : 1.5}
+          strokeDasharray={small ? '2 2' : '5 3'}
+        />
+      </Svg>
+      {!small && (
+        <View
+          style={[
+            styles.limit,
+            { bottom: size.height - limitY + 3, backgroundColor: colors.surface },
+          ]}
+        >
+          <Text variant="metaStrong" maxFontSizeMultiplier={1.4}>
+            {t('tires.limit', { threshold: treadText(threshold) })}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  limit: { position: 'absolute', left: '3%', paddingHorizontal: SPACE.tight, borderRadius: 5 },
+});

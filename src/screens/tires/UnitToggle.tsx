@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { usePad } from '../../components/figures/padController';
+import { HeaderTabs } from '../../components/frame/HeaderTabs';
+import { patchEntry } from '../../domain/inspection/edits';
+import { type TreadUnit, treadUnitSchema } from '../../domain/tires/tread';
+import { useEdit } from '../../hooks/useEdit';
+import { t } from '../../i18n';
+
+/** Sets the unit of the next reading. Digits already on the pad are saved in the old one. */
+export function UnitToggle({ unit }: { unit: TreadUnit }): ReactNode {
+  const pad = usePad();
+  const edit = useEdit();
+  return (
+    <HeaderTabs
+      tabs={treadUnitSchema.options.map((value) => ({ value, label: t(`tires.unit.${value}`) }))}
+      chosen={unit}
+      onChoose={(treadUnit) => pad.saveAndStay(() => edit(patchEntry('details', { treadUnit })))}
+    />
+  );
+}
