@@ -29,6 +29,7 @@ export const lightDrawing: DrawingPalette = {
   figure: lightColors.text,
   tag: lightColors.text,
   onTag: lightColors.on,
+  active: lightColors.primary,
 };
 
 export const darkDrawing: DrawingPalette = {
@@ -42,6 +43,7 @@ export const darkDrawing: DrawingPalette = {
   tailLamp: '#791a1f',
   outline: darkColors.muted,
   label: darkColors.muted,
+  active: '#3c89e8',
 };
 
 export const MARK_COLORS: Record<Mark['color'], string> = {
@@ -52,3 +54,6 @@ export const MARK_COLORS: Record<Mark['color'], string> = {
 
 /** Drawn under each mark, so that it shows on a photo of any colour. */
 export const MARK_EDGE = '#000000';
+
+/** Around the selected pin. The drawing shows through it. */
+export const PIN_HALO = 'rgba(22, 119, 255, 0.22)';

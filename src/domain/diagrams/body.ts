@@ -1,4 +1,4 @@
-import { crease, type Crop, type Drawing, label, panel, part, solid } from './drawing';
+import { crease, type Crop, type Drawing, flank, label, panel, part, solid } from './drawing';
 import { oval } from './paths';
 
 /** The car from above, without its two side views. */
@@ -10,6 +10,14 @@ export const BODY: Drawing = {
   height: 600,
   labels: [label('Left', 66, 18), label('Right', 534, 18)],
   shapes: [
+    flank('lf-fender', 'M195,86 L240,86 L240,205 L195,205 Z'),
+    flank('lf-door', 'M195,205 L240,205 L240,324 L195,324 Z'),
+    flank('lr-door', 'M195,324 L240,324 L240,431 L195,431 Z'),
+    flank('lr-quarter', 'M195,431 L240,431 L240,526 L195,526 Z'),
+    flank('rf-fender', 'M405,86 L360,86 L360,205 L405,205 Z'),
+    flank('rf-door', 'M405,205 L360,205 L360,324 L405,324 Z'),
+    flank('rr-door', 'M405,324 L360,324 L360,431 L405,431 Z'),
+    flank('rr-quarter', 'M405,431 L360,431 L360,526 L405,526 Z'),
     solid(
       'frame',
       'M32,100.8 L32,100.8 C50.8,92.5 72.9,98.1 85.5,114.4 C98.2,130.6 98.2,153.4 85.5,169.6 C72.9,185.9 50.8,191.5 32,183.2 Z M32,410.8 L32,410.8 C50.8,402.5 72.9,408.1 85.5,424.4 C98.2,440.6 98.2,463.4 85.5,479.6 C72.9,495.9 50.8,501.5 32,493.2 Z M568,100.8 L568,100.8 C549.2,92.5 527.1,98.1 514.5,114.4 C501.8,130.6 501.8,153.4 514.5,169.6 C527.1,185.9 549.2,191.5 568,183.2 Z M568,410.8 L568,410.8 C549.2,402.5 527.1,408.1 514.5,424.4 C501.8,440.6 501.8,463.4 514.5,479.6 C527.1,495.9 549.2,501.5 568,493.2 Z',

@@ -17,6 +17,7 @@ export type Material =
   | 'figure'
   | 'tag'
   | 'onTag'
+  | 'active'
   | HeatBand;
 
 /** One SVG path, drawn with round joins and caps. */
@@ -71,6 +72,11 @@ export function crease(d: string): Shape {
 
 export function panel(id: Panel, d: string): Shape {
   return { ...solid('panel', d), panel: id };
+}
+
+/** Not drawn: where a side panel shows in the view from above, so that a tap there finds it. */
+export function flank(id: Panel, d: string): Shape {
+  return { d, strokeWidth: 0, panel: id };
 }
 
 export function part(name: string, ...shapes: Shape[]): Shape[] {

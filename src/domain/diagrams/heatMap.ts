@@ -54,14 +54,16 @@ function pill(fill: Material, text: string, [x, y]: Spot): Shape {
   return solid(fill, box(x - width / 2, y - PILL_HEIGHT / 2, width, PILL_HEIGHT, PILL_HEIGHT / 2));
 }
 
-/** The body, with each measured panel filled by its band and showing its figure. */
-export function heatMap(panels: ReportPanel[]): Drawing {
+/** The body, with each measured panel filled by its band and showing its figure. `active` is ringed. */
+export function heatMap(panels: ReportPanel[], active?: Panel): Drawing {
   const bands = new Map(panels.map((panel) => [panel.panel, heatBand(panel)]));
   const shapes = BODY.shapes.map((shape) => {
-    const fill = shape.panel && bands.get(shape.panel);
+    const fill = shape.fill && shape.panel && bands.get(shape.panel);
     return fill ? { ...shape, fill } : shape;
   });
   const labels = [...BODY.labels];
+  const ringed = active && shapes.find((shape) => shape.fill && shape.panel === active);
+  if (ringed) shapes.push(line('active', 8, ringed.d));
 
   for (const { panel, microns, percentOff } of panels) {
     const band = bands.get(panel);
@@ -71,11 +73,11 @@ export function heatMap(panels: ReportPanel[]): Drawing {
       const [spot, leader] = TAGS[panel];
       const tag = `${percentOff > 0 ? '+' : ''}${formatNumber(percentOff)}%`;
       if (leader) shapes.push(line('outline', 2, `M${spot.join()} L${leader.join()}`));
-      shapes.push(pill('tag', tag, spot));
+      shapes.push({ ...pill('tag', tag, spot), panel });
       labels.push(label(tag, ...spot, { size: 21, fill: 'onTag' }));
     }
     // The rockers are too narrow to hold their figure.
-    if (panel === 'rockers') shapes.push(pill(band, figure, PANEL_SPOTS.rockers));
+    if (panel === 'rockers') shapes.push({ ...pill(band, figure, PANEL_SPOTS.rockers), panel });
     labels.push(label(figure, ...PANEL_SPOTS[panel], { fill: 'figure' }));
   }
   return { ...BODY, shapes, labels };

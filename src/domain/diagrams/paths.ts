@@ -42,3 +42,14 @@ export function box(
 export function oval(x: number, y: number, rx: number, ry = rx): string {
   return box(x - rx, y - ry, 2 * rx, 2 * ry, rx, ry);
 }
+
+/** The point at a fraction of a box. */
+export function scaled({ x, y }: Point, { width, height }: Size): Point {
+  return { x: x * width, y: y * height };
+}
+
+/** A point as fractions of a box; one outside it lands on its edge. */
+export function fractionOf({ x, y }: Point, { width, height }: Size): Point {
+  const inside = (share: number): number => Math.min(1, Math.max(0, share));
+  return { x: inside(x / width), y: inside(y / height) };
+}

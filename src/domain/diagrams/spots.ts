@@ -1,4 +1,6 @@
 import type { Panel } from '../paint/panels';
+import type { Diagram } from '../pins/pinEntry';
+import { BODY } from './body';
 
 /** A point in a drawing's own units. */
 export type Spot = [x: number, y: number];
@@ -18,4 +20,36 @@ export const PANEL_SPOTS: Record<Panel, Spot> = {
   'rf-door': [516, 252],
   'rf-fender': [500, 184],
   rockers: [40, 305],
+};
+
+function bothSides([x, y]: Spot): Spot[] {
+  return [
+    [x, y],
+    [BODY.width - x, y],
+  ];
+}
+
+// prettier-ignore
+const BODY_PART_SPOTS: Spot[] = [[220, 70], [226, 532], [188, 230], [144, 290], [144, 370], [50, 142], [50, 452]];
+// prettier-ignore
+const UNDER_SIDE_SPOTS: Spot[] = [[230, 300], [200, 262], [171, 300], [206, 156], [230, 464], [171, 110], [171, 480]];
+
+/** A point on every panel and part, in the order of a two-column list with left on the left. */
+// prettier-ignore
+export const PLACE_SPOTS: Record<Diagram, Spot[]> = {
+  body: [
+    ...(['front-bumper', 'rear-bumper', 'hood', 'trunk'] as const).map((id) => PANEL_SPOTS[id]),
+    ...(['lf-fender', 'lf-door', 'lr-door', 'lr-quarter', 'rockers'] as const)
+      .flatMap((id) => bothSides(PANEL_SPOTS[id])),
+    PANEL_SPOTS.roof, [300, 230], ...BODY_PART_SPOTS.flatMap(bothSides), [300, 454],
+  ],
+  under: [
+    [330, 106], [260, 122], [270, 176], [300, 35], [280, 402], [300, 306], [394, 132], [290, 462],
+    [340, 52], [280, 567], ...UNDER_SIDE_SPOTS.flatMap(bothSides), [280, 528],
+  ],
+  motorcycle: [
+    [52, 330], [540, 332], [80, 186], [556, 172], [152, 170], [441, 208], [204, 62], [144, 116],
+    [264, 122], [400, 146], [516, 140], [356, 180], [272, 250], [440, 306], [198, 186], [410, 247],
+    [396, 262], [358, 285],
+  ],
 };

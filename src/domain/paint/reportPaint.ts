@@ -5,7 +5,7 @@ import type { Draft } from '../inspection/draft';
 import { entryOrBlank } from '../inspection/entries';
 import type { Ledger } from '../report/ledger';
 import { formatNumber, roundTo } from '../text/numbers';
-import { panelName, PANELS } from './panels';
+import { type Panel, panelName, PANELS } from './panels';
 
 const reportPanelSchema = evidenceSchema.extend({
   panel: z.enum(PANELS),
@@ -27,7 +27,7 @@ export const reportPaintSchema = z.object({
 export type ReportPaint = z.infer<typeof reportPaintSchema>;
 
 export const FEWEST_PAINT_READINGS = 3;
-const OUTLIER_PERCENT = 30;
+export const OUTLIER_PERCENT = 30;
 const THICK_MEDIAN_MICRONS = 200;
 const THICK_MEDIAN_NOTICE = `The median is over ${THICK_MEDIAN_MICRONS} µm, thicker than typical factory paint. A full respray shows no outliers.`;
 
@@ -38,8 +38,12 @@ function medianOf(readings: number[]): number | null {
   return middle.reduce((sum, reading) => sum + reading) / middle.length;
 }
 
-function compare(microns: number, median: number): Pick<ReportPanel, 'percentOff' | 'flags'> {
-  const exact = ((microns - median) * 100) / median;
+export type Comparison = Pick<ReportPanel, 'percentOff' | 'flags'>;
+
+function compare(microns: number | null, median: number | null): Comparison {
+  if (microns === null || median === null) return { percentOff: null, flags: [] };
+  // Rounding drops the floating-point error that would tip exactly 30% over the limit.
+  const exact = roundTo(((microns - median) * 100) / median, 8);
   if (Math.abs(exact) <= OUTLIER_PERCENT) return { percentOff: roundTo(exact, 0), flags: [] };
 
   // An outlier never prints as exactly 30%, which is no outlier.
@@ -51,6 +55,12 @@ function compare(microns: number, median: number): Pick<ReportPanel, 'percentOff
     percentOff: Math.sign(exact) * size,
     flags: [{ code, title: `${way} than the rest`, detail, severity: 'minor' }],
   };
+}
+
+/** How a reading would stand once saved, against the median that it would help to set. */
+export function previewReading(panels: ReportPanel[], panel: Panel, microns: number): Comparison {
+  const others = panels.flatMap((other) => (other.panel === panel ? [] : (other.microns ?? [])));
+  return compare(microns, medianOf([...others, microns]));
 }
 
 /** Null for a motorcycle, which has no paint survey. */
@@ -65,8 +75,7 @@ export function reportPaint({ template, entries }: Draft, ledger: Ledger): Repor
     const subject = `panel:${panel}` as const;
     const entry = entryOrBlank(entries, subject);
     const { microns } = entry;
-    const { percentOff, flags } =
-      microns && median ? compare(microns, median) : { percentOff: null, flags: [] };
+    const { percentOff, flags } = compare(microns, median);
     const name = panelName(panel, template.vehicleClass);
     const fault = faultFromFlags(flags, entry);
     const evidence = ledger.file(subject, `${name} paint`, line, entry, fault);

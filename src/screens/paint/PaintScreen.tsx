@@ -1,6 +1,76 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
+import { usePad } from '../../components/figures/padController';
+import { FlaggedSheet } from '../../components/findings/FlaggedSheet';
+import { BottomBar } from '../../components/frame/BottomBar';
+import { InspectionScreen } from '../../components/frame/InspectionScreen';
+import { Button } from '../../components/ui/Button';
+import type { Subject } from '../../domain/inspection/subject';
+import type { Panel } from '../../domain/paint/panels';
+import { nextPanelToMeasure } from '../../domain/paint/readings';
+import { formatDate } from '../../domain/text/dates';
+import { useReport, useSignedAt } from '../../hooks/useInspection';
+import type { ScreenProps } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { PaintSurvey, type Sought } from './PaintSurvey';
+import { panelFieldId, panelFields } from './panelFigures';
 
-// UNBUILT
-export function PaintScreen(): ReactNode {
-  return null;
+function MeasureInOrder({ from, onStart }: { from: Panel; onStart: () => void }): ReactNode {
+  const pad = usePad();
+  return (
+    <Button
+      look="tint"
+      grow={1}
+      icon="dialpad"
+      label={t('paint.measureInOrder')}
+      onPress={() => {
+        pad.open(panelFieldId(from));
+        onStart();
+      }}
+    />
+  );
+}
+
+export function PaintScreen({ navigation, route }: ScreenProps<'Paint'>): ReactNode {
+  const { focus, sheet } = route.params;
+  const signedAt = useSignedAt();
+  const paint = useReport((report) => report.paint);
+  const [sought, setSought] = useState<Sought>(sheet ?? focus);
+  const showSheet = useCallback(
+    (subject?: Subject) => navigation.setParams({ sheet: subject }),
+    [navigation],
+  );
+  if (!paint) throw new Error('A motorcycle has no paint survey.');
+
+  const { panels, measuredCount } = paint;
+  const sheetPanel = panels.find((panel) => panel.subject === sheet);
+  return (
+    <InspectionScreen
+      title={t('paint.title')}
+      subtitle={
+        signedAt
+          ? t('common.signedOn', { date: formatDate(signedAt) })
+          : t('paint.progress', { done: measuredCount, total: panels.length })
+      }
+      figures={panelFields(panels)}
+      footer={
+        <BottomBar>
+          {!signedAt && (
+            <MeasureInOrder from={nextPanelToMeasure(paint)} onStart={() => setSought('map')} />
+          )}
+          <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />
+        </BottomBar>
+      }
+      sheet={
+        sheetPanel && (
+          <FlaggedSheet
+            flagged={sheetPanel}
+            quickNotes={t('paint.quickNotes', { returnObjects: true })}
+            onClose={showSheet}
+          />
+        )
+      }
+    >
+      <PaintSurvey paint={paint} sought={sought} onSeek={setSought} onOpen={showSheet} />
+    </InspectionScreen>
+  );
 }

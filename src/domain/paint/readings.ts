@@ -1,0 +1,26 @@
+import type { Panel } from './panels';
+import type { ReportPaint } from './reportPaint';
+
+/** Outside this a reading is more likely a slip, or a gauge set to mils, than real paint. */
+export const USUAL_MICRONS = { min: 30, max: 800 };
+export const MOST_MICRONS = 9999;
+
+/** Only an unusual reading can be kept. A gauge shows 0 on plastic, which is no reading at all. */
+export function readingProblem(
+  microns: number,
+): 'notPositive' | 'tooThick' | 'thin' | 'thick' | null {
+  if (microns <= 0) return 'notPositive';
+  if (microns > MOST_MICRONS) return 'tooThick';
+  if (microns < USUAL_MICRONS.min) return 'thin';
+  return microns > USUAL_MICRONS.max ? 'thick' : null;
+}
+
+export function isUsuallyPlastic(panel: Panel): boolean {
+  return panel === 'front-bumper' || panel === 'rear-bumper';
+}
+
+/** Where a lap with the gauge starts or resumes. A bumper left empty was left so on purpose. */
+export function nextPanelToMeasure({ panels, measuredCount }: ReportPaint): Panel {
+  const blank = panels.find(({ panel, microns }) => microns === null && !isUsuallyPlastic(panel));
+  return blank && measuredCount > 0 ? blank.panel : 'front-bumper';
+}

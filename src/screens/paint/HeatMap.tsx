@@ -1,0 +1,108 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TappableDrawing } from '../../components/diagrams/TappableDrawing';
+import { OUTCOME_LOOKS } from '../../components/findings/looks';
+import { Badge } from '../../components/ui/Badge';
+import { Text } from '../../components/ui/Text';
+import { heatMap } from '../../domain/diagrams/heatMap';
+import { nearestPanel } from '../../domain/diagrams/nearestShape';
+import { NEAR_PERCENT } from '../../domain/paint/heatBands';
+import type { Panel } from '../../domain/paint/panels';
+import {
+  FEWEST_PAINT_READINGS,
+  OUTLIER_PERCENT,
+  type ReportPaint,
+  type ReportPanel,
+} from '../../domain/paint/reportPaint';
+import { formatNumber } from '../../domain/text/numbers';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { HEAT_FILLS } from '../../theme/drawing';
+import { layout, SPACE } from '../../theme/layout';
+
+interface Props {
+  panels: ReportPanel[];
+  /** The panel that the pad is on. */
+  active?: Panel;
+  onChoose: (panel: Panel) => void;
+}
+
+export function HeatMap({ panels, active, onChoose }: Props): ReactNode {
+  const drawing = useMemo(() => heatMap(panels, active), [panels, active]);
+  return (
+    <TappableDrawing
+      drawing={drawing}
+      label={t('paint.map')}
+      onTap={(fraction) => {
+        const panel = nearestPanel(drawing, fraction);
+        if (panel) onChoose(panel);
+      }}
+    />
+  );
+}
+
+/** The median and the count of outliers, or what it takes to get them. */
+export function MedianLine({ paint }: { paint: ReportPaint }): ReactNode {
+  const { locked } = useOpenInspection();
+  const { median, measuredCount, panels } = paint;
+  if (median === null) {
+    const prompt =
+      measuredCount === 0
+        ? t('paint.tapToStart')
+        : t('paint.needsMore', { count: FEWEST_PAINT_READINGS - measuredCount });
+    return (
+      <View style={styles.line}>
+        <Text color="muted">{locked ? t('paint.noMedian') : prompt}</Text>
+      </View>
+    );
+  }
+  const count = panels.filter(({ finding }) => finding).length;
+  return (
+    <View style={styles.line}>
+      <Text color="muted">
+        {t('paint.median')} <Text variant="figure">{formatNumber(median)}</Text> {t('paint.unit')}
+      </Text>
+      <Badge {...(count > 0 && OUTCOME_LOOKS.advisory)} label={t('paint.outliers', { count })} />
+    </View>
+  );
+}
+
+export function HeatLegend(): ReactNode {
+  const borderColor = useColors().outline;
+  const keys = [
+    [HEAT_FILLS.near, t('paint.upTo', { percent: NEAR_PERCENT })],
+    [HEAT_FILLS.apart, t('paint.upTo', { percent: OUTLIER_PERCENT })],
+    [HEAT_FILLS.outlier, t('paint.over', { percent: OUTLIER_PERCENT })],
+  ];
+  return (
+    <View style={styles.line}>
+      <Text variant="meta" color="muted">
+        {t('paint.offMedian')}
+      </Text>
+      <View style={[layout.wrap, layout.shrink]}>
+        {keys.map(([backgroundColor, label]) => (
+          <View key={label} style={layout.badges}>
+            <View style={[styles.swatch, { backgroundColor, borderColor }]} />
+            <Text variant="meta" color="muted">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.tight,
+    minHeight: 30,
+  },
+  swatch: { width: 14, height: 14, borderWidth: 1, borderRadius: 4 },
+});

@@ -1,0 +1,62 @@
+import { type FigureField, numberField, type Verdict } from '../../components/figures/figureField';
+import { OUTCOME_LOOKS } from '../../components/findings/looks';
+import type { BadgeProps } from '../../components/ui/Badge';
+import { patchEntry } from '../../domain/inspection/edits';
+import type { Panel } from '../../domain/paint/panels';
+import {
+  isUsuallyPlastic,
+  MOST_MICRONS,
+  readingProblem,
+  USUAL_MICRONS,
+} from '../../domain/paint/readings';
+import { type Comparison, previewReading, type ReportPanel } from '../../domain/paint/reportPaint';
+import { formatNumber } from '../../domain/text/numbers';
+import { t } from '../../i18n';
+
+export function panelFieldId(panel: Panel): string {
+  return `panel:${panel}/microns`;
+}
+
+/** How a reading stands against the median. */
+export function readingBadge({
+  percentOff,
+  flags,
+}: Comparison): Required<Omit<BadgeProps, 'solid'>> {
+  if (percentOff === null) return { ...OUTCOME_LOOKS.recorded, label: t('paint.recorded') };
+  const percent = formatNumber(Math.abs(percentOff));
+  const label =
+    percentOff === 0
+      ? t('paint.atMedian')
+      : t(percentOff > 0 ? 'paint.overMedian' : 'paint.underMedian', { percent });
+  return flags.length > 0
+    ? { ...OUTCOME_LOOKS.advisory, label }
+    : { tone: 'pass', icon: 'check-circle', label };
+}
+
+function judgeReading(panels: ReportPanel[], panel: Panel, microns: number | null): Verdict {
+  const edit = patchEntry(`panel:${panel}`, { microns });
+  if (microns === null) return { edit };
+  const problem = readingProblem(microns);
+  if (problem === 'notPositive' || problem === 'tooThick') {
+    return { refusal: t(`paint.problem.${problem}`, { most: formatNumber(MOST_MICRONS) }) };
+  }
+  const figures = { figure: formatNumber(microns), ...USUAL_MICRONS };
+  return {
+    edit,
+    question: problem ? t(`paint.problem.${problem}`, figures) : undefined,
+    badge: readingBadge(previewReading(panels, panel, microns)),
+  };
+}
+
+export function panelFields(panels: ReportPanel[]): FigureField[] {
+  return panels.map(({ panel, name, microns }) =>
+    numberField({
+      id: panelFieldId(panel),
+      label: name,
+      hint: t(isUsuallyPlastic(panel) ? 'paint.plasticHint' : 'paint.hint'),
+      value: microns,
+      decimals: 0,
+      judge: (value) => judgeReading(panels, panel, value),
+    }),
+  );
+}
