@@ -1,0 +1,58 @@
+import { drawingOf } from '../diagrams/drawings';
+import { nearestShape } from '../diagrams/nearestShape';
+import { distance } from '../diagrams/outlines';
+import { fractionOf, type Point, scaled } from '../diagrams/paths';
+import { PLACE_SPOTS } from '../diagrams/spots';
+import { panelName } from '../paint/panels';
+import type { VehicleClass } from '../templates/template';
+import type { Diagram } from './pinEntry';
+
+/** A panel or part, and a fraction of the drawing that lies on it. */
+export interface Place extends Point {
+  name: string;
+}
+
+/** Names the panel or part nearest to a fraction of the drawing. */
+export function placeAt(diagram: Diagram, vehicleClass: VehicleClass, fraction: Point): string {
+  const drawing = drawingOf(diagram, vehicleClass);
+  const shape = nearestShape(drawing, fraction, ({ panel, part }) => !!(panel ?? part));
+  // Both rockers share one paint reading, but damage is on one side.
+  if (shape?.panel === 'rockers') return fraction.x < 0.5 ? 'Left rocker' : 'Right rocker';
+  return shape?.panel ? panelName(shape.panel, vehicleClass) : (shape?.part ?? '');
+}
+
+/** Every place on a diagram, for pinning from a list. */
+export function placesOf(diagram: Diagram, vehicleClass: VehicleClass): Place[] {
+  const drawing = drawingOf(diagram, vehicleClass);
+  const places = PLACE_SPOTS[diagram].map(([x, y]) => {
+    const fraction = fractionOf({ x, y }, drawing);
+    return { ...fraction, name: placeAt(diagram, vehicleClass, fraction) };
+  });
+  // On an electric car, several spots fall on the drive unit and the battery.
+  return places.filter((place) => place === places.find(({ name }) => name === place.name));
+}
+
+/** In a drawing's units: about the width of a pin. */
+const PIN_CLEARANCE = 50;
+const SIDESTEPS = [0, 1, -1, 0.5, -0.5].map((share) => share * PIN_CLEARANCE);
+
+/** A spot on the place that keeps as clear of other pins as its size allows. */
+export function freeSpotOn(
+  place: Place,
+  diagram: Diagram,
+  vehicleClass: VehicleClass,
+  pins: Point[],
+): Point {
+  const drawing = drawingOf(diagram, vehicleClass);
+  const middle = scaled(place, drawing);
+  const room = (point: Point): number =>
+    Math.round(
+      Math.min(PIN_CLEARANCE, ...pins.map((pin) => distance(point, scaled(pin, drawing)))),
+    );
+  const candidates = SIDESTEPS.flatMap((dx) =>
+    SIDESTEPS.map((dy) => ({ x: middle.x + dx, y: middle.y + dy })),
+  )
+    .sort((a, b) => room(b) - room(a) || distance(a, middle) - distance(b, middle))
+    .map((point) => fractionOf(point, drawing));
+  return candidates.find((spot) => placeAt(diagram, vehicleClass, spot) === place.name) ?? place;
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findingBadge } from '../../components/findings/looks';
+import { CameraButton } from '../../components/photos/CameraButton';
+import { Thumbnail } from '../../components/photos/Thumbnail';
+import { Badge } from '../../components/ui/Badge';
+import { RowCard } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { Touch } from '../../components/ui/Touch';
+import { PIN_TYPE_NAMES } from '../../domain/pins/pinEntry';
+import type { ReportPin } from '../../domain/pins/reportPins';
+import { formatDollars, formatPoints } from '../../domain/text/numbers';
+import { dotted } from '../../domain/text/phrases';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { layout, SPACE, TARGET } from '../../theme/layout';
+import { PinDisc } from './PinDisc';
+
+function PinRow({ pin, onPress }: { pin: ReportPin; onPress: () => void }): ReactNode {
+  const { locked } = useOpenInspection();
+  const { finding } = pin;
+  const [photo] = pin.photos;
+  const badge = findingBadge(finding);
+  const remarks = dotted(finding.estimate !== null && formatDollars(finding.estimate), pin.note);
+  return (
+    <View style={layout.row}>
+      <Touch style={[layout.fill, layout.row, styles.summary]} onPress={onPress}>
+        <PinDisc finding={finding} />
+        <View style={layout.fill}>
+          <View style={[layout.badges, styles.apart]}>
+            <View style={layout.shrink}>
+              <Text variant="bodyStrong">{PIN_TYPE_NAMES[pin.type]}</Text>
+              <Text variant="meta" color="muted">
+                {pin.place}
+              </Text>
+            </View>
+            <Badge {...badge} label={`${badge.label} ${formatPoints(finding.points)}`} />
+          </View>
+          {remarks !== '' && (
+            <Text variant="meta" numberOfLines={2}>
+              {remarks}
+            </Text>
+          )}
+        </View>
+      </Touch>
+      {photo ? (
+        <Thumbnail photo={photo} style={styles.photo} />
+      ) : (
+        !locked && <CameraButton evidence={pin} />
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  pins: ReportPin[];
+  onOpen: (pin: ReportPin) => void;
+}
+
+/** The pins of one drawing, in words. */
+export function PinList({ pins, onOpen }: Props): ReactNode {
+  const { locked } = useOpenInspection();
+  if (pins.length === 0) {
+    return (
+      <Notice
+        icon="map-marker-radius-outline"
+        title={t('diagram.emptyTitle')}
+        detail={locked ? undefined : t('diagram.emptyDetail')}
+      />
+    );
+  }
+  return (
+    <>
+      <RowCard role="group" aria-label={t('diagram.pins')}>
+        {pins.map((pin) => (
+          <PinRow key={pin.id} pin={pin} onPress={() => onOpen(pin)} />
+        ))}
+      </RowCard>
+      {!locked && (
+        <Text variant="meta" color="muted" centered>
+          {t('diagram.dragHint')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: SPACE.gutter },
+  apart: { justifyContent: 'space-between' },
+  photo: { width: TARGET.result, height: TARGET.result },
+});

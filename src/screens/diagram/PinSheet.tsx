@@ -1,0 +1,127 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { usePad } from '../../components/figures/padController';
+import { estimateFields, FindingEditor } from '../../components/findings/FindingEditor';
+import { SeverityPicker } from '../../components/findings/SeverityPicker';
+import { Sheet } from '../../components/frame/Sheet';
+import { CameraButton } from '../../components/photos/CameraButton';
+import { Button } from '../../components/ui/Button';
+import { ChoiceRow } from '../../components/ui/ChoiceRow';
+import { IconButton } from '../../components/ui/IconButton';
+import { patchEntry, removeSubject } from '../../domain/inspection/edits';
+import { movePin } from '../../domain/pins/pinEdits';
+import { PIN_TYPE_NAMES, PIN_TYPES } from '../../domain/pins/pinEntry';
+import type { ReportPin } from '../../domain/pins/reportPins';
+import { dotted } from '../../domain/text/phrases';
+import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { layout, SPACE } from '../../theme/layout';
+import { PlaceDialog } from './PlaceDialog';
+
+interface Props {
+  pin: ReportPin;
+  height: `${number}%`;
+  onClose: () => void;
+}
+
+/** Seven in one row would be too narrow for a glove. */
+const TYPE_ROWS = [PIN_TYPES.slice(0, 4), PIN_TYPES.slice(4)];
+
+function DeletePin({ pin, onClose }: Omit<Props, 'height'>): ReactNode {
+  const pad = usePad();
+  const editWithUndo = useUndoableEdit();
+  const count = pin.photos.length;
+  const remove = (): void => {
+    onClose();
+    editWithUndo(
+      count > 0 ? t('diagram.deletedWithPhotos', { count }) : t('diagram.deleted'),
+      removeSubject(`pin:${pin.id}`),
+    );
+  };
+  return (
+    <IconButton
+      icon="trash-can-outline"
+      color="fail"
+      ground="failTint"
+      label={t('diagram.delete')}
+      onPress={() => pad.leave(remove)}
+    />
+  );
+}
+
+/** The sheet's pad can only be seen from inside the sheet. */
+function PadWatcher({ onChange }: { onChange: (open: boolean) => void }): ReactNode {
+  const pad = usePad();
+  useEffect(
+    () => pad.state.subscribe(({ fieldId }) => onChange(fieldId !== null)),
+    [pad, onChange],
+  );
+  return null;
+}
+
+/** Leaves the pin in sight above it, and takes its full height only to make room for the pad. */
+export function PinSheet({ pin, height, onClose }: Props): ReactNode {
+  const edit = useEdit();
+  const { locked } = useOpenInspection();
+  const [padOpen, setPadOpen] = useState(false);
+  const [moving, setMoving] = useState(false);
+  const key = `pin:${pin.id}` as const;
+  return (
+    <Sheet
+      title={dotted(t('diagram.pin', { number: pin.finding.number }), PIN_TYPE_NAMES[pin.type])}
+      subtitle={pin.place}
+      height={padOpen ? undefined : height}
+      dimmed={false}
+      figures={estimateFields(pin)}
+      action={!locked && <DeletePin pin={pin} onClose={onClose} />}
+      secondary={
+        !locked && (
+          <View style={layout.centered}>
+            <CameraButton evidence={pin} />
+          </View>
+        )
+      }
+      onClose={onClose}
+    >
+      <PadWatcher onChange={setPadOpen} />
+      {!locked && (
+        <View style={{ gap: SPACE.tight }}>
+          {TYPE_ROWS.map((types) => (
+            <ChoiceRow
+              key={types[0]}
+              label={t('diagram.type')}
+              choices={types.map((value) => ({ value, label: PIN_TYPE_NAMES[value] }))}
+              chosen={pin.type}
+              onChoose={(type) => edit(patchEntry(key, { type }))}
+            />
+          ))}
+        </View>
+      )}
+      <SeverityPicker
+        finding={pin.finding}
+        onChoose={(severity) => edit(patchEntry(key, { severity }))}
+      />
+      <FindingEditor
+        evidence={pin}
+        quickNotes={t(`diagram.quickNotes.${pin.type}`, { returnObjects: true })}
+      />
+      {!locked && (
+        <Button
+          look="tint"
+          compact
+          icon="cursor-move"
+          label={t('diagram.move')}
+          onPress={() => setMoving(true)}
+        />
+      )}
+      {moving && (
+        <PlaceDialog
+          diagram={pin.diagram}
+          onChoose={(place) => edit(movePin(pin.id, place))}
+          onClose={() => setMoving(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

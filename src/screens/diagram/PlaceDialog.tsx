@@ -1,0 +1,54 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Dialog } from '../../components/ui/Dialog';
+import { Text } from '../../components/ui/Text';
+import { Touch } from '../../components/ui/Touch';
+import type { Diagram } from '../../domain/pins/pinEntry';
+import { type Place, placesOf } from '../../domain/pins/places';
+import { useReport } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
+
+interface Props {
+  diagram: Diagram;
+  onChoose: (place: Place) => void;
+  onClose: () => void;
+}
+
+/** Every panel and part as a full-size target, for gloves and for screen readers. */
+export function PlaceDialog({ diagram, onChoose, onClose }: Props): ReactNode {
+  const vehicleClass = useReport((report) => report.vehicleClass);
+  const places = useMemo(() => placesOf(diagram, vehicleClass), [diagram, vehicleClass]);
+  return (
+    <Dialog title={t('diagram.where')} onDismiss={onClose}>
+      <View style={styles.grid}>
+        {places.map((place) => (
+          <Touch
+            key={place.name}
+            edge="outline"
+            style={[layout.centered, styles.place]}
+            onPress={() => {
+              onClose();
+              onChoose(place);
+            }}
+          >
+            <Text variant="bodyStrong" centered>
+              {place.name}
+            </Text>
+          </Touch>
+        ))}
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+  place: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    minHeight: TARGET.result,
+    padding: SPACE.tight,
+    borderRadius: RADIUS.field,
+  },
+});
