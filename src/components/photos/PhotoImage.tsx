@@ -5,18 +5,20 @@ import { usePhotoUri } from '../../hooks/usePhotos';
 import type { CopySize } from '../../storage/photos/paths';
 import { layout } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
+import { MarkLayer } from './MarkLayer';
 
 interface Props {
   photo: ReportPhoto;
   size: CopySize | 'original';
 }
 
-/** Covers its parent with the photo. The parent names it for screen readers. */
+/** Covers its parent with the photo and its marks. The parent names it for screen readers. */
 export function PhotoImage({ photo, size }: Props): ReactNode {
   const { data: uri, isError } = usePhotoUri(photo.id, size);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, layout.centered]}>
       {uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
+      {uri !== undefined && photo.marks.length > 0 && <MarkLayer photo={photo} />}
       {isError && <Icon name="image-broken-variant" color="fail" />}
     </View>
   );
