@@ -1,10 +1,9 @@
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
+import { PRINT_TIMEOUT_MS } from '../../src/exports/pdf/printInTurn';
 import { fontRule, MARGIN_RULE, withRules } from '../../src/services/printer';
 import { PRINT_FACES } from '../../src/theme/print';
 import { chromiumPath, QUIET_FLAGS } from './chromium';
-
-const PRINT_TIMEOUT_MS = 180_000;
 
 function fontRules(): string[] {
   return PRINT_FACES.map(({ weight, name }) => {

@@ -1,55 +1,57 @@
-import type { ReportItem } from '../../domain/items/reportItem';
-import { SIGNATURE_BOX } from '../../domain/signing/signoff';
-import { formatPoints, formatScore } from '../../domain/text/numbers';
+import { reportAddendum } from '../../domain/lookups/reportAddendum';
+import { formatDateTime } from '../../domain/text/dates';
 import { dotted } from '../../domain/text/phrases';
 import { t } from '../../i18n';
 import type { ExportJob, ExportResult } from '../exportJob';
-import { type Html, html } from './html';
+import type { Edition } from './content';
+import { printableDocument } from './document';
+import { fullReport } from './fullReport';
+import { vinText } from './parts/identity';
+import { loadPictures } from './pictures';
+import { printInTurn } from './printInTurn';
+import { summary } from './summary';
 
-export async function exportFullPdf({
-  storage,
-  printer,
-  report,
-  basePath,
-  progress,
-}: ExportJob): Promise<ExportResult> {
+/** How much of the work is done once the photos are read, and once the pages are printed. */
+const LOADED = 0.6;
+const PRINTED = 0.9;
+
+async function exportPdf(job: ExportJob, edition: Edition): Promise<ExportResult> {
+  const { storage, printer, inspection, report } = job;
   const { files } = storage.services;
-  const pictures = new Map<string, string>();
-  for (const { id, number } of report.photos) {
-    pictures.set(
-      id,
-      await files.readBase64(await storage.photoFiles.copy(report.inspectionId, id, 800)),
-    );
-    await progress(number / report.photos.length);
-  }
-  const itemHtml = (item: ReportItem): Html =>
-    html`<p>
-        <b>${item.title}</b>
-        ${dotted(t(`findings.outcome.${item.outcome}`), item.measured, item.limit, item.note)}
-      </p>
-      ${item.photos.map(({ id }) => html`<img height="160" src="data:image/jpeg;base64,${pictures.get(id)}" />`)}`;
-  const page = html`<!doctype html><meta charset="utf-8" />
-    <body style="font-family: sans-serif">
-      <h1>${report.vehicle.title}</h1>
-      <p>${report.vehicle.vin}</p>
-      <h2>${formatScore(report.score)}</h2>
-      ${report.sections.map(
-        (section) =>
-          html`<h2>${section.title}</h2>
-            ${section.items.map(itemHtml)}`,
-      )}
-      <h2>Score = 100 − Σ (finding penalty × section weight)</h2>
-      ${report.breakdown.map((line) => html`<p>${line.title} ${formatPoints(line.points)}</p>`)}
-      <p>${report.signoff.reason}</p>
-      <svg width="300" viewBox="0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}">
-        <path d="${report.signoff.signature}" fill="none" stroke="black" />
-      </svg>
-    </body>`;
-  const path = `${basePath}.pdf`;
-  await files.adopt(await printer.toPdf(page.text), path);
-  return { paths: [path], damaged: [] };
+  const signed = inspection.status === 'signed' ? inspection : null;
+  const addendum = signed && reportAddendum(signed.addendum);
+  const pictures = await loadPictures(storage, report, edition.photos(report), (fraction) =>
+    job.progress(fraction * LOADED),
+  );
+
+  const path = `${job.basePath}.pdf`;
+  const pages = edition.pages({ report, signed, addendum, pictures });
+  await job.progress(LOADED);
+  await files.adopt(await printInTurn(printer, printableDocument(report, pages)), path);
+  await job.progress(PRINTED);
+
+  // The PDF library is large, so it is loaded here and not at start-up.
+  const { stampPages } = await import('./stamp');
+  const stamped = await stampPages(await files.read(path), {
+    title: dotted(edition.title, report.vehicle.title),
+    author: report.inspector.name,
+    footer: dotted(
+      vinText(report.vehicle),
+      signed
+        ? t('common.signedOn', { date: formatDateTime(signed.record.signedAt) })
+        : t('report.unsigned'),
+      t('report.madeWith'),
+    ),
+    draft: !signed,
+  });
+  await files.write(path, stamped.bytes);
+  return { paths: [path], pages: stamped.pages, damaged: pictures.damaged };
+}
+
+export function exportFullPdf(job: ExportJob): Promise<ExportResult> {
+  return exportPdf(job, fullReport);
 }
 
 export function exportSummaryPdf(job: ExportJob): Promise<ExportResult> {
-  return exportFullPdf(job);
+  return exportPdf(job, summary);
 }

@@ -1,0 +1,70 @@
+import { diagramsOf, drawingOf } from '../../../domain/diagrams/drawings';
+import { coverPhoto } from '../../../domain/report/subjects';
+import { dotted } from '../../../domain/text/phrases';
+import { t } from '../../../i18n';
+import type { Content } from '../content';
+import { type Html, html, type Part } from '../html';
+import { sheet, small } from '../parts/blocks';
+import { drawingSvg } from '../parts/drawings';
+import { topFindings } from '../parts/findingsTable';
+import { banner, identity } from '../parts/identity';
+import { photoCaption, pictureLayers } from '../parts/photos';
+import { verdict } from '../parts/verdict';
+import { frontPageWarnings, latestRecalls } from '../parts/warnings';
+import { gapsInBrief } from './gaps';
+import { scanCaution } from './scan';
+
+const MOST_FINDINGS = 4;
+
+/** Each warning takes the room of one finding. */
+export function findingsOnCover(content: Content): number {
+  return MOST_FINDINGS - frontPageWarnings(content).length;
+}
+
+function coverPicture(content: Content): Html {
+  const { report, pictures } = content;
+  const photo = coverPhoto(report);
+  if (!photo) {
+    const drawing = drawingOf(diagramsOf(report.vehicleClass)[0], report.vehicleClass);
+    return html`<div class="picture">${drawingSvg(drawing)}</div>
+      ${small(t('report.cover.noPhoto'))}`;
+  }
+  // Cropping an upright photo to this wide box would cut off most of the vehicle.
+  const fit = photo.width > photo.height ? 'cover' : 'contain';
+  return html`<div class="picture">${pictureLayers(photo, pictures, fit)}</div>
+    ${small(dotted(photo.subjectTitle, photoCaption(photo, content)))}`;
+}
+
+/** Long names are cut short here, and print in full under Vehicle. */
+function coverFact(label: string, value: string, detail = '', lines = 'one-line'): Part {
+  return html`<div>
+    <p class="label">${label}</p>
+    <p class="${lines}"><b>${value || t('report.notRecorded')}</b></p>
+    <p class="small two-lines">${detail}</p>
+  </div>`;
+}
+
+export function cover(content: Content): Html {
+  const { report } = content;
+  const { vehicle, inspector, scan } = report;
+  const recalls = latestRecalls(content);
+  const facts = [
+    coverFact(t('report.cover.client'), vehicle.clientName),
+    coverFact(t('report.cover.inspector'), inspector.name, inspector.credentials),
+    coverFact(t('vehicle.location'), vehicle.location),
+    coverFact(t('report.recalls.title'), recalls.headline, recalls.origin, 'two-lines'),
+    coverFact(scan.title, scan.headline, scanCaution(scan), 'two-lines'),
+  ];
+  return sheet(
+    banner(t('report.fullTitle'), report),
+    html`<div class="apart">${identity(vehicle)}</div>
+      <div class="beside elastic apart" style="max-height: 400px">
+        <div class="grow cover-photo">${coverPicture(content)}</div>
+        <div class="cover-facts">${facts}</div>
+      </div>`,
+    verdict(report),
+    frontPageWarnings(content),
+    topFindings(content, findingsOnCover(content)),
+    gapsInBrief(report),
+  );
+}

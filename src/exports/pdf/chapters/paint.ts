@@ -1,0 +1,75 @@
+import { heatMap } from '../../../domain/diagrams/heatMap';
+import { NEAR_PERCENT } from '../../../domain/paint/heatBands';
+import type { ReportPaint, ReportPanel } from '../../../domain/paint/reportPaint';
+import { formatNumber } from '../../../domain/text/numbers';
+import { t } from '../../../i18n';
+import { HEAT_FILLS } from '../../../theme/drawing';
+import { printColors } from '../../../theme/print';
+import type { Content } from '../content';
+import { type Html, html } from '../html';
+import { notice } from '../parts/badges';
+import { type Blocks, chapter, DASH, whole } from '../parts/blocks';
+import { drawingSvg } from '../parts/drawings';
+import { flaggedCards, withRemarks } from '../parts/evidence';
+import { table } from '../parts/table';
+
+const PANELS = table(['panel', 54], ['thickness', 20, 'right'], ['offMedian', 26, 'right']);
+
+export function paintHeadline({ median, measuredCount: count }: ReportPaint): string {
+  if (median !== null) return t('report.paint.median', { median: formatNumber(median), count });
+  return t(count > 0 ? 'report.paint.tooFew' : 'report.paint.notMeasured');
+}
+
+function panelRow({ name, microns, percentOff, flags }: ReportPanel): Html {
+  const sign = percentOff !== null && percentOff > 0 ? '+' : '';
+  const cells = [
+    name,
+    microns === null ? DASH : `${formatNumber(microns)} µm`,
+    percentOff === null ? DASH : `${sign}${formatNumber(percentOff)}%`,
+  ];
+  const outlier = (cell: string): Html =>
+    html`<b style="color: ${printColors.advisory}">${cell}</b>`;
+  return PANELS.row(...(flags.length > 0 ? cells.map(outlier) : cells));
+}
+
+function legend(): Html {
+  const keys = (['near', 'apart', 'outlier'] as const).map(
+    (band) =>
+      html`<svg width="12" height="12" fill="${HEAT_FILLS[band]}" stroke="${printColors.muted}">
+          <rect x="1" y="1" width="10" height="10" rx="2" />
+        </svg>
+        <span>${t(`report.paint.${band}`, { percent: NEAR_PERCENT })}</span>`,
+  );
+  return html`<div class="line small" style="justify-content: center; gap: 5px">
+    <span>${t('report.paint.legend')}</span>${keys}
+  </div>`;
+}
+
+function survey({ panels, median }: ReportPaint): Html {
+  return html`<div class="beside" style="align-items: center">
+    <div class="grow dense">${PANELS.of(panels.map(panelRow))}</div>
+    <div class="grow">
+      <div class="fitted" style="height: 340px">${drawingSvg(heatMap(panels))}</div>
+      ${median !== null && legend()}
+    </div>
+  </div>`;
+}
+
+export function paintChapter(content: Content): Blocks {
+  const { paint } = content.report;
+  if (!paint) return [];
+  const remarked = paint.panels.filter(
+    ({ finding, note, photos }) => !finding && (note !== '' || photos.length > 0),
+  );
+  return [
+    whole(
+      chapter(t('report.paint.chapter'), paintHeadline(paint)),
+      paint.measuredCount > 0 && survey(paint),
+      paint.notice && notice('info', paint.notice),
+    ),
+    ...remarked.flatMap((panel) =>
+      withRemarks(html`<p class="row"><b>${panel.title}</b></p>`, panel, content),
+    ),
+    ...flaggedCards(paint.panels, content),
+  ];
+}

@@ -1,0 +1,62 @@
+import type { ReportAddendum } from '../../../domain/lookups/reportAddendum';
+import {
+  CAMPAIGN_TEXTS,
+  type ReportCampaign,
+  type ReportRecalls,
+  SIMILAR_HEADING,
+} from '../../../domain/lookups/reportRecalls';
+import { t } from '../../../i18n';
+import { html } from '../html';
+import { badge, notice } from '../parts/badges';
+import {
+  type Blocks,
+  chapter,
+  fact,
+  heading,
+  inThirds,
+  keptCard,
+  small,
+  textUnder,
+  under,
+  whole,
+} from '../parts/blocks';
+
+/** About half a page. A longer campaign runs on, so as not to leave a gap before it. */
+const LONGEST_KEPT_WHOLE = 2000;
+
+function campaignCard(campaign: ReportCampaign): Blocks {
+  const head = html`<div class="line">
+    ${campaign.warnings.map((warning) => badge('safety', warning))}
+    <h3>${t('report.recalls.campaign', { campaign: campaign.campaign })}</h3>
+    <div class="grow" style="text-align: right">${small(campaign.caption)}</div>
+  </div>`;
+  const texts = CAMPAIGN_TEXTS.filter(([field]) => campaign[field] !== '');
+  const parts = texts.map(
+    ([field, label]) =>
+      html`<p class="label">${label}</p>
+        <span class="typed" style="font-size: 12px">${campaign[field]}</span>`,
+  );
+  const { length } = texts.map(([field]) => campaign[field]).join('');
+  return keptCard([head, ...parts], length <= LONGEST_KEPT_WHOLE);
+}
+
+export function recallsChapter({
+  headline,
+  statements,
+  campaigns,
+  similar,
+}: ReportRecalls): Blocks {
+  return [
+    ...textUnder(chapter(t('report.recalls.title'), headline), statements.join(' ')),
+    ...campaigns.flatMap(campaignCard),
+    ...(similar.length > 0 ? under(heading(SIMILAR_HEADING), similar.flatMap(campaignCard)) : []),
+  ];
+}
+
+export function addendumChapter({ title, statements, fields, recalls }: ReportAddendum): Blocks {
+  return [
+    whole(chapter(title), notice('info', t('report.cover.seeAddendum'), statements.join(' '))),
+    ...inThirds(fields.map(({ label, value }) => fact(label, value))),
+    ...(recalls ? recallsChapter(recalls) : []),
+  ];
+}

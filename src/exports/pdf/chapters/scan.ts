@@ -1,0 +1,61 @@
+import type { ReportCode, ReportMonitor, ReportScan } from '../../../domain/codes/reportScan';
+import { dotted } from '../../../domain/text/phrases';
+import { t } from '../../../i18n';
+import type { Content } from '../content';
+import { type Html, html } from '../html';
+import { badge, notice } from '../parts/badges';
+import {
+  type Blocks,
+  chapter,
+  fact,
+  heading,
+  inThirds,
+  small,
+  textUnder,
+  under,
+  whole,
+} from '../parts/blocks';
+import { gallery } from '../parts/photos';
+import { table } from '../parts/table';
+
+const CODES = table(['code', 12], ['meaning', 72], ['status', 16, 'right']);
+const MONITOR_STATUS = { complete: 'pass', incomplete: 'advisory', na: 'na' } as const;
+
+/** What a count of codes alone would hide. */
+export function scanCaution({ lampOn, clearedTitle }: ReportScan): string {
+  return dotted(lampOn && t('report.scan.lampOn'), clearedTitle);
+}
+
+function codeRow({ code, title, origin, kind, label }: ReportCode): Html {
+  const status = badge(kind === 'stored' ? 'fail' : 'advisory', label);
+  return CODES.row(html`<b>${code}</b>`, [title, small(origin)], status);
+}
+
+function monitorCell({ name, status, label }: ReportMonitor): Html {
+  return html`<div class="fact" style="padding-top: 0">
+    <div class="row line">
+      <span class="grow">${name}</span>${badge(MONITOR_STATUS[status], label)}
+    </div>
+  </div>`;
+}
+
+export function scanChapter(content: Content): Blocks {
+  const { scan } = content.report;
+  const { facts, codes, monitors } = scan;
+  const words = [scan.statements.join(' '), scan.note].filter(Boolean).join('\n');
+  return [
+    ...textUnder(chapter(scan.title, scan.headline), words),
+    whole(
+      facts.map(({ label, value }) => fact(label, value)),
+      scan.clearedTitle && notice('advisory', scan.clearedTitle, scan.clearedNotice),
+    ),
+    ...(codes.length > 0
+      ? under(heading(t('report.scan.codes')), CODES.of(codes.map(codeRow)))
+      : []),
+    whole(
+      monitors.length > 0 && heading(t('report.scan.monitors'), scan.monitorSummary),
+      inThirds(monitors.map(monitorCell)),
+    ),
+    ...gallery(scan.photos, content),
+  ];
+}

@@ -1,0 +1,104 @@
+import { DEFAULT_PENALTIES } from '../../../domain/findings/severity';
+import type { ScoreLine } from '../../../domain/report/ledger';
+import type { Report } from '../../../domain/report/report';
+import { formatNumber, formatPoints, formatScore } from '../../../domain/text/numbers';
+import { dotted } from '../../../domain/text/phrases';
+import { t } from '../../../i18n';
+import type { Content } from '../content';
+import { type Html, html } from '../html';
+import { recommendationBadge } from '../parts/badges';
+import {
+  type Blocks,
+  card,
+  chapter,
+  flowingCard,
+  isLong,
+  small,
+  typed,
+  under,
+  whole,
+} from '../parts/blocks';
+import { signatureBlock } from '../parts/signature';
+import { table } from '../parts/table';
+import { scoreRing } from '../parts/verdict';
+
+const BREAKDOWN = table(
+  ['section', 36],
+  ['inspected', 14, 'right'],
+  ['findings', 13, 'right'],
+  ['penalties', 14, 'right'],
+  ['weight', 12, 'right'],
+  ['points', 11, 'right'],
+);
+
+function workedSum({ score, breakdown, pointsOff }: Report): string {
+  if (score === null) return t('finish.nothingRecorded');
+  const terms = breakdown
+    .filter(({ points }) => points > 0)
+    .map(({ points }) => formatNumber(points));
+  return t(pointsOff > 100 ? 'finish.sumFloored' : 'finish.sum', {
+    points: terms.length > 1 ? `(${terms.join(' + ')})` : formatNumber(pointsOff),
+    score: formatScore(score),
+  });
+}
+
+function formula(report: Report): Html {
+  const standing = dotted(
+    t('findings.inspectedOf', report.coverage),
+    t('report.score.safety', { count: report.safetyCount }),
+  );
+  return html`<div class="line" style="gap: 18px">
+    ${scoreRing(report.score)}
+    <div class="grow">
+      <h3>${t('report.score.formula')}</h3>
+      <p><b>${workedSum(report)}</b></p>
+      <p>${standing}</p>
+      ${small(t('report.score.rules', DEFAULT_PENALTIES))}
+    </div>
+  </div>`;
+}
+
+function countOf({ inspected, total }: Report['coverage']): string {
+  return t('common.countOf', { done: inspected, total });
+}
+
+function lineRow(line: ScoreLine): Html {
+  const stress = (text: string): Html | string => (line.points > 0 ? html`<b>${text}</b>` : text);
+  return BREAKDOWN.row(
+    stress(line.title),
+    countOf(line),
+    line.findingCount,
+    formatNumber(line.penalties),
+    `×${formatNumber(line.weight)}`,
+    stress(formatPoints(line.points)),
+  );
+}
+
+function breakdown({ breakdown: lines, coverage, findings, pointsOff }: Report): Html {
+  const totals = [countOf(coverage), findings.length, '', '', formatPoints(pointsOff)];
+  const rows = [...lines.map(lineRow), BREAKDOWN.total(t('report.findings.total'), ...totals)];
+  return html`<div class="apart dense">${BREAKDOWN.of(rows)}</div>`;
+}
+
+/** The signature stays on the page of the words that it signs, where they fit one. */
+function signoff(content: Content): Blocks {
+  const { recommendation, reason } = content.report.signoff;
+  const parts = [
+    html`<div class="line">
+      <h3 class="grow">${t('report.score.recommendation')}</h3>
+      ${recommendationBadge(recommendation, true)}
+    </div>`,
+    typed(reason.trim() || t('report.score.noReason')),
+  ];
+  const signature = signatureBlock(content);
+  return isLong(reason) ? [...flowingCard(parts), signature] : [whole(card(parts), signature)];
+}
+
+export function scoreChapter(content: Content): Blocks {
+  const { report } = content;
+  return [
+    ...under(chapter(t('report.score.title')), card([formula(report)])),
+    breakdown(report),
+    ...signoff(content),
+  ];
+}

@@ -1,0 +1,93 @@
+import { isUnanswered } from '../../../domain/items/answers';
+import type { Outcome, ReportItem } from '../../../domain/items/reportItem';
+import type { Report, ReportSection } from '../../../domain/report/report';
+import { formatNumber, formatPoints } from '../../../domain/text/numbers';
+import { dotted } from '../../../domain/text/phrases';
+import { t } from '../../../i18n';
+import type { Content } from '../content';
+import { type Html, html, type Part } from '../html';
+import { badge, outcomeBadge } from '../parts/badges';
+import { type Blocks, chapter, fact, heading, small, under } from '../parts/blocks';
+import { findingCard, withRemarks } from '../parts/evidence';
+import { table } from '../parts/table';
+
+const ITEMS = table(['item', 37], ['measured', 26], ['limit', 22], ['result', 15, 'right']);
+const OUTCOMES: Outcome[] = ['pass', 'advisory', 'fail', 'recorded', 'na', 'notInspected'];
+const LONGEST_IN_A_CELL = 160;
+
+/** Figures sit beside their limit. A typed answer too long for that goes on lines of its own. */
+function splitMeasured({ definition, measured }: ReportItem): { figure: string; text: string } {
+  const long = measured.length > LONGEST_IN_A_CELL || measured.includes('\n');
+  return definition.kind === 'text' && long
+    ? { figure: '', text: measured }
+    : { figure: measured, text: '' };
+}
+
+function itemCard(item: ReportItem, content: Content): Blocks {
+  if (!item.finding) return [];
+  const { figure, text } = splitMeasured(item);
+  return findingCard(item.finding, content, {
+    aside: dotted(
+      item.inspectorsCall && t('section.inspectorsCall'),
+      item.oneOff && t('report.section.oneOff'),
+    ),
+    facts: [
+      figure && fact(t('report.columns.measured'), figure),
+      item.limit && fact(t('report.columns.limit'), item.limit, item.failLimit),
+    ],
+    text,
+  });
+}
+
+function itemRow(item: ReportItem, content: Content): Blocks {
+  const { figure, text } = splitMeasured(item);
+  const reason = isUnanswered(item) && item.answer.skipReason.trim();
+  const row = ITEMS.row(
+    [item.title, small(item.oneOff && t('report.section.oneOff'))],
+    [html`<b>${figure}</b>`, small(reason && t('report.section.reason', { reason }))],
+    [html`<span class="muted">${item.limit}</span>`, small(figure && item.failLimit)],
+    [outcomeBadge(item.outcome), small(item.inspectorsCall && t('section.inspectorsCall'))],
+  );
+  return withRemarks(row, item, content, text);
+}
+
+function tally(items: ReportItem[]): Html {
+  const badges = OUTCOMES.map((outcome) => {
+    const { length: count } = items.filter((item) => item.outcome === outcome);
+    return count > 0 && badge(outcome, t(`report.section.tally.${outcome}`, { count }));
+  });
+  return html`<div class="flags" style="max-width: 390px; text-align: right">${badges}</div>`;
+}
+
+/** Where the rest of a section's totals come from. */
+function roleNote({ role }: ReportSection, { paint }: Report): Part {
+  const counted = role === 'body' && !paint ? 'pins' : role;
+  return counted && small(t(`report.section.alsoCounts.${counted}`));
+}
+
+function itemBlocks({ items }: ReportSection, content: Content): Blocks {
+  if (items.length === 0) return [];
+  const untouched = (item: ReportItem): boolean =>
+    isUnanswered(item) && !item.measured && !item.note && item.photos.length === 0;
+  if (items.every(untouched)) return [html`<p class="row">${t('report.section.untouched')}</p>`];
+
+  const cards = items.flatMap((item) => itemCard(item, content));
+  const rows = items.flatMap((item) => (item.finding ? [] : itemRow(item, content)));
+  if (rows.length === 0) return cards;
+  if (cards.length === 0) return ITEMS.of(rows);
+  return [...cards, ...under(heading(t('report.section.otherItems')), ITEMS.of(rows))];
+}
+
+export function sectionChapters(content: Content): Blocks {
+  return content.report.sections.flatMap((section, index) => {
+    const { inspected, total, weight, points } = section;
+    const totals = dotted(
+      t('findings.inspectedOf', { inspected, total }),
+      t('report.section.weight', { weight: formatNumber(weight) }),
+      points > 0 && t('report.section.points', { points: formatPoints(points) }),
+    );
+    const subtitle = [totals, roleNote(section, content.report)];
+    const head = chapter(`${index + 1}. ${section.title}`, subtitle, tally(section.items));
+    return under(head, itemBlocks(section, content));
+  });
+}

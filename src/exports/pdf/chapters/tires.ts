@@ -1,0 +1,96 @@
+import { worstOf } from '../../../domain/findings/severity';
+import { dotted } from '../../../domain/text/phrases';
+import { treadProfile } from '../../../domain/tires/profile';
+import type { ReportTire, ReportTires } from '../../../domain/tires/reportTires';
+import { type Tread, treadText } from '../../../domain/tires/tread';
+import { t } from '../../../i18n';
+import { printColors } from '../../../theme/print';
+import type { Content } from '../content';
+import { type Html, html, type Part } from '../html';
+import { badge, flagBadges } from '../parts/badges';
+import { type Blocks, chapter, DASH, heading, under } from '../parts/blocks';
+import { flaggedCards, withRemarks } from '../parts/evidence';
+import { type Column, type Table, table } from '../parts/table';
+
+const PROFILE = { width: 48, height: 20 };
+const BLOCK_FILLS = { ok: printColors.muted, low: printColors.fail, blank: 'none' };
+const FLAGS_ON_ONE_LINE = 2;
+
+function profile({ points }: ReportTire, threshold: Tread): Part {
+  if (points.every(({ depth }) => depth === null)) return '';
+  const { blocks, casing } = treadProfile(points, threshold, PROFILE);
+  const paths = blocks.map(({ path, state }) => {
+    const stroke = state === 'blank' ? printColors.line : 'none';
+    return html`<path d="${path}" fill="${BLOCK_FILLS[state]}" stroke="${stroke}" />`;
+  });
+  return html`<svg width="${PROFILE.width}" height="${PROFILE.height}" fill="${printColors.text}">
+    ${paths}
+    <rect y="${casing.y}" width="${casing.width}" height="${casing.height}" rx="${casing.rx}" />
+  </svg>`;
+}
+
+function tiresTable({ tires }: ReportTires): Table {
+  const points = (tires[0]?.points ?? []).map(({ name }): Column => [{ name }, 8]);
+  return table(
+    ['position', 14],
+    ['profile', 9],
+    ...points,
+    ['made', 11.5],
+    ['age', 7.5],
+    ['result', 34, 'right'],
+  );
+}
+
+function result(tire: ReportTire): Part {
+  if (tire.notFitted) return badge('na', t('report.tires.notFitted'));
+  const ageing = tire.notice !== '' && tire.flags.length === 0;
+  return [ageing && badge('info', t('report.tires.ageing')), flagBadges(tire)];
+}
+
+function tireCells(tire: ReportTire, threshold: Tread): Part[] {
+  const { name, points, made, madeBefore2000 } = tire;
+  const undated = madeBefore2000 ? t('report.tires.before2000') : DASH;
+  return [
+    html`<b style="white-space: nowrap">${name}</b>`,
+    profile(tire, threshold),
+    ...points.map(
+      ({ depth, low }) =>
+        html`<span class="${low && 'low'}">${depth ? treadText(depth) : DASH}</span>`,
+    ),
+    made ? t('report.tires.made', made) : undated,
+    made ? t('report.tires.age', { count: made.ageMonths }) : DASH,
+  ];
+}
+
+function limitText({ threshold }: ReportTires): string {
+  return t('report.tires.limit', { threshold: treadText(threshold) });
+}
+
+/** One line a tire, whatever its flags. */
+export function tiresInBrief(tires: ReportTires): Part {
+  const grid = tiresTable(tires);
+  const rows = tires.tires.map((tire) => {
+    const worst = tire.flags.length > FLAGS_ON_ONE_LINE && worstOf(tire.flags);
+    const others = t('report.andMore', { count: tire.flags.length - 1 });
+    const brief = worst ? badge(worst.severity, `${worst.title} ${others}`) : result(tire);
+    return grid.row(...tireCells(tire, tires.threshold), brief);
+  });
+  return [heading(t('report.tires.title'), limitText(tires)), grid.of(rows)];
+}
+
+export function tiresChapter(content: Content): Blocks {
+  const { tires } = content.report;
+  const grid = tiresTable(tires);
+  const rows = tires.tires.flatMap((tire) => {
+    const row = grid.row(...tireCells(tire, tires.threshold), result(tire));
+    // The row already holds all that a bare date code says.
+    const dot =
+      tire.made && /^\d{4}$/.test(tire.dot) ? '' : tire.dot.replace(/^\s*DOT/i, '').trim();
+    const text = dotted(dot && t('report.tires.dot', { dot }), tire.notice);
+    return withRemarks(row, tire, content, text);
+  });
+  return [
+    ...under(chapter(t('report.tires.chapter'), limitText(tires)), grid.of(rows)),
+    ...flaggedCards(tires.tires, content),
+  ];
+}

@@ -1,0 +1,58 @@
+import { formatDateTime } from '../../../domain/text/dates';
+import { dotted } from '../../../domain/text/phrases';
+import { odometerText, type ShownField } from '../../../domain/vehicle/describeVehicle';
+import { VEHICLE_FIELDS } from '../../../domain/vehicle/vehicleEntries';
+import { t } from '../../../i18n';
+import type { Content } from '../content';
+import type { Html } from '../html';
+import { type Blocks, chapter, fact, heading, inThirds, under } from '../parts/blocks';
+import { gallery } from '../parts/photos';
+
+/** A typed value that differs from the decoded one is shown beside it. */
+function originText({ origin, value, fallback }: ShownField): string {
+  if (origin === 'none') return '';
+  const differs = fallback !== '' && fallback.toLowerCase() !== value.toLowerCase();
+  return dotted(
+    t(`report.vehicle.origin.${origin}`),
+    differs && t('report.vehicle.decodedAs', { value: fallback }),
+  );
+}
+
+function vehicleFacts({ report }: Content): Html[] {
+  const { vehicle, inspector } = report;
+  const { vin, vinSource, nonStandard, fields, fromVin } = vehicle;
+  const facts = [
+    [
+      t('report.vehicle.vin'),
+      vin,
+      dotted(t(`vehicle.source.${vinSource}`), nonStandard && t('vehicle.unverified')),
+    ],
+    [t('vehicle.odometer'), odometerText(vehicle)],
+    [t('vehicle.maker'), dotted(fromVin.maker, fromVin.region), t('report.vehicle.origin.vin')],
+    ...VEHICLE_FIELDS.map((field) => [
+      t(`vehicle.fields.${field}`),
+      fields[field].value,
+      originText(fields[field]),
+    ]),
+    [t('report.vehicle.template'), report.templateName, formatDateTime(report.createdAt)],
+    [t('report.cover.client'), vehicle.clientName],
+    [t('report.cover.inspector'), inspector.name, inspector.credentials],
+    [t('vehicle.location'), vehicle.location],
+  ];
+  return facts.flatMap(([label = '', value, detail]) =>
+    value ? [fact(label, value, detail)] : [],
+  );
+}
+
+export function vehicleChapter(content: Content): Blocks {
+  const { views, vehicle } = content.report;
+  const photos = views.flatMap((view) => view.photos);
+  const rows = gallery(photos, content);
+  return [
+    ...under(
+      chapter(t('report.vehicle.title'), vehicle.decode.statements.join(' ')),
+      inThirds(vehicleFacts(content)),
+    ),
+    ...(rows.length > 0 ? under(heading(t('vehicle.photos')), rows) : []),
+  ];
+}

@@ -1,0 +1,23 @@
+import type { SignedInspection } from '../../domain/inspection/inspection';
+import type { ReportAddendum } from '../../domain/lookups/reportAddendum';
+import type { ReportPhoto } from '../../domain/photos/photo';
+import type { Report } from '../../domain/report/report';
+import type { Html } from './html';
+import type { Pictures } from './pictures';
+
+/** All that a PDF prints. */
+export interface Content {
+  report: Report;
+  /** Null for a draft. */
+  signed: SignedInspection | null;
+  addendum: ReportAddendum | null;
+  pictures: Pictures;
+}
+
+/** One of the two PDFs. */
+export interface Edition {
+  title: string;
+  /** The photos that it shows, those that most need detail first. */
+  photos(report: Report): ReportPhoto[];
+  pages(content: Content): Html[];
+}

@@ -1,0 +1,85 @@
+import type { Finding } from '../../../domain/findings/finding';
+import type { Flag } from '../../../domain/findings/flags';
+import type { Severity } from '../../../domain/findings/severity';
+import type { Outcome } from '../../../domain/items/reportItem';
+import type { Recommendation } from '../../../domain/signing/signoff';
+import { t } from '../../../i18n';
+import { printColors } from '../../../theme/print';
+import { type Tone, toneColors } from '../../../theme/tones';
+import { type Html, html, type Part } from '../html';
+import { icon, type IconName } from './icons';
+
+export type Status = Outcome | Severity | Recommendation | 'info' | 'signed';
+
+const LOOKS: Record<Status, [tone: Tone, icon: IconName, solid?: true]> = {
+  pass: ['pass', 'check'],
+  advisory: ['advisory', 'triangle'],
+  fail: ['fail', 'cross'],
+  na: ['neutral', 'minus'],
+  recorded: ['primary', 'pencil'],
+  notInspected: ['neutral', 'ring'],
+  minor: ['advisory', 'alert'],
+  moderate: ['fail', 'cross'],
+  major: ['fail', 'cross', true],
+  safety: ['safety', 'octagon', true],
+  proceed: ['pass', 'check', true],
+  negotiate: ['advisory', 'exchange', true],
+  walk_away: ['fail', 'noEntry', true],
+  info: ['primary', 'info'],
+  signed: ['primary', 'lock'],
+};
+
+export function colorsOf(status: Status, solid = false): { ground: string; ink: string } {
+  const [tone, , alwaysSolid] = LOOKS[status];
+  const { ground, ink } = toneColors(tone, alwaysSolid ?? solid);
+  return { ground: printColors[ground], ink: printColors[ink] };
+}
+
+function paint(status: Status, solid = false): string {
+  const { ground, ink } = colorsOf(status, solid);
+  return `background: ${ground}; color: ${ink}`;
+}
+
+/** A status is an icon and a word as well as a colour, so it survives a black and white print. */
+export function badge(status: Status, label: string, large = false): Html {
+  const content = [icon(LOOKS[status][1], large ? 20 : 13), label];
+  return html`<span class="badge ${large && 'large'}" style="${paint(status)}">${content}</span>`;
+}
+
+export function outcomeBadge(outcome: Outcome): Html {
+  return badge(outcome, t(`findings.outcome.${outcome}`));
+}
+
+export function findingBadge({ advisory, severity }: Finding): Html {
+  return advisory ? outcomeBadge('advisory') : badge(severity, t(`findings.severity.${severity}`));
+}
+
+export function recommendationBadge(recommendation: Recommendation | null, large = false): Html {
+  return recommendation
+    ? badge(recommendation, t(`findings.recommendation.${recommendation}`), large)
+    : badge('notInspected', t('report.verdict.noRecommendation'), large);
+}
+
+/** A tire's or brake's result. With no flag it passes only if it was fully measured. */
+export function flagBadges({ flags, inspected }: { flags: Flag[]; inspected: boolean }): Html {
+  if (flags.length === 0) return outcomeBadge(inspected ? 'pass' : 'notInspected');
+  return html`<span class="flags">${flags.map((flag) => badge(flag.severity, flag.title))}</span>`;
+}
+
+/** A finding's number, as its pin shows it. */
+export function numberDisc({ number, severity }: Finding): Html {
+  return html`<span class="disc" style="${paint(severity, true)}">${number}</span>`;
+}
+
+export function notice(status: Status, title: string, detail: Part = ''): Html {
+  const [, iconName, solid] = LOOKS[status];
+  return html`<div class="whole notice" style="${paint(status)}">
+    <div class="line">
+      ${icon(iconName, 16)}
+      <div class="grow">
+        <b>${title}</b>
+        <div style="color: ${solid ? 'inherit' : printColors.text}">${detail}</div>
+      </div>
+    </div>
+  </div>`;
+}

@@ -1,0 +1,103 @@
+import { type Html, html, type Part } from '../html';
+
+/** A page may end between two blocks. The first of a run is always short, so it can be kept whole. */
+export type Blocks = Html[];
+
+export const DASH = '–';
+
+const LONG_TEXT = { characters: 600, lines: 8 };
+
+/** Long text has to flow over pages, so it is never put inside a block that is kept whole. */
+export function isLong(text: string): boolean {
+  return text.length > LONG_TEXT.characters || text.split('\n').length > LONG_TEXT.lines;
+}
+
+/** Text with its own spacing and line breaks, short of whole pages of empty lines. */
+export function typed(text: string): Html {
+  return html`<span class="typed">${text.replace(/\n\s*\n/g, '\n\n')}</span>`;
+}
+
+export function small(text: Part): Part {
+  return text && html`<p class="small">${text}</p>`;
+}
+
+export function whole(...parts: Part[]): Html {
+  return html`<div class="whole">${parts}</div>`;
+}
+
+/** Keeps a heading with the block after it, since iOS has no `break-after: avoid`. */
+export function under(head: Html, [first, ...rest]: Blocks): Blocks {
+  return [whole(head, first), ...rest];
+}
+
+/** Goes before flowing text, and moves to the next page unless a few lines fit under it. */
+export function leadIn(...parts: Part[]): Html {
+  return html`<div class="whole lead-in">${parts}</div>`;
+}
+
+export function newPage(blocks: Blocks): Html {
+  return html`<section class="new-page">${blocks}</section>`;
+}
+
+/** Exactly one page. An `.elastic` child takes whatever height the others leave. */
+export function sheet(...parts: Part[]): Html {
+  return newPage([html`<div class="sheet">${parts}</div>`]);
+}
+
+export function chapter(title: string, subtitle: Part = '', aside: Part = ''): Html {
+  return html`<div class="chapter line">
+    <div class="grow">
+      <h2>${title}</h2>
+      <div class="muted">${subtitle}</div>
+    </div>
+    <div>${aside}</div>
+  </div>`;
+}
+
+export function heading(title: string, aside: Part = ''): Html {
+  return html`<div class="heading line">
+    <h3 class="grow">${title}</h3>
+    ${small(aside)}
+  </div>`;
+}
+
+/** Text of any length under its heading. */
+export function textUnder(head: Html, text: string): Blocks {
+  const paragraph = html`<p style="font-size: 12px">${typed(text)}</p>`;
+  return isLong(text) ? [leadIn(head), paragraph] : [whole(head, paragraph)];
+}
+
+/** An outlined box, drawn a block at a time so that it can run on over pages. */
+export function card(parts: Part[]): Blocks {
+  return parts.map((part, index) => {
+    const ends = [index === 0 && 'first whole', index === parts.length - 1 && 'last'];
+    return html`<div class="piece ${ends.filter(Boolean).join(' ')}">${part}</div>`;
+  });
+}
+
+/** A card whose first part leads into flowing text. */
+export function flowingCard(parts: Part[]): Blocks {
+  const [first, ...rest] = card(parts);
+  return [leadIn(first), ...rest];
+}
+
+/** A card that stays on one page if it `fits`, and otherwise keeps its first two parts together. */
+export function keptCard(parts: Part[], fits: boolean): Blocks {
+  const pieces = card(parts);
+  const kept = fits ? pieces.length : 2;
+  return [whole(pieces.slice(0, kept)), ...pieces.slice(kept)];
+}
+
+export function fact(label: string, value: Part, detail: Part = ''): Html {
+  return html`<div class="fact">
+    <p class="label">${label}</p>
+    <b>${value}</b>${small(detail)}
+  </div>`;
+}
+
+export function inThirds(facts: Html[]): Blocks {
+  return Array.from(
+    { length: Math.ceil(facts.length / 3) },
+    (_, row) => html`<div class="whole thirds">${facts.slice(row * 3, row * 3 + 3)}</div>`,
+  );
+}

@@ -1,0 +1,94 @@
+import type { Finding } from '../../../domain/findings/finding';
+import { worstFirst } from '../../../domain/findings/ranking';
+import { SEVERITIES } from '../../../domain/findings/severity';
+import type { Report } from '../../../domain/report/report';
+import { formatDollars, formatPoints } from '../../../domain/text/numbers';
+import { dotted } from '../../../domain/text/phrases';
+import { t } from '../../../i18n';
+import type { Content } from '../content';
+import { type Html, html, type Part } from '../html';
+import { findingBadge, notice, numberDisc } from './badges';
+import { type Blocks, chapter, heading, under } from './blocks';
+import { pictureBox, pictureLayers } from './photos';
+import { shorten } from './shorten';
+import { table } from './table';
+import { estimateText } from './verdict';
+
+const FINDINGS = table(
+  ['finding', 51],
+  ['section', 17],
+  ['severity', 13],
+  ['points', 7, 'right'],
+  ['estimate', 12, 'right'],
+);
+const THUMBNAIL = { width: 52, height: 36 };
+const LONGEST_EXCERPT = 90;
+
+function findingRow(finding: Finding, thumbnail: Part = ''): Html {
+  const { number, title, detail, note, sectionTitle, points, estimate } = finding;
+  return FINDINGS.row(
+    html`<a class="line" href="#finding-${number}">
+      ${thumbnail}${numberDisc(finding)}
+      <div class="grow">
+        <p class="one-line"><b>${title}</b></p>
+        <p class="small one-line">${shorten(`${detail} ${note}`, LONGEST_EXCERPT).text}</p>
+      </div>
+    </a>`,
+    html`<p class="two-lines" style="line-height: 16px">${sectionTitle}</p>`,
+    findingBadge(finding),
+    formatPoints(points),
+    estimate === null
+      ? html`<span class="small">${t('report.findings.notPriced')}</span>`
+      : formatDollars(estimate),
+  );
+}
+
+export function totalRow(report: Report): Html {
+  const points = html`<p style="white-space: nowrap">${formatPoints(report.pointsOff)}</p>`;
+  return FINDINGS.total(t('report.findings.total'), '', '', points, estimateText(report));
+}
+
+/** Counts, by severity, the findings after the worst `most`. */
+export function restRow({ findings }: Report, most: number): Part {
+  const rest = worstFirst(findings).slice(most);
+  const counts = [...SEVERITIES].reverse().map((severity) => {
+    const { length } = rest.filter((finding) => finding.severity === severity);
+    return length > 0 && `${length} ${t(`findings.severity.${severity}`).toLowerCase()}`;
+  });
+  const title = t('report.findings.rest', { count: rest.length });
+  return rest.length > 0 && html`<p class="row"><b>${title}:</b> ${dotted(...counts)}</p>`;
+}
+
+/** The worst findings, each with its first photo, in rows of one height. */
+export function topFindings({ report, pictures }: Content, most: number): Part {
+  const { findings, score } = report;
+  if (findings.length === 0) {
+    return score === null
+      ? notice('notInspected', t('finish.nothingRecorded'))
+      : notice('pass', t('report.findings.none'));
+  }
+  const shown = worstFirst(findings).slice(0, most);
+  const anyPhoto = shown.some(({ photos }) => photos.length > 0);
+  const rows = shown.map((finding) => {
+    const [photo] = finding.photos;
+    const layers = photo && pictureLayers(photo, pictures, 'cover');
+    return findingRow(finding, anyPhoto && pictureBox(THUMBNAIL, layers));
+  });
+  const cut = findings.length > most;
+  const aside = dotted(
+    cut && t('report.findings.shown', { shown: most, total: findings.length }),
+    t('report.findings.order'),
+  );
+  return [
+    heading(t(cut ? 'report.findings.top' : 'report.findings.title'), aside),
+    FINDINGS.of(rows),
+  ];
+}
+
+export function allFindings(report: Report): Blocks {
+  const rows = worstFirst(report.findings).map((finding) => findingRow(finding));
+  return under(
+    chapter(t('report.findings.all'), t('report.findings.order')),
+    FINDINGS.of([...rows, totalRow(report)]),
+  );
+}

@@ -1,0 +1,40 @@
+import type { Report } from '../../../domain/report/report';
+import { formatDate } from '../../../domain/text/dates';
+import { dotted } from '../../../domain/text/phrases';
+import { odometerText, type Vehicle } from '../../../domain/vehicle/describeVehicle';
+import { t } from '../../../i18n';
+import { type Html, html } from '../html';
+import { badge } from './badges';
+import { logo } from './icons';
+
+/** About as many characters as fit one line at the title's full size. */
+const SHORT_TITLE = 28;
+
+export function vinText({ vin }: Vehicle): string {
+  return vin ? t('report.vin', { vin }) : t('report.noVin');
+}
+
+export function banner(title: string, { createdAt }: Report): Html {
+  return html`<div class="banner line">
+    ${logo(30)}<b class="grow">${title}</b><span>${formatDate(createdAt)}</span>
+  </div>`;
+}
+
+/** How far the VIN can be relied on: whether it checks, and how it was taken from the vehicle. */
+function vinStanding({ nonStandard, vinSource }: Vehicle): Html {
+  return html`<div style="padding-top: 5px">
+    ${[
+      nonStandard ? badge('advisory', t('vehicle.unverified')) : badge('pass', t('vin.passes')),
+      badge('info', t(`report.vinSource.${vinSource}`)),
+    ]}
+  </div>`;
+}
+
+export function identity(vehicle: Vehicle): Html {
+  const { title, vin, fields } = vehicle;
+  return html`<h1 class="two-lines ${title.length > SHORT_TITLE && 'long'}">${title}</h1>
+    <p class="muted one-line" style="font-size: 14px">
+      ${dotted(vinText(vehicle), odometerText(vehicle), fields.body.value, fields.engine.value)}
+    </p>
+    ${vin && vinStanding(vehicle)}`;
+}

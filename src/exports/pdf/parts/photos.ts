@@ -1,0 +1,100 @@
+import type { Size } from '../../../domain/diagrams/paths';
+import { markPath, markStrokes } from '../../../domain/photos/marks';
+import type { ReportPhoto } from '../../../domain/photos/photo';
+import { formatDate, formatDateTime, formatTime } from '../../../domain/text/dates';
+import { dotted } from '../../../domain/text/phrases';
+import { t } from '../../../i18n';
+import { MARK_COLORS, MARK_EDGE } from '../../../theme/drawing';
+import type { Content } from '../content';
+import { Html, html, type Part } from '../html';
+import type { Pictures } from '../pictures';
+import { small } from './blocks';
+import { icon } from './icons';
+
+/** Three landscape photos fill a row inside a card, and so do four upright ones. */
+const LARGEST = { width: 224, height: 221 };
+const NARROWEST_CAPTION = 124;
+const GAP = 8;
+const ROW_WIDTH = 688;
+
+type Fit = 'contain' | 'cover';
+
+function marksLayer(photo: ReportPhoto, fit: Fit): Html {
+  const widths = markStrokes(photo);
+  const marks = photo.marks.map((mark) => {
+    const path = markPath(mark, photo);
+    return html`<path d="${path}" stroke="${MARK_EDGE}" stroke-width="${widths.edge}" />
+      <path d="${path}" stroke="${MARK_COLORS[mark.color]}" stroke-width="${widths.color}" />`;
+  });
+  return html`<svg
+    viewBox="0 0 ${photo.width} ${photo.height}"
+    preserveAspectRatio="xMidYMid ${fit === 'cover' ? 'slice' : 'meet'}"
+  >
+    <g fill="none" stroke-linecap="round" stroke-linejoin="round">${marks}</g>
+  </svg>`;
+}
+
+/** What fills a `.picture` box: the photo under its marks, or a warning sign if it is damaged. */
+export function pictureLayers(photo: ReportPhoto, { jpegs }: Pictures, fit: Fit): Html {
+  const jpeg = jpegs.get(photo.id);
+  if (!jpeg) return html`<div class="blank muted">${icon('triangle', 22)}</div>`;
+  // Base64 holds nothing to escape, and searching megabytes of it is slow on a phone.
+  return html`<img style="object-fit: ${fit}" src="data:image/jpeg;base64,${new Html(jpeg)}" />
+    ${photo.marks.length > 0 && marksLayer(photo, fit)}`;
+}
+
+export function pictureBox({ width, height }: Size, layers: Part): Html {
+  return html`<div class="picture" style="width: ${width}px; height: ${height}px">${layers}</div>`;
+}
+
+/** "Photo 14 · 9:38 AM", with the date too if it is not the inspection's. */
+export function photoCaption(photo: ReportPhoto, { report, pictures }: Content): string {
+  const sameDay = formatDate(photo.takenAt) === formatDate(report.createdAt);
+  const time = (sameDay ? formatTime : formatDateTime)(photo.takenAt);
+  const damage = pictures.damaged.find((damaged) => damaged.photo.id === photo.id)?.damage;
+  return dotted(
+    t('report.photos.number', { number: photo.number }),
+    photo.imported ? t('report.photos.importedAt', { time }) : time,
+    damage && t(`finish.damage.${damage}`),
+  );
+}
+
+function printedSize({ width, height }: ReportPhoto): Size {
+  const scale = Math.min(LARGEST.width / width, LARGEST.height / height);
+  return {
+    width: Math.max(NARROWEST_CAPTION, Math.round(width * scale)),
+    height: Math.round(height * scale),
+  };
+}
+
+export function rowWidth(photos: ReportPhoto[]): number {
+  return photos.reduce((sum, photo) => sum + GAP + printedSize(photo).width, -GAP);
+}
+
+/** Uncropped photos, in rows that a page never cuts. `named` captions each with its subject. */
+export function photoRows(photos: ReportPhoto[], content: Content, named = false): Html[] {
+  const rows: ReportPhoto[][] = [];
+  for (const photo of photos) {
+    const row = rows.at(-1);
+    if (row && rowWidth([...row, photo]) <= ROW_WIDTH) row.push(photo);
+    else rows.push([photo]);
+  }
+  const figure = (photo: ReportPhoto): Html => {
+    const size = printedSize(photo);
+    return html`<figure style="width: ${size.width}px">
+      ${pictureBox(size, pictureLayers(photo, content.pictures, 'contain'))}
+      <figcaption>
+        ${named && html`<p class="small one-line"><b>${photo.subjectTitle}</b></p>`}
+        ${small(photoCaption(photo, content))}
+      </figcaption>
+    </figure>`;
+  };
+  return rows.map((row) => html`<div class="whole photos">${row.map(figure)}</div>`);
+}
+
+/** Photos that stand on their own, each under its subject's name. */
+export function gallery(photos: ReportPhoto[], content: Content): Html[] {
+  return photoRows(photos, content, true).map(
+    (row) => html`<div class="whole spaced">${row}</div>`,
+  );
+}

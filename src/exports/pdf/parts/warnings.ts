@@ -1,0 +1,50 @@
+import {
+  type ReportCampaign,
+  type ReportRecalls,
+  VIN_CHECK_SITE,
+} from '../../../domain/lookups/reportRecalls';
+import { dotted } from '../../../domain/text/phrases';
+import { t } from '../../../i18n';
+import type { Content } from '../content';
+import { html, type Part } from '../html';
+import { notice } from './badges';
+import { shortList } from './shorten';
+
+const ONE_LINE = 90;
+
+/** The newest answer, and where it came from. One that followed the signature says so. */
+export function latestRecalls({ report, addendum }: Content): ReportRecalls & { origin: string } {
+  const recalls = addendum?.recalls ?? report.recalls;
+  const origin = dotted(
+    addendum?.recalls && t('report.cover.seeAddendum'),
+    recalls.fetchedAt && t('report.cover.source', { source: recalls.source }),
+  );
+  return { ...recalls, origin };
+}
+
+function warningsOf(campaigns: ReportCampaign[]): string {
+  return dotted(...new Set(campaigns.flatMap(({ warnings }) => warnings)));
+}
+
+function recallWarning(content: Content): Part {
+  const { campaigns, similar } = latestRecalls(content);
+  const own = warningsOf(campaigns);
+  const warnings = own || warningsOf(similar);
+  const key = own ? 'report.cover.urgentRecall' : 'report.cover.urgentSimilar';
+  return (
+    warnings && notice(own ? 'safety' : 'advisory', t(key, { warnings, site: VIN_CHECK_SITE }))
+  );
+}
+
+function photoWarning({ pictures: { damaged } }: Content): Part {
+  const names = damaged.map(({ photo: { number }, damage }) =>
+    t(`report.photos.${damage}`, { number }),
+  );
+  const photos = shortList(names, ONE_LINE);
+  return damaged.length > 0 && notice('advisory', t('report.photos.damaged', { photos }));
+}
+
+/** What a reader of the first page alone must not miss, in a line each. */
+export function frontPageWarnings(content: Content): Part[] {
+  return [recallWarning(content), photoWarning(content)].filter(Boolean);
+}

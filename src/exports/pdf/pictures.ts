@@ -1,0 +1,65 @@
+import type { ReportPhoto } from '../../domain/photos/photo';
+import type { Report } from '../../domain/report/report';
+import type { CopySize } from '../../storage/photos/paths';
+import type { DamagedPhoto } from '../../storage/photos/photoFiles';
+import type { Storage } from '../../storage/storage';
+
+export interface Pictures {
+  /** Base64 JPEGs by photo id, since a phone's printer cannot load local files. */
+  jpegs: Map<string, string>;
+  damaged: DamagedPhoto[];
+}
+
+interface Copy {
+  path: string;
+  bytes: number;
+}
+
+/** A PDF is the sum of its JPEGs and about 1 MB, so this keeps it under 10 MB, for e-mail. */
+export const PHOTO_BUDGET_BYTES = 8_500_000;
+
+/** Hashing the originals takes most of the time. */
+const CHECKED = 0.8;
+
+/**
+ * Checks every original, and reads a copy of each intact photo in `shown`. They get the large
+ * copy in that order, for as long as the small copies of all the rest still fit the budget.
+ */
+export async function loadPictures(
+  { photoFiles, services: { files } }: Storage,
+  { inspectionId, photos }: Report,
+  shown: ReportPhoto[],
+  progress: (fraction: number) => Promise<void>,
+): Promise<Pictures> {
+  const copyOf = async (id: string, size: CopySize): Promise<Copy> => {
+    const path = await photoFiles.copy(inspectionId, id, size);
+    return { path, bytes: (await files.size(path)) ?? 0 };
+  };
+  const shownIds = new Set(shown.map(({ id }) => id));
+  const copies = new Map<string, { small: Copy; large: Copy }>();
+  const damaged: DamagedPhoto[] = [];
+  let spare = PHOTO_BUDGET_BYTES;
+  for (const photo of photos) {
+    const { damage } = await photoFiles.readOriginal(inspectionId, photo);
+    if (damage) {
+      damaged.push({ photo, damage });
+    } else if (shownIds.has(photo.id)) {
+      const small = await copyOf(photo.id, 480);
+      copies.set(photo.id, { small, large: await copyOf(photo.id, 800) });
+      spare -= small.bytes;
+    }
+    await progress((CHECKED * photo.number) / photos.length);
+  }
+
+  const jpegs = new Map<string, string>();
+  for (const id of shownIds) {
+    const { small, large } = copies.get(id) ?? {};
+    if (!small || !large) continue;
+    spare -= large.bytes - small.bytes;
+    // The first one is the cover, which fills half a page.
+    const copy = spare >= 0 || jpegs.size === 0 ? large : small;
+    jpegs.set(id, await files.readBase64(copy.path));
+    await progress(CHECKED + ((1 - CHECKED) * jpegs.size) / copies.size);
+  }
+  return { jpegs, damaged };
+}

@@ -1,0 +1,91 @@
+import {
+  type Color,
+  colorString,
+  degrees,
+  PDFDocument,
+  type PDFFont,
+  type PDFPage,
+  StandardFonts,
+} from '@cantoo/pdf-lib';
+import { t } from '../../i18n';
+import { PAGE, printColors } from '../../theme/print';
+
+interface Stamp {
+  title: string;
+  author: string;
+  footer: string;
+  draft: boolean;
+}
+
+const { margins } = PAGE;
+const RIGHT = PAGE.width - margins.right;
+const TOP = PAGE.height - margins.top;
+const HEADER = { height: 26, gap: 8 };
+const FOOTER = { size: 8, baseline: 25, rule: 38 };
+const WATERMARK = { size: 150, opacity: 0.1 };
+
+function ink(name: keyof typeof printColors): Color {
+  return colorString(printColors[name]).rgb;
+}
+
+/** The standard fonts hold Windows-1252 only. The header has the VIN whatever its characters. */
+function encodable(text: string, font: PDFFont): string {
+  const known = new Set(font.getCharacterSet());
+  return [...text].map((letter) => (known.has(letter.charCodeAt(0)) ? letter : '?')).join('');
+}
+
+function drawFooter(page: PDFPage, font: PDFFont, left: string, right: string): void {
+  const { size, baseline: y, rule } = FOOTER;
+  page.drawLine({
+    start: { x: margins.left, y: rule },
+    end: { x: RIGHT, y: rule },
+    thickness: 0.75,
+    color: ink('line'),
+  });
+  const look = { font, size, y, color: ink('muted') };
+  page.drawText(left, { ...look, x: margins.left });
+  page.drawText(right, { ...look, x: RIGHT - font.widthOfTextAtSize(right, size) });
+}
+
+function drawWatermark(page: PDFPage, font: PDFFont): void {
+  const word = t('report.watermark');
+  const along = (font.widthOfTextAtSize(word, WATERMARK.size) / 2) * Math.SQRT1_2;
+  const across = (font.heightAtSize(WATERMARK.size, { descender: false }) / 2) * Math.SQRT1_2;
+  page.drawText(word, {
+    ...WATERMARK,
+    font,
+    color: ink('fail'),
+    rotate: degrees(45),
+    x: PAGE.width / 2 - along + across,
+    y: PAGE.height / 2 - along - across,
+  });
+}
+
+/**
+ * Adds what repeats on each page, which iOS cannot print from HTML. The first printed page holds
+ * only the running header: it is lifted onto every page after the cover, and then dropped.
+ */
+export async function stampPages(
+  printed: Uint8Array,
+  stamp: Stamp,
+): Promise<{ bytes: Uint8Array; pages: number }> {
+  const pdf = await PDFDocument.load(printed, { updateMetadata: false });
+  const strip = { left: margins.left, right: RIGHT, top: TOP, bottom: TOP - HEADER.height };
+  const header = await pdf.embedPage(pdf.getPage(0), strip);
+  await header.embed();
+  const pages = pdf.getPages().slice(1);
+  pdf.removePage(0);
+
+  const regular = await pdf.embedFont(StandardFonts.Helvetica);
+  const bold = await pdf.embedFont(StandardFonts.HelveticaBold);
+  const footer = encodable(stamp.footer, regular);
+  pages.forEach((page, index) => {
+    if (index > 0) page.drawPage(header, { x: margins.left, y: TOP + HEADER.gap });
+    drawFooter(page, regular, footer, t('report.page', { page: index + 1, pages: pages.length }));
+    if (stamp.draft) drawWatermark(page, bold);
+  });
+  pdf.setTitle(stamp.title);
+  pdf.setAuthor(stamp.author);
+  pdf.setCreator('Treadmark');
+  return { bytes: await pdf.save(), pages: pages.length };
+}

@@ -1,0 +1,135 @@
+import { worstFirst } from '../../domain/findings/ranking';
+import type { ReportPaint } from '../../domain/paint/reportPaint';
+import type { Report } from '../../domain/report/report';
+import { coverPhoto } from '../../domain/report/subjects';
+import { dotted } from '../../domain/text/phrases';
+import { t } from '../../i18n';
+import { brakesInBrief } from './chapters/brakes';
+import { damageInBrief } from './chapters/damage';
+import { gapsInBrief } from './chapters/gaps';
+import { paintHeadline } from './chapters/paint';
+import { scanCaution } from './chapters/scan';
+import { tiresInBrief } from './chapters/tires';
+import type { Content, Edition } from './content';
+import { type Html, html, type Part } from './html';
+import { heading, sheet } from './parts/blocks';
+import { restRow, topFindings, totalRow } from './parts/findingsTable';
+import { banner, identity } from './parts/identity';
+import { pictureBox, pictureLayers } from './parts/photos';
+import { shorten, shortList } from './parts/shorten';
+import { signatureBlock } from './parts/signature';
+import { table } from './parts/table';
+import { verdict } from './parts/verdict';
+import { frontPageWarnings, latestRecalls } from './parts/warnings';
+
+const MOST_FINDINGS = 10;
+const PHOTO = { width: 148, height: 104 };
+const OTHER_CHECKS = table(['check', 19], ['result', 81, 'right']);
+/** The room for the reason and for a list of codes or campaigns, in letters. */
+const ROOM = { reason: 420, list: 42 };
+
+function masthead({ report, pictures }: Content): Html {
+  const { vehicle, inspector } = report;
+  const photo = coverPhoto(report);
+  const parties = dotted(
+    vehicle.clientName && t('report.summary.for', { name: vehicle.clientName }),
+    inspector.name && t('report.summary.by', { name: inspector.name }),
+    vehicle.location,
+  );
+  return html`<div class="line masthead">
+    ${photo && pictureBox(PHOTO, pictureLayers(photo, pictures, 'cover'))}
+    <div class="grow">
+      ${identity(vehicle)}
+      <p class="one-line" style="padding-top: 4px; font-size: 12px">${parties}</p>
+    </div>
+  </div>`;
+}
+
+function firstPage(content: Content): Html {
+  const { report } = content;
+  const warnings = frontPageWarnings(content);
+  // Each warning takes the room of one finding.
+  const most = MOST_FINDINGS - warnings.length;
+  return sheet(
+    banner(t('report.summaryTitle'), report),
+    masthead(content),
+    verdict(report),
+    warnings,
+    html`<div class="dense">
+      ${topFindings(content, most)}${restRow(report, most)}
+      ${report.findings.length > 0 && totalRow(report)}
+    </div>`,
+    gapsInBrief(report),
+  );
+}
+
+function checkRow(name: string, result: string, ...details: string[]): Html {
+  return OTHER_CHECKS.row(html`<b>${name}</b>`, [
+    html`<p class="one-line">${result}</p>`,
+    details.map((detail) => html`<p class="small two-lines">${detail}</p>`),
+  ]);
+}
+
+function paintRow(paint: ReportPaint): Html {
+  const { length: count } = paint.panels.filter(({ flags }) => flags.length > 0);
+  const outliers = paint.median !== null && t('overview.outliers', { count });
+  return checkRow(t('report.paint.title'), dotted(paintHeadline(paint), outliers), paint.notice);
+}
+
+function otherChecks(content: Content): Part {
+  const { paint, scan } = content.report;
+  const recalls = latestRecalls(content);
+  const codes = shortList([...new Set(scan.codes.map(({ code }) => code))], ROOM.list);
+  const monitors =
+    scan.monitorSummary && t('report.summary.monitors', { summary: scan.monitorSummary });
+  const rows = [
+    ...(paint ? [paintRow(paint)] : []),
+    checkRow(
+      scan.title,
+      scan.headline,
+      dotted(codes, monitors, scan.noScanReason),
+      scanCaution(scan),
+    ),
+    checkRow(
+      t('report.recalls.title'),
+      recalls.headline,
+      dotted(recalls.fetchedAt && t('report.summary.byModel'), recalls.origin),
+    ),
+  ];
+  return [heading(t('report.summary.others')), OTHER_CHECKS.of(rows)];
+}
+
+function reason({ signoff }: Report): Part {
+  const { text, cut } = shorten(signoff.reason, ROOM.reason);
+  return [
+    heading(t('report.summary.why'), cut && t('report.summary.shortened')),
+    html`<p>${text || t('report.score.noReason')}</p>`,
+  ];
+}
+
+function secondPage(content: Content): Html {
+  const { report } = content;
+  return sheet(
+    html`<div class="dense">${tiresInBrief(report.tires)}</div>
+      <div class="beside">
+        <div style="width: 290px">${brakesInBrief(report.brakes)}</div>
+        <div class="grow dense">${otherChecks(content)}</div>
+      </div>`,
+    damageInBrief(report),
+    reason(report),
+    html`<div class="foot">${signatureBlock(content)}</div>`,
+  );
+}
+
+/** Two sheets of a fixed height, so that no content can make it one page or three. */
+export const summary: Edition = {
+  title: t('report.summaryTitle'),
+  photos: (report) =>
+    [
+      coverPhoto(report) ?? [],
+      ...worstFirst(report.findings)
+        .slice(0, MOST_FINDINGS)
+        .map(({ photos }) => photos.slice(0, 1)),
+    ].flat(),
+  pages: (content) => [firstPage(content), secondPage(content)],
+};
