@@ -1,8 +1,12 @@
 import type { ReportScan } from '../../domain/codes/reportScan';
 import type { Addendum } from '../../domain/lookups/lookupEntries';
-import { type ReportRecalls, reportRecalls } from '../../domain/lookups/reportRecalls';
+import { reportAddendum } from '../../domain/lookups/reportAddendum';
+import {
+  type ReportCampaign,
+  type ReportRecalls,
+  SIMILAR_HEADING,
+} from '../../domain/lookups/reportRecalls';
 import { dotted } from '../../domain/text/phrases';
-import { VEHICLE_FIELDS } from '../../domain/vehicle/vehicleEntries';
 import { t } from '../../i18n';
 import { type Row, sentences, subjectRows } from './columns';
 
@@ -10,48 +14,49 @@ import { type Row, sentences, subjectRows } from './columns';
 export function scanRows(scan: ReportScan): Row[] {
   const detail = sentences(...scan.statements, scan.clearedNotice);
   const readings: Row[] = [
-    ...scan.facts.map(({ label, value }) => ({ type: 'scan', name: label, text: value })),
-    ...scan.codes.map(({ code, kind, source, title }) => ({
+    ...scan.facts.map(({ label, value }) => ({ type: 'scan', text: `${label}: ${value}` })),
+    ...scan.codes.map(({ code, label, title, origin }) => ({
       type: 'code',
       name: code,
-      result: t(`files.csv.codeKind.${kind}`),
+      result: label,
       text: title,
-      source: t(`files.csv.codeSource.${source}`),
+      source: origin,
     })),
-    ...scan.monitors.map(({ name, status }) => ({
-      type: 'monitor',
-      name,
-      result: t(`files.csv.monitor.${status}`),
-    })),
+    ...scan.monitors.map(({ name, label }) => ({ type: 'monitor', name, result: label })),
   ];
   return [
-    ...subjectRows(scan, { type: 'scan', result: scan.headline, detail }),
-    ...readings.map((row) => ({ ...row, section: scan.sectionTitle })),
+    ...subjectRows(scan, { type: 'scan', result: scan.headline, text: scan.clearedTitle, detail }),
+    ...readings.map((row) => ({ section: scan.sectionTitle, name: scan.title, ...row })),
   ];
 }
 
-/** The first row says what was searched, for the same reason. */
-export function recallRows(recalls: ReportRecalls): Row[] {
-  const search: Row = {
-    type: 'search',
-    name: t('files.csv.recallSearch'),
-    result: recalls.headline,
-    detail: sentences(...recalls.statements),
-  };
-  const campaigns = recalls.campaigns.map((recall): Row => ({
+function campaignRow(recall: ReportCampaign, caveat = ''): Row {
+  return {
     type: 'recall',
+    // Alone, a number such as 20E012000 would be read as scientific notation.
     name: t('files.csv.campaign', { number: recall.campaign }),
     reading: recall.component,
+    result: dotted(...recall.warnings),
     text: recall.summary,
-    detail: sentences(
-      recall.doNotDrive && t('files.csv.doNotDrive'),
-      recall.parkOutside && t('files.csv.parkOutside'),
-      recall.reportDate && t('files.csv.reported', { date: recall.reportDate }),
-    ),
+    detail: dotted(caveat, recall.caption),
     consequence: recall.consequence,
     remedy: recall.remedy,
-  }));
-  return [search, ...campaigns].map((row) => ({
+  };
+}
+
+/** The first row says what was searched, and what the list cannot show. */
+export function recallRows(recalls: ReportRecalls): Row[] {
+  const rows: Row[] = [
+    {
+      type: 'search',
+      name: t('files.csv.recallSearch'),
+      result: recalls.headline,
+      detail: sentences(...recalls.statements),
+    },
+    ...recalls.campaigns.map((recall) => campaignRow(recall)),
+    ...recalls.similar.map((recall) => campaignRow(recall, SIMILAR_HEADING)),
+  ];
+  return rows.map((row) => ({
     ...row,
     section: t('overview.tools.Recalls'),
     source: recalls.source,
@@ -59,20 +64,19 @@ export function recallRows(recalls: ReportRecalls): Row[] {
   }));
 }
 
-function decodeRow({ fields, source, fetchedAt }: NonNullable<Addendum['decode']>): Row {
-  return {
-    type: 'summary',
-    name: t('files.csv.vehicle'),
-    text: dotted(...VEHICLE_FIELDS.map((field) => fields[field])),
-    source,
-    fetched_at: fetchedAt,
-  };
-}
-
 /** What was fetched after signing, marked as outside the signature. */
-export function addendumRows({ decode, recalls }: Addendum): Row[] {
-  return [
-    ...(decode?.state === 'done' ? [decodeRow(decode)] : []),
-    ...(recalls?.state === 'done' ? recallRows(reportRecalls(recalls)) : []),
-  ].map((row) => ({ ...row, status: t('files.csv.addendum') }));
+export function addendumRows(lookups: Addendum): Row[] {
+  const addendum = reportAddendum(lookups);
+  if (!addendum) return [];
+  const { title, fields, statements, recalls } = addendum;
+  const rows: Row[] = [
+    {
+      type: 'summary',
+      name: title,
+      text: dotted(...fields.map(({ label, value }) => `${label}: ${value}`)),
+      detail: sentences(...statements),
+    },
+    ...(recalls ? recallRows(recalls) : []),
+  ];
+  return rows.map((row) => ({ ...row, status: t('files.csv.addendum') }));
 }
