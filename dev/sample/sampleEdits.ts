@@ -1,0 +1,22 @@
+import type { Edit } from '../../src/domain/inspection/edits';
+import { patchAnswer } from '../../src/domain/items/answers';
+import { sedan } from '../../src/domain/templates/starting/sedan';
+import { timestamp } from '../../src/domain/text/dates';
+import { passingAnswer } from './passing';
+import { readings } from './readings';
+import { ANSWERS, BODYWORK, SIGNOFF, VEHICLE, wheels } from './story';
+
+/** All of the sample but its photos, for a draft of the sedan template in US units. */
+export function sampleEdits(today: Date): Edit[] {
+  const answers = sedan.sections
+    .flatMap(({ items }) => items)
+    .map((item) => patchAnswer(item, ANSWERS[item.id] ?? passingAnswer(item)));
+  return [
+    ...VEHICLE,
+    ...readings(timestamp(today)),
+    ...answers,
+    ...wheels(today),
+    ...BODYWORK,
+    SIGNOFF,
+  ];
+}
