@@ -42,7 +42,7 @@ export const SHOTS: [Subject, Scene, ...Mark[]][] = [
   ['item:fluids.oil', dipstick],
   ['panel:lf-fender', paintGauge(CIVIC.fenderMicrons)],
   ['pin:dent', doorDent, mark('circle', 0.36, 0.44, 0.64, 0.72)],
-  ['pin:scratch', bumperScratch, mark('arrow', 0.8, 0.5, 0.6, 0.68)],
+  ['pin:scratch', bumperScratch, mark('arrow', 0.8, 0.54, 0.52, 0.66)],
   ['pin:rocker', rockerRust],
   ['tire:lf', treadGauge(`${CIVIC.wornTread}/32`)],
   [

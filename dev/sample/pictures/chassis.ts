@@ -4,7 +4,8 @@ const spring = (index: number): Scene => hose(`M452 ${10 + index * 36}l136 -20`,
 const stud = (index: number): Scene =>
   `<g transform="rotate(${index * 72})">${bolt(0, -56, 1.2)}</g>`;
 
-export const brakeCorner = `<rect width="800" height="600" fill="url(#plastic)"/>
+export const brakeCorner = `<rect y="-500" width="800" height="1100" fill="url(#steel)"/>
+  <circle cx="250" cy="350" r="270" fill="#23282e" filter="url(#soft)"/>
   <path d="M690 0H800V600H720Q670 300 690 0Z" fill="#35526b"/>${line('M380 480L760 540', '#0f1215', 52)}
   <rect x="494" width="52" height="330" rx="10" fill="url(#steel)"/>${repeat(4, spring)}
   <g transform="translate(250 340)" filter="url(#lift)"><circle r="206" fill="#5d4633"/><circle r="199" fill="url(#alloy)"/>
