@@ -1,0 +1,29 @@
+import type { BluetoothProblem } from '../../src/services/adapters';
+import { type Vehicle, VEHICLES } from './vehicles';
+
+export interface Scenario {
+  label: string;
+  /** Without one, the ignition is off. */
+  vehicle?: Vehicle;
+  radioProblem?: BluetoothProblem;
+  nothingNearby?: boolean;
+  /** The link drops after the first packet of the reply to this command. */
+  dropsDuring?: string;
+  /** Changes what the adapter prints, to play a faulty one. */
+  distort?: (reply: string, command: string) => string;
+}
+
+export const SCENARIOS = {
+  justCleared: { label: 'Codes just cleared', vehicle: VEHICLES.justCleared },
+  healthy: { label: 'Healthy', vehicle: VEHICLES.healthy },
+  codes: { label: 'Codes in two control units', vehicle: VEHICLES.codes },
+  diesel: { label: 'Diesel', vehicle: VEHICLES.diesel },
+  olderProtocol: { label: 'Older protocol (ISO 9141)', vehicle: VEHICLES.olderProtocol },
+  droppedLink: { label: 'Link drops part-way', vehicle: VEHICLES.codes, dropsDuring: '07' },
+  silentVehicle: { label: 'Ignition off' },
+  silentAdapter: { label: 'Adapter never answers', distort: () => '' },
+  nothingFound: { label: 'No adapter nearby', nothingNearby: true },
+  bluetoothOff: { label: 'Bluetooth off', radioProblem: 'off' },
+  denied: { label: 'Permission denied', radioProblem: 'denied' },
+} satisfies Record<string, Scenario>;
+export type ScenarioName = keyof typeof SCENARIOS;
