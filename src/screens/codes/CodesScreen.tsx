@@ -1,6 +1,49 @@
 import type { ReactNode } from 'react';
+import { InspectionScreen } from '../../components/frame/InspectionScreen';
+import { ScrollBody } from '../../components/frame/ScrollBody';
+import { formatTime } from '../../domain/text/dates';
+import { useAdapter } from '../../hooks/useAdapter';
+import { useReport } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { AdapterChooser } from './AdapterChooser';
+import { CodesBar } from './CodesBar';
+import { ProblemNotice } from './ProblemNotice';
+import { ReadProgress } from './ReadProgress';
+import { ScanRecord } from './ScanRecord';
 
-// UNBUILT
 export function CodesScreen(): ReactNode {
-  return null;
+  const scan = useReport((report) => report.scan);
+  const adapter = useAdapter();
+  const { activity } = adapter;
+  return (
+    <InspectionScreen
+      title={t('codes.title')}
+      subtitle={
+        scan.adapter ? t('codes.readAt', { time: formatTime(scan.adapter.readAt) }) : scan.headline
+      }
+      footer={<CodesBar scan={scan} adapter={adapter} />}
+    >
+      {/* The key starts each phase at the top, where its news is. */}
+      <ScrollBody key={activity.phase}>
+        {activity.phase === 'choosing' && (
+          <AdapterChooser
+            devices={activity.devices}
+            searching={activity.searching}
+            onChoose={(device) => void adapter.read(device)}
+          />
+        )}
+        {activity.phase === 'reading' && (
+          <ReadProgress adapterName={activity.device.name} step={activity.step} />
+        )}
+        {activity.phase === 'idle' && (
+          <>
+            {activity.problem && (
+              <ProblemNotice problem={activity.problem} hasReading={scan.adapter !== null} />
+            )}
+            <ScanRecord scan={scan} />
+          </>
+        )}
+      </ScrollBody>
+    </InspectionScreen>
+  );
 }

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps } from '../../components/ui/Badge';
+import { Card } from '../../components/ui/Card';
+import { Heading } from '../../components/ui/Heading';
+import { IconButton } from '../../components/ui/IconButton';
+import { Text } from '../../components/ui/Text';
+import type { ReportCode, ReportScan } from '../../domain/codes/reportScan';
+import type { CodeKind } from '../../domain/codes/scan';
+import { addTypedCodes, removeTypedCode } from '../../domain/codes/scanEdits';
+import { useUndoableEdit } from '../../hooks/useEdit';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { t } from '../../i18n';
+import { layout, SPACE } from '../../theme/layout';
+import { DiscLine } from './DiscLine';
+
+const KIND_LOOKS: Record<CodeKind, Omit<BadgeProps, 'label'>> = {
+  stored: { tone: 'fail', icon: 'close-circle' },
+  pending: { tone: 'advisory', icon: 'clock-outline' },
+};
+
+function CodeCard({ code, kind, source, title, label, origin }: ReportCode): ReactNode {
+  const { locked } = useOpenInspection();
+  const editWithUndo = useUndoableEdit();
+  return (
+    <Card role="group" aria-label={`${code} ${label}`} style={styles.tight}>
+      <View style={layout.spread}>
+        <Text variant="title" tabular>
+          {code}
+        </Text>
+        <Badge {...KIND_LOOKS[kind]} label={label} />
+      </View>
+      <View style={layout.row}>
+        <View style={[layout.fill, styles.tight]}>
+          <Text>{title}</Text>
+          <Text variant="meta" color="muted">
+            {origin}
+          </Text>
+        </View>
+        {source === 'manual' && !locked && (
+          <IconButton
+            icon="trash-can-outline"
+            color="muted"
+            label={t('codes.remove', { code })}
+            onPress={() =>
+              editWithUndo(
+                t('codes.removed', { code }),
+                removeTypedCode({ code, kind }),
+                addTypedCodes([code], kind),
+              )
+            }
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+function NothingListed({ confirmed }: { confirmed: boolean }): ReactNode {
+  const words = confirmed ? 'noCodes' : 'unconfirmed';
+  return (
+    <Card>
+      <DiscLine
+        icon={confirmed ? 'check-bold' : 'help'}
+        tone={confirmed ? 'pass' : 'advisory'}
+        title={t(`codes.${words}`)}
+        detail={t(`codes.${words}Detail`)}
+      />
+    </Card>
+  );
+}
+
+export function CodeList({ scan: { codes, headline, noCodes } }: { scan: ReportScan }): ReactNode {
+  return (
+    <>
+      <Heading title={t('codes.troubleCodes')} aside={headline} />
+      {codes.map((code) => (
+        <CodeCard key={code.kind + code.code} {...code} />
+      ))}
+      {codes.length === 0 && <NothingListed confirmed={noCodes} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tight: { gap: SPACE.tight } });

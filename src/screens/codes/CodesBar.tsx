@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { BottomBar } from '../../components/frame/BottomBar';
+import { Button } from '../../components/ui/Button';
+import type { ReportScan } from '../../domain/codes/reportScan';
+import type { AdapterControls } from '../../hooks/useAdapter';
+import { useLockedNotice } from '../../hooks/useEdit';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { useStack } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { useToast } from '../../providers/toasts';
+import { ManualEntry } from './ManualEntry';
+
+/** Under this width, three labels fit side by side only in the smaller type. */
+const ROOMY_WIDTH = 360;
+
+interface Props {
+  scan: ReportScan;
+  adapter: AdapterControls;
+}
+
+export function CodesBar({ scan, adapter: { activity, search, stop } }: Props): ReactNode {
+  const navigation = useStack();
+  const { locked } = useOpenInspection();
+  const showLocked = useLockedNotice();
+  const toast = useToast();
+  const { width, fontScale } = useWindowDimensions();
+  const compact = width / fontScale < ROOMY_WIDTH;
+
+  const connect = (): void => {
+    // An Undo left on the screen would put back the scan from before this read.
+    toast(null);
+    void search();
+  };
+
+  if (locked) {
+    return (
+      <BottomBar>
+        <Button
+          look="tint"
+          tone="neutral"
+          grow={1}
+          icon="lock"
+          label={t('common.signed')}
+          onPress={showLocked}
+        />
+        <Button grow={2} label={t('common.done')} onPress={navigation.goBack} />
+      </BottomBar>
+    );
+  }
+  if (activity.phase !== 'idle') {
+    return (
+      <BottomBar>
+        <Button look="tint" grow={1} label={t('common.cancel')} onPress={stop} />
+        {activity.phase === 'choosing' && (
+          <Button
+            grow={2}
+            busy={activity.searching}
+            label={t(activity.searching ? 'codes.choose.busy' : 'codes.choose.again')}
+            onPress={connect}
+          />
+        )}
+      </BottomBar>
+    );
+  }
+  const readLabel = t(scan.adapter ? 'codes.readAgain' : 'codes.connect');
+  return (
+    <BottomBar>
+      <ManualEntry scan={scan} compact={compact} onRecorded={stop} />
+      <Button
+        grow={2}
+        compact={compact}
+        label={activity.problem ? t('common.retry') : readLabel}
+        onPress={connect}
+      />
+    </BottomBar>
+  );
+}

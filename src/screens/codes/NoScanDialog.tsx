@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+import { Chips } from '../../components/ui/Chips';
+import { Dialog } from '../../components/ui/Dialog';
+import { TextField } from '../../components/ui/TextField';
+import type { ReportScan } from '../../domain/codes/reportScan';
+import { countWords } from '../../domain/text/phrases';
+import { t } from '../../i18n';
+
+interface Props {
+  scan: ReportScan;
+  onRecord: (reason: string) => void;
+  onClose: () => void;
+}
+
+export function NoScanDialog({ scan, onRecord, onClose }: Props): ReactNode {
+  const [reason, setReason] = useState(scan.noScanReason);
+  const [tried, setTried] = useState(false);
+  const missing = countWords(reason) === 0;
+  const replaces = scan.adapter !== null || scan.codes.length > 0;
+  const record = (): void => {
+    setTried(true);
+    if (missing) return;
+    onClose();
+    onRecord(reason);
+  };
+  return (
+    <Dialog
+      title={t('codes.noScan.title')}
+      detail={t(replaces ? 'codes.noScan.replaces' : 'codes.noScan.detail')}
+      onDismiss={onClose}
+      action={{
+        label: t(replaces ? 'codes.noScan.replace' : 'codes.noScan.record'),
+        tone: replaces ? 'fail' : 'primary',
+        onPress: record,
+      }}
+    >
+      <TextField
+        label={t('codes.noScan.label')}
+        value={reason}
+        onChangeText={setReason}
+        error={tried && missing ? t('codes.noScan.needed') : undefined}
+      />
+      <Chips
+        label={t('codes.noScan.commonReasons')}
+        phrases={Object.values(t('codes.noScan.reasons', { returnObjects: true }))}
+        isOn={(phrase) => phrase === reason}
+        onToggle={(phrase) => setReason(phrase === reason ? '' : phrase)}
+      />
+    </Dialog>
+  );
+}
