@@ -17,6 +17,8 @@ const bandSchema = z.object({ min: z.number().nullable(), max: z.number().nullab
 export type Band = z.infer<typeof bandSchema>;
 export const OPEN_BAND: Band = { min: null, max: null };
 
+export const MAX_DECIMALS = 4;
+
 export const templateItemSchema = z.object({
   id: z.string(),
   label: z.string(),
@@ -29,7 +31,7 @@ export const templateItemSchema = z.object({
   unit: z.string(),
   /** Never converted, as for kilometres copied from an auction sheet. */
   fixedUnit: z.boolean(),
-  decimals: z.number().int().min(0).max(4),
+  decimals: z.number().int().min(0).max(MAX_DECIMALS),
   /** A figure outside it is probably a slip, so the pad asks first. */
   plausible: bandSchema,
   pass: bandSchema,

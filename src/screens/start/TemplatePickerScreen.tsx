@@ -7,29 +7,37 @@ import { templateSize } from '../../components/templates/templateSize';
 import { cardStyles } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
 import { Icon } from '../../components/ui/Icon';
+import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { startingTemplates } from '../../domain/templates/starting';
 import type { Template } from '../../domain/templates/template';
 import { useStartInspection } from '../../hooks/useInspections';
+import { useHasPlan, usePlanGate } from '../../hooks/usePlan';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { OwnTemplates } from './OwnTemplates';
 
 export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker'>): ReactNode {
   const colors = useColors();
+  const hasPlan = useHasPlan();
+  const gate = usePlanGate();
   const starting = useStartInspection();
   const start = (template: Template): void => {
     // A second tap from a glove must not make a second draft.
     if (starting.isPending || starting.isSuccess) return;
-    starting.mutate(template, {
-      onSuccess: (inspectionId) => navigation.replace('Vin', { inspectionId }),
-    });
+    gate('inspection', () =>
+      starting.mutate(template, {
+        onSuccess: (inspectionId) => navigation.replace('Vin', { inspectionId }),
+      }),
+    );
   };
   return (
     <Screen title={t('inspections.newInspection')} subtitle={t('inspections.chooseTemplate')}>
       <ScrollBody>
+        {!hasPlan && <Notice icon="information-outline" title={t('inspections.needsPlan')} />}
         <Heading title={t('inspections.startingTemplates')} />
         <View style={styles.grid}>
           {startingTemplates.map((template) => (
@@ -53,6 +61,7 @@ export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker
             </Touch>
           ))}
         </View>
+        <OwnTemplates onChoose={start} />
         <View style={[layout.row, styles.footnote]}>
           <Icon name="information-outline" size={20} color="muted" />
           <Text variant="meta" color="muted" style={layout.fill}>

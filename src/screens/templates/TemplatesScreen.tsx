@@ -1,6 +1,105 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollBody } from '../../components/frame/ScrollBody';
+import { TabScreen } from '../../components/frame/TabScreen';
+import { TemplateRow } from '../../components/templates/TemplateRow';
+import { Button } from '../../components/ui/Button';
+import { RowCard } from '../../components/ui/Card';
+import { Busy, EmptyState } from '../../components/ui/EmptyState';
+import { Fab, FAB_CLEARANCE } from '../../components/ui/Fab';
+import { Heading } from '../../components/ui/Heading';
+import { Notice } from '../../components/ui/Notice';
+import type { Template } from '../../domain/templates/template';
+import { useStack } from '../../hooks/useStack';
+import { useOwnTemplates, useStartingTemplates, useTemplateShelf } from '../../hooks/useTemplates';
+import { t } from '../../i18n';
+import { describeError } from '../../i18n/describeError';
+import { useServices } from '../../providers/services';
+import { layout } from '../../theme/layout';
+import { NewTemplateDialog } from './NewTemplateDialog';
+import { TemplateMenu } from './TemplateMenu';
 
-// UNBUILT
-export function TemplatesScreen(): ReactNode {
-  return null;
+function TemplateList({ label, templates }: { label: string; templates: Template[] }): ReactNode {
+  const navigation = useStack();
+  const { hashes } = useServices();
+  const open = ({ id, builtIn }: Template): void =>
+    navigation.navigate(
+      'TemplateEditor',
+      builtIn ? { templateId: hashes.newId(), startingId: id } : { templateId: id },
+    );
+  return (
+    <RowCard role="group" aria-label={label} style={styles.list}>
+      {templates.map((template) => (
+        <View key={template.id} style={layout.row}>
+          <View style={layout.fill}>
+            <TemplateRow template={template} endIcon={null} onPress={open} />
+          </View>
+          <TemplateMenu template={template} />
+        </View>
+      ))}
+    </RowCard>
+  );
 }
+
+function AllTemplates({ own }: { own: Template[] }): ReactNode {
+  const navigation = useStack();
+  const { hashes } = useServices();
+  const shelf = useTemplateShelf();
+  const starting = useStartingTemplates();
+  const [creating, setCreating] = useState(false);
+  return (
+    <>
+      <ScrollBody style={styles.page}>
+        <Heading title={t('inspections.ownTemplates')} />
+        {own.length > 0 ? (
+          <TemplateList label={t('inspections.ownTemplates')} templates={own} />
+        ) : (
+          <Notice
+            icon="file-document-edit-outline"
+            title={t('templates.noneYet')}
+            detail={t('templates.noneYetDetail')}
+          />
+        )}
+        <Heading title={t('inspections.startingTemplates')} />
+        <TemplateList label={t('inspections.startingTemplates')} templates={starting} />
+      </ScrollBody>
+      <Fab label={t('templates.new')} onPress={() => setCreating(true)} />
+      {creating && (
+        <NewTemplateDialog
+          onClose={() => setCreating(false)}
+          onCreate={(fields) => {
+            const id = hashes.newId();
+            shelf.save({ ...fields, id, sections: [] });
+            navigation.navigate('TemplateEditor', { templateId: id });
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function TemplatesScreen(): ReactNode {
+  const { data: own, error, refetch } = useOwnTemplates();
+  return (
+    <TabScreen title={t('common.tabs.Templates')}>
+      {own ? (
+        <AllTemplates own={own} />
+      ) : error ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('templates.readFailed')}
+          detail={describeError(error)}
+        >
+          <Button label={t('common.retry')} onPress={refetch} />
+        </EmptyState>
+      ) : (
+        <Busy />
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingBottom: FAB_CLEARANCE },
+  list: { paddingRight: 0 },
+});

@@ -1,0 +1,86 @@
+import { DEFAULT_PENALTIES, type Penalties, SEVERITIES, type Severity } from '../findings/severity';
+import { SIZE_LIMITS } from '../sizeLimits';
+import { parseNumber } from '../text/numbers';
+import { MAX_SECTION_WEIGHT } from './template';
+
+export interface Problem {
+  cause:
+    | 'empty'
+    | 'weight'
+    | 'penalty'
+    | 'longLine'
+    | 'manyLines'
+    | 'repeatedLine'
+    | 'notANumber'
+    | 'tooPrecise'
+    | 'minAboveMax'
+    | 'failInsidePass';
+  /** The limit that was passed. */
+  most?: number;
+  /** Which of several fields it lies in. */
+  field?: string;
+}
+
+/** What typed text comes to: a value that may be stored, or why there is none. */
+export type Checked<Value> = { value: Value; problem?: undefined } | { problem: Problem };
+
+/** One finding can cost the whole score, and no more. */
+const MOST_PENALTY = 100;
+const MOST_QUICK_NOTES = 4;
+const MOST_READINGS = 16;
+const WEIGHT_STEP = 0.25;
+
+export function readName(text: string): Checked<string> {
+  const value = text.trim();
+  return value === '' ? { problem: { cause: 'empty' } } : { value };
+}
+
+function numberUpTo(most: number, text: string): number | null {
+  const value = parseNumber(text, 2);
+  return value !== null && value >= 0 && value <= most ? value : null;
+}
+
+type TypedPenalties = Record<Severity, string>;
+
+export function showPenalties({ minor, moderate, major, safety }: Penalties): TypedPenalties {
+  return { minor: `${minor}`, moderate: `${moderate}`, major: `${major}`, safety: `${safety}` };
+}
+
+export function readPenalties(typed: TypedPenalties): Checked<Penalties> {
+  const value = { ...DEFAULT_PENALTIES };
+  for (const field of SEVERITIES) {
+    const points = numberUpTo(MOST_PENALTY, typed[field]);
+    if (points === null) return { problem: { cause: 'penalty', most: MOST_PENALTY, field } };
+    value[field] = points;
+  }
+  return { value };
+}
+
+export function readWeight(text: string): Checked<number> {
+  const value = numberUpTo(MAX_SECTION_WEIGHT, text);
+  return value === null ? { problem: { cause: 'weight', most: MAX_SECTION_WEIGHT } } : { value };
+}
+
+/** The next quarter up or down, so that a typed 1.1 steps to 1.25 or 1. */
+export function stepWeight(weight: number, by: 1 | -1): number {
+  const steps = by > 0 ? Math.floor(weight / WEIGHT_STEP) : Math.ceil(weight / WEIGHT_STEP);
+  return Math.min(MAX_SECTION_WEIGHT, Math.max(0, (steps + by) * WEIGHT_STEP));
+}
+
+function readList(separator: RegExp, most: number): (text: string) => Checked<string[]> {
+  return (text) => {
+    const value = text
+      .split(separator)
+      .map((line) => line.trim())
+      .filter(Boolean);
+    if (value.length > most) return { problem: { cause: 'manyLines', most } };
+    if (value.some(({ length }) => length > SIZE_LIMITS.labelCharacters)) {
+      return { problem: { cause: 'longLine', most: SIZE_LIMITS.labelCharacters } };
+    }
+    const distinct = new Set(value.map((line) => line.toLowerCase()));
+    return distinct.size < value.length ? { problem: { cause: 'repeatedLine' } } : { value };
+  };
+}
+
+export const readQuickNotes = readList(/\n/, MOST_QUICK_NOTES);
+export const readReadingLabels = readList(/[\n,;]/, MOST_READINGS);

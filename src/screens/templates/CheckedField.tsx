@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import type { Problem } from '../../domain/templates/typedFields';
+import { t } from '../../i18n';
+import { type CheckedSource, useChecked } from './useChecked';
+
+export function problemText(problem: Problem | undefined): string | undefined {
+  return problem && t(`templates.problems.${problem.cause}`, { most: problem.most });
+}
+
+/** Under a row of fields that are each too narrow for a sentence. */
+export function ProblemLine({ problem }: { problem: Problem | undefined }): ReactNode {
+  if (!problem) return null;
+  return (
+    <Text role="alert" variant="metaStrong" color="fail">
+      {problemText(problem)}
+    </Text>
+  );
+}
+
+interface Props<Value>
+  extends
+    CheckedSource<Value, string>,
+    Pick<TextInputProps, 'autoFocus' | 'multiline' | 'numberOfLines' | 'placeholder'> {
+  label: string;
+  hideLabel?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A text field that saves what is valid, and says what is wrong with the rest. */
+export function CheckedField<Value>({
+  saved,
+  show,
+  read,
+  onSave,
+  ...field
+}: Props<Value>): ReactNode {
+  const input = useChecked({ saved, show, read, onSave });
+  return (
+    <TextField
+      {...field}
+      selectTextOnFocus={field.autoFocus}
+      value={input.typed}
+      error={problemText(input.problem)}
+      onChangeText={input.type}
+      onBlur={input.leave}
+    />
+  );
+}

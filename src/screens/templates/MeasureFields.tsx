@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { Stepper } from '../../components/ui/Stepper';
+import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
+import { failLimitText } from '../../domain/figures/describe';
+import { SIZE_LIMITS } from '../../domain/sizeLimits';
+import { MAX_DECIMALS } from '../../domain/templates/template';
+import { readReadingLabels } from '../../domain/templates/typedFields';
+import { type LimitField, readLimits, showLimits } from '../../domain/templates/typedLimits';
+import { dotted } from '../../domain/text/phrases';
+import { t } from '../../i18n';
+import { layout } from '../../theme/layout';
+import { CheckedField, ProblemLine } from './CheckedField';
+import { Disclosure } from './Disclosure';
+import { FieldRow, type ItemFieldsProps } from './FieldRow';
+import { useChecked } from './useChecked';
+
+// A limit can be negative, and the number pads of iOS have no minus.
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
+  const { pass, failOutside, plausible, decimals } = item;
+  const { typed, problem, type, enter, leave } = useChecked({
+    saved: { pass, failOutside, plausible, decimals },
+    show: showLimits,
+    read: readLimits,
+    onSave: onPatch,
+  });
+  const problemIn = (band: string): typeof problem =>
+    problem?.field?.startsWith(band) ? problem : undefined;
+  const limit = (field: LimitField): ReactNode => (
+    <TextField
+      label={t(`templates.limits.${field}`)}
+      placeholder={t('templates.noLimit')}
+      keyboardType={SIGNED_KEYBOARD}
+      value={typed[field]}
+      error={problem?.field === field ? t('common.unsaved') : undefined}
+      onChangeText={(text) => type({ ...typed, [field]: text })}
+      onBlur={leave}
+      style={layout.fill}
+    />
+  );
+  return (
+    <>
+      <FieldRow problem={problemIn('pass')}>
+        <TextField
+          label={t('section.unit')}
+          limit={SIZE_LIMITS.unitCharacters}
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={item.unit}
+          onChangeText={(unit) => onPatch({ unit: unit.trim() })}
+          style={layout.fill}
+        />
+        {limit('pass.min')}
+        {limit('pass.max')}
+      </FieldRow>
+      <Disclosure
+        title={t('templates.moreLimits')}
+        summary={dotted(
+          failLimitText(item),
+          t('templates.decimalCount', { count: decimals }),
+          item.readings.join(', '),
+        )}
+        whileClosed={!problemIn('pass') && <ProblemLine problem={problem} />}
+      >
+        <FieldRow problem={problemIn('failOutside')}>
+          {limit('failOutside.min')}
+          {limit('failOutside.max')}
+        </FieldRow>
+        <FieldRow problem={problemIn('plausible')}>
+          {limit('plausible.min')}
+          {limit('plausible.max')}
+        </FieldRow>
+        <Text variant="meta" color="muted">
+          {t('templates.limitsDetail')}
+        </Text>
+        <View style={layout.spread}>
+          <Text variant="bodyStrong">{t('templates.decimals')}</Text>
+          <Stepper
+            label={t('templates.decimals')}
+            canDecrease={typed.decimals > 0}
+            canIncrease={typed.decimals < MAX_DECIMALS}
+            onStep={(by) => enter({ ...typed, decimals: typed.decimals + by })}
+          >
+            {typed.decimals}
+          </Stepper>
+        </View>
+        <CheckedField
+          label={t('templates.readings')}
+          placeholder={t('templates.readingsPlaceholder')}
+          saved={item.readings}
+          show={(labels) => labels.join(', ')}
+          read={readReadingLabels}
+          onSave={(readings) => onPatch({ readings })}
+        />
+      </Disclosure>
+    </>
+  );
+}

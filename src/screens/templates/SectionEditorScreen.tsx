@@ -1,0 +1,109 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { Screen } from '../../components/frame/Screen';
+import { type MenuOption, OverflowMenu } from '../../components/ui/OverflowMenu';
+import { SIZE_LIMITS } from '../../domain/sizeLimits';
+import { removeItems, removeSection } from '../../domain/templates/removals';
+import { countItems, newItem } from '../../domain/templates/template';
+import {
+  addItem,
+  duplicateItem,
+  duplicateSection,
+  moveItem,
+  patchItem,
+  patchSection,
+  type TemplateEdit,
+} from '../../domain/templates/templateEdits';
+import { dotted } from '../../domain/text/phrases';
+import type { ScreenProps } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { useServices } from '../../providers/services';
+import { EditorBar } from './EditorBar';
+import { ItemEditor } from './ItemEditor';
+import { ItemEditorList } from './ItemEditorList';
+import { SectionFields } from './SectionFields';
+import { templateFullText, useTemplateEditor } from './useTemplateEditor';
+
+export function SectionEditorScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'SectionEditor'>): ReactNode {
+  const { sectionId } = params;
+  const { hashes } = useServices();
+  const { template, edit, remove } = useTemplateEditor(params);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const move = useCallback(
+    (id: string, by: 1 | -1) => edit(moveItem(sectionId, id, by)),
+    [edit, sectionId],
+  );
+  const section = template?.sections.find(({ id }) => id === sectionId);
+  if (!template || !section) return null;
+
+  const addAndOpen = (addition: (id: string) => TemplateEdit): void => {
+    const id = hashes.newId();
+    if (edit(addition(id))) setOpenId(id);
+  };
+  const blankItem = (id: string): TemplateEdit =>
+    addItem(sectionId, newItem({ id, label: t('templates.newItem'), kind: 'check' }), openId);
+  const options: MenuOption[] = [
+    {
+      icon: 'content-copy',
+      label: t('templates.duplicateSection'),
+      onPress() {
+        if (edit(duplicateSection(section, () => hashes.newId()))) navigation.goBack();
+      },
+    },
+    {
+      icon: 'trash-can-outline',
+      tone: 'fail',
+      label: t('templates.deleteSection'),
+      onPress() {
+        navigation.goBack();
+        remove(t('templates.sectionDeleted'), removeSection(sectionId));
+      },
+    },
+  ];
+  const full = countItems(template) >= SIZE_LIMITS.templateItems;
+
+  return (
+    <Screen
+      title={section.title}
+      subtitle={dotted(template.name, t('inspections.itemCount', { count: section.items.length }))}
+      action={<OverflowMenu title={section.title} options={options} />}
+      footer={
+        <EditorBar
+          addLabel={t('templates.addItem')}
+          refusal={full ? templateFullText() : undefined}
+          onAdd={() => addAndOpen(blankItem)}
+        />
+      }
+    >
+      <ItemEditorList
+        items={section.items}
+        openId={openId}
+        onOpen={setOpenId}
+        onMove={move}
+        header={
+          <SectionFields
+            section={section}
+            onPatch={(patch) => edit(patchSection(sectionId, patch))}
+          />
+        }
+        renderOpen={(item, movable) => (
+          <ItemEditor
+            item={item}
+            movable={movable}
+            onPatch={(patch) => edit(patchItem(sectionId, item.id, patch))}
+            onDuplicate={() => addAndOpen((id) => duplicateItem(sectionId, item, id))}
+            onDelete={() =>
+              remove(
+                t('templates.itemsDeleted', { count: 1 }),
+                removeItems((id) => id === item.id),
+              )
+            }
+            onClose={() => setOpenId(null)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { type ReactNode, useCallback } from 'react';
+import { FlatList, View } from 'react-native';
+import { Screen } from '../../components/frame/Screen';
+import { SECTION_ICONS } from '../../components/templates/icons';
+import { templateSize } from '../../components/templates/templateSize';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Heading } from '../../components/ui/Heading';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { countItems } from '../../domain/templates/template';
+import { addSection, moveSection } from '../../domain/templates/templateEdits';
+import { readName } from '../../domain/templates/typedFields';
+import { dotted } from '../../domain/text/phrases';
+import type { ScreenProps } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { useServices } from '../../providers/services';
+import { layout } from '../../theme/layout';
+import { CheckedField } from './CheckedField';
+import { EditorBar } from './EditorBar';
+import { MovableRow } from './MovableRow';
+import { useTemplateEditor } from './useTemplateEditor';
+
+export function TemplateEditorScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'TemplateEditor'>): ReactNode {
+  const { hashes } = useServices();
+  const { template, edit } = useTemplateEditor(params);
+  const move = useCallback((id: string, by: 1 | -1) => edit(moveSection(id, by)), [edit]);
+  const open = useCallback(
+    (sectionId: string) => navigation.navigate('SectionEditor', { ...params, sectionId }),
+    [navigation, params],
+  );
+  if (!template) return null;
+
+  const add = (): void => {
+    const id = hashes.newId();
+    if (edit(addSection(id, t('templates.newSection')))) open(id);
+  };
+  const header = (
+    <View style={layout.stack}>
+      <Card>
+        <CheckedField
+          label={t('templates.name')}
+          saved={template.name}
+          show={String}
+          read={readName}
+          onSave={(name) => edit((before) => ({ ...before, name }))}
+        />
+        <Text variant="meta" color="muted">
+          {t(template.builtIn ? 'templates.startingDetail' : 'templates.ownDetail')}
+        </Text>
+        {countItems(template) > 0 && (
+          <Button
+            compact
+            look="tint"
+            icon="content-cut"
+            label={t('templates.trim')}
+            onPress={() => navigation.navigate('TrimTemplate', params)}
+          />
+        )}
+      </Card>
+      <Heading title={t('overview.sections')} />
+    </View>
+  );
+  return (
+    <Screen
+      title={template.name}
+      subtitle={dotted(t(`templates.classes.${template.vehicleClass}`), templateSize(template))}
+      footer={<EditorBar addLabel={t('templates.addSection')} onAdd={add} />}
+    >
+      <FlatList
+        data={template.sections}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        removeClippedSubviews={false}
+        contentContainerStyle={layout.page}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Notice
+            icon="format-list-checks"
+            title={t('templates.noSections')}
+            detail={t('templates.noSectionsDetail')}
+          />
+        }
+        renderItem={({ item: { id, title, icon, items, weight }, index }) => (
+          <MovableRow
+            id={id}
+            title={title}
+            icon={SECTION_ICONS[icon]}
+            detail={dotted(
+              t('inspections.itemCount', { count: items.length }),
+              t('templates.times', { weight }),
+            )}
+            isFirst={index === 0}
+            isLast={index === template.sections.length - 1}
+            onOpen={open}
+            onMove={move}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

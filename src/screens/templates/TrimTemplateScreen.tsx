@@ -1,0 +1,86 @@
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { BottomBar } from '../../components/frame/BottomBar';
+import { Screen } from '../../components/frame/Screen';
+import { Button } from '../../components/ui/Button';
+import { trimTemplate } from '../../domain/templates/removals';
+import { countItems, type TemplateSection } from '../../domain/templates/template';
+import type { ScreenProps } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { layout, SPACE } from '../../theme/layout';
+import { type Tickable, TickRow } from './TickRow';
+import { useTemplateEditor } from './useTemplateEditor';
+
+function rowsOf({ id, title, items }: TemplateSection): Tickable[] {
+  if (items.length === 0) return [];
+  return [
+    { key: `section:${id}`, label: title, isSection: true, itemIds: items.map((item) => item.id) },
+    ...items.map(({ id: key, label }) => ({ key, label, isSection: false, itemIds: [key] })),
+  ];
+}
+
+/** Every item in one list: tick the few to keep, or the few to delete. */
+export function TrimTemplateScreen({ navigation, route }: ScreenProps<'TrimTemplate'>): ReactNode {
+  const { template, remove } = useTemplateEditor(route.params);
+  const rows = useMemo(() => template?.sections.flatMap(rowsOf), [template]);
+  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
+  const tick = useCallback((itemIds: string[], on: boolean) => {
+    setTicked((before) => {
+      const next = new Set(before);
+      itemIds.forEach((id) => (on ? next.add(id) : next.delete(id)));
+      return next;
+    });
+  }, []);
+  if (!template) return null;
+
+  const total = countItems(template);
+  const count = ticked.size;
+  const trim = (ticks: 'go' | 'stay'): void => {
+    if (!navigation.isFocused()) return;
+    navigation.goBack();
+    remove(
+      t('templates.itemsDeleted', { count: ticks === 'go' ? count : total - count }),
+      trimTemplate((id) => ticked.has(id) === (ticks === 'go')),
+    );
+  };
+  return (
+    <Screen
+      title={t('templates.trim')}
+      subtitle={t('templates.ticked', { ticked: count, total })}
+      footer={
+        <BottomBar reason={count === 0 ? t('templates.tickFirst') : undefined}>
+          <Button
+            look="tint"
+            tone="fail"
+            grow={1}
+            label={t('templates.deleteTicked', { count })}
+            disabled={count === 0}
+            onPress={() => trim('go')}
+          />
+          <Button
+            grow={1}
+            label={t('templates.keepTicked', { count })}
+            disabled={count === 0}
+            onPress={() => trim('stay')}
+          />
+        </BottomBar>
+      }
+    >
+      <FlatList
+        data={rows}
+        initialNumToRender={16}
+        windowSize={7}
+        contentContainerStyle={[layout.page, styles.list]}
+        renderItem={({ item: row }) => (
+          <TickRow
+            row={row}
+            tickedCount={row.itemIds.filter((id) => ticked.has(id)).length}
+            onTick={tick}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: SPACE.tight, paddingTop: SPACE.tight } });

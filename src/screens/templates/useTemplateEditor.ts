@@ -1,0 +1,70 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { SIZE_LIMITS } from '../../domain/sizeLimits';
+import { undoRemoval } from '../../domain/templates/removals';
+import { countItems, type Template } from '../../domain/templates/template';
+import type { TemplateEdit } from '../../domain/templates/templateEdits';
+import { formatNumber } from '../../domain/text/numbers';
+import type { StackParams } from '../../hooks/useStack';
+import { useOwnTemplates, useStartingTemplates, useTemplateShelf } from '../../hooks/useTemplates';
+import { t } from '../../i18n';
+import { useToast } from '../../providers/toasts';
+
+export interface TemplateEditor {
+  /** Undefined once it has been deleted. */
+  template: Template | undefined;
+  /** Saves at once. False when the edit was refused or changed nothing. */
+  edit(change: TemplateEdit): boolean;
+  /** Makes the removal and offers to take it back. */
+  remove(title: string, removal: TemplateEdit): void;
+}
+
+export function templateFullText(): string {
+  return t('templates.full', { most: formatNumber(SIZE_LIMITS.templateItems) });
+}
+
+/** The one way for a screen to change a template. A starting one is copied by its first change. */
+export function useTemplateEditor({
+  templateId,
+  startingId,
+}: StackParams['TemplateEditor']): TemplateEditor {
+  const shelf = useTemplateShelf();
+  const toast = useToast();
+  const starting = useStartingTemplates().find(({ id }) => id === startingId);
+  const own = useOwnTemplates().data?.find(({ id }) => id === templateId);
+
+  const edit = useCallback<TemplateEditor['edit']>(
+    (change) => {
+      const before = shelf.find(templateId) ?? starting;
+      if (!before) return false;
+      const after = change(before);
+      if (replaceEqualDeep(before, after) === before) return false;
+      if (countItems(after) > SIZE_LIMITS.templateItems) {
+        toast({ icon: 'alert-circle', title: t('templates.noRoom'), detail: templateFullText() });
+        return false;
+      }
+      const needsName = before.builtIn && after.name === before.name;
+      shelf.save({
+        ...after,
+        id: templateId,
+        name: needsName ? shelf.nameForCopy(before) : after.name,
+      });
+      if (before.builtIn) toast({ title: t('templates.copySaved') });
+      return true;
+    },
+    [shelf, toast, templateId, starting],
+  );
+
+  const remove: TemplateEditor['remove'] = (title, removal) => {
+    let undo: TemplateEdit;
+    const removed = edit((before) => {
+      const after = removal(before);
+      undo = undoRemoval(before, after);
+      return after;
+    });
+    const detail = own ? undefined : t('templates.copySaved');
+    if (removed) toast({ title, detail, undo: () => edit(undo) });
+  };
+
+  return { template: own ?? starting, edit, remove };
+}
