@@ -1,0 +1,48 @@
+import { damagePhotos } from '../support/damagePhotos';
+import { openSample } from '../support/sample';
+import { expect, test } from '../support/test';
+import { shoot } from './shoot';
+
+test('exports of a signed inspection', async ({ app }) => {
+  await openSample(app, 'signed');
+  await app.tap('Exports');
+  await app.receive('Share full report');
+  await app.receive(/^Summary/);
+  await shoot(app, 'exports');
+
+  await app.turnKnob('disk', 'slow');
+  await app.tap(/^Full-size photos/);
+  await expect(app.button(/^Full-size photos/)).toContainText(/[1-9]\d?%/);
+  await shoot(app, 'exports-busy');
+  await Promise.all([app.page.waitForEvent('download'), app.turnKnob('disk', 'sound')]);
+});
+
+test('exports with damaged photos, and in parts', async ({ app }) => {
+  await openSample(app, 'draft');
+  await app.openFromMenu('Export a draft');
+  await damagePhotos(app, { missing: 'view:odometer', altered: 'pin:dent' });
+  await app.tap(/^Full-size photos/);
+  await expect(app.dialog).toBeVisible();
+  await shoot(app, 'exports-damaged');
+  await app.tap('Cancel', app.dialog);
+
+  // Photos that claim to be far larger stand in for gigabytes of them.
+  await app.page.evaluate(() => {
+    const { files } = treadmark.storage.services;
+    const { size } = files;
+    files.size = (path) => size(path).then((bytes) => bytes && bytes * 2000);
+  });
+  await app.tap(/^Full-size photos/);
+  await expect(app.button(/^Part 2 of/)).toBeVisible();
+  await shoot(app, 'exports-parts');
+});
+
+test('exports of an empty draft', async ({ app }) => {
+  await app.start();
+  await app.openFromMenu('Export a draft');
+  await shoot(app, 'exports-empty');
+  await app.turnKnob('disk', 'full');
+  await app.tap('Share full report');
+  await expect(app.text('The file was not made')).toBeVisible();
+  await shoot(app, 'exports-failed');
+});
