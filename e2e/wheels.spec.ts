@@ -52,7 +52,9 @@ test('acceptance 6: DOT 2219 in June 2025 is week 22 of 2019, 72 months old', as
   await app.tap('Fix it');
   await expect(date).toBeVisible();
 
-  await app.field('Type Left front DOT date').fill('dot 7k4c-r2ht 0914');
+  await app.page.evaluate(() => navigator.clipboard.writeText('dot 7k4c-r2ht 0914\n'));
+  await app.tap('Paste');
+  await expect(app.group('Number pad')).toContainText('135 months old');
   await app.tap('Hide the number pad');
   await expect(app.text('7K4C R2HT 0914')).toBeVisible();
   await expect(flagsOf(app, 'Left front tire')).toHaveText([/Over age\s*11 years old/]);
@@ -73,6 +75,7 @@ test('five tires take at most 20 taps, and changing units changes no reading', a
   await chooseUnit(app, 'mm');
   await app.figure('Left front, center').click();
   await app.press('3.1');
+  await expect(app.figure('Left front, center')).toHaveAccessibleName(/3.1 mm$/);
   await chooseUnit(app, '32nds');
   await app.relaunch();
   await expect(wheel(app, 'Left front')).toContainText('4/32 · 3.1 mm · 4/32');

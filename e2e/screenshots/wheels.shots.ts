@@ -18,11 +18,13 @@ test('tires', async ({ app }) => {
   await app.enterFigure('Left front DOT date', '2219');
   await app.enterFigure('Left front DOT date', '5419');
   await shoot(app, 'tires-dot-refused');
+  await app.field('Type Left front DOT date').fill('DOT 7K4C R2HT 2219');
+  await shoot(app, 'tires-dot-whole');
   await app.photograph('Left front tire');
   await shoot(app, 'tires');
   await app.tap('Note on Left front tire');
-  await app.option(/^Major/).click();
   await shoot(app, 'tires-sheet');
+  await app.option(/^Major/).click();
   await app.tap('Done');
   await app.back();
   await app.sign();

@@ -18,6 +18,8 @@ interface Props {
   /** The saved figure, formatted; empty when blank. */
   figure: string;
   unit?: string;
+  /** The unit of the next figure, where the saved one may be in another. */
+  typingUnit?: string;
   prefix?: string;
   tone?: Tone;
   /** One of several that share a row equally. */
@@ -33,7 +35,8 @@ export function FigureBox({
   fieldId,
   label,
   figure,
-  unit = '',
+  unit: savedUnit = '',
+  typingUnit = savedUnit,
   prefix = '',
   tone,
   narrow,
@@ -44,6 +47,7 @@ export function FigureBox({
   const { locked } = useOpenInspection();
   const active = useStore(pad.state, (state) => state.fieldId === fieldId);
   const typed = useStore(pad.state, (state) => (state.fieldId === fieldId ? state.typed : null));
+  const unit = typed === null ? savedUnit : typingUnit;
   const shown = typed?.replace('-', '−') ?? figure;
   const { tint, ink } = tone && !active ? TONES[tone] : locked ? LOCKED : PLAIN;
   const restingEdge = locked ? tint : tone ? ink : 'outline';

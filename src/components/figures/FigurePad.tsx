@@ -65,7 +65,7 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
             <Text variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
               {field.label}
             </Text>
-            {'edit' in verdict && verdict.badge && <Badge {...verdict.badge} />}
+            {!refusal && 'edit' in verdict && verdict.badge && <Badge {...verdict.badge} />}
           </View>
           {!!note && (
             <Text
@@ -88,7 +88,11 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
         {field.grid ? (
           <GridKeys field={field} pages={field.grid} hasPrevious={hasPrevious} hasNext={!!next} />
         ) : (
-          <NumberKeys hasPrevious={hasPrevious} nextLabel={next?.shortLabel ?? next?.label} />
+          <NumberKeys
+            isCode={field.isCode}
+            hasPrevious={hasPrevious}
+            nextLabel={next?.shortLabel ?? next?.label}
+          />
         )}
       </KeyBed>
       {question && (

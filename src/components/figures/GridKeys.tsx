@@ -6,7 +6,7 @@ import { toneColors } from '../../theme/tones';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import type { FigureField } from './figureField';
-import { Key, useKeyHeight } from './Key';
+import { Key, useKeyHeight, WordKey } from './Key';
 import { usePad } from './padController';
 
 interface Props {
@@ -74,12 +74,7 @@ export function GridKeys({ field, pages, hasPrevious, hasNext }: Props): ReactNo
       </View>
       <View style={styles.actions}>
         <View style={row}>
-          <Key label={t('figures.clear')} ground="quietKey" onPress={() => pad.clear()}>
-            <Icon name="backspace-outline" size={20} />
-            <Text variant="metaStrong" {...FITTED}>
-              {t('figures.clear')}
-            </Text>
-          </Key>
+          <WordKey icon="eraser" label={t('figures.clear')} onPress={() => pad.clear()} />
         </View>
         <View style={row}>
           <Key

@@ -5,6 +5,8 @@ import { useColors } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
 import { layout, RADIUS, TARGET } from '../../theme/layout';
 import { buzz } from '../haptics';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
 interface Props {
@@ -44,6 +46,22 @@ export function Key({
     >
       {children}
     </Touch>
+  );
+}
+
+/** A key that does something other than type. Its word has little room to grow. */
+export function WordKey({
+  icon,
+  label,
+  onPress,
+}: { icon: IconName } & Pick<Props, 'label' | 'onPress'>): ReactNode {
+  return (
+    <Key label={label} ground="quietKey" onPress={onPress}>
+      <Icon name={icon} size={20} />
+      <Text variant="metaStrong" maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+    </Key>
   );
 }
 

@@ -1,40 +1,60 @@
+import { getStringAsync } from 'expo-clipboard';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Key, useKeyHeight } from './Key';
+import { Key, useKeyHeight, WordKey } from './Key';
 import { usePad } from './padController';
 
 interface Props {
+  isCode?: boolean;
   hasPrevious: boolean;
   /** The field that Next leads to; at the last one it only saves. */
   nextLabel: string | undefined;
 }
 
-const ROWS = ['123', '456', '789', '.0±'];
+const ROWS = ['123', '456', '789'];
 const GAP = 6;
 
-export const NumberKeys = memo(function NumberKeys({ hasPrevious, nextLabel }: Props): ReactNode {
+export const NumberKeys = memo(function NumberKeys({
+  isCode,
+  hasPrevious,
+  nextLabel,
+}: Props): ReactNode {
   const pad = usePad();
   const spoken: Record<string, string> = { '.': t('figures.decimal'), '±': t('figures.minus') };
   const row = [styles.row, { minHeight: useKeyHeight() }];
+  const typingKey = (key: string): ReactNode => (
+    <Key
+      key={key}
+      label={spoken[key] ?? key}
+      onPress={() => (key === '±' ? pad.flipSign() : pad.append(key))}
+    >
+      <Text variant="figure">{key === '±' ? '+/−' : key}</Text>
+    </Key>
+  );
   return (
     <View style={styles.keys}>
       <View style={styles.digits}>
         {ROWS.map((keys) => (
           <View key={keys} style={row}>
-            {[...keys].map((key) => (
-              <Key
-                key={key}
-                label={spoken[key] ?? key}
-                onPress={() => (key === '±' ? pad.flipSign() : pad.append(key))}
-              >
-                <Text variant="figure">{key === '±' ? '+/−' : key}</Text>
-              </Key>
-            ))}
+            {[...keys].map(typingKey)}
           </View>
         ))}
+        {isCode ? (
+          <View style={row}>
+            <WordKey
+              icon="content-paste"
+              label={t('figures.paste')}
+              onPress={async () => pad.paste(await getStringAsync().catch(() => ''))}
+            />
+            {typingKey('0')}
+            <WordKey icon="eraser" label={t('figures.clear')} onPress={() => pad.clear()} />
+          </View>
+        ) : (
+          <View style={row}>{[...'.0±'].map(typingKey)}</View>
+        )}
       </View>
       <View style={styles.actions}>
         <View style={row}>

@@ -26,6 +26,8 @@ export interface FigureField {
   run?: string;
   /** Pages of whole values that take the place of the number keys: one tap saves and moves on. */
   grid?: number[][];
+  /** A code has no point or sign, so those keys become Paste and Clear. */
+  isCode?: boolean;
   /** The saved figure as it would be typed; empty when blank. */
   text: string;
   /** Empty text clears the figure. */

@@ -58,6 +58,12 @@ export class PadController {
     if (key !== '.' || !/[.,]/.test(typed)) this.type(typed + key);
   }
 
+  /** An empty clipboard must not blank the figure. */
+  paste(text: string): void {
+    if (text.trim() === '') this.state.setState({ refusal: t('figures.nothingToPaste') });
+    else this.type(text.trim());
+  }
+
   backspace(): void {
     this.type(this.shownText().slice(0, -1));
   }

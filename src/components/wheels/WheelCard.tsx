@@ -25,8 +25,9 @@ export function WheelCard({ walk: { open, showSheet }, caption, children }: Prop
   const pad = usePad();
   const { locked } = useOpenInspection();
   const openSheet = (): boolean => pad.leave(() => showSheet(open.subject));
-  // The card's flags already say what the finding's detail would.
-  const finding = open.finding && { ...open.finding, detail: '' };
+  // The flags above already say what the detail would, so the strip shows the note or asks for one.
+  const keepsDetail = locked && open.note === '';
+  const finding = open.finding && !keepsDetail ? { ...open.finding, detail: '' } : open.finding;
   return (
     <Card role="group" aria-label={open.title}>
       <View style={layout.row}>

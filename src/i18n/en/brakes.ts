@@ -21,10 +21,10 @@ export const brakes = {
   notRated: 'Not rated',
   rotorCleared: 'Rotor rating cleared',
   quickNotes: {
-    uneven: 'Inner and outer pads worn unevenly',
-    outerOnly: 'Only the outer pad could be seen',
-    heat: 'Heat spots on the rotor',
-    rust: 'Rust on the braking surface',
-    leak: 'Fluid on the caliper',
+    uneven: 'Uneven pad wear',
+    outerOnly: 'Inner pad not seen',
+    heat: 'Heat spots',
+    rust: 'Rusty rotor face',
+    leak: 'Leaking fluid',
   },
 };

@@ -6,6 +6,8 @@ export const figures = {
   next: 'Next',
   last: 'Save and close',
   previous: 'Previous',
+  paste: 'Paste',
+  nothingToPaste: 'Nothing was pasted. Copy the text first, and allow pasting if asked.',
   clear: 'Clear',
   values: '{{first}} to {{last}}',
   backspace: 'Backspace',

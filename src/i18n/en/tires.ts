@@ -8,7 +8,7 @@ export const tires = {
   limit: 'Limit {{threshold}}',
   point: '{{name}}, {{point}}',
   low: 'Low',
-  pointHint: { '32nds': 'Tap the depth in 32nds of an inch', mm: 'Depth in millimetres' },
+  pointHint: { '32nds': 'Tap the depth in 32nds of an inch', mm: 'Depth in mm' },
   previousTire: '{{name}}: {{flags}}',
   treadRange: {
     '32nds': 'Tread is a whole number of 32nds, from 0 to {{most}}.',
@@ -54,11 +54,12 @@ export const tires = {
     removed: 'Inner rear tires removed',
   },
   quickNotes: {
-    cracks: 'Sidewall cracking',
-    bulge: 'Bulge or cut in the sidewall',
-    cupping: 'Cupped or feathered tread',
+    cracks: 'Sidewall cracks',
+    bulge: 'Sidewall bulge',
+    cupping: 'Cupped tread',
     repair: 'Plugged puncture',
-    mismatch: 'Does not match the other tires',
+    mismatch: 'Mismatched tire',
+    cords: 'Cords showing',
   },
   /** Shared with Brakes. */
   wheel: { next: 'Next: {{name}}', note: 'Note on {{title}}', noFlags: 'No flags' },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FigureBox } from '../../components/figures/FigureBox';
 import { usePad } from '../../components/figures/padController';
 import { type Choice, ChoiceRow } from '../../components/ui/ChoiceRow';
@@ -10,7 +10,7 @@ import { ROTOR_NAMES, ROTOR_STATES, type RotorState } from '../../domain/brakes/
 import type { ReportBrake } from '../../domain/brakes/reportBrakes';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
-import { layout } from '../../theme/layout';
+import { layout, SPACE } from '../../theme/layout';
 import { rotorLabel } from './brakeWords';
 import { padField } from './padField';
 import { RotorDrawing } from './RotorDrawing';
@@ -19,16 +19,22 @@ type PadChoice = number | 'notVisible';
 
 const PAD_PRESETS = [10, 25, 50, 75, 100];
 
-const ROTOR_CHOICES = ROTOR_STATES.map((value): Choice<RotorState> => ({
-  value,
-  label: ROTOR_NAMES[value],
-  icon: (ink) => <RotorDrawing state={value} ink={ink} size={36} />,
-}));
+/** From this width up, "Light wear" fits on one line and the five drawings line up. */
+const WIDTH_FOR_ONE_LINE = 360;
+
+function rotorChoices(oneLine: boolean): Choice<RotorState>[] {
+  return ROTOR_STATES.map((value) => ({
+    value,
+    label: oneLine ? ROTOR_NAMES[value].replace(' ', '\u00a0') : ROTOR_NAMES[value],
+    icon: (ink) => <RotorDrawing state={value} ink={ink} size={36} style={styles.rotor} />,
+  }));
+}
 
 export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
   const numberPad = usePad();
   const edit = useEdit();
   const editWithUndo = useUndoableEdit();
+  const { width, fontScale } = useWindowDimensions();
   const { corner, padPct, padNotVisible, rotor } = brake;
   const { id, label, text } = padField(brake);
   const preset = PAD_PRESETS.find((value) => value === padPct) ?? null;
@@ -72,7 +78,7 @@ export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
       <Heading flush title={rotorLabel(brake)} />
       <ChoiceRow
         label={rotorLabel(brake)}
-        choices={ROTOR_CHOICES}
+        choices={rotorChoices(width / fontScale >= WIDTH_FOR_ONE_LINE)}
         chosen={rotor}
         onChoose={(state) => numberPad.leave(() => chooseRotor(state))}
       />
@@ -80,4 +86,7 @@ export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { maxWidth: '55%' } });
+const styles = StyleSheet.create({
+  figure: { maxWidth: '55%' },
+  rotor: { marginVertical: SPACE.tight },
+});

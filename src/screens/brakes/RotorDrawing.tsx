@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { RotorState } from '../../domain/brakes/brakeEntry';
 import { useColors } from '../../providers/theme';
@@ -9,6 +9,7 @@ interface Props {
   state: RotorState;
   ink: ColorName;
   size: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 const WEAR: Record<RotorState, ReactNode> = {
@@ -25,9 +26,9 @@ const WEAR: Record<RotorState, ReactNode> = {
 };
 
 /** The face of a rotor in one state of wear. Decorative: its name stands beside it. */
-export function RotorDrawing({ state, ink, size }: Props): ReactNode {
+export function RotorDrawing({ state, ink, size, style }: Props): ReactNode {
   return (
-    <View aria-hidden>
+    <View aria-hidden style={style}>
       <Svg width={size} height={size} viewBox="-18 -18 36 36">
         <G fill="none" stroke={useColors()[ink]} strokeWidth={1.75} strokeLinejoin="round">
           <Circle r={15.5} />

@@ -41,6 +41,7 @@ function TreadPoints({ tire, unit }: { tire: ReportTire; unit: TreadUnit }): Rea
               label={label}
               figure={point.depth ? treadFigure(point.depth) : ''}
               unit={t(`tires.unitAfterFigure.${point.depth?.unit ?? unit}`)}
+              typingUnit={t(`tires.unitAfterFigure.${unit}`)}
               tone={point.low ? 'fail' : undefined}
             />
           );

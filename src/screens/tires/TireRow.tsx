@@ -21,7 +21,7 @@ interface Props {
   onOpen: (subject: Subject) => void;
 }
 
-/** Any narrower, and the words need the drawing's room. */
+/** Any narrower, or with a unit on each reading, and the words need the drawing's room. */
 const WIDTH_FOR_DRAWING = 360;
 
 export const TireRow = memo(function TireRow({ tire, threshold, open, onOpen }: Props): ReactNode {
@@ -70,7 +70,7 @@ export const TireRow = memo(function TireRow({ tire, threshold, open, onOpen }: 
               </Text>
             )}
           </View>
-          {width / fontScale >= WIDTH_FOR_DRAWING && (
+          {unit !== '' && width / fontScale >= WIDTH_FOR_DRAWING && (
             <TreadSection small tire={tire} threshold={threshold} />
           )}
         </>

@@ -16,8 +16,9 @@ interface Props {
   small?: boolean;
 }
 
-const LARGE = { width: 342, height: 80 };
+const LARGE = { width: 342, height: 68 };
 const SMALL = { width: 56, height: 26 };
+const LEGEND_WIDTH = 21;
 
 /** The tire in cross-section. Decorative: the figures beside it say the same. */
 export function TreadSection({ tire, threshold, small }: Props): ReactNode {
@@ -25,6 +26,11 @@ export function TreadSection({ tire, threshold, small }: Props): ReactNode {
   const size = small ? SMALL : LARGE;
   const { blocks, casing, limitY } = treadProfile(tire.points, threshold, size);
   const limit = { x1: 0, x2: size.width, y1: limitY, y2: limitY };
+  const dashes = {
+    stroke: colors.text,
+    strokeWidth: small ? 1 : 1.5,
+    strokeDasharray: small ? '2 2' : '5 3',
+  };
   const paints = {
     ok: { fill: colors.muted },
     low: { fill: colors.fail },
@@ -32,6 +38,14 @@ export function TreadSection({ tire, threshold, small }: Props): ReactNode {
   };
   return (
     <View aria-hidden style={small && SMALL}>
+      {!small && (
+        <View style={styles.legend}>
+          <Svg width={LEGEND_WIDTH} height={2}>
+            <Line x1={0} x2={LEGEND_WIDTH} y1={1} y2={1} {...dashes} />
+          </Svg>
+          <Text variant="metaStrong">{t('tires.limit', { threshold: treadText(threshold) })}</Text>
+        </View>
+      )}
       <Svg
         width="100%"
         height={size.height}
@@ -43,29 +57,12 @@ export function TreadSection({ tire, threshold, small }: Props): ReactNode {
         ))}
         <Rect {...casing} fill={colors.text} />
         <Line {...limit} stroke={colors.surface} strokeWidth={small ? 1 : 3} />
-        <Line
-          {...limit}
-          stroke={colors.text}
-          strokeWidth={small ? 1 : 1.5}
-          strokeDasharray={small ? '2 2' : '5 3'}
-        />
+        <Line {...limit} {...dashes} />
       </Svg>
-      {!small && (
-        <View
-          style={[
-            styles.limit,
-            { bottom: size.height - limitY + 3, backgroundColor: colors.surface },
-          ]}
-        >
-          <Text variant="metaStrong" maxFontSizeMultiplier={1.4}>
-            {t('tires.limit', { threshold: treadText(threshold) })}
-          </Text>
-        </View>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  limit: { position: 'absolute', left: '3%', paddingHorizontal: SPACE.tight, borderRadius: 5 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: SPACE.tight },
 });

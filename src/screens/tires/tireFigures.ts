@@ -114,6 +114,7 @@ export function tireFigures(report: TiresOfReport): FigureField[] {
       shortLabel: tire.name,
       hint: t('tires.dot.hint'),
       run: 'dot',
+      isCode: true,
       text: tire.dot,
       judge: (text) => judgeDot(tire, text, wallClock(report.createdAt).toDate()),
     },
