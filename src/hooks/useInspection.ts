@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { replaceEqualDeep, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type Inspection, reportOf } from '../domain/inspection/inspection';
 import type { Report } from '../domain/report/report';
 import { requiredContext } from '../providers/requiredContext';
@@ -31,11 +31,13 @@ export function useCachedInspection<Selected>(
     queryKey: inspectionKey(id),
     // Only storage writes this key: the result of a fetch could land on top of a newer edit.
     queryFn: skipToken,
-    select: (inspection: Inspection | null) => inspection && select(inspection),
+    select: (inspection: Inspection | null) => [inspection && select(inspection)],
+    // Only the selection, in its array, is compared: an edit already shares what it left alone.
+    structuralSharing: (old, next) => (Array.isArray(next) ? replaceEqualDeep(old, next) : next),
     // Screens under the top one catch up when they return, so a tap never pays for them.
     subscribed: useIsFocused(),
   });
-  return data ?? null;
+  return data?.[0] ?? null;
 }
 
 /** Parts of the result that did not change keep their identity, so memoised rows stay put. */

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -10,47 +10,61 @@ interface Tab<Value> {
   label: string;
   icon?: IconName;
   count?: string;
-  onLayout?: ViewProps['onLayout'];
 }
 
-interface Props<Value> {
+interface TabEvents<Value> {
+  onChoose(value: Value): void;
+  /** Tells where each tab starts, for a strip that scrolls. */
+  onPlaced?(value: Value, left: number): void;
+}
+
+const HeaderTab = memo(function HeaderTab({
+  value,
+  label,
+  icon,
+  count,
+  selected,
+  onChoose,
+  onPlaced,
+}: Tab<string> & TabEvents<string> & { selected: boolean }): ReactNode {
+  const ink = selected ? 'onHeaderChosen' : 'onHeader';
+  return (
+    <Touch
+      role="tab"
+      aria-selected={selected}
+      ground={selected ? 'headerChosen' : 'headerChip'}
+      style={[layout.centered, styles.tab]}
+      onLayout={onPlaced && ((event) => onPlaced(value, event.nativeEvent.layout.x))}
+      onPress={() => onChoose(value)}
+    >
+      {icon && <Icon name={icon} size={20} color={ink} />}
+      <Text variant="bodyStrong" color={ink} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {!!count && (
+        <Text variant="metaStrong" color={ink} tabular>
+          {count}
+        </Text>
+      )}
+    </Touch>
+  );
+});
+
+interface Props<Value> extends TabEvents<Value> {
   tabs: Tab<Value>[];
   chosen: Value;
-  onChoose: (value: Value) => void;
 }
 
 export function HeaderTabs<Value extends string>({
   tabs,
   chosen,
-  onChoose,
+  ...events
 }: Props<Value>): ReactNode {
   return (
     <View role="tablist" style={styles.tabs}>
-      {tabs.map(({ value, label, icon, count, onLayout }) => {
-        const selected = value === chosen;
-        const ink = selected ? 'onHeaderChosen' : 'onHeader';
-        return (
-          <Touch
-            key={value}
-            role="tab"
-            aria-selected={selected}
-            ground={selected ? 'headerChosen' : 'headerChip'}
-            style={[layout.centered, styles.tab]}
-            onLayout={onLayout}
-            onPress={() => onChoose(value)}
-          >
-            {icon && <Icon name={icon} size={20} color={ink} />}
-            <Text variant="bodyStrong" color={ink} numberOfLines={1} style={styles.label}>
-              {label}
-            </Text>
-            {!!count && (
-              <Text variant="metaStrong" color={ink} tabular>
-                {count}
-              </Text>
-            )}
-          </Touch>
-        );
-      })}
+      {tabs.map((tab) => (
+        <HeaderTab key={tab.value} {...tab} {...events} selected={tab.value === chosen} />
+      ))}
     </View>
   );
 }

@@ -34,6 +34,8 @@ interface Props {
 }
 
 const ROW_DRAWING_MS = 60;
+/** Spread, because FlatList's TypeScript types leave this prop out. */
+const REDRAW_CHANGED_ROWS_ONLY = { strictMode: true };
 
 function keyOf(item: ReportItem): string {
   return item.subject;
@@ -70,6 +72,7 @@ export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
       {(scrollProps) => (
         <FlatList
           {...scrollProps}
+          {...REDRAW_CHANGED_ROWS_ONLY}
           ref={list}
           data={section.items}
           keyExtractor={keyOf}

@@ -26,8 +26,10 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
     (subject?: Subject) => navigation.setParams({ sheet: subject }),
     [navigation],
   );
-  const showSection = (id: string): void =>
-    navigation.setParams({ sectionId: id, focus: undefined });
+  const showSection = useCallback(
+    (id: string) => navigation.setParams({ sectionId: id, focus: undefined }),
+    [navigation],
+  );
   if (!section) throw new Error(`This inspection has no section ${sectionId}.`);
 
   const { items } = section;

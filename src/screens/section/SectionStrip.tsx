@@ -27,12 +27,22 @@ export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
       count: total === 0 ? t('findings.outcome.na') : `${inspected}/${total}`,
     })),
   );
+  const choose = useCallback((id: string) => pad.leave(() => onChoose(id)), [pad, onChoose]);
+
   const scroller = useRef<ScrollView>(null);
   const lefts = useRef(new Map<string, number>());
   const showChosen = useCallback(() => {
     const x = Math.max(0, (lefts.current.get(sectionId) ?? 0) - LEAD_IN);
     scroller.current?.scrollTo({ x, animated: false });
   }, [sectionId]);
+  const notePlace = useCallback(
+    (id: string, left: number) => {
+      const firstTime = !lefts.current.has(id);
+      lefts.current.set(id, left);
+      if (firstTime) showChosen();
+    },
+    [showChosen],
+  );
   useEffect(showChosen, [showChosen]);
 
   return (
@@ -44,18 +54,7 @@ export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         style={styles.tabs}
       >
-        <HeaderTabs
-          chosen={sectionId}
-          onChoose={(chosen) => pad.leave(() => onChoose(chosen))}
-          tabs={tabs.map((tab) => ({
-            ...tab,
-            onLayout({ nativeEvent }) {
-              const firstLayout = !lefts.current.has(tab.value);
-              lefts.current.set(tab.value, nativeEvent.layout.x);
-              if (firstLayout && tab.value === sectionId) showChosen();
-            },
-          }))}
-        />
+        <HeaderTabs tabs={tabs} chosen={sectionId} onChoose={choose} onPlaced={notePlace} />
       </ScrollView>
       <IconButton
         icon="magnify"
