@@ -1,6 +1,9 @@
 import type { TextRecognition } from '../../src/services/textRecognition';
+import { knob } from './knobs';
 
-// UNBUILT
+export const plateText = knob<string>('plateText', 'VIN 2HGFC2F61KH541938');
+
+/** ML Kit has no browser build, so every picture reads as the panel's text. */
 export function browserTextRecognition(): TextRecognition {
-  return {};
+  return { read: async () => plateText.get() };
 }

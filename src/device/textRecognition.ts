@@ -1,6 +1,15 @@
+import Recognizer from '@react-native-ml-kit/text-recognition';
+import { File } from 'expo-file-system';
 import type { TextRecognition } from '../services/textRecognition';
 
-// UNBUILT
 export function phoneTextRecognition(): TextRecognition {
-  return {};
+  return {
+    async read(uri) {
+      try {
+        return (await Recognizer.recognize(uri)).text;
+      } finally {
+        new File(uri).delete();
+      }
+    },
+  };
 }

@@ -1,3 +1,4 @@
+import type { JobChange } from '../lookups/jobs';
 import type { Addendum } from '../lookups/lookupEntries';
 import type { Photo } from '../photos/photo';
 import type { Draft } from './draft';
@@ -8,7 +9,8 @@ import type { FindingSubject } from './subject';
 export type Change =
   | { kind: 'entry'; key: EntryKey; entry: Entry | null }
   | { kind: 'photo'; photo: Photo }
-  | { kind: 'addendum'; addendum: Addendum };
+  | { kind: 'addendum'; addendum: Addendum }
+  | JobChange;
 
 /** Works out its changes from the draft as it is at that moment, never from a stale copy. */
 export type Edit = (draft: Draft) => Change[];

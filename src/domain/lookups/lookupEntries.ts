@@ -18,7 +18,7 @@ export const decodeSchema = lookupSchema.extend({
   yearInDoubt: z.boolean().default(false),
 });
 export type Decode = z.infer<typeof decodeSchema>;
-export type DecodeAnswer = Pick<Decode, 'fields' | 'series' | 'yearInDoubt'>;
+export type DecodeAnswer = Pick<Decode, 'source' | 'fields' | 'series' | 'yearInDoubt'>;
 
 /** The texts are the source's own, spacing included. */
 export const campaignSchema = z.object({
@@ -44,7 +44,7 @@ export const recallsSchema = lookupSchema.extend({
   similar: z.array(campaignSchema).default([]),
 });
 export type Recalls = z.infer<typeof recallsSchema>;
-export type RecallsAnswer = Pick<Recalls, 'searched' | 'campaigns' | 'similar'>;
+export type RecallsAnswer = Pick<Recalls, 'source' | 'searched' | 'campaigns' | 'similar'>;
 
 /** Lookups that moved on after signing, kept outside the signed record. */
 export const addendumSchema = z.object({ decode: decodeSchema, recalls: recallsSchema }).partial();

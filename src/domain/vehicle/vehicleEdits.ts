@@ -1,10 +1,23 @@
-import { type Edit, patchEntry, putEntry } from '../inspection/edits';
+import { applyChanges, type Edit, patchEntry, putEntry } from '../inspection/edits';
+import { entryOrBlank } from '../inspection/entries';
+import { afterNewVin, afterTyping } from '../lookups/lookupChanges';
 import type { Identity, VehicleField } from './vehicleEntries';
 
 export function identifyVehicle(identity: Identity): Edit {
-  return putEntry('identity', identity);
+  return (draft) => {
+    const { vin, nonStandard } = entryOrBlank(draft.entries, 'identity');
+    const changes = putEntry('identity', identity)(draft);
+    if (vin === identity.vin && nonStandard === identity.nonStandard) return changes;
+    return [...changes, ...afterNewVin(applyChanges(draft, changes))];
+  };
 }
 
+/** Empty text brings back the fetched value. */
 export function overrideField(field: VehicleField, text: string): Edit {
-  return patchEntry('details', ({ overrides }) => ({ overrides: { ...overrides, [field]: text } }));
+  return (draft) => {
+    const changes = patchEntry('details', ({ overrides }) => ({
+      overrides: { ...overrides, [field]: text },
+    }))(draft);
+    return [...changes, ...afterTyping(draft, changes)];
+  };
 }

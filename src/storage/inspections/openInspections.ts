@@ -1,5 +1,6 @@
 import { applyChanges, type Change, type Edit } from '../../domain/inspection/edits';
 import type { Inspection } from '../../domain/inspection/inspection';
+import type { JobChange } from '../../domain/lookups/jobs';
 import type { Database } from '../database';
 import { createTurns } from '../turns';
 import type { WriteQueue } from '../writeQueue';
@@ -14,11 +15,14 @@ export interface InspectionCache {
   set(id: string, inspection: Inspection | null): unknown;
 }
 
+type JobListener = (inspectionId: string, change: JobChange) => void;
+
 /** An inspection is read once. After that, every change patches cache and database together. */
 export class OpenInspections {
   /** Signing, deleting, backing up and results that arrive late take turns here. */
   readonly inTurn = createTurns();
   private readonly frozen = new Set<string>();
+  private readonly jobListeners = new Set<JobListener>();
 
   constructor(
     private readonly database: Database,
@@ -71,15 +75,25 @@ export class OpenInspections {
     });
   }
 
+  /** Tells of each lookup job as it is queued, put off or ended. Returns the way to stop. */
+  onJobChange(listener: JobListener): () => void {
+    this.jobListeners.add(listener);
+    return () => this.jobListeners.delete(listener);
+  }
+
   private commit(before: Inspection, changes: Change[]): void {
-    // A signed inspection takes only an addendum, and a draft never has one.
+    // Lookup jobs aside, a signed inspection takes only an addendum, and a draft never has one.
     const signed = before.status === 'signed';
-    const allowed = changes.filter((change) => (change.kind === 'addendum') === signed);
+    const allowed = changes.filter(
+      ({ kind }) => kind === 'job' || (kind === 'addendum') === signed,
+    );
     if (allowed.length === 0) return;
 
     const { id } = before;
-    const addendum = allowed.findLast((change) => change.kind === 'addendum')?.addendum ?? {};
-    const after = signed ? { ...before, addendum } : applyChanges(before, allowed);
+    const addendum = allowed.findLast((change) => change.kind === 'addendum')?.addendum;
+    const after = signed
+      ? { ...before, addendum: addendum ?? before.addendum }
+      : applyChanges(before, allowed);
     for (const change of allowed) {
       const [row, write] = writeChange(id, change);
       this.queue.put(`${id}/${row}`, write);
@@ -88,5 +102,8 @@ export class OpenInspections {
       this.queue.put(`${id}/search`, writeSearchText(after));
     }
     this.cache.set(id, after);
+    for (const change of allowed) {
+      if (change.kind === 'job') this.jobListeners.forEach((listener) => listener(id, change));
+    }
   }
 }

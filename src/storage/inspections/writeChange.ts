@@ -2,6 +2,7 @@ import type { Change } from '../../domain/inspection/edits';
 import type { Entry, EntryKey } from '../../domain/inspection/entries';
 import type { Addendum } from '../../domain/lookups/lookupEntries';
 import type { Photo } from '../../domain/photos/photo';
+import { writeLookupJob } from '../lookupJobs';
 import type { Write } from '../writeQueue';
 
 function writeEntry(inspectionId: string, key: EntryKey, entry: Entry | null): Write {
@@ -45,5 +46,7 @@ export function writeChange(inspectionId: string, change: Change): [row: string,
       return [`photo:${change.photo.id}`, writePhoto(inspectionId, change.photo)];
     case 'addendum':
       return ['addendum', writeAddendum(inspectionId, change.addendum)];
+    case 'job':
+      return [`job:${change.type}`, writeLookupJob(inspectionId, change)];
   }
 }

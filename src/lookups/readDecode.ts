@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import type { DecodeAnswer } from '../domain/lookups/lookupEntries';
+import { readableMake } from '../domain/lookups/makes';
+
+const valueSchema = z
+  .string()
+  .catch('')
+  .transform((value) => value.trim().replace(/^Not Applicable$/, ''));
+const rowSchema = z.object({ Make: z.string().pipe(valueSchema) }).catchall(valueSchema);
+const replySchema = z.object({ Results: z.tuple([rowSchema], z.unknown()) });
+type Row = Partial<Record<string, string>>;
+
+const LAYOUTS: [RegExp, string][] = [
+  [/^V-Shaped/i, 'V'],
+  [/^W.Shaped/i, 'W'],
+  [/^In-Line/i, 'inline-'],
+  [/^Horizontally/i, 'flat-'],
+];
+
+function joined(separator: string, ...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+function displacement(row: Row): string {
+  const [cc, litres] = [Number(row.DisplacementCC), Number(row.DisplacementL)];
+  if (row.VehicleType === 'MOTORCYCLE' && cc > 0) return `${Math.round(cc)} cc`;
+  return litres > 0 ? `${litres.toFixed(1)} L` : '';
+}
+
+function cylinders({ EngineCylinders: count, EngineConfiguration: shape = '' }: Row): string {
+  if (!count) return '';
+  const prefix = LAYOUTS.find(([pattern]) => pattern.test(shape))?.[1];
+  return prefix ? prefix + count : `${count}-cylinder`;
+}
+
+/** Such as "3.5 L V6 turbo gasoline, 375 hp (GTDI)". EngineModel alone is a code, and often blank. */
+function describeEngine(row: Row): string {
+  const level = row.ElectrificationLevel ?? '';
+  const kind = joined(
+    ' ',
+    displacement(row),
+    cylinders(row),
+    row.Turbo === 'Yes' && 'turbo',
+    row.FuelTypePrimary?.replace(/\b[A-Z](?=[a-z])/g, (initial) => initial.toLowerCase()),
+    level.includes('PHEV') ? 'plug-in hybrid' : level.includes('HEV') && 'hybrid',
+  );
+  const power = Number(row.EngineHP);
+  const described = joined(
+    ', ',
+    kind.replace(/^./, (first) => first.toUpperCase()),
+    row.EVDriveUnit?.toLowerCase(),
+    power > 0 && `${Math.round(power)} hp`,
+  );
+  const code = row.EngineModel ?? '';
+  return described && code ? `${described} (${code})` : described || code;
+}
+
+/** Keeps whatever was decoded, whatever the error code. Throws if this is no decode reply. */
+export function readDecode(body: unknown): Omit<DecodeAnswer, 'source'> {
+  const [row] = replySchema.parse(body).Results;
+  if (!row.Make) return { fields: {}, series: '', yearInDoubt: false };
+  const fields = {
+    year: row.ModelYear,
+    make: readableMake(row.Make),
+    model: row.Model,
+    body: row.BodyClass,
+    engine: describeEngine(row),
+  };
+  return {
+    fields: Object.fromEntries(Object.entries(fields).filter(([, value]) => value)),
+    series: row.Series ?? '',
+    yearInDoubt: /model year.*may be incorrect/i.test(row.AdditionalErrorText ?? ''),
+  };
+}
