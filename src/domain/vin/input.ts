@@ -4,14 +4,16 @@ import { oddness } from './oddness';
 export const NON_STANDARD_MAX_LENGTH = 25;
 const LONGEST_LABEL = 10_000;
 
-/** Upper-cases, maps I, O and Q to the digits they stand for, and drops everything else. */
-export function toVinCharacters(text: string): string {
+export function lettersAndDigits(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/[^a-z0-9]/gi, '')
-    .toUpperCase()
-    .replaceAll('I', '1')
-    .replace(/[OQ]/g, '0');
+    .toUpperCase();
+}
+
+/** Upper-cases, maps I, O and Q to the digits they stand for, and drops everything else. */
+export function toVinCharacters(text: string): string {
+  return lettersAndDigits(text).replaceAll('I', '1').replace(/[OQ]/g, '0');
 }
 
 export function cleanNonStandard(text: string): string {
@@ -55,4 +57,12 @@ export function extractVin(scannedText: string): string | null {
     .filter((vin) => oddness(vin) === 0);
   const standingAlone = [...whole, ...readings(tokens.join(''))].filter((vin) => oddness(vin) <= 8);
   return [...standingAlone, ...joined].find(hasValidCheckDigit) ?? standingAlone[0] ?? null;
+}
+
+/** The VIN that `extractVin` finds, with any I, O or Q still the letter that it was. */
+export function extractAsWritten(scannedText: string): string | null {
+  const vin = extractVin(scannedText);
+  const written = lettersAndDigits(scannedText.slice(0, LONGEST_LABEL));
+  const start = vin ? toVinCharacters(written).indexOf(vin) : -1;
+  return start < 0 ? vin : written.slice(start, start + VIN_LENGTH);
 }

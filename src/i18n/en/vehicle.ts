@@ -16,6 +16,7 @@ export const vehicle = {
   changeVin: 'Change VIN',
   unverified: 'Non-standard, unverified',
   waiting: 'Waiting',
+  vinSays: 'From the VIN: {{facts}}',
   origins: {
     edited: 'edited',
     fetched: 'fetched',
@@ -25,7 +26,7 @@ export const vehicle = {
   },
   reset: 'Reset to {{value}}',
   yearFormat: 'Type the year as four digits, such as 2019.',
-  typeToSearch: 'Type it to search for recalls.',
+  typeToSearch: 'Retype it to search for recalls.',
   lookup: {
     again: 'Fetch again',
     now: 'Try now',

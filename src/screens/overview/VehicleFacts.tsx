@@ -1,45 +1,64 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OriginBadge } from '../../components/lookups/OriginBadge';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
+import { dotted } from '../../domain/text/phrases';
+import { yearText } from '../../domain/vin/decode';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
+import { useLookups } from '../../hooks/useLookups';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 
+const SHOWN_FIELDS = ['make', 'model', 'engine'] as const;
+
 export function VehicleFacts(): ReactNode {
   const navigation = useStack();
   const { inspectionId } = useOpenInspection();
-  const { fields, fromVin } = useReport((report) => report.vehicle);
-  const facts = [
-    { label: t('vehicle.fields.year'), value: fields.year.value },
-    { label: t('vehicle.maker'), value: fields.make.value },
-    { label: t('vehicle.region'), value: fromVin.region },
-  ];
+  const { fromVin, nonStandard } = useReport((report) => report.vehicle);
+  const { fields } = useLookups();
+  const facts = dotted(yearText(fromVin), fromVin.maker, fromVin.region) || t('vehicle.unknown');
   return (
     <Touch
       accessibilityHint={t('vehicle.details')}
-      style={layout.row}
+      style={layout.stack}
       onPress={() => navigation.navigate('VehicleDetails', { inspectionId })}
     >
-      <View style={styles.facts}>
-        {facts.map(({ label, value }) => (
-          <View key={label} style={layout.shrink}>
-            <Text variant="meta" color="muted">
-              {label}
-            </Text>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {value || t('vehicle.unknown')}
-            </Text>
-          </View>
-        ))}
+      <View style={styles.fields}>
+        {SHOWN_FIELDS.map((field) => {
+          const { value, origin } = fields[field];
+          return (
+            <View key={field} style={styles.field}>
+              <Text variant="meta" color="muted">
+                {t(`vehicle.fields.${field}`)}
+              </Text>
+              <Text
+                variant="bodyStrong"
+                color={value ? 'text' : 'muted'}
+                numberOfLines={1}
+                style={styles.value}
+              >
+                {value || t(origin === 'pending' ? 'vehicle.waiting' : 'vehicle.unknown')}
+              </Text>
+              <OriginBadge origin={origin} />
+            </View>
+          );
+        })}
       </View>
-      <Icon name="chevron-right" color="muted" />
+      <View style={layout.spread}>
+        <Text variant="meta" color="muted" style={layout.shrink}>
+          {nonStandard ? t('vehicle.unverified') : t('vehicle.vinSays', { facts })}
+        </Text>
+        <Icon name="chevron-right" size={20} color="muted" />
+      </View>
     </Touch>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { flex: 1, flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.gap },
+  fields: { flexDirection: 'row', gap: SPACE.tight },
+  field: { flex: 1, minWidth: 0, alignItems: 'flex-start' },
+  value: { alignSelf: 'stretch', marginBottom: SPACE.tight },
 });

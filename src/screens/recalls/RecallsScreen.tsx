@@ -1,6 +1,93 @@
 import type { ReactNode } from 'react';
+import { BottomBar } from '../../components/frame/BottomBar';
+import { Screen } from '../../components/frame/Screen';
+import { ScrollBody } from '../../components/frame/ScrollBody';
+import { FetchAgainButton } from '../../components/lookups/FetchAgainButton';
+import { LookupNotice } from '../../components/lookups/LookupNotice';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Heading } from '../../components/ui/Heading';
+import { Notice } from '../../components/ui/Notice';
+import { AFTER_SIGNING } from '../../domain/lookups/reportAddendum';
+import { SIMILAR_HEADING } from '../../domain/lookups/reportRecalls';
+import { useOpenInspection, useReport } from '../../hooks/useInspection';
+import { useLookups } from '../../hooks/useLookups';
+import { useStack } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { CampaignCard } from './CampaignCard';
 
-// UNBUILT
+const EMPTY_ICONS = {
+  pending: 'cloud-clock-outline',
+  failed: 'cloud-alert',
+  noneFound: 'text-search',
+  notLookedUp: 'bullhorn-outline',
+} as const;
+
 export function RecallsScreen(): ReactNode {
-  return null;
+  const navigation = useStack();
+  const { inspectionId, locked } = useOpenInspection();
+  const title = useReport(({ vehicle }) => vehicle.title);
+  const { recalls, afterSigning, searchGaps } = useLookups();
+  const { outcome, headline, campaigns, similar } = recalls;
+  const statements = recalls.statements.join(' ');
+
+  const notices = (
+    <>
+      <LookupNotice state={recalls.state} />
+      {afterSigning.recalls && (
+        <Notice
+          tone="neutral"
+          icon="file-plus-outline"
+          title={t('recalls.addendum')}
+          detail={AFTER_SIGNING}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('recalls.title')}
+      subtitle={title}
+      footer={
+        <BottomBar>
+          <FetchAgainButton grow={1} state={recalls.state} />
+          <Button grow={3} label={t('common.done')} onPress={navigation.goBack} />
+        </BottomBar>
+      }
+    >
+      {outcome === 'found' ? (
+        <ScrollBody>
+          {notices}
+          <Notice icon="bank-outline" title={headline} detail={statements} />
+          {campaigns.map((campaign, index) => (
+            <CampaignCard key={campaign.campaign} campaign={campaign} startsOpen={index === 0} />
+          ))}
+          {similar.length > 0 && <Heading title={SIMILAR_HEADING} />}
+          {similar.map((campaign) => (
+            <CampaignCard key={campaign.campaign} campaign={campaign} />
+          ))}
+        </ScrollBody>
+      ) : (
+        <EmptyState icon={EMPTY_ICONS[outcome]} title={headline} detail={statements}>
+          {notices}
+          {!locked && outcome === 'notLookedUp' && searchGaps.length > 0 && (
+            <Notice
+              icon="pencil"
+              title={t('recalls.needs', { fields: searchGaps.join(', ') })}
+              detail={t('recalls.needsDetail')}
+            />
+          )}
+          {!locked && (outcome === 'notLookedUp' || outcome === 'noneFound') && (
+            <Button
+              look="tint"
+              icon="card-text-outline"
+              label={t('vehicle.details')}
+              onPress={() => navigation.navigate('VehicleDetails', { inspectionId })}
+            />
+          )}
+        </EmptyState>
+      )}
+    </Screen>
+  );
 }

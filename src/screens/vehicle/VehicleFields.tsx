@@ -1,26 +1,99 @@
-import type { ReactNode } from 'react';
-import { Card } from '../../components/ui/Card';
-import { overrideField } from '../../domain/vehicle/vehicleEdits';
-import { VEHICLE_FIELDS } from '../../domain/vehicle/vehicleEntries';
-import { useEdit } from '../../hooks/useEdit';
-import { useReport } from '../../hooks/useInspection';
-import { t } from '../../i18n';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LockableField } from '../../components/inspections/LockableField';
+import { FetchAgainButton } from '../../components/lookups/FetchAgainButton';
+import { LookupNotice } from '../../components/lookups/LookupNotice';
+import { OriginBadge } from '../../components/lookups/OriginBadge';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import type { LatestField } from '../../domain/lookups/latestLookups';
+import { AFTER_SIGNING } from '../../domain/lookups/reportAddendum';
+import { overrideField } from '../../domain/vehicle/vehicleEdits';
+import { VEHICLE_FIELDS, type VehicleField } from '../../domain/vehicle/vehicleEntries';
+import { useEdit } from '../../hooks/useEdit';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { useLookups } from '../../hooks/useLookups';
+import { t } from '../../i18n';
 
-export function VehicleFields(): ReactNode {
+interface FieldProps extends LatestField {
+  field: VehicleField;
+  /** Recalls cannot be searched by its value. */
+  unsearchable: boolean;
+}
+
+function Field({ field, value, origin, fallback, unsearchable }: FieldProps): ReactNode {
   const edit = useEdit();
-  const fields = useReport((report) => report.vehicle.fields);
+  const { locked } = useOpenInspection();
+  // Held until the field is left, or the fetched value would spring back into an emptied one.
+  const [typing, setTyping] = useState<string | null>(null);
+  const label = t(`vehicle.fields.${field}`);
+  const badYear = field === 'year' && origin === 'edited' && unsearchable && typing === null;
   return (
-    <Card>
-      {VEHICLE_FIELDS.map((field) => (
-        <LockableField
-          key={field}
-          label={t(`vehicle.fields.${field}`)}
-          value={fields[field].origin === 'edited' ? fields[field].value : ''}
-          placeholder={fields[field].fallback}
-          onChangeText={(text) => edit(overrideField(field, text))}
+    <View role="group" aria-label={label}>
+      <LockableField
+        label={label}
+        value={typing ?? value}
+        placeholder={fallback || (origin === 'pending' ? t('vehicle.waiting') : undefined)}
+        aside={<OriginBadge origin={origin} />}
+        error={badYear ? t('vehicle.yearFormat') : undefined}
+        inputMode={field === 'year' ? 'numeric' : 'text'}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onChangeText={(text) => {
+          setTyping(text);
+          edit(overrideField(field, text));
+        }}
+        onBlur={() => setTyping(null)}
+      />
+      {!locked && origin === 'vin' && unsearchable && (
+        <Text variant="meta" color="muted" style={styles.hint}>
+          {t('vehicle.typeToSearch')}
+        </Text>
+      )}
+      {!locked && origin === 'edited' && fallback !== '' && (
+        <Button
+          compact
+          look="plain"
+          icon="restore"
+          label={t('vehicle.reset', { value: fallback })}
+          style={styles.reset}
+          onPress={() => {
+            setTyping(null);
+            edit(overrideField(field, ''));
+          }}
         />
-      ))}
-    </Card>
+      )}
+    </View>
   );
 }
+
+export function VehicleFields(): ReactNode {
+  const { fields, decode, afterSigning, searchGaps } = useLookups();
+  return (
+    <>
+      <LookupNotice state={decode.state} />
+      <Card>
+        {VEHICLE_FIELDS.map((field) => (
+          <Field
+            key={field}
+            field={field}
+            unsearchable={searchGaps.some((gap) => gap === field)}
+            {...fields[field]}
+          />
+        ))}
+        {decode.fetchedAt !== null && (
+          <Text variant="meta" color="muted">
+            {decode.statements.join(' ')} {afterSigning.decode && AFTER_SIGNING}
+          </Text>
+        )}
+        <FetchAgainButton compact state={decode.state} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingTop: 4 },
+  reset: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0 },
+});

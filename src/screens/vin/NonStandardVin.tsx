@@ -9,15 +9,18 @@ import { cleanNonStandard, NON_STANDARD_MAX_LENGTH } from '../../domain/vin/inpu
 import { t } from '../../i18n';
 
 interface Props {
-  initial: string;
+  text: string;
+  onChange: (text: string) => void;
   onConfirm: (vin: string) => void;
 }
 
-export function NonStandardVin({ initial, onConfirm }: Props): ReactNode {
-  const [text, setText] = useState(initial);
+export function NonStandardVin({ text, onChange, onConfirm }: Props): ReactNode {
   const vin = cleanNonStandard(text);
   const tooLong = vin.length > NON_STANDARD_MAX_LENGTH;
   const acceptable = vin !== '' && !tooLong;
+  const hasLookalikes = /[IOQ]/.test(vin);
+  // The cells showed these as digits a moment ago.
+  const [cameWithLookalikes] = useState(hasLookalikes);
   return (
     <>
       <ScrollBody>
@@ -25,7 +28,7 @@ export function NonStandardVin({ initial, onConfirm }: Props): ReactNode {
           <TextField
             label={t('vin.nonStandardLabel')}
             value={text}
-            onChangeText={setText}
+            onChangeText={onChange}
             error={tooLong ? t('common.tooLong', { most: NON_STANDARD_MAX_LENGTH }) : undefined}
             autoFocus
             autoCapitalize="characters"
@@ -33,6 +36,14 @@ export function NonStandardVin({ initial, onConfirm }: Props): ReactNode {
             onSubmitEditing={() => acceptable && onConfirm(vin)}
           />
         </Card>
+        {cameWithLookalikes && hasLookalikes && (
+          <Notice
+            tone="advisory"
+            icon="alert"
+            title={t('vin.lettersKept')}
+            detail={t('vin.lettersKeptDetail')}
+          />
+        )}
         <Notice
           icon="information-outline"
           title={t('vin.nonStandardTitle')}

@@ -1,32 +1,41 @@
 import { getStringAsync } from 'expo-clipboard';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { BottomBar } from '../../components/frame/BottomBar';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { Button } from '../../components/ui/Button';
 import { KeyCatcher } from '../../components/ui/KeyCatcher';
 import { hasValidCheckDigit, VIN_LENGTH } from '../../domain/vin/checkDigit';
-import { extractVin, toVinCharacters } from '../../domain/vin/input';
+import { extractAsWritten, lettersAndDigits, toVinCharacters } from '../../domain/vin/input';
 import { t } from '../../i18n';
 import { useToast } from '../../providers/toasts';
 import { layout } from '../../theme/layout';
+import { useShortScreen } from './useShortScreen';
 import { VinCells } from './VinCells';
 import { VinKeypad } from './VinKeypad';
 import { VinVerdict } from './VinVerdict';
 
 interface Props {
-  vin: string;
-  onChange: (vin: string) => void;
+  /** I, O and Q are still letters here, in case the number turns out to be non-standard. */
+  typed: string;
+  notice: ReactNode;
+  onChange: (typed: string) => void;
   onNonStandard: () => void;
   onConfirm: () => void;
 }
 
 const ARROW_STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
 
-export function TypeVin({ vin, onChange, onNonStandard, onConfirm }: Props): ReactNode {
+export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: Props): ReactNode {
   const toast = useToast();
-  const [caret, setCaret] = useState(vin.length);
-  const beforeCaret = vin.slice(0, caret);
+  const [caret, setCaret] = useState(typed.length);
+  const vin = toVinCharacters(typed);
+  const beforeCaret = typed.slice(0, caret);
   const confirm = hasValidCheckDigit(vin) ? onConfirm : undefined;
+
+  // On a short screen the corrections take the keypad's place, until it is asked back.
+  const [editedVin, setEditedVin] = useState('');
+  const correcting = useShortScreen() && vin.length === VIN_LENGTH && !confirm && vin !== editedVin;
 
   const set = (before: string, after = ''): void => {
     onChange((before + after).slice(0, VIN_LENGTH));
@@ -34,43 +43,49 @@ export function TypeVin({ vin, onChange, onNonStandard, onConfirm }: Props): Rea
   };
   const move = (by: number): void => setCaret(Math.max(0, Math.min(vin.length, caret + by)));
   const paste = (text: string): void => {
-    const bare = toVinCharacters(text);
-    const found = extractVin(text) ?? (bare.length <= VIN_LENGTH ? bare : '');
-    if (found) set(found);
-    else toast({ icon: 'alert-circle', title: t('vin.nothingToPaste') });
+    const found = extractAsWritten(text) ?? text.trim();
+    const { length } = lettersAndDigits(found);
+    if (length === 0 || length > VIN_LENGTH) {
+      return toast({ icon: 'alert-circle', title: t('vin.nothingToPaste') });
+    }
+    onChange(found);
+    setCaret(length);
   };
   /** Inserts while there is room. In a full VIN it overwrites, so one key fixes one slip. */
   const insert = (text: string): void => {
-    const added = toVinCharacters(text);
+    const added = lettersAndDigits(text);
     const overwritten = Math.max(0, vin.length + added.length - VIN_LENGTH);
-    set(beforeCaret + added, vin.slice(caret + overwritten));
+    set(beforeCaret + added, typed.slice(caret + overwritten));
   };
   const catchKeys = (text: string): void => {
-    const added = text.startsWith(beforeCaret) ? text.slice(beforeCaret.length) : null;
+    const added = text.startsWith(vin.slice(0, caret)) ? text.slice(caret) : null;
     if ((added ?? text).length >= VIN_LENGTH) paste(added ?? text);
-    else if (added === null) set(toVinCharacters(text), vin.slice(caret));
-    else insert(added);
+    else if (added !== null) insert(added);
+    else if (vin.startsWith(text)) set(typed.slice(0, text.length), typed.slice(caret));
+    else set(lettersAndDigits(text), typed.slice(caret));
   };
 
   return (
     <>
       <ScrollBody>
         <View>
-          <VinCells vin={vin} caret={caret} />
+          <VinCells vin={vin} caret={correcting ? undefined : caret} />
           <KeyCatcher
             aria-label={t('vin.title')}
-            value={beforeCaret}
+            value={vin.slice(0, caret)}
             autoCapitalize="characters"
             onChangeText={catchKeys}
             onKeyPress={(event) => {
               const step = ARROW_STEPS[event.nativeEvent.key];
               if (!step) return;
               event.preventDefault();
+              setEditedVin(vin);
               move(step);
             }}
             onSubmitEditing={confirm}
           />
         </View>
+        {notice}
         <VinVerdict vin={vin} onCorrect={set} onNonStandard={onNonStandard} />
         <View style={layout.row}>
           <Button
@@ -91,12 +106,25 @@ export function TypeVin({ vin, onChange, onNonStandard, onConfirm }: Props): Rea
           )}
         </View>
       </ScrollBody>
-      <VinKeypad
-        onCharacter={insert}
-        onBackspace={() => set(beforeCaret.slice(0, -1), vin.slice(caret))}
-        onMove={move}
-        onConfirm={confirm}
-      />
+      {correcting ? (
+        <BottomBar>
+          <Button
+            look="tint"
+            grow={1}
+            icon="keyboard-outline"
+            label={t('vin.edit')}
+            onPress={() => setEditedVin(vin)}
+          />
+          <Button grow={1} disabled label={t('vin.confirm')} onPress={onConfirm} />
+        </BottomBar>
+      ) : (
+        <VinKeypad
+          onCharacter={insert}
+          onBackspace={() => set(beforeCaret.slice(0, -1), typed.slice(caret))}
+          onMove={move}
+          onConfirm={confirm}
+        />
+      )}
     </>
   );
 }

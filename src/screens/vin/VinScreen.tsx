@@ -1,43 +1,95 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { HeaderTabs } from '../../components/frame/HeaderTabs';
 import { Screen } from '../../components/frame/Screen';
-import { Icon } from '../../components/ui/Icon';
+import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { identifyVehicle } from '../../domain/vehicle/vehicleEdits';
+import type { Identity } from '../../domain/vehicle/vehicleEntries';
+import { VIN_LENGTH } from '../../domain/vin/checkDigit';
+import { lettersAndDigits, toVinCharacters } from '../../domain/vin/input';
 import { useEdit } from '../../hooks/useEdit';
 import { useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { type CameraProblem, CameraProblemNotice } from './CameraProblemNotice';
+import { CameraVin } from './CameraVin';
 import { NonStandardVin } from './NonStandardVin';
 import { TypeVin } from './TypeVin';
+
+type Source = Identity['vinSource'];
+
+const TABS: { value: Source; label: string; icon: IconName }[] = [
+  { value: 'scan', label: t('vin.scan.tab'), icon: 'barcode-scan' },
+  { value: 'ocr', label: t('vin.ocr.tab'), icon: 'text-recognition' },
+  { value: 'typed', label: t('vin.typeTab'), icon: 'keyboard-outline' },
+];
 
 export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode {
   const edit = useEdit();
   const saved = useReport(({ vehicle }) => vehicle);
-  const [vin, setVin] = useState(saved.nonStandard ? '' : saved.vin);
+  const [tab, setTab] = useState<Source>('typed');
+  const [{ text, vinSource }, setEntered] = useState({
+    text: saved.vin,
+    vinSource: saved.vinSource,
+  });
   const [nonStandard, setNonStandard] = useState(saved.nonStandard);
+  const [problem, setProblem] = useState<CameraProblem | null>(null);
+  const typed = lettersAndDigits(text).slice(0, VIN_LENGTH);
+  const vin = toVinCharacters(typed);
 
+  const enter = (entered: string): void => {
+    setEntered({ text: entered, vinSource: tab });
+    setProblem(null);
+  };
   const confirm = (accepted: string): void => {
-    if (!edit(identifyVehicle({ vin: accepted, nonStandard, vinSource: 'typed' }))) return;
+    if (!edit(identifyVehicle({ vin: accepted, nonStandard, vinSource }))) return;
     if (saved.vin === '') navigation.replace('Overview', route.params);
     else navigation.goBack();
   };
+  const toggleNonStandard = (): void => {
+    setNonStandard(!nonStandard);
+    setTab('typed');
+  };
+  const fallBackToTyping = (cause: CameraProblem): void => {
+    setProblem(cause);
+    setTab('typed');
+  };
+
+  const entry = (): ReactNode => {
+    if (nonStandard) return <NonStandardVin text={text} onChange={enter} onConfirm={confirm} />;
+    const events = {
+      onChange: enter,
+      onNonStandard: toggleNonStandard,
+      onConfirm: () => confirm(vin),
+    };
+    return tab === 'typed' ? (
+      <TypeVin
+        typed={typed}
+        notice={problem && <CameraProblemNotice problem={problem} />}
+        {...events}
+      />
+    ) : (
+      <CameraVin key={tab} mode={tab} vin={vin} onProblem={fallBackToTyping} {...events} />
+    );
+  };
+  const subtitle =
+    tab === 'typed' ? t('vin.typedCount', { count: vin.length }) : t(`vin.${tab}.where`);
 
   return (
     <Screen
       title={t('vin.title')}
-      subtitle={
-        nonStandard ? t('vin.nonStandardSubtitle') : t('vin.typedCount', { count: vin.length })
-      }
+      subtitle={nonStandard ? t('vin.nonStandardSubtitle') : subtitle}
+      strip={!nonStandard && <HeaderTabs tabs={TABS} chosen={tab} onChoose={setTab} />}
       action={
         <Touch
           role="checkbox"
           aria-checked={nonStandard}
           ground="headerChip"
           style={[layout.row, styles.flag]}
-          onPress={() => setNonStandard(!nonStandard)}
+          onPress={toggleNonStandard}
         >
           <Icon
             name={nonStandard ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -50,16 +102,7 @@ export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode 
         </Touch>
       }
     >
-      {nonStandard ? (
-        <NonStandardVin initial={vin || saved.vin} onConfirm={confirm} />
-      ) : (
-        <TypeVin
-          vin={vin}
-          onChange={setVin}
-          onNonStandard={() => setNonStandard(true)}
-          onConfirm={() => confirm(vin)}
-        />
-      )}
+      {entry()}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LookupNotice } from '../../components/lookups/LookupNotice';
 import { Card, RowCard } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
@@ -11,6 +12,7 @@ import { type Candidate, correctionCandidates } from '../../domain/vin/candidate
 import { hasValidCheckDigit, VIN_LENGTH } from '../../domain/vin/checkDigit';
 import { decodeVin, yearText } from '../../domain/vin/decode';
 import { useReport } from '../../hooks/useInspection';
+import { useOnline } from '../../hooks/useOnline';
 import { t } from '../../i18n';
 import { useServices } from '../../providers/services';
 import { useColors } from '../../providers/theme';
@@ -56,6 +58,7 @@ function CandidateRow({
 /** What the VIN so far says, whether its check digit passes, and what to do if not. */
 export function VinVerdict({ vin, onCorrect, onNonStandard }: Props): ReactNode {
   const today = useServices().clock.now();
+  const online = useOnline();
   const imported = useReport((report) => report.vehicleClass === 'import');
   const decoded = decodeVin(vin, today, imported);
   const facts = [
@@ -78,6 +81,7 @@ export function VinVerdict({ vin, onCorrect, onNonStandard }: Props): ReactNode 
             </View>
           ))}
         </Card>
+        {!online && <LookupNotice state="queued" />}
       </>
     );
   }

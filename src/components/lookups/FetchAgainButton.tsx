@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import type { LookupState } from '../../domain/lookups/lookupEntries';
+import { useOpenInspection } from '../../hooks/useInspection';
+import { useFetchAgain } from '../../hooks/useLookups';
+import { useOnline } from '../../hooks/useOnline';
+import { t } from '../../i18n';
+import { Button, type ButtonProps } from '../ui/Button';
+
+interface Props extends Pick<ButtonProps, 'grow' | 'compact'> {
+  state: LookupState;
+}
+
+const LABELS = { done: 'again', queued: 'now', failed: 'retry' } as const;
+
+/** Left out wherever asking could change nothing. */
+export function FetchAgainButton({ state, ...size }: Props): ReactNode {
+  const { locked } = useOpenInspection();
+  const online = useOnline();
+  const fetchAgain = useFetchAgain();
+  if (state === 'none' || (state === 'done' && locked) || (state === 'queued' && !online)) {
+    return null;
+  }
+  return (
+    <Button
+      look="tint"
+      icon="refresh"
+      label={t(`vehicle.lookup.${LABELS[state]}`)}
+      onPress={fetchAgain}
+      {...size}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type BarcodeSettings, CameraView } from 'expo-camera';
+import { type ReactNode, type Ref, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { TorchButton } from '../../components/photos/TorchButton';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { ColorsProvider } from '../../providers/theme';
+import { darkColors } from '../../theme/colors';
+import { layout, SPACE } from '../../theme/layout';
+
+interface Props {
+  camera: Ref<CameraView>;
+  ready: boolean;
+  found: boolean;
+  icon: IconName;
+  status: string;
+  style: StyleProp<ViewStyle>;
+  onBarcode?: (text: string) => void;
+  onReady: () => void;
+  onBroken: () => void;
+}
+
+const VIN_BARCODES: BarcodeSettings = { barcodeTypes: ['code39', 'datamatrix', 'qr', 'code128'] };
+const STROKE = 4;
+const CORNERS: ViewStyle[] = [
+  { top: 0, left: 0, borderTopWidth: STROKE, borderLeftWidth: STROKE },
+  { top: 0, right: 0, borderTopWidth: STROKE, borderRightWidth: STROKE },
+  { bottom: 0, left: 0, borderBottomWidth: STROKE, borderLeftWidth: STROKE },
+  { bottom: 0, right: 0, borderBottomWidth: STROKE, borderRightWidth: STROKE },
+];
+
+/** The camera with an aiming mark, a line of guidance and the torch. */
+export function Viewfinder({
+  camera,
+  ready,
+  found,
+  icon,
+  status,
+  style,
+  onBarcode,
+  onReady,
+  onBroken,
+}: Props): ReactNode {
+  const [torch, setTorch] = useState(false);
+  const focused = useIsFocused();
+  const borderColor = darkColors[found ? 'pass' : 'text'];
+  return (
+    <ColorsProvider value={darkColors}>
+      <View style={[styles.viewfinder, style]}>
+        {focused && (
+          <CameraView
+            ref={camera}
+            style={StyleSheet.absoluteFill}
+            facing="back"
+            enableTorch={torch && ready}
+            responsiveOrientationWhenOrientationLocked
+            barcodeScannerSettings={VIN_BARCODES}
+            onBarcodeScanned={onBarcode && (({ data }) => onBarcode(data))}
+            onCameraReady={onReady}
+            onMountError={onBroken}
+          />
+        )}
+        <View style={[layout.fill, layout.centered, styles.aim]}>
+          <View style={styles.mark}>
+            {CORNERS.map((corner, index) => (
+              <View key={index} style={[styles.corner, corner, { borderColor }]} />
+            ))}
+          </View>
+        </View>
+        <View style={[layout.row, styles.bar]}>
+          <Icon name={icon} size={20} />
+          <Text aria-live="polite" variant="bodyStrong" style={layout.fill}>
+            {status}
+          </Text>
+          <TorchButton on={torch} onChange={setTorch} />
+        </View>
+      </View>
+    </ColorsProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: { overflow: 'hidden', backgroundColor: darkColors.surface },
+  aim: { paddingHorizontal: SPACE.wide, paddingVertical: SPACE.sheet },
+  mark: { flex: 1, width: '100%', maxWidth: 520, maxHeight: 200 },
+  corner: { position: 'absolute', width: 32, height: 32 },
+  bar: {
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.gap,
+    backgroundColor: darkColors.scrim,
+  },
+});
