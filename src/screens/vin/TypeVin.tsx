@@ -24,7 +24,15 @@ interface Props {
   onConfirm: () => void;
 }
 
-const ARROW_STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
+/** These move our caret instead of the unseen field's, which has to stay at its end. */
+const CARET_KEYS: Partial<Record<string, number>> = {
+  ArrowLeft: -1,
+  ArrowRight: 1,
+  ArrowUp: -VIN_LENGTH,
+  ArrowDown: VIN_LENGTH,
+  Home: -VIN_LENGTH,
+  End: VIN_LENGTH,
+};
 
 export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: Props): ReactNode {
   const toast = useToast();
@@ -76,7 +84,7 @@ export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: P
             autoCapitalize="characters"
             onChangeText={catchKeys}
             onKeyPress={(event) => {
-              const step = ARROW_STEPS[event.nativeEvent.key];
+              const step = CARET_KEYS[event.nativeEvent.key];
               if (!step) return;
               event.preventDefault();
               setEditedVin(vin);
