@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { readyToSign, settings } from '../../../test/drafts';
 import { startWith, takePhoto, testStorage } from '../../../test/testStorage';
+import { exportFolder } from '../exportFolders';
 import { deleteInspection } from './deleteInspection';
 import { signInspection } from './signInspection';
 
@@ -13,6 +14,7 @@ it('removes a signed inspection’s rows and files, and nothing of another’s',
   await takePhoto(storage, id, 'scan');
   await takePhoto(storage, other, 'scan');
   await signInspection(storage, id, settings);
+  await storage.services.files.write(`${exportFolder(id)}/Report.pdf`, new Uint8Array(9));
   await deleteInspection(storage, id);
 
   expect(await storage.inspections.open(id)).toBeNull();
