@@ -9,7 +9,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
-const SHOWN_MS = 6000;
+const SHOWN_MS = { lock: 3000, 'alert-circle': 10_000, plain: 6000 };
 const BOTTOM_BAR_HEIGHT = 64;
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
@@ -18,7 +18,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const bottom = Math.max(useSafeAreaInsets().bottom, SPACE.gutter) + BOTTOM_BAR_HEIGHT;
 
   useEffect(() => {
-    const timer = toast && setTimeout(() => setToast(null), SHOWN_MS);
+    const timer = toast && setTimeout(() => setToast(null), SHOWN_MS[toast.icon ?? 'plain']);
     return () => clearTimeout(timer ?? undefined);
   }, [toast]);
 

@@ -15,10 +15,13 @@ export function KeyCatcher(props: TextInputProps): ReactNode {
       caretHidden
       submitBehavior="submit"
       blurOnSubmit={false}
-      style={[StyleSheet.absoluteFill, styles.unseen]}
+      style={styles.unseen}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ unseen: { opacity: 0, pointerEvents: 'none' } });
+// Tiny rather than untouchable: iOS may refuse the focus to a field that takes no touches.
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});

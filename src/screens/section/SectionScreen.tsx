@@ -7,6 +7,7 @@ import { useReport, useSignedAt } from '../../hooks/useInspection';
 import { useSaveFailure } from '../../hooks/useSaveFailure';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { useToast } from '../../providers/toasts';
 import { itemFigureFields } from './itemFigures';
 import { ItemList, type ItemListHandle } from './ItemList';
 import { ItemSheet } from './ItemSheet';
@@ -17,6 +18,7 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
   const { sectionId, focus, sheet } = route.params;
   const signedAt = useSignedAt();
   const saveFailure = useSaveFailure();
+  const toast = useToast();
   const list = useRef<ItemListHandle>(null);
   const { section, nextId } = useReport(({ sections }) => {
     const index = sections.findIndex(({ id }) => id === sectionId);
@@ -27,8 +29,12 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
     [navigation],
   );
   const showSection = useCallback(
-    (id: string) => navigation.setParams({ sectionId: id, focus: undefined }),
-    [navigation],
+    (id: string) => {
+      // An Undo left over from the last section would lie on top of this one's controls.
+      toast(null);
+      navigation.setParams({ sectionId: id, focus: undefined });
+    },
+    [navigation, toast],
   );
   if (!section) throw new Error(`This inspection has no section ${sectionId}.`);
 

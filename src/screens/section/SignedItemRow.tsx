@@ -48,7 +48,9 @@ export const SignedItemRow = memo(function SignedItemRow({
       )}
       {(finding || note !== '') && (
         <View style={layout.spread}>
-          <Text style={layout.fill}>{note}</Text>
+          <Text style={layout.fill}>
+            {note || (item.definition.kind === 'measure' && finding?.detail)}
+          </Text>
           {finding && <Text variant="metaStrong">{findingCost(finding)}</Text>}
         </View>
       )}
