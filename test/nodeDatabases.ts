@@ -1,14 +1,17 @@
 import Sqlite from 'better-sqlite3';
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { mkdirSync, renameSync, rmSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import type { Databases } from '../src/services/database';
 
 /** Real SQLite files under `root`. `beforeWrite` may throw, to stand for a failing disk. */
 export function nodeDatabases(root: string, beforeWrite: (what: string) => unknown): Databases {
+  const prepare = (path: string) => {
+    mkdirSync(dirname(join(root, path)), { recursive: true });
+    return join(root, path);
+  };
   return {
     async open(folder) {
-      mkdirSync(join(root, folder), { recursive: true });
-      const database = new Sqlite(join(root, folder, 'treadmark.db'));
+      const database = new Sqlite(prepare(`${folder}/treadmark.db`));
       return {
         async query(sql, params = []) {
           if (/^\s*(INSERT|UPDATE|DELETE|COMMIT)/.test(sql)) await beforeWrite(sql);
@@ -22,8 +25,17 @@ export function nodeDatabases(root: string, beforeWrite: (what: string) => unkno
             throw new Error((error as Error).message);
           }
         },
+        async snapshot(path) {
+          await beforeWrite(path);
+          database.prepare('VACUUM INTO ?').run(prepare(path));
+        },
         close: async () => void database.close(),
       };
     },
+    async adopt(path, folder) {
+      await beforeWrite(folder);
+      renameSync(join(root, path), prepare(`${folder}/treadmark.db`));
+    },
+    remove: async (folder) => rmSync(join(root, folder, 'treadmark.db'), { force: true }),
   };
 }

@@ -11,6 +11,14 @@ export interface NodeServices extends StorageServices {
   beforeWrite: (what: string) => unknown;
 }
 
+export async function readPart(file: string, offset: number, length: number) {
+  const handle = await fs.open(file);
+  const { buffer, bytesRead } = await handle
+    .read(new Uint8Array(length), 0, length, offset)
+    .finally(() => handle.close());
+  return buffer.subarray(0, bytesRead);
+}
+
 /** Addresses are absolute paths. */
 function nodeFiles(root: string, beforeWrite: (what: string) => unknown): Files {
   const at = (path: string) => join(root, path);
@@ -25,6 +33,7 @@ function nodeFiles(root: string, beforeWrite: (what: string) => unknown): Files 
       const { buffer, byteOffset, length } = await fs.readFile(at(path));
       return new Uint8Array(buffer, byteOffset, length);
     },
+    readPart: (path, offset, length) => readPart(at(path), offset, length),
     readBase64: (path) => fs.readFile(at(path), 'base64'),
     write: async (path, bytes) => fs.writeFile(await prepare(path), bytes),
     async openWriter(path) {

@@ -1,21 +1,53 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-import { connectionTo } from '../../src/device/database';
-import type { Databases, Query } from '../../src/services/database';
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
+import { queryOn } from '../../src/device/database';
+import type { Databases } from '../../src/services/database';
 import { beforeWrite } from './disk';
+import { browserFiles } from './files';
 
+function openIn(folder: string): Promise<SQLiteDatabase> {
+  return openDatabaseAsync(`${folder}.db`).catch((error: unknown) => {
+    const taken = /NoModificationAllowed|Access Handle/i.test(String(error));
+    throw taken
+      ? new Error('It is open in another tab. Close that tab and reload this one.')
+      : error;
+  });
+}
+
+/** In a browser, expo-sqlite keeps databases and journals in a pool of six files of its own. */
 export const browserDatabases: Databases = {
   async open(folder) {
-    const database = await openDatabaseAsync(`${folder}.db`).catch((error: unknown) => {
-      const taken = /NoModificationAllowed|Access Handle/i.test(String(error));
-      throw taken
-        ? new Error('It is open in another tab. Close that tab and reload this one.')
-        : error;
-    });
-    const connection = connectionTo(database);
-    const query: Query = async (sql, params) => {
-      if (/^\s*(INSERT|UPDATE|DELETE)/.test(sql)) await beforeWrite();
-      return connection.query(sql, params);
+    const database = await openIn(folder);
+    const query = queryOn(database);
+    return {
+      async query(sql, params) {
+        if (/^\s*(INSERT|UPDATE|DELETE)/.test(sql)) await beforeWrite();
+        return query(sql, params);
+      },
+      snapshot: async (path) => browserFiles.write(path, await database.serializeAsync()),
+      close: () => database.closeAsync(),
     };
-    return { ...connection, query };
+  },
+  async adopt(path, folder) {
+    // Leftovers are found by their folder, and a backup with no photos would make none.
+    await browserFiles.write(`${folder}/has-database`, new Uint8Array());
+    const sourceDatabase = await deserializeDatabaseAsync(await browserFiles.read(path));
+    const destDatabase = await openIn(folder);
+    try {
+      await backupDatabaseAsync({ sourceDatabase, destDatabase });
+    } finally {
+      await sourceDatabase.closeAsync();
+      await destDatabase.closeAsync();
+    }
+    await browserFiles.remove(path);
+  },
+  async remove(folder) {
+    await deleteDatabaseAsync(`${folder}.db`);
+    await deleteDatabaseAsync(`${folder}.db-journal`);
   },
 };

@@ -20,6 +20,10 @@ export async function blobAt(path: string): Promise<File> {
   return (await folder.getFileHandle(name)).getFile();
 }
 
+export async function partOf(blob: Blob, offset: number, length: number): Promise<Uint8Array> {
+  return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+}
+
 function ifAbsent<Fallback>(fallback: Fallback): (error: DOMException) => Fallback {
   return (error) => {
     if (error.name === 'NotFoundError') return fallback;
@@ -55,6 +59,7 @@ function base64Of(blob: Blob): Promise<string> {
 export const browserFiles: Files = {
   uri: async (path) => URL.createObjectURL(await blobAt(path)),
   read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
+  readPart: async (path, offset, length) => partOf(await blobAt(path), offset, length),
   readBase64: async (path) => base64Of(await blobAt(path)),
   write,
   openWriter,

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
 import { CACHE_FOLDER, type Files } from '../services/files';
 
 function rootOf(path: string): Directory {
@@ -13,17 +13,40 @@ export function fileAt(path: string): File {
   return new File(rootOf(path), path);
 }
 
-function emptyFileAt(path: string): File {
+export function emptyFileAt(path: string): File {
   const file = fileAt(path);
   file.create({ intermediates: true, overwrite: true });
   return file;
 }
 
+export function withHandle<Result>(
+  file: File,
+  mode: FileMode,
+  work: (handle: FileHandle) => Result,
+): Result {
+  const handle = file.open(mode);
+  try {
+    return work(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+export async function readPart(file: File, offset: number, length: number): Promise<Uint8Array> {
+  return withHandle(file, FileMode.ReadOnly, (handle) => {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  });
+}
+
 export const phoneFiles: Files = {
   uri: async (path) => fileAt(path).uri,
   read: async (path) => fileAt(path).bytes(),
+  readPart: async (path, offset, length) => readPart(fileAt(path), offset, length),
   readBase64: async (path) => fileAt(path).base64(),
-  write: async (path, bytes) => emptyFileAt(path).write(bytes),
+  // On Android `File.write` ignores a short write, as on a disk that fills. A handle throws.
+  write: async (path, bytes) =>
+    withHandle(emptyFileAt(path), FileMode.WriteOnly, (handle) => handle.writeBytes(bytes)),
   async openWriter(path) {
     const handle = emptyFileAt(path).open();
     return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };

@@ -11,6 +11,8 @@ export interface Files {
   /** An address that images and other libraries can load. Never store it. */
   uri(path: string): Promise<string>;
   read(path: string): Promise<Uint8Array>;
+  /** Shorter than `length` at the end of the file. */
+  readPart(path: string, offset: number, length: number): Promise<Uint8Array>;
   readBase64(path: string): Promise<string>;
   write(path: string, bytes: Uint8Array): Promise<void>;
   openWriter(path: string): Promise<FileWriter>;

@@ -6,6 +6,7 @@ export interface Database {
   query: Query;
   /** Inside, use only the query that is passed in: `database.query` would wait forever. */
   transaction<Result>(work: (query: Query) => Promise<Result>): Promise<Result>;
+  snapshot: Connection['snapshot'];
   close(): Promise<void>;
 }
 
@@ -36,6 +37,7 @@ export async function queueDatabase(connection: Connection): Promise<Database> {
           throw error;
         }
       }),
+    snapshot: (path) => inTurn(() => connection.snapshot(path)),
     close: () => inTurn(() => connection.close()),
   };
 }

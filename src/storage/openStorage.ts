@@ -1,36 +1,61 @@
 import type { StorageServices } from '../services';
-import { queueDatabase } from './database';
+import { type Database, queueDatabase } from './database';
+import { currentFolder, removeLeftovers } from './dataFolders';
 import { type InspectionCache, OpenInspections } from './inspections/openInspections';
 import { migrate } from './migrate';
 import { PhotoFiles } from './photos/photoFiles';
+import { PlanCache } from './plan/planCache';
+import { readPlanFile } from './plan/planFile';
 import { openPreferences } from './preferences';
 import type { Storage } from './storage';
 import { emptyTrash, trashDeletedPhotos } from './trash';
 import { WriteQueue } from './writeQueue';
 
+async function openPlan({ files }: StorageServices, database: Database): Promise<PlanCache> {
+  const plan = new PlanCache(files, await readPlanFile(files));
+  // This catches a signing that came in a backup, or just before the app was killed.
+  const signed = await database.query('SELECT 1 FROM signed_records LIMIT 1');
+  if (signed.length > 0) await plan.noteSigning();
+  return plan;
+}
+
+/** Tidying can wait for another launch: a full disk must not keep the inspector out. */
+async function tidy(storage: Storage): Promise<void> {
+  const { services, folder, database } = storage;
+  await removeLeftovers(services, folder).catch(() => undefined);
+  await database.transaction((query) => trashDeletedPhotos(query, null)).catch(() => undefined);
+  await emptyTrash(storage);
+}
+
 export async function openStorage(
   services: StorageServices,
   cache: InspectionCache,
 ): Promise<Storage> {
-  const folder = 'data-1';
-  const database = await queueDatabase(await services.databases.open(folder));
-  await migrate(database);
-  const queue = new WriteQueue(database);
-  const storage: Storage = {
-    services,
-    folder,
-    database,
-    queue,
-    inspections: new OpenInspections(database, queue, cache),
-    photoFiles: new PhotoFiles(services, folder),
-    preferences: await openPreferences(database, queue),
-    async close() {
-      await queue.stop();
-      await database.close();
-    },
-  };
-  // Tidying can wait for another launch: a full disk must not keep the inspector out.
-  await database.transaction((query) => trashDeletedPhotos(query, null)).catch(() => undefined);
-  await emptyTrash(storage);
-  return storage;
+  const folder = await currentFolder(services.files);
+  const connection = await services.databases.open(folder);
+  try {
+    const database = await queueDatabase(connection);
+    await migrate(database);
+    const queue = new WriteQueue(database);
+    const storage: Storage = {
+      services,
+      folder,
+      database,
+      queue,
+      inspections: new OpenInspections(database, queue, cache),
+      photoFiles: new PhotoFiles(services, folder),
+      preferences: await openPreferences(database, queue),
+      plan: await openPlan(services, database),
+      async close() {
+        await queue.stop();
+        await storage.plan.saved();
+        await database.close();
+      },
+    };
+    await tidy(storage);
+    return storage;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
 }

@@ -2,6 +2,7 @@ import type { StorageServices } from '../services';
 import type { Database } from './database';
 import type { OpenInspections } from './inspections/openInspections';
 import type { PhotoFiles } from './photos/photoFiles';
+import type { PlanCache } from './plan/planCache';
 import type { Preferences } from './preferences';
 import type { WriteQueue } from './writeQueue';
 
@@ -14,5 +15,7 @@ export interface Storage {
   inspections: OpenInspections;
   photoFiles: PhotoFiles;
   preferences: Preferences;
+  /** Kept outside the folder. */
+  plan: PlanCache;
   close(): Promise<void>;
 }

@@ -1,0 +1,61 @@
+import type { StorageServices } from '../services';
+import { CACHE_FOLDER, type Files } from '../services/files';
+
+// A restore fills a new numbered folder and marks it last. That one write is the switch, so a
+// restore that stops at any moment leaves all of the old data or all of the new.
+
+/** Where a copy of the database waits on its way into or out of a backup. */
+export const SNAPSHOT_PATH = `${CACHE_FOLDER}/snapshot.db`;
+
+const PREFIX = 'data-';
+
+function numberOf(folder: string): number {
+  return Number(folder.slice(PREFIX.length));
+}
+
+function markerOf(folder: string): string {
+  return `${folder}/ready`;
+}
+
+async function newestFirst(files: Files): Promise<string[]> {
+  const folders = (await files.list('')).filter((name) => /^data-\d+$/.test(name));
+  return folders.sort((a, b) => numberOf(b) - numberOf(a));
+}
+
+async function isReady(files: Files, folder: string): Promise<boolean> {
+  return (await files.size(markerOf(folder))) !== null;
+}
+
+/** The newest marked folder. With none marked it is the oldest, since restores fill newer ones. */
+export async function currentFolder(files: Files): Promise<string> {
+  const folders = await newestFirst(files);
+  for (const folder of folders) if (await isReady(files, folder)) return folder;
+  return folders.at(-1) ?? `${PREFIX}1`;
+}
+
+export async function markReady(files: Files, folder: string): Promise<void> {
+  if (await isReady(files, folder)) return;
+  await files.write(markerOf(folder), new Uint8Array(1)).catch(async (error: unknown) => {
+    // A write can fail after creating the file, and then the switch has been made.
+    if (!(await isReady(files, folder))) throw error;
+  });
+}
+
+/** The name of an unused folder, which counts for nothing until it is marked. */
+export async function nextFolder(files: Files, current: string): Promise<string> {
+  await markReady(files, current);
+  const [newest = current] = await newestFirst(files);
+  return `${PREFIX}${numberOf(newest) + 1}`;
+}
+
+export async function removeFolder(services: StorageServices, folder: string): Promise<void> {
+  await services.databases.remove(folder);
+  await services.files.remove(folder);
+}
+
+/** Removes replaced data, the files exported from it, and what a killed backup or restore left. */
+export async function removeLeftovers(services: StorageServices, current: string): Promise<void> {
+  const others = (await newestFirst(services.files)).filter((folder) => folder !== current);
+  await services.files.remove(others.length > 0 ? CACHE_FOLDER : SNAPSHOT_PATH);
+  for (const folder of others) await removeFolder(services, folder);
+}
