@@ -8,40 +8,68 @@ import { ErrorBoundary } from './components/frame/ErrorBoundary';
 import { Button } from './components/ui/Button';
 import { Busy, EmptyState } from './components/ui/EmptyState';
 import { createQueryClient, inspectionCache } from './hooks/queryClient';
+import { usePlanChecks } from './hooks/usePlan';
 import { useSettings } from './hooks/useSettings';
 import { t } from './i18n';
 import { describeError } from './i18n/describeError';
 import { RootNavigator } from './navigation/RootNavigator';
-import { ServicesProvider, StorageProvider, useStorage } from './providers/services';
+import {
+  ReopenProvider,
+  ServicesProvider,
+  StorageProvider,
+  useStorage,
+} from './providers/services';
+import { type Toast, useToast } from './providers/toasts';
 import type { Services } from './services';
 import { openStorage } from './storage/openStorage';
 import type { Storage } from './storage/storage';
 import { layout } from './theme/layout';
 import { FONT_FILES } from './theme/typography';
 
-type Session = { storage: Storage; client: QueryClient } | { failure: unknown };
+type Session =
+  | { state: 'opening'; previous?: Storage; greeting?: Toast }
+  | { state: 'open'; storage: Storage; client: QueryClient; greeting?: Toast }
+  | { state: 'failed'; failure: unknown };
 
-function useSession(services: Services): [Session | null, reopen: () => void] {
-  const [session, setSession] = useState<Session | null>(null);
-  const closed = session === null;
+function useSession(services: Services): [Session, reopen: (greeting?: Toast) => void] {
+  const [session, setSession] = useState<Session>({ state: 'opening' });
   useEffect(() => {
-    if (!closed) return;
+    if (session.state !== 'opening') return;
+    const { previous, greeting } = session;
     const client = createQueryClient();
-    openStorage(services, inspectionCache(client)).then(
-      (storage) => setSession({ storage, client }),
-      (failure: unknown) => setSession({ failure }),
-    );
-  }, [services, closed]);
-  return [session, () => setSession(null)];
+    // The screens have unmounted by now, and the lookup queue has stopped with them.
+    Promise.resolve(previous?.close())
+      .then(() => openStorage(services, inspectionCache(client)))
+      .then(
+        (storage) => setSession({ state: 'open', storage, client, greeting }),
+        (failure: unknown) => setSession({ state: 'failed', failure }),
+      );
+  }, [services, session]);
+
+  const reopen = (greeting?: Toast): void =>
+    setSession((current) => {
+      if (current.state === 'opening') return current;
+      const previous = current.state === 'open' ? current.storage : undefined;
+      return { state: 'opening', previous, greeting };
+    });
+  return [session, reopen];
 }
 
-function OpenApp(): ReactNode {
+function Greeting({ toast }: { toast: Toast }): null {
+  const show = useToast();
+  useEffect(() => show(toast), [show, toast]);
+  return null;
+}
+
+function OpenApp({ greeting }: { greeting?: Toast }): ReactNode {
   const { preferences } = useStorage();
+  usePlanChecks();
   return (
     <Appearance appearance={useSettings().appearance}>
       <ErrorBoundary onRestart={() => preferences.setState({ openScreens: [] })}>
         <RootNavigator />
       </ErrorBoundary>
+      {greeting && <Greeting toast={greeting} />}
     </Appearance>
   );
 }
@@ -59,18 +87,20 @@ export function App({ services, children }: Props): ReactNode {
   return (
     <GestureHandlerRootView style={layout.fill}>
       <SafeAreaProvider>
-        {session && 'storage' in session ? (
+        {session?.state === 'open' ? (
           <ServicesProvider value={services}>
             <StorageProvider value={session.storage}>
               <QueryClientProvider client={session.client}>
-                <OpenApp />
+                <ReopenProvider value={reopen}>
+                  <OpenApp greeting={session.greeting} />
+                </ReopenProvider>
                 {children}
               </QueryClientProvider>
             </StorageProvider>
           </ServicesProvider>
         ) : (
           <Appearance appearance="system">
-            {session ? (
+            {session?.state === 'failed' ? (
               <EmptyState
                 icon="database-alert-outline"
                 title={t('common.openFailed')}

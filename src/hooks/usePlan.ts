@@ -1,9 +1,68 @@
-// UNBUILT
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { useStore } from 'zustand';
+import { type Entitlement, isFree, type PlanNeed } from '../domain/billing/plan';
+import { t } from '../i18n';
+import { useServices, useStorage } from '../providers/services';
+import { countHoldings } from '../storage/holdings';
+import { useFailureToast } from './useFailureToast';
+import { useForeground } from './useForeground';
+import { useStack } from './useStack';
+
+/** Null before the store has ever answered, and in a build that has no store. */
+export function useEntitlement(): Entitlement | null {
+  const { billing } = useServices();
+  return useStore(useStorage().plan.state, ({ entitlement }) => billing && entitlement);
+}
+
 export function useHasPlan(): boolean {
-  return true;
+  return useEntitlement()?.active ?? false;
+}
+
+/** Asks the store again at launch, on reconnecting and on returning to the foreground. */
+export function usePlanChecks(): void {
+  const { billing, connectivity } = useServices();
+  const { plan } = useStorage();
+  const check = useCallback(() => void (billing && plan.check(billing)), [billing, plan]);
+  useForeground(check);
+  useEffect(() => {
+    check();
+    return connectivity.subscribe(() => connectivity.isOnline() && check());
+  }, [check, connectivity]);
 }
 
 /** The one gate. It carries on at once if that is allowed, and otherwise after a purchase. */
-export function usePlanGate(): (need: 'inspection' | 'export', carryOn: () => void) => void {
-  return (_need, carryOn) => carryOn();
+export function usePlanGate(): (need: PlanNeed, carryOn: () => void) => void {
+  const navigation = useStack();
+  const { database, plan } = useStorage();
+  const hasPlan = useHasPlan();
+  const showFailure = useFailureToast(t('common.openFailed'));
+  const deciding = useRef(false);
+  const afterPaywall = useRef<(() => void) | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      const carryOn = afterPaywall.current;
+      afterPaywall.current = null;
+      if (hasPlan) carryOn?.();
+    }, [hasPlan]),
+  );
+
+  const decide = async (need: PlanNeed, carryOn: () => void): Promise<void> => {
+    const { inspections } = await countHoldings(database.query);
+    if (!navigation.isFocused()) return;
+    if (isFree(need, { inspections, hasSigned: plan.state.getState().hasSigned })) return carryOn();
+    afterPaywall.current = carryOn;
+    navigation.navigate('Paywall', { need });
+  };
+
+  return (need, carryOn) => {
+    if (hasPlan) return carryOn();
+    // A second tap from a glove must not pass as another first inspection.
+    if (deciding.current) return;
+    deciding.current = true;
+    decide(need, carryOn)
+      .catch(showFailure)
+      .finally(() => (deciding.current = false));
+  };
 }

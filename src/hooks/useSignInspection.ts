@@ -14,6 +14,7 @@ export function useSignInspection(): UseMutationResult<void, Error, void> {
   const showFailure = useFailureToast(t('finish.failed'));
   return useMutation({
     mutationFn: () => signInspection(storage, inspectionId, settings),
+    onSuccess: () => void storage.plan.noteSigning(),
     onError: (error) => error instanceof DamagedPhotosError || showFailure(error),
   });
 }

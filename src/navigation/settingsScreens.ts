@@ -1,8 +1,25 @@
+import type { PlanNeed } from '../domain/billing/plan';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { InspectorScreen } from '../screens/settings/InspectorScreen';
+
 declare global {
   interface StackRoutes {
+    Inspector: undefined;
+    About: undefined;
+    Backup: undefined;
     Restore: undefined;
+    /** With a need, it closes by itself once there is a plan. */
+    Paywall: { need: PlanNeed } | undefined;
   }
 }
 
-// UNBUILT
-export const settingsScreens = {};
+export const settingsScreens = {
+  Inspector: InspectorScreen,
+  About: AboutScreen,
+  Backup: BackupScreen,
+  Restore: RestoreScreen,
+  Paywall: PaywallScreen,
+};

@@ -1,1 +1,60 @@
-export const settings = {};
+export const settings = {
+  inspector: 'Inspector',
+  addName: 'Add your name',
+  printsOnCover: 'Prints on the cover',
+  name: 'Name',
+  credentials: 'Credentials',
+  credentialsHint: 'Certification, business, phone',
+  inspectorNote:
+    'These print on the cover and the signature page. Drafts follow them; signed reports keep what they were signed with.',
+
+  measuring: 'Measuring',
+  units: 'Units',
+  unitSystem: { us: 'US', metric: 'Metric' },
+  unitExamples: { us: 'mi, °F, psi', metric: 'km, °C, kPa' },
+  treadUnit: 'Tread unit',
+  treadUnits: { '32nds': '32nds', mm: 'mm' },
+  treadThreshold: 'Flag tread below',
+  motorcycleTreadThreshold: 'Flag motorcycle tread below',
+  measuringNote:
+    'Units are for new inspections. Drafts follow the tread limits. Signed reports never change.',
+
+  yourData: 'Your data',
+  app: 'App',
+  plan: 'Plan and purchases',
+  appearance: 'Appearance',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+
+  about: 'About and privacy',
+  appName: 'Treadmark',
+  version: 'Version {{version}}',
+  privacy: 'Privacy',
+  credits: 'Credits',
+  statements: {
+    onPhone: {
+      title: 'Your work stays on this phone',
+      detail:
+        'There is no account, no advertising and no Treadmark server. Inspections and photos leave only in the files that you share or back up.',
+    },
+    lookups: {
+      title: 'The VIN and model go to NHTSA',
+      detail:
+        'To decode a vehicle and list its recall campaigns, its VIN, make, model and year are sent to the US National Highway Traffic Safety Administration.',
+    },
+    mlKit: {
+      title: 'Google’s ML Kit sends usage metrics',
+      detail:
+        'It reads VIN plates, and barcodes on Android, on the phone itself. It sends Google usage and performance metrics, but no pictures.',
+    },
+    vehicleData: {
+      title: 'Vehicle data',
+      detail:
+        'Maker codes and decoded details come from NHTSA’s vPIC database, and campaigns from its recall database. Both are public US government data. NHTSA does not endorse Treadmark.',
+    },
+    artwork: {
+      title: 'Type and icons',
+      detail:
+        'Inter, by the Inter Project Authors (SIL Open Font License). Material Design Icons, by Pictogrammers (Apache License 2.0).',
+    },
+  },
+};

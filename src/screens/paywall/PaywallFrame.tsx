@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomBar } from '../../components/frame/BottomBar';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { IconButton } from '../../components/ui/IconButton';
+import { Text } from '../../components/ui/Text';
+import { useHasPlan } from '../../hooks/usePlan';
+import { useStack } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { useColors } from '../../providers/theme';
+import { layout, SPACE } from '../../theme/layout';
+import { Mark } from './Mark';
+
+const BENEFITS = ['inspections', 'reports', 'files'] as const;
+
+function Hero(): ReactNode {
+  return (
+    <View style={[layout.column, styles.hero]}>
+      <View style={[layout.row, styles.name]}>
+        <Mark size={76} />
+        <Text role="heading" variant="tabTitle" color="onHeader" style={styles.title}>
+          {t(useHasPlan() ? 'paywall.unlockedTitle' : 'paywall.title')}
+        </Text>
+      </View>
+      {BENEFITS.map((benefit) => (
+        <View key={benefit} style={layout.row}>
+          <Icon name="check-circle" size={22} color="onHeader" />
+          <Text variant="item" color="onHeader" style={layout.fill}>
+            {t(`paywall.benefits.${benefit}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  /** Across from the close button. */
+  action?: ReactNode;
+  /** A bar with Done unless given. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The hero scrolls with the plans, so that a small phone still has room for them. */
+export function PaywallFrame({ action, footer, children }: Props): ReactNode {
+  const navigation = useStack();
+  const colors = useColors();
+  const focused = useIsFocused();
+  const paddingTop = useSafeAreaInsets().top;
+  const close = (): void => void (navigation.isFocused() && navigation.goBack());
+  return (
+    <View style={[layout.fill, { backgroundColor: colors.bg }]}>
+      {focused && <StatusBar style="light" />}
+      <View style={{ backgroundColor: colors.header, paddingTop }}>
+        <View style={[layout.column, layout.spread, styles.bar]}>
+          <IconButton icon="close" color="onHeader" label={t('common.close')} onPress={close} />
+          {action}
+        </View>
+      </View>
+      <ScrollView bounces={false}>
+        <View style={{ backgroundColor: colors.header }}>
+          <Hero />
+        </View>
+        <View style={layout.page}>
+          {children}
+          <Text variant="meta" color="muted" centered style={styles.promise}>
+            {t('paywall.promise')}
+          </Text>
+          <Button
+            look="plain"
+            compact
+            label={t('settings.privacy')}
+            onPress={() => navigation.navigate('About')}
+            style={styles.privacy}
+          />
+        </View>
+      </ScrollView>
+      {footer ?? (
+        <BottomBar>
+          <Button grow={1} label={t('common.done')} onPress={close} />
+        </BottomBar>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingVertical: SPACE.gap, paddingLeft: SPACE.tight, paddingRight: SPACE.gutter },
+  hero: { gap: SPACE.gutter, paddingHorizontal: SPACE.wide, paddingBottom: SPACE.wide },
+  name: { gap: SPACE.sheet, paddingBottom: SPACE.tight },
+  title: { flexShrink: 1, maxWidth: '60%' },
+  promise: { paddingTop: SPACE.gap, paddingHorizontal: SPACE.wide },
+  privacy: { alignSelf: 'center' },
+});
