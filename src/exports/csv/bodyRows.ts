@@ -1,11 +1,17 @@
 import type { ReportPaint, ReportPanel } from '../../domain/paint/reportPaint';
 import { PIN_TYPE_NAMES } from '../../domain/pins/pinEntry';
 import type { ReportPin } from '../../domain/pins/reportPins';
-import { formatNumber } from '../../domain/text/numbers';
 import { t } from '../../i18n';
 import { type Row, subjectRows } from './columns';
 
 const MICRONS = 'µm';
+
+function againstMedian(percentOff: number): string {
+  if (percentOff === 0) return t('paint.atMedian');
+  return t(percentOff > 0 ? 'paint.overMedian' : 'paint.underMedian', {
+    percent: Math.abs(percentOff),
+  });
+}
 
 function panelRows(panel: ReportPanel): Row[] {
   const { finding, microns, percentOff } = panel;
@@ -15,8 +21,7 @@ function panelRows(panel: ReportPanel): Row[] {
     result: finding ? t('files.csv.flagged') : t(`findings.outcome.${outcome}`),
     figure: microns,
     unit: MICRONS,
-    text:
-      percentOff === null ? '' : t('files.csv.percentOff', { percent: formatNumber(percentOff) }),
+    text: percentOff === null ? '' : againstMedian(percentOff),
   });
 }
 

@@ -33,6 +33,14 @@ export function sentences(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' ');
 }
 
+/** A blank reading shares its subject's finding, but never the pass that the others earned. */
+export function blankReading(
+  { finding }: Evidence,
+  text: string = t('files.csv.notMeasured'),
+): Row {
+  return finding ? { text } : { text, result: t('findings.outcome.notInspected') };
+}
+
 /**
  * A row for each of a subject's readings. Its points, estimate and remarks are on the first row
  * only, so that a column's sum is the report's total.

@@ -1,9 +1,10 @@
 import { fluidText, gradeFluid } from '../../domain/items/fluids';
 import type { ReportItem } from '../../domain/items/reportItem';
 import { t } from '../../i18n';
-import { type Row, sentences, subjectRows } from './columns';
+import { blankReading, type Row, sentences, subjectRows } from './columns';
 
-function measureReadings({ definition, answer, limit, failLimit }: ReportItem): Row[] {
+function measureReadings(item: ReportItem): Row[] {
+  const { definition, answer, outcome, limit, failLimit } = item;
   const labels = definition.readings.length > 0 ? definition.readings : [''];
   return labels.map((reading, index) => {
     const figure = answer.figures[index] ?? null;
@@ -11,9 +12,9 @@ function measureReadings({ definition, answer, limit, failLimit }: ReportItem): 
       reading,
       figure,
       unit: definition.unit,
-      text: figure === null ? t('files.csv.notMeasured') : '',
       typical_limit: limit,
       fail_limit: failLimit,
+      ...(figure === null && outcome !== 'na' && blankReading(item)),
     };
   });
 }
