@@ -27,6 +27,17 @@ test('acceptance 11: the manifest lists each photo with a SHA-256 that an outsid
   const { text, totalPages } = await extractText(new Uint8Array(pdf.bytes), { mergePages: true });
   expect(text.replace(/\s/g, '')).toContain(sha256(files['record.json']));
   await expect(app.button(/^Full report/)).toContainText(`${totalPages} pages`);
+
+  // In a browser, the print preview is the PDF in a new window.
+  await app.page.evaluate(() => {
+    window.open = (uri) => ((sessionStorage.previewed = uri), null);
+  });
+  await app.tap('Preview');
+  await app.page.waitForFunction(() => sessionStorage.previewed);
+  const previewedBytes = await app.page.evaluate(
+    async () => (await (await fetch(sessionStorage.previewed)).blob()).size,
+  );
+  expect(previewedBytes).toBe(pdf.bytes.length);
 });
 
 test('a draft names its damaged photos, and survives a cancel and a full disk', async ({ app }) => {

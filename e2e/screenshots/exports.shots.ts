@@ -41,6 +41,13 @@ test('exports of an empty draft', async ({ app }) => {
   await app.start();
   await app.openFromMenu('Export a draft');
   await shoot(app, 'exports-empty');
+  const [{ id }] = await app.sql('SELECT id FROM inspections');
+  await app.page.evaluate((inspectionId) => {
+    const clientName = 'Consolidated Fleet Remarketing of Greater Columbus, used vehicle desk';
+    treadmark.storage.inspections.edit(inspectionId, ({ entries }) => [
+      { kind: 'entry', key: 'details', entry: { ...entries.details, clientName } },
+    ]);
+  }, id);
   await app.turnKnob('disk', 'full');
   await app.tap('Share full report');
   await expect(app.text('The file was not made')).toBeVisible();

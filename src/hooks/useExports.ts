@@ -29,7 +29,7 @@ export function useExported(kind: ExportKind): Exported | null {
 }
 
 interface ExportMaker {
-  making: { kind: ExportKind; fraction: number } | null;
+  making: { kind: ExportKind; percent: number } | null;
   /** Asks for a plan first, if there is none. */
   make(kind: ExportKind, onMade: (exported: Exported) => void): void;
   cancel(): void;
@@ -49,7 +49,8 @@ export function useExportMaker(): ExportMaker {
     running.current?.abort();
     running.current = new AbortController();
     const { signal } = running.current;
-    const onProgress = (fraction: number): void => setMaking({ kind, fraction });
+    const onProgress = (fraction: number): void =>
+      setMaking({ kind, percent: Math.floor(fraction * 100) });
     onProgress(0);
     try {
       const exported = await exporter.make(inspectionId, kind, { signal, onProgress });

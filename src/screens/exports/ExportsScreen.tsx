@@ -34,7 +34,11 @@ export function ExportsScreen(): ReactNode {
       title={t('overview.exports')}
       subtitle={title}
       footer={
-        <BottomBar reason={making ? t(`files.kinds.${making.kind}.making`) : undefined}>
+        <BottomBar
+          reason={
+            making ? t(`files.kinds.${making.kind}.making`, { percent: making.percent }) : undefined
+          }
+        >
           <Button
             look="tint"
             grow={1}
@@ -60,7 +64,7 @@ export function ExportsScreen(): ReactNode {
             <FileRow
               key={kind}
               kind={kind}
-              fraction={making?.kind === kind ? making.fraction : null}
+              percent={making?.kind === kind ? making.percent : null}
               disabled={busy}
               onPress={() => send(kind, 'share')}
             />

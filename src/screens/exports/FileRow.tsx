@@ -34,18 +34,18 @@ function facts(kind: ExportKind, { files, pages, damaged }: Exported, photoCount
 
 interface Props {
   kind: ExportKind;
-  /** From 0 to 1 while this file is being made. */
-  fraction: number | null;
+  /** Null unless this file is being made. */
+  percent: number | null;
   disabled: boolean;
   onPress: () => void;
 }
 
-export function FileRow({ kind, fraction, disabled, onPress }: Props): ReactNode {
+export function FileRow({ kind, percent, disabled, onPress }: Props): ReactNode {
   const colors = useColors();
   const exported = useExported(kind);
   const count = useReport(({ photos }) => photos.length);
   const damagedCount = exported?.damaged.length ?? 0;
-  const making = fraction !== null;
+  const making = percent !== null;
   return (
     <Touch
       onPress={onPress}
@@ -58,9 +58,9 @@ export function FileRow({ kind, fraction, disabled, onPress }: Props): ReactNode
         <Text variant="bodyStrong">{t(`files.kinds.${kind}.title`)}</Text>
         {making ? (
           <View style={layout.row}>
-            <ProgressBar done={fraction} total={1} style={layout.fill} />
+            <ProgressBar done={percent} total={100} style={layout.fill} />
             <Text variant="meta" color="muted" tabular>
-              {Math.floor(fraction * 100)}%
+              {percent}%
             </Text>
           </View>
         ) : (
