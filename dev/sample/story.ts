@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { type Edit, patchEntry } from '../../src/domain/inspection/edits';
 import type { ItemEntry } from '../../src/domain/items/itemEntry';
 import { PANELS } from '../../src/domain/paint/panels';
+import { addPin } from '../../src/domain/pins/pinEdits';
 import { tread } from '../../src/domain/tires/tread';
 import type { Wheel } from '../../src/domain/vehicle/wheels';
 
@@ -36,6 +37,8 @@ export const ANSWERS: Record<string, Partial<ItemEntry>> = {
     note: 'Original battery, measured before the first start of the day.',
     estimate: 190,
   },
+  'engine.ratedAmps': { figures: [500] },
+  'engine.measuredAmps': { figures: [385] },
   'engine.valveCover': { result: 'fail', note: 'Oil leaking at the front corner.', estimate: 280 },
   'fluids.oil': { level: 'ok', condition: 'dark', note: 'Due for a change.', estimate: 70 },
   'fluids.steering': { result: 'na', note: 'Electric steering.' },
@@ -45,6 +48,8 @@ export const ANSWERS: Record<string, Partial<ItemEntry>> = {
   'running.fuelTrim': { figures: [2.3] },
   'wheels.placardPressure': { figures: [32, 32] },
   'wheels.coldPressure': { figures: [30, 32, 32, 31] },
+  'wheels.sparePressure': { figures: [56] },
+  'wheels.brakeHeat': { figures: [14, 6] },
   'wheels.padLining': { figures: [5] },
   'wheels.brakeHoses': {
     result: 'fail',
@@ -101,39 +106,26 @@ const MICRONS = [
 export const BODYWORK: Edit[] = [
   ...PANELS.map((panel, index) => patchEntry(`panel:${panel}`, { microns: MICRONS[index] })),
   patchEntry('panel:lf-fender', { note: 'The seller recalls a parking scrape here.' }),
+  addPin('dent', 'body', { x: 0.86, y: 0.6 }),
   patchEntry('pin:dent', {
-    sequence: 1,
-    x: 0.86,
-    y: 0.6,
-    place: 'Right rear door',
     type: 'dent',
     note: 'About 4 in across; the paint is unbroken.',
     estimate: 150,
   }),
+  addPin('scratch', 'body', { x: 0.43, y: 0.945 }),
   patchEntry('pin:scratch', {
-    sequence: 2,
-    x: 0.43,
-    y: 0.945,
-    place: 'Rear bumper',
     type: 'scratch',
     note: 'Through the paint at the left corner.',
     estimate: 220,
   }),
+  addPin('rocker', 'body', { x: 0.067, y: 0.62 }),
   patchEntry('pin:rocker', {
-    sequence: 3,
-    x: 0.067,
-    y: 0.62,
-    place: 'Rockers',
     type: 'rust',
     note: 'Stone chips rusting ahead of the left rear wheel. The metal is sound.',
     estimate: 150,
   }),
+  addPin('muffler', 'under', { x: 0.57, y: 0.87 }),
   patchEntry('pin:muffler', {
-    sequence: 4,
-    diagram: 'under',
-    x: 0.57,
-    y: 0.87,
-    place: 'Exhaust',
     type: 'rust',
     note: 'Surface rust at the muffler flange. No leak.',
   }),

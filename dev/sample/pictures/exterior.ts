@@ -14,7 +14,7 @@ const FORECOURT = `<rect width="800" height="340" fill="url(#sky)"/>
   <g filter="url(#haze)">${trees('#c3d3c4', 262, 0)}${trees('#a3bba3', 300, 3)}</g>
   <rect y="312" width="800" height="52" fill="#e6dfd2"/><rect y="308" width="800" height="7" fill="#f5f0e6"/>
   <rect y="362" width="800" height="238" fill="url(#asphalt)"/>
-  ${bothSides(line('M170 486L70 600', '#f4f1e8', 7, 0.7))}`;
+  ${bothSides(line('M146 514L70 600', '#f4f1e8', 7, 0.7))}`;
 
 const shadow = (width: number, y: number): Scene =>
   `<ellipse cx="400" cy="${y}" rx="${width}" ry="15" opacity=".62" filter="url(#soft)"/>`;
