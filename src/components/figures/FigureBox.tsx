@@ -27,6 +27,8 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Longer text, such as a whole DOT number, is set smaller so that its end still shows. */
+const LONGEST_LARGE = 10;
 const PLAIN = { tint: 'surface', ink: 'text' } as const;
 const LOCKED = { tint: 'fill', ink: 'text' } as const;
 
@@ -51,6 +53,7 @@ export function FigureBox({
   const shown = typed?.replace('-', '−') ?? figure;
   const { tint, ink } = tone && !active ? TONES[tone] : locked ? LOCKED : PLAIN;
   const restingEdge = locked ? tint : tone ? ink : 'outline';
+  const long = shown.length > LONGEST_LARGE;
   const willBeReplaced = active && typed === null;
   return (
     <Touch
@@ -63,9 +66,9 @@ export function FigureBox({
     >
       {shown !== '' && (
         <Text
-          variant="figure"
+          variant={long ? 'bodyStrong' : 'figure'}
           color={ink}
-          numberOfLines={1}
+          numberOfLines={long ? 2 : 1}
           style={[layout.shrink, willBeReplaced && { backgroundColor: colors.primaryTint }]}
         >
           {prefix + shown}

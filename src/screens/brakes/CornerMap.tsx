@@ -6,7 +6,6 @@ import type { WheelWalk } from '../../components/wheels/useWheelWalk';
 import type { ReportBrake } from '../../domain/brakes/reportBrakes';
 import { BODY, TOP_VIEW } from '../../domain/diagrams/body';
 import { MOTORCYCLE } from '../../domain/diagrams/motorcycle';
-import { outlineOf } from '../../domain/diagrams/outlines';
 import type { VehicleClass } from '../../domain/templates/template';
 import type { Wheel } from '../../domain/vehicle/wheels';
 import { t } from '../../i18n';
@@ -19,15 +18,8 @@ interface Props {
 }
 
 /** The roofs of the two side views reach this far into the crop. */
-const OVERLAP = 10;
-const REACH = TOP_VIEW.width / 2 - OVERLAP;
-const CAR_FROM_ABOVE = {
-  ...BODY,
-  labels: [],
-  shapes: BODY.shapes.filter(({ d }) =>
-    outlineOf(d).some(([{ x }]) => Math.abs(x - BODY.width / 2) < REACH),
-  ),
-};
+const OVERLAP = 3;
+const CAR_ALONE = { ...TOP_VIEW, x: TOP_VIEW.x + OVERLAP, width: TOP_VIEW.width - 2 * OVERLAP };
 
 /** Each brake's card, beside its wheel on the vehicle. */
 export function CornerMap({ walk: { wheels, open, goTo }, vehicleClass }: Props): ReactNode {
@@ -53,7 +45,7 @@ export function CornerMap({ walk: { wheels, open, goTo }, vehicleClass }: Props)
       ) : (
         <View style={styles.sides}>
           {column('lf', 'lr')}
-          <DrawingView drawing={CAR_FROM_ABOVE} crop={TOP_VIEW} style={styles.car} />
+          <DrawingView drawing={BODY} crop={CAR_ALONE} style={styles.car} />
           {column('rf', 'rr')}
         </View>
       )}
