@@ -17,4 +17,3 @@ export const brakeEntrySchema = flaggedEntrySchema.extend({
   padNotVisible: z.boolean().default(false),
   rotor: z.enum(ROTOR_STATES).nullable().default(null),
 });
-export type BrakeEntry = z.infer<typeof brakeEntrySchema>;
