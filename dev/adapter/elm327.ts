@@ -70,7 +70,10 @@ export class Elm327 {
   private protocol = '0';
   private searched = false;
 
-  constructor(private readonly vehicle?: Vehicle) {}
+  constructor(
+    private readonly vehicle?: Vehicle,
+    private readonly refuses: string[] = [],
+  ) {}
 
   answer(command: string): string {
     const echo = this.switches.E ? [command] : [];
@@ -79,6 +82,7 @@ export class Elm327 {
   }
 
   private obey(setting: string): string[] {
+    if (this.refuses.includes(`AT${setting}`)) return ['?'];
     if (setting === 'DPN') return [(this.searched ? 'A' : '') + this.protocol];
     if (setting === 'Z') {
       this.switches = FACTORY_SWITCHES;

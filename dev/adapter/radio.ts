@@ -27,7 +27,7 @@ function uuid(short: string): string {
   return `0000${short}-0000-1000-8000-00805f9b34fb`;
 }
 
-function channel(service: string, id: string, { listen, write }: Partial<Channel>): Channel {
+export function channel(service: string, id: string, { listen, write }: Partial<Channel>): Channel {
   return {
     serviceUuid: uuid(service),
     uuid: uuid(id),
@@ -46,8 +46,8 @@ function adapterLink(
   { scenario, wait, split = inPackets, onWrite }: Simulation,
   signal: AbortSignal,
 ): Link {
-  const { vehicle, dropsDuring, distort = (reply: string) => reply } = scenario();
-  const elm = new Elm327(vehicle);
+  const { vehicle, dropsDuring, refuses, distort = (reply: string) => reply } = scenario();
+  const elm = new Elm327(vehicle, refuses);
   const drop = new AbortController();
   const isClosed = (): boolean => signal.aborted || drop.signal.aborted;
   const listeners = new Set<(text: string) => void>();

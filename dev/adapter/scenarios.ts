@@ -9,6 +9,8 @@ export interface Scenario {
   nothingNearby?: boolean;
   /** The link drops after the first packet of the reply to this command. */
   dropsDuring?: string;
+  /** Settings that this adapter does not know. */
+  refuses?: string[];
   /** Changes what the adapter prints, to play a faulty one. */
   distort?: (reply: string, command: string) => string;
 }
