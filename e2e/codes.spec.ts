@@ -28,7 +28,7 @@ test('a full read notices cleared codes, takes a photo and locks at signing', as
   await app.openTool('Codes');
   await expect(app.group('P0171 Pending')).toContainText('Mixture too lean, bank 1');
   await expect(app.button('Read again')).toBeHidden();
-  await app.tap('Signed');
+  await app.group('P0171 Pending').click();
   await expect(app.text('Signed – locked')).toBeVisible();
 });
 

@@ -186,6 +186,7 @@ describe('a read that falls short', () => {
   });
 
   test.each<[string, Scenario]>([
+    ['no-data', answering(healthy, '0101', 'NO DATA')],
     ['bus-error', answering(healthy, '03', 'CAN ERROR')],
     ['bad-data', answering(healthy, '07', '7E8 ??')],
     ['incomplete', answering(SCENARIOS.diesel, '03', '18DAF118024300')],

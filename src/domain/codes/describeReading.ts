@@ -30,7 +30,7 @@ export function readingStatements(reading: Reading): string[] {
   return [
     `Read on ${formatDateTime(readAt)} with the Bluetooth adapter “${adapterName}”.`,
     earlierReadAt
-      ? `That read was cut short, so results from ${formatDateTime(earlierReadAt)} are kept with it.`
+      ? `That read left gaps, so results from ${formatDateTime(earlierReadAt)} are kept with it.`
       : '',
     isComplete(reading) ? '' : 'The scan is partial.',
     ...CODE_KINDS.map((kind) => listStatement(reading, kind)),

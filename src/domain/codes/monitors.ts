@@ -8,7 +8,8 @@ export const MONITOR_NAMES = {
   heatedCatalyst: 'Heated catalyst',
   evap: 'Evaporative system',
   secondaryAir: 'Secondary air',
-  acRefrigerant: 'A/C or particulate filter',
+  // Newer gasoline vehicles reuse this monitor for their particulate filter.
+  acRefrigerant: 'A/C or soot filter',
   oxygenSensor: 'Oxygen sensor',
   oxygenSensorHeater: 'Sensor heater',
   nmhcCatalyst: 'NMHC catalyst',

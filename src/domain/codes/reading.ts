@@ -45,9 +45,14 @@ function combineLists(
   };
 }
 
+function supersedes(latest: Reading, earlier: Reading): boolean {
+  const losesPending = latest.pending?.extent !== 'whole' && !!earlier.pending?.codes.length;
+  return isComplete(latest) && !losesPending;
+}
+
 /** Only a complete read replaces the one before it. Until then it adds to it and loses nothing. */
 export function combineReadings(earlier: Reading | null, latest: Reading): Reading {
-  if (!earlier || isComplete(latest)) return latest;
+  if (!earlier || supersedes(latest, earlier)) return latest;
   const firstReadAt = earlier.earlierReadAt ?? earlier.readAt;
   const readiness = latest.readiness ?? earlier.readiness;
   const countChanged = readiness?.count !== earlier.readiness?.count;

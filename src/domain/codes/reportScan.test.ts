@@ -66,6 +66,12 @@ describe('reading again', () => {
     ]);
   });
 
+  test('silence about pending codes does not erase those read before', () => {
+    const first = recordReading({ ...full, pending: { codes: ['P0171'], extent: 'whole' } });
+    const again = recordReading({ ...full, pending: { codes: [], extent: 'notReported' } });
+    expect(scanAfter(first, again).headline).toBe('1 stored, 1 pending');
+  });
+
   test('a read that is cut short loses nothing of the one before', () => {
     const again = recordReading({ ...started, readiness: full.readiness });
     const { codes, facts, state } = scanAfter(recordReading(full));

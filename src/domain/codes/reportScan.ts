@@ -50,7 +50,7 @@ export const reportScanSchema = evidenceSchema.extend({
   monitorSummary: z.string(),
   adapter: z.object({ name: z.string(), readAt: z.string() }).nullable(),
   lampOn: z.boolean().nullable(),
-  /** Both lists were read whole, and no code was read or typed. */
+  /** The scan is complete with both lists whole, and no code was read or typed. */
   noCodes: z.boolean(),
   noScanReason: z.string(),
 });
@@ -125,10 +125,12 @@ export function reportScan({ entries }: Draft, ledger: Ledger): ReportScan {
   const { reading, noScanReason } = scan;
   const { odometerUnit } = entryOrBlank(entries, 'details');
   const codes = reportCodes(scan);
+  const summary = summarizeScan(scan, codes);
+  const listsWhole = CODE_KINDS.every((kind) => reading?.[kind]?.extent === 'whole');
   const notice = reading ? clearedNotice(reading, odometerUnit) : '';
   return {
     ...ledger.fileUnscored('scan', 'Code scan', 'Codes'),
-    ...summarizeScan(scan, codes),
+    ...summary,
     facts: reading ? readingFacts(reading, odometerUnit) : [],
     clearedNotice: notice,
     clearedTitle: notice && 'Codes may have been cleared recently',
@@ -136,7 +138,7 @@ export function reportScan({ entries }: Draft, ledger: Ledger): ReportScan {
     ...reportMonitors(scan),
     adapter: reading && { name: reading.adapterName, readAt: reading.readAt },
     lampOn: reading?.readiness?.mil ?? null,
-    noCodes: codes.length === 0 && CODE_KINDS.every((kind) => reading?.[kind]?.extent === 'whole'),
+    noCodes: summary.state === 'complete' && listsWhole && codes.length === 0,
     noScanReason,
   };
 }

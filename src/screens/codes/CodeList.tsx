@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '../../components/ui/Badge';
-import { Card } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
@@ -13,6 +12,7 @@ import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { DiscLine } from './DiscLine';
+import { ResultCard } from './ResultCard';
 
 const KIND_LOOKS: Record<CodeKind, Omit<BadgeProps, 'label'>> = {
   stored: { tone: 'fail', icon: 'close-circle' },
@@ -23,7 +23,7 @@ function CodeCard({ code, kind, source, title, label, origin }: ReportCode): Rea
   const { locked } = useOpenInspection();
   const editWithUndo = useUndoableEdit();
   return (
-    <Card role="group" aria-label={`${code} ${label}`} style={styles.tight}>
+    <ResultCard role="group" aria-label={`${code} ${label}`}>
       <View style={layout.spread}>
         <Text variant="title" tabular>
           {code}
@@ -52,21 +52,21 @@ function CodeCard({ code, kind, source, title, label, origin }: ReportCode): Rea
           />
         )}
       </View>
-    </Card>
+    </ResultCard>
   );
 }
 
 function NothingListed({ confirmed }: { confirmed: boolean }): ReactNode {
   const words = confirmed ? 'noCodes' : 'unconfirmed';
   return (
-    <Card>
+    <ResultCard>
       <DiscLine
         icon={confirmed ? 'check-bold' : 'help'}
         tone={confirmed ? 'pass' : 'advisory'}
         title={t(`codes.${words}`)}
         detail={t(`codes.${words}Detail`)}
       />
-    </Card>
+    </ResultCard>
   );
 }
 

@@ -4,7 +4,6 @@ import { BottomBar } from '../../components/frame/BottomBar';
 import { Button } from '../../components/ui/Button';
 import type { ReportScan } from '../../domain/codes/reportScan';
 import type { AdapterControls } from '../../hooks/useAdapter';
-import { useLockedNotice } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -22,7 +21,6 @@ interface Props {
 export function CodesBar({ scan, adapter: { activity, search, stop } }: Props): ReactNode {
   const navigation = useStack();
   const { locked } = useOpenInspection();
-  const showLocked = useLockedNotice();
   const toast = useToast();
   const { width, fontScale } = useWindowDimensions();
   const compact = width / fontScale < ROOMY_WIDTH;
@@ -36,15 +34,7 @@ export function CodesBar({ scan, adapter: { activity, search, stop } }: Props): 
   if (locked) {
     return (
       <BottomBar>
-        <Button
-          look="tint"
-          tone="neutral"
-          grow={1}
-          icon="lock"
-          label={t('common.signed')}
-          onPress={showLocked}
-        />
-        <Button grow={2} label={t('common.done')} onPress={navigation.goBack} />
+        <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />
       </BottomBar>
     );
   }

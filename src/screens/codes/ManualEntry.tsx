@@ -5,6 +5,7 @@ import { addTypedCodes, recordNoScan } from '../../domain/codes/scanEdits';
 import type { Edit } from '../../domain/inspection/edits';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
+import { useToast } from '../../providers/toasts';
 import { NoScanDialog } from './NoScanDialog';
 import { TypeCodesDialog } from './TypeCodesDialog';
 
@@ -17,7 +18,13 @@ interface Props {
 /** The bottom bar's two ways to go on without an adapter. */
 export function ManualEntry({ scan, compact, onRecorded }: Props): ReactNode {
   const editWithUndo = useUndoableEdit();
+  const toast = useToast();
   const [dialog, setDialog] = useState<'noScan' | 'type' | null>(null);
+  const open = (name: typeof dialog): void => {
+    // On a small phone, a toast would cover the dialog's buttons.
+    toast(null);
+    setDialog(name);
+  };
   const close = (): void => setDialog(null);
   const record = (title: string, edit: Edit): void => {
     editWithUndo(title, edit);
@@ -32,24 +39,22 @@ export function ManualEntry({ scan, compact, onRecorded }: Props): ReactNode {
           grow={1}
           compact={compact}
           label={t(`codes.${name}.open`)}
-          onPress={() => setDialog(name)}
+          onPress={() => open(name)}
         />
       ))}
-      {dialog === 'type' && (
-        <TypeCodesDialog
-          onAdd={(codes, kind) =>
-            record(t('codes.type.added', { count: codes.length }), addTypedCodes(codes, kind))
-          }
-          onClose={close}
-        />
-      )}
-      {dialog === 'noScan' && (
-        <NoScanDialog
-          scan={scan}
-          onRecord={(reason) => record(t('codes.noScan.recorded'), recordNoScan(reason))}
-          onClose={close}
-        />
-      )}
+      <TypeCodesDialog
+        open={dialog === 'type'}
+        onAdd={(codes, kind) =>
+          record(t('codes.type.added', { count: codes.length }), addTypedCodes(codes, kind))
+        }
+        onClose={close}
+      />
+      <NoScanDialog
+        open={dialog === 'noScan'}
+        scan={scan}
+        onRecord={(reason) => record(t('codes.noScan.recorded'), recordNoScan(reason))}
+        onClose={close}
+      />
     </>
   );
 }

@@ -3,26 +3,30 @@ import { Chips } from '../../components/ui/Chips';
 import { Dialog } from '../../components/ui/Dialog';
 import { TextField } from '../../components/ui/TextField';
 import type { ReportScan } from '../../domain/codes/reportScan';
+import { SIZE_LIMITS } from '../../domain/sizeLimits';
 import { countWords } from '../../domain/text/phrases';
 import { t } from '../../i18n';
 
 interface Props {
+  /** It stays mounted while shut, so that a stray tap outside it loses no text. */
+  open: boolean;
   scan: ReportScan;
   onRecord: (reason: string) => void;
   onClose: () => void;
 }
 
-export function NoScanDialog({ scan, onRecord, onClose }: Props): ReactNode {
+export function NoScanDialog({ open, scan, onRecord, onClose }: Props): ReactNode {
   const [reason, setReason] = useState(scan.noScanReason);
   const [tried, setTried] = useState(false);
   const missing = countWords(reason) === 0;
   const replaces = scan.adapter !== null || scan.codes.length > 0;
   const record = (): void => {
-    setTried(true);
+    setTried(missing);
     if (missing) return;
     onClose();
     onRecord(reason);
   };
+  if (!open) return null;
   return (
     <Dialog
       title={t('codes.noScan.title')}
@@ -36,6 +40,8 @@ export function NoScanDialog({ scan, onRecord, onClose }: Props): ReactNode {
     >
       <TextField
         label={t('codes.noScan.label')}
+        multiline
+        limit={SIZE_LIMITS.labelCharacters}
         value={reason}
         onChangeText={setReason}
         error={tried && missing ? t('codes.noScan.needed') : undefined}

@@ -24,6 +24,7 @@ export function ScanResults({ scan }: { scan: ReportScan }): ReactNode {
   return (
     <>
       {adapter && <AdapterCard name={adapter.name} badge={extentBadge(scan)} />}
+      {scan.lampOn && <Notice tone="advisory" icon="engine" title={t('codes.lampOn')} />}
       {clearedNotice !== '' && (
         <Notice tone="advisory" icon="alert" title={clearedTitle} detail={clearedNotice} />
       )}

@@ -7,6 +7,8 @@ import { readTypedCodes, type TypedCodes } from '../../domain/codes/typedCodes';
 import { t } from '../../i18n';
 
 interface Props {
+  /** It stays mounted while shut, so that a stray tap outside it loses no text. */
+  open: boolean;
   onAdd: (codes: string[], kind: CodeKind) => void;
   onClose: () => void;
 }
@@ -16,7 +18,7 @@ function complaint({ codes, rejected: [text] }: TypedCodes): string | undefined 
   return codes.length === 0 ? t('codes.type.needed') : undefined;
 }
 
-export function TypeCodesDialog({ onAdd, onClose }: Props): ReactNode {
+export function TypeCodesDialog({ open, onAdd, onClose }: Props): ReactNode {
   const [text, setText] = useState('');
   const [kind, setKind] = useState<CodeKind>('stored');
   const [error, setError] = useState<string>();
@@ -25,9 +27,11 @@ export function TypeCodesDialog({ onAdd, onClose }: Props): ReactNode {
     const problem = complaint(typed);
     setError(problem);
     if (problem) return;
+    setText('');
     onClose();
     onAdd(typed.codes, kind);
   };
+  if (!open) return null;
   return (
     <Dialog
       title={t('codes.type.title')}
