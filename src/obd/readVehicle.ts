@@ -12,7 +12,7 @@ const CONNECT_MS = 15_000;
 export const READ_STEPS = ['adapter', 'vehicle', 'readiness', ...CODE_KINDS, 'counters'] as const;
 export type ReadStep = (typeof READ_STEPS)[number];
 
-export interface ReadOrder {
+interface ReadOrder {
   device: NearbyDevice;
   readAt: string;
   signal: AbortSignal;

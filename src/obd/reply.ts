@@ -4,7 +4,7 @@ import { splitLines } from './lines';
 import { isCan, type Message, readMessages } from './messages';
 import type { ReplyError } from './problems';
 
-export interface Exchange<Name extends Request = Request> {
+interface Exchange<Name extends Request = Request> {
   /** The number that ATDPN gave; "0" while none is found. */
   protocol: string;
   /** Whether ATH1 is in force. */

@@ -7,7 +7,7 @@ import { firstWithin, TIMED_OUT } from './waiting';
 /** An adapter may print more after the prompt that follows a reset. */
 const SETTLE_MS = 300;
 
-export interface Heard {
+interface Heard {
   text: string;
   /** Why the prompt never came. Nothing may be sent after this: a late reply would be misread. */
   cutShort?: 'silent' | 'link-lost';
