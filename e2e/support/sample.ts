@@ -12,7 +12,7 @@ export async function openSample(app: Inspector, status: 'draft' | 'signed') {
 }
 
 /** Adds the sample to the Inspections list. The panel shows only in a wide window. */
-export async function loadSample(app: Inspector, status: 'draft' | 'signed') {
+async function loadSample(app: Inspector, status: 'draft' | 'signed') {
   const phone = app.page.viewportSize()!;
   await app.page.setViewportSize({ width: 1000, height: phone.height });
   await app.tap(status === 'draft' ? 'Load as a draft' : 'Load signed');
