@@ -60,7 +60,7 @@ export const running = catalogue('running', {
     plausible: [-100, 100],
     pass: [-10, 10],
     failOutside: [-24.9, 24.9],
-    hint: 'Gasoline engine at warm idle, from a scan tool. Enter the bank furthest from zero.',
+    hint: 'At warm idle, from a scan tool. Enter the bank furthest from zero. N/A for a diesel.',
     notes: ['Running lean', 'Running rich', 'Banks differ'],
   }),
   freshLeaks: check('No fresh leaks after the drive', ['Oil', 'Coolant', 'Transmission fluid']),

@@ -1,4 +1,5 @@
 import { catalogue, check, measure } from './authoring';
+import { engine } from './engine';
 
 export const truck = catalogue('truck', {
   weightRating: measure('Gross vehicle weight rating', 'lb', {
@@ -22,6 +23,12 @@ export const truck = catalogue('truck', {
     'Beacon holes',
     'Salt spreader marks',
   ]),
+  secondBattery: {
+    ...engine.restingVoltage,
+    label: 'Second battery voltage at rest',
+    hint: 'Separated from the first, before starting. N/A with one battery.',
+    quickNotes: ['Weaker than the first', 'Different ages'],
+  },
   cabCorners: check('Cab corners, rockers and arches', [
     'Bubbling',
     'Rusted through',
@@ -100,15 +107,6 @@ export const truck = catalogue('truck', {
 });
 
 export const diesel = catalogue('diesel', {
-  secondBattery: measure('Second battery voltage at rest', 'V', {
-    decimals: 2,
-    plausible: [0, 17],
-    pass: [12.4, null],
-    failOutside: [12.01, null],
-    severity: 'minor',
-    hint: 'Separated from the first, before starting. N/A with one battery.',
-    notes: ['Weaker than the first', 'Different ages'],
-  }),
   urea: measure('DEF urea concentration', '%', {
     decimals: 1,
     plausible: [0, 45],
@@ -133,7 +131,7 @@ export const diesel = catalogue('diesel', {
   fuelFilter: check(
     'Fuel filter and water separator',
     ['Metal glitter', 'Water in the bowl', 'Change overdue'],
-    { severity: 'major', hint: 'Drain a little into a clear jar.' },
+    { severity: 'major', hint: 'Engine off. Drain a little into a clear jar.' },
   ),
   oilDilution: check('No fuel in the oil', ['Level above full', 'Smells of diesel', 'Runs thin'], {
     severity: 'major',

@@ -25,6 +25,15 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     electric.paidFeatures,
     electric.account,
   ]),
+  section('Front compartment', 'tools', 1.25, [
+    electric.lowVoltage,
+    electric.converter,
+    traction.orangeCables,
+    electric.pumps,
+    electric.radiators,
+    engine.wiring,
+    engine.aprons,
+  ]),
   section('Traction battery', 'battery', 2, [
     traction.ready,
     traction.alerts,
@@ -34,15 +43,6 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     traction.health,
     traction.cellSpread,
     traction.healthMethod,
-  ]),
-  section('Front compartment', 'tools', 1.25, [
-    electric.lowVoltage,
-    electric.converter,
-    traction.orangeCables,
-    electric.pumps,
-    electric.radiators,
-    engine.wiring,
-    engine.aprons,
   ]),
   section('Fluids', 'fluids', 1, [
     electric.coolant,

@@ -26,6 +26,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
   section('Engine bay', 'engine', 1.5, [
     engine.coldTemperature,
     engine.restingVoltage,
+    truck.secondBattery,
     engine.ratedAmps,
     engine.measuredAmps,
     engine.mounts,
@@ -36,17 +37,6 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     engine.oilCoolantMix,
   ]),
   section('Fluids', 'fluids', 1, Object.values(fluids)),
-  section('Diesel', 'fuel', 1.5, [
-    diesel.secondBattery,
-    diesel.urea,
-    diesel.oilDilution,
-    diesel.fuelFilter,
-    diesel.turbo,
-    diesel.emissions,
-    diesel.tuner,
-    diesel.preheat,
-    diesel.blowBy,
-  ]),
   section('Cold start', 'start', 1.25, [
     running.crankingVoltage,
     running.chargingVoltage,
@@ -56,6 +46,16 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     running.coldStart,
     running.noise,
     running.smoke,
+  ]),
+  section('Diesel', 'fuel', 1.5, [
+    diesel.urea,
+    diesel.oilDilution,
+    diesel.fuelFilter,
+    diesel.turbo,
+    diesel.emissions,
+    diesel.tuner,
+    diesel.preheat,
+    diesel.blowBy,
   ]),
   section('Body and bed', 'body', 0.75, [
     body.windshieldDamage,
