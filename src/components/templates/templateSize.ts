@@ -2,10 +2,11 @@ import { countItems, type Template } from '../../domain/templates/template';
 import { dotted } from '../../domain/text/phrases';
 import { t } from '../../i18n';
 
-/** "11 sections · 110 items" */
+/** "11 sections · 110 items", which wraps only at the dot. */
 export function templateSize(template: Template): string {
-  return dotted(
+  const counts = [
     t('inspections.sectionCount', { count: template.sections.length }),
     t('inspections.itemCount', { count: countItems(template) }),
-  );
+  ];
+  return dotted(...counts.map((count) => count.replace(' ', '\u00a0')));
 }

@@ -32,12 +32,12 @@ test('a name is trimmed and never blank', () => {
   expect(readName(' \t').problem?.cause).toBe('empty');
 });
 
-test('a penalty out of range is named', () => {
+test('a penalty out of range is refused', () => {
   const typed = showPenalties(DEFAULT_PENALTIES);
   expect(readPenalties({ ...typed, minor: '0,5' })).toEqual({
     value: { ...DEFAULT_PENALTIES, minor: 0.5 },
   });
-  expect(readPenalties({ ...typed, major: '101' }).problem?.field).toBe('major');
+  expect(readPenalties({ ...typed, major: '101' }).problem?.cause).toBe('penalty');
 });
 
 test('commas separate readings but not quick notes', () => {

@@ -17,7 +17,7 @@ export interface Problem {
     | 'failInsidePass';
   /** The limit that was passed. */
   most?: number;
-  /** Which of several fields it lies in. */
+  /** Which of a measure's limits it lies in. */
   field?: string;
 }
 
@@ -48,10 +48,10 @@ export function showPenalties({ minor, moderate, major, safety }: Penalties): Ty
 
 export function readPenalties(typed: TypedPenalties): Checked<Penalties> {
   const value = { ...DEFAULT_PENALTIES };
-  for (const field of SEVERITIES) {
-    const points = numberUpTo(MOST_PENALTY, typed[field]);
-    if (points === null) return { problem: { cause: 'penalty', most: MOST_PENALTY, field } };
-    value[field] = points;
+  for (const severity of SEVERITIES) {
+    const points = numberUpTo(MOST_PENALTY, typed[severity]);
+    if (points === null) return { problem: { cause: 'penalty', most: MOST_PENALTY } };
+    value[severity] = points;
   }
   return { value };
 }

@@ -77,7 +77,7 @@ export const templates = {
   noLimit: 'None',
   moreLimits: 'Fail limits and readings',
   limitsDetail:
-    'Outside Min and Max a figure is an advisory, until it passes a fail limit. The pad questions one that is not plausible.',
+    'Outside Min and Max a figure is an advisory, until it crosses a fail limit. The pad questions one that is not plausible.',
   decimals: 'Decimals',
   decimalCount_zero: 'Whole numbers',
   decimalCount_one: '{{count}} decimal',

@@ -21,7 +21,7 @@ const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'num
 
 export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
   const { pass, failOutside, plausible, decimals } = item;
-  const { typed, problem, type, enter, leave } = useChecked({
+  const { typed, problem, isUnsaved, type, enter, leave } = useChecked({
     saved: { pass, failOutside, plausible, decimals },
     show: showLimits,
     read: readLimits,
@@ -35,7 +35,7 @@ export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
       placeholder={t('templates.noLimit')}
       keyboardType={SIGNED_KEYBOARD}
       value={typed[field]}
-      error={problem?.field === field ? t('common.unsaved') : undefined}
+      error={isUnsaved(field) ? t('common.unsaved') : undefined}
       onChangeText={(text) => type({ ...typed, [field]: text })}
       onBlur={leave}
       style={layout.fill}

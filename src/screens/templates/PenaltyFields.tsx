@@ -14,7 +14,7 @@ const LEAST_WIDTH = 64;
 
 export function PenaltyFields({ item, onPatch }: ItemFieldsProps): ReactNode {
   const minWidth = LEAST_WIDTH * useWindowDimensions().fontScale;
-  const { typed, problem, type, leave } = useChecked({
+  const { typed, problem, isUnsaved, type, leave } = useChecked({
     saved: item.penalty,
     show: showPenalties,
     read: readPenalties,
@@ -31,7 +31,7 @@ export function PenaltyFields({ item, onPatch }: ItemFieldsProps): ReactNode {
             label={t(`findings.severity.${severity}`)}
             keyboardType="decimal-pad"
             value={typed[severity]}
-            error={problem?.field === severity ? t('common.unsaved') : undefined}
+            error={isUnsaved(severity) ? t('common.unsaved') : undefined}
             onChangeText={(text) => type({ ...typed, [severity]: text })}
             onBlur={leave}
             style={[layout.fill, { minWidth }]}

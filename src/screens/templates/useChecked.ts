@@ -11,6 +11,8 @@ export interface CheckedSource<Value, Typed> {
 interface CheckedInput<Typed> {
   typed: Typed;
   problem: Problem | undefined;
+  /** In a form of several fields, whether a problem keeps this one from being saved. */
+  isUnsaved(field: keyof Typed): boolean;
   /** A keystroke, with more to come. */
   type(typed: Typed): void;
   /** A whole value, such as a stepper gives. */
@@ -40,6 +42,7 @@ export function useChecked<Value, Typed>({
   return {
     typed: typing ? typing.typed : show(saved),
     problem: typing?.problem,
+    isUnsaved: (field) => !!typing?.problem && typing.typed[field] !== show(saved)[field],
     type,
     leave,
     enter(typed) {
