@@ -1,0 +1,57 @@
+import { openRows, openTab, storeLongList, storeTemplateRow } from '../support/templateSteps';
+import { expect, test } from '../support/test';
+import { shoot } from './shoot';
+
+test('editing a starting template', async ({ app }) => {
+  await openTab(app, 'Templates');
+  await shoot(app, 'templates-none');
+  await openRows(app, 'Sedan');
+  await shoot(app, 'template-starting');
+  await openRows(app, 'Engine bay');
+  await shoot(app, 'template-section');
+  await openRows(app, 'Battery voltage at rest');
+  await shoot(app, 'template-item');
+  await openRows(app, 'Fail limits');
+  await app.field('Max').fill('11');
+  await shoot(app, 'template-item-limits');
+  await openRows(app, 'Engine mounts', 'Severity, hint');
+  await shoot(app, 'template-item-notes');
+  await app.tap('Done');
+  await app.tap('Shorten the list');
+  for (const name of ['Working keys', 'VIN matches', 'Title and registration']) {
+    await app.page.getByRole('checkbox', { name }).click();
+  }
+  await shoot(app, 'template-trim');
+});
+
+test('a new template', async ({ app }) => {
+  await openTab(app, 'Templates');
+  await app.tap('New template');
+  await app
+    .field('Template name')
+    .fill('Northside Motors trade-in walkaround for the Saturday auction lane');
+  await shoot(app, 'template-new');
+  await app.tap('Create');
+  await shoot(app, 'template-empty');
+  await app.tap('Add section');
+  await app.field('Section weight').fill('4');
+  await shoot(app, 'template-section-new');
+  await app.tap('Done');
+  await app.tap('Done');
+  await shoot(app, 'templates');
+  await openTab(app, 'Inspections');
+  await app.tap('New inspection');
+  await app.text('Later template edits').scrollIntoViewIfNeeded();
+  await shoot(app, 'start-picker-own');
+});
+
+test('a full template, and one that cannot be read', async ({ app }) => {
+  await storeLongList(app, 1999);
+  await openTab(app, 'Templates');
+  await openRows(app, 'Long list', 'Everything', 'Add item');
+  await shoot(app, 'template-full');
+  await storeTemplateRow(app, 'damaged', '{');
+  await openTab(app, 'Templates');
+  await expect(app.heading('Your templates could not be read')).toBeVisible();
+  await shoot(app, 'templates-failed');
+});

@@ -1,0 +1,41 @@
+import { section, startingTemplate } from '../../src/domain/templates/starting/assemble';
+import { sedan } from '../../src/domain/templates/starting/sedan';
+import type { Template } from '../../src/domain/templates/template';
+import { type Inspector, startsWith } from './inspector';
+
+export function openTab(app: Inspector, name: string) {
+  return app.page.getByRole('tab', { name }).click();
+}
+
+/** Opens a template, a section, an item or a group of fields, then the next inside it. */
+export async function openRows(app: Inspector, ...titles: string[]) {
+  for (const title of titles) await app.tap(startsWith(title));
+}
+
+export async function storedTemplates(app: Inspector): Promise<Template[]> {
+  const rows = await app.sql('SELECT template FROM templates');
+  return rows.map(({ template }) => JSON.parse(template));
+}
+
+/** Writes the row behind the app's back, then relaunches. */
+export async function storeTemplateRow(app: Inspector, id: string, json: string) {
+  await app.page.evaluate(
+    (row) => treadmark.storage.database.query('INSERT INTO templates VALUES (?, ?)', row),
+    [id, json],
+  );
+  await app.relaunch();
+}
+
+/** Stores "Long list", whose one section, "Everything", holds "Item 1" and so on. */
+export function storeLongList(app: Inspector, length: number) {
+  const models = sedan.sections.flatMap(({ items }) => items);
+  const items = Array.from({ length }, (_, index) => ({
+    ...models[index % models.length]!,
+    id: `item-${index}`,
+    label: `Item ${index + 1}`,
+  }));
+  const template = startingTemplate('sedan', 'Long list', [
+    section('Everything', 'list', 1, items),
+  ]);
+  return storeTemplateRow(app, 'long', JSON.stringify({ ...template, id: 'long', builtIn: false }));
+}
