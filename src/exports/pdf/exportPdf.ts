@@ -9,6 +9,7 @@ import { fullReport } from './fullReport';
 import { vinText } from './parts/identity';
 import { loadPictures } from './pictures';
 import { printInTurn } from './printInTurn';
+import { stampPages } from './stamp';
 import { summary } from './summary';
 
 /** How much of the work is done once the photos are read, and once the pages are printed. */
@@ -30,18 +31,16 @@ async function exportPdf(job: ExportJob, edition: Edition): Promise<ExportResult
   await files.adopt(await printInTurn(printer, printableDocument(report, pages)), path);
   await job.progress(PRINTED);
 
-  // The PDF library is large, so it is loaded here and not at start-up.
-  const { stampPages } = await import('./stamp');
   const stamped = await stampPages(await files.read(path), {
     title: dotted(edition.title, report.vehicle.title),
     author: report.inspector.name,
-    footer: dotted(
+    footer: [
       vinText(report.vehicle),
       signed
         ? t('common.signedOn', { date: formatDateTime(signed.record.signedAt) })
         : t('report.unsigned'),
       t('report.madeWith'),
-    ),
+    ],
     draft: !signed,
   });
   await files.write(path, stamped.bytes);

@@ -40,10 +40,10 @@ export const fullReport: Edition = {
         ...paintChapter(content),
         ...damageChapter(content),
         ...scanChapter(content),
-        ...recallsChapter(report.recalls),
+        ...recallsChapter(report.recalls, !!addendum?.recalls),
         ...gapsChapter(report),
+        ...scoreChapter(content),
       ]),
-      newPage(scoreChapter(content)),
       ...(addendum ? [newPage(addendumChapter(addendum))] : []),
     ];
   },

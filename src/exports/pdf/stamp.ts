@@ -1,19 +1,12 @@
-import {
-  type Color,
-  colorString,
-  degrees,
-  PDFDocument,
-  type PDFFont,
-  type PDFPage,
-  StandardFonts,
-} from '@cantoo/pdf-lib';
+import type { Color, PDFFont, PDFPage, Rotation } from '@cantoo/pdf-lib';
+import { dotted } from '../../domain/text/phrases';
 import { t } from '../../i18n';
 import { PAGE, printColors } from '../../theme/print';
 
 interface Stamp {
   title: string;
   author: string;
-  footer: string;
+  footer: string[];
   draft: boolean;
 }
 
@@ -24,17 +17,25 @@ const HEADER = { height: 26, gap: 8 };
 const FOOTER = { size: 8, baseline: 25, rule: 38 };
 const WATERMARK = { size: 150, opacity: 0.1 };
 
-function ink(name: keyof typeof printColors): Color {
-  return colorString(printColors[name]).rgb;
+interface Pens {
+  regular: PDFFont;
+  bold: PDFFont;
+  diagonal: Rotation;
+  ink(name: keyof typeof printColors): Color;
 }
 
-/** The standard fonts hold Windows-1252 only. The header has the VIN whatever its characters. */
-function encodable(text: string, font: PDFFont): string {
+/** The standard fonts hold Windows-1252 only. An odder VIN is left to the header and the cover. */
+function isEncodable(text: string, font: PDFFont): boolean {
   const known = new Set(font.getCharacterSet());
-  return [...text].map((letter) => (known.has(letter.charCodeAt(0)) ? letter : '?')).join('');
+  return [...text].every((letter) => known.has(letter.charCodeAt(0)));
 }
 
-function drawFooter(page: PDFPage, font: PDFFont, left: string, right: string): void {
+function drawFooter(
+  page: PDFPage,
+  { regular: font, ink }: Pens,
+  left: string,
+  right: string,
+): void {
   const { size, baseline: y, rule } = FOOTER;
   page.drawLine({
     start: { x: margins.left, y: rule },
@@ -47,7 +48,7 @@ function drawFooter(page: PDFPage, font: PDFFont, left: string, right: string): 
   page.drawText(right, { ...look, x: RIGHT - font.widthOfTextAtSize(right, size) });
 }
 
-function drawWatermark(page: PDFPage, font: PDFFont): void {
+function drawWatermark(page: PDFPage, { bold: font, ink, diagonal }: Pens): void {
   const word = t('report.watermark');
   const along = (font.widthOfTextAtSize(word, WATERMARK.size) / 2) * Math.SQRT1_2;
   const across = (font.heightAtSize(WATERMARK.size, { descender: false }) / 2) * Math.SQRT1_2;
@@ -55,7 +56,7 @@ function drawWatermark(page: PDFPage, font: PDFFont): void {
     ...WATERMARK,
     font,
     color: ink('fail'),
-    rotate: degrees(45),
+    rotate: diagonal,
     x: PAGE.width / 2 - along + across,
     y: PAGE.height / 2 - along - across,
   });
@@ -69,6 +70,8 @@ export async function stampPages(
   printed: Uint8Array,
   stamp: Stamp,
 ): Promise<{ bytes: Uint8Array; pages: number }> {
+  // The library is large, so it is loaded here and not at start-up.
+  const { colorString, degrees, PDFDocument, StandardFonts } = await import('@cantoo/pdf-lib');
   const pdf = await PDFDocument.load(printed, { updateMetadata: false });
   const strip = { left: margins.left, right: RIGHT, top: TOP, bottom: TOP - HEADER.height };
   const header = await pdf.embedPage(pdf.getPage(0), strip);
@@ -76,13 +79,17 @@ export async function stampPages(
   const pages = pdf.getPages().slice(1);
   pdf.removePage(0);
 
-  const regular = await pdf.embedFont(StandardFonts.Helvetica);
-  const bold = await pdf.embedFont(StandardFonts.HelveticaBold);
-  const footer = encodable(stamp.footer, regular);
+  const pens: Pens = {
+    regular: await pdf.embedFont(StandardFonts.Helvetica),
+    bold: await pdf.embedFont(StandardFonts.HelveticaBold),
+    diagonal: degrees(45),
+    ink: (name) => colorString(printColors[name]).rgb,
+  };
+  const footer = dotted(...stamp.footer.filter((part) => isEncodable(part, pens.regular)));
   pages.forEach((page, index) => {
     if (index > 0) page.drawPage(header, { x: margins.left, y: TOP + HEADER.gap });
-    drawFooter(page, regular, footer, t('report.page', { page: index + 1, pages: pages.length }));
-    if (stamp.draft) drawWatermark(page, bold);
+    drawFooter(page, pens, footer, t('report.page', { page: index + 1, pages: pages.length }));
+    if (stamp.draft) drawWatermark(page, pens);
   });
   pdf.setTitle(stamp.title);
   pdf.setAuthor(stamp.author);

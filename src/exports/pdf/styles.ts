@@ -55,6 +55,7 @@ h3 { font-size: 14px; line-height: 20px }
 .row { border-top: 1px solid ${color.line}; padding: 4px 0; font-size: 12px; line-height: 20px }
 .row.head { position: relative; margin-bottom: -1px; padding: 2px 0; border-top: 0; border-bottom: 1px solid ${color.navy} }
 .row.total { border-top-color: ${color.navy}; font-weight: 600 }
+.thirds > .tile { padding: 0 14px 0 0 }
 .row.gap { margin-top: 8px; padding-bottom: 0 }
 .dense .row { padding: 2px 0 }
 .cell { display: inline-block; vertical-align: middle; padding-right: 8px }
@@ -92,7 +93,7 @@ figcaption { padding-top: 3px }
 
 .diagram { display: flex; flex-direction: column; text-align: center }
 .diagram > .fitted { flex: 1 }
-.pin-list { width: 184px; display: flex; flex-direction: column; justify-content: center; gap: 2px }
+.pin-list { width: 236px; font-size: 12px; display: flex; flex-direction: column; justify-content: center; gap: 2px }
 .masthead { margin-top: 10px; gap: 16px }
 .masthead h1 { -webkit-line-clamp: 1 }
 .cover-facts { width: 196px; display: flex; flex-direction: column; justify-content: space-between; font-size: 12px; line-height: 16px }

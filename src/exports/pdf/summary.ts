@@ -1,5 +1,6 @@
 import { worstFirst } from '../../domain/findings/ranking';
 import type { ReportPaint } from '../../domain/paint/reportPaint';
+import type { ScoreLine } from '../../domain/report/ledger';
 import type { Report } from '../../domain/report/report';
 import { coverPhoto } from '../../domain/report/subjects';
 import { dotted } from '../../domain/text/phrases';
@@ -9,14 +10,16 @@ import { damageInBrief } from './chapters/damage';
 import { gapsInBrief } from './chapters/gaps';
 import { paintHeadline } from './chapters/paint';
 import { scanCaution } from './chapters/scan';
+import { reasonInBrief } from './chapters/score';
 import { tiresInBrief } from './chapters/tires';
 import type { Content, Edition } from './content';
 import { type Html, html, type Part } from './html';
-import { heading, sheet } from './parts/blocks';
+import { badge, outcomeBadge } from './parts/badges';
+import { heading, inThirds, sheet, small, tile } from './parts/blocks';
 import { restRow, topFindings, totalRow } from './parts/findingsTable';
 import { banner, identity } from './parts/identity';
 import { pictureBox, pictureLayers } from './parts/photos';
-import { shorten, shortList } from './parts/shorten';
+import { shortList } from './parts/shorten';
 import { signatureBlock } from './parts/signature';
 import { table } from './parts/table';
 import { verdict } from './parts/verdict';
@@ -25,8 +28,7 @@ import { frontPageWarnings, latestRecalls } from './parts/warnings';
 const MOST_FINDINGS = 10;
 const PHOTO = { width: 148, height: 104 };
 const OTHER_CHECKS = table(['check', 19], ['result', 81, 'right']);
-/** The room for the reason and for a list of codes or campaigns, in letters. */
-const ROOM = { reason: 420, list: 42 };
+const LETTERS_OF_CODES = 42;
 
 function masthead({ report, pictures }: Content): Html {
   const { vehicle, inspector } = report;
@@ -45,6 +47,24 @@ function masthead({ report, pictures }: Content): Html {
   </div>`;
 }
 
+function sectionStatus({ worst, findingCount, inspected, total }: ScoreLine): Html {
+  if (worst) return badge(worst, t('findings.count', { count: findingCount }));
+  if (inspected > 0)
+    return badge(inspected < total ? 'na' : 'pass', t('report.summary.noFindings'));
+  return outcomeBadge(total > 0 ? 'notInspected' : 'na');
+}
+
+/** What was looked at, where few findings leave `spareRows` of the page for it. */
+function sectionsInBrief({ breakdown }: Report, spareRows: number): Part {
+  const tiles = breakdown.map((line) => {
+    const { title, inspected, total } = line;
+    const count = small(t('findings.inspectedOf', { inspected, total }));
+    return tile([html`<p class="one-line"><b>${title}</b></p>`, count], sectionStatus(line));
+  });
+  const rows = inThirds(tiles);
+  return rows.length < spareRows && [heading(t('report.summary.sections')), rows];
+}
+
 function firstPage(content: Content): Html {
   const { report } = content;
   const warnings = frontPageWarnings(content);
@@ -58,6 +78,7 @@ function firstPage(content: Content): Html {
     html`<div class="dense">
       ${topFindings(content, most)}${restRow(report, most)}
       ${report.findings.length > 0 && totalRow(report)}
+      ${sectionsInBrief(report, most - report.findings.length)}
     </div>`,
     gapsInBrief(report),
   );
@@ -79,7 +100,7 @@ function paintRow(paint: ReportPaint): Html {
 function otherChecks(content: Content): Part {
   const { paint, scan } = content.report;
   const recalls = latestRecalls(content);
-  const codes = shortList([...new Set(scan.codes.map(({ code }) => code))], ROOM.list);
+  const codes = shortList([...new Set(scan.codes.map(({ code }) => code))], LETTERS_OF_CODES);
   const monitors =
     scan.monitorSummary && t('report.summary.monitors', { summary: scan.monitorSummary });
   const rows = [
@@ -99,14 +120,6 @@ function otherChecks(content: Content): Part {
   return [heading(t('report.summary.others')), OTHER_CHECKS.of(rows)];
 }
 
-function reason({ signoff }: Report): Part {
-  const { text, cut } = shorten(signoff.reason, ROOM.reason);
-  return [
-    heading(t('report.summary.why'), cut && t('report.summary.shortened')),
-    html`<p>${text || t('report.score.noReason')}</p>`,
-  ];
-}
-
 function secondPage(content: Content): Html {
   const { report } = content;
   return sheet(
@@ -116,7 +129,7 @@ function secondPage(content: Content): Html {
         <div class="grow dense">${otherChecks(content)}</div>
       </div>`,
     damageInBrief(report),
-    reason(report),
+    reasonInBrief(report),
     html`<div class="foot">${signatureBlock(content)}</div>`,
   );
 }

@@ -13,8 +13,10 @@ import { verdict } from '../parts/verdict';
 import { frontPageWarnings, latestRecalls } from '../parts/warnings';
 import { gapsInBrief } from './gaps';
 import { scanCaution } from './scan';
+import { reasonInBrief } from './score';
 
 const MOST_FINDINGS = 4;
+const ROWS_OF_REASON = 2;
 
 /** Each warning takes the room of one finding. */
 export function findingsOnCover(content: Content): number {
@@ -55,6 +57,7 @@ export function cover(content: Content): Html {
     coverFact(t('report.recalls.title'), recalls.headline, recalls.origin, 'two-lines'),
     coverFact(scan.title, scan.headline, scanCaution(scan), 'two-lines'),
   ];
+  const most = findingsOnCover(content);
   return sheet(
     banner(t('report.fullTitle'), report),
     html`<div class="apart">${identity(vehicle)}</div>
@@ -64,7 +67,8 @@ export function cover(content: Content): Html {
       </div>`,
     verdict(report),
     frontPageWarnings(content),
-    topFindings(content, findingsOnCover(content)),
+    topFindings(content, most),
     gapsInBrief(report),
+    report.findings.length + ROWS_OF_REASON <= most && reasonInBrief(report),
   );
 }

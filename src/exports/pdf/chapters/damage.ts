@@ -14,7 +14,7 @@ import { findingCard } from '../parts/evidence';
 const MOST_PINS_LISTED = 5;
 
 function pinFindings({ pins }: Report): Finding[] {
-  return pins.flatMap(({ finding }) => finding ?? []);
+  return pins.map(({ finding }) => finding);
 }
 
 function orientation({ vehicleClass, pins }: Report): string {
@@ -24,12 +24,12 @@ function orientation({ vehicleClass, pins }: Report): string {
   );
 }
 
-function diagrams({ vehicleClass, pins }: Report): Html[] {
+function diagrams({ vehicleClass, pins }: Report, pinScale = 1): Html[] {
   return diagramsOf(vehicleClass).map((diagram) => {
     const own = pins.filter((pin) => pin.diagram === diagram);
-    const name = t(`report.damage.diagrams.${diagram}`);
+    const name = t(`diagram.name.${diagram}`);
     return html`<div class="grow diagram">
-      <div class="fitted">${drawingSvg(drawingOf(diagram, vehicleClass), own)}</div>
+      <div class="fitted">${drawingSvg(drawingOf(diagram, vehicleClass), own, pinScale)}</div>
       ${small(t('report.damage.pins', { name, count: own.length }))}
     </div>`;
   });
@@ -40,10 +40,8 @@ function pinList(findings: Finding[]): Html {
     (finding) =>
       html`<div class="line">
         ${numberDisc(finding)}
-        <div class="grow">
-          <p class="one-line" style="font-size: 12px; line-height: 16px"><b>${finding.title}</b></p>
-          ${small(t(`findings.severity.${finding.severity}`))}
-        </div>
+        <b class="grow one-line">${finding.title}</b
+        >${small(t(`findings.severity.${finding.severity}`))}
       </div>`,
   );
   const count = findings.length - lines.length;
@@ -55,10 +53,12 @@ function pinList(findings: Finding[]): Html {
 /** For a `sheet`: the drawings take whatever height the page has left. */
 export function damageInBrief(report: Report): Part {
   const findings = worstFirst(pinFindings(report));
+  // Two drawings side by side are small, so their pins are enlarged to stay readable.
+  const pinScale = diagramsOf(report.vehicleClass).length > 1 ? 1.4 : 1;
   return [
     heading(t('report.damage.title'), orientation(report)),
-    html`<div class="beside elastic" style="max-height: 320px; gap: 0">
-      ${diagrams(report)}${findings.length > 0 && pinList(findings)}
+    html`<div class="beside elastic" style="max-height: 290px; gap: 0">
+      ${diagrams(report, pinScale)}${findings.length > 0 && pinList(findings)}
     </div>`,
   ];
 }

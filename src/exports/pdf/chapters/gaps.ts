@@ -3,10 +3,12 @@ import type { Report } from '../../../domain/report/report';
 import { t } from '../../../i18n';
 import { type Html, html } from '../html';
 import { notice } from '../parts/badges';
-import { type Blocks, chapter, textUnder, under } from '../parts/blocks';
+import { type Blocks, chapter, textUnder, under, whole } from '../parts/blocks';
 import { shorten, shortList } from '../parts/shorten';
 
+/** In letters. */
 const TWO_LINES = 185;
+const MOST_KEPT_WHOLE = 6;
 
 function withReason(name: string, reason: string): string {
   return reason ? `${name} (${reason})` : name;
@@ -56,5 +58,7 @@ function sectionGaps(section: SectionGaps): Blocks {
 export function gapsChapter(report: Report): Blocks {
   const blocks = gapsBySection(report).flatMap(sectionGaps);
   const subtitle = t(blocks.length > 0 ? 'report.gaps.meaning' : 'report.gaps.none');
-  return under(chapter(t('report.gaps.title'), subtitle), blocks);
+  const listed = under(chapter(t('report.gaps.title'), subtitle), blocks);
+  const { inspected, total } = report.coverage;
+  return total - inspected > MOST_KEPT_WHOLE ? listed : [whole(listed)];
 }

@@ -1,6 +1,10 @@
 import { heatMap } from '../../../domain/diagrams/heatMap';
 import { NEAR_PERCENT } from '../../../domain/paint/heatBands';
-import type { ReportPaint, ReportPanel } from '../../../domain/paint/reportPaint';
+import {
+  OUTLIER_PERCENT,
+  type ReportPaint,
+  type ReportPanel,
+} from '../../../domain/paint/reportPaint';
 import { formatNumber } from '../../../domain/text/numbers';
 import { t } from '../../../i18n';
 import { HEAT_FILLS } from '../../../theme/drawing';
@@ -10,7 +14,7 @@ import { type Html, html } from '../html';
 import { notice } from '../parts/badges';
 import { type Blocks, chapter, DASH, whole } from '../parts/blocks';
 import { drawingSvg } from '../parts/drawings';
-import { flaggedCards, withRemarks } from '../parts/evidence';
+import { flaggedCards } from '../parts/evidence';
 import { table } from '../parts/table';
 
 const PANELS = table(['panel', 54], ['thickness', 20, 'right'], ['offMedian', 26, 'right']);
@@ -33,12 +37,13 @@ function panelRow({ name, microns, percentOff, flags }: ReportPanel): Html {
 }
 
 function legend(): Html {
+  const limits = { near: NEAR_PERCENT, far: OUTLIER_PERCENT };
   const keys = (['near', 'apart', 'outlier'] as const).map(
     (band) =>
       html`<svg width="12" height="12" fill="${HEAT_FILLS[band]}" stroke="${printColors.muted}">
           <rect x="1" y="1" width="10" height="10" rx="2" />
         </svg>
-        <span>${t(`report.paint.${band}`, { percent: NEAR_PERCENT })}</span>`,
+        <span>${t(`report.paint.${band}`, limits)}</span>`,
   );
   return html`<div class="line small" style="justify-content: center; gap: 5px">
     <span>${t('report.paint.legend')}</span>${keys}
@@ -58,17 +63,11 @@ function survey({ panels, median }: ReportPaint): Html {
 export function paintChapter(content: Content): Blocks {
   const { paint } = content.report;
   if (!paint) return [];
-  const remarked = paint.panels.filter(
-    ({ finding, note, photos }) => !finding && (note !== '' || photos.length > 0),
-  );
   return [
     whole(
       chapter(t('report.paint.chapter'), paintHeadline(paint)),
       paint.measuredCount > 0 && survey(paint),
       paint.notice && notice('info', paint.notice),
-    ),
-    ...remarked.flatMap((panel) =>
-      withRemarks(html`<p class="row"><b>${panel.title}</b></p>`, panel, content),
     ),
     ...flaggedCards(paint.panels, content),
   ];

@@ -40,14 +40,19 @@ function campaignCard(campaign: ReportCampaign): Blocks {
   return keptCard([head, ...parts], length <= LONGEST_KEPT_WHOLE);
 }
 
-export function recallsChapter({
-  headline,
-  statements,
-  campaigns,
-  similar,
-}: ReportRecalls): Blocks {
+export function recallsChapter(
+  { headline, statements, campaigns, similar }: ReportRecalls,
+  superseded = false,
+): Blocks {
   return [
-    ...textUnder(chapter(t('report.recalls.title'), headline), statements.join(' ')),
+    ...textUnder(
+      chapter(
+        t('report.recalls.title'),
+        headline,
+        superseded && badge('info', t('report.recalls.later')),
+      ),
+      statements.join(' '),
+    ),
     ...campaigns.flatMap(campaignCard),
     ...(similar.length > 0 ? under(heading(SIMILAR_HEADING), similar.flatMap(campaignCard)) : []),
   ];

@@ -10,8 +10,10 @@ import {
   fact,
   heading,
   inThirds,
+  isLong,
   small,
   textUnder,
+  tile,
   under,
   whole,
 } from '../parts/blocks';
@@ -32,23 +34,22 @@ function codeRow({ code, title, origin, kind, label }: ReportCode): Html {
 }
 
 function monitorCell({ name, status, label }: ReportMonitor): Html {
-  return html`<div class="fact" style="padding-top: 0">
-    <div class="row line">
-      <span class="grow">${name}</span>${badge(MONITOR_STATUS[status], label)}
-    </div>
-  </div>`;
+  return tile(name, badge(MONITOR_STATUS[status], label));
 }
 
 export function scanChapter(content: Content): Blocks {
   const { scan } = content.report;
   const { facts, codes, monitors } = scan;
   const words = [scan.statements.join(' '), scan.note].filter(Boolean).join('\n');
-  return [
+  const opening = [
     ...textUnder(chapter(scan.title, scan.headline), words),
     whole(
       facts.map(({ label, value }) => fact(label, value)),
       scan.clearedTitle && notice('advisory', scan.clearedTitle, scan.clearedNotice),
     ),
+  ];
+  return [
+    ...(isLong(words) ? opening : [whole(opening)]),
     ...(codes.length > 0
       ? under(heading(t('report.scan.codes')), CODES.of(codes.map(codeRow)))
       : []),

@@ -5,19 +5,21 @@ import { formatNumber, formatPoints, formatScore } from '../../../domain/text/nu
 import { dotted } from '../../../domain/text/phrases';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
-import { type Html, html } from '../html';
+import { type Html, html, type Part } from '../html';
 import { recommendationBadge } from '../parts/badges';
 import {
   type Blocks,
   card,
   chapter,
   flowingCard,
+  heading,
   isLong,
   small,
   typed,
   under,
   whole,
 } from '../parts/blocks';
+import { shorten } from '../parts/shorten';
 import { signatureBlock } from '../parts/signature';
 import { table } from '../parts/table';
 import { scoreRing } from '../parts/verdict';
@@ -30,6 +32,9 @@ const BREAKDOWN = table(
   ['weight', 12, 'right'],
   ['points', 11, 'right'],
 );
+
+const MOST_LINES_ON_ONE_PAGE = 14;
+const LETTERS_OF_REASON = 420;
 
 function workedSum({ score, breakdown, pointsOff }: Report): string {
   if (score === null) return t('finish.nothingRecorded');
@@ -94,11 +99,22 @@ function signoff(content: Content): Blocks {
   return isLong(reason) ? [...flowingCard(parts), signature] : [whole(card(parts), signature)];
 }
 
+/** Four lines at most. */
+export function reasonInBrief(report: Report): Part {
+  const { text, cut } = shorten(report.signoff.reason, LETTERS_OF_REASON);
+  return [
+    heading(t('report.summary.why'), cut && t('report.summary.shortened')),
+    html`<p>${text || t('report.score.noReason')}</p>`,
+  ];
+}
+
 export function scoreChapter(content: Content): Blocks {
   const { report } = content;
-  return [
+  const blocks = [
     ...under(chapter(t('report.score.title')), card([formula(report)])),
     breakdown(report),
     ...signoff(content),
   ];
+  const fits = report.breakdown.length <= MOST_LINES_ON_ONE_PAGE && !isLong(report.signoff.reason);
+  return fits ? [whole(blocks)] : blocks;
 }

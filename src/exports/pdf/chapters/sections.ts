@@ -11,7 +11,7 @@ import { type Blocks, chapter, fact, heading, small, under } from '../parts/bloc
 import { findingCard, withRemarks } from '../parts/evidence';
 import { table } from '../parts/table';
 
-const ITEMS = table(['item', 37], ['measured', 26], ['limit', 22], ['result', 15, 'right']);
+const ITEMS = table(['item', 34], ['measured', 26], ['limit', 25], ['result', 15, 'right']);
 const OUTCOMES: Outcome[] = ['pass', 'advisory', 'fail', 'recorded', 'na', 'notInspected'];
 const LONGEST_IN_A_CELL = 160;
 

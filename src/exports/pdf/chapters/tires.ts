@@ -8,8 +8,8 @@ import { printColors } from '../../../theme/print';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import { badge, flagBadges } from '../parts/badges';
-import { type Blocks, chapter, DASH, heading, under } from '../parts/blocks';
-import { flaggedCards, withRemarks } from '../parts/evidence';
+import { type Blocks, chapter, DASH, heading, small, whole } from '../parts/blocks';
+import { flaggedCards } from '../parts/evidence';
 import { type Column, type Table, table } from '../parts/table';
 
 const PROFILE = { width: 48, height: 20 };
@@ -62,8 +62,11 @@ function tireCells(tire: ReportTire, threshold: Tread): Part[] {
   ];
 }
 
-function limitText({ threshold }: ReportTires): string {
-  return t('report.tires.limit', { threshold: treadText(threshold) });
+function limitText({ threshold, wornOutMm }: ReportTires): string {
+  return t('report.tires.limit', {
+    threshold: treadText(threshold),
+    wornOut: treadText({ ...threshold, mm: wornOutMm }),
+  });
 }
 
 /** One line a tire, whatever its flags. */
@@ -78,19 +81,22 @@ export function tiresInBrief(tires: ReportTires): Part {
   return [heading(t('report.tires.title'), limitText(tires)), grid.of(rows)];
 }
 
+function footnote({ name, dot, dotDate, notice }: ReportTire): Part {
+  // The table already holds all that a bare date code says.
+  const number = dot === dotDate ? '' : dot.replace(/^\s*DOT/i, '').trim();
+  const text = dotted(number && t('report.tires.dot', { dot: number }), notice);
+  return small(text && html`<b>${name}:</b> ${text}`);
+}
+
 export function tiresChapter(content: Content): Blocks {
   const { tires } = content.report;
   const grid = tiresTable(tires);
-  const rows = tires.tires.flatMap((tire) => {
-    const row = grid.row(...tireCells(tire, tires.threshold), result(tire));
-    // The row already holds all that a bare date code says.
-    const dot =
-      tire.made && /^\d{4}$/.test(tire.dot) ? '' : tire.dot.replace(/^\s*DOT/i, '').trim();
-    const text = dotted(dot && t('report.tires.dot', { dot }), tire.notice);
-    return withRemarks(row, tire, content, text);
-  });
+  const rows = tires.tires.map((tire) =>
+    grid.row(...tireCells(tire, tires.threshold), result(tire)),
+  );
+  const head = chapter(t('report.tires.chapter'), limitText(tires));
   return [
-    ...under(chapter(t('report.tires.chapter'), limitText(tires)), grid.of(rows)),
+    whole(head, grid.of(rows), tires.tires.map(footnote)),
     ...flaggedCards(tires.tires, content),
   ];
 }

@@ -1,6 +1,7 @@
 import type { Finding } from '../../../domain/findings/finding';
 import type { Flag } from '../../../domain/findings/flags';
 import type { Severity } from '../../../domain/findings/severity';
+import { kindOf } from '../../../domain/inspection/subject';
 import type { Outcome } from '../../../domain/items/reportItem';
 import type { Recommendation } from '../../../domain/signing/signoff';
 import { t } from '../../../i18n';
@@ -52,6 +53,14 @@ export function outcomeBadge(outcome: Outcome): Html {
 
 export function findingBadge({ advisory, severity }: Finding): Html {
   return advisory ? outcomeBadge('advisory') : badge(severity, t(`findings.severity.${severity}`));
+}
+
+/** An item's label may name the good state, such as "No warning lamps", so its badge says Fail. */
+export function resultBadge(finding: Finding): Html {
+  const { subject, advisory, severity } = finding;
+  if (advisory || kindOf(subject) !== 'item') return findingBadge(finding);
+  const grade = t(`findings.severity.${severity}`).toLowerCase();
+  return badge(severity, `${t('findings.outcome.fail')}, ${grade}`);
 }
 
 export function recommendationBadge(recommendation: Recommendation | null, large = false): Html {

@@ -95,6 +95,16 @@ export function fact(label: string, value: Part, detail: Part = ''): Html {
   </div>`;
 }
 
+/** A name and its status, for `inThirds`. */
+export function tile(name: Part, status: Html): Html {
+  return html`<div class="fact tile">
+    <div class="row line">
+      <div class="grow">${name}</div>
+      ${status}
+    </div>
+  </div>`;
+}
+
 export function inThirds(facts: Html[]): Blocks {
   return Array.from(
     { length: Math.ceil(facts.length / 3) },

@@ -2,7 +2,7 @@ import type { Drawing, Label, Shape } from '../../../domain/diagrams/drawing';
 import type { ReportPin } from '../../../domain/pins/reportPins';
 import { lightDrawing } from '../../../theme/drawing';
 import { printColors } from '../../../theme/print';
-import { type Html, html, type Part } from '../html';
+import { type Html, html } from '../html';
 import { colorsOf } from './badges';
 
 /** In the drawing's units. The same room is left around it, for a pin on its very edge. */
@@ -24,20 +24,23 @@ function label({ text, x, y, size, anchor, fill }: Label): Html {
   </g>`;
 }
 
-function pin({ x, y, finding }: ReportPin, { width, height }: Drawing): Part {
-  if (!finding) return '';
+function pin({ x, y, finding }: ReportPin, { width, height }: Drawing, scale: number): Html {
   const { ground, ink } = colorsOf(finding.severity, true);
-  return html`<g transform="translate(${x * width} ${y * height})" text-anchor="middle">
+  return html`<g
+    transform="translate(${x * width} ${y * height}) scale(${scale})"
+    text-anchor="middle"
+  >
     <circle r="${PIN_RADIUS - 1}" fill="${ground}" stroke="${printColors.on}" stroke-width="2" />
     <text y="7" font-size="20" font-weight="700" fill="${ink}">${finding.number}</text>
   </g>`;
 }
 
 /** As vectors, as large as fits the box that it is put in. */
-export function drawingSvg(drawing: Drawing, pins: ReportPin[] = []): Html {
-  const [width, height] = [drawing.width + 2 * PIN_RADIUS, drawing.height + 2 * PIN_RADIUS];
-  return html`<svg viewBox="${-PIN_RADIUS} ${-PIN_RADIUS} ${width} ${height}" font-weight="600">
+export function drawingSvg(drawing: Drawing, pins: ReportPin[] = [], pinScale = 1): Html {
+  const edge = PIN_RADIUS * pinScale;
+  const [width, height] = [drawing.width + 2 * edge, drawing.height + 2 * edge];
+  return html`<svg viewBox="${-edge} ${-edge} ${width} ${height}" font-weight="600">
     <g stroke-linejoin="round" stroke-linecap="round">${drawing.shapes.map(shape)}</g>
-    ${drawing.labels.map(label)}${pins.map((placed) => pin(placed, drawing))}
+    ${drawing.labels.map(label)}${pins.map((placed) => pin(placed, drawing, pinScale))}
   </svg>`;
 }

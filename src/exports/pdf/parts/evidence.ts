@@ -6,7 +6,7 @@ import { formatDollars, formatNumber } from '../../../domain/text/numbers';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
-import { findingBadge, numberDisc } from './badges';
+import { numberDisc, resultBadge } from './badges';
 import {
   type Blocks,
   card,
@@ -20,7 +20,7 @@ import {
   under,
   whole,
 } from './blocks';
-import { photoRows, rowWidth } from './photos';
+import { gallery, photoRows, rowWidth } from './photos';
 
 /** Photos up to this wide leave room for the finding's words beside them. */
 const WIDEST_BESIDE = 456;
@@ -50,50 +50,78 @@ function costFacts({ penalty, weight, points, estimate }: Finding): Part[] {
   ];
 }
 
+interface CardParts {
+  head: Html;
+  words: string;
+  facts: Part[];
+  photos: ReportPhoto[];
+}
+
+function sideBySide(left: Part, right: Part): Blocks {
+  return card([
+    html`<div class="beside">
+      <div class="grow">${left}</div>
+      ${right}
+    </div>`,
+  ]);
+}
+
+/** A little is set side by side, more is stacked, and a lot flows over pages. */
+function evidenceCard({ head, words, facts, photos }: CardParts, content: Content): Blocks {
+  const text = html`<p>${typed(words)}</p>`;
+  if (isLong(words)) return flowingCard([[head, facts], text, ...evidenceRows(photos, content, 0)]);
+
+  const rows = evidenceRows(photos, content, MOST_ROWS_KEPT_WHOLE);
+  if (words.length > MOST_CHARACTERS_BESIDE || rowWidth(photos) > WIDEST_BESIDE) {
+    return keptCard([[head, text, facts], ...rows], rows.length <= MOST_ROWS_KEPT_WHOLE);
+  }
+  return photos.length > 0
+    ? sideBySide([head, text, facts], rows)
+    : sideBySide([head, text], html`<div style="max-width: 60%">${facts}</div>`);
+}
+
 export function findingCard(
   finding: Finding,
   content: Content,
   { aside, facts, text }: Particulars = {},
 ): Blocks {
-  const words = [finding.detail, text, finding.note].filter(Boolean).join('\n');
-  const flows = isLong(words);
-  const head = html`<div class="line" id="finding-${finding.number}">
-      ${numberDisc(finding)}${findingBadge(finding)}
+  const { number, title, detail, note, photos } = finding;
+  const head = html`<div class="line" id="finding-${number}">
+      ${numberDisc(finding)}${resultBadge(finding)}
       <div class="grow">${small(aside)}</div>
     </div>
-    <h3 style="padding: 6px 0 2px">${finding.title}</h3>
-    <p>${!flows && typed(words)}</p>
-    <div>${[facts, costFacts(finding)]}</div>`;
-
-  const rows = evidenceRows(finding.photos, content, flows ? 0 : MOST_ROWS_KEPT_WHOLE);
-  if (flows) return flowingCard([head, typed(words), ...rows]);
-  if (rowWidth(finding.photos) <= WIDEST_BESIDE && words.length <= MOST_CHARACTERS_BESIDE) {
-    return card([
-      html`<div class="beside">
-        <div class="grow">${head}</div>
-        ${rows}
-      </div>`,
-    ]);
-  }
-  return keptCard([head, ...rows], rows.length <= MOST_ROWS_KEPT_WHOLE);
+    <h3 style="padding: 6px 0 2px">${title}</h3>`;
+  const words = [detail, text, note].filter(Boolean).join('\n');
+  return evidenceCard({ head, words, facts: [facts, costFacts(finding)], photos }, content);
 }
 
-/** The findings among tires, brake corners or panels. */
+/** What follows a table of tires, brakes or panels: its findings, and any other note or photo. */
 export function flaggedCards(subjects: (Evidence & { flags: Flag[] })[], content: Content): Blocks {
-  return subjects.flatMap(({ finding, flags }) => {
+  const findings = subjects.flatMap(({ finding, flags }) => {
     if (!finding) return [];
     const ownSeverity = finding.severity !== worstOf(flags)?.severity;
     return findingCard(finding, content, { aside: ownSeverity ? t('section.inspectorsCall') : '' });
   });
+  const others = subjects.filter(({ finding }) => !finding);
+  const notes = others.flatMap(({ title, note: words, photos }) =>
+    words ? evidenceCard({ head: html`<h3>${title}</h3>`, words, facts: [], photos }, content) : [],
+  );
+  const loosePhotos = others.flatMap(({ note, photos }) => (note ? [] : photos));
+  return [...findings, ...notes, ...gallery(loosePhotos, content)];
 }
 
-/** A table row, then its subject's note and photos, unless a finding's card shows them. */
-export function withRemarks(row: Html, subject: Evidence, content: Content, text = ''): Blocks {
-  const { note, photos } = subject.finding ? { note: '', photos: [] } : subject;
+/** A table row, then `text` and its subject's note and photos. */
+export function withRemarks(
+  row: Html,
+  { note, photos }: Evidence,
+  content: Content,
+  text: string,
+): Blocks {
   const words = [text, note].filter(Boolean).join('\n');
   const flows = isLong(words);
   const parts = [...(words ? [typed(words)] : []), ...evidenceRows(photos, content, flows ? 0 : 1)];
   const remarks = parts.map((part) => html`<div class="remarks">${part}</div>`);
+  if (remarks.length === 0) return [row];
   if (flows) return [leadIn(row), ...remarks];
   return words ? under(whole(row, remarks[0]), remarks.slice(1)) : under(row, remarks);
 }

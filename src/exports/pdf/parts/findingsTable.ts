@@ -2,6 +2,7 @@ import type { Finding } from '../../../domain/findings/finding';
 import { worstFirst } from '../../../domain/findings/ranking';
 import { SEVERITIES } from '../../../domain/findings/severity';
 import type { Report } from '../../../domain/report/report';
+import { sectionHolding } from '../../../domain/report/subjects';
 import { formatDollars, formatPoints } from '../../../domain/text/numbers';
 import { dotted } from '../../../domain/text/phrases';
 import { t } from '../../../i18n';
@@ -15,23 +16,34 @@ import { table } from './table';
 import { estimateText } from './verdict';
 
 const FINDINGS = table(
-  ['finding', 51],
-  ['section', 17],
+  ['finding', 52],
+  ['section', 15],
   ['severity', 13],
   ['points', 7, 'right'],
-  ['estimate', 12, 'right'],
+  ['estimate', 13, 'right'],
 );
-const THUMBNAIL = { width: 52, height: 36 };
+const THUMBNAIL = { width: 56, height: 36 };
 const LONGEST_EXCERPT = 90;
 
-function findingRow(finding: Finding, thumbnail: Part = ''): Html {
-  const { number, title, detail, note, sectionTitle, points, estimate } = finding;
+/** A line on what is wrong, with a single figure beside its limit. */
+function excerpt({ subject, detail, note }: Finding, report: Report): string {
+  const item = sectionHolding(report, subject)?.items.find((held) => held.subject === subject);
+  const reading =
+    item?.measured && item.limit && item.definition.readings.length === 0
+      ? t('report.findings.reading', { measured: item.measured, limit: item.limit })
+      : detail;
+  const { text } = shorten(`${reading} ${note}`, LONGEST_EXCERPT);
+  return text === '' && item?.outcome === 'fail' ? t('report.findings.failed') : text;
+}
+
+function findingRow(finding: Finding, report: Report, thumbnail: Part = ''): Html {
+  const { number, title, sectionTitle, points, estimate } = finding;
   return FINDINGS.row(
     html`<a class="line" href="#finding-${number}">
       ${thumbnail}${numberDisc(finding)}
       <div class="grow">
         <p class="one-line"><b>${title}</b></p>
-        <p class="small one-line">${shorten(`${detail} ${note}`, LONGEST_EXCERPT).text}</p>
+        <p class="small one-line">${excerpt(finding, report)}</p>
       </div>
     </a>`,
     html`<p class="two-lines" style="line-height: 16px">${sectionTitle}</p>`,
@@ -71,8 +83,10 @@ export function topFindings({ report, pictures }: Content, most: number): Part {
   const anyPhoto = shown.some(({ photos }) => photos.length > 0);
   const rows = shown.map((finding) => {
     const [photo] = finding.photos;
-    const layers = photo && pictureLayers(photo, pictures, 'cover');
-    return findingRow(finding, anyPhoto && pictureBox(THUMBNAIL, layers));
+    const layers = photo
+      ? pictureLayers(photo, pictures, 'cover')
+      : html`<p class="blank small">${t('report.photos.none')}</p>`;
+    return findingRow(finding, report, anyPhoto && pictureBox(THUMBNAIL, layers));
   });
   const cut = findings.length > most;
   const aside = dotted(
@@ -86,7 +100,7 @@ export function topFindings({ report, pictures }: Content, most: number): Part {
 }
 
 export function allFindings(report: Report): Blocks {
-  const rows = worstFirst(report.findings).map((finding) => findingRow(finding));
+  const rows = worstFirst(report.findings).map((finding) => findingRow(finding, report));
   return under(
     chapter(t('report.findings.all'), t('report.findings.order')),
     FINDINGS.of([...rows, totalRow(report)]),
