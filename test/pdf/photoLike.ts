@@ -1,0 +1,67 @@
+import { chromium } from '@playwright/test';
+import { chromiumPath, QUIET_FLAGS } from '../../dev/host/chromium';
+
+export interface PhotoLike {
+  width: number;
+  height: number;
+  /** JPEGs by their long edge. */
+  copies: Record<number, Buffer>;
+}
+
+const SHAPES = [
+  { width: 800, height: 600 },
+  { width: 800, height: 600 },
+  { width: 600, height: 800 },
+];
+
+/** Runs in the page. Blobs under grain, which compress about as an outdoor photograph does. */
+function paint({ width, height, hue }: { width: number; height: number; hue: number }) {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const pen = canvas.getContext('2d')!;
+  let seed = hue + 1;
+  for (let blob = 0; blob < 3300; blob++) {
+    const [x, y, tint, light] = [0, 0, 0, 0].map(
+      () => (seed = (seed * 48271) % 2147483647) / 2147483647,
+    ) as [number, number, number, number];
+    pen.fillStyle = `hsl(${hue + tint * 50} 22% ${25 + light * 50}%)`;
+    pen.beginPath();
+    pen.arc(x * width, y * height, 2 + 1000 / (blob + 1), 0, 2 * Math.PI);
+    pen.fill();
+  }
+  const small = document.createElement('canvas');
+  Object.assign(small, { width: width * 0.6, height: height * 0.6 });
+  small.getContext('2d')!.drawImage(canvas, 0, 0, small.width, small.height);
+  return { 800: canvas.toDataURL('image/jpeg', 0.7), 480: small.toDataURL('image/jpeg', 0.6) };
+}
+
+async function draw(): Promise<PhotoLike[]> {
+  const browser = await chromium.launch({ executablePath: chromiumPath(), args: QUIET_FLAGS });
+  const bytesOf = (uri: string) => Buffer.from(uri.slice(uri.indexOf(',')), 'base64');
+  try {
+    const page = await browser.newPage();
+    return await Promise.all(
+      SHAPES.map(async (shape, index) => {
+        const uris = await page.evaluate(paint, { ...shape, hue: 190 + index * 130 });
+        return { ...shape, copies: { 800: bytesOf(uris[800]), 480: bytesOf(uris[480]) } };
+      }),
+    );
+  } finally {
+    await browser.close();
+  }
+}
+
+let drawn: Promise<PhotoLike[]> | undefined;
+
+/** Each has bytes of its own, in a JPEG comment, so that no printer can store two as one. */
+export async function photoLike(index: number): Promise<PhotoLike> {
+  const { copies, ...size } = (await (drawn ??= draw()))[index % SHAPES.length]!;
+  const comment = Buffer.from([0xff, 0xfe, 0, 4, index >> 8, index & 0xff]);
+  const own = Object.entries(copies).map(([edge, jpeg]) => {
+    const afterHeader = 4 + jpeg.readUInt16BE(4);
+    return [
+      edge,
+      Buffer.concat([jpeg.subarray(0, afterHeader), comment, jpeg.subarray(afterHeader)]),
+    ];
+  });
+  return { ...size, copies: Object.fromEntries(own) };
+}

@@ -1,0 +1,24 @@
+import { extractText } from 'unpdf';
+import type { ExportJob, ExportResult } from '../../src/exports/exportJob';
+
+/** Text without its spacing, which depends on where lines happen to wrap. */
+export function squeezed(text: string) {
+  return text.replace(/\s/g, '');
+}
+
+/** Runs an export and reads the real file back. */
+export async function readPdf(job: ExportJob, exporter: (job: ExportJob) => Promise<ExportResult>) {
+  const result = await exporter(job);
+  const bytes = Buffer.from(await job.storage.services.files.read(result.paths[0]!));
+  const pages = (await extractText(new Uint8Array(bytes))).text.map(squeezed);
+  return {
+    result,
+    bytes,
+    pages,
+    /** Those of the phrases that are not in the PDF, or not on the page of that index. */
+    lacks(phrases: string[], page?: number) {
+      const text = page === undefined ? pages.join('') : pages.at(page)!;
+      return phrases.filter((phrase) => !text.includes(squeezed(phrase)));
+    },
+  };
+}
