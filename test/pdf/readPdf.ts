@@ -1,9 +1,16 @@
 import { extractText } from 'unpdf';
 import type { ExportJob, ExportResult } from '../../src/exports/exportJob';
 
-/** Text without its spacing, which depends on where lines happen to wrap. */
-export function squeezed(text: string) {
-  return text.replace(/\s/g, '');
+/**
+ * Text without its spacing, which depends on where lines wrap. Where two characters share one
+ * glyph, as the micro sign and mu do, the reader may name either, so those are made alike.
+ */
+function squeezed(text: string) {
+  return text
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .replace(/\u02bc/g, '’')
+    .replace(/\u02ee/g, '”');
 }
 
 /** Runs an export and reads the real file back. */

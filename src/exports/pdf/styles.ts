@@ -96,7 +96,7 @@ figcaption { padding-top: 3px }
 .pin-list { width: 236px; font-size: 12px; display: flex; flex-direction: column; justify-content: center; gap: 2px }
 .masthead { margin-top: 10px; gap: 16px }
 .masthead h1 { -webkit-line-clamp: 1 }
-.cover-facts { width: 196px; display: flex; flex-direction: column; justify-content: space-between; font-size: 12px; line-height: 16px }
+.cover-facts { width: 206px; display: flex; flex-direction: column; justify-content: space-between; font-size: 12px; line-height: 16px }
 .cover-photo { display: flex; flex-direction: column }
 .cover-photo > .picture { flex: 1; border-radius: 10px }
 .verdict { gap: 0; justify-content: space-between; white-space: nowrap }

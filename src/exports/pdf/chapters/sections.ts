@@ -1,3 +1,5 @@
+import { worstOf } from '../../../domain/findings/severity';
+import { kindOf } from '../../../domain/inspection/subject';
 import { isUnanswered } from '../../../domain/items/answers';
 import type { Outcome, ReportItem } from '../../../domain/items/reportItem';
 import type { Report, ReportSection } from '../../../domain/report/report';
@@ -26,13 +28,14 @@ function splitMeasured({ definition, measured }: ReportItem): { figure: string; 
 function itemCard(item: ReportItem, content: Content): Blocks {
   if (!item.finding) return [];
   const { figure, text } = splitMeasured(item);
+  const repeated = item.finding.detail === `${figure}.`;
   return findingCard(item.finding, content, {
     aside: dotted(
       item.inspectorsCall && t('section.inspectorsCall'),
       item.oneOff && t('report.section.oneOff'),
     ),
     facts: [
-      figure && fact(t('report.columns.measured'), figure),
+      figure && !repeated && fact(t('report.columns.measured'), figure),
       item.limit && fact(t('report.columns.limit'), item.limit, item.failLimit),
     ],
     text,
@@ -51,12 +54,23 @@ function itemRow(item: ReportItem, content: Content): Blocks {
   return withRemarks(row, item, content, text);
 }
 
-function tally(items: ReportItem[]): Html {
+/** Without it, a section whose items all pass would look clean despite its pins or tires. */
+function findingsElsewhere({ id }: ReportSection, { findings }: Report): Part {
+  const others = findings.filter(
+    ({ sectionId, subject }) => sectionId === id && kindOf(subject) !== 'item',
+  );
+  const worst = worstOf(others);
+  return worst && badge(worst.severity, t('findings.otherCount', { count: others.length }));
+}
+
+function tally(section: ReportSection, report: Report): Html {
   const badges = OUTCOMES.map((outcome) => {
-    const { length: count } = items.filter((item) => item.outcome === outcome);
+    const { length: count } = section.items.filter((item) => item.outcome === outcome);
     return count > 0 && badge(outcome, t(`report.section.tally.${outcome}`, { count }));
   });
-  return html`<div class="flags" style="max-width: 390px; text-align: right">${badges}</div>`;
+  return html`<div class="flags" style="max-width: 410px; text-align: right">
+    ${[badges, findingsElsewhere(section, report)]}
+  </div>`;
 }
 
 /** Where the rest of a section's totals come from. */
@@ -87,7 +101,11 @@ export function sectionChapters(content: Content): Blocks {
       points > 0 && t('report.section.points', { points: formatPoints(points) }),
     );
     const subtitle = [totals, roleNote(section, content.report)];
-    const head = chapter(`${index + 1}. ${section.title}`, subtitle, tally(section.items));
+    const head = chapter(
+      `${index + 1}. ${section.title}`,
+      subtitle,
+      tally(section, content.report),
+    );
     return under(head, itemBlocks(section, content));
   });
 }

@@ -33,11 +33,11 @@ function tiresTable({ tires }: ReportTires): Table {
   const points = (tires[0]?.points ?? []).map(({ name }): Column => [{ name }, 8]);
   return table(
     ['position', 14],
-    ['profile', 9],
+    ['profile', 8.5],
     ...points,
-    ['made', 11.5],
+    ['made', 12.5],
     ['age', 7.5],
-    ['result', 34, 'right'],
+    ['result', 33.5, 'right'],
   );
 }
 

@@ -23,27 +23,28 @@ const FINDINGS = table(
   ['estimate', 13, 'right'],
 );
 const THUMBNAIL = { width: 56, height: 36 };
-const LONGEST_EXCERPT = 90;
+const EXCERPT_LETTERS = { besideThumbnail: 53, alone: 66 };
 
 /** A line on what is wrong, with a single figure beside its limit. */
-function excerpt({ subject, detail, note }: Finding, report: Report): string {
+function excerpt({ subject, detail, note }: Finding, report: Report, letters: number): string {
   const item = sectionHolding(report, subject)?.items.find((held) => held.subject === subject);
   const reading =
     item?.measured && item.limit && item.definition.readings.length === 0
       ? t('report.findings.reading', { measured: item.measured, limit: item.limit })
       : detail;
-  const { text } = shorten(`${reading} ${note}`, LONGEST_EXCERPT);
+  const { text } = shorten(`${reading} ${note}`, letters);
   return text === '' && item?.outcome === 'fail' ? t('report.findings.failed') : text;
 }
 
 function findingRow(finding: Finding, report: Report, thumbnail: Part = ''): Html {
   const { number, title, sectionTitle, points, estimate } = finding;
+  const letters = thumbnail ? EXCERPT_LETTERS.besideThumbnail : EXCERPT_LETTERS.alone;
   return FINDINGS.row(
     html`<a class="line" href="#finding-${number}">
       ${thumbnail}${numberDisc(finding)}
       <div class="grow">
         <p class="one-line"><b>${title}</b></p>
-        <p class="small one-line">${excerpt(finding, report)}</p>
+        <p class="small one-line">${excerpt(finding, report, letters)}</p>
       </div>
     </a>`,
     html`<p class="two-lines" style="line-height: 16px">${sectionTitle}</p>`,

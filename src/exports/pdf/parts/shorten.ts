@@ -13,7 +13,7 @@ export function shorten(text: string, letters: number): { text: string; cut: boo
   for (const character of text.trim().replace(/\s+/g, ' ')) {
     width += widthOf(character);
     // Half a word or half a figure could read as another one.
-    if (width > letters) return { text: `${kept.replace(/ \S{0,20}$/, '')}…`, cut: true };
+    if (width > letters) return { text: `${kept.replace(/[.,;]? \S{0,20}$/, '')}…`, cut: true };
     kept += character;
   }
   return { text: kept, cut: false };
