@@ -4,6 +4,7 @@ import { useOpenInspection } from '../../hooks/useInspection';
 import { useFetchAgain } from '../../hooks/useLookups';
 import { useOnline } from '../../hooks/useOnline';
 import { t } from '../../i18n';
+import { useToast } from '../../providers/toasts';
 import { Button, type ButtonProps } from '../ui/Button';
 
 interface Props extends Pick<ButtonProps, 'grow' | 'compact'> {
@@ -15,6 +16,7 @@ const LABELS = { done: 'again', queued: 'now', failed: 'retry' } as const;
 /** Left out wherever asking could change nothing. */
 export function FetchAgainButton({ state, ...size }: Props): ReactNode {
   const { locked } = useOpenInspection();
+  const toast = useToast();
   const online = useOnline();
   const fetchAgain = useFetchAgain();
   if (state === 'none' || (state === 'done' && locked) || (state === 'queued' && !online)) {
@@ -25,7 +27,11 @@ export function FetchAgainButton({ state, ...size }: Props): ReactNode {
       look="tint"
       icon="refresh"
       label={t(`vehicle.lookup.${LABELS[state]}`)}
-      onPress={fetchAgain}
+      onPress={() => {
+        fetchAgain();
+        // It was pending before the tap and is pending after it, so nothing else would show.
+        if (state === 'queued') toast({ title: t('vehicle.lookup.asked') });
+      }}
       {...size}
     />
   );

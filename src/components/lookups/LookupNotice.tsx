@@ -13,8 +13,8 @@ export function LookupNotice({ state }: { state: LookupState }): ReactNode {
       <Notice
         tone="advisory"
         icon="cloud-alert"
-        title={t('vehicle.lookup.failed')}
-        detail={t('vehicle.lookup.failedDetail', { count: MOST_ATTEMPTS })}
+        title={t('vehicle.lookup.failed', { count: MOST_ATTEMPTS })}
+        detail={t('vehicle.lookup.failedDetail')}
       />
     );
   }

@@ -103,8 +103,8 @@ describe('what prints', () => {
       expect(statements.join(' ')).not.toMatch(/\bopen\b|no recalls/i);
     }
     expect(printed(ANSWERED).statements.slice(0, 2)).toEqual([
-      'Source: Test source, fetched Jun 16, 2025, 9:05 AM.',
       'None found for 2019 Honda Civic.',
+      'Source: Test source, fetched Jun 16, 2025, 9:05 AM.',
     ]);
   });
 

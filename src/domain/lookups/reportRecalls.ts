@@ -26,7 +26,7 @@ export const reportRecallsSchema = recallsSchema.extend({
   outcome: z.enum(['notLookedUp', 'pending', 'failed', 'noneFound', 'found']),
   /** A few words for a tile or the cover, such as "2 campaigns". */
   headline: z.string(),
-  /** The source, the names searched and what the list cannot show, in sentences. */
+  /** The names searched, the source and what the list cannot show, in sentences. */
   statements: z.array(z.string()),
   /** Those with warnings first, then the newest. */
   campaigns: z.array(reportCampaignSchema),
@@ -81,8 +81,8 @@ function answered(recalls: Recalls, fetchedAt: string): Wording {
     outcome: found ? 'found' : 'noneFound',
     headline: found ? countCampaigns(recalls) : 'None found for the names searched',
     statements: [
-      `Source: ${recalls.source}, fetched ${formatDateTime(fetchedAt)}.`,
       found ? `Searched for ${names}.` : `None found for ${names}.`,
+      `Source: ${recalls.source}, fetched ${formatDateTime(fetchedAt)}.`,
       found
         ? 'Campaigns are listed by make, model and year, not by VIN, so this does not show whether this vehicle is affected or has been repaired.'
         : 'Campaigns are listed by make, model and year, not by VIN, and a name that the source spells differently also finds none.',

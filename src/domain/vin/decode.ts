@@ -8,7 +8,7 @@ export const vinFactsSchema = z.object({
   region: z.string().nullable(),
   maker: z.string().nullable(),
 });
-export type VinFacts = z.infer<typeof vinFactsSchema>;
+type VinFacts = z.infer<typeof vinFactsSchema>;
 
 const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
 const FIRST_YEAR = 1980;

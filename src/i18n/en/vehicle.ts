@@ -30,14 +30,15 @@ export const vehicle = {
   lookup: {
     again: 'Fetch again',
     now: 'Try now',
+    asked: 'Asking again',
     retry: 'Retry',
     notStarted: 'Waiting lookups could not be started',
     offline: 'No signal. Carry on.',
     offlineDetail: 'Model, engine and recalls fill in by themselves once you are back online.',
     waiting: 'Waiting for an answer',
     waitingDetail: 'Carry on. If none comes, Treadmark asks again by itself.',
-    failed: 'The lookup failed',
-    failedDetail: 'There was no answer in {{count}} attempts. Retry where the signal is good.',
+    failed: 'No answer in {{count}} attempts',
+    failedDetail: 'Retry where the signal is good.',
   },
   source: { typed: 'Typed', scan: 'Scanned from the barcode', ocr: 'Read from the plate' },
 };

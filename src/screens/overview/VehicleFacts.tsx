@@ -59,6 +59,6 @@ export function VehicleFacts(): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', gap: SPACE.tight },
-  field: { flex: 1, minWidth: 0, alignItems: 'flex-start' },
+  field: { flexGrow: 1, flexShrink: 1, minWidth: 88, alignItems: 'flex-start' },
   value: { alignSelf: 'stretch', marginBottom: SPACE.tight },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
@@ -8,12 +9,14 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Heading } from '../../components/ui/Heading';
 import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
 import { AFTER_SIGNING } from '../../domain/lookups/reportAddendum';
 import { SIMILAR_HEADING } from '../../domain/lookups/reportRecalls';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useLookups } from '../../hooks/useLookups';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { SPACE } from '../../theme/layout';
 import { CampaignCard } from './CampaignCard';
 
 const EMPTY_ICONS = {
@@ -29,7 +32,7 @@ export function RecallsScreen(): ReactNode {
   const title = useReport(({ vehicle }) => vehicle.title);
   const { recalls, afterSigning, searchGaps } = useLookups();
   const { outcome, headline, campaigns, similar } = recalls;
-  const statements = recalls.statements.join(' ');
+  const [lead = '', second, ...rest] = recalls.statements;
 
   const notices = (
     <>
@@ -59,7 +62,12 @@ export function RecallsScreen(): ReactNode {
       {outcome === 'found' ? (
         <ScrollBody>
           {notices}
-          <Notice icon="bank-outline" title={headline} detail={statements} />
+          <Notice icon="bank-outline" title={headline} detail={lead}>
+            <Text variant="metaStrong">{second}</Text>
+          </Notice>
+          <Text variant="meta" color="muted" style={styles.caveats}>
+            {rest.join(' ')}
+          </Text>
           {campaigns.map((campaign, index) => (
             <CampaignCard key={campaign.campaign} campaign={campaign} startsOpen={index === 0} />
           ))}
@@ -69,7 +77,10 @@ export function RecallsScreen(): ReactNode {
           ))}
         </ScrollBody>
       ) : (
-        <EmptyState icon={EMPTY_ICONS[outcome]} title={headline} detail={statements}>
+        <EmptyState icon={EMPTY_ICONS[outcome]} title={headline} detail={lead}>
+          <Text variant="meta" color="muted" centered>
+            {[second, ...rest].join(' ')}
+          </Text>
           {notices}
           {!locked && outcome === 'notLookedUp' && searchGaps.length > 0 && (
             <Notice
@@ -91,3 +102,5 @@ export function RecallsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ caveats: { paddingHorizontal: SPACE.tight } });

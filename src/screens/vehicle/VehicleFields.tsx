@@ -15,6 +15,7 @@ import { useEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { useLookups } from '../../hooks/useLookups';
 import { t } from '../../i18n';
+import { SPACE } from '../../theme/layout';
 
 interface FieldProps extends LatestField {
   field: VehicleField;
@@ -94,6 +95,6 @@ export function VehicleFields(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingTop: 4 },
+  hint: { paddingTop: SPACE.tight },
   reset: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0 },
 });

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { CameraView } from 'expo-camera';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { buzz } from '../../components/haptics';
@@ -42,6 +43,7 @@ export function CameraVin({
   const { images, textRecognition } = useServices();
   const access = useCameraAccess();
   const short = useShortScreen();
+  const paddingBottom = useSafeAreaInsets().bottom;
   const camera = useRef<CameraView>(null);
   const [ready, setReady] = useState(false);
   const [progress, setProgress] = useState<keyof typeof ICONS>('aiming');
@@ -81,7 +83,7 @@ export function CameraVin({
           found={found}
           icon={ICONS[progress]}
           status={t(`vin.${mode}.${progress}`)}
-          style={found ? styles.beside : layout.fill}
+          style={found ? styles.beside : [layout.fill, mode === 'scan' && { paddingBottom }]}
           onBarcode={mode === 'scan' && !found ? take : undefined}
           onReady={() => setReady(true)}
           onBroken={() => onProblem('broken')}

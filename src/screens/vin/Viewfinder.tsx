@@ -48,20 +48,20 @@ export function Viewfinder({
   return (
     <ColorsProvider value={darkColors}>
       <View style={[styles.viewfinder, style]}>
-        {focused && (
-          <CameraView
-            ref={camera}
-            style={StyleSheet.absoluteFill}
-            facing="back"
-            enableTorch={torch && ready}
-            responsiveOrientationWhenOrientationLocked
-            barcodeScannerSettings={VIN_BARCODES}
-            onBarcodeScanned={onBarcode && (({ data }) => onBarcode(data))}
-            onCameraReady={onReady}
-            onMountError={onBroken}
-          />
-        )}
         <View style={[layout.fill, layout.centered, styles.aim]}>
+          {focused && (
+            <CameraView
+              ref={camera}
+              style={StyleSheet.absoluteFill}
+              facing="back"
+              enableTorch={torch && ready}
+              responsiveOrientationWhenOrientationLocked
+              barcodeScannerSettings={VIN_BARCODES}
+              onBarcodeScanned={onBarcode && (({ data }) => onBarcode(data))}
+              onCameraReady={onReady}
+              onMountError={onBroken}
+            />
+          )}
           <View style={styles.mark}>
             {CORNERS.map((corner, index) => (
               <View key={index} style={[styles.corner, corner, { borderColor }]} />
@@ -81,13 +81,16 @@ export function Viewfinder({
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { overflow: 'hidden', backgroundColor: darkColors.surface },
-  aim: { paddingHorizontal: SPACE.wide, paddingVertical: SPACE.sheet },
-  mark: { flex: 1, width: '100%', maxWidth: 520, maxHeight: 200 },
-  corner: { position: 'absolute', width: 32, height: 32 },
-  bar: {
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: SPACE.gap,
-    backgroundColor: darkColors.scrim,
+  viewfinder: { backgroundColor: darkColors.surface },
+  aim: { overflow: 'hidden', paddingHorizontal: SPACE.wide, paddingVertical: SPACE.sheet },
+  mark: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 520,
+    maxHeight: 200,
+    // Dims all around the mark, or its corners would vanish against a white label.
+    boxShadow: `0 0 0 1000px ${darkColors.scrim}`,
   },
+  corner: { position: 'absolute', width: 32, height: 32, margin: -STROKE },
+  bar: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.gap },
 });
