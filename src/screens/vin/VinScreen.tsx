@@ -82,7 +82,7 @@ export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode 
     <Screen
       title={t('vin.title')}
       subtitle={nonStandard ? t('vin.nonStandardSubtitle') : subtitle}
-      strip={!nonStandard && <HeaderTabs tabs={TABS} chosen={tab} onChoose={setTab} />}
+      strip={!nonStandard && <HeaderTabs<Source> tabs={TABS} chosen={tab} onChoose={setTab} />}
       action={
         <Touch
           role="checkbox"
