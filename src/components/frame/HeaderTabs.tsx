@@ -50,7 +50,7 @@ const HeaderTab = memo(function HeaderTab({
   );
 });
 
-interface Props<Value> extends TabEvents<Value> {
+interface Props<Value> extends TabEvents<NoInfer<Value>> {
   tabs: Tab<Value>[];
   chosen: Value;
 }

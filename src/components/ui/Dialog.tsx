@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
+import { useToast } from '../../providers/toasts';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
@@ -27,6 +28,9 @@ export function Dialog({
   children,
 }: Props): ReactNode {
   const colors = useColors();
+  const toast = useToast();
+  // On a small phone an earlier notice would cover the buttons.
+  useEffect(() => toast(null), [toast]);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
