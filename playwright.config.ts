@@ -17,5 +17,6 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.spec.ts', timeout: 180_000 },
     { name: 'screenshots', testMatch: '*.shots.ts', timeout: 600_000 },
+    { name: 'soak', testMatch: '*.soak.ts', timeout: 3_600_000 },
   ],
 });
