@@ -2,6 +2,8 @@ import { openRows, openTab, storeLongList, storeTemplateRow } from '../support/t
 import { expect, test } from '../support/test';
 import { shoot } from './shoot';
 
+test.use({ knobs: { plan: 'none' } });
+
 test('editing a starting template', async ({ app }) => {
   await openTab(app, 'Templates');
   await shoot(app, 'templates-none');
@@ -41,7 +43,6 @@ test('a new template', async ({ app }) => {
   await shoot(app, 'templates');
   await openTab(app, 'Inspections');
   await app.tap('New inspection');
-  await app.text('Later template edits').scrollIntoViewIfNeeded();
   await shoot(app, 'start-picker-own');
 });
 

@@ -10,7 +10,7 @@ import { useOwnTemplates, useStartingTemplates, useTemplateShelf } from '../../h
 import { t } from '../../i18n';
 import { useToast } from '../../providers/toasts';
 
-export interface TemplateEditor {
+interface TemplateEditor {
   /** Undefined once it has been deleted. */
   template: Template | undefined;
   /** Saves at once. False when the edit was refused or changed nothing. */
