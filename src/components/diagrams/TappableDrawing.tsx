@@ -1,7 +1,14 @@
-import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { type ReactNode, useRef } from 'react';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import type { Drawing } from '../../domain/diagrams/drawing';
+import { distance } from '../../domain/diagrams/outlines';
 import { fractionOf, type Point, type Size } from '../../domain/diagrams/paths';
 import { DrawingView } from './DrawingView';
 import { useMeasuredSize } from './useMeasuredSize';
@@ -17,25 +24,26 @@ interface Props {
 
 /** A finger that travels further is scrolling or dragging. */
 export const TAP_SLOP = 10;
-/** A gloved tap is a slow one. */
-export const LONGEST_TAP_MS = 1500;
 
 export function TappableDrawing({ drawing, label, onTap, overlay, style }: Props): ReactNode {
   const [size, onLayout] = useMeasuredSize();
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(TAP_SLOP)
-    .maxDuration(LONGEST_TAP_MS)
-    .onEnd((event, tapped) => {
-      if (tapped && size) onTap(fractionOf(event, size));
-    });
+  // Only the start of a press says where on the drawing it is.
+  const down = useRef<{ onDrawing: Point; onPage: Point }>(null);
+  const begin = ({
+    nativeEvent: { locationX, locationY, pageX, pageY },
+  }: GestureResponderEvent): void => {
+    down.current = { onDrawing: { x: locationX, y: locationY }, onPage: { x: pageX, y: pageY } };
+  };
+  const finish = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void => {
+    if (!size || !down.current) return;
+    const { onDrawing, onPage } = down.current;
+    if (distance(onPage, { x: pageX, y: pageY }) < TAP_SLOP) onTap(fractionOf(onDrawing, size));
+  };
   return (
     <View onLayout={onLayout} style={[styles.frame, style]}>
-      <GestureDetector gesture={tap} touchAction="pan-y">
-        <View accessible role="img" aria-label={label} collapsable={false}>
-          <DrawingView drawing={drawing} />
-        </View>
-      </GestureDetector>
+      <Pressable role="img" aria-label={label} tabIndex={-1} onPressIn={begin} onPress={finish}>
+        <DrawingView drawing={drawing} />
+      </Pressable>
       {size && overlay?.(size)}
     </View>
   );

@@ -5,9 +5,16 @@ import { markPath, markStrokes } from '../../domain/photos/marks';
 import type { ReportPhoto } from '../../domain/photos/photo';
 import { MARK_COLORS, MARK_EDGE } from '../../theme/drawing';
 
+interface Props {
+  photo: ReportPhoto;
+  /** For a thumbnail, where a line in true proportion would be too thin to see. */
+  bold: boolean;
+}
+
 /** A photo's arrows and circles, cropped to cover the parent exactly as the photo is. */
-export function MarkLayer({ photo }: { photo: ReportPhoto }): ReactNode {
+export function MarkLayer({ photo, bold }: Props): ReactNode {
   const strokes = markStrokes(photo);
+  const weight = bold ? 2.5 : 1;
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Svg
@@ -20,12 +27,12 @@ export function MarkLayer({ photo }: { photo: ReportPhoto }): ReactNode {
           const d = markPath(mark, photo);
           return (
             <G key={index} strokeLinecap="round" strokeLinejoin="round">
-              <Path d={d} fill="none" stroke={MARK_EDGE} strokeWidth={strokes.edge} />
+              <Path d={d} fill="none" stroke={MARK_EDGE} strokeWidth={strokes.edge * weight} />
               <Path
                 d={d}
                 fill="none"
                 stroke={MARK_COLORS[mark.color]}
-                strokeWidth={strokes.color}
+                strokeWidth={strokes.color * weight}
               />
             </G>
           );

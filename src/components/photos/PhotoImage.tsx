@@ -18,7 +18,9 @@ export function PhotoImage({ photo, size }: Props): ReactNode {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, layout.centered]}>
       {uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
-      {uri !== undefined && photo.marks.length > 0 && <MarkLayer photo={photo} />}
+      {uri !== undefined && photo.marks.length > 0 && (
+        <MarkLayer photo={photo} bold={size === 480} />
+      )}
       {isError && <Icon name="image-broken-variant" color="fail" />}
     </View>
   );

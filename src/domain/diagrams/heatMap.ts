@@ -76,8 +76,9 @@ export function heatMap(panels: ReportPanel[], active?: Panel): Drawing {
       shapes.push({ ...pill('tag', tag, spot), panel });
       labels.push(label(tag, ...spot, { size: 21, fill: 'onTag' }));
     }
-    // The rockers are too narrow to hold their figure.
-    if (panel === 'rockers') shapes.push({ ...pill(band, figure, PANEL_SPOTS.rockers), panel });
+    // A figure that would overhang its panel brings its own ground.
+    const overhangs = panel === 'rockers' || figure.length > 3;
+    if (overhangs) shapes.push({ ...pill(band, figure, PANEL_SPOTS[panel]), panel });
     labels.push(label(figure, ...PANEL_SPOTS[panel], { fill: 'figure' }));
   }
   return { ...BODY, shapes, labels };

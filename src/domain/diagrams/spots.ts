@@ -8,7 +8,7 @@ export type Spot = [x: number, y: number];
 export const PANEL_SPOTS: Record<Panel, Spot> = {
   'front-bumper': [300, 38],
   hood: [300, 124],
-  'lf-fender': [100, 184],
+  'lf-fender': [99, 187],
   'lf-door': [84, 252],
   roof: [300, 344],
   'lr-door': [86, 358],
@@ -18,7 +18,7 @@ export const PANEL_SPOTS: Record<Panel, Spot> = {
   'rr-quarter': [488, 484],
   'rr-door': [514, 358],
   'rf-door': [516, 252],
-  'rf-fender': [500, 184],
+  'rf-fender': [501, 187],
   rockers: [40, 305],
 };
 

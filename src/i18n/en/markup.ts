@@ -1,5 +1,5 @@
 export const markup = {
-  subtitle: 'The original photo never changes',
+  subtitle: 'The original is kept',
   canvas_zero: 'Photo with no marks',
   canvas_one: 'Photo with {{count}} mark',
   canvas_other: 'Photo with {{count}} marks',

@@ -1,6 +1,6 @@
 export const paint = {
   title: 'Paint',
-  progress: '{{done}} of {{total}} panels · microns',
+  progress: '{{done}} of {{total}} panels',
   unit: 'µm',
   map: 'Paint thickness map. Every panel is also listed below.',
   median: 'Median',

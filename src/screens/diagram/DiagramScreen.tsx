@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useMeasuredSize } from '../../components/diagrams/useMeasuredSize';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { HeaderTabs } from '../../components/frame/HeaderTabs';
@@ -27,7 +27,8 @@ import { PinList } from './PinList';
 import { PinSheet } from './PinSheet';
 import { PlaceDialog } from './PlaceDialog';
 
-const SHEET_HEIGHT = '52%';
+/** Below this, half the screen cannot hold both type and severity, so the tabs give way. */
+const LEAST_HEIGHT_FOR_HALF_SHEET = 720;
 
 export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): ReactNode {
   const { focus, sheet } = route.params;
@@ -44,6 +45,8 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
   const [diagram, setDiagram] = useState(selected?.diagram ?? diagrams[0]);
   const [listing, setListing] = useState(false);
   const [body, onBodyLayout] = useMeasuredSize();
+  const short = useWindowDimensions().height < LEAST_HEIGHT_FOR_HALF_SHEET;
+  const sheetHeight = short ? '66%' : '52%';
 
   const pinsOn = (shown: Diagram): ReportPin[] => pins.filter((pin) => pin.diagram === shown);
   const open = ({ subject }: { subject: Subject }): void => {
@@ -71,7 +74,8 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
         signedAt ? t('common.signedOn', { date: formatDate(signedAt) }) : t('diagram.tapToPin')
       }
       strip={
-        diagrams.length > 1 && (
+        diagrams.length > 1 &&
+        !(short && sheetPin) && (
           <HeaderTabs
             chosen={diagram}
             onChoose={setDiagram}
@@ -86,7 +90,7 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
       footer={
         sheetPin ? (
           // Holds the sheet's place, so that the drawing is laid out in what stays in sight.
-          <View style={{ height: SHEET_HEIGHT }} />
+          <View style={{ height: sheetHeight }} />
         ) : (
           <BottomBar>
             {!signedAt && (
@@ -107,7 +111,7 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
           <PinSheet
             key={sheetPin.id}
             pin={sheetPin}
-            height={SHEET_HEIGHT}
+            height={sheetHeight}
             onClose={() => navigation.setParams({ sheet: undefined })}
           />
         )

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { LONGEST_TAP_MS, TAP_SLOP } from '../../components/diagrams/TappableDrawing';
+import { TAP_SLOP } from '../../components/diagrams/TappableDrawing';
+import { Touch } from '../../components/ui/Touch';
 import type { Point, Size } from '../../domain/diagrams/paths';
 import type { ReportPin } from '../../domain/pins/reportPins';
 import { useOpenInspection } from '../../hooks/useInspection';
@@ -36,6 +37,7 @@ export function DraggablePin({ pin, size, selected, onOpen, onDrop }: Props): Re
   const position = useSharedValue({ x, y });
   const grip = useSharedValue({ x: 0, y: 0 });
   const held = useSharedValue(false);
+  const dragged = useSharedValue(false);
   useEffect(() => position.set({ x, y }), [position, x, y]);
 
   // A pan's own translation leaves out the travel before it began, so measure from the touch.
@@ -53,7 +55,9 @@ export function DraggablePin({ pin, size, selected, onOpen, onDrop }: Props): Re
     .onBegin((event) => {
       grip.set({ x: event.absoluteX, y: event.absoluteY });
       held.set(true);
+      dragged.set(false);
     })
+    .onStart(() => dragged.set(true))
     .onUpdate((event) => position.set(under(event)))
     .onEnd((event, released) => {
       const to = under(event);
@@ -64,12 +68,11 @@ export function DraggablePin({ pin, size, selected, onOpen, onDrop }: Props): Re
       else if (released) scheduleOnRN(onOpen);
     })
     .onFinalize(() => held.set(false));
-  const tap = Gesture.Tap()
-    .maxDistance(TAP_SLOP)
-    .maxDuration(LONGEST_TAP_MS)
-    .onEnd((_event, tapped) => {
-      if (tapped) scheduleOnRN(onOpen);
-    });
+  const press = (): void => {
+    // The end of a drag can arrive as a press too.
+    if (!dragged.get()) onOpen();
+    dragged.set(false);
+  };
 
   const placed = useAnimatedStyle(() => ({
     transform: [
@@ -82,27 +85,22 @@ export function DraggablePin({ pin, size, selected, onOpen, onDrop }: Props): Re
     transform: [{ scale: held.get() ? HELD_SCALE : 1 }],
   }));
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)}>
-      <Animated.View
-        accessible
-        role="img"
-        aria-label={t('diagram.pinSpoken', { number: pin.finding.number, title: pin.title })}
-        style={[layout.centered, styles.target, placed]}
-      >
-        <Animated.View style={[StyleSheet.absoluteFill, styles.halo, { borderColor }, halo]} />
-        <PinDisc finding={pin.finding} />
+    <GestureDetector gesture={drag}>
+      <Animated.View style={[styles.target, placed]}>
+        <Touch
+          aria-label={t('diagram.pinSpoken', { number: pin.finding.number, title: pin.title })}
+          style={layout.centered}
+          onPress={press}
+        >
+          <Animated.View style={[StyleSheet.absoluteFill, styles.halo, { borderColor }, halo]} />
+          <PinDisc finding={pin.finding} />
+        </Touch>
       </Animated.View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    position: 'absolute',
-    left: -RADIUS,
-    top: -RADIUS,
-    width: 2 * RADIUS,
-    height: 2 * RADIUS,
-  },
+  target: { position: 'absolute', left: -RADIUS, top: -RADIUS },
   halo: { borderWidth: 2, borderRadius: RADIUS, backgroundColor: PIN_HALO },
 });

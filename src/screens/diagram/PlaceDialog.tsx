@@ -7,7 +7,7 @@ import type { Diagram } from '../../domain/pins/pinEntry';
 import { type Place, placesOf } from '../../domain/pins/places';
 import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
-import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
+import { layout, RADIUS, SPACE } from '../../theme/layout';
 
 interface Props {
   diagram: Diagram;
@@ -47,8 +47,7 @@ const styles = StyleSheet.create({
   place: {
     flexBasis: '45%',
     flexGrow: 1,
-    minHeight: TARGET.result,
-    padding: SPACE.tight,
+    paddingHorizontal: SPACE.tight,
     borderRadius: RADIUS.field,
   },
 });
