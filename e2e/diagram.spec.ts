@@ -58,6 +58,8 @@ test('a deleted pin comes back with its photo, and a signed one stays put', asyn
   await app.back();
   await app.openTool('Diagram');
   await app.drag(picture(app, 'Body drawing'), [0.5, 0.2], [0.5, 0.7]);
+  await expect(app.text('Signed – locked')).toBeVisible();
+  await app.tap('Dismiss');
   await tapAt(picture(app, 'Body drawing'), 0.15, 0.45);
   await expect(app.text('Signed – locked')).toBeVisible();
   await expect(app.button(/^Pin /)).toHaveCount(1);

@@ -20,6 +20,7 @@ interface Props {
   size: Size;
   selected: boolean;
   onOpen: () => void;
+  /** Also called for a signed pin, which stays put, so that the refusal can be shown. */
   onDrop: (fraction: Point) => void;
 }
 
@@ -49,21 +50,22 @@ export function DraggablePin({ pin, size, selected, onOpen, onDrop }: Props): Re
     };
   };
   const drag = Gesture.Pan()
-    .enabled(!locked)
     .minDistance(CLAIM_DISTANCE)
     .maxPointers(1)
     .onBegin((event) => {
       grip.set({ x: event.absoluteX, y: event.absoluteY });
-      held.set(true);
+      held.set(!locked);
       dragged.set(false);
     })
     .onStart(() => dragged.set(true))
-    .onUpdate((event) => position.set(under(event)))
+    .onUpdate((event) => {
+      if (!locked) position.set(under(event));
+    })
     .onEnd((event, released) => {
       const to = under(event);
       // A gloved tap wobbles, and must not shift the pin.
       const moved = Math.hypot((to.x - x) * width, (to.y - y) * height) >= TAP_SLOP;
-      position.set(released && moved ? to : { x, y });
+      position.set(released && moved && !locked ? to : { x, y });
       if (released && moved) scheduleOnRN(onDrop, to);
       else if (released) scheduleOnRN(onOpen);
     })
