@@ -1,5 +1,5 @@
 import { chooseType, describePin, measure, picture, tapAt } from '../support/drawings';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 import { shoot } from './shoot';
 
 test('paint and markup', async ({ app }) => {
@@ -51,7 +51,8 @@ test('pins', async ({ app }) => {
   await chooseType(app, 'Rust');
   await shoot(app, 'diagram-sheet');
   await app.figure('Repair estimate').click();
-  await app.press('280');
+  await expect(app.button('0')).toBeInViewport({ ratio: 1 });
+  await app.page.keyboard.type('280');
   await shoot(app, 'diagram-estimate');
 });
 

@@ -57,9 +57,10 @@ function pill(fill: Material, text: string, [x, y]: Spot): Shape {
 /** The body, with each measured panel filled by its band and showing its figure. `active` is ringed. */
 export function heatMap(panels: ReportPanel[], active?: Panel): Drawing {
   const bands = new Map(panels.map((panel) => [panel.panel, heatBand(panel)]));
-  const shapes = BODY.shapes.map((shape) => {
+  const shapes = BODY.shapes.map((shape): Shape => {
     const fill = shape.fill && shape.panel && bands.get(shape.panel);
-    return fill ? { ...shape, fill } : shape;
+    // The fills are light in dark mode too, so their seams must stay dark.
+    return fill ? { ...shape, fill, stroke: 'figure' } : shape;
   });
   const labels = [...BODY.labels];
   const ringed = active && shapes.find((shape) => shape.fill && shape.panel === active);
@@ -78,7 +79,9 @@ export function heatMap(panels: ReportPanel[], active?: Panel): Drawing {
     }
     // A figure that would overhang its panel brings its own ground.
     const overhangs = panel === 'rockers' || figure.length > 3;
-    if (overhangs) shapes.push({ ...pill(band, figure, PANEL_SPOTS[panel]), panel });
+    if (overhangs) {
+      shapes.push({ ...pill(band, figure, PANEL_SPOTS[panel]), stroke: 'figure', panel });
+    }
     labels.push(label(figure, ...PANEL_SPOTS[panel], { fill: 'figure' }));
   }
   return { ...BODY, shapes, labels };
