@@ -101,7 +101,11 @@ test('a folder that keeps less than was written is reported', async () => {
 
 test('cancelling at any step leaves no file', async () => {
   const { storage } = await phoneInUse();
-  for (let step = 0; step < 5; step++) {
+  const steps = jest.fn(unwatched);
+  await writeBackup(storage, memoryTarget(), steps);
+  storage.preferences.setState({ lastBackup: null });
+  expect(steps).toHaveBeenLastCalledWith(1);
+  for (const step of steps.mock.calls.keys()) {
     let calls = 0;
     const target = memoryTarget();
     const backingUp = writeBackup(storage, target, async () => {

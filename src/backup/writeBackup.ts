@@ -65,16 +65,20 @@ async function writeArchive(
     total += (await files.size(photoFiles.original(inspectionId, id))) ?? 0;
   }
 
+  let bytes = 0;
+  const write = async (chunk: Uint8Array): Promise<void> => {
+    await target.append(chunk);
+    bytes += chunk.length;
+    await progress(Math.min(1, bytes / total));
+  };
+
   const lost: LostPhoto[] = [];
-  const bytes = await writeTar(target, now, async (addFile) => {
+  await writeTar(write, now, async (addFile) => {
     const manifest: Manifest = { files: [], alreadyLost: [] };
-    let done = 0;
     const add = async (name: string, content: Uint8Array, knownHash?: string): Promise<void> => {
       const sha256 = knownHash ?? (await hashes.sha256(content));
       manifest.files.push({ name, bytes: content.length, sha256 });
       await addFile(name, content);
-      done += content.length;
-      await progress(Math.min(1, done / total));
     };
 
     await add(

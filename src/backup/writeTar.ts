@@ -1,24 +1,15 @@
 import { createTarPacker } from 'modern-tar';
-import type { BackupTarget } from '../services/backupPickers';
 
-export type AddFile = (name: string, content: Uint8Array) => Promise<void>;
+type AddFile = (name: string, content: Uint8Array) => Promise<void>;
 
-/** Streams the files that `fill` adds to the target, and returns the number of bytes written. */
+/** Streams the files that `fill` adds. Adding waits whenever `write` falls behind. */
 export async function writeTar(
-  target: BackupTarget,
+  write: (chunk: Uint8Array) => Promise<void>,
   mtime: Date,
   fill: (add: AddFile) => Promise<void>,
-): Promise<number> {
+): Promise<void> {
   const { readable, controller } = createTarPacker();
-  let written = 0;
-  const writing = readable.pipeTo(
-    new WritableStream({
-      async write(chunk) {
-        await target.append(chunk);
-        written += chunk.length;
-      },
-    }),
-  );
+  const writing = readable.pipeTo(new WritableStream({ write }));
   const filling = fill(async (name, content) => {
     const body = controller.add({ name, size: content.length, mtime }).getWriter();
     await body.write(content);
@@ -29,5 +20,4 @@ export async function writeTar(
 
   // A failure on either side stops the other, and neither may still be running afterwards.
   await writing.finally(() => filling);
-  return written;
 }

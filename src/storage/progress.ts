@@ -12,11 +12,18 @@ export class CancelledError extends Error {
   }
 }
 
+/** Each pause can cost a frame, which is too much to pay for every one of a thousand files. */
+const WORK_BETWEEN_PAUSES_MS = 50;
+
 export function progressOf({ signal, onProgress }: Watcher): Progress {
+  let resumedAt = -Infinity;
   return async (fraction) => {
-    if (!signal?.aborted) onProgress?.(fraction);
-    // Only a timer lets a tap through: React Native's setImmediate is a microtask.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    if (!signal?.aborted && performance.now() - resumedAt >= WORK_BETWEEN_PAUSES_MS) {
+      onProgress?.(fraction);
+      // Only a timer lets a tap through: React Native's setImmediate is a microtask.
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      resumedAt = performance.now();
+    }
     if (signal?.aborted) throw new CancelledError();
   };
 }
