@@ -84,6 +84,7 @@ test('a plan holds until a check succeeds, and drafts stay open after it ends', 
   await openSettings(app, 'Plan and purchases');
   await app.tap(SUBSCRIBE);
   await expect(app.text('Purchase complete')).toBeVisible();
+  await expect(app.button(/^(Subscribe|Buy)/)).toBeHidden();
 
   await app.turnKnob('store', 'unreachable');
   await app.turnKnob('plan', 'expired');

@@ -42,6 +42,7 @@ test('paywall', async ({ app }) => {
   await expect(app.text('Purchase complete')).toBeVisible();
   await app.tap('Dismiss');
   await shoot(app, 'paywall-subscribed');
+  await app.option(/^Lifetime/).click();
   await app.tap(/^Buy/);
   await shoot(app, 'paywall-lifetime');
 });
@@ -64,6 +65,7 @@ test('backup and restore', async ({ app }) => {
   await shoot(app, 'backup-running');
   await app.turnKnob('disk', 'sound');
   const { bytes } = await receiving;
+  await expect(app.heading('Backup saved')).toBeVisible();
   await shoot(app, 'backup-saved');
   await app.tap('Done');
   await shoot(app, 'settings');

@@ -21,25 +21,21 @@ export function useProducts(billing: Billing): UseQueryResult<Product[]> {
   });
 }
 
-/** Buys a product, or restores an earlier purchase, and says how it went. */
+export function isUnlocking(outcome: StoreOutcome): outcome is 'purchased' | 'restored' {
+  return outcome === 'purchased' || outcome === 'restored';
+}
+
+/** Buys a product, or restores an earlier purchase. Success is a toast, as the paywall may close. */
 export function useStoreRequest(
   billing: Billing,
 ): UseMutationResult<StoreOutcome, unknown, ProductId | 'restore'> {
   const { plan } = useStorage();
   const toast = useToast();
-  const tell = (outcome: StoreOutcome | 'unreachable'): void => {
-    if (outcome === 'purchased' || outcome === 'restored') {
-      return toast({ title: t(`paywall.${outcome}`) });
-    }
-    toast({
-      icon: 'alert-circle',
-      title: t(`paywall.outcome.${outcome}.title`),
-      detail: t(`paywall.outcome.${outcome}.detail`),
-    });
-  };
   return useMutation({
     mutationFn: (request) =>
       request === 'restore' ? plan.restore(billing) : plan.purchase(billing, request),
-    onSettled: (outcome) => tell(outcome ?? 'unreachable'),
+    onSuccess(outcome) {
+      if (isUnlocking(outcome)) toast({ title: t(`paywall.${outcome}`) });
+    },
   });
 }

@@ -34,7 +34,7 @@ export const backup = {
   asksFirst: 'Asks before replacing anything',
   restorePitch: 'Bring your work back',
   restorePitchDetail:
-    'Choose a file named Treadmark-backup. Treadmark checks every record and photo in it, shows what it holds, and then asks.',
+    'Choose a backup file. Treadmark checks all of it, shows what it holds, and then asks.',
   chooseBackup: 'Choose a backup',
   checking: 'Checking the backup',
   restoreCancelled: 'Restore cancelled',

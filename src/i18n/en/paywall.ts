@@ -56,7 +56,7 @@ export const paywall = {
       title: 'The store could not be reached',
       detail: 'Your plan is unchanged. Try again in a moment.',
     },
-    offline: { title: 'No signal', detail: 'The plans appear here once you are back online.' },
+    offline: { title: 'No signal', detail: 'Buying or restoring a plan needs a connection.' },
     unavailable: {
       title: 'Purchases are unavailable in this build',
       detail: 'You can still carry out and sign one inspection, and back it up.',

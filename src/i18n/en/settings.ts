@@ -34,7 +34,7 @@ export const settings = {
     onPhone: {
       title: 'Your work stays on this phone',
       detail:
-        'There is no account, no advertising and no Treadmark server. Inspections and photos leave only in the files that you share or back up.',
+        'There is no account, no advertising and no Treadmark server. Inspections and photos leave only in the files that you share or back up, and in the phone’s own backups and transfers.',
     },
     lookups: {
       title: 'The VIN and model go to NHTSA',

@@ -41,13 +41,15 @@ function Hero(): ReactNode {
 interface Props {
   /** Across from the close button. */
   action?: ReactNode;
+  /** Stays in sight above the footer. */
+  notice?: ReactNode;
   /** A bar with Done unless given. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The hero scrolls with the plans, so that a small phone still has room for them. */
-export function PaywallFrame({ action, footer, children }: Props): ReactNode {
+export function PaywallFrame({ action, notice, footer, children }: Props): ReactNode {
   const navigation = useStack();
   const colors = useColors();
   const focused = useIsFocused();
@@ -80,6 +82,7 @@ export function PaywallFrame({ action, footer, children }: Props): ReactNode {
           />
         </View>
       </ScrollView>
+      <View aria-live="polite">{!!notice && <View style={layout.page}>{notice}</View>}</View>
       {footer ?? (
         <BottomBar>
           <Button grow={1} label={t('common.done')} onPress={close} />
@@ -91,9 +94,9 @@ export function PaywallFrame({ action, footer, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingVertical: SPACE.gap, paddingLeft: SPACE.tight, paddingRight: SPACE.gutter },
-  hero: { gap: SPACE.gutter, paddingHorizontal: SPACE.wide, paddingBottom: SPACE.wide },
+  hero: { gap: SPACE.gutter, paddingHorizontal: SPACE.sheet, paddingBottom: 20 },
   name: { gap: SPACE.sheet, paddingBottom: SPACE.tight },
   title: { flexShrink: 1, maxWidth: '60%' },
-  promise: { paddingTop: SPACE.gap, paddingHorizontal: SPACE.wide },
+  promise: { paddingTop: SPACE.gap, maxWidth: 320, alignSelf: 'center' },
   privacy: { alignSelf: 'center' },
 });

@@ -1,22 +1,20 @@
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Button } from '../../components/ui/Button';
 import { Busy } from '../../components/ui/EmptyState';
 import { Heading } from '../../components/ui/Heading';
-import { Text } from '../../components/ui/Text';
-import { Touch } from '../../components/ui/Touch';
 import type { PlanNeed, Product, ProductId } from '../../domain/billing/plan';
 import { useOnline } from '../../hooks/useOnline';
 import { useEntitlement } from '../../hooks/usePlan';
-import { useProducts, useStoreRequest } from '../../hooks/usePurchases';
+import { isUnlocking, useProducts, useStoreRequest } from '../../hooks/usePurchases';
 import { t } from '../../i18n';
-import { useColors } from '../../providers/theme';
 import type { Billing } from '../../services/billing';
-import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { layout } from '../../theme/layout';
 import { PaywallFrame } from './PaywallFrame';
 import { PlanOption } from './PlanOption';
 import { PlanStatus } from './PlanStatus';
+import { RestoreButton } from './RestoreButton';
 import { StoreNotice } from './StoreNotice';
 
 interface Props {
@@ -38,12 +36,11 @@ function termsOf({ period }: Product, owned: ProductId | null): string {
 
 /** The paywall of a build that has a store. */
 export function Shop({ billing, need }: Props): ReactNode {
-  const colors = useColors();
   const online = useOnline();
   const entitlement = useEntitlement();
   const products = useProducts(billing);
   const request = useStoreRequest(billing);
-  const [wanted, setWanted] = useState<ProductId>('yearly');
+  const [wanted, setWanted] = useState<ProductId | null>(null);
 
   const owned = entitlement?.active ? entitlement.product : null;
   if (owned === 'lifetime') {
@@ -55,24 +52,23 @@ export function Shop({ billing, need }: Props): ReactNode {
   }
 
   const offered = products.data?.filter(({ id }) => id !== owned) ?? [];
-  const chosen = offered.find(({ id }) => id === wanted) ?? offered.at(-1);
+  // Nothing is chosen for someone who has a plan, so that a stray tap cannot buy a second.
+  const suggested = owned ? undefined : (offered.find(({ id }) => id === 'yearly') ?? offered[0]);
+  const chosen = offered.find(({ id }) => id === wanted) ?? suggested;
+  const noAnswer = online ? 'unreachable' : 'offline';
+  const declined = request.data && !isUnlocking(request.data) ? request.data : null;
+  const setback = request.isError && offered.length > 0 ? noAnswer : declined;
   const restoring = request.isPending && request.variables === 'restore';
   return (
     <PaywallFrame
       action={
-        <Touch
-          ground="headerChip"
+        <RestoreButton
+          busy={restoring}
           disabled={request.isPending}
-          aria-busy={restoring}
-          style={[layout.row, styles.restore]}
           onPress={() => request.mutate('restore')}
-        >
-          {restoring && <ActivityIndicator color={colors.onHeader} aria-hidden />}
-          <Text variant="bodyStrong" color="onHeader" style={layout.shrink}>
-            {t('paywall.restore')}
-          </Text>
-        </Touch>
+        />
       }
+      notice={setback && <StoreNotice about={setback} />}
       footer={
         chosen && (
           <BottomBar reason={termsOf(chosen, owned)}>
@@ -88,7 +84,7 @@ export function Shop({ billing, need }: Props): ReactNode {
     >
       <PlanStatus />
       {products.isPending && <Busy />}
-      {chosen && (
+      {offered.length > 0 && (
         <View role="radiogroup" aria-label={t('paywall.choose')} style={layout.stack}>
           <Heading title={headingFor(need, owned)} />
           {offered.map((product) => (
@@ -102,16 +98,12 @@ export function Shop({ billing, need }: Props): ReactNode {
           ))}
         </View>
       )}
-      {!products.isPending && !chosen && (
+      {!products.isPending && offered.length === 0 && (
         <>
-          <StoreNotice about={online ? 'unreachable' : 'offline'} />
+          <StoreNotice about={noAnswer} />
           {online && <Button look="tint" label={t('common.retry')} onPress={products.refetch} />}
         </>
       )}
     </PaywallFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  restore: { flexShrink: 1, paddingHorizontal: SPACE.sheet, borderRadius: RADIUS.card },
-});

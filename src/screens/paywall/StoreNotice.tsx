@@ -6,9 +6,12 @@ const LOOKS = {
   offline: { icon: 'cloud-off-outline', tone: 'primary' },
   unreachable: { icon: 'store-alert-outline', tone: 'advisory' },
   unavailable: { icon: 'store-off-outline', tone: 'primary' },
+  cancelled: { icon: 'information', tone: 'primary' },
+  refused: { icon: 'credit-card-off-outline', tone: 'fail' },
+  nothingToRestore: { icon: 'information', tone: 'primary' },
 } as const;
 
-/** Why there are no plans to choose from. */
+/** Why nothing can be bought, or why nothing was. */
 export function StoreNotice({ about }: { about: keyof typeof LOOKS }): ReactNode {
   return (
     <Notice
