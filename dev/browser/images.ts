@@ -4,17 +4,23 @@ import { knob, pause } from './knobs';
 
 const captureMs = knob<number>('captureMs', 0);
 
-/** A browser says that its camera is ready before the first frame has come. */
-async function nextFrame(): Promise<void> {
+const WARM_UP_SECONDS = 0.2;
+const POLL_MS = 25;
+const MOST_POLLS = 200;
+
+/** A browser says that its camera is ready while it still gives black frames, or none. */
+async function warmedUp(): Promise<void> {
   const video = document.querySelector('video');
-  if (video) await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  for (let polls = 0; video && video.currentTime < WARM_UP_SECONDS && polls < MOST_POLLS; polls++) {
+    await pause(POLL_MS);
+  }
 }
 
 export const browserImages: Images = {
   capture: (shutter) =>
     phoneImages.capture({
       async takePictureAsync(options) {
-        await nextFrame();
+        await warmedUp();
         await pause(captureMs.get());
         return shutter.takePictureAsync({ ...options, imageType: 'jpg' });
       },
