@@ -8,7 +8,7 @@ export type OwnedPlan = ProductId | 'none' | 'expired';
 export type StoreBehaviour = 'approves' | 'cancelled' | 'refused' | 'unreachable';
 
 /** What stands in for an app store and the buyer's account there. */
-export interface LocalStore {
+interface LocalStore {
   owned(): Promise<OwnedPlan>;
   own(product: ProductId): Promise<void>;
   behaviour(): StoreBehaviour;
