@@ -7,7 +7,7 @@ export const PAGE = {
   margins: { top: 54, right: 36, bottom: 48, left: 36 },
 };
 
-export const POINTS_PER_PIXEL = 0.75;
+const POINTS_PER_PIXEL = 0.75;
 
 /** What the margins leave, in CSS pixels. */
 export const PRINT_AREA = {

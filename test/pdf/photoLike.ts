@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 import { chromiumPath, QUIET_FLAGS } from '../../dev/host/chromium';
 
-export interface PhotoLike {
+interface PhotoLike {
   width: number;
   height: number;
   /** JPEGs by their long edge. */
@@ -19,7 +19,7 @@ function paint({ width, height, hue }: { width: number; height: number; hue: num
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const pen = canvas.getContext('2d')!;
   let seed = hue + 1;
-  for (let blob = 0; blob < 3300; blob++) {
+  for (let blob = 0; blob < 2450; blob++) {
     const [x, y, tint, light] = [0, 0, 0, 0].map(
       () => (seed = (seed * 48271) % 2147483647) / 2147483647,
     ) as [number, number, number, number];

@@ -6,7 +6,7 @@ import { type Tread, treadText } from '../../../domain/tires/tread';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
 import type { Content } from '../content';
-import { type Html, html, type Part } from '../html';
+import { html, type Part } from '../html';
 import { badge, flagBadges } from '../parts/badges';
 import { type Blocks, chapter, DASH, heading, small, whole } from '../parts/blocks';
 import { flaggedCards } from '../parts/evidence';

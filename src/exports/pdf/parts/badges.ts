@@ -10,7 +10,7 @@ import { type Tone, toneColors } from '../../../theme/tones';
 import { type Html, html, type Part } from '../html';
 import { icon, type IconName } from './icons';
 
-export type Status = Outcome | Severity | Recommendation | 'info' | 'signed';
+type Status = Outcome | Severity | Recommendation | 'info' | 'signed';
 
 const LOOKS: Record<Status, [tone: Tone, icon: IconName, solid?: true]> = {
   pass: ['pass', 'check'],

@@ -6,7 +6,7 @@ import {
 import { dotted } from '../../../domain/text/phrases';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
-import { html, type Part } from '../html';
+import type { Part } from '../html';
 import { notice } from './badges';
 import { shortList } from './shorten';
 
