@@ -3,7 +3,7 @@ import { remarksSchema } from '../findings/remarks';
 import { severitySchema } from '../findings/severity';
 
 export const PIN_TYPES = ['dent', 'scratch', 'rust', 'crack', 'leak', 'repair', 'other'] as const;
-export type PinType = (typeof PIN_TYPES)[number];
+type PinType = (typeof PIN_TYPES)[number];
 
 export const PIN_TYPE_NAMES: Record<PinType, string> = {
   dent: 'Dent',
