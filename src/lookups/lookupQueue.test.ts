@@ -205,6 +205,37 @@ describe('typing', () => {
     expect((await app.report(id)).recalls).toMatchObject({ outcome, campaigns: [] });
   });
 
+  test.each([
+    ['make', ['Hondax', 'Hondaxx', 'Honda']],
+    ['year', ['201', '2018', '2019']],
+  ] as const)('a slip in the %s, undone with no signal, loses nothing', async (field, keys) => {
+    const { app, id } = await fetched();
+    const before = await app.report(id);
+    app.setOnline(false);
+    for (const text of keys) {
+      app.storage.inspections.edit(id, overrideField(field, text));
+      expect((await app.report(id)).recalls).not.toHaveProperty('setAside');
+    }
+    const { vehicle, recalls } = await app.report(id);
+    expect(recalls.campaigns).toEqual(before.recalls.campaigns);
+    expect(vehicle.fields).toEqual(before.vehicle.fields);
+  });
+
+  test('brings back no campaigns from before a change of VIN', async () => {
+    const { app, id } = await fetched();
+    app.setOnline(false);
+    for (const edit of [
+      overrideField('year', '2018'),
+      enterVin(ACCORD),
+      overrideField('make', 'Honda'),
+      overrideField('model', 'Accord'),
+      overrideField('year', '2019'),
+    ]) {
+      app.storage.inspections.edit(id, edit);
+    }
+    expect((await app.report(id)).recalls).toMatchObject({ outcome: 'pending', campaigns: [] });
+  });
+
   test('the same VIN, the same make or an engine asks nothing', async () => {
     const { app, id } = await fetched();
     for (const edit of [

@@ -1,7 +1,7 @@
 import type { Report } from '../report/report';
 import type { ShownField } from '../vehicle/describeVehicle';
 import { VEHICLE_FIELDS, type VehicleField } from '../vehicle/vehicleEntries';
-import type { Addendum, Decode } from './lookupEntries';
+import type { Addendum, Decode, Recalls } from './lookupEntries';
 import { type SearchField, searchGaps } from './recallSearch';
 import { type ReportDecode, reportDecode } from './reportDecode';
 import { type ReportRecalls, reportRecalls } from './reportRecalls';
@@ -43,7 +43,7 @@ export function latestLookups({ vehicle, recalls }: Report, addendum: Addendum):
   return {
     fields,
     decode: addendum.decode ? reportDecode(decode) : vehicle.decode,
-    recalls: addendum.recalls ? reportRecalls(newer(recalls, addendum.recalls)) : recalls,
+    recalls: addendum.recalls ? reportRecalls(newer<Recalls>(recalls, addendum.recalls)) : recalls,
     afterSigning: { decode: !!addendum.decode?.fetchedAt, recalls: !!addendum.recalls?.fetchedAt },
     searchGaps: searchGaps(vehicle, decode),
   };

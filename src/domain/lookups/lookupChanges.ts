@@ -74,15 +74,29 @@ function askRecalls(search: RecallSearch | null, decode: Decode, kept: Recalls):
   if (search) return { recalls: { ...kept, state: 'queued' }, jobs: [startJob('recalls')] };
   // With no names to search by, recalls wait for the decode and fail with it.
   const state = decode.fetchedAt ? 'none' : decode.state;
-  return { recalls: { ...BLANK.recalls, state }, jobs: [endJob('recalls')] };
+  return { recalls: { ...kept, state }, jobs: [endJob('recalls')] };
 }
 
-/** Searches again if the names changed. Another make or year drops what was found. */
+/**
+ * Another make or year takes what was found off the report. It is only set aside, because a stray
+ * key is such a change too, and with no signal the campaigns could not be fetched again.
+ */
+function recallsFor(
+  search: RecallSearch | null,
+  old: RecallSearch | null,
+  { setAside: earlier, ...recalls }: Recalls,
+): Recalls {
+  const setAside = old && recalls.fetchedAt ? { year: old.year, make: old.make, recalls } : earlier;
+  if (!setAside) return BLANK.recalls;
+  const sameVehicle = search?.year === setAside.year && search.make === setAside.make;
+  return sameVehicle ? setAside.recalls : { ...BLANK.recalls, setAside };
+}
+
+/** Searches again if the names changed. */
 function followNames(before: Inspection, search: RecallSearch | null, decode: Decode): Step {
   const old = searchOf(before);
   if (search && JSON.stringify(search) === JSON.stringify(old)) return { jobs: [] };
-  const sameVehicle = search?.make === old?.make && search?.year === old?.year;
-  return askRecalls(search, decode, (sameVehicle ? lookupsOf(before) : BLANK).recalls);
+  return askRecalls(search, decode, recallsFor(search, old, lookupsOf(before).recalls));
 }
 
 /** Drops what was fetched for the old VIN, and asks about the one that `draft` now has. */

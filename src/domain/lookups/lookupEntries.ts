@@ -36,12 +36,19 @@ export const campaignSchema = z.object({
 });
 export type Campaign = z.infer<typeof campaignSchema>;
 
-export const recallsSchema = lookupSchema.extend({
+export const shownRecallsSchema = lookupSchema.extend({
   /** Such as "2019 Honda Civic". */
   searched: z.array(z.string()).default([]),
   campaigns: z.array(campaignSchema).default([]),
   /** Filed only under a longer or shorter name, which may be another vehicle. */
   similar: z.array(campaignSchema).default([]),
+});
+
+export const recallsSchema = shownRecallsSchema.extend({
+  /** The answer for a year and make since typed over. It never prints unless they come back. */
+  setAside: z
+    .object({ year: z.string(), make: z.string(), recalls: shownRecallsSchema })
+    .optional(),
 });
 export type Recalls = z.infer<typeof recallsSchema>;
 export type RecallsAnswer = Pick<Recalls, 'source' | 'searched' | 'campaigns' | 'similar'>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatDate, formatDateTime } from '../text/dates';
 import { dotted } from '../text/phrases';
-import { type Campaign, campaignSchema, type Recalls, recallsSchema } from './lookupEntries';
+import { type Campaign, campaignSchema, type Recalls, shownRecallsSchema } from './lookupEntries';
 
 export const SIMILAR_HEADING = 'Filed under similar names, which may be other models';
 export const VIN_CHECK_SITE = 'nhtsa.gov/recalls';
@@ -22,7 +22,7 @@ const reportCampaignSchema = campaignSchema.extend({
 });
 export type ReportCampaign = z.infer<typeof reportCampaignSchema>;
 
-export const reportRecallsSchema = recallsSchema.extend({
+export const reportRecallsSchema = shownRecallsSchema.extend({
   outcome: z.enum(['notLookedUp', 'pending', 'failed', 'noneFound', 'found']),
   /** A few words for a tile or the cover, such as "2 campaigns". */
   headline: z.string(),
@@ -93,7 +93,7 @@ function answered(recalls: Recalls, fetchedAt: string): Wording {
   };
 }
 
-export function reportRecalls(recalls: Recalls): ReportRecalls {
+export function reportRecalls({ setAside: _, ...recalls }: Recalls): ReportRecalls {
   return {
     ...recalls,
     ...(recalls.fetchedAt ? answered(recalls, recalls.fetchedAt) : unanswered(recalls)),

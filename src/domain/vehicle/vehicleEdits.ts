@@ -12,11 +12,12 @@ export function identifyVehicle(identity: Identity): Edit {
   };
 }
 
-/** Empty text brings back the fetched value. */
+/** Empty text brings back the fetched value, and so does typing it. */
 export function overrideField(field: VehicleField, text: string): Edit {
   return (draft) => {
+    const fetched = entryOrBlank(draft.entries, 'decode').fields[field];
     const changes = patchEntry('details', ({ overrides }) => ({
-      overrides: { ...overrides, [field]: text },
+      overrides: { ...overrides, [field]: text.trim() === fetched ? '' : text },
     }))(draft);
     return [...changes, ...afterTyping(draft, changes)];
   };

@@ -52,7 +52,7 @@ function Field({ field, value, origin, fallback, unsearchable }: FieldProps): Re
           {t('vehicle.typeToSearch')}
         </Text>
       )}
-      {!locked && origin === 'edited' && fallback !== '' && (
+      {!locked && origin === 'edited' && fallback !== '' && fallback !== value && (
         <Button
           compact
           look="plain"
