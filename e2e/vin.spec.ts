@@ -39,6 +39,23 @@ test('a hardware keyboard types, moves, deletes and confirms', async ({ app, pag
   expect(await storedIdentity(app)).toMatchObject({ vin: CIVIC });
 });
 
+test('a hardware scanner’s leading I is left out', async ({ app, page }) => {
+  await page.keyboard.type(`I${CIVIC}\n`);
+  expect(await storedIdentity(app)).toMatchObject({ vin: CIVIC });
+});
+
+test('Back asks before it discards an unconfirmed VIN', async ({ app, page }) => {
+  await page.keyboard.type('2hgfc2f61');
+  await app.back();
+  await app.tap('Stay');
+  await page.keyboard.type('k');
+  await expectCells(app, '2HGFC2F61K');
+
+  await app.back();
+  await app.tap('Discard');
+  await expect(app.text('No VIN yet')).toBeVisible();
+});
+
 test('paste finds the VIN in a message, and says so when there is none', async ({ app, page }) => {
   const copy = (text: string) =>
     page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
@@ -51,7 +68,7 @@ test('paste finds the VIN in a message, and says so when there is none', async (
   await page.keyboard.press('ControlOrMeta+v');
   await expectCells(app, '1HGCM82633A004352');
 
-  await copy('Still for sale, and you can see it on Saturday');
+  await copy('See you at 5');
   await app.tap('Paste');
   await expect(app.text('There is no 17-character VIN in that text.')).toBeVisible();
   await expectCells(app, '1HGCM82633A004352');

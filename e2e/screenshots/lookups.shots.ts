@@ -38,6 +38,9 @@ test('reading a VIN', async ({ app, holdUpBarcode, context }) => {
   await shoot(app, 'vin-misread');
   await openTab(app, 'Type');
   await shoot(app, 'vin-mistyped');
+  await app.back();
+  await shoot(app, 'vin-leaving');
+  await app.tap('Stay');
   await markNonStandard(app);
   await shoot(app, 'vin-non-standard');
   await markNonStandard(app);

@@ -16,14 +16,29 @@ export function toVinCharacters(text: string): string {
   return lettersAndDigits(text).replaceAll('I', '1').replace(/[OQ]/g, '0');
 }
 
+/** Invisible marks, which come with text copied from a message, are no part of the number. */
 export function cleanNonStandard(text: string): string {
-  return text.normalize('NFKC').trim().toUpperCase();
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toUpperCase();
+}
+
+/**
+ * Cuts keyed characters to 17. A hardware scanner keys a Code 39 label's leading I as well, and
+ * only the eighteenth key tells that from an I typed for a 1.
+ */
+export function fitKeyed(keyed: string): string {
+  const [first, shifted] = [keyed.slice(0, VIN_LENGTH), keyed.slice(1)];
+  if (!keyed.startsWith('I') || shifted.length !== VIN_LENGTH) return first;
+  return oddness(toVinCharacters(shifted)) <= oddness(toVinCharacters(first)) ? shifted : first;
 }
 
 /** The ways to read one run of characters as a VIN. A small L may be a misread 1. */
 function readings(run: string): string[] {
   // Code 39 labels put an I before the VIN; it goes before I is mapped to 1.
-  const bare = run.replace(/^(VIN|I)(?=.{17}$)/i, '');
+  const bare = run.replace(/^(VIN|I(?=.{17}$))/i, '');
   if (bare.length !== VIN_LENGTH) return [];
   const spellings = [bare.replaceAll('l', '1'), bare];
   return (/[a-km-z]/.test(bare) ? spellings.reverse() : spellings).map(toVinCharacters);
@@ -65,4 +80,12 @@ export function extractAsWritten(scannedText: string): string | null {
   const written = lettersAndDigits(scannedText.slice(0, LONGEST_LABEL));
   const start = vin ? toVinCharacters(written).indexOf(vin) : -1;
   return start < 0 ? vin : written.slice(start, start + VIN_LENGTH);
+}
+
+/** The VIN in a paste, or a lone shorter number: part of a VIN, or a non-standard one. */
+export function readPaste(text: string): string | null {
+  const number = cleanNonStandard(text).replace(/^VIN\W+/, '');
+  const isLone = /^[A-Z\d/-]+$/.test(number) && /\d/.test(number);
+  const fits = isLone && lettersAndDigits(number).length <= VIN_LENGTH;
+  return extractAsWritten(text) ?? (fits ? number : null);
 }

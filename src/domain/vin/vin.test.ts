@@ -2,7 +2,14 @@ import fc from 'fast-check';
 import { correctionCandidates } from './candidates';
 import { expectedCheckDigit, hasValidCheckDigit, isWellFormedVin } from './checkDigit';
 import { decodeVin, yearText } from './decode';
-import { cleanNonStandard, extractAsWritten, extractVin, toVinCharacters } from './input';
+import {
+  cleanNonStandard,
+  extractAsWritten,
+  extractVin,
+  fitKeyed,
+  readPaste,
+  toVinCharacters,
+} from './input';
 
 const TODAY = new Date(2025, 5, 15);
 const CIVIC = '2HGFC2F61KH541938';
@@ -154,7 +161,24 @@ describe('input', () => {
 
   test('keeps a non-standard number as typed, upper-cased', () => {
     expect(cleanNonStandard(' ｂｎｒ32-io/q ')).toBe('BNR32-IO/Q');
+    expect(cleanNonStandard('\u202a 7r01\u200bc \u202c')).toBe('7R01C');
   });
+
+  test('drops the I that a scanner keys before a VIN, but not an I keyed for its first 1', () => {
+    fc.assert(fc.property(issuedVin, (vin) => fitKeyed(`I${vin}`) === vin));
+    expect(fitKeyed('IHGCM82633A0043522')).toBe('IHGCM82633A004352');
+    expect(fitKeyed(`${CIVIC}8`)).toBe(CIVIC);
+  });
+
+  test.each([
+    ['vin: 2hg–fc2f61–kh541938', CIVIC],
+    ['VIN 2HGFC2F61KH541', '2HGFC2F61KH541'],
+    [' sv30-0169266\n', 'SV30-0169266'],
+    ['See you at 5', null],
+    ['Thanks', null],
+    [`${CIVIC}8`, null],
+    ['', null],
+  ])('reads the paste %j as %s', (text, found) => expect(readPaste(text)).toBe(found));
 
   test.each([
     ['an import mark', `I${ACCORD}`],

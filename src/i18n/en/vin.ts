@@ -34,6 +34,12 @@ export const vin = {
   nothingToPaste: 'There is no 17-character VIN in that text.',
   confirm: 'Confirm',
   confirmVin: 'Confirm VIN',
+  leave: {
+    title: 'Discard this VIN?',
+    detail: 'It is saved only once you confirm it.',
+    stay: 'Stay',
+    discard: 'Discard',
+  },
   whereToLook: 'Find it at the foot of the windshield or on the door-jamb label.',
   readsAs: 'Reads as {{facts}}',
   passes: 'Check digit passes',

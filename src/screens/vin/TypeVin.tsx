@@ -6,7 +6,7 @@ import { ScrollBody } from '../../components/frame/ScrollBody';
 import { Button } from '../../components/ui/Button';
 import { KeyCatcher } from '../../components/ui/KeyCatcher';
 import { hasValidCheckDigit, VIN_LENGTH } from '../../domain/vin/checkDigit';
-import { extractAsWritten, lettersAndDigits, toVinCharacters } from '../../domain/vin/input';
+import { fitKeyed, lettersAndDigits, readPaste, toVinCharacters } from '../../domain/vin/input';
 import { t } from '../../i18n';
 import { useToast } from '../../providers/toasts';
 import { layout } from '../../theme/layout';
@@ -46,18 +46,15 @@ export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: P
   const correcting = useShortScreen() && vin.length === VIN_LENGTH && !confirm && vin !== editedVin;
 
   const set = (before: string, after = ''): void => {
-    onChange((before + after).slice(0, VIN_LENGTH));
+    onChange(fitKeyed(before + after));
     setCaret(Math.min(before.length, VIN_LENGTH));
   };
   const move = (by: number): void => setCaret(Math.max(0, Math.min(vin.length, caret + by)));
   const paste = (text: string): void => {
-    const found = extractAsWritten(text) ?? text.trim();
-    const { length } = lettersAndDigits(found);
-    if (length === 0 || length > VIN_LENGTH) {
-      return toast({ icon: 'alert-circle', title: t('vin.nothingToPaste') });
-    }
+    const found = readPaste(text);
+    if (!found) return toast({ icon: 'alert-circle', title: t('vin.nothingToPaste') });
     onChange(found);
-    setCaret(length);
+    setCaret(lettersAndDigits(found).length);
   };
   /** Inserts while there is room. In a full VIN it overwrites, so one key fixes one slip. */
   const insert = (text: string): void => {

@@ -1,7 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { HeaderTabs } from '../../components/frame/HeaderTabs';
 import { Screen } from '../../components/frame/Screen';
+import { Dialog } from '../../components/ui/Dialog';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
@@ -40,12 +42,20 @@ export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode 
   const typed = lettersAndDigits(text).slice(0, VIN_LENGTH);
   const vin = toVinCharacters(typed);
 
+  // Confirming leaves the screen before `saved` has caught up.
+  const confirmed = useRef(false);
+  const [exit, setExit] = useState<NavigationAction | null>(null);
+  usePreventRemove(text !== '' && text !== saved.vin, ({ data }) =>
+    confirmed.current ? navigation.dispatch(data.action) : setExit(data.action),
+  );
+
   const enter = (entered: string): void => {
     setEntered({ text: entered, vinSource: tab });
     setProblem(null);
   };
   const confirm = (accepted: string): void => {
     if (!edit(identifyVehicle({ vin: accepted, nonStandard, vinSource }))) return;
+    confirmed.current = true;
     if (saved.vin === '') navigation.replace('Overview', route.params);
     else navigation.goBack();
   };
@@ -103,6 +113,19 @@ export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode 
       }
     >
       {entry()}
+      {exit && (
+        <Dialog
+          title={t('vin.leave.title')}
+          detail={t('vin.leave.detail')}
+          dismissLabel={t('vin.leave.stay')}
+          onDismiss={() => setExit(null)}
+          action={{
+            label: t('vin.leave.discard'),
+            tone: 'fail',
+            onPress: () => navigation.dispatch(exit),
+          }}
+        />
+      )}
     </Screen>
   );
 }
