@@ -31,7 +31,7 @@ it('finishes removing files at the next launch if it was cut short', async () =>
   const storage = await testStorage();
   const id = await startWith(storage);
   await takePhoto(storage, id, 'scan');
-  jest.spyOn(storage.services.files, 'remove').mockRejectedValueOnce(new Error('Killed'));
+  jest.spyOn(storage.photoFiles, 'remove').mockRejectedValueOnce(new Error('Killed'));
   await deleteInspection(storage, id);
   expect(filesOf(storage, id)).not.toEqual([]);
   await storage.close();
