@@ -56,6 +56,7 @@ h3 { font-size: 14px; line-height: 20px }
 .row.head { position: relative; margin-bottom: -1px; padding: 2px 0; border-top: 0; border-bottom: 1px solid ${color.navy} }
 .row.total { border-top-color: ${color.navy}; font-weight: 600 }
 .thirds > .tile { padding: 0 14px 0 0 }
+.tile .small { white-space: nowrap }
 .row.gap { margin-top: 8px; padding-bottom: 0 }
 .dense .row { padding: 2px 0 }
 .cell { display: inline-block; vertical-align: middle; padding-right: 8px }
