@@ -1,3 +1,4 @@
+import { extractText } from 'unpdf';
 import { openSettings } from './support/backup';
 import type { Inspector } from './support/inspector';
 import { expect, test } from './support/test';
@@ -57,6 +58,32 @@ test('each export asks for a plan, and a restored purchase carries on with it', 
   await app.tap(/^All data/);
   await app.turnKnob('plan', 'yearly');
   expect((await app.receive('Restore purchase')).name).toMatch(/\.csv$/);
+});
+
+test('a signed report is shared once after a purchase that waited for a signal', async ({
+  app,
+}) => {
+  const shared: string[] = [];
+  app.page.on('download', (download) => shared.push(download.suggestedFilename()));
+  await app.start();
+  await app.openSection('Engine bay');
+  await app.answer('Engine mounts', 'Fail');
+  await app.back();
+  await app.sign();
+
+  await app.turnKnob('online', false);
+  await app.tap('Share full report');
+  await app.tap('Restore purchase');
+  await expect(app.text('No signal')).toBeVisible();
+  await app.turnKnob('online', true);
+  await expect(app.button(SUBSCRIBE)).toBeVisible();
+  await expect(app.text('The store could not be reached')).toBeHidden();
+
+  const { name, bytes } = await app.receive(SUBSCRIBE);
+  const { text } = await extractText(new Uint8Array(bytes), { mergePages: true });
+  expect(text).toContain('Engine mounts');
+  await expect(app.button('Share full report')).toBeEnabled();
+  expect(shared).toEqual([name]);
 });
 
 test('signing uses up the free inspection, and deleting a draft does not', async ({ app }) => {

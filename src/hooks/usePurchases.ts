@@ -4,6 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import type { Product, ProductId } from '../domain/billing/plan';
 import { t } from '../i18n';
 import { useStorage } from '../providers/services';
@@ -31,11 +32,16 @@ export function useStoreRequest(
 ): UseMutationResult<StoreOutcome, unknown, ProductId | 'restore'> {
   const { plan } = useStorage();
   const toast = useToast();
-  return useMutation({
-    mutationFn: (request) =>
-      request === 'restore' ? plan.restore(billing) : plan.purchase(billing, request),
+  const online = useOnline();
+  const request = useMutation({
+    mutationFn: (wanted: ProductId | 'restore') =>
+      wanted === 'restore' ? plan.restore(billing) : plan.purchase(billing, wanted),
     onSuccess(outcome) {
       if (isUnlocking(outcome)) toast({ title: t(`paywall.${outcome}`) });
     },
   });
+  // A failure for want of a signal says nothing about the store once the signal is back.
+  const forgetFailure = useEffectEvent(() => request.isError && request.reset());
+  useEffect(() => void forgetFailure(), [online]);
+  return request;
 }

@@ -36,7 +36,7 @@ export const paywall = {
   purchased: 'Purchase complete',
   restored: 'Purchase restored',
 
-  noPlan: 'No plan · the first inspection is free',
+  noPlan: 'No plan · exports need one',
   ended: '{{product}} plan ended',
   endedDetail: 'You can still read, edit, sign and back up your inspections.',
   renews: '{{product}} · renews {{date}}',

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Button } from '../../components/ui/Button';
@@ -17,12 +17,21 @@ import { Mark } from './Mark';
 
 const BENEFITS = ['inspections', 'reports', 'files'] as const;
 
+/** On a screen shorter than this, the full hero pushes the suggested plan out of sight. */
+const TALL_SCREEN = 640;
+
 function Hero(): ReactNode {
+  const tall = useWindowDimensions().height >= TALL_SCREEN;
   return (
-    <View style={[layout.column, styles.hero]}>
+    <View style={[layout.column, styles.hero, !tall && styles.shortHero]}>
       <View style={[layout.row, styles.name]}>
-        <Mark size={76} />
-        <Text role="heading" variant="tabTitle" color="onHeader" style={styles.title}>
+        <Mark size={tall ? 76 : 36} />
+        <Text
+          role="heading"
+          variant={tall ? 'tabTitle' : 'title'}
+          color="onHeader"
+          style={tall ? styles.title : layout.shrink}
+        >
           {t(useHasPlan() ? 'paywall.unlockedTitle' : 'paywall.title')}
         </Text>
       </View>
@@ -95,6 +104,7 @@ export function PaywallFrame({ action, notice, footer, children }: Props): React
 const styles = StyleSheet.create({
   bar: { paddingVertical: SPACE.gap, paddingLeft: SPACE.tight, paddingRight: SPACE.gutter },
   hero: { gap: SPACE.gutter, paddingHorizontal: SPACE.sheet, paddingBottom: 20 },
+  shortHero: { gap: SPACE.tight, paddingBottom: SPACE.gutter },
   name: { gap: SPACE.sheet, paddingBottom: SPACE.tight },
   title: { flexShrink: 1, maxWidth: '60%' },
   promise: { paddingTop: SPACE.gap, maxWidth: 320, alignSelf: 'center' },
