@@ -1,7 +1,13 @@
 import { extractText } from 'unpdf';
 import { countItems } from '../src/domain/templates/template';
 import type { Inspector } from './support/inspector';
-import { openRows, openTab, storedTemplates, storeLongList } from './support/templateSteps';
+import {
+  openRows,
+  openTab,
+  storedTemplates,
+  storeLongList,
+  storeTemplateRow,
+} from './support/templateSteps';
 import { expect, test } from './support/test';
 
 async function storedSection(app: Inspector, title: string) {
@@ -142,12 +148,26 @@ test('a starting template is cut to 25 items in a few taps', async ({ app }) => 
     await openRows(app, 'Sedan', 'Shorten the list');
     for (const name of ['All of Documents', 'All of Engine bay', 'Engine oil', 'Coolant']) {
       await app.page.getByRole('checkbox', { name, exact: true }).click();
+      // The list draws its later rows as it scrolls.
+      await app.page.mouse.wheel(0, 300);
     }
     await app.tap('Keep only 25');
   });
   expect(taps).toBe(7);
   await expect(app.text('Sedan · 6 sections · 25 items')).toBeVisible();
   expect((await storedTemplates(app)).map(countItems)).toEqual([25]);
+});
+
+test('Back asks before it drops a selection', async ({ app }) => {
+  await openRows(app, 'Sedan', 'Shorten the list');
+  await app.page.getByRole('checkbox', { name: 'Working keys' }).click();
+  await app.back();
+  await app.tap('Cancel', app.dialog);
+  await expect(app.button('Keep only 1')).toBeVisible();
+  await app.back();
+  await app.tap('Leave', app.dialog);
+  await expect(app.button('Add section')).toBeVisible();
+  expect(await storedTemplates(app)).toEqual([]);
 });
 
 test('a list of 2,000 items draws only what is near, and takes no more', async ({ app }) => {
@@ -162,6 +182,21 @@ test('a list of 2,000 items draws only what is near, and takes no more', async (
   await app.tap('Duplicate');
   await expect(app.text('There is no room for that')).toBeVisible();
   expect((await storedTemplates(app)).map(countItems)).toEqual([2000]);
+});
+
+test('a damaged template hides no other, and can be deleted', async ({ app }) => {
+  await storeLongList(app, 3);
+  await storeTemplateRow(app, 'damaged', '{');
+  await app.tap('New inspection');
+  await expect(app.button(/^Long list/)).toBeVisible();
+  await expect(app.text('1 template could not be read')).toBeVisible();
+  await app.back();
+  await openTab(app, 'Templates');
+  await app.tap('Delete');
+  await app.tap('Delete', app.dialog);
+  await expect(app.text('could not be read')).toBeHidden();
+  await expect(app.button(/^Long list/)).toBeVisible();
+  expect(await storedTemplates(app)).toMatchObject([{ name: 'Long list' }]);
 });
 
 test('acceptance 10: a signed inspection is locked, and its template no longer reaches it', async ({

@@ -53,6 +53,6 @@ test('a full template, and one that cannot be read', async ({ app }) => {
   await shoot(app, 'template-full');
   await storeTemplateRow(app, 'damaged', '{');
   await openTab(app, 'Templates');
-  await expect(app.heading('Your templates could not be read')).toBeVisible();
-  await shoot(app, 'templates-failed');
+  await expect(app.text('1 template could not be read')).toBeVisible();
+  await shoot(app, 'templates-unreadable');
 });

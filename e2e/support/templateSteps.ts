@@ -24,6 +24,7 @@ export async function storeTemplateRow(app: Inspector, id: string, json: string)
     [id, json],
   );
   await app.relaunch();
+  await app.heading('Inspections').waitFor();
 }
 
 /** Stores "Long list", whose one section, "Everything", holds "Item 1" and so on. */

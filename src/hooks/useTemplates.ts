@@ -6,17 +6,17 @@ import type { Template } from '../domain/templates/template';
 import { copyName } from '../domain/templates/templateEdits';
 import { timestamp } from '../domain/text/dates';
 import { useStorage } from '../providers/services';
-import { readTemplates, writeTemplate } from '../storage/templates';
+import { readTemplates, type StoredTemplates, writeTemplate } from '../storage/templates';
 import { useSettings } from './useSettings';
 
 const TEMPLATES_KEY = ['templates'];
 
-function byName(templates: Template[]): Template[] {
-  return [...templates].sort((a, b) => a.name.localeCompare(b.name));
+function byName({ templates, unreadableIds }: StoredTemplates): StoredTemplates {
+  return { templates: [...templates].sort((a, b) => a.name.localeCompare(b.name)), unreadableIds };
 }
 
 /** Read once. Every change patches the cache and the database together. */
-export function useOwnTemplates(): UseQueryResult<Template[]> {
+export function useOwnTemplates(): UseQueryResult<StoredTemplates> {
   const storage = useStorage();
   return useQuery({
     queryKey: TEMPLATES_KEY,
@@ -48,10 +48,14 @@ export function useTemplateShelf(): TemplateShelf {
   const storage = useStorage();
   const client = useQueryClient();
   return useMemo((): TemplateShelf => {
-    const all = (): Template[] => client.getQueryData(TEMPLATES_KEY) ?? [];
+    const all = (): Template[] =>
+      client.getQueryData<StoredTemplates>(TEMPLATES_KEY)?.templates ?? [];
     const put = (id: string, template: Template | null): void => {
       const others = all().filter((other) => other.id !== id);
-      client.setQueryData(TEMPLATES_KEY, template ? [...others, template] : others);
+      client.setQueryData<StoredTemplates>(TEMPLATES_KEY, (stored) => ({
+        templates: template ? [...others, template] : others,
+        unreadableIds: stored?.unreadableIds.filter((other) => other !== id) ?? [],
+      }));
       writeTemplate(storage, id, template);
     };
     return {

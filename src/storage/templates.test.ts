@@ -9,7 +9,16 @@ test('the last of several quick changes is there after a relaunch', async () => 
   const renamed = { ...own, name: "Bob's'); DROP TABLE templates; --" };
   for (const version of [own, null, renamed]) writeTemplate(storage, own.id, version);
   await storage.queue.flush();
-  expect(await readTemplates(await testStorage(storage.services))).toEqual([renamed]);
+  const { templates } = await readTemplates(await testStorage(storage.services));
+  expect(templates).toEqual([renamed]);
+});
+
+test.each(['{', '{"id":"bad"}'])('the damaged row %s hides no other template', async (row) => {
+  const storage = await testStorage();
+  await storage.database.query('INSERT INTO templates VALUES (?, ?)', ['bad', row]);
+  writeTemplate(storage, own.id, own);
+  await storage.queue.flush();
+  expect(await readTemplates(storage)).toEqual({ templates: [own], unreadableIds: ['bad'] });
 });
 
 test('editing and deleting a template leave a draft’s frozen copy alone', async () => {
@@ -20,7 +29,7 @@ test('editing and deleting a template leave a draft’s frozen copy alone', asyn
     writeTemplate(storage, own.id, version);
     await storage.queue.flush();
   }
-  expect(await readTemplates(storage)).toEqual([]);
+  expect(await readTemplates(storage)).toEqual({ templates: [], unreadableIds: [] });
   expect(await storage.database.query('SELECT template FROM frozen_templates')).toEqual([
     { template: JSON.stringify(own) },
   ]);

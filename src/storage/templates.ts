@@ -2,9 +2,25 @@ import { type Template, templateSchema } from '../domain/templates/template';
 import type { Storage } from './storage';
 
 /** The user's own templates. The starting ones ship with the app and are never stored. */
-export async function readTemplates({ database }: Storage): Promise<Template[]> {
-  const rows = await database.query<{ template: string }>('SELECT template FROM templates');
-  return rows.map(({ template }) => templateSchema.parse(JSON.parse(template)));
+export interface StoredTemplates {
+  templates: Template[];
+  /** Damaged rows, which stay until the user deletes them. */
+  unreadableIds: string[];
+}
+
+export async function readTemplates({ database }: Storage): Promise<StoredTemplates> {
+  const rows = await database.query<{ id: string; template: string }>(
+    'SELECT id, template FROM templates',
+  );
+  const stored: StoredTemplates = { templates: [], unreadableIds: [] };
+  for (const { id, template } of rows) {
+    try {
+      stored.templates.push(templateSchema.parse(JSON.parse(template)));
+    } catch {
+      stored.unreadableIds.push(id);
+    }
+  }
+  return stored;
 }
 
 /** Null deletes it. Both share one place in the queue, so the later of them wins. */

@@ -3,6 +3,12 @@ export const templates = {
   noneYetDetail:
     'Change any starting template and your copy appears here, or begin with a new one.',
   readFailed: 'Your templates could not be read',
+  unreadable_one: '1 template could not be read',
+  unreadable_other: '{{count}} templates could not be read',
+  unreadableDetail: 'Your inspections and other templates are not affected.',
+  deleteUnreadable_one: 'Delete the unreadable template?',
+  deleteUnreadable_other: 'Delete {{count}} unreadable templates?',
+  deleteUnreadableDetail: 'This can’t be undone.',
   new: 'New template',
   create: 'Create',
   name: 'Template name',
@@ -95,6 +101,9 @@ export const templates = {
   keepTicked_zero: 'Keep only these',
   keepTicked_one: 'Keep only {{count}}',
   keepTicked_other: 'Keep only {{count}}',
+  leaveTrim: 'Leave without shortening?',
+  leaveTrimDetail: 'The list stays as it is, and your selection is lost.',
+  leave: 'Leave',
 
   problems: {
     empty: 'This can’t be empty.',

@@ -9,7 +9,8 @@ import { t } from '../../i18n';
 import { describeError } from '../../i18n/describeError';
 
 export function OwnTemplates({ onChoose }: { onChoose: (template: Template) => void }): ReactNode {
-  const { data: templates = [], error } = useOwnTemplates();
+  const { data, error } = useOwnTemplates();
+  const templates = data?.templates ?? [];
   if (error) {
     return (
       <Notice

@@ -4,6 +4,7 @@ import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { VEHICLE_ICONS } from '../../components/templates/icons';
 import { templateSize } from '../../components/templates/templateSize';
+import { UnreadableTemplates } from '../../components/templates/UnreadableTemplates';
 import { cardStyles } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
 import { Icon } from '../../components/ui/Icon';
@@ -62,6 +63,7 @@ export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker
           ))}
         </View>
         <OwnTemplates onChoose={start} />
+        <UnreadableTemplates />
         <View style={[layout.row, styles.footnote]}>
           <Icon name="information-outline" size={20} color="muted" />
           <Text variant="meta" color="muted" style={layout.fill}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { TabScreen } from '../../components/frame/TabScreen';
 import { TemplateRow } from '../../components/templates/TemplateRow';
+import { UnreadableTemplates } from '../../components/templates/UnreadableTemplates';
 import { Button } from '../../components/ui/Button';
 import { RowCard } from '../../components/ui/Card';
 import { Busy, EmptyState } from '../../components/ui/EmptyState';
@@ -51,6 +52,7 @@ function AllTemplates({ own }: { own: Template[] }): ReactNode {
     <>
       <ScrollBody style={styles.page}>
         <Heading title={t('inspections.ownTemplates')} />
+        <UnreadableTemplates />
         {own.length > 0 ? (
           <TemplateList label={t('inspections.ownTemplates')} templates={own} />
         ) : (
@@ -83,7 +85,7 @@ export function TemplatesScreen(): ReactNode {
   return (
     <TabScreen title={t('common.tabs.Templates')}>
       {own ? (
-        <AllTemplates own={own} />
+        <AllTemplates own={own.templates} />
       ) : error ? (
         <EmptyState
           icon="alert-circle-outline"

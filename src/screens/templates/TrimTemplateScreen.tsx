@@ -1,8 +1,10 @@
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { Button } from '../../components/ui/Button';
+import { Dialog } from '../../components/ui/Dialog';
 import { trimTemplate } from '../../domain/templates/removals';
 import { countItems, type TemplateSection } from '../../domain/templates/template';
 import type { ScreenProps } from '../../hooks/useStack';
@@ -31,13 +33,25 @@ export function TrimTemplateScreen({ navigation, route }: ScreenProps<'TrimTempl
       return next;
     });
   }, []);
+  const count = ticked.size;
+
+  // The rest of the editor saves as it goes, so Back would seem to keep the selection.
+  const [asking, setAsking] = useState(false);
+  const decided = useRef(false);
+  usePreventRemove(count > 0, ({ data }) =>
+    decided.current ? navigation.dispatch(data.action) : setAsking(true),
+  );
   if (!template) return null;
 
   const total = countItems(template);
-  const count = ticked.size;
+  const leave = (): void => {
+    decided.current = true;
+    setAsking(false);
+    navigation.goBack();
+  };
   const trim = (ticks: 'go' | 'stay'): void => {
     if (!navigation.isFocused()) return;
-    navigation.goBack();
+    leave();
     remove(
       t('templates.itemsDeleted', { count: ticks === 'go' ? count : total - count }),
       trimTemplate((id) => ticked.has(id) === (ticks === 'go')),
@@ -79,6 +93,14 @@ export function TrimTemplateScreen({ navigation, route }: ScreenProps<'TrimTempl
           />
         )}
       />
+      {asking && (
+        <Dialog
+          title={t('templates.leaveTrim')}
+          detail={t('templates.leaveTrimDetail')}
+          onDismiss={() => setAsking(false)}
+          action={{ label: t('templates.leave'), onPress: leave }}
+        />
+      )}
     </Screen>
   );
 }

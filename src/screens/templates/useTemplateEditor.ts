@@ -31,7 +31,7 @@ export function useTemplateEditor({
   const shelf = useTemplateShelf();
   const toast = useToast();
   const starting = useStartingTemplates().find(({ id }) => id === startingId);
-  const own = useOwnTemplates().data?.find(({ id }) => id === templateId);
+  const own = useOwnTemplates().data?.templates.find(({ id }) => id === templateId);
 
   const edit = useCallback<TemplateEditor['edit']>(
     (change) => {
