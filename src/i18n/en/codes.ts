@@ -31,6 +31,7 @@ export const codes = {
     noneLikely: 'No device is named like an adapter',
     busy: 'Searching',
     again: 'Search again',
+    replaces: 'A full read replaces the last one.',
     tipTitle: 'Ignition on, engine off',
     tipDetail: 'Close other OBD apps and plug the adapter in afresh. It needs no pairing.',
   },
@@ -57,6 +58,7 @@ export const codes = {
     added_one: '{{count}} code added',
     added_other: '{{count}} codes added',
     needed: 'Type at least one code, such as P0171.',
+    range: '“{{text}}” could be a range. Type each code, with commas between.',
     invalid: '“{{text}}” is not a code. A code is P, C, B or U, then four of 0–9 and A–F.',
   },
   noScan: {

@@ -13,8 +13,9 @@ interface Props {
   onClose: () => void;
 }
 
-function complaint({ codes, rejected: [text] }: TypedCodes): string | undefined {
+function complaint({ codes, rejected: [text], range }: TypedCodes): string | undefined {
   if (text) return t('codes.type.invalid', { text });
+  if (range) return t('codes.type.range', { text: range });
   return codes.length === 0 ? t('codes.type.needed') : undefined;
 }
 
