@@ -8,6 +8,7 @@ import { findAdapters, type FoundDevice } from '../obd/findAdapters';
 import type { Problem } from '../obd/problems';
 import { type ReadStep, readVehicle } from '../obd/readVehicle';
 import { useServices, useStorage } from '../providers/services';
+import { useToast } from '../providers/toasts';
 import type { NearbyDevice } from '../services/adapters';
 import { useFailureToast } from './useFailureToast';
 import { useOpenInspection } from './useInspection';
@@ -32,6 +33,7 @@ export function useAdapter(): AdapterControls {
   const { adapters, clock } = useServices();
   const { inspections } = useStorage();
   const { inspectionId } = useOpenInspection();
+  const toast = useToast();
   const showSaveFailure = useFailureToast(t('common.unsaved'));
   const [activity, setActivity] = useState(IDLE);
   const running = useRef<AbortController | null>(null);
@@ -71,6 +73,8 @@ export function useAdapter(): AdapterControls {
   };
 
   const read = async (device: NearbyDevice): Promise<void> => {
+    // An Undo left on the screen would put back the scan from before this read.
+    toast(null);
     const { signal, show } = begin();
     const problem = await readVehicle(adapters, {
       device,

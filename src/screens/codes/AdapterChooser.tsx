@@ -3,6 +3,7 @@ import { RowCard } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
 import { IconDisc, ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
 import { t } from '../../i18n';
 import type { FoundDevice } from '../../obd/findAdapters';
 import { StatusRow } from './StatusRow';
@@ -10,10 +11,11 @@ import { StatusRow } from './StatusRow';
 interface Props {
   devices: FoundDevice[];
   searching: boolean;
+  hasReading: boolean;
   onChoose: (device: FoundDevice) => void;
 }
 
-export function AdapterChooser({ devices, searching, onChoose }: Props): ReactNode {
+export function AdapterChooser({ devices, searching, hasReading, onChoose }: Props): ReactNode {
   const rows = (likely: boolean): ReactNode[] =>
     devices
       .filter((device) => device.likely === likely)
@@ -47,6 +49,11 @@ export function AdapterChooser({ devices, searching, onChoose }: Props): ReactNo
           />
         )}
       </RowCard>
+      {hasReading && (
+        <Text variant="meta" color="muted" centered>
+          {t('codes.choose.replaces')}
+        </Text>
+      )}
       {others.length > 0 && (
         <>
           <Heading title={t('codes.choose.others')} />

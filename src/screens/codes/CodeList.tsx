@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '../../components/ui/Badge';
 import { Heading } from '../../components/ui/Heading';
@@ -10,6 +10,7 @@ import { addTypedCodes, removeTypedCode } from '../../domain/codes/scanEdits';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
+import { useServices } from '../../providers/services';
 import { layout, SPACE } from '../../theme/layout';
 import { DiscLine } from './DiscLine';
 import { ResultCard } from './ResultCard';
@@ -19,9 +20,12 @@ const KIND_LOOKS: Record<CodeKind, Omit<BadgeProps, 'label'>> = {
   pending: { tone: 'advisory', icon: 'clock-outline' },
 };
 
-function CodeCard({ code, kind, source, title, label, origin }: ReportCode): ReactNode {
+const DOUBLE_TAP_MS = 400;
+
+type CardProps = ReportCode & { onRemove: () => void };
+
+function CodeCard({ code, kind, source, title, label, origin, onRemove }: CardProps): ReactNode {
   const { locked } = useOpenInspection();
-  const editWithUndo = useUndoableEdit();
   return (
     <ResultCard role="group" aria-label={`${code} ${label}`}>
       <View style={layout.spread}>
@@ -42,13 +46,7 @@ function CodeCard({ code, kind, source, title, label, origin }: ReportCode): Rea
             icon="trash-can-outline"
             color="muted"
             label={t('codes.remove', { code })}
-            onPress={() =>
-              editWithUndo(
-                t('codes.removed', { code }),
-                removeTypedCode({ code, kind }),
-                addTypedCodes([code], kind),
-              )
-            }
+            onPress={onRemove}
           />
         )}
       </View>
@@ -71,11 +69,25 @@ function NothingListed({ confirmed }: { confirmed: boolean }): ReactNode {
 }
 
 export function CodeList({ scan: { codes, headline, noCodes } }: { scan: ReportScan }): ReactNode {
+  const { clock } = useServices();
+  const editWithUndo = useUndoableEdit();
+  const removedAt = useRef(0);
+  const remove = ({ code, kind }: ReportCode): void => {
+    // The next code's bin moves under the thumb, where a second tap from a glove would land.
+    const now = clock.now().getTime();
+    if (Math.abs(now - removedAt.current) < DOUBLE_TAP_MS) return;
+    removedAt.current = now;
+    editWithUndo(
+      t('codes.removed', { code }),
+      removeTypedCode({ code, kind }),
+      addTypedCodes([code], kind),
+    );
+  };
   return (
     <>
       <Heading title={t('codes.troubleCodes')} aside={headline} />
       {codes.map((code) => (
-        <CodeCard key={code.kind + code.code} {...code} />
+        <CodeCard key={code.kind + code.code} {...code} onRemove={() => remove(code)} />
       ))}
       {codes.length === 0 && <NothingListed confirmed={noCodes} />}
     </>

@@ -7,7 +7,6 @@ import type { AdapterControls } from '../../hooks/useAdapter';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
-import { useToast } from '../../providers/toasts';
 import { ManualEntry } from './ManualEntry';
 
 /** Under this width, three labels fit side by side only in the smaller type. */
@@ -21,15 +20,9 @@ interface Props {
 export function CodesBar({ scan, adapter: { activity, search, stop } }: Props): ReactNode {
   const navigation = useStack();
   const { locked } = useOpenInspection();
-  const toast = useToast();
   const { width, fontScale } = useWindowDimensions();
   const compact = width / fontScale < ROOMY_WIDTH;
-
-  const connect = (): void => {
-    // An Undo left on the screen would put back the scan from before this read.
-    toast(null);
-    void search();
-  };
+  const connect = (): void => void search();
 
   if (locked) {
     return (

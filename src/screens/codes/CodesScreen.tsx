@@ -15,6 +15,7 @@ export function CodesScreen(): ReactNode {
   const scan = useReport((report) => report.scan);
   const adapter = useAdapter();
   const { activity } = adapter;
+  const hasReading = scan.adapter !== null;
   return (
     <InspectionScreen
       title={t('codes.title')}
@@ -29,6 +30,7 @@ export function CodesScreen(): ReactNode {
           <AdapterChooser
             devices={activity.devices}
             searching={activity.searching}
+            hasReading={hasReading}
             onChoose={(device) => void adapter.read(device)}
           />
         )}
@@ -38,7 +40,7 @@ export function CodesScreen(): ReactNode {
         {activity.phase === 'idle' && (
           <>
             {activity.problem && (
-              <ProblemNotice problem={activity.problem} hasReading={scan.adapter !== null} />
+              <ProblemNotice problem={activity.problem} hasReading={hasReading} />
             )}
             <ScanRecord scan={scan} />
           </>

@@ -5,7 +5,6 @@ import { addTypedCodes, recordNoScan } from '../../domain/codes/scanEdits';
 import type { Edit } from '../../domain/inspection/edits';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
-import { useToast } from '../../providers/toasts';
 import { NoScanDialog } from './NoScanDialog';
 import { TypeCodesDialog } from './TypeCodesDialog';
 
@@ -18,13 +17,7 @@ interface Props {
 /** The bottom bar's two ways to go on without an adapter. */
 export function ManualEntry({ scan, compact, onRecorded }: Props): ReactNode {
   const editWithUndo = useUndoableEdit();
-  const toast = useToast();
   const [dialog, setDialog] = useState<'noScan' | 'type' | null>(null);
-  const open = (name: typeof dialog): void => {
-    // On a small phone, a toast would cover the dialog's buttons.
-    toast(null);
-    setDialog(name);
-  };
   const close = (): void => setDialog(null);
   const record = (title: string, edit: Edit): void => {
     editWithUndo(title, edit);
@@ -39,7 +32,7 @@ export function ManualEntry({ scan, compact, onRecorded }: Props): ReactNode {
           grow={1}
           compact={compact}
           label={t(`codes.${name}.open`)}
-          onPress={() => open(name)}
+          onPress={() => setDialog(name)}
         />
       ))}
       <TypeCodesDialog
