@@ -9,13 +9,14 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('a full read notices cleared codes, takes a photo and locks at signing', async ({ app }) => {
+  await app.tap('Camera');
+  await app.tap('Take photo');
+  await app.tap('Done');
+  await expect(app.text('Photos only')).toBeVisible();
   await readAdapter(app, 'justCleared');
   await expect(app.text('Codes may have been cleared recently')).toBeVisible();
   await expect(app.text('5 of 8 complete')).toBeVisible();
   await expect(app.button(/clear/i)).toHaveCount(0);
-  await app.tap('Camera');
-  await app.tap('Take photo');
-  await app.tap('Done');
   await expect(app.button('Photo 1 of Code scan')).toBeVisible();
 
   await app.back();
@@ -43,7 +44,7 @@ test('a dropped link keeps what was read, and reading again keeps typed codes', 
   await readAdapter(app, 'codes');
   await expect(app.text('6 stored, 1 pending')).toBeVisible();
   await readAdapter(app, 'droppedLink');
-  await expect(app.text('6 stored, 1 pending')).toBeVisible();
+  await expect(app.text('Partial scan, 7 codes')).toBeVisible();
 });
 
 test('a silent adapter times out, and is never shown as a clean car', async ({ app }) => {
@@ -93,4 +94,19 @@ test('no scan needs a reason', async ({ app }) => {
   await expect(app.text('Seller refused')).toBeVisible();
   await app.back();
   await expect(app.group('Tools')).toContainText('No scan');
+});
+
+test('a second tap from a glove loses no codes', async ({ app }) => {
+  await typeCodes(app, 'P0301 P0302 P0303');
+  await app.button('Remove P0301').dblclick();
+  await expect(app.text('2 codes typed').first()).toBeVisible();
+
+  await app.tap('No scan');
+  await app.field('Why was there no scan?').fill('Wrong vehicle');
+  await app.tap('Replace');
+  // On a small phone, this button lies under Replace.
+  await app.tap('Connect');
+  await app.tap('Undo');
+  await app.tap('Cancel');
+  await expect(app.group('P0302 Stored')).toBeVisible();
 });

@@ -30,6 +30,9 @@ test('results', async ({ app }) => {
   await shoot(app, 'codes-dropped');
   await readAdapter(app, 'healthy');
   await shoot(app, 'codes-healthy');
+  await searchFor(app, 'healthy');
+  await shoot(app, 'codes-choose-again');
+  await app.tap('Cancel');
   await readAdapter(app, 'justCleared');
   await shoot(app, 'codes-cleared');
   await app.button('Camera').scrollIntoViewIfNeeded();

@@ -15,6 +15,9 @@ function listStatement(reading: Reading, kind: CodeKind): string {
   if (!list) return `The ${kind} codes were not read.`;
   if (list.extent === 'partial') return `The list of ${kind} codes may be missing some.`;
   if (list.extent === 'notReported') return `The vehicle gave no answer about ${kind} codes.`;
+  if (list.extent === 'earlier') {
+    return `The ${kind} codes were not read again; the earlier read found ${list.codes.length || 'none'}.`;
+  }
   return list.codes.length === 0 ? `The vehicle reported no ${kind} codes.` : '';
 }
 

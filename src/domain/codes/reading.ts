@@ -3,8 +3,8 @@ import { readinessSchema } from './monitors';
 
 const codeListSchema = z.object({
   codes: z.array(z.string()),
-  /** Only a whole list that is empty means "no codes". */
-  extent: z.enum(['whole', 'partial', 'notReported']),
+  /** Only a whole list that is empty means "no codes". An earlier one was whole in a past read. */
+  extent: z.enum(['whole', 'earlier', 'partial', 'notReported']),
 });
 export type CodeList = z.infer<typeof codeListSchema>;
 
@@ -31,18 +31,11 @@ export function isComplete({ finished, readiness, stored, pending }: Reading): b
   return finished && readiness !== null && stored?.extent === 'whole' && pendingSettled;
 }
 
-function combineLists(
-  earlier: CodeList | null,
-  latest: CodeList | null,
-  outdated = false,
-): CodeList | null {
-  if (!earlier) return latest;
+function combineLists(earlier: CodeList | null, latest: CodeList | null): CodeList | null {
+  if (!earlier || earlier.extent === 'notReported') return latest;
   const codes = [...new Set([...earlier.codes, ...(latest?.codes ?? [])])];
-  if (latest?.extent === 'whole') return { codes, extent: 'whole' };
-  return {
-    codes,
-    extent: outdated || codes.length > earlier.codes.length ? 'partial' : earlier.extent,
-  };
+  if (latest && latest.extent !== 'notReported') return { codes, extent: latest.extent };
+  return { codes, extent: earlier.extent === 'partial' ? 'partial' : 'earlier' };
 }
 
 function supersedes(latest: Reading, earlier: Reading): boolean {
@@ -50,21 +43,23 @@ function supersedes(latest: Reading, earlier: Reading): boolean {
   return isComplete(latest) && !losesPending;
 }
 
-/** Only a complete read replaces the one before it. Until then it adds to it and loses nothing. */
+/**
+ * Only a complete read replaces the one before it. Until then it adds to it and loses nothing, but
+ * the scan is partial: the vehicle may have set a code between the two.
+ */
 export function combineReadings(earlier: Reading | null, latest: Reading): Reading {
   if (!earlier || supersedes(latest, earlier)) return latest;
   const firstReadAt = earlier.earlierReadAt ?? earlier.readAt;
-  const readiness = latest.readiness ?? earlier.readiness;
-  const countChanged = readiness?.count !== earlier.readiness?.count;
+  const isOneRead = firstReadAt === latest.readAt;
   return {
     ...latest,
-    earlierReadAt: firstReadAt === latest.readAt ? null : firstReadAt,
-    readiness,
-    stored: combineLists(earlier.stored, latest.stored, countChanged),
+    earlierReadAt: isOneRead ? null : firstReadAt,
+    readiness: latest.readiness ?? earlier.readiness,
+    stored: combineLists(earlier.stored, latest.stored),
     pending: combineLists(earlier.pending, latest.pending),
     kmWithLampOn: latest.kmWithLampOn ?? earlier.kmWithLampOn,
     warmUpsSinceReset: latest.warmUpsSinceReset ?? earlier.warmUpsSinceReset,
     kmSinceReset: latest.kmSinceReset ?? earlier.kmSinceReset,
-    finished: latest.finished || earlier.finished,
+    finished: isOneRead ? latest.finished : isComplete(latest),
   };
 }

@@ -74,10 +74,30 @@ describe('reading again', () => {
 
   test('a read that is cut short loses nothing of the one before', () => {
     const again = recordReading({ ...started, readiness: full.readiness });
-    const { codes, facts, state } = scanAfter(recordReading(full));
+    const { codes, facts } = scanAfter(recordReading(full));
     const scan = scanAfter(recordReading(full), again, again);
-    expect(scan).toMatchObject({ codes, facts, state });
+    expect(scan).toMatchObject({ codes, facts, state: 'partial' });
     expect(scan.statements[1]).toContain('results from Jun 15, 2025, 10:12 AM are kept');
+  });
+
+  test('an earlier clean read does not make one that is cut short clean', () => {
+    const clean: Partial<Reading> = {
+      readiness: { mil: false, count: 0, monitors: {} },
+      stored: { codes: [], extent: 'whole' },
+    };
+    const scan = scanAfter(
+      recordReading({ ...full, ...clean }),
+      recordReading({ ...started, ...clean }),
+    );
+    expect(scan).toMatchObject({ headline: 'Partial scan', noCodes: false });
+    expect(scan.statements).toContain(
+      'The pending codes were not read again; the earlier read found none.',
+    );
+  });
+
+  test('an earlier lamp reading does not complete a read that lacks its own', () => {
+    const again = recordReading({ ...full, readAt: started.readAt, readiness: null });
+    expect(scanAfter(recordReading(full), again)).toMatchObject({ state: 'partial', lampOn: true });
   });
 
   test.each<[string, Partial<Reading>, string]>([

@@ -91,7 +91,11 @@ function reportMonitors({ reading }: Scan): Pick<ReportScan, 'monitors' | 'monit
 
 type Summary = Pick<ReportScan, 'state' | 'headline' | 'statements'>;
 
-function summarizeScan({ reading, noScanReason }: Scan, codes: ReportCode[]): Summary {
+function summarizeScan(
+  { reading, noScanReason }: Scan,
+  codes: ReportCode[],
+  hasPhotos: boolean,
+): Summary {
   const total = `${codes.length} ${codes.length === 1 ? 'code' : 'codes'}`;
   const tally = (kind: CodeKind): string => {
     const count = codes.filter((code) => code.kind === kind).length;
@@ -116,6 +120,10 @@ function summarizeScan({ reading, noScanReason }: Scan, codes: ReportCode[]): Su
     const statements = [`No code scan was done. Reason: ${noScanReason}`];
     return { state: 'noScan', headline: 'No scan done', statements };
   }
+  if (hasPhotos) {
+    const statements = ['The inspector added photos only. This app did not read the vehicle.'];
+    return { state: 'notRecorded', headline: 'Photos only', statements };
+  }
   const statements = ['No code scan was recorded.'];
   return { state: 'notRecorded', headline: 'No scan recorded', statements };
 }
@@ -125,11 +133,12 @@ export function reportScan({ entries }: Draft, ledger: Ledger): ReportScan {
   const { reading, noScanReason } = scan;
   const { odometerUnit } = entryOrBlank(entries, 'details');
   const codes = reportCodes(scan);
-  const summary = summarizeScan(scan, codes);
+  const evidence = ledger.fileUnscored('scan', 'Code scan', 'Codes');
+  const summary = summarizeScan(scan, codes, evidence.photos.length > 0);
   const listsWhole = CODE_KINDS.every((kind) => reading?.[kind]?.extent === 'whole');
   const notice = reading ? clearedNotice(reading, odometerUnit) : '';
   return {
-    ...ledger.fileUnscored('scan', 'Code scan', 'Codes'),
+    ...evidence,
     ...summary,
     facts: reading ? readingFacts(reading, odometerUnit) : [],
     clearedNotice: notice,
