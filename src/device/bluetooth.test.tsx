@@ -22,7 +22,7 @@ const native = {
   startDeviceScan: async () => DeviceEventEmitter.emit('ScanEvent', [null, device]),
   stopDeviceScan: jest.fn(async () => undefined),
   isDeviceConnected: async () => false,
-  connectToDevice: async () => device,
+  connectToDevice: jest.fn(async () => device),
   cancelDeviceConnection: jest.fn(async () => device),
   discoverAllServicesAndCharacteristicsForDevice: async () => device,
   servicesForDevice: async () => [{ id: 1, uuid: 'ffe0' }],
@@ -75,4 +75,11 @@ test('reads a vehicle and disconnects', async () => {
   await nextTurn();
   expect(onReading.mock.lastCall[0].stored).toEqual({ codes: ['P2002'], extent: 'whole' });
   expect(native.cancelDeviceConnection).toHaveBeenCalledWith(device.id);
+});
+
+test('names a radio that was turned off after the search', async () => {
+  const poweredOff = { errorCode: 102 };
+  native.connectToDevice.mockRejectedValueOnce(new Error(JSON.stringify(poweredOff)));
+  const order = { device, readAt: '', signal, onStep: jest.fn(), onReading: jest.fn() };
+  expect(await readVehicle(adapters, order)).toBe('off');
 });

@@ -114,7 +114,9 @@ export function bluetoothAdapters(): Adapters {
           .cancelDeviceConnection(deviceId)
           .catch(() => undefined);
       void hungUp.then(disconnect);
-      const device = await manager().connectToDevice(deviceId);
+      const device = await manager()
+        .connectToDevice(deviceId)
+        .catch((error: BleError) => Promise.reject(explained(error)));
       // Android starts to connect a moment late, and so can miss an early cancel.
       if (signal.aborted) await disconnect();
       // Only now: on Android, connecting first ends any link left over, and reports that.
