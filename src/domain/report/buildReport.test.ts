@@ -62,6 +62,25 @@ it('continues at the first gap that has no reason', () => {
   expect(nextGap(report)).toEqual({ subject: 'item:mounts', sectionTitle: 'Engine bay' });
 });
 
+it('continues past a paint survey that was left out, and comes back to it last', () => {
+  const template = startingTemplate('sedan', 'Paint first', [
+    section('Body', 'body', 1, [doors]),
+    section('Tires', 'tires', 1, []),
+    section('Brakes', 'brakes', 1, []),
+    section('Engine bay', 'engine', 1, [gasket, mounts]),
+  ]);
+  const nextAfter = (...passed) =>
+    nextGap(
+      reportWith(
+        passed.map((item) => chooseResult(item, 'pass')),
+        template,
+      ),
+    ).subject;
+  expect(nextAfter(doors)).toMatch(/^panel:/);
+  expect(nextAfter(doors, gasket)).toBe('item:mounts');
+  expect(nextAfter(doors, gasket, mounts)).toMatch(/^panel:/);
+});
+
 it('follows the formula, accounts for every item and survives storing, for any answers', () => {
   const answer = fc.record({
     result: fc.constantFrom(null, ...RESULTS),

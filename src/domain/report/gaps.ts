@@ -1,5 +1,5 @@
 import type { Subject } from '../inspection/subject';
-import { isUnanswered } from '../items/answers';
+import { isUnanswered, isWaiting } from '../items/answers';
 import type { SectionRole } from '../templates/template';
 import type { Report } from './report';
 
@@ -53,11 +53,27 @@ export function gapsBySection(report: Report): SectionGaps[] {
     .filter(({ gaps }) => gaps.length > 0);
 }
 
-/** Where Continue leads: the first gap that has no reason. */
+/** Its items are dealt with and a later section is begun, though a gauge may not have been used. */
+function isWalkedPast({ sections }: Report, sectionId: string): boolean {
+  const index = sections.findIndex(({ id }) => id === sectionId);
+  return (
+    sections[index]?.items.some(isWaiting) === false &&
+    sections.slice(index + 1).some(({ inspected }) => inspected > 0)
+  );
+}
+
+/**
+ * Where Continue leads: the first gap that has no reason. Paint, tires and brakes take no reason,
+ * so once walked past they wait until the end.
+ */
 export function nextGap(report: Report): { subject: Subject; sectionTitle: string } | null {
-  for (const { sectionTitle, gaps } of gapsBySection(report)) {
+  let walkedPast = null;
+  for (const { sectionId, sectionTitle, gaps } of gapsBySection(report)) {
     const gap = gaps.find(({ reason }) => reason === '');
-    if (gap) return { subject: gap.subject, sectionTitle };
+    if (!gap) continue;
+    const next = { subject: gap.subject, sectionTitle };
+    if (!isWalkedPast(report, sectionId)) return next;
+    walkedPast ??= next;
   }
-  return null;
+  return walkedPast;
 }
