@@ -9,6 +9,8 @@ interface PadState {
   fieldId: string | null;
   /** Null until a key is pressed; the first digit replaces the saved figure. */
   typed: string | null;
+  /** The saved figure has only had its sign turned, so a digit still starts a new, negative one. */
+  signOnly: boolean;
   refusal: string;
   question: { text: string; keep: () => void } | null;
 }
@@ -21,7 +23,13 @@ export interface PadHost {
   onFocus(fieldId: string): void;
 }
 
-const CLOSED: PadState = { fieldId: null, typed: null, refusal: '', question: null };
+const CLOSED: PadState = {
+  fieldId: null,
+  typed: null,
+  signOnly: false,
+  refusal: '',
+  question: null,
+};
 const LONGEST_TYPED = 32;
 
 /** Typed digits are saved as pending text, and count only when the field is left. */
@@ -49,13 +57,14 @@ export class PadController {
       this.state.setState({ refusal: t('common.tooLong', { most: LONGEST_TYPED }) });
       return;
     }
-    this.state.setState({ typed: text, refusal: '' });
+    this.state.setState({ typed: text, signOnly: false, refusal: '' });
     this.host.edit(putEntry(`pending:${field.id}`, { text }));
   }
 
   append(key: string): void {
-    const typed = this.state.getState().typed ?? '';
-    if (key !== '.' || !/[.,]/.test(typed)) this.type(typed + key);
+    const { typed, signOnly } = this.state.getState();
+    const start = typed === null ? '' : signOnly ? '-' : typed;
+    if (key !== '.' || !/[.,]/.test(start)) this.type(start + key);
   }
 
   /** An empty clipboard must not blank the figure. */
@@ -69,8 +78,10 @@ export class PadController {
   }
 
   flipSign(): void {
-    const typed = this.state.getState().typed ?? '';
-    this.type(typed.startsWith('-') ? typed.slice(1) : `-${typed}`);
+    const signOnly = this.state.getState().typed === null;
+    const shown = this.shownText();
+    this.type(shown.startsWith('-') ? shown.slice(1) : `-${shown}`);
+    this.state.setState({ signOnly });
   }
 
   /** A value on the grid is a whole figure, so it counts at once. */
