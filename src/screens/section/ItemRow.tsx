@@ -51,7 +51,7 @@ export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode
     skipNote(item) || dotted(underLabel(item), item.inspectorsCall && t('section.inspectorsCall'));
   return (
     <Card role="group" aria-label={item.title}>
-      <View style={layout.row}>
+      <View style={[layout.row, styles.heading]}>
         <Touch style={[layout.fill, styles.label]} onPress={open}>
           <Text variant="item">{item.title}</Text>
           {caption !== '' && (
@@ -85,15 +85,18 @@ export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode
 });
 
 const styles = StyleSheet.create({
+  // A wide figure drops under the label rather than break its words.
+  heading: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   // The target reaches into the card's padding, so a short label costs no height.
   label: {
+    minWidth: 112,
     justifyContent: 'center',
     marginTop: -SPACE.gutter,
     paddingTop: SPACE.gutter,
     marginBottom: -SPACE.gap,
     paddingBottom: SPACE.gap,
   },
-  figure: { maxWidth: '62%' },
+  figure: { maxWidth: '100%' },
   answers: { flexDirection: 'row', gap: SPACE.tight },
   results: { flex: 1, minWidth: 220 },
 });

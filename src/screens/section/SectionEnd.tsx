@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePad } from '../../components/figures/padController';
 import { Button } from '../../components/ui/Button';
 import { addOneOffItem, answerAll, isUnanswered, isWaiting } from '../../domain/items/answers';
@@ -8,7 +8,7 @@ import { newItem } from '../../domain/templates/template';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { useServices } from '../../providers/services';
-import { layout } from '../../theme/layout';
+import { layout, SPACE, TARGET } from '../../theme/layout';
 import { AddItemDialog, SkipRestDialog } from './SectionDialogs';
 
 /** The buttons under a draft section's last item. */
@@ -30,7 +30,7 @@ export function SectionEnd({ section }: { section: ReportSection }): ReactNode {
     editWithUndo(t('section.marked', { count: skippable.length }), apply, undo);
   };
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.aboveUndo]}>
       <Button
         compact
         look="tint"
@@ -63,3 +63,5 @@ export function SectionEnd({ section }: { section: ReportSection }): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ aboveUndo: { marginBottom: TARGET.main + SPACE.gap } });
