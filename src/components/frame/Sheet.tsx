@@ -24,6 +24,8 @@ interface Props {
   action?: ReactNode;
   /** A button to the left of Done. */
   secondary?: ReactNode;
+  /** Where the sheet moves from subject to subject, each one starts at the top. */
+  subject?: string;
   figures?: FigureField[];
   height?: `${number}%`;
   /** Off for a sheet that is about something shown above it. */
@@ -55,6 +57,7 @@ export function Sheet({
   subtitle,
   action,
   secondary,
+  subject,
   figures = [],
   height = '90%',
   dimmed = true,
@@ -87,6 +90,8 @@ export function Sheet({
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         // The library's defaults present the whole sheet to a screen reader as one slider.
         accessible={false}
@@ -117,7 +122,9 @@ export function Sheet({
                 {action}
               </View>
               <UnsavedNotice />
-              <ScrollBody style={styles.body}>{children}</ScrollBody>
+              <ScrollBody key={subject} style={styles.body}>
+                {children}
+              </ScrollBody>
               <FigurePad
                 fields={figures}
                 whenClosed={

@@ -107,7 +107,6 @@ export function TextAnswer({ item }: Props): ReactNode {
   const edit = useEdit();
   return (
     <TextField
-      key={item.subject}
       label={item.title}
       hideLabel
       placeholder={t('section.textPlaceholder')}

@@ -70,7 +70,6 @@ function OptionalFigure({ item }: { item: ReportItem }): ReactNode {
       <View style={layout.row}>
         <ItemFigure item={item} style={layout.fill} />
         <TextField
-          key={item.subject}
           label={t('section.unit')}
           hideLabel
           placeholder={t('section.unit')}
@@ -112,6 +111,7 @@ export function ItemSheet({ section, item, onShow }: Props): ReactNode {
   };
   return (
     <Sheet
+      subject={item.subject}
       title={item.title}
       subtitle={t('section.itemOf', {
         section: section.title,
@@ -153,7 +153,6 @@ export function ItemSheet({ section, item, onShow }: Props): ReactNode {
       {definition.kind !== 'measure' && <OptionalFigure item={item} />}
       {isUnanswered(item) && (
         <SkipReasonField
-          key={item.subject}
           label={t('section.skipReason')}
           reason={answer.skipReason}
           onChange={(skipReason) => edit(patchAnswer(definition, { skipReason }))}
