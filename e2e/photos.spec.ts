@@ -51,6 +51,13 @@ test('a photo is deleted with Undo and moved to another item', async ({ app }) =
   await expect(app.button(/^Photo \d/)).toHaveAccessibleName('Photo 1 of Valve cover gasket');
 });
 
+test('a double tap on Delete takes one photo, not two', async ({ app }) => {
+  await app.photograph(MOUNTS, 2);
+  await app.tap(`Photo 1 of ${MOUNTS}`);
+  await app.button('Delete photo').dblclick();
+  await expect(app.text('Photo 1 of 1')).toBeVisible();
+});
+
 test('a library photo loses its metadata and is labelled, and a bad file is named', async ({
   app,
 }) => {

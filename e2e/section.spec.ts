@@ -105,3 +105,43 @@ test('a one-off item takes a figure and is found by name from another section', 
   await expect(app.heading('Engine bay')).toBeVisible();
   await expect(app.group('Winch current')).toBeInViewport();
 });
+
+test('the second half of a double tap passes nothing and skips no section', async ({ app }) => {
+  const doubleTap = async (name, x) => {
+    await app.button(name).dblclick({ position: { x, y: 30 }, delay: 20 });
+    await expect(app.score).toHaveAccessibleName(/, 0 of/);
+  };
+  await app.openItem(MOUNTS);
+  await doubleTap('Done', 15);
+  await doubleTap('Next section', 60);
+  await expect(app.heading('Fluids')).toBeVisible();
+  await app.back();
+  await doubleTap(/^Continue/, 30);
+});
+
+test('Next item starts at the top of the sheet, and the list follows it', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.openItem(BATTERY);
+  await app.dialog.getByRole('checkbox', { name: 'No tool for it' }).click();
+  for (let step = 0; step < 4; step++) await app.tap('Next item');
+  await expect(app.option('Pass', app.dialog)).toBeInViewport();
+  await app.tap('Done');
+  await expect(app.group(GASKET)).toBeInViewport();
+});
+
+test('an item is found again, and +/− turns the sign of its saved figure', async ({ app }) => {
+  const trim = 'Long-term fuel trim';
+  for (let search = 0; search < 2; search++) {
+    await app.button('Add an item').scrollIntoViewIfNeeded();
+    await app.tap('Find an item');
+    await app.page.getByRole('searchbox').fill('brake temp');
+    await app.tap(/^Brake temperature/);
+    await expect(app.group('Brake temperature, left against right')).toBeInViewport();
+    await expect(app.page.getByRole('tab', { name: /^Hot recheck/ })).toBeInViewport();
+  }
+  await app.enterFigure(trim, '12');
+  await app.enterFigure(trim, '-');
+  await expect(app.figure(trim)).toContainText('−12.0');
+  await app.enterFigure(trim, '-7');
+  await expect(app.figure(trim)).toContainText('−7.0');
+});

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useColors } from '../../providers/theme';
 import { layout } from '../../theme/layout';
 import { Header, type HeaderProps } from './Header';
+import { TapShield } from './TapShield';
 import { UnsavedNotice } from './UnsavedNotice';
 
 export interface ScreenFrame extends HeaderProps {
@@ -30,6 +31,7 @@ export function Screen({ children, footer, sheet, ...header }: ScreenFrame): Rea
         {footer}
       </KeyboardAvoidingView>
       {sheet}
+      <TapShield />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { useToast } from '../../providers/toasts';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { ignoreSecondTap } from '../frame/TapShield';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
@@ -31,6 +32,7 @@ export function Dialog({
   const toast = useToast();
   // On a small phone an earlier notice would cover the buttons.
   useEffect(() => toast(null), [toast]);
+  useEffect(() => () => ignoreSecondTap(), []);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>

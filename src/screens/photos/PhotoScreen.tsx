@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { DarkScreen } from '../../components/frame/DarkScreen';
+import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { FittedBox } from '../../components/photos/FittedBox';
 import { PhotoImage } from '../../components/photos/PhotoImage';
 import { Button } from '../../components/ui/Button';
@@ -37,6 +38,8 @@ export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactN
   const show = (other: ReportPhoto | undefined): void =>
     other ? navigation.setParams({ photoId: other.id }) : navigation.goBack();
   const remove = (): void => {
+    // Undo brings back one photo only, so a bounce must not take the next one too.
+    ignoreSecondTap();
     show(next ?? previous);
     editWithUndo(t('photos.deleted'), patchPhoto(photoId, { deleted: true }));
   };

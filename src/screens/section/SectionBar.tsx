@@ -1,5 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
+import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { buzz } from '../../components/haptics';
 import { Button } from '../../components/ui/Button';
 import { answerAll, remainingChecks } from '../../domain/items/answers';
@@ -19,6 +21,8 @@ export function SectionBar({ section, onNext }: Props): ReactNode {
   const navigation = useStack();
   const { inspectionId, locked } = useOpenInspection();
   const editWithUndo = useUndoableEdit();
+  // The bar appears where Continue, the camera's Done or the pad's Next was just tapped.
+  useFocusEffect(ignoreSecondTap);
   const checks = remainingChecks(section.items);
   const passRemaining = (): void => {
     const { apply, undo } = answerAll(checks, 'result', 'pass');

@@ -1,5 +1,6 @@
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
+import { ignoreSecondTap } from '../../components/frame/TapShield';
 import type { Subject } from '../../domain/inspection/subject';
 import { formatDate } from '../../domain/text/dates';
 import { dotted } from '../../domain/text/phrases';
@@ -24,8 +25,13 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
     const index = sections.findIndex(({ id }) => id === sectionId);
     return { section: sections[index], nextId: sections[index + 1]?.id };
   });
+  // Each arrival at an item starts the list there afresh, even when it is the same item again.
+  const [arrival, setArrival] = useState({ params: route.params, count: 0 });
+  if (focus && arrival.params !== route.params) {
+    setArrival({ params: route.params, count: arrival.count + 1 });
+  }
   const showSheet = useCallback(
-    (subject?: Subject) => navigation.setParams({ sheet: subject }),
+    (subject?: Subject) => navigation.setParams({ sheet: subject, focus: undefined }),
     [navigation],
   );
   const showSection = useCallback(
@@ -40,6 +46,11 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
 
   const { items } = section;
   const sheetItem = signedAt ? undefined : items.find((item) => item.subject === sheet);
+  const leaveSheet = (next?: Subject): void => {
+    list.current?.bringIntoView(items.findIndex((item) => item.subject === next));
+    showSheet(next);
+    ignoreSecondTap();
+  };
   return (
     <InspectionScreen
       title={section.title}
@@ -60,14 +71,15 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
       }
       footer={
         <SectionBar
+          key={sectionId}
           section={section}
           onNext={nextId === undefined ? undefined : () => showSection(nextId)}
         />
       }
-      sheet={sheetItem && <ItemSheet section={section} item={sheetItem} onShow={showSheet} />}
+      sheet={sheetItem && <ItemSheet section={section} item={sheetItem} onShow={leaveSheet} />}
     >
       <ItemList
-        key={`${sectionId} ${focus}`}
+        key={`${sectionId} ${arrival.count}`}
         ref={list}
         section={section}
         focus={focus}

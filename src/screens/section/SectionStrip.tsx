@@ -37,11 +37,10 @@ export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
   }, [sectionId]);
   const notePlace = useCallback(
     (id: string, left: number) => {
-      const firstTime = !lefts.current.has(id);
       lefts.current.set(id, left);
-      if (firstTime) showChosen();
+      if (id === sectionId) showChosen();
     },
-    [showChosen],
+    [sectionId, showChosen],
   );
   useEffect(showChosen, [showChosen]);
 
