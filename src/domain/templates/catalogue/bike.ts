@@ -1,4 +1,5 @@
 import { catalogue, check, fluid, measure, text } from './authoring';
+import { fluids } from './fluids';
 
 export const bike = catalogue('bike', {
   frameNumber: check(
@@ -36,6 +37,11 @@ export const bike = catalogue('bike', {
   gearOil: fluid('Gearbox or final drive oil', ['Milky', 'Metal flakes', 'Change overdue'], {
     hint: 'N/A where the engine’s oil serves the gearbox and there is no shaft.',
   }),
+  brakeMoisture: {
+    ...fluids.brakeMoisture,
+    readings: ['Front', 'Rear'],
+    hint: 'Tester in each reservoir. Not for silicone DOT 5.',
+  },
   throttlePlay: measure('Throttle free play', 'mm', {
     plausible: [0, 30],
     pass: [2, 6],
@@ -46,7 +52,7 @@ export const bike = catalogue('bike', {
   clutchPlay: measure('Clutch lever free play', 'mm', {
     plausible: [0, 50],
     severity: 'minor',
-    hint: 'At the lever’s tip. Compare with the maker’s figure.',
+    hint: 'At the lever’s tip. Compare with the maker’s figure. N/A with no cable.',
     notes: ['No play', 'Cable frayed', 'No adjustment left'],
   }),
   throttle: check(
@@ -75,7 +81,7 @@ export const bike = catalogue('bike', {
     plausible: [0, 20],
     pass: [13.5, 15],
     failOutside: [13, 15.5],
-    hint: 'At the battery, between 4,000 and 5,000 rpm.',
+    hint: '12 V system, at the battery, engine warm, between 4,000 and 5,000 rpm.',
     notes: ['Undercharging', 'Overcharging', 'Falls as revs rise'],
   }),
   warningLamps: check(
@@ -86,12 +92,11 @@ export const bike = catalogue('bike', {
   gears: check(
     'Holds every gear under load',
     ['Jumps out of second', 'False neutrals', 'Neutral hard to find'],
-    {
-      severity: 'major',
-      hint: 'If the seller refuses a ride, give that as the reason for this whole section. It is never a pass.',
-    },
+    { severity: 'major' },
   ),
-  clutch: check('Clutch', ['Slips in top gear', 'Drags', 'Grabs']),
+  clutch: check('Clutch', ['Slips in top gear', 'Drags', 'Grabs'], {
+    hint: 'If the seller refuses a ride, skip this section with that reason.',
+  }),
   stability: check(
     'Runs straight and steady',
     ['Pulls to one side', 'Bars shake when slowing', 'Weaves'],

@@ -94,7 +94,7 @@ export const bikeChassis = catalogue('bikeChassis', {
   chainSlack: measure('Chain slack', 'mm', {
     plausible: [0, 120],
     readings: ['Tightest', 'Loosest'],
-    hint: 'Midway along the lower run, turning the wheel. Photograph the swingarm label. N/A with a belt or shaft.',
+    hint: 'Midway on the lower run, turning the wheel. Photograph the label. N/A with a belt or shaft.',
     notes: ['Too loose', 'Too tight', 'Tight spot'],
   }),
   finalDrive: check('Chain, belt or shaft', [

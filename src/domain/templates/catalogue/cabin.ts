@@ -29,8 +29,11 @@ export const cabin = catalogue('cabin', {
   }),
   flood: check(
     'No signs of flooding',
-    ['Silt in the spare well', 'Rusty seat rails', 'Tide line on a belt', 'Musty smell'],
-    { severity: 'major', hint: 'Draw each belt right out, and lift the cargo floor.' },
+    ['Silt under the carpet', 'Rusty seat rails', 'Tide line on a belt', 'Musty smell'],
+    {
+      severity: 'major',
+      hint: 'Draw each belt right out. Look under the carpet and in any spare well.',
+    },
   ),
   wear: check(
     'Wear matches the odometer',

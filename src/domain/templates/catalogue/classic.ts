@@ -1,4 +1,7 @@
 import { catalogue, check, measure, text } from './authoring';
+import { cabin } from './cabin';
+import { engine } from './engine';
+import { running } from './running';
 
 export const classic = catalogue('classic', {
   stamping: text(
@@ -14,7 +17,7 @@ export const classic = catalogue('classic', {
     ['Dated after the car', 'Not the engine it is sold as'],
     { severity: 'major', hint: 'Write the numbers that you read, not that they match.' },
   ),
-  disagreeing: measure('Stampings that disagree with the title', 'stampings', {
+  disagreeing: measure('Stampings that disagree with the title', 'found', {
     plausible: [0, 10],
     failOutside: [null, 0],
     severity: 'major',
@@ -34,7 +37,10 @@ export const classic = catalogue('classic', {
   odometerStatus: check(
     'Five-digit odometer accounted for',
     ['Has likely rolled over', 'Reset at restoration', 'Title says exempt'],
-    { severity: 'minor', hint: 'Only dated papers can show how often it has gone round.' },
+    {
+      severity: 'minor',
+      hint: 'Only dated papers show how often it has gone round. N/A with six digits.',
+    },
   ),
   restoration: check(
     'Restoration photos and invoices',
@@ -116,22 +122,37 @@ export const classic = catalogue('classic', {
     pass: [6.2, null],
     failOutside: [6.01, null],
     severity: 'minor',
-    hint: 'Switched off for an hour or more. With positive ground, leave out the minus sign.',
+    hint: 'Switched off for an hour or more. Leave out any minus sign. N/A on 12 V.',
     notes: ['Slow crank', 'Corroded posts'],
   }),
   sixVoltCharging: measure('Charging voltage, 6 V', 'V', {
     decimals: 1,
     plausible: [0, 10],
     pass: [6.8, 7.6],
-    hint: 'At a fast idle: a generator gives little at a slow one.',
+    hint: 'At a fast idle: a generator gives little at a slow one. N/A on 12 V.',
     notes: ['Undercharging', 'Overcharging', 'Regulator sticks'],
   }),
+  twelveVoltResting: {
+    ...engine.restingVoltage,
+    label: 'Battery voltage at rest, 12 V',
+    hint: 'Switched off for an hour or more. Leave out any minus sign. N/A on 6 V.',
+  },
+  twelveVoltCranking: {
+    ...running.crankingVoltage,
+    label: 'Lowest voltage while cranking, 12 V',
+    hint: 'Meter on minimum hold, in mild weather. N/A on 6 V.',
+  },
+  twelveVoltCharging: {
+    ...running.chargingVoltage,
+    label: 'Charging voltage, 12 V',
+    hint: 'At 2,000 rpm, with headlamps and blower on. N/A on 6 V.',
+  },
   electrics: text(
     'System voltage and ground',
     ['Converted to 12 V', 'Polarity changed', 'Alternator fitted'],
     {
       severity: 'minor',
-      hint: 'Such as “6 V, positive ground”. Then set the section for the other voltage to N/A.',
+      hint: 'Such as “6 V, positive ground”. Find out before you connect anything.',
     },
   ),
   hoseAge: measure('Age of the rubber brake hoses', 'years', {
@@ -150,6 +171,7 @@ export const classic = catalogue('classic', {
   ),
   drums: check('Drums and wheel cylinders', ['Backing plate wet', 'Drags', 'Out of adjustment'], {
     severity: 'safety',
+    hint: 'N/A with discs all round.',
   }),
   agedTires: check(
     'Tires free of storage damage',
@@ -169,6 +191,10 @@ export const classic = catalogue('classic', {
     ['Unfused circuit', 'Insulation crumbling', 'Twisted splices', 'Fuse bypassed'],
     { severity: 'safety' },
   ),
+  coldVent: {
+    ...cabin.coldVent,
+    hint: 'Center vent, after five minutes, on a mild day. N/A with no air conditioning.',
+  },
   heaterCore: check('Heater core and carpets dry', [
     'Coolant in a footwell',
     'Heater bypassed',

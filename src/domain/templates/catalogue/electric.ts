@@ -1,4 +1,5 @@
 import { catalogue, check, fluid, measure } from './authoring';
+import { drive } from './drive';
 
 export const electric = catalogue('electric', {
   warrantyMonths: measure('Battery warranty time left', 'months', {
@@ -98,6 +99,11 @@ export const electric = catalogue('electric', {
   regeneration: check('Regenerative braking', ['Weak', 'None', 'Jerks as the brakes take over'], {
     hint: 'A full or cold battery limits it by design.',
   }),
+  frictionBraking: {
+    ...drive.braking,
+    label: 'Friction braking from speed',
+    hint: 'Brake hard: a gentle stop may use regeneration alone.',
+  },
   driveNoise: check('Drive unit noise', ['Loud whine', 'Milling sound', 'Clunks on take-up'], {
     severity: 'major',
   }),
@@ -114,7 +120,7 @@ export const electric = catalogue('electric', {
   }),
   engineRuns: check(
     'Engine starts on demand',
-    ['Does not start', 'Shakes when cold', 'Stale fuel warning'],
+    ['Does not start', 'Shakes when cold', 'Stale fuel warning', 'Already warm on arrival'],
     { severity: 'major', hint: 'Unplug, then force it on with the hold or maintenance mode.' },
   ),
 });

@@ -28,7 +28,7 @@ export const fluids = catalogue('fluids', {
     plausible: [-70, 32],
     pass: [null, -25],
     failOutside: [null, 5],
-    hint: 'Refractometer, on a cold sample.',
+    hint: 'Refractometer, on a cold sample. Leave a sealed cap shut. N/A with no coolant.',
     notes: ['Topped up with water', 'Change due'],
   }),
 });

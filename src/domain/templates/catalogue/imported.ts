@@ -1,11 +1,12 @@
 import { catalogue, check, measure, text } from './authoring';
+import { wheels } from './wheels';
 
 export const imported = catalogue('import', {
   auctionOdometer: measure('Odometer on the auction sheet', 'km', {
     fixedUnit: true,
     plausible: [0, 999_999],
     severity: 'major',
-    hint: 'Fail it if it is above today’s reading. A star or other mark beside it means that the auction doubted it.',
+    hint: 'Fail it if above today’s reading in km. A mark beside it means that the auction doubted it.',
     notes: ['Higher than the odometer', 'Marked as doubtful'],
   }),
   exportOdometer: measure('Odometer on the export certificate', 'km', {
@@ -19,7 +20,7 @@ export const imported = catalogue('import', {
     plausible: [0, 1200],
     pass: [300, null],
     severity: 'major',
-    hint: 'From the month it was built. Under 25 years, ask for conformity or exemption papers. N/A outside the US.',
+    hint: 'From the build month. Under 25 years, ask for conformity or exemption papers. N/A outside the US.',
     notes: ['No exemption papers', 'Build month not proven'],
   }),
   chassisNumber: check(
@@ -44,6 +45,14 @@ export const imported = catalogue('import', {
     'Auction grade',
     ['Repair history grade', 'Sheet looks altered', 'No sheet offered'],
     { hint: 'As written, such as 4 B, R or RA.' },
+  ),
+  titleOdometer: text(
+    'Odometer on the title',
+    ['Kilometers titled as miles', 'Higher than the odometer', 'Title says exempt'],
+    {
+      severity: 'major',
+      hint: 'As printed, with its unit. It must follow on from the Japanese readings.',
+    },
   ),
   engineCode: check(
     'Engine code matches the build plate',
@@ -93,7 +102,7 @@ export const imported = catalogue('import', {
     'Maker’s self-diagnosis',
     ['Fault code stored', 'Lamp removed', 'Does not enter the test'],
     {
-      hint: 'Many older home-market cars have no OBD-II. Write the method and the codes that it flashed.',
+      hint: 'Many have no OBD-II. Write the method and the codes that it flashed.',
     },
   ),
   auctionMap: check(
@@ -111,6 +120,10 @@ export const imported = catalogue('import', {
     ['Replica parts', 'Sun-cracked', 'Pieces missing'],
     { severity: 'minor' },
   ),
+  placardPressure: {
+    ...wheels.placardPressure,
+    hint: 'From the door label. If it gives kgf/cm², multiply by 14.2 for psi or by 98 for kPa.',
+  },
   fitment: check(
     'Wheel fitment and spacers',
     ['Rubs the arch', 'Slip-on spacers', 'Too little thread'],
@@ -139,7 +152,7 @@ export const imported = catalogue('import', {
   boost: measure('Peak boost', 'psi', {
     decimals: 1,
     plausible: [0, 70],
-    hint: 'Warm, in a middle gear at full throttle. Compare with the stock figure. N/A with no turbo.',
+    hint: 'Warm, full throttle, middle gear. Multiply bar by 14.5 for psi or by 100 for kPa. N/A with no turbo.',
     notes: ['Above stock', 'Spikes', 'Slow to build'],
   }),
   allWheelDrive: check(

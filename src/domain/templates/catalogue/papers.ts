@@ -22,10 +22,10 @@ export const papers = catalogue('papers', {
   documentedOdometer: measure('Latest documented odometer', 'mi', {
     plausible: [0, 1_999_999],
     severity: 'major',
-    hint: 'From the title or the newest invoice. Fail it if it is above today’s reading with no papers to explain why.',
+    hint: 'From the title or newest invoice. Fail it if above today’s reading, unless papers explain why.',
     notes: ['Higher than the odometer', 'Cluster replaced'],
   }),
-  keys: measure('Working keys or fobs', 'keys', {
+  keys: measure('Working keys or fobs', 'key(s)', {
     plausible: [0, 10],
     pass: [2, null],
     failOutside: [1, null],

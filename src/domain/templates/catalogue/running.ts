@@ -100,7 +100,7 @@ export const running = catalogue('running', {
     plausible: [0, 350],
     readings: ['Lowest', 'Highest'],
     severity: 'major',
-    hint: 'With the seller’s consent: warm, throttle open, every cylinder or rotor face. Advise if the lowest is under 90% of the highest; fail under 75%.',
+    hint: 'Last, with consent: warm, throttle open. Advise under 90% of the highest; fail under 75%.',
     notes: ['One cylinder low', 'Two neighbors low', 'All low'],
   }),
 });

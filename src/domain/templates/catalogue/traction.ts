@@ -19,7 +19,7 @@ export const traction = catalogue('traction', {
     pass: [85, null],
     failOutside: [70, null],
     severity: 'major',
-    hint: 'From the car’s own test or a diagnostic tool; photograph the reading. With no reading, leave it not inspected and say why.',
+    hint: 'From the car’s own test or a scan tool. Photograph it. With no reading, skip it and say why.',
     notes: ['Low for its age', 'May qualify for warranty'],
   }),
   cellSpread: measure('Highest minus lowest cell', 'mV', {

@@ -1,5 +1,6 @@
 import { catalogue, check, measure } from './authoring';
 import { engine } from './engine';
+import { wheels } from './wheels';
 
 export const truck = catalogue('truck', {
   weightRating: measure('Gross vehicle weight rating', 'lb', {
@@ -55,6 +56,13 @@ export const truck = catalogue('truck', {
     ['Loose', 'Unfused feed', 'Wire through bare metal'],
     { hint: 'N/A if nothing was added.' },
   ),
+  innerPressure: {
+    ...wheels.coldPressure,
+    label: 'Cold pressure, inner rear tires',
+    readings: ['Left', 'Right'],
+    hint: 'Each should match the outer tire beside it. N/A with single rear wheels.',
+    quickNotes: ['Lower than its outer tire', 'Valve out of reach'],
+  },
   loadRange: check(
     'Tire size and load range meet the label',
     ['Load range too low', 'Passenger tires', 'Oversize', 'Mixed on one axle'],
@@ -65,7 +73,7 @@ export const truck = catalogue('truck', {
     ['Inner tire flat', 'Tires touch', 'Pair does not match', 'Stone between them'],
     {
       severity: 'safety',
-      hint: 'Gauge the inner pair too, and add it on the Tires screen. N/A with single rear wheels.',
+      hint: 'Choose Dual on the Tires screen for their tread. N/A with single rear wheels.',
     },
   ),
   spareWinch: check(
@@ -98,6 +106,11 @@ export const truck = catalogue('truck', {
     'No shimmy after a bump',
     ['Brief shimmy', 'Violent wobble', 'Kicks through the wheel'],
     { severity: 'safety' },
+  ),
+  blowBy: check(
+    'Blow-by at the oil filler',
+    ['Steady vapor', 'Puffs in rhythm', 'Blows the cap off'],
+    { severity: 'major', hint: 'At warm idle, with the cap resting loose on the filler.' },
   ),
   fourWheelDrive: check(
     'Four-wheel drive, high and low range',
@@ -143,13 +156,8 @@ export const diesel = catalogue('diesel', {
   ),
   preheat: check(
     'Glow plugs or intake heater',
-    ['Wait lamp never lights', 'White smoke when cold', 'Block heater was plugged in'],
-    { hint: 'Judge it at the first start.' },
-  ),
-  blowBy: check(
-    'Blow-by at the oil filler',
-    ['Steady vapor', 'Puffs in rhythm', 'Blows the cap off'],
-    { severity: 'major', hint: 'At idle, with the cap resting loose on the filler.' },
+    ['Wait lamp never lights', 'Glow plug code stored', 'Block heater was plugged in'],
+    { hint: 'Key on, engine cold: watch the wait lamp. Do not start it yet.' },
   ),
 });
 

@@ -30,7 +30,7 @@ export const wheels = catalogue('wheels', {
   padLining: measure('Thinnest pad lining', 'mm', {
     decimals: 1,
     plausible: [0, 20],
-    hint: 'Without the backing plate. Only recorded: pad life on the Brakes screen is what scores.',
+    hint: 'Lining alone. Only recorded: the Brakes screen scores pad life. N/A with drums all round.',
   }),
   brakeHoses: check(
     'Brake hoses and calipers',

@@ -65,8 +65,12 @@ export const classic = startingTemplate('classic', 'Classic', [
     engine.oilCoolantMix,
     period.ignition,
     period.tank,
-    engine.battery,
+  ]),
+  section('Battery', 'battery', 0.75, [
     period.electrics,
+    period.twelveVoltResting,
+    period.sixVoltResting,
+    engine.battery,
   ]),
   section('Fluids', 'fluids', 0.75, Object.values(fluids)),
   section('Tires', 'tires', 1, [
@@ -80,7 +84,6 @@ export const classic = startingTemplate('classic', 'Classic', [
   section('Brakes and steering', 'brakes', 1.5, [
     wheels.padLining,
     period.hoseAge,
-    underside.steeringBoxPlay,
     period.masterCylinder,
     wheels.brakeHoses,
     period.drums,
@@ -90,20 +93,21 @@ export const classic = startingTemplate('classic', 'Classic', [
     underside.joints,
     underside.dampers,
   ]),
-  section('6 V system', 'battery', 0.75, [period.sixVoltResting, period.sixVoltCharging]),
-  section('12 V system', 'battery', 0.75, [
-    engine.restingVoltage,
-    running.crankingVoltage,
-    running.chargingVoltage,
-  ]),
   section('Cold start', 'start', 1.25, [
+    period.twelveVoltCranking,
     running.coldStart,
     period.choke,
     running.noise,
     running.smoke,
   ]),
-  section('Cabin and wiring', 'cabin', 0.75, [
+  section('Running checks', 'climate', 1, [
+    period.twelveVoltCharging,
+    period.sixVoltCharging,
+    underside.steeringBoxPlay,
+    period.coldVent,
     cabin.hotVent,
+  ]),
+  section('Cabin and wiring', 'cabin', 0.75, [
     period.loom,
     cabin.gauges,
     body.headlamps,
@@ -125,11 +129,12 @@ export const classic = startingTemplate('classic', 'Classic', [
   ]),
   section('Hot recheck', 'recheck', 1.25, [
     wheels.brakeHeat,
-    running.gaugeTemperature,
     running.oilPressure,
+    running.gaugeTemperature,
     running.idleSpeed,
     running.vacuum,
     running.engagementDelay,
+    running.compression,
     running.freshLeaks,
     running.hotRestart,
   ]),

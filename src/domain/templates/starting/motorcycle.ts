@@ -35,7 +35,7 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
     bike.coolant,
     fluids.brake,
     bike.gearOil,
-    fluids.brakeMoisture,
+    bike.brakeMoisture,
     fluids.freezePoint,
   ]),
   {
@@ -92,7 +92,6 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
   ]),
   section('Cold start', 'start', 1.25, [
     running.crankingVoltage,
-    bike.charging,
     bike.warningLamps,
     running.coldStart,
     running.noise,
@@ -110,6 +109,7 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
   ]),
   section('Hot recheck', 'recheck', 1.25, [
     bike.idleSpeed,
+    bike.charging,
     running.fan,
     bike.freshLeaks,
     running.hotRestart,

@@ -58,11 +58,28 @@ describe.each(startingTemplates)('$name', (template) => {
     }
   });
 
+  test('leaves the engine cold until the cold start, and reads the brakes while they are hot', () => {
+    const ids = items.map(({ id }) => id);
+    const firstStart = ids.findIndex((id) => /\.(coldStart|engineRuns)$/.test(id));
+    const running = /\brpm\b|\bidle\b|engine running|fully warm|assistance on/i;
+    expect(firstStart).toBeGreaterThan(0);
+    const early = items.slice(0, firstStart).filter(({ hint }) => running.test(hint));
+    // A car's charging is read from the meter that was just connected for cranking.
+    expect(labels(early.filter(({ id }) => id !== 'running.chargingVoltage'))).toEqual([]);
+
+    const recheck = template.sections.at(-1)!.items.map(({ id }) => id);
+    expect(recheck.slice(1)).not.toContain('wheels.brakeHeat');
+  });
+
   test('gives every check two to four quick notes', () => {
     const odd = ofKind(items, 'check').filter(
       ({ quickNotes: { length } }) => length < 2 || length > 4,
     );
     expect(labels(odd)).toEqual([]);
+  });
+
+  test('keeps each hint short enough for the pad of a small phone', () => {
+    expect(labels(items.filter(({ hint }) => hint.length > 100))).toEqual([]);
   });
 
   test('words no figure in a unit that converts', () => {
