@@ -139,8 +139,9 @@ test('a brake corner refuses 101%, becomes one finding, and locks when signed', 
   await expect(wheel(app, 'Left front')).toHaveAccessibleName(/Safety$/);
 
   await wheel(app, 'Left rear').click();
-  await app.option('Not visible').click();
-  await app.option('Good').click();
+  // A glove that bounces must not take its own choice back.
+  await app.option('Not visible').dblclick();
+  await app.option('Good').dblclick();
   await app.tap('Note on Left rear brake');
   await app.field('Note').fill('Drum, not removed');
   await app.relaunch();

@@ -63,6 +63,11 @@ describe('a pad that is not visible', () => {
     expect(leftFront(...hidden, setRotor('lf', 'good')).inspected).toBe(true);
   });
 
+  it('does not call a drum a rotor', () => {
+    const { flags } = leftFront(...hidden, setRotor('lf', 'replace'));
+    expect(flags).toMatchObject([{ title: 'Replace rotor or drum' }]);
+  });
+
   it('gets its figure back, or gives way to a new one', () => {
     expect(leftFront(...hidden, setPadNotVisible('lf', false)).padPct).toBe(5);
     expect(leftFront(...hidden, setPad('lf', 40))).toMatchObject({

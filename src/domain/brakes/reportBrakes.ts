@@ -30,13 +30,17 @@ export function padFlag(padPct: number | null): Flag | null {
     : { code: 'pad-low', title: 'Low pad', detail, severity: 'moderate' };
 }
 
-function rotorFlag(rotor: RotorState | null): Flag | null {
+/** Behind a hidden pad there may be a drum, so the finding must not insist on a rotor. */
+function rotorFlag(rotor: RotorState | null, padNotVisible: boolean): Flag | null {
   const code = `rotor-${rotor}`;
+  const name = padNotVisible ? 'Rotor or drum' : 'Rotor';
+  const part = name.toLowerCase();
   if (rotor === 'replace') {
-    return { code, title: 'Replace rotor', detail: 'The rotor is worn out', severity: 'moderate' };
+    const detail = `The ${part} needs replacing`;
+    return { code, title: `Replace ${part}`, detail, severity: 'moderate' };
   }
   return rotor === 'grooved' || rotor === 'lipped'
-    ? { code, title: 'Rotor wear', detail: `The rotor is ${rotor}`, severity: 'minor' }
+    ? { code, title: `${name} wear`, detail: `The ${part} is ${rotor}`, severity: 'minor' }
     : null;
 }
 
@@ -48,7 +52,7 @@ export function reportBrakes({ template, entries }: Draft, ledger: Ledger): Repo
     const { padNotVisible, rotor } = entry;
     const padPct = padNotVisible ? null : entry.padPct;
     const pad = padFlag(padPct);
-    const flags = [pad, rotorFlag(rotor)].filter((flag) => flag !== null);
+    const flags = [pad, rotorFlag(rotor, padNotVisible)].filter((flag) => flag !== null);
     // A hidden pad with no word on the rotor or drum establishes nothing.
     const inspected = padPct !== null || (padNotVisible && rotor !== null);
     ledger.cover(line, inspected);

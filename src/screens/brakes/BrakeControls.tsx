@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FigureBox } from '../../components/figures/FigureBox';
 import { usePad } from '../../components/figures/padController';
@@ -8,6 +8,7 @@ import { Text } from '../../components/ui/Text';
 import { setPad, setPadNotVisible, setRotor } from '../../domain/brakes/brakeEdits';
 import { ROTOR_NAMES, ROTOR_STATES, type RotorState } from '../../domain/brakes/brakeEntry';
 import type { ReportBrake } from '../../domain/brakes/reportBrakes';
+import type { Edit } from '../../domain/inspection/edits';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
@@ -18,6 +19,7 @@ import { RotorDrawing } from './RotorDrawing';
 type PadChoice = number | 'notVisible';
 
 const PAD_PRESETS = [10, 25, 50, 75, 100];
+const BOUNCE_MS = 700;
 
 /** From this width up, "Light wear" fits on one line and the five drawings line up. */
 const WIDTH_FOR_ONE_LINE = 360;
@@ -39,15 +41,24 @@ export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
   const { id, label, text } = padField(brake);
   const preset = PAD_PRESETS.find((value) => value === padPct) ?? null;
 
-  const choosePad = (choice: PadChoice): boolean =>
-    edit(
-      choice === 'notVisible' ? setPadNotVisible(corner, !padNotVisible) : setPad(corner, choice),
-    );
-  // A second tap clears the rating, and says so, since a glove can tap twice by itself.
-  const chooseRotor = (state: RotorState): boolean =>
-    state === rotor
-      ? editWithUndo(t('brakes.rotorCleared'), setRotor(corner, null), setRotor(corner, rotor))
-      : edit(setRotor(corner, state));
+  // Tapping a choice again takes it back, except straight away, which is a glove bouncing.
+  const chosenAt = useRef(-Infinity);
+  const choose = (choice: Edit): void => {
+    chosenAt.current = Date.now();
+    edit(choice);
+  };
+  const takeBack = (clear: () => void): void => {
+    if (Date.now() - chosenAt.current > BOUNCE_MS) clear();
+  };
+  const choosePad = (choice: PadChoice): void => {
+    if (choice !== 'notVisible') choose(setPad(corner, choice));
+    else if (padNotVisible) takeBack(() => edit(setPadNotVisible(corner, false)));
+    else choose(setPadNotVisible(corner, true));
+  };
+  const clearRotor = (): boolean =>
+    editWithUndo(t('brakes.rotorCleared'), setRotor(corner, null), setRotor(corner, rotor));
+  const chooseRotor = (state: RotorState): void =>
+    state === rotor ? takeBack(clearRotor) : choose(setRotor(corner, state));
   return (
     <>
       <View style={layout.row}>
