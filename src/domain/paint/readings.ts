@@ -19,8 +19,8 @@ export function isUsuallyPlastic(panel: Panel): boolean {
   return panel === 'front-bumper' || panel === 'rear-bumper';
 }
 
-/** Where a lap with the gauge starts or resumes. A bumper left empty was left so on purpose. */
-export function nextPanelToMeasure({ panels, measuredCount }: ReportPaint): Panel {
-  const blank = panels.find(({ panel, microns }) => microns === null && !isUsuallyPlastic(panel));
-  return blank && measuredCount > 0 ? blank.panel : 'front-bumper';
+/** A lap resumes after its last reading. Panels passed over, such as a coupe's rear doors, stay empty. */
+export function nextPanelToMeasure({ panels }: ReportPaint): Panel {
+  const last = panels.map(({ microns }) => microns !== null).lastIndexOf(true);
+  return panels[last + 1]?.panel ?? 'front-bumper';
 }

@@ -122,6 +122,7 @@ describe('the survey', () => {
   test.each([
     [[], 'front-bumper'],
     [[null, 100, 100], 'lf-door'],
+    [[null, 100, 100, 100, 100, null, 100], 'trunk'],
     [PANELS.map(() => 100), 'front-bumper'],
   ])('after %j it goes on at the %s', (readings, panel) => {
     expect(nextPanelToMeasure(paintOf(readings))).toBe(panel);
