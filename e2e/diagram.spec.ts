@@ -73,8 +73,11 @@ test('a motorcycle has only its own drawing, and takes a pin from the list', asy
   await expect(app.page.getByRole('tab')).toHaveCount(0);
   await app.tap('Add by part');
   await app.tap('Fork', app.dialog);
+  await chooseType(app, 'Leak');
+  await app.page.getByRole('checkbox', { name: 'Right side' }).click();
   await describePin(app, 'Leak', 'Safety');
   await expect(app.button('Pin 1: Leak, fork')).toBeVisible();
+  await expect(app.group('Pins')).toContainText('Right side.');
   await expect(app.score).toHaveAccessibleName(/1 safety/);
 });
 

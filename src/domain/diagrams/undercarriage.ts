@@ -167,7 +167,14 @@ function withCallouts(shapes: Shape[], callouts: Callout[]): Drawing {
   const labels = callouts.map(([text, row, x]) =>
     label(text, x < 300 ? 128 : 474, row, { size: 19, anchor: x < 300 ? 'end' : 'start' }),
   );
-  return { width: 600, height: 600, shapes: [...shapes, ...leaders], labels };
+  // Someone who looks up at a real underside sees the sides swapped, so the drawing names them.
+  const sides = [label('Left', 66, 18), label('Right', 534, 18)];
+  return {
+    width: 600,
+    height: 600,
+    shapes: [...shapes, ...leaders],
+    labels: [...sides, ...labels],
+  };
 }
 
 /** A generic layout, seen as if through the floor, so that left is on the left as on the body. */

@@ -18,6 +18,8 @@ export const diagram = {
   deletedWithPhotos_one: 'Pin and its photo deleted',
   deletedWithPhotos_other: 'Pin and its {{count}} photos deleted',
   type: 'Type of damage',
+  /** A motorcycle is drawn from one side only. */
+  sides: ['Left side', 'Right side'],
   quickNotes: {
     dent: ['Paint not broken', 'Paint cracked', 'Creased', 'Hail damage'],
     scratch: ['Clear coat only', 'Down to primer', 'Down to bare metal', 'Scuffed'],

@@ -102,7 +102,11 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
                 onPress={() => setListing(true)}
               />
             )}
-            <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />
+            <Button
+              grow={1}
+              label={t('common.done')}
+              onPress={() => navigation.isFocused() && navigation.goBack()}
+            />
           </BottomBar>
         )
       }

@@ -67,6 +67,7 @@ export function PinSheet({ pin, height, onClose }: Props): ReactNode {
   const [padOpen, setPadOpen] = useState(false);
   const [moving, setMoving] = useState(false);
   const key = `pin:${pin.id}` as const;
+  const sides = pin.diagram === 'motorcycle' ? t('diagram.sides', { returnObjects: true }) : [];
   return (
     <Sheet
       title={dotted(t('diagram.pin', { number: pin.finding.number }), PIN_TYPE_NAMES[pin.type])}
@@ -104,7 +105,7 @@ export function PinSheet({ pin, height, onClose }: Props): ReactNode {
       />
       <FindingEditor
         evidence={pin}
-        quickNotes={t(`diagram.quickNotes.${pin.type}`, { returnObjects: true })}
+        quickNotes={[...sides, ...t(`diagram.quickNotes.${pin.type}`, { returnObjects: true })]}
       />
       {!locked && (
         <Button

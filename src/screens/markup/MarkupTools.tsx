@@ -111,7 +111,11 @@ export function MarkupTools({
             </Touch>
           ))}
         </View>
-        <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />
+        <Button
+          grow={1}
+          label={t('common.done')}
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+        />
       </View>
     </View>
   );

@@ -57,7 +57,11 @@ export function PaintScreen({ navigation, route }: ScreenProps<'Paint'>): ReactN
           {!signedAt && (
             <MeasureInOrder from={nextPanelToMeasure(paint)} onStart={() => setSought('map')} />
           )}
-          <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />
+          <Button
+            grow={1}
+            label={t('common.done')}
+            onPress={() => navigation.isFocused() && navigation.goBack()}
+          />
         </BottomBar>
       }
       sheet={
