@@ -27,5 +27,9 @@ export const phonePrinter: Printer = {
     });
     return uri;
   },
-  preview: (uri) => printAsync({ uri }),
+  preview: (uri) =>
+    printAsync({ uri }).catch((error: { code?: string }) => {
+      // iOS rejects when the preview is closed without printing.
+      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    }),
 };

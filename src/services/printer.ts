@@ -6,7 +6,7 @@ export interface Printer {
    * for `Files.adopt`.
    */
   toPdf(html: string): Promise<string>;
-  /** Opens the system's print preview of a PDF. */
+  /** Opens the system's print preview of a PDF. Closing it without printing is no failure. */
   preview(uri: string): Promise<void>;
 }
 
