@@ -91,7 +91,7 @@ function signoff(content: Content): Blocks {
   const parts = [
     html`<div class="line">
       <h3 class="grow">${t('report.score.recommendation')}</h3>
-      ${recommendationBadge(recommendation, true)}
+      ${recommendationBadge(recommendation)}
     </div>`,
     typed(reason.trim() || t('report.score.noReason')),
   ];

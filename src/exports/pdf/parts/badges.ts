@@ -1,38 +1,44 @@
 import type { Finding } from '../../../domain/findings/finding';
 import type { Flag } from '../../../domain/findings/flags';
-import type { Severity } from '../../../domain/findings/severity';
 import { kindOf } from '../../../domain/inspection/subject';
 import type { Outcome } from '../../../domain/items/reportItem';
 import type { Recommendation } from '../../../domain/signing/signoff';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
-import { type Tone, toneColors } from '../../../theme/tones';
+import { STATUS_TONES, type StatusTone } from '../../../theme/statusTones';
+import { toneColors } from '../../../theme/tones';
 import { type Html, html, type Part } from '../html';
 import { icon, type IconName } from './icons';
 
-type Status = Outcome | Severity | Recommendation | 'info' | 'signed';
+type Status = keyof typeof STATUS_TONES | 'info' | 'signed';
 
-const LOOKS: Record<Status, [tone: Tone, icon: IconName, solid?: true]> = {
-  pass: ['pass', 'check'],
-  advisory: ['advisory', 'triangle'],
-  fail: ['fail', 'cross'],
-  na: ['neutral', 'minus'],
-  recorded: ['primary', 'pencil'],
-  notInspected: ['neutral', 'ring'],
-  minor: ['advisory', 'alert'],
-  moderate: ['fail', 'cross'],
-  major: ['fail', 'cross', true],
-  safety: ['safety', 'octagon', true],
-  proceed: ['pass', 'check', true],
-  negotiate: ['advisory', 'exchange', true],
-  walk_away: ['fail', 'noEntry', true],
-  info: ['primary', 'info'],
-  signed: ['primary', 'lock'],
+const PRINTED_TONES: Record<Status, StatusTone> = {
+  ...STATUS_TONES,
+  info: { tone: 'primary' },
+  signed: { tone: 'primary' },
+};
+
+const ICONS: Record<Status, IconName> = {
+  pass: 'check',
+  advisory: 'triangle',
+  fail: 'cross',
+  na: 'minus',
+  recorded: 'pencil',
+  notInspected: 'ring',
+  minor: 'alert',
+  moderate: 'cross',
+  major: 'cross',
+  safety: 'octagon',
+  proceed: 'check',
+  negotiate: 'exchange',
+  walk_away: 'noEntry',
+  info: 'info',
+  signed: 'lock',
 };
 
 export function colorsOf(status: Status, solid = false): { ground: string; ink: string } {
-  const [tone, , alwaysSolid] = LOOKS[status];
-  const { ground, ink } = toneColors(tone, alwaysSolid ?? solid);
+  const look = PRINTED_TONES[status];
+  const { ground, ink } = toneColors(look.tone, look.solid ?? solid);
   return { ground: printColors[ground], ink: printColors[ink] };
 }
 
@@ -43,8 +49,10 @@ function paint(status: Status, solid = false): string {
 
 /** A status is an icon and a word as well as a colour, so it survives a black and white print. */
 export function badge(status: Status, label: string, large = false): Html {
-  const content = [icon(LOOKS[status][1], large ? 20 : 13), label];
-  return html`<span class="badge ${large && 'large'}" style="${paint(status)}">${content}</span>`;
+  const content = [icon(ICONS[status], large ? 20 : 13), label];
+  return html`<span class="badge ${large && 'large'}" style="${paint(status, large)}"
+    >${content}</span
+  >`;
 }
 
 export function outcomeBadge(outcome: Outcome): Html {
@@ -63,10 +71,10 @@ export function resultBadge(finding: Finding): Html {
   return badge(severity, `${t('findings.outcome.fail')}, ${grade}`);
 }
 
-export function recommendationBadge(recommendation: Recommendation | null, large = false): Html {
+export function recommendationBadge(recommendation: Recommendation | null): Html {
   return recommendation
-    ? badge(recommendation, t(`findings.recommendation.${recommendation}`), large)
-    : badge('notInspected', t('report.verdict.noRecommendation'), large);
+    ? badge(recommendation, t(`findings.recommendation.${recommendation}`), true)
+    : badge('notInspected', t('report.verdict.noRecommendation'), true);
 }
 
 /** A tire's or brake's result. With no flag it passes only if it was fully measured. */
@@ -81,10 +89,10 @@ export function numberDisc({ number, severity }: Finding): Html {
 }
 
 export function notice(status: Status, title: string, detail: Part = ''): Html {
-  const [, iconName, solid] = LOOKS[status];
+  const { solid } = PRINTED_TONES[status];
   return html`<div class="whole notice" style="${paint(status)}">
     <div class="line">
-      ${icon(iconName, 16)}
+      ${icon(ICONS[status], 16)}
       <div class="grow">
         <b>${title}</b>
         <div style="color: ${solid ? 'inherit' : printColors.text}">${detail}</div>

@@ -68,7 +68,7 @@ export function verdict(report: Report): Blocks {
       ${scoreRing(score)}
       <div>
         <p class="label" style="padding-bottom: 4px">${t('finish.recommendation')}</p>
-        ${recommendationBadge(signoff.recommendation, true)}
+        ${recommendationBadge(signoff.recommendation)}
       </div>
       ${figures}
     </div>`,

@@ -1,0 +1,26 @@
+import type { Severity } from '../domain/findings/severity';
+import type { Outcome } from '../domain/items/reportItem';
+import type { Recommendation } from '../domain/signing/signoff';
+import type { Tone } from './tones';
+
+export interface StatusTone {
+  tone: Tone;
+  solid?: boolean;
+}
+
+/** Shared by the screens and the PDFs, so that a status has one colour everywhere. */
+export const STATUS_TONES: Record<Outcome | Severity | Recommendation, StatusTone> = {
+  pass: { tone: 'pass' },
+  advisory: { tone: 'advisory' },
+  fail: { tone: 'fail' },
+  na: { tone: 'neutral' },
+  recorded: { tone: 'primary' },
+  notInspected: { tone: 'neutral' },
+  minor: { tone: 'advisory' },
+  moderate: { tone: 'fail' },
+  major: { tone: 'fail', solid: true },
+  safety: { tone: 'safety', solid: true },
+  proceed: { tone: 'pass' },
+  negotiate: { tone: 'advisory' },
+  walk_away: { tone: 'fail' },
+};
