@@ -2,6 +2,7 @@ import type { Inspection } from '../domain/inspection/inspection';
 import type { Report } from '../domain/report/report';
 import type { Printer } from '../services/printer';
 import type { DamagedPhoto } from '../storage/photos/photoFiles';
+import type { Progress } from '../storage/progress';
 import type { Storage } from '../storage/storage';
 
 /** What each of the four exports is given. */
@@ -12,8 +13,7 @@ export interface ExportJob {
   report: Report;
   /** Where to write, without the extension. Its folder is removed if the export fails. */
   basePath: string;
-  /** Call it between steps, with 0 to 1. It lets the screen draw, and throws once cancelled. */
-  progress(fraction: number): Promise<void>;
+  progress: Progress;
 }
 
 export interface ExportResult {

@@ -5,8 +5,8 @@ import { readCsv, readZip } from '../../test/readExports';
 import { startWith, takePhoto } from '../../test/testStorage';
 import { patchEntry } from '../domain/inspection/edits';
 import { recallsSchema } from '../domain/lookups/lookupEntries';
+import { CancelledError, progressOf } from '../storage/progress';
 import { UnsavedError } from '../storage/writeQueue';
-import { ExportCancelledError } from './exporter';
 import { EXPORT_KINDS } from './exportKinds';
 
 async function photographed() {
@@ -30,15 +30,12 @@ describe.each(['photos', 'data'] as const)('the %s file', (kind) => {
   test('leaves nothing behind when cancelled at any step', async () => {
     const { exporter, id, namesOnDisk } = await photographed();
     for (let step = 1, last = 0; last < 1; step++) {
-      const controller = new AbortController();
       let steps = 0;
-      const onProgress = (fraction: number) => {
+      const progress = async (fraction: number) => {
         last = fraction;
-        if (++steps === step) controller.abort();
+        if (++steps === step) throw new CancelledError();
       };
-      await expect(
-        exporter.make(id, kind, { signal: controller.signal, onProgress }),
-      ).rejects.toThrow(ExportCancelledError);
+      await expect(exporter.make(id, kind, progress)).rejects.toThrow(CancelledError);
       expect(namesOnDisk()).toEqual([]);
     }
     await exporter.make(id, kind);
@@ -83,7 +80,7 @@ describe.each(['full', 'summary'] as const)('the %s PDF leaves nothing behind', 
       writeFileSync(uri, '%PDF');
       return uri;
     });
-    await expect(exporter.make(id, kind, { signal: controller.signal })).rejects.toThrow(message);
+    await expect(exporter.make(id, kind, progressOf(controller))).rejects.toThrow(message);
     expect(namesOnDisk()).toEqual([]);
   });
 });

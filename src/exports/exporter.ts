@@ -4,6 +4,7 @@ import { formatBytes } from '../domain/text/bytes';
 import { t } from '../i18n';
 import type { Printer } from '../services/printer';
 import { exportFolder, EXPORTS_FOLDER } from '../storage/exportFolders';
+import { progressOf } from '../storage/progress';
 import type { Storage } from '../storage/storage';
 import { createTurns } from '../storage/turns';
 import type { ExportJob, ExportResult } from './exportJob';
@@ -21,28 +22,8 @@ export interface Exported extends Omit<ExportResult, 'paths'> {
   files: ExportedFile[];
 }
 
-interface Watcher {
-  signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
-}
-
 /** For the file's text, and so that an export never takes the room that saving needs. */
 const SPARE_BYTES = 10e6;
-
-export class ExportCancelledError extends Error {
-  constructor() {
-    super('The export was cancelled.');
-  }
-}
-
-function progressOf({ signal, onProgress }: Watcher): ExportJob['progress'] {
-  return async (fraction) => {
-    if (!signal?.aborted) onProgress?.(fraction);
-    // Only a timer lets a tap through: React Native's setImmediate is a microtask.
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    if (signal?.aborted) throw new ExportCancelledError();
-  };
-}
 
 /** Makes the four files, one at a time. Only the latest inspection's files stay on the phone. */
 export class Exporter {
@@ -65,9 +46,8 @@ export class Exporter {
   }
 
   /** A failure or a cancel leaves no file behind. */
-  make(inspectionId: string, kind: ExportKind, watcher: Watcher = {}): Promise<Exported> {
+  make(inspectionId: string, kind: ExportKind, progress = progressOf({})): Promise<Exported> {
     const { photoFiles, inspections, queue } = this.storage;
-    const progress = progressOf(watcher);
     return this.inTurn(async () => {
       await progress(0);
       await photoFiles.saved();

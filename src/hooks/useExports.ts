@@ -4,6 +4,7 @@ import { type Exported, type ExportedFile, Exporter } from '../exports/exporter'
 import type { ExportKind } from '../exports/exportKinds';
 import { t } from '../i18n';
 import { useServices, useStorage } from '../providers/services';
+import { progressOf } from '../storage/progress';
 import type { Storage } from '../storage/storage';
 import { useFailureToast } from './useFailureToast';
 import { useInspection, useOpenInspection } from './useInspection';
@@ -53,7 +54,7 @@ export function useExportMaker(): ExportMaker {
       setMaking({ kind, percent: Math.floor(fraction * 100) });
     onProgress(0);
     try {
-      const exported = await exporter.make(inspectionId, kind, { signal, onProgress });
+      const exported = await exporter.make(inspectionId, kind, progressOf({ signal, onProgress }));
       if (!signal.aborted) onMade(exported);
     } catch (error) {
       if (!signal.aborted) showFailure(error);

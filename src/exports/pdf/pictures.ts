@@ -2,6 +2,7 @@ import type { ReportPhoto } from '../../domain/photos/photo';
 import type { Report } from '../../domain/report/report';
 import type { CopySize } from '../../storage/photos/paths';
 import type { DamagedPhoto } from '../../storage/photos/photoFiles';
+import type { Progress } from '../../storage/progress';
 import type { Storage } from '../../storage/storage';
 
 export interface Pictures {
@@ -29,7 +30,7 @@ export async function loadPictures(
   { photoFiles, services: { files } }: Storage,
   { inspectionId, photos }: Report,
   shown: ReportPhoto[],
-  progress: (fraction: number) => Promise<void>,
+  progress: Progress,
 ): Promise<Pictures> {
   const copyOf = async (id: string, size: CopySize): Promise<Copy> => {
     const path = await photoFiles.copy(inspectionId, id, size);
