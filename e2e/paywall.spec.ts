@@ -86,6 +86,16 @@ test('a signed report is shared once after a purchase that waited for a signal',
   expect(shared).toEqual([name]);
 });
 
+test('a double tap on Share buys nothing, and one on Close stays on Exports', async ({ app }) => {
+  await app.start();
+  await app.openFromMenu('Export a draft');
+  await app.button('Share full report').dblclick({ delay: 100 });
+  await expect(app.button(SUBSCRIBE)).toBeVisible();
+  await app.button('Close').dblclick({ delay: 20 });
+  await app.tap(/^All data/);
+  await expect(app.heading('Choose a plan to export')).toBeVisible();
+});
+
 test('signing uses up the free inspection, and deleting a draft does not', async ({ app }) => {
   await app.start();
   await app.openFromMenu('Delete inspection');

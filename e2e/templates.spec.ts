@@ -170,6 +170,15 @@ test('Back asks before it drops a selection', async ({ app }) => {
   expect(await storedTemplates(app)).toEqual([]);
 });
 
+test('a double tap adds one thing and leaves one screen', async ({ app }) => {
+  await openRows(app, 'Sedan');
+  for (const name of ['Add section', 'Add item', 'Done']) {
+    await app.button(name).dblclick({ delay: 20 });
+  }
+  await expect(app.button('Add section')).toBeVisible();
+  expect((await storedSection(app, 'New section')).items).toHaveLength(1);
+});
+
 test('a list of 2,000 items draws only what is near, and takes no more', async ({ app }) => {
   await storeLongList(app, 1999);
   await openTab(app, 'Templates');

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '../../components/frame/BottomBar';
+import { ignoreSecondTap, TapShield } from '../../components/frame/TapShield';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
@@ -64,6 +65,11 @@ export function PaywallFrame({ action, notice, footer, children }: Props): React
   const focused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top;
   const close = (): void => void (navigation.isFocused() && navigation.goBack());
+  // Subscribe appears where Share was tapped, and Back reappears under Close.
+  useLayoutEffect(() => {
+    ignoreSecondTap();
+    return ignoreSecondTap;
+  }, []);
   return (
     <View style={[layout.fill, { backgroundColor: colors.bg }]}>
       {focused && <StatusBar style="light" />}
@@ -97,6 +103,7 @@ export function PaywallFrame({ action, notice, footer, children }: Props): React
           <Button grow={1} label={t('common.done')} onPress={close} />
         </BottomBar>
       )}
+      <TapShield />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
+import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { Button } from '../../components/ui/Button';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -13,8 +14,9 @@ interface Props {
 
 export function EditorBar({ addLabel, onAdd, refusal }: Props): ReactNode {
   const navigation = useStack();
-  // A second tap from a glove lands while the screen is already sliding away.
+  // A second tap from a glove lands on this bar again, or on the next screen's.
   const once = (action: () => void) => (): void => {
+    ignoreSecondTap();
     if (navigation.isFocused()) action();
   };
   return (

@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
+import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import { trimTemplate } from '../../domain/templates/removals';
@@ -47,6 +48,7 @@ export function TrimTemplateScreen({ navigation, route }: ScreenProps<'TrimTempl
   const leave = (): void => {
     decided.current = true;
     setAsking(false);
+    ignoreSecondTap();
     navigation.goBack();
   };
   const trim = (ticks: 'go' | 'stay'): void => {
