@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     rowGap: 0,
     paddingHorizontal: 0,
   },
-  prompt: { flexGrow: 1 },
+  prompt: { marginRight: 'auto' },
   caret: { width: 2, height: 26, marginLeft: -2 },
   unit: { maxWidth: 72 },
 });

@@ -11,6 +11,7 @@ import { Badge } from '../ui/Badge';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
 import { KeyCatcher } from '../ui/KeyCatcher';
+import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 import { fieldBeside, type FigureField } from './figureField';
 import { GridKeys } from './GridKeys';
@@ -41,7 +42,7 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
   const next = fieldBeside(fields, field, 1);
   const hasPrevious = fieldBeside(fields, field, -1) !== undefined;
   const verdict = field.judge(typed ?? field.text);
-  const note = refusal || field.hint;
+
   return (
     <View
       role="group"
@@ -67,14 +68,10 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
             </Text>
             {!refusal && 'edit' in verdict && verdict.badge && <Badge {...verdict.badge} />}
           </View>
-          {!!note && (
-            <Text
-              role={refusal ? 'alert' : undefined}
-              variant={refusal ? 'metaStrong' : 'meta'}
-              color={refusal ? 'fail' : 'muted'}
-              numberOfLines={3}
-            >
-              {note}
+          <Problem text={refusal} />
+          {!refusal && !!field.hint && (
+            <Text variant="meta" color="muted" numberOfLines={3}>
+              {field.hint}
             </Text>
           )}
         </View>

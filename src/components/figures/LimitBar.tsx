@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { gradeFigure, passingBand } from '../../domain/figures/grade';
 import type { Band, TemplateItem } from '../../domain/templates/template';
+import { formatNumber } from '../../domain/text/numbers';
 import { useColors } from '../../providers/theme';
 import { TONES } from '../../theme/tones';
 import { OUTCOME_LOOKS } from '../findings/looks';
 import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 interface Props {
   item: TemplateItem;
@@ -13,6 +15,7 @@ interface Props {
 }
 
 const MARKER = 32;
+const LABEL = 96;
 
 /** Where the figures lie against the pass band and the fail limits. The words beside it say the same. */
 export function LimitBar({ item, figures }: Props): ReactNode {
@@ -37,6 +40,20 @@ export function LimitBar({ item, figures }: Props): ReactNode {
         <View style={[styles.band, stretch(item.failOutside, colors.amber)]} />
         <View style={[styles.band, stretch(passingBand(item), colors.pass)]} />
       </View>
+      {[...new Set(Object.values(passingBand(item)))].map(
+        (limit) =>
+          limit !== null && (
+            <Text
+              key={limit}
+              variant="metaStrong"
+              centered
+              tabular
+              style={[styles.limit, { left: `${percent(limit)}%` }]}
+            >
+              {formatNumber(limit)}
+            </Text>
+          ),
+      )}
       {figures.map((figure, index) => (
         <View key={index} style={[styles.marker, { left: `${percent(figure)}%` }]}>
           <Icon
@@ -51,7 +68,8 @@ export function LimitBar({ item, figures }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingTop: 12, pointerEvents: 'none' },
+  limit: { position: 'absolute', top: 22, width: LABEL, marginLeft: -LABEL / 2 },
+  frame: { paddingTop: 12, paddingBottom: 18, pointerEvents: 'none' },
   track: { height: 8, borderRadius: 4, overflow: 'hidden' },
   band: { position: 'absolute', top: 0, bottom: 0 },
   marker: { position: 'absolute', top: -12, marginLeft: -MARKER / 2 },

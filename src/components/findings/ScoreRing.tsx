@@ -28,6 +28,7 @@ export function ScoreRing({ score, large, caption }: Props): ReactNode {
   const around = 2 * Math.PI * ring.r;
   return (
     <View
+      accessible
       role="img"
       aria-label={`${t('findings.score')} ${formatScore(score)}`}
       style={[layout.centered, { width: size, height: size }]}

@@ -7,6 +7,7 @@ import { darkColors, lightColors } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { paperTheme } from '../../theme/libraryThemes';
 import { ToastHost } from './ToastHost';
+import { UnderDialogs } from './UnderDialogs';
 
 interface Props {
   appearance: Settings['appearance'];
@@ -24,7 +25,9 @@ export function Appearance({ appearance, children }: Props): ReactNode {
       <PaperThemeProvider theme={theme}>
         <View style={[layout.fill, { backgroundColor: colors.bg }]}>
           <ToastHost>
-            <Portal.Host>{children}</Portal.Host>
+            <Portal.Host>
+              <UnderDialogs>{children}</UnderDialogs>
+            </Portal.Host>
           </ToastHost>
         </View>
       </PaperThemeProvider>

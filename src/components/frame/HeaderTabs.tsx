@@ -12,7 +12,9 @@ interface Tab<Value> {
   count?: string;
 }
 
-interface TabEvents<Value> {
+interface TabOptions<Value> {
+  /** For tabs beside the title. On a phone, tabs that grow would take the title's room too. */
+  snug?: boolean;
   onChoose(value: Value): void;
   /** Tells where each tab starts, for a strip that scrolls. */
   onPlaced?(value: Value, left: number): void;
@@ -24,16 +26,17 @@ const HeaderTab = memo(function HeaderTab({
   icon,
   count,
   selected,
+  snug,
   onChoose,
   onPlaced,
-}: Tab<string> & TabEvents<string> & { selected: boolean }): ReactNode {
+}: Tab<string> & TabOptions<string> & { selected: boolean }): ReactNode {
   const ink = selected ? 'onHeaderChosen' : 'onHeader';
   return (
     <Touch
       role="tab"
       aria-selected={selected}
       ground={selected ? 'headerChosen' : 'headerChip'}
-      style={[layout.centered, styles.tab]}
+      style={[layout.centered, styles.tab, !snug && styles.growing]}
       onLayout={onPlaced && ((event) => onPlaced(value, event.nativeEvent.layout.x))}
       onPress={() => onChoose(value)}
     >
@@ -50,7 +53,7 @@ const HeaderTab = memo(function HeaderTab({
   );
 });
 
-interface Props<Value> extends TabEvents<NoInfer<Value>> {
+interface Props<Value> extends TabOptions<NoInfer<Value>> {
   tabs: Tab<Value>[];
   chosen: Value;
 }
@@ -58,12 +61,12 @@ interface Props<Value> extends TabEvents<NoInfer<Value>> {
 export function HeaderTabs<Value extends string>({
   tabs,
   chosen,
-  ...events
+  ...options
 }: Props<Value>): ReactNode {
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map((tab) => (
-        <HeaderTab key={tab.value} {...tab} {...events} selected={tab.value === chosen} />
+        <HeaderTab key={tab.value} {...tab} {...options} selected={tab.value === chosen} />
       ))}
     </View>
   );
@@ -72,11 +75,11 @@ export function HeaderTabs<Value extends string>({
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', gap: SPACE.tight },
   tab: {
-    flexGrow: 1,
     flexDirection: 'row',
     gap: 6,
     paddingHorizontal: SPACE.gutter,
     borderRadius: RADIUS.card,
   },
+  growing: { flexGrow: 1 },
   label: { maxWidth: 200 },
 });

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dotted } from '../../domain/text/phrases';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { type Toast, ToastProvider } from '../../providers/toasts';
@@ -8,6 +9,7 @@ import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
+import { useAnnounce } from '../ui/useAnnounce';
 
 const SHOWN_MS = { lock: 3000, 'alert-circle': 10_000, plain: 6000 };
 const BOTTOM_BAR_HEIGHT = 64;
@@ -17,6 +19,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const bottom = Math.max(useSafeAreaInsets().bottom, SPACE.gutter) + BOTTOM_BAR_HEIGHT;
 
+  useAnnounce(toast && dotted(toast.title, toast.detail));
   useEffect(() => {
     const timer = toast && setTimeout(() => setToast(null), SHOWN_MS[toast.icon ?? 'plain']);
     return () => clearTimeout(timer ?? undefined);

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Evidence } from '../../domain/findings/finding';
 import { allSubjects } from '../../domain/report/subjects';
 import { matchesSearch, searchWords } from '../../domain/text/search';
@@ -17,6 +18,7 @@ import { SearchField } from '../ui/SearchField';
 /** Finds any item, tire, brake corner, panel, pin or view of the open inspection by name. */
 export function SubjectPicker({ onPick }: { onPick: (evidence: Evidence) => void }): ReactNode {
   const [search, setSearch] = useState('');
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE.gutter;
   const words = searchWords(search);
   const subjects = useReport(allSubjects).filter(({ title, sectionTitle }) =>
     matchesSearch(`${title} ${sectionTitle}`, words),
@@ -43,7 +45,7 @@ export function SubjectPicker({ onPick }: { onPick: (evidence: Evidence) => void
           keyExtractor={({ subject }) => subject}
           keyboardShouldPersistTaps="handled"
           windowSize={5}
-          contentContainerStyle={[layout.column, styles.list]}
+          contentContainerStyle={[layout.column, styles.list, { paddingBottom }]}
           ItemSeparatorComponent={Divider}
           renderItem={({ item }) => (
             <ListRow
@@ -59,4 +61,4 @@ export function SubjectPicker({ onPick }: { onPick: (evidence: Evidence) => void
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingHorizontal: SPACE.sheet, paddingBottom: 40 } });
+const styles = StyleSheet.create({ list: { paddingHorizontal: SPACE.sheet } });

@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { useToast } from '../../providers/toasts';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { ignoreSecondTap } from '../frame/TapShield';
+import { useCoversScreen } from '../frame/UnderDialogs';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
@@ -30,8 +31,12 @@ export function Dialog({
 }: Props): ReactNode {
   const colors = useColors();
   const toast = useToast();
-  // On a small phone an earlier notice would cover the buttons.
-  useEffect(() => toast(null), [toast]);
+  useCoversScreen();
+  useEffect(() => {
+    // An earlier notice or keyboard would cover the buttons.
+    toast(null);
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, [toast]);
   useEffect(() => () => ignoreSecondTap(), []);
   return (
     <Portal>
@@ -65,14 +70,16 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { padding: SPACE.sheet },
-  dialog: {
+  // The width is capped here: on iOS, Paper would give a cap to the wrong one of its two layers.
+  backdrop: {
+    left: 'auto',
+    right: 'auto',
     width: '100%',
-    maxWidth: 440,
-    maxHeight: '100%',
+    maxWidth: 472,
     alignSelf: 'center',
-    borderRadius: RADIUS.sheet,
+    padding: SPACE.sheet,
   },
+  dialog: { maxHeight: '100%', borderRadius: RADIUS.sheet },
   content: { flexShrink: 1, padding: SPACE.sheet, gap: SPACE.sheet },
   words: { gap: SPACE.gutter },
 });

@@ -5,6 +5,7 @@ import { RADIUS, SPACE } from '../../theme/layout';
 import { type Tone, TONES } from '../../theme/tones';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnounce } from './useAnnounce';
 
 interface Props {
   icon: IconName;
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function Notice({ icon, title, detail, tone = 'primary', children }: Props): ReactNode {
+  useAnnounce(tone === 'fail' && title);
   const { tint, ink } = TONES[tone];
   return (
     <View

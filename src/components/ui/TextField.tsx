@@ -17,6 +17,7 @@ import { TYPE } from '../../theme/typography';
 import { PadProvider } from '../figures/padController';
 import { InSheet } from '../frame/inSheet';
 import { useKeptInView } from '../frame/reveal';
+import { Problem } from './Problem';
 import { Text } from './Text';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -103,11 +104,7 @@ export function TextField({
         ]}
         {...rest}
       />
-      {!!problem && (
-        <Text role="alert" variant="metaStrong" color="fail">
-          {problem}
-        </Text>
-      )}
+      <Problem text={problem} />
     </View>
   );
 }

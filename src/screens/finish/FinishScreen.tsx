@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
@@ -15,6 +15,8 @@ import { Verdict } from './Verdict';
 export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): ReactNode {
   const report = useReport((whole) => whole);
   const signedAt = useSignedAt();
+  // A signature that starts at the left edge must not become the iOS back swipe.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   const exportsBar = (
     <BottomBar>
       <Button
