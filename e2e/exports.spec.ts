@@ -54,7 +54,9 @@ test('a draft names its damaged photos, and survives a cancel and a full disk', 
   await app.turnKnob('disk', 'slow');
   await app.tap(/^Full-size photos/);
   await expect(app.button(/^Full-size photos/)).toContainText(/[1-9]\d?%/);
-  await app.tap('Cancel');
+  // A bounced tap must not land on Preview, which takes Cancel's place.
+  await app.button('Cancel').dblclick({ delay: 40 });
+  expect(await app.button('Share full report').isEnabled()).toBe(true);
   await expect(app.button(/^Full-size photos/)).toContainText('20 photos with SHA-256 list');
 
   await app.turnKnob('disk', 'sound');

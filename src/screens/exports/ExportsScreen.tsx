@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
+import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { Button } from '../../components/ui/Button';
 import { RowCard } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
@@ -29,6 +30,13 @@ export function ExportsScreen(): ReactNode {
       else setHeld({ exported, to });
     });
 
+  // They share one button, so a bounce would undo the tap.
+  function previewOrCancel(): void {
+    ignoreSecondTap();
+    if (making) cancel();
+    else send('full', 'preview');
+  }
+
   return (
     <Screen
       title={t('overview.exports')}
@@ -44,7 +52,7 @@ export function ExportsScreen(): ReactNode {
             grow={1}
             label={t(making ? 'common.cancel' : 'files.preview')}
             disabled={open}
-            onPress={making ? cancel : () => send('full', 'preview')}
+            onPress={previewOrCancel}
           />
           <Button
             grow={4}
