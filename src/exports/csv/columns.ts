@@ -1,5 +1,6 @@
 import type { Evidence } from '../../domain/findings/finding';
 import { t } from '../../i18n';
+import { hasOwnSeverity } from '../ownSeverity';
 import type { CsvRow } from './csvFile';
 
 export const COLUMNS = [
@@ -46,15 +47,20 @@ export function blankReading(
  * only, so that a column's sum is the report's total.
  */
 export function subjectRows(
-  { title, sectionTitle, note, photos, finding }: Evidence,
+  subject: Evidence,
   { detail, ...shared }: Row & { detail?: string },
   readings: Row[] = [{}],
 ): Row[] {
+  const { title, sectionTitle, note, photos, finding } = subject;
   const numbers = photos.map(({ number }) => number);
   const once: Row = {
     points_off: finding?.points,
     estimate_usd: finding?.estimate,
-    detail: sentences(finding?.detail, detail),
+    detail: sentences(
+      finding?.detail,
+      hasOwnSeverity(subject) && t('files.csv.ownSeverity'),
+      detail,
+    ),
     note,
     photos: numbers.length === 1 ? numbers[0] : numbers.join('; '),
   };

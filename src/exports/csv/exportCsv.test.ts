@@ -76,6 +76,7 @@ test('nothing passes that was not established', async () => {
     patchEntry('item:mounts', { skipReason: 'No lift' }),
     patchEntry('item:voltage', { figures: [12.1], result: 'pass' }),
     patchEntry('tire:lf', { outer: { mm: 6, unit: 'mm' } }),
+    patchEntry('tire:rf', { dot: '2223' }),
     patchEntry('tire:spare', { notFitted: true }),
     patchEntry('brake:lr', { padNotVisible: true }),
   ]);
@@ -85,7 +86,15 @@ test('nothing passes that was not established', async () => {
     detail: 'Not inspected: No lift',
   });
   expect(first('Voltage').detail).toContain('inspector’s call');
-  expect(first('Left front tire')).toMatchObject({ result: 'Partly measured', unit: 'mm' });
+  expect(first('Left front tire')).toMatchObject({
+    result: 'Partly measured',
+    unit: 'mm',
+    typical_limit: 'Min 4/32 (about 3.2 mm)',
+  });
+  expect(named('Right front tire').at(-1)).toMatchObject({
+    reading: 'Age',
+    result: 'Not inspected',
+  });
   expect(named('Spare tire')).toMatchObject([{ result: 'Not fitted' }]);
   expect(first('Left rear brake')).toMatchObject({ result: 'Not inspected', text: 'Not visible' });
   expect(named('Right rear brake')).toMatchObject([
@@ -135,4 +144,17 @@ test('recalls that came after signing are verbatim, and marked as an addendum', 
     },
     { status: 'Addendum', detail: expect.stringContaining('may be other models') },
   ]);
+});
+
+test('a severity that the inspector changed is marked, as in the PDF', async () => {
+  const severityChoice = { flag: 'pad-worn-out', severity: 'minor' } as const;
+  const { named } = await rowsWith([
+    patchEntry('brake:lf', { padPct: 5, severityChoice }),
+    patchEntry('brake:rf', { padPct: 5 }),
+  ]);
+  expect(named('Left front brake')[0]).toMatchObject({
+    severity: 'Minor',
+    detail: '5% of the pad is left. The severity is the inspector’s call.',
+  });
+  expect(named('Right front brake')[0].detail).toBe('5% of the pad is left.');
 });

@@ -32,7 +32,7 @@ export function summaryRows(inspection: Inspection, report: Report): Row[] {
       figure: report.score,
       text: dotted(
         t('findings.inspectedOf', report.coverage),
-        t('findings.safetyCount', { count: report.safetyCount }),
+        t('report.score.safety', { count: report.safetyCount }),
       ),
     },
     {

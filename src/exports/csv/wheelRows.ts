@@ -2,13 +2,14 @@ import { ROTOR_NAMES } from '../../domain/brakes/brakeEntry';
 import { LOW_PAD_PCT, type ReportBrake } from '../../domain/brakes/reportBrakes';
 import { dotted } from '../../domain/text/phrases';
 import type { ReportTire } from '../../domain/tires/reportTires';
-import { type Tread, treadText, treadValue } from '../../domain/tires/tread';
+import { type Tread, treadValue } from '../../domain/tires/tread';
 import { t } from '../../i18n';
+import { treadLimitText } from '../treadLimit';
+import { unflaggedResult } from '../wheelResult';
 import { blankReading, type Row, subjectRows } from './columns';
 
-function resultOf({ finding, inspected }: ReportTire | ReportBrake): string {
-  if (finding) return t('files.csv.flagged');
-  return inspected ? t('tires.wheel.noFlags') : t('files.csv.partlyMeasured');
+function resultOf(wheel: ReportTire | ReportBrake): string {
+  return wheel.finding ? t('files.csv.flagged') : unflaggedResult(wheel);
 }
 
 function ageReading({ dot, made, madeBefore2000 }: ReportTire): Row {
@@ -31,7 +32,7 @@ export function tireRows(tire: ReportTire, threshold: Tread): Row[] {
     figure: depth && treadValue(depth),
     unit: depth?.unit,
     ...(!depth && blankReading(tire)),
-    typical_limit: t('files.csv.treadLimit', { depth: treadText(threshold) }),
+    typical_limit: t('files.csv.treadLimit', { depth: treadLimitText(threshold, [depth]) }),
   }));
   return subjectRows(
     tire,

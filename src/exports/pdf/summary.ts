@@ -111,11 +111,7 @@ function otherChecks(content: Content): Part {
       dotted(codes, monitors, scan.noScanReason),
       scanCaution(scan),
     ),
-    checkRow(
-      t('report.recalls.title'),
-      recalls.headline,
-      dotted(recalls.fetchedAt && t('report.summary.byModel'), recalls.origin),
-    ),
+    checkRow(t('report.recalls.title'), recalls.headline, recalls.origin),
   ];
   return [heading(t('report.summary.others')), OTHER_CHECKS.of(rows)];
 }

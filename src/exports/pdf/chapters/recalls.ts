@@ -49,7 +49,7 @@ export function recallsChapter(
       chapter(
         t('report.recalls.title'),
         headline,
-        superseded && badge('info', t('report.recalls.later')),
+        superseded && badge('info', t('report.laterAnswer')),
       ),
       statements.join(' '),
     ),

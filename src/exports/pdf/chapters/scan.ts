@@ -24,8 +24,9 @@ const CODES = table(['code', 12], ['meaning', 72], ['status', 16, 'right']);
 const MONITOR_STATUS = { complete: 'pass', incomplete: 'advisory', na: 'na' } as const;
 
 /** What a count of codes alone would hide. */
-export function scanCaution({ lampOn, clearedTitle }: ReportScan): string {
-  return dotted(lampOn && t('report.scan.lampOn'), clearedTitle);
+export function scanCaution({ lampOn, clearedTitle, adapter }: ReportScan): string {
+  const warnings = dotted(lampOn && t('report.scan.lampOn'), clearedTitle);
+  return warnings || (adapter ? t('report.scan.scope') : '');
 }
 
 function codeRow({ code, title, origin, kind, label }: ReportCode): Html {

@@ -5,6 +5,7 @@ import type { ReportTire, ReportTires } from '../../../domain/tires/reportTires'
 import { type Tread, treadText } from '../../../domain/tires/tread';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
+import { treadLimitText } from '../../treadLimit';
 import type { Content } from '../content';
 import { html, type Part } from '../html';
 import { badge, flagBadges } from '../parts/badges';
@@ -62,10 +63,11 @@ function tireCells(tire: ReportTire, threshold: Tread): Part[] {
   ];
 }
 
-function limitText({ threshold, wornOutMm }: ReportTires): string {
+function limitText({ threshold, wornOutMm, tires }: ReportTires): string {
+  const readings = tires.flatMap(({ points }) => points.map(({ depth }) => depth));
   return t('report.tires.limit', {
-    threshold: treadText(threshold),
-    wornOut: treadText({ ...threshold, mm: wornOutMm }),
+    threshold: treadLimitText(threshold, readings),
+    wornOut: treadLimitText({ ...threshold, mm: wornOutMm }, readings),
   });
 }
 

@@ -5,6 +5,7 @@ import { VEHICLE_FIELDS } from '../../../domain/vehicle/vehicleEntries';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import type { Html } from '../html';
+import { badge } from '../parts/badges';
 import { type Blocks, chapter, fact, heading, inThirds, under } from '../parts/blocks';
 import { gallery } from '../parts/photos';
 
@@ -48,9 +49,14 @@ export function vehicleChapter(content: Content): Blocks {
   const { views, vehicle } = content.report;
   const photos = views.flatMap((view) => view.photos);
   const rows = gallery(photos, content);
+  const answeredLater = !!content.addendum?.fields.length;
   return [
     ...under(
-      chapter(t('report.vehicle.title'), vehicle.decode.statements.join(' ')),
+      chapter(
+        t('report.vehicle.title'),
+        vehicle.decode.statements.join(' '),
+        answeredLater && badge('info', t('report.laterAnswer')),
+      ),
       inThirds(vehicleFacts(content)),
     ),
     ...(rows.length > 0 ? under(heading(t('vehicle.photos')), rows) : []),

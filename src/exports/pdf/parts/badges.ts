@@ -1,12 +1,14 @@
+import type { ReportBrake } from '../../../domain/brakes/reportBrakes';
 import type { Finding } from '../../../domain/findings/finding';
-import type { Flag } from '../../../domain/findings/flags';
 import { kindOf } from '../../../domain/inspection/subject';
 import type { Outcome } from '../../../domain/items/reportItem';
 import type { Recommendation } from '../../../domain/signing/signoff';
+import type { ReportTire } from '../../../domain/tires/reportTires';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
 import { STATUS_TONES, type StatusTone } from '../../../theme/statusTones';
 import { toneColors } from '../../../theme/tones';
+import { unflaggedResult } from '../../wheelResult';
 import { type Html, html, type Part } from '../html';
 import { icon, type IconName } from './icons';
 
@@ -77,9 +79,9 @@ export function recommendationBadge(recommendation: Recommendation | null): Html
     : badge('notInspected', t('report.verdict.noRecommendation'), true);
 }
 
-/** A tire's or brake's result. With no flag it passes only if it was fully measured. */
-export function flagBadges({ flags, inspected }: { flags: Flag[]; inspected: boolean }): Html {
-  if (flags.length === 0) return outcomeBadge(inspected ? 'pass' : 'notInspected');
+export function flagBadges(wheel: ReportTire | ReportBrake): Html {
+  const { flags, inspected } = wheel;
+  if (flags.length === 0) return badge(inspected ? 'pass' : 'notInspected', unflaggedResult(wheel));
   return html`<span class="flags">${flags.map((flag) => badge(flag.severity, flag.title))}</span>`;
 }
 

@@ -1,9 +1,9 @@
 import type { Evidence, Finding } from '../../../domain/findings/finding';
 import type { Flag } from '../../../domain/findings/flags';
-import { worstOf } from '../../../domain/findings/severity';
 import type { ReportPhoto } from '../../../domain/photos/photo';
 import { formatDollars, formatNumber } from '../../../domain/text/numbers';
 import { t } from '../../../i18n';
+import { hasOwnSeverity } from '../../ownSeverity';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import { numberDisc, resultBadge } from './badges';
@@ -97,10 +97,9 @@ export function findingCard(
 
 /** What follows a table of tires, brakes or panels: its findings, and any other note or photo. */
 export function flaggedCards(subjects: (Evidence & { flags: Flag[] })[], content: Content): Blocks {
-  const findings = subjects.flatMap(({ finding, flags }) => {
-    if (!finding) return [];
-    const ownSeverity = finding.severity !== worstOf(flags)?.severity;
-    return findingCard(finding, content, { aside: ownSeverity ? t('section.inspectorsCall') : '' });
+  const findings = subjects.flatMap((subject) => {
+    const aside = hasOwnSeverity(subject) ? t('section.inspectorsCall') : '';
+    return subject.finding ? findingCard(subject.finding, content, { aside }) : [];
   });
   const others = subjects.filter(({ finding }) => !finding);
   const notes = others.flatMap(({ title, note: words, photos }) =>

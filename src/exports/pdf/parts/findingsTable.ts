@@ -32,7 +32,9 @@ function excerpt({ subject, detail, note }: Finding, report: Report, letters: nu
     item?.measured && item.limit && item.definition.readings.length === 0
       ? t('report.findings.reading', { measured: item.measured, limit: item.limit })
       : detail;
-  const { text } = shorten(`${reading} ${note}`, letters);
+  // Without it, a fail beside a figure inside its limit reads as a mistake.
+  const call = item?.inspectorsCall ? `${t('section.inspectorsCall')}.` : '';
+  const { text } = shorten(`${call} ${reading} ${note}`, letters);
   return text === '' && item?.outcome === 'fail' ? t('report.findings.failed') : text;
 }
 

@@ -17,6 +17,7 @@ export function latestRecalls({ report, addendum }: Content): ReportRecalls & { 
   const recalls = addendum?.recalls ?? report.recalls;
   const origin = dotted(
     addendum?.recalls && t('report.cover.seeAddendum'),
+    recalls.fetchedAt && t('report.cover.byModel'),
     recalls.fetchedAt && t('report.cover.source', { source: recalls.source }),
   );
   return { ...recalls, origin };

@@ -1,0 +1,8 @@
+import type { Evidence } from '../domain/findings/finding';
+import type { Flag } from '../domain/findings/flags';
+import { worstOf } from '../domain/findings/severity';
+
+/** The inspector gave a tire, brake or panel a severity other than that of its worst flag. */
+export function hasOwnSeverity({ finding, flags }: Evidence & { flags?: Flag[] }): boolean {
+  return !!finding && !!flags && finding.severity !== worstOf(flags)?.severity;
+}

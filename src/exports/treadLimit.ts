@@ -1,0 +1,12 @@
+import { type Tread, treadText } from '../domain/tires/tread';
+import { t } from '../i18n';
+
+/** A limit in its own unit, and in the other one too if any of `readings` was typed in that. */
+export function treadLimitText(limit: Tread, readings: (Tread | null)[]): string {
+  const other = readings.find((reading) => reading && reading.unit !== limit.unit);
+  if (!other) return treadText(limit);
+  return t('report.tires.inBothUnits', {
+    own: treadText(limit),
+    other: treadText({ ...limit, unit: other.unit }),
+  });
+}
