@@ -1,11 +1,16 @@
-import { NavigationContainer, type ParamListBase } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
+import { type ComponentType, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useLookupQueue } from '../hooks/useLookupQueue';
 import { useRecoverPickedPhotos } from '../hooks/usePhotos';
 import type { ScreenProps, StackParams } from '../hooks/useStack';
 import { useStorage } from '../providers/services';
 import { useColors } from '../providers/theme';
+import { useToast } from '../providers/toasts';
 import { TemplatePickerScreen } from '../screens/start/TemplatePickerScreen';
 import { navigationTheme } from '../theme/libraryThemes';
 import { type InInspection, inspectionScreens } from './inspectionScreens';
@@ -40,12 +45,22 @@ export function RootNavigator(): ReactNode {
   useRecoverPickedPhotos();
   useLookupQueue();
 
+  const toast = useToast();
+  const depth = useRef(initialState.routes.length);
+  const noteChange = (state: NavigationState | undefined): void => {
+    preferences.setState({ openScreens: openScreensOf(state) });
+    // A notice follows the way back, where its Undo still makes sense, but not the way in.
+    const newDepth = state?.routes.length ?? 0;
+    if (newDepth > depth.current) toast(null);
+    depth.current = newDepth;
+  };
+
   return (
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
       initialState={initialState}
-      onStateChange={(state) => preferences.setState({ openScreens: openScreensOf(state) })}
+      onStateChange={noteChange}
     >
       {/* Every screen is a card: a native modal would cover dialogs and notices. */}
       <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>

@@ -11,7 +11,7 @@ import { Badge } from '../ui/Badge';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
 import { KeyCatcher } from '../ui/KeyCatcher';
-import { Problem } from '../ui/Problem';
+import { FieldProblem } from '../ui/FieldProblem';
 import { Text } from '../ui/Text';
 import { fieldBeside, type FigureField } from './figureField';
 import { GridKeys } from './GridKeys';
@@ -68,7 +68,7 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
             </Text>
             {!refusal && 'edit' in verdict && verdict.badge && <Badge {...verdict.badge} />}
           </View>
-          <Problem text={refusal} />
+          <FieldProblem text={refusal} />
           {!refusal && !!field.hint && (
             <Text variant="meta" color="muted" numberOfLines={3}>
               {field.hint}

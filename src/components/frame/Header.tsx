@@ -3,12 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, SPACE } from '../../theme/layout';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { useLeaveScreen } from './useLeaveScreen';
 
 export interface HeaderProps {
   title: string;
@@ -27,7 +27,7 @@ export function Header({
   action,
   strip,
 }: HeaderProps): ReactNode {
-  const navigation = useStack();
+  const leave = useLeaveScreen();
   const focused = useIsFocused();
   return (
     <View style={{ backgroundColor: useColors().header, paddingTop: useSafeAreaInsets().top }}>
@@ -37,7 +37,7 @@ export function Header({
           icon={backIcon}
           color="onHeader"
           label={t(backIcon === 'close' ? 'common.close' : 'common.back')}
-          onPress={() => navigation.isFocused() && navigation.goBack()}
+          onPress={leave}
         />
         <View style={layout.fill}>
           <Text role="heading" variant="title" color="onHeader" numberOfLines={1}>

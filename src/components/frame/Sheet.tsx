@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
@@ -15,6 +15,7 @@ import { Text } from '../ui/Text';
 import { BottomBar } from './BottomBar';
 import { InSheet } from './inSheet';
 import { ScrollBody } from './ScrollBody';
+import { ignoreSecondTap } from './TapShield';
 import { UnsavedNotice } from './UnsavedNotice';
 
 interface Props {
@@ -73,6 +74,7 @@ export function Sheet({
     if (!pad.leave(onClose)) sheet.current?.expand();
   };
   usePreventRemove(true, close);
+  useEffect(ignoreSecondTap, []);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.clipped]}>

@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { type Toast, ToastProvider } from '../../providers/toasts';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
+import { FAB_CLEARANCE, fabsInSight } from '../ui/Fab';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
@@ -17,7 +18,8 @@ const BOTTOM_BAR_HEIGHT = 64;
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const colors = useColors();
-  const bottom = Math.max(useSafeAreaInsets().bottom, SPACE.gutter) + BOTTOM_BAR_HEIGHT;
+  const barTop = Math.max(useSafeAreaInsets().bottom, SPACE.gutter) + BOTTOM_BAR_HEIGHT;
+  const bottom = barTop + (fabsInSight.useAny() ? FAB_CLEARANCE - SPACE.sheet : 0);
 
   useAnnounce(toast && dotted(toast.title, toast.detail));
   useEffect(() => {

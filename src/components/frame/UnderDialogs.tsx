@@ -1,21 +1,14 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStore, useStore } from 'zustand';
 import { layout } from '../../theme/layout';
+import { createTally } from '../ui/tally';
 
-const openDialogs = createStore(() => 0);
-
-export function useCoversScreen(): void {
-  useEffect(() => {
-    openDialogs.setState((count) => count + 1);
-    return () => openDialogs.setState((count) => count - 1);
-  }, []);
-}
+export const openDialogs = createTally();
 
 /** Keeps a screen reader inside an open dialog. */
 export function UnderDialogs({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View collapsable={false} aria-hidden={useStore(openDialogs) > 0} style={layout.fill}>
+    <View collapsable={false} aria-hidden={openDialogs.useAny()} style={layout.fill}>
       {children}
     </View>
   );

@@ -17,7 +17,12 @@ export function PhotoImage({ photo, size }: Props): ReactNode {
   const { data: uri, isError } = usePhotoUri(photo.id, size);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, layout.centered]}>
-      {uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
+      {uri !== undefined && (
+        <Image
+          source={{ uri }}
+          style={size === 'original' ? styles.sharp : StyleSheet.absoluteFill}
+        />
+      )}
       {uri !== undefined && photo.marks.length > 0 && (
         <MarkLayer photo={photo} bold={size === 480} />
       )}
@@ -25,3 +30,15 @@ export function PhotoImage({ photo, size }: Props): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A phone decodes a picture at the size of its view, which would blur when zoomed.
+  sharp: {
+    position: 'absolute',
+    left: '-100%',
+    top: '-100%',
+    width: '300%',
+    height: '300%',
+    transform: [{ scale: 1 / 3 }],
+  },
+});

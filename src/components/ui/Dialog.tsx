@@ -6,7 +6,7 @@ import { useColors } from '../../providers/theme';
 import { useToast } from '../../providers/toasts';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { ignoreSecondTap } from '../frame/TapShield';
-import { useCoversScreen } from '../frame/UnderDialogs';
+import { openDialogs } from '../frame/UnderDialogs';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
@@ -31,7 +31,7 @@ export function Dialog({
 }: Props): ReactNode {
   const colors = useColors();
   const toast = useToast();
-  useCoversScreen();
+  useEffect(() => openDialogs.join(), []);
   useEffect(() => {
     // An earlier notice or keyboard would cover the buttons.
     toast(null);

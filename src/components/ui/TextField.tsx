@@ -17,7 +17,7 @@ import { TYPE } from '../../theme/typography';
 import { PadProvider } from '../figures/padController';
 import { InSheet } from '../frame/inSheet';
 import { useKeptInView } from '../frame/reveal';
-import { Problem } from './Problem';
+import { FieldProblem } from './FieldProblem';
 import { Text } from './Text';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -104,7 +104,7 @@ export function TextField({
         ]}
         {...rest}
       />
-      <Problem text={problem} />
+      <FieldProblem text={problem} />
     </View>
   );
 }

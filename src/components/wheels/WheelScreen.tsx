@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { formatDate } from '../../domain/text/dates';
 import { useSignedAt } from '../../hooks/useInspection';
-import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import type { FigureField } from '../figures/figureField';
 import { FlaggedSheet } from '../findings/FlaggedSheet';
 import { BottomBar } from '../frame/BottomBar';
+import { DoneButton } from '../frame/DoneButton';
 import { InspectionScreen } from '../frame/InspectionScreen';
 import type { ScreenFrame } from '../frame/Screen';
 import { Button } from '../ui/Button';
@@ -20,7 +20,6 @@ interface Props extends Pick<ScreenFrame, 'title' | 'subtitle' | 'action' | 'chi
 
 /** The frame of Tires and Brakes. The open wheel follows the pad. */
 export function WheelScreen({ walk, subtitle, quickNotes, ...frame }: Props): ReactNode {
-  const navigation = useStack();
   const signedAt = useSignedAt();
   const { wheels, open, inSheet, goTo, showSheet } = walk;
   const next = wheels[wheels.indexOf(open) + 1];
@@ -32,12 +31,7 @@ export function WheelScreen({ walk, subtitle, quickNotes, ...frame }: Props): Re
       }
       footer={
         <BottomBar>
-          <Button
-            look={next ? 'tint' : 'solid'}
-            grow={1}
-            label={t('common.done')}
-            onPress={() => navigation.isFocused() && navigation.goBack()}
-          />
+          <DoneButton look={next ? 'tint' : 'solid'} grow={1} />
           {next && (
             <Button
               grow={2}

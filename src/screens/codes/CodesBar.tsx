@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
+import { DoneButton } from '../../components/frame/DoneButton';
 import { Button } from '../../components/ui/Button';
 import type { ReportScan } from '../../domain/codes/reportScan';
 import type { AdapterControls } from '../../hooks/useAdapter';
 import { useOpenInspection } from '../../hooks/useInspection';
-import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { ManualEntry } from './ManualEntry';
 
@@ -18,7 +18,6 @@ interface Props {
 }
 
 export function CodesBar({ scan, adapter: { activity, search, stop } }: Props): ReactNode {
-  const navigation = useStack();
   const { locked } = useOpenInspection();
   const { width, fontScale } = useWindowDimensions();
   const compact = width / fontScale < ROOMY_WIDTH;
@@ -27,7 +26,7 @@ export function CodesBar({ scan, adapter: { activity, search, stop } }: Props): 
   if (locked) {
     return (
       <BottomBar>
-        <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />
+        <DoneButton grow={1} />
       </BottomBar>
     );
   }

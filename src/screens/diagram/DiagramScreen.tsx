@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useMeasuredSize } from '../../components/diagrams/useMeasuredSize';
 import { BottomBar } from '../../components/frame/BottomBar';
+import { DoneButton } from '../../components/frame/DoneButton';
 import { HeaderTabs } from '../../components/frame/HeaderTabs';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
@@ -102,11 +103,7 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
                 onPress={() => setListing(true)}
               />
             )}
-            <Button
-              grow={1}
-              label={t('common.done')}
-              onPress={() => navigation.isFocused() && navigation.goBack()}
-            />
+            <DoneButton grow={1} />
           </BottomBar>
         )
       }

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/ui/Button';
+import { DoneButton } from '../../components/frame/DoneButton';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { markSchema } from '../../domain/photos/marks';
 import type { Pen } from '../../domain/photos/marksEditing';
-import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import type { ColorName } from '../../theme/colors';
 import { MARK_COLORS } from '../../theme/drawing';
@@ -52,7 +51,6 @@ export function MarkupTools({
   onOriginal,
   onUndo,
 }: Props): ReactNode {
-  const navigation = useStack();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.gutter);
   return (
     <View style={[layout.page, { paddingBottom }]}>
@@ -111,11 +109,7 @@ export function MarkupTools({
             </Touch>
           ))}
         </View>
-        <Button
-          grow={1}
-          label={t('common.done')}
-          onPress={() => navigation.isFocused() && navigation.goBack()}
-        />
+        <DoneButton grow={1} />
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { usePad } from '../../components/figures/padController';
 import { FlaggedSheet } from '../../components/findings/FlaggedSheet';
 import { BottomBar } from '../../components/frame/BottomBar';
+import { DoneButton } from '../../components/frame/DoneButton';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import { Button } from '../../components/ui/Button';
 import type { Subject } from '../../domain/inspection/subject';
@@ -57,11 +58,7 @@ export function PaintScreen({ navigation, route }: ScreenProps<'Paint'>): ReactN
           {!signedAt && (
             <MeasureInOrder from={nextPanelToMeasure(paint)} onStart={() => setSought('map')} />
           )}
-          <Button
-            grow={1}
-            label={t('common.done')}
-            onPress={() => navigation.isFocused() && navigation.goBack()}
-          />
+          <DoneButton grow={1} />
         </BottomBar>
       }
       sheet={

@@ -5,12 +5,12 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { ignoreSecondTap, TapShield } from '../../components/frame/TapShield';
+import { useLeaveScreen } from '../../components/frame/useLeaveScreen';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { useHasPlan } from '../../hooks/usePlan';
-import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, SPACE } from '../../theme/layout';
@@ -60,11 +60,10 @@ interface Props {
 
 /** The hero scrolls with the plans, so that a small phone still has room for them. */
 export function PaywallFrame({ action, notice, footer, children }: Props): ReactNode {
-  const navigation = useStack();
   const colors = useColors();
   const focused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top;
-  const close = (): void => void (navigation.isFocused() && navigation.goBack());
+  const close = useLeaveScreen();
   // Subscribe appears where Share was tapped, and Back reappears under Close.
   useLayoutEffect(() => {
     ignoreSecondTap();

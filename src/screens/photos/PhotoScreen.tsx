@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { DarkScreen } from '../../components/frame/DarkScreen';
+import { DoneButton } from '../../components/frame/DoneButton';
 import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { FittedBox } from '../../components/photos/FittedBox';
 import { PhotoImage } from '../../components/photos/PhotoImage';
@@ -76,7 +77,7 @@ export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactN
               onPress={() => navigation.navigate('MovePhoto', route.params)}
             />
           )}
-          <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />
+          <DoneButton grow={1} />
         </BottomBar>
       }
     >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
+import { DoneButton } from '../../components/frame/DoneButton';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { FetchAgainButton } from '../../components/lookups/FetchAgainButton';
@@ -55,7 +56,7 @@ export function RecallsScreen(): ReactNode {
       footer={
         <BottomBar>
           <FetchAgainButton grow={1} state={recalls.state} />
-          <Button grow={3} label={t('common.done')} onPress={navigation.goBack} />
+          <DoneButton grow={3} />
         </BottomBar>
       }
     >

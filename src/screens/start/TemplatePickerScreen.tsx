@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { VEHICLE_ICONS } from '../../components/templates/icons';
@@ -23,6 +24,7 @@ import { OwnTemplates } from './OwnTemplates';
 
 export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker'>): ReactNode {
   const colors = useColors();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE.gutter;
   const hasPlan = useHasPlan();
   const gate = usePlanGate();
   const starting = useStartInspection();
@@ -37,7 +39,7 @@ export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker
   };
   return (
     <Screen title={t('inspections.newInspection')} subtitle={t('inspections.chooseTemplate')}>
-      <ScrollBody>
+      <ScrollBody style={{ paddingBottom }}>
         {!hasPlan && <Notice icon="information-outline" title={t('inspections.needsPlan')} />}
         <Heading title={t('inspections.startingTemplates')} />
         <View style={styles.grid}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
-import { Text } from '../../components/ui/Text';
+import { FieldProblem } from '../../components/ui/FieldProblem';
 import { TextField } from '../../components/ui/TextField';
 import type { Problem } from '../../domain/templates/typedFields';
 import { t } from '../../i18n';
@@ -12,12 +12,7 @@ export function problemText(problem: Problem | undefined): string | undefined {
 
 /** Under a row of fields that are each too narrow for a sentence. */
 export function ProblemLine({ problem }: { problem: Problem | undefined }): ReactNode {
-  if (!problem) return null;
-  return (
-    <Text role="alert" variant="metaStrong" color="fail">
-      {problemText(problem)}
-    </Text>
-  );
+  return <FieldProblem text={problemText(problem)} />;
 }
 
 interface Props<Value>

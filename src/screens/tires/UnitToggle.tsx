@@ -12,6 +12,7 @@ export function UnitToggle({ unit }: { unit: TreadUnit }): ReactNode {
   const edit = useEdit();
   return (
     <HeaderTabs
+      snug
       tabs={treadUnitSchema.options.map((value) => ({ value, label: t(`tires.unit.${value}`) }))}
       chosen={unit}
       onChoose={(treadUnit) => pad.saveAndStay(() => edit(patchEntry('details', { treadUnit })))}

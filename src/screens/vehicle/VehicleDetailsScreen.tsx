@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { FigureBox } from '../../components/figures/FigureBox';
 import { type FigureField, numberField } from '../../components/figures/figureField';
 import { BottomBar } from '../../components/frame/BottomBar';
+import { DoneButton } from '../../components/frame/DoneButton';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { LockableField } from '../../components/inspections/LockableField';
-import { Button } from '../../components/ui/Button';
 import { Card, RowCard } from '../../components/ui/Card';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Heading } from '../../components/ui/Heading';
@@ -55,7 +55,7 @@ export function VehicleDetailsScreen({
       figures={[odometer]}
       footer={
         <BottomBar>
-          <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />
+          <DoneButton grow={1} />
         </BottomBar>
       }
     >

@@ -3,7 +3,7 @@ import { Text } from './Text';
 import { useAnnounce } from './useAnnounce';
 
 /** Why a field's input was refused. With no text it draws nothing. */
-export function Problem({ text }: { text: string | null | undefined }): ReactNode {
+export function FieldProblem({ text }: { text: string | null | undefined }): ReactNode {
   useAnnounce(text);
   return (
     !!text && (
