@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { InteractionManager, TextInput } from 'react-native';
 import { phoneHashes } from '../../src/device/hashes';
 import { phonePhotoLibrary } from '../../src/device/photoLibrary';
 import type { Services } from '../../src/services';
@@ -21,6 +21,8 @@ const SETTINGS_NOTE =
 export function browserServices(): Services {
   // react-native-web lacks this, and a text field in a bottom sheet throws on blur without it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // Otherwise lists draw further rows only when the browser is idle, which it may not say for long.
+  InteractionManager.setDeadline(8);
   installBarcodeReader();
   return {
     databases: browserDatabases,

@@ -15,7 +15,7 @@ async function locate(path: string, create = false): Promise<[FileSystemDirector
   return [await folderAt(names.slice(0, -1), create), names.at(-1) ?? ''];
 }
 
-export async function blobAt(path: string): Promise<File> {
+async function blobAt(path: string): Promise<File> {
   const [folder, name] = await locate(path);
   return (await folder.getFileHandle(name)).getFile();
 }

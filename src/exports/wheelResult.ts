@@ -1,7 +1,7 @@
 import type { ReportBrake } from '../domain/brakes/reportBrakes';
+import { isPartlyMeasured } from '../domain/report/partlyChecked';
 import type { ReportTire } from '../domain/tires/reportTires';
 import { t } from '../i18n';
-import { isPartlyMeasured } from './partlyChecked';
 
 /** Figures within their limits are "No flags", as on screen, which claims less than a pass. */
 export function unflaggedResult(wheel: ReportTire | ReportBrake): string {

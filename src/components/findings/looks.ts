@@ -5,37 +5,35 @@ import type { Recommendation } from '../../domain/signing/signoff';
 import { formatDollars, formatPoints } from '../../domain/text/numbers';
 import { dotted } from '../../domain/text/phrases';
 import { t } from '../../i18n';
-import type { Tone } from '../../theme/tones';
+import { STATUS_TONES, type StatusTone } from '../../theme/statusTones';
 import type { BadgeProps } from '../ui/Badge';
 import type { IconName } from '../ui/Icon';
 
 /** A status is always an icon and a word as well as a colour. */
-interface Look {
-  tone: Tone;
+interface Look extends StatusTone {
   icon: IconName;
-  solid?: boolean;
 }
 
 export const OUTCOME_LOOKS: Record<Outcome, Look> = {
-  pass: { tone: 'pass', icon: 'check-bold' },
-  advisory: { tone: 'advisory', icon: 'alert' },
-  fail: { tone: 'fail', icon: 'close-thick' },
-  na: { tone: 'neutral', icon: 'minus' },
-  recorded: { tone: 'primary', icon: 'pencil' },
-  notInspected: { tone: 'neutral', icon: 'eye-off-outline' },
+  pass: { ...STATUS_TONES.pass, icon: 'check-bold' },
+  advisory: { ...STATUS_TONES.advisory, icon: 'alert' },
+  fail: { ...STATUS_TONES.fail, icon: 'close-thick' },
+  na: { ...STATUS_TONES.na, icon: 'minus' },
+  recorded: { ...STATUS_TONES.recorded, icon: 'pencil' },
+  notInspected: { ...STATUS_TONES.notInspected, icon: 'eye-off-outline' },
 };
 
 export const SEVERITY_LOOKS: Record<Severity, Look> = {
-  minor: { tone: 'advisory', icon: 'alert-circle' },
-  moderate: { tone: 'fail', icon: 'close-circle' },
-  major: { tone: 'fail', icon: 'close-circle', solid: true },
-  safety: { tone: 'safety', icon: 'alert-octagon', solid: true },
+  minor: { ...STATUS_TONES.minor, icon: 'alert-circle' },
+  moderate: { ...STATUS_TONES.moderate, icon: 'close-circle' },
+  major: { ...STATUS_TONES.major, icon: 'close-circle' },
+  safety: { ...STATUS_TONES.safety, icon: 'alert-octagon' },
 };
 
-export const RECOMMENDATION_LOOKS: Record<Recommendation, Look> = {
-  proceed: { tone: 'pass', icon: 'thumb-up' },
-  negotiate: { tone: 'advisory', icon: 'handshake' },
-  walk_away: { tone: 'fail', icon: 'walk' },
+const RECOMMENDATION_LOOKS: Record<Recommendation, Look> = {
+  proceed: { ...STATUS_TONES.proceed, icon: 'thumb-up' },
+  negotiate: { ...STATUS_TONES.negotiate, icon: 'handshake' },
+  walk_away: { ...STATUS_TONES.walk_away, icon: 'walk' },
 };
 
 export function outcomeBadge(outcome: Outcome): BadgeProps {

@@ -62,6 +62,12 @@ describe('a fluid', () => {
     expect(after(oil, recordFluid(oil, { level, condition })).outcome).toBe(outcome);
   });
 
+  it('marks a Pass on half a check as the inspector’s call', () => {
+    expect(
+      after(oil, recordFluid(oil, { level: 'ok' }), chooseResult(oil, 'pass')).inspectorsCall,
+    ).toBe(true);
+  });
+
   it('says which half was not checked, and does not pass on the other', () => {
     expect(after(oil, recordFluid(oil, { level: 'ok' }))).toMatchObject({
       outcome: 'recorded',

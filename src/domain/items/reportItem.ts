@@ -85,6 +85,7 @@ export function reportItem(
   const fault = faultOf(item, answer, outcome, detail);
   const { note, photos, finding } = ledger.file(key, item.label, line, answer, fault);
   const isMeasure = item.kind === 'measure';
+  const gradesItself = grade !== null && (grade !== 'recorded' || item.kind === 'fluid');
   // Spelled out because a spread here doubles the Report's time on an engine with no JIT.
   return {
     subject: key,
@@ -96,7 +97,7 @@ export function reportItem(
     definition: item,
     answer,
     outcome,
-    inspectorsCall: grade !== null && grade !== 'recorded' && grade !== outcome,
+    inspectorsCall: gradesItself && grade !== outcome,
     measured,
     limit: isMeasure ? limitText(item) : '',
     failLimit: isMeasure ? failLimitText(item) : '',

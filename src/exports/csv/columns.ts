@@ -1,6 +1,6 @@
 import type { Evidence } from '../../domain/findings/finding';
+import { hasOwnSeverity } from '../../domain/findings/ownSeverity';
 import { t } from '../../i18n';
-import { hasOwnSeverity } from '../ownSeverity';
 import type { CsvRow } from './csvFile';
 
 export const COLUMNS = [

@@ -20,7 +20,7 @@ function Cover(): ReactNode {
   const icon = useReport(({ vehicleClass }) => VEHICLE_ICONS[vehicleClass]);
   const frame = [styles.cover, { backgroundColor: useColors().primaryTint }];
   return photo ? (
-    <View role="img" aria-label={t('files.cover')} style={[frame, styles.photo]}>
+    <View accessible role="img" aria-label={t('files.cover')} style={[frame, styles.photo]}>
       <PhotoImage photo={photo} size={800} />
     </View>
   ) : (

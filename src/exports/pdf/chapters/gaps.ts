@@ -1,8 +1,8 @@
 import { gapsBySection, type SectionGaps } from '../../../domain/report/gaps';
+import { partlyChecked } from '../../../domain/report/partlyChecked';
 import type { Report } from '../../../domain/report/report';
 import { dotted } from '../../../domain/text/phrases';
 import { t } from '../../../i18n';
-import { partlyChecked } from '../../partlyChecked';
 import { type Html, html } from '../html';
 import { notice } from '../parts/badges';
 import { type Blocks, chapter, textUnder, under, whole } from '../parts/blocks';

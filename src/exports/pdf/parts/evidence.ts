@@ -1,9 +1,9 @@
 import type { Evidence, Finding } from '../../../domain/findings/finding';
 import type { Flag } from '../../../domain/findings/flags';
+import { hasOwnSeverity } from '../../../domain/findings/ownSeverity';
 import type { ReportPhoto } from '../../../domain/photos/photo';
 import { formatDollars, formatNumber } from '../../../domain/text/numbers';
 import { t } from '../../../i18n';
-import { hasOwnSeverity } from '../../ownSeverity';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import { numberDisc, resultBadge } from './badges';

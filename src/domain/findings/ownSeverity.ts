@@ -1,6 +1,6 @@
-import type { Evidence } from '../domain/findings/finding';
-import type { Flag } from '../domain/findings/flags';
-import { worstOf } from '../domain/findings/severity';
+import type { Evidence } from './finding';
+import type { Flag } from './flags';
+import { worstOf } from './severity';
 
 /** The inspector gave a tire, brake or panel a severity other than that of its worst flag. */
 export function hasOwnSeverity({ finding, flags }: Evidence & { flags?: Flag[] }): boolean {

@@ -1,8 +1,8 @@
-import type { ReportBrake } from '../domain/brakes/reportBrakes';
-import type { Evidence } from '../domain/findings/finding';
-import type { ReportItem } from '../domain/items/reportItem';
-import type { Report } from '../domain/report/report';
-import type { ReportTire } from '../domain/tires/reportTires';
+import type { ReportBrake } from '../brakes/reportBrakes';
+import type { Evidence } from '../findings/finding';
+import type { ReportItem } from '../items/reportItem';
+import type { Report } from './report';
+import type { ReportTire } from '../tires/reportTires';
 
 function someButNotAll(taken: boolean[]): boolean {
   return taken.includes(true) && taken.includes(false);
