@@ -3,6 +3,7 @@ import type { Evidence, Fault, Finding } from '../findings/finding';
 import type { Remarks } from '../findings/remarks';
 import { DEFAULT_PENALTIES, SEVERITIES, severitySchema } from '../findings/severity';
 import type { Subject } from '../inspection/subject';
+import { type Album, albumOf } from '../photos/album';
 import type { Photo, ReportPhoto } from '../photos/photo';
 import { type SectionRole, sectionRoleSchema } from '../templates/template';
 import { roundTo } from '../text/numbers';
@@ -33,15 +34,10 @@ export class Ledger {
   readonly lines: ScoreLine[] = [];
   readonly findings: Finding[] = [];
   readonly photos: ReportPhoto[] = [];
-  private readonly photosBySubject = new Map<Subject, Photo[]>();
+  private readonly album: Album;
 
   constructor(photos: Photo[]) {
-    for (const photo of photos) {
-      if (photo.deleted) continue;
-      const others = this.photosBySubject.get(photo.subject);
-      if (others) others.push(photo);
-      else this.photosBySubject.set(photo.subject, [photo]);
-    }
+    this.album = albumOf(photos);
   }
 
   addLine({
@@ -69,9 +65,14 @@ export class Ledger {
     if (inspected) line.inspected += 1;
   }
 
+  filePhotos(subject: Subject, title: string, sectionTitle: string): ReportPhoto[] {
+    const photos = this.album.numbered(subject, this.photos.length + 1, title, sectionTitle);
+    if (photos.length > 0) this.photos.push(...photos);
+    return photos;
+  }
+
   fileUnscored(subject: Subject, title: string, sectionTitle: string): Evidence {
-    const taken = this.photosBySubject.get(subject);
-    const photos = taken ? taken.map((photo) => this.number(photo, title, sectionTitle)) : [];
+    const photos = this.filePhotos(subject, title, sectionTitle);
     return { subject, title, sectionTitle, note: '', photos, finding: null };
   }
 
@@ -86,25 +87,6 @@ export class Ledger {
     evidence.note = remarks.note.trim();
     if (fault) evidence.finding = this.charge(evidence, line, fault, remarks.estimate);
     return evidence;
-  }
-
-  private number(photo: Photo, subjectTitle: string, sectionTitle: string): ReportPhoto {
-    const numbered = {
-      number: this.photos.length + 1,
-      id: photo.id,
-      subject: photo.subject,
-      subjectTitle,
-      sectionTitle,
-      takenAt: photo.takenAt,
-      sha256: photo.sha256,
-      bytes: photo.bytes,
-      width: photo.width,
-      height: photo.height,
-      imported: photo.imported,
-      marks: photo.marks,
-    };
-    this.photos.push(numbered);
-    return numbered;
   }
 
   private charge(

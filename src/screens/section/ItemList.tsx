@@ -78,7 +78,7 @@ export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
           keyExtractor={keyOf}
           renderItem={renderItem}
           initialNumToRender={6}
-          windowSize={9}
+          windowSize={5}
           removeClippedSubviews={false}
           contentContainerStyle={layout.page}
           onViewableItemsChanged={noteInSight}
