@@ -6,6 +6,7 @@ import { browserClock } from './clock';
 import { browserDatabases } from './database';
 import { browserFiles } from './files';
 import { browserImages } from './images';
+import { reportMovedViews } from './layoutEvents';
 import { browserPrinter } from './printer';
 import { browserSharing } from './sharing';
 import { browserVehicleLookup } from './vehicleLookup';
@@ -23,6 +24,7 @@ export function browserServices(): Services {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   // Otherwise lists draw further rows only when the browser is idle, which it may not say for long.
   InteractionManager.setDeadline(8);
+  reportMovedViews();
   installBarcodeReader();
   return {
     databases: browserDatabases,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Evidence } from '../../domain/findings/finding';
 import type { Flag } from '../../domain/findings/flags';
+import { hasOwnSeverity } from '../../domain/findings/ownSeverity';
 import { worstOf } from '../../domain/findings/severity';
 import { chooseFlagSeverity } from '../../domain/inspection/severityChoices';
 import { useEdit } from '../../hooks/useEdit';
@@ -65,7 +66,7 @@ export function FlaggedSheet({ flagged, quickNotes, onClose }: Props): ReactNode
           onChoose={(severity) => edit(chooseFlagSeverity(flagged, severity))}
         />
       )}
-      {worst && worst.severity !== flagged.finding?.severity && (
+      {worst && hasOwnSeverity(flagged) && (
         <Text variant="meta" color="muted">
           {t('figures.ownSeverity', {
             severity: t(`findings.severity.${worst.severity}`).toLowerCase(),

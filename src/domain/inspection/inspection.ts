@@ -3,6 +3,7 @@ import { buildReport } from '../report/buildReport';
 import type { Report } from '../report/report';
 import type { Settings } from '../settings/settings';
 import type { SignedRecord } from '../signing/record';
+import type { Template } from '../templates/template';
 import type { Draft } from './draft';
 
 export interface SignedInspection {
@@ -17,14 +18,15 @@ export interface SignedInspection {
 
 export type Inspection = Draft | SignedInspection;
 
-const reports = new WeakMap<Draft, { settings: Settings; report: Report }>();
+/** By frozen template, which lasts as long as its draft, so each Report frees the one before. */
+const reports = new WeakMap<Template, { draft: Draft; settings: Settings; report: Report }>();
 
 /** A signed inspection shows its record; a draft follows the settings of today. */
 export function reportOf(inspection: Inspection, settings: Settings): Report {
   if (inspection.status === 'signed') return inspection.record.report;
-  const known = reports.get(inspection);
-  if (known?.settings === settings) return known.report;
+  const known = reports.get(inspection.template);
+  if (known?.draft === inspection && known.settings === settings) return known.report;
   const report = buildReport(inspection, settings);
-  reports.set(inspection, { settings, report });
+  reports.set(inspection.template, { draft: inspection, settings, report });
   return report;
 }

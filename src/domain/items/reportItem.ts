@@ -3,6 +3,7 @@ import { failLimitText, limitText, overshootText, readingsText } from '../figure
 import { type Grade, worstReading } from '../figures/grade';
 import { evidenceSchema, type Fault } from '../findings/finding';
 import { type Entries, entryOrBlank } from '../inspection/entries';
+import type { ItemSubject } from '../inspection/subject';
 import type { Ledger, ScoreLine } from '../report/ledger';
 import { type TemplateItem, templateItemSchema } from '../templates/template';
 import { formatNumber, withUnit } from '../text/numbers';
@@ -69,14 +70,29 @@ function faultOf(
   return { severity, advisory, detail, penalties: item.penalty };
 }
 
+/** What the Report says of an item whatever its answer. */
+export interface PreparedItem extends Pick<ReportItem, 'limit' | 'failLimit'> {
+  item: TemplateItem;
+  key: ItemSubject;
+}
+
+export function prepareItem(item: TemplateItem): PreparedItem {
+  const isMeasure = item.kind === 'measure';
+  return {
+    item,
+    key: `item:${item.id}`,
+    limit: isMeasure ? limitText(item) : '',
+    failLimit: isMeasure ? failLimitText(item) : '',
+  };
+}
+
 export function reportItem(
-  item: TemplateItem,
+  { item, key, limit, failLimit }: PreparedItem,
   entries: Entries,
   ledger: Ledger,
   line: ScoreLine,
   oneOff: boolean,
 ): ReportItem {
-  const key = `item:${item.id}` as const;
   const answer = entryOrBlank(entries, key);
   const { grade, measured, detail } = observe(item, answer);
   const outcome = answer.result ?? grade ?? 'notInspected';
@@ -84,7 +100,6 @@ export function reportItem(
 
   const fault = faultOf(item, answer, outcome, detail);
   const { note, photos, finding } = ledger.file(key, item.label, line, answer, fault);
-  const isMeasure = item.kind === 'measure';
   const gradesItself = grade !== null && (grade !== 'recorded' || item.kind === 'fluid');
   // Spelled out because a spread here doubles the Report's time on an engine with no JIT.
   return {
@@ -99,8 +114,8 @@ export function reportItem(
     outcome,
     inspectorsCall: gradesItself && grade !== outcome,
     measured,
-    limit: isMeasure ? limitText(item) : '',
-    failLimit: isMeasure ? failLimitText(item) : '',
+    limit,
+    failLimit,
     oneOff,
   };
 }

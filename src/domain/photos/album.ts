@@ -1,10 +1,16 @@
 import type { Subject } from '../inspection/subject';
+import { remembered } from '../remembered';
 import type { Photo, ReportPhoto } from './photo';
 
 /** A draft's photos by subject. */
 export interface Album {
   /** The same array as last time, unless the numbers or titles have changed. */
-  numbered(subject: Subject, first: number, subjectTitle: string, sectionTitle: string): ReportPhoto[];
+  numbered(
+    subject: Subject,
+    first: number,
+    subjectTitle: string,
+    sectionTitle: string,
+  ): ReportPhoto[];
 }
 
 const NO_PHOTOS: ReportPhoto[] = [];
@@ -22,7 +28,11 @@ function createAlbum(photos: Photo[]): Album {
       const shelf = shelves.get(subject);
       if (!shelf) return NO_PHOTOS;
       const last = shelf.numbered[0];
-      if (last?.number !== first || last.subjectTitle !== subjectTitle || last.sectionTitle !== sectionTitle) {
+      if (
+        last?.number !== first ||
+        last.subjectTitle !== subjectTitle ||
+        last.sectionTitle !== sectionTitle
+      ) {
         shelf.numbered = shelf.taken.map((photo, index) => ({
           number: first + index,
           id: photo.id,
@@ -43,11 +53,5 @@ function createAlbum(photos: Photo[]): Album {
   };
 }
 
-const albums = new WeakMap<Photo[], Album>();
-
 /** Most edits leave the photos alone, so they are sorted into subjects only when they change. */
-export function albumOf(photos: Photo[]): Album {
-  const album = albums.get(photos) ?? createAlbum(photos);
-  albums.set(photos, album);
-  return album;
-}
+export const albumOf = remembered(createAlbum);

@@ -2,17 +2,21 @@ import { reportBrakes } from '../brakes/reportBrakes';
 import { reportScan } from '../codes/reportScan';
 import type { Draft } from '../inspection/draft';
 import { entriesOfKind, entryOrBlank } from '../inspection/entries';
-import { reportItem } from '../items/reportItem';
+import { prepareItem, reportItem } from '../items/reportItem';
 import { reportRecalls } from '../lookups/reportRecalls';
 import { reportPaint } from '../paint/reportPaint';
 import { reportPins } from '../pins/reportPins';
+import { remembered } from '../remembered';
 import type { Settings } from '../settings/settings';
+import type { TemplateSection } from '../templates/template';
 import { roundTo } from '../text/numbers';
 import { reportTires } from '../tires/reportTires';
 import { describeVehicle } from '../vehicle/describeVehicle';
 import { vehicleViews } from '../vehicle/views';
 import { Ledger } from './ledger';
 import type { Report, ReportSection } from './report';
+
+const preparedItems = remembered((section: TemplateSection) => section.items.map(prepareItem));
 
 /** Each section is read out last, once its line has the tires, brakes, paint and pins too. */
 function fileSections({ template, entries }: Draft, ledger: Ledger): (() => ReportSection)[] {
@@ -21,9 +25,12 @@ function fileSections({ template, entries }: Draft, ledger: Ledger): (() => Repo
     .sort((a, b) => a.item.order - b.item.order);
   return template.sections.map((section) => {
     const line = ledger.addLine(section);
-    const items = section.items.map((item) => reportItem(item, entries, ledger, line, false));
+    const items = preparedItems(section).map((item) =>
+      reportItem(item, entries, ledger, line, false),
+    );
     for (const { sectionId, item } of oneOffs) {
-      if (sectionId === section.id) items.push(reportItem(item, entries, ledger, line, true));
+      if (sectionId === section.id)
+        items.push(reportItem(prepareItem(item), entries, ledger, line, true));
     }
     return () => ({ ...line, icon: section.icon, items });
   });

@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { TabScreen } from '../../components/frame/TabScreen';
 import { CarDrawing } from '../../components/inspections/CarDrawing';
 import { Button } from '../../components/ui/Button';
+import { cardList } from '../../components/ui/cardList';
 import { Busy, EmptyState } from '../../components/ui/EmptyState';
 import { FAB_CLEARANCE, Fab } from '../../components/ui/Fab';
 import { Heading } from '../../components/ui/Heading';
@@ -15,8 +16,10 @@ import { t } from '../../i18n';
 import { describeError } from '../../i18n/describeError';
 import { useServices } from '../../providers/services';
 import type { Listed } from '../../storage/inspections/listing';
-import { layout } from '../../theme/layout';
+import { layout, SPACE } from '../../theme/layout';
 import { InspectionRow } from './InspectionRow';
+
+const SPACING = cardList(SPACE.gap, { paddingBottom: FAB_CLEARANCE });
 
 function dayName({ createdAt }: Listed, now: Date): string {
   const day = wallClock(createdAt);
@@ -40,7 +43,7 @@ function ListByDay({
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[layout.page, styles.list]}
+      {...SPACING}
       onEndReached={onEndReached}
       renderItem={({ item, index }) => {
         const day = dayName(item, now);
@@ -124,5 +127,3 @@ export function InspectionsScreen(): ReactNode {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingBottom: FAB_CLEARANCE } });

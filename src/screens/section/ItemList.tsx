@@ -8,17 +8,20 @@ import {
 } from 'react';
 import { FlatList, type ListRenderItem, type ViewToken } from 'react-native';
 import { RevealArea } from '../../components/frame/reveal';
+import { cardList } from '../../components/ui/cardList';
 import { Text } from '../../components/ui/Text';
 import type { Subject } from '../../domain/inspection/subject';
 import type { ReportItem } from '../../domain/items/reportItem';
 import type { ReportSection } from '../../domain/report/report';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
-import { layout, SPACE } from '../../theme/layout';
+import { SPACE } from '../../theme/layout';
 import { ItemRow } from './ItemRow';
 import { SectionEnd } from './SectionEnd';
 import { SectionTools } from './SectionTools';
 import { SignedItemRow } from './SignedItemRow';
+
+const SPACING = cardList();
 
 export interface ItemListHandle {
   /** Scrolls to the row unless some of it is in sight already. */
@@ -78,9 +81,11 @@ export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
           keyExtractor={keyOf}
           renderItem={renderItem}
           initialNumToRender={6}
-          windowSize={5}
+          windowSize={4}
+          // Small batches, so that a tap never waits long behind rows being drawn out of sight.
+          maxToRenderPerBatch={3}
           removeClippedSubviews={false}
-          contentContainerStyle={layout.page}
+          {...SPACING}
           onViewableItemsChanged={noteInSight}
           onScrollToIndexFailed={({ index, averageItemLength }) => {
             // The row is not drawn yet: get near it, so that it will be.

@@ -1,5 +1,6 @@
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { usePad } from '../../components/figures/padController';
 import { EvidenceStrip } from '../../components/findings/EvidenceStrip';
 import { outcomeBadge } from '../../components/findings/looks';
@@ -38,6 +39,16 @@ function underLabel({ definition, outcome, limit, measured }: ReportItem): strin
   if (outcome === 'recorded') return t('findings.outcome.recorded');
   if (definition.kind === 'measure') return limit || t('section.noLimit');
   return definition.kind === 'check' && measured ? measured : definition.hint;
+}
+
+/** A new finding renumbers all those after it, and a row does not show that number. */
+function looksSame(before: Props, after: Props): boolean {
+  if (before.onOpen !== after.onOpen) return false;
+  return (
+    before.item === after.item ||
+    (shallow({ ...before.item, finding: null }, { ...after.item, finding: null }) &&
+      shallow({ ...before.item.finding, number: 0 }, { ...after.item.finding, number: 0 }))
+  );
 }
 
 export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode {
@@ -82,7 +93,7 @@ export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode
       {item.finding && offersNotes && <QuickNotes evidence={item} phrases={quickNotes} />}
     </Card>
   );
-});
+}, looksSame);
 
 const styles = StyleSheet.create({
   // A wide figure drops under the label rather than break its words.

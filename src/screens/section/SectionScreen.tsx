@@ -2,6 +2,7 @@ import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import { ignoreSecondTap } from '../../components/frame/TapShield';
 import type { Subject } from '../../domain/inspection/subject';
+import type { Report } from '../../domain/report/report';
 import { formatDate } from '../../domain/text/dates';
 import { dotted } from '../../domain/text/phrases';
 import { useReport, useSignedAt } from '../../hooks/useInspection';
@@ -21,10 +22,16 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
   const saveFailure = useSaveFailure();
   const toast = useToast();
   const list = useRef<ItemListHandle>(null);
-  const { section, nextId } = useReport(({ sections }) => {
-    const index = sections.findIndex(({ id }) => id === sectionId);
-    return { section: sections[index], nextId: sections[index + 1]?.id };
-  });
+  const { section, nextId } = useReport(
+    // A new function each time would compare the whole section twice for every tap.
+    useCallback(
+      ({ sections }: Report) => {
+        const index = sections.findIndex(({ id }) => id === sectionId);
+        return { section: sections[index], nextId: sections[index + 1]?.id };
+      },
+      [sectionId],
+    ),
+  );
   // Each arrival at an item starts the list there afresh, even when it is the same item again.
   const [arrival, setArrival] = useState({ params: route.params, count: 0 });
   if (focus && arrival.params !== route.params) {

@@ -4,6 +4,7 @@ import { figureText, limitText } from '../../domain/figures/describe';
 import { gradeFigure, isInside } from '../../domain/figures/grade';
 import { recordFigure } from '../../domain/items/answers';
 import type { ReportItem } from '../../domain/items/reportItem';
+import { remembered } from '../../domain/remembered';
 import type { TemplateItem } from '../../domain/templates/template';
 import { t } from '../../i18n';
 
@@ -35,7 +36,7 @@ function judgeFigure(item: TemplateItem, index: number, value: number | null): V
   return { edit, question, badge: { ...OUTCOME_LOOKS[grade], label: t(`figures.grade.${grade}`) } };
 }
 
-export function itemFigureFields(item: ReportItem): FigureField[] {
+export const itemFigureFields = remembered((item: ReportItem): FigureField[] => {
   const { definition, answer } = item;
   return readingNames(definition).map((reading, index) =>
     numberField({
@@ -48,4 +49,4 @@ export function itemFigureFields(item: ReportItem): FigureField[] {
       judge: (value) => judgeFigure(definition, index, value),
     }),
   );
-}
+});

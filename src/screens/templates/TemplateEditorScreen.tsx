@@ -5,6 +5,7 @@ import { SECTION_ICONS } from '../../components/templates/icons';
 import { templateSize } from '../../components/templates/templateSize';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { cardList } from '../../components/ui/cardList';
 import { Heading } from '../../components/ui/Heading';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
@@ -20,6 +21,8 @@ import { CheckedField } from './CheckedField';
 import { EditorBar } from './EditorBar';
 import { MovableRow } from './MovableRow';
 import { useTemplateEditor } from './useTemplateEditor';
+
+const SPACING = cardList();
 
 export function TemplateEditorScreen({
   navigation,
@@ -75,7 +78,7 @@ export function TemplateEditorScreen({
         initialNumToRender={14}
         keyboardShouldPersistTaps="handled"
         removeClippedSubviews={false}
-        contentContainerStyle={layout.page}
+        {...SPACING}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <Notice

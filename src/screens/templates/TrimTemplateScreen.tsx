@@ -1,10 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { Button } from '../../components/ui/Button';
+import { cardList } from '../../components/ui/cardList';
 import { Dialog } from '../../components/ui/Dialog';
 import { trimTemplate } from '../../domain/templates/removals';
 import { countItems, type TemplateSection } from '../../domain/templates/template';
@@ -13,6 +14,8 @@ import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { type Tickable, TickRow } from './TickRow';
 import { useTemplateEditor } from './useTemplateEditor';
+
+const SPACING = cardList(SPACE.tight, { paddingTop: SPACE.tight });
 
 function rowsOf({ id, title, items }: TemplateSection): Tickable[] {
   if (items.length === 0) return [];
@@ -86,7 +89,7 @@ export function TrimTemplateScreen({ navigation, route }: ScreenProps<'TrimTempl
         data={rows}
         initialNumToRender={16}
         windowSize={7}
-        contentContainerStyle={[layout.page, styles.list]}
+        {...SPACING}
         renderItem={({ item: row }) => (
           <TickRow
             row={row}
@@ -106,5 +109,3 @@ export function TrimTemplateScreen({ navigation, route }: ScreenProps<'TrimTempl
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: SPACE.tight, paddingTop: SPACE.tight } });
