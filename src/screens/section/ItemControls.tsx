@@ -121,7 +121,7 @@ export function ItemFigure({ item, index = 0, style }: Props & { index?: number 
   const { definition, answer } = item;
   const value = answer.figures[index] ?? null;
   const isMeasure = definition.kind === 'measure';
-  const grade = isMeasure && value !== null ? gradeFigure(definition, value) : 'recorded';
+  const grade = isMeasure && value !== null ? gradeFigure(definition, value) : undefined;
   return (
     <FigureBox
       fieldId={figureId(item, index)}
@@ -130,7 +130,7 @@ export function ItemFigure({ item, index = 0, style }: Props & { index?: number 
         value === null ? '' : formatNumber(value, isMeasure ? definition.decimals : undefined)
       }
       unit={isMeasure ? definition.unit : ''}
-      tone={grade === 'recorded' ? undefined : OUTCOME_LOOKS[grade].tone}
+      tone={grade && OUTCOME_LOOKS[grade].tone}
       style={style}
     />
   );
