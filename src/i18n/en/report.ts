@@ -108,7 +108,8 @@ export const report = {
     otherItems: 'Other items',
     oneOff: 'Added for this vehicle',
     reason: 'Reason: {{reason}}',
-    untouched: 'None of this section’s items was inspected. They are listed under Not inspected.',
+    untouched:
+      'None of this section’s checklist items was inspected. They are listed under Not inspected.',
     alsoCounts: {
       tires: 'Totals include Tire measurements',
       brakes: 'Totals include Brake measurements',

@@ -27,8 +27,10 @@ function coverPicture(content: Content): Html {
   const { report, pictures } = content;
   const photo = coverPhoto(report);
   if (!photo) {
-    const drawing = drawingOf(diagramsOf(report.vehicleClass)[0], report.vehicleClass);
-    return html`<div class="picture">${drawingSvg(drawing)}</div>
+    const [diagram] = diagramsOf(report.vehicleClass);
+    const drawing = drawingOf(diagram, report.vehicleClass);
+    const pins = report.pins.filter((pin) => pin.diagram === diagram);
+    return html`<div class="picture">${drawingSvg(drawing, pins)}</div>
       ${small(t('report.cover.noPhoto'))}`;
   }
   // Cropping an upright photo to this wide box would cut off most of the vehicle.

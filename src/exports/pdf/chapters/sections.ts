@@ -65,7 +65,10 @@ function findingsElsewhere({ id }: ReportSection, { findings }: Report): Part {
 
 function tally(section: ReportSection, report: Report): Html {
   const badges = OUTCOMES.map((outcome) => {
-    const { length: count } = section.items.filter((item) => item.outcome === outcome);
+    const count =
+      outcome === 'notInspected'
+        ? section.total - section.inspected
+        : section.items.filter((item) => item.outcome === outcome).length;
     return count > 0 && badge(outcome, t(`report.section.tally.${outcome}`, { count }));
   });
   return html`<div class="flags" style="max-width: 410px; text-align: right">
@@ -96,7 +99,7 @@ export function sectionChapters(content: Content): Blocks {
   return content.report.sections.flatMap((section, index) => {
     const { inspected, total, weight, points } = section;
     const totals = dotted(
-      t('findings.inspectedOf', { inspected, total }),
+      total > 0 && t('findings.inspectedOf', { inspected, total }),
       t('report.section.weight', { weight: formatNumber(weight) }),
       points > 0 && t('report.section.points', { points: formatPoints(points) }),
     );
