@@ -4,6 +4,7 @@ import {
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
+  useMutationState,
   useQueryClient,
 } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
@@ -17,17 +18,22 @@ import { useFailureToast } from './useFailureToast';
 import { useSettings } from './useSettings';
 
 const LIST_KEY = ['inspections'];
+const DELETE_KEY = ['delete-inspection'];
 
 /** Read again each time the list comes back into view. */
 export function useInspectionList(search: string): UseInfiniteQueryResult<Listed[]> {
   const { database, queue } = useStorage();
+  const beingDeleted = useMutationState({
+    filters: { mutationKey: DELETE_KEY, status: 'pending' },
+    select: ({ state }) => state.variables,
+  });
   return useInfiniteQuery({
     queryKey: [...LIST_KEY, search],
     queryFn: ({ pageParam }) =>
       queue.drain().then(() => listInspections(database.query, search, pageParam)),
     initialPageParam: 0,
     getNextPageParam: (last, pages) => (last.length === PAGE_SIZE ? pages.length : null),
-    select: ({ pages }) => pages.flat(),
+    select: ({ pages }) => pages.flat().filter(({ id }) => !beingDeleted.includes(id)),
     placeholderData: keepPreviousData,
     staleTime: 0,
     enabled: useIsFocused(),
@@ -47,6 +53,7 @@ export function useDeleteInspection(): UseMutationResult<void, unknown, string> 
   const storage = useStorage();
   const client = useQueryClient();
   return useMutation({
+    mutationKey: DELETE_KEY,
     mutationFn: (id) => deleteInspection(storage, id),
     onSuccess: () => client.invalidateQueries({ queryKey: LIST_KEY }),
     onError: useFailureToast(t('inspections.deleteFailed')),

@@ -1,7 +1,9 @@
-import { VIN } from '../../../test/drafts';
+import { readyToSign, settings, VIN } from '../../../test/drafts';
 import { startWith, testStorage } from '../../../test/testStorage';
 import { patchEntry } from '../../domain/inspection/edits';
+import { addendumSchema } from '../../domain/lookups/lookupEntries';
 import { listInspections, PAGE_SIZE } from './listing';
+import { signInspection } from './signInspection';
 
 it.each([
   ['541938', 1],
@@ -19,6 +21,16 @@ it.each([
     patchEntry('details', { clientName: 'José O’Brien', overrides: { model: 'CR-V' } }),
   ]);
   expect(await listInspections(storage.database.query, search, 0)).toHaveLength(count);
+});
+
+it('finds a signed inspection by the model in its addendum', async () => {
+  const storage = await testStorage();
+  const id = await startWith(storage, [readyToSign]);
+  await signInspection(storage, id, settings);
+  const addendum = addendumSchema.parse({ decode: { state: 'done', fields: { model: 'Civic' } } });
+  await storage.inspections.update(id, () => [{ kind: 'addendum', addendum }]);
+  await storage.queue.flush();
+  expect(await listInspections(storage.database.query, 'honda civic', 0)).toHaveLength(1);
 });
 
 it('pages from the newest to the oldest', async () => {

@@ -15,6 +15,8 @@ export interface Listed {
 
 export const PAGE_SIZE = 20;
 const MOST_SEARCH_WORDS = 20;
+/** One signed with no signal has its model only in the addendum. */
+const HOLDS_WORD = " AND instr(concat_ws(' ', inspections.search_text, addenda.search_text), ?)";
 
 export async function listInspections(
   query: Query,
@@ -24,8 +26,9 @@ export async function listInspections(
   const words = searchWords(search).slice(0, MOST_SEARCH_WORDS);
   const rows = await query<{ id: string; createdAt: string; summary: string | null }>(
     `SELECT id, created_at AS createdAt, summary FROM inspections
-     WHERE true ${' AND instr(search_text, ?)'.repeat(words.length)}
-     ORDER BY created_ms DESC, rowid DESC LIMIT ${PAGE_SIZE} OFFSET ?`,
+     LEFT JOIN addenda ON inspection_id = id
+     WHERE true ${HOLDS_WORD.repeat(words.length)}
+     ORDER BY created_ms DESC, inspections.rowid DESC LIMIT ${PAGE_SIZE} OFFSET ?`,
     [...words, page * PAGE_SIZE],
   );
   return rows.map(({ summary, ...row }) => ({

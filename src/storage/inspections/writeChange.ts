@@ -2,6 +2,7 @@ import type { Change } from '../../domain/inspection/edits';
 import type { Entry, EntryKey } from '../../domain/inspection/entries';
 import type { Addendum } from '../../domain/lookups/lookupEntries';
 import type { Photo } from '../../domain/photos/photo';
+import { foldForSearch } from '../../domain/text/search';
 import { writeLookupJob } from '../lookupJobs';
 import type { Write } from '../writeQueue';
 
@@ -29,11 +30,13 @@ function writePhoto(inspectionId: string, photo: Photo): Write {
 }
 
 function writeAddendum(inspectionId: string, addendum: Addendum): Write {
+  const { year, make, model } = addendum.decode?.fields ?? {};
+  const searchText = foldForSearch([year, make, model].join(' '));
   return (query) =>
     query(
-      `INSERT INTO addenda (inspection_id, addendum) VALUES (?, ?)
-       ON CONFLICT DO UPDATE SET addendum = excluded.addendum`,
-      [inspectionId, JSON.stringify(addendum)],
+      `INSERT INTO addenda (inspection_id, search_text, addendum) VALUES (?, ?, ?)
+       ON CONFLICT DO UPDATE SET search_text = excluded.search_text, addendum = excluded.addendum`,
+      [inspectionId, searchText, JSON.stringify(addendum)],
     );
 }
 

@@ -26,7 +26,7 @@ const TABLES = [
   )`,
   'CREATE INDEX photos_to_purge ON photos (inspection_id) WHERE deleted = 1',
   `CREATE TABLE signed_records (${OWNER} PRIMARY KEY, fingerprint TEXT NOT NULL, record TEXT NOT NULL)`,
-  `CREATE TABLE addenda (${OWNER} PRIMARY KEY, addendum TEXT NOT NULL)`,
+  `CREATE TABLE addenda (${OWNER} PRIMARY KEY, search_text TEXT NOT NULL, addendum TEXT NOT NULL)`,
   `CREATE TABLE lookup_jobs (
     ${OWNER},
     type TEXT NOT NULL,
