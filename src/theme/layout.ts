@@ -4,6 +4,8 @@ export const SPACE = { tight: 4, gap: 8, gutter: 12, sheet: 16, wide: 24 };
 export const RADIUS = { photo: 8, field: 10, card: 12, fab: 16, sheet: 20, chip: 24 };
 export const TARGET = { least: 48, result: 52, main: 56 };
 
+export const SHORT_SCREEN = 640;
+
 /** The arrangements that every screen uses. */
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

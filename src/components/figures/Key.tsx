@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
-import { layout, RADIUS, TARGET } from '../../theme/layout';
+import { layout, RADIUS, SHORT_SCREEN, TARGET } from '../../theme/layout';
 import { buzz } from '../haptics';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -17,8 +17,6 @@ interface Props {
   disabled?: boolean;
   children: ReactNode;
 }
-
-const SHORT_SCREEN = 640;
 
 export function useKeyHeight(): number {
   return useWindowDimensions().height < SHORT_SCREEN ? TARGET.least : TARGET.main;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSaveFailure } from '../../hooks/useSaveFailure';
 import { t } from '../../i18n';
 import { describeError } from '../../i18n/describeError';
-import { layout } from '../../theme/layout';
+import { layout, SPACE } from '../../theme/layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
@@ -24,4 +24,4 @@ export function UnsavedNotice(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ frame: { paddingBottom: 0 } });
+const styles = StyleSheet.create({ frame: { paddingBottom: SPACE.tight } });

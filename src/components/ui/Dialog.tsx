@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { t } from '../../i18n';
@@ -20,6 +20,8 @@ interface Props {
   children?: ReactNode;
 }
 
+const WIDEST = 440;
+
 /** Open while it is mounted. */
 export function Dialog({
   title,
@@ -30,6 +32,7 @@ export function Dialog({
   children,
 }: Props): ReactNode {
   const colors = useColors();
+  const [width, setWidth] = useState(0);
   const toast = useToast();
   useEffect(() => openDialogs.join(), []);
   useEffect(() => {
@@ -41,12 +44,16 @@ export function Dialog({
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View style={layout.fill}>
+        <View style={layout.fill} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
           <Modal
             visible
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t('common.close')}
-            style={styles.backdrop}
+            // Not a maxWidth, which on iOS Paper gives to the wrong one of its two layers.
+            style={{
+              paddingVertical: SPACE.sheet,
+              paddingHorizontal: Math.max(SPACE.sheet, (width - WIDEST) / 2),
+            }}
             contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
           >
             <View role="dialog" aria-label={title} style={styles.content}>
@@ -70,15 +77,6 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  // The width is capped here: on iOS, Paper would give a cap to the wrong one of its two layers.
-  backdrop: {
-    left: 'auto',
-    right: 'auto',
-    width: '100%',
-    maxWidth: 472,
-    alignSelf: 'center',
-    padding: SPACE.sheet,
-  },
   dialog: { maxHeight: '100%', borderRadius: RADIUS.sheet },
   content: { flexShrink: 1, padding: SPACE.sheet, gap: SPACE.sheet },
   words: { gap: SPACE.gutter },

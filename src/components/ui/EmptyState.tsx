@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
-import { layout, SPACE } from '../../theme/layout';
+import { layout, SHORT_SCREEN, SPACE } from '../../theme/layout';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -18,10 +18,12 @@ interface Props {
 /** Fills a screen that is empty, denied or failed. */
 export function EmptyState({ title, detail, icon, drawing, children }: Props): ReactNode {
   const colors = useColors();
+  // On a short screen the icon would push the action out of sight.
+  const roomy = useWindowDimensions().height >= SHORT_SCREEN || !children;
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       {drawing}
-      {icon && (
+      {icon && roomy && (
         <View style={[layout.centered, styles.disc, { backgroundColor: colors.primaryTint }]}>
           <Icon name={icon} size={48} color="primary" />
         </View>

@@ -54,7 +54,7 @@ export const vin = {
   nonStandardSubtitle: 'As stamped',
   lettersKept: 'I, O and Q are letters again',
   lettersKeptDetail: 'Compare with the plate, and retype any that is really a 1 or a 0.',
-  nonStandardTitle: 'Kept exactly as typed',
+  nonStandardTitle: 'Kept as typed, in capitals',
   nonStandardDetail:
     'It is not checked or decoded, and prints as unverified. Type the year, make and model in Vehicle details.',
 };

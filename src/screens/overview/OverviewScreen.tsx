@@ -77,7 +77,7 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
   return (
     <Screen
       title={vehicle.title}
-      subtitle={dotted(vehicle.vin, odometerText(vehicle))}
+      subtitle={dotted(vehicle.vin, odometerText(vehicle).replace(' ', '\u00a0'))}
       footer={<BottomBar>{actions}</BottomBar>}
       action={
         <OverflowMenu

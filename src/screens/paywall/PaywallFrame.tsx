@@ -13,16 +13,15 @@ import { Text } from '../../components/ui/Text';
 import { useHasPlan } from '../../hooks/usePlan';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
-import { layout, SPACE } from '../../theme/layout';
+import { layout, SHORT_SCREEN, SPACE } from '../../theme/layout';
 import { Mark } from './Mark';
 
 const BENEFITS = ['inspections', 'reports', 'files'] as const;
 
 /** On a screen shorter than this, the full hero pushes the suggested plan out of sight. */
-const TALL_SCREEN = 640;
 
 function Hero(): ReactNode {
-  const tall = useWindowDimensions().height >= TALL_SCREEN;
+  const tall = useWindowDimensions().height >= SHORT_SCREEN;
   return (
     <View style={[layout.column, styles.hero, !tall && styles.shortHero]}>
       <View style={[layout.row, styles.name]}>
