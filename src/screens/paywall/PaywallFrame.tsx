@@ -18,9 +18,8 @@ import { Mark } from './Mark';
 
 const BENEFITS = ['inspections', 'reports', 'files'] as const;
 
-/** On a screen shorter than this, the full hero pushes the suggested plan out of sight. */
-
 function Hero(): ReactNode {
+  // On a short screen, the full hero pushes the suggested plan out of sight.
   const tall = useWindowDimensions().height >= SHORT_SCREEN;
   return (
     <View style={[layout.column, styles.hero, !tall && styles.shortHero]}>

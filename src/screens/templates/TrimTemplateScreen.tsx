@@ -11,7 +11,7 @@ import { trimTemplate } from '../../domain/templates/removals';
 import { countItems, type TemplateSection } from '../../domain/templates/template';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
-import { layout, SPACE } from '../../theme/layout';
+import { SPACE } from '../../theme/layout';
 import { type Tickable, TickRow } from './TickRow';
 import { useTemplateEditor } from './useTemplateEditor';
 

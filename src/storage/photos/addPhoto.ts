@@ -25,7 +25,7 @@ async function refuseIfFull({ inspections }: Storage, inspectionId: string): Pro
 
 /** The file first and then its record, so that no record ever lacks its photo. */
 async function fileAndRecord(
-  { services, inspections, photoFiles }: Storage,
+  { services, inspections, photoFiles, queue }: Storage,
   { inspectionId, subject }: PhotoTarget,
   { uri, width, height }: Picture,
   imported: boolean,
@@ -57,6 +57,8 @@ async function fileAndRecord(
     await files.remove(path);
     throw error;
   }
+  // The camera says "saved" when this returns.
+  await queue.drain();
   // A copy that fails now is made again when something needs it.
   COPY_SIZES.forEach((size) => photoFiles.copy(inspectionId, id, size).catch(() => undefined));
   return id;
