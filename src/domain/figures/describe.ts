@@ -25,9 +25,10 @@ export function failLimitText({ failOutside: { min, max }, unit }: TemplateItem)
 
 /** A single figure, or every labelled reading followed by their spread. */
 export function readingsText(item: TemplateItem, figures: (number | null)[]): string {
+  const single = figures[0] ?? null;
+  if (item.readings.length === 0) return single === null ? '' : figureText(item, single);
   const taken = figures.filter((figure) => figure !== null);
-  if (taken[0] === undefined) return '';
-  if (item.readings.length === 0) return figureText(item, taken[0]);
+  if (taken.length === 0) return '';
 
   const readings = item.readings.map((label, index) => {
     const figure = figures[index] ?? null;

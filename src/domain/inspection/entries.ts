@@ -65,7 +65,9 @@ export function entriesOfKind<Kind extends EntryKind>(
   kind: Kind,
 ): [string, EntryOfKind<Kind>][] {
   const prefix = `${kind}:`;
-  return Object.keys(entries)
-    .filter((key) => key.startsWith(prefix))
-    .map((key) => [idOf(key), entries[key] as EntryOfKind<Kind>]);
+  const found: [string, EntryOfKind<Kind>][] = [];
+  for (const key in entries) {
+    if (key.startsWith(prefix)) found.push([idOf(key), entries[key] as EntryOfKind<Kind>]);
+  }
+  return found;
 }

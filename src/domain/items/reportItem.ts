@@ -39,7 +39,8 @@ function observeMeasure(item: TemplateItem, { figures }: ItemEntry): Observation
   const worst = worstReading(item, figures);
   if (!worst) return NOTHING_OBSERVED;
   const measured = readingsText(item, figures);
-  return { grade: worst.grade, measured, detail: overshootText(item, worst) };
+  const outside = worst.grade === 'advisory' || worst.grade === 'fail';
+  return { grade: worst.grade, measured, detail: outside ? overshootText(item, worst) : '' };
 }
 
 function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation {
@@ -51,20 +52,14 @@ function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation 
 
 function observe(item: TemplateItem, answer: ItemEntry): Observation {
   if (item.kind === 'measure') return observeMeasure(item, answer);
-  const observed = observeInWords(item, answer);
+  const observed = item.kind === 'check' ? NOTHING_OBSERVED : observeInWords(item, answer);
   const optional = answer.figures[0] ?? null;
   if (optional === null) return observed;
   const figure = withUnit(formatNumber(optional), answer.figureUnit.trim());
   return { ...observed, measured: observed.measured ? `${observed.measured}; ${figure}` : figure };
 }
 
-function faultOf(
-  item: TemplateItem,
-  answer: ItemEntry,
-  outcome: Outcome,
-  detail: string,
-): Fault | null {
-  if (outcome !== 'advisory' && outcome !== 'fail') return null;
+function faultOf({ definition: item, answer, outcome }: ReportItem, detail: string): Fault {
   const advisory = outcome === 'advisory';
   const severity = advisory ? 'minor' : (answer.severity ?? item.failSeverity);
   return { severity, advisory, detail, penalties: item.penalty };
@@ -98,17 +93,15 @@ export function reportItem(
   const outcome = answer.result ?? grade ?? 'notInspected';
   if (outcome !== 'na') ledger.cover(line, outcome !== 'notInspected');
 
-  const fault = faultOf(item, answer, outcome, detail);
-  const { note, photos, finding } = ledger.file(key, item.label, line, answer, fault);
   const gradesItself = grade !== null && (grade !== 'recorded' || item.kind === 'fluid');
   // Spelled out because a spread here doubles the Report's time on an engine with no JIT.
-  return {
+  const reported: ReportItem = {
     subject: key,
     title: item.label,
     sectionTitle: line.title,
-    note,
-    photos,
-    finding,
+    note: answer.note.trim(),
+    photos: ledger.filePhotos(key, item.label, line.title),
+    finding: null,
     definition: item,
     answer,
     outcome,
@@ -118,4 +111,8 @@ export function reportItem(
     failLimit,
     oneOff,
   };
+  if (outcome === 'advisory' || outcome === 'fail') {
+    reported.finding = ledger.charge(reported, line, faultOf(reported, detail), answer.estimate);
+  }
+  return reported;
 }

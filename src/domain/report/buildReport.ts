@@ -2,7 +2,7 @@ import { reportBrakes } from '../brakes/reportBrakes';
 import { reportScan } from '../codes/reportScan';
 import type { Draft } from '../inspection/draft';
 import { entriesOfKind, entryOrBlank } from '../inspection/entries';
-import { prepareItem, reportItem } from '../items/reportItem';
+import { prepareItem, type ReportItem, reportItem } from '../items/reportItem';
 import { reportRecalls } from '../lookups/reportRecalls';
 import { reportPaint } from '../paint/reportPaint';
 import { reportPins } from '../pins/reportPins';
@@ -25,9 +25,10 @@ function fileSections({ template, entries }: Draft, ledger: Ledger): (() => Repo
     .sort((a, b) => a.item.order - b.item.order);
   return template.sections.map((section) => {
     const line = ledger.addLine(section);
-    const items = preparedItems(section).map((item) =>
-      reportItem(item, entries, ledger, line, false),
-    );
+    const items: ReportItem[] = [];
+    for (const item of preparedItems(section)) {
+      items.push(reportItem(item, entries, ledger, line, false));
+    }
     for (const { sectionId, item } of oneOffs) {
       if (sectionId === section.id)
         items.push(reportItem(prepareItem(item), entries, ledger, line, true));

@@ -89,7 +89,7 @@ export class Ledger {
     return evidence;
   }
 
-  private charge(
+  charge(
     { subject, title, note, photos }: Evidence,
     line: ScoreLine,
     { severity, detail, problem, advisory = false, penalties = DEFAULT_PENALTIES }: Fault,

@@ -1,4 +1,5 @@
 export function roundTo(value: number, decimals: number): number {
+  if (value > 0 && value % 1 === 0) return value;
   const scale = 10 ** decimals;
   // The nudge makes 1.005 round as it is written, not as the float just below it.
   const rounded = Math.round(Math.abs(value) * scale * (1 + Number.EPSILON)) / scale;
@@ -29,7 +30,7 @@ export function parseNumber(text: string, decimals: number): number | null {
 /** Groups thousands and uses a true minus. Without `decimals`, prints as many as there are. */
 export function formatNumber(value: number, decimals?: number): string {
   const size = Math.abs(value);
-  const digits = decimals === undefined ? String(roundTo(size, 4)) : size.toFixed(decimals);
+  const digits = decimals === undefined ? `${roundTo(size, 4)}` : size.toFixed(decimals);
   const grouped =
     size < 1000
       ? digits
