@@ -70,5 +70,5 @@ test('a signed inspection is deleted, files and all, only after typing DELETE', 
   await app.field('Type DELETE to confirm').fill('DELETE');
   await app.tap('Delete', app.dialog);
   await expect(app.heading('No inspections yet')).toBeVisible();
-  expect(await photoFolders()).toEqual([]);
+  await expect.poll(photoFolders).toEqual([]);
 });
