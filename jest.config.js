@@ -2,8 +2,6 @@ const ROOTS = ['src', 'dev', 'test'].map((folder) => `<rootDir>/${folder}`);
 
 module.exports = {
   testTimeout: 120_000,
-  // The default leaves a core free, which is half of a small machine.
-  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -1,6 +1,5 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
 
 const OFFLINE = {
   EXPO_OFFLINE: '1',
@@ -9,11 +8,9 @@ const OFFLINE = {
   BROWSER: 'none',
 };
 
-const EVERY_CORE = ['--max-workers', String(availableParallelism())];
-
 /** Runs Expo's command line with no network, and ends this process too if it fails. */
 export async function runExpo(args: string[], env: Record<string, string> = {}): Promise<void> {
-  const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args, ...EVERY_CORE], {
+  const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     stdio: 'inherit',
     env: { ...process.env, ...OFFLINE, ...env },
   });
