@@ -34,7 +34,8 @@ export function usePlanChecks(): void {
 /** The one gate. It carries on at once if that is allowed, and otherwise after a purchase. */
 export function usePlanGate(): (need: PlanNeed, carryOn: () => void) => void {
   const navigation = useStack();
-  const { database, plan } = useStorage();
+  const storage = useStorage();
+  const { database, plan } = storage;
   const hasPlan = useHasPlan();
   const showFailure = useFailureToast(t('common.openFailed'));
   const deciding = useRef(false);
@@ -49,7 +50,8 @@ export function usePlanGate(): (need: PlanNeed, carryOn: () => void) => void {
   );
 
   const decide = async (need: PlanNeed, carryOn: () => void): Promise<void> => {
-    const { inspections } = await countHoldings(database.query);
+    // In turn, so that a draft which is still being deleted is not counted.
+    const { inspections } = await storage.inspections.inTurn(() => countHoldings(database.query));
     if (!navigation.isFocused()) return;
     if (isFree(need, { inspections, hasSigned: plan.state.getState().hasSigned })) return carryOn();
     afterPaywall.current = carryOn;
