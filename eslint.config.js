@@ -19,6 +19,28 @@ const LAYERS = [
   'i18n',
   'domain',
 ];
+/** The same rule within domain/. */
+const FLOORS = [
+  'record',
+  'report',
+  'inspection',
+  'topics/items',
+  'topics/tires',
+  'topics/brakes',
+  'topics/paint',
+  'topics/pins',
+  'topics/codes',
+  'topics/photos',
+  'topics/recalls',
+  'topics/vehicle',
+  'topics/signoff',
+  'templates',
+  'drawings',
+  'vin',
+  'settings',
+  'billing',
+  'basics',
+];
 const PLAIN_LAYERS = [
   'exports',
   'lookups',
@@ -43,6 +65,13 @@ const zones = [
     ]
       .map((above) => `./src/${above}`)
       .filter((path, at, all) => all.indexOf(path) === at),
+  })),
+  // Listing what is allowed keeps a new folder out of reach until it has a floor.
+  ...FLOORS.map((floor, index) => ({
+    target: `./src/domain/${floor}`,
+    from: './src/domain',
+    except: FLOORS.slice(index).map((below) => `./${below}`),
+    message: 'Imports point down the floors of domain/.',
   })),
 ];
 
@@ -89,7 +118,15 @@ module.exports = defineConfig([
         ),
         { object: 'Alert', property: 'alert', message: 'Use Dialog.' },
       ],
-      'no-restricted-syntax': ['error', notInHermes({ selector: 'Literal[regex.flags=/v/]' })],
+      'no-restricted-syntax': [
+        'error',
+        notInHermes({ selector: 'Literal[regex.flags=/v/]' }),
+        {
+          selector:
+            'BinaryExpression[right.type="Literal"] > :matches([name="vehicleClass"], [property.name="vehicleClass"])',
+          message: 'Add a trait to the table of vehicle classes instead.',
+        },
+      ],
     },
   },
   {

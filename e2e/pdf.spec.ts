@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import type { SignedInspection } from '../src/domain/inspection/inspection';
-import { AFTER_SIGNING } from '../src/domain/lookups/reportAddendum';
+import type { SignedInspection } from '../src/domain/record/inspection';
+import { AFTER_SIGNING } from '../src/domain/report/reportAddendum';
 import { allSubjects } from '../src/domain/report/subjects';
 import { exportFullPdf, exportSummaryPdf } from '../src/exports/pdf/exportPdf';
 import { REASON, VIN } from '../test/drafts';

@@ -1,6 +1,9 @@
+import { withConsequences } from '../src/domain/inspection/consequences';
 import { type Draft, startDraft } from '../src/domain/inspection/draft';
 import { applyChanges, type Edit, patchEntry, together } from '../src/domain/inspection/edits';
+import { readRecord, writeRecord } from '../src/domain/record/signedRecord';
 import { buildReport } from '../src/domain/report/buildReport';
+import type { Report } from '../src/domain/report/report';
 import { settingsSchema } from '../src/domain/settings/settings';
 import { section, startingTemplate } from '../src/domain/templates/starting/assemble';
 import { newItem, type Template } from '../src/domain/templates/template';
@@ -32,11 +35,19 @@ export const smallTemplate = startingTemplate('sedan', 'Small', [
 
 export function draftWith(edits: Edit[] = [], template: Template = smallTemplate): Draft {
   const blank = startDraft('sample', '2025-06-15T10:30:00-04:00', template, settings);
-  return edits.reduce((draft, edit) => applyChanges(draft, edit(draft)), blank);
+  return edits.reduce(
+    (draft, edit) => applyChanges(draft, withConsequences(edit, settings)(draft)),
+    blank,
+  );
 }
 
 export function reportWith(edits: Edit[] = [], template: Template = smallTemplate) {
   return buildReport(draftWith(edits, template), settings);
+}
+
+/** The Report as it reads back from its record. */
+export function onceSigned(report: Report) {
+  return readRecord(writeRecord(report, '2025-06-15T12:00:00-04:00')).report;
 }
 
 /** All that signing needs, on any template. */

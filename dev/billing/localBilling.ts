@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
+import { timestamp } from '../../src/domain/basics/text/dates';
 import type { Entitlement, Product, ProductId } from '../../src/domain/billing/plan';
-import { timestamp } from '../../src/domain/text/dates';
 import type { Billing } from '../../src/services/billing';
 import type { Clock } from '../../src/services/system';
 

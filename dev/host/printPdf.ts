@@ -1,6 +1,6 @@
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { PRINT_TIMEOUT_MS } from '../../src/exports/pdf/printInTurn';
+import { PRINT_TIMEOUT_MS } from '../../src/exports/pdf/queuePrint';
 import { fontRule, MARGIN_RULE, withRules } from '../../src/services/printer';
 import { PRINT_FACES } from '../../src/theme/print';
 import { chromiumPath, QUIET_FLAGS } from './chromium';

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import type { Inspection } from '../../src/domain/inspection/inspection';
+import type { Inspection } from '../../src/domain/record/inspection';
 import { describeError } from '../../src/i18n/describeError';
 import { loadSample } from '../sample/loadSample';
 

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { patchPhoto } from '../../src/domain/inspection/edits';
-import type { Inspection } from '../../src/domain/inspection/inspection';
+import type { Inspection } from '../../src/domain/record/inspection';
 import { settingsSchema } from '../../src/domain/settings/settings';
 import { sedan } from '../../src/domain/templates/starting/sedan';
 import { signInspection } from '../../src/storage/inspections/signInspection';

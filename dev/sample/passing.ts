@@ -1,7 +1,8 @@
-import { isOpen, passingBand } from '../../src/domain/figures/grade';
-import type { ItemEntry } from '../../src/domain/items/itemEntry';
+import { isOpen } from '../../src/domain/basics/bands';
+import { roundTo } from '../../src/domain/basics/text/numbers';
 import type { TemplateItem } from '../../src/domain/templates/template';
-import { roundTo } from '../../src/domain/text/numbers';
+import { passingBand } from '../../src/domain/topics/items/grade';
+import type { ItemEntry } from '../../src/domain/topics/items/itemEntry';
 
 /** Comfortably inside the limits, and a little different for each reading. */
 function passingFigure(item: TemplateItem, reading: number): number {

@@ -1,7 +1,7 @@
-import { recordReading } from '../../src/domain/codes/scanEdits';
-import { readingSchema } from '../../src/domain/codes/reading';
 import { type Edit, patchEntry } from '../../src/domain/inspection/edits';
-import type { Campaign } from '../../src/domain/lookups/lookupEntries';
+import { recordReading } from '../../src/domain/inspection/scanEdits';
+import { readingSchema } from '../../src/domain/topics/codes/reading';
+import type { Campaign } from '../../src/domain/topics/recalls/recallsEntry';
 
 /** Invented, and named as such wherever they print. */
 const SOURCE = 'Sample data';

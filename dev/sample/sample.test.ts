@@ -1,5 +1,5 @@
+import { signingNeed } from '../../src/domain/report/readiness';
 import { findSubject } from '../../src/domain/report/subjects';
-import { signingNeed } from '../../src/domain/signing/readiness';
 import { sedan } from '../../src/domain/templates/starting/sedan';
 import { reportWith } from '../../test/drafts';
 import { sampleEdits } from './sampleEdits';

@@ -1,7 +1,7 @@
+import { timestamp } from '../../src/domain/basics/text/dates';
 import type { Edit } from '../../src/domain/inspection/edits';
-import { patchAnswer } from '../../src/domain/items/answers';
+import { patchAnswer } from '../../src/domain/inspection/itemEdits';
 import { sedan } from '../../src/domain/templates/starting/sedan';
-import { timestamp } from '../../src/domain/text/dates';
 import { passingAnswer } from './passing';
 import { readings } from './readings';
 import { ANSWERS, BODYWORK, SIGNOFF, VEHICLE, wheels } from './story';

@@ -1,6 +1,6 @@
-import type { Subject } from '../../src/domain/inspection/subject';
-import type { Mark } from '../../src/domain/photos/marks';
-import { formatNumber } from '../../src/domain/text/numbers';
+import type { Subject } from '../../src/domain/basics/subject';
+import { formatNumber } from '../../src/domain/basics/text/numbers';
+import type { Mark } from '../../src/domain/topics/photos/marks';
 import { brakeCorner, crackedHose, muffler, treadGauge } from './pictures/chassis';
 import { batteryTest, dipstick, engineBay, oilLeak, valveCover } from './pictures/engine';
 import {

@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
+import { tread } from '../../src/domain/basics/tread';
+import type { Wheel } from '../../src/domain/basics/wheels';
+import { PANELS } from '../../src/domain/drawings/panels';
 import { type Edit, patchEntry } from '../../src/domain/inspection/edits';
-import type { ItemEntry } from '../../src/domain/items/itemEntry';
-import { PANELS } from '../../src/domain/paint/panels';
-import { addPin } from '../../src/domain/pins/pinEdits';
-import { tread } from '../../src/domain/tires/tread';
-import type { Wheel } from '../../src/domain/vehicle/wheels';
+import { addPin } from '../../src/domain/inspection/pinEdits';
+import type { ItemEntry } from '../../src/domain/topics/items/itemEntry';
 
 /** The figures that also show in the pictures. */
 export const CIVIC = {
@@ -106,25 +106,25 @@ const MICRONS = [
 export const BODYWORK: Edit[] = [
   ...PANELS.map((panel, index) => patchEntry(`panel:${panel}`, { microns: MICRONS[index] })),
   patchEntry('panel:lf-fender', { note: 'The seller recalls a parking scrape here.' }),
-  addPin('dent', 'body', { x: 0.86, y: 0.6 }),
+  addPin('dent', 'sedan', { x: 0.86, y: 0.6 }),
   patchEntry('pin:dent', {
     type: 'dent',
     note: 'About 4 in across; the paint is unbroken.',
     estimate: 150,
   }),
-  addPin('scratch', 'body', { x: 0.43, y: 0.945 }),
+  addPin('scratch', 'sedan', { x: 0.43, y: 0.945 }),
   patchEntry('pin:scratch', {
     type: 'scratch',
     note: 'Through the paint at the left corner.',
     estimate: 220,
   }),
-  addPin('rocker', 'body', { x: 0.067, y: 0.62 }),
+  addPin('rocker', 'sedan', { x: 0.067, y: 0.62 }),
   patchEntry('pin:rocker', {
     type: 'rust',
     note: 'Stone chips rusting ahead of the left rear wheel. The metal is sound.',
     estimate: 150,
   }),
-  addPin('muffler', 'under', { x: 0.57, y: 0.87 }),
+  addPin('muffler', 'underside', { x: 0.57, y: 0.87 }),
   patchEntry('pin:muffler', {
     type: 'rust',
     note: 'Surface rust at the muffler flange. No leak.',

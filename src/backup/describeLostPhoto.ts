@@ -1,5 +1,5 @@
-import { reportOf } from '../domain/inspection/inspection';
-import { dotted } from '../domain/text/phrases';
+import { dotted } from '../domain/basics/text/phrases';
+import { reportOf } from '../domain/record/inspection';
 import { t } from '../i18n';
 import type { Storage } from '../storage/storage';
 import type { LostPhoto } from './writeBackup';

@@ -117,8 +117,8 @@ describe.each(Object.entries(CASES))('refused as %s', (refusal, cases) => {
 test('repacking alone spoils nothing', async () => {
   const { storage } = await phoneInUse();
   const repacked = memorySource(await withSql(await backUp(storage), ''));
-  const { holdings } = await stageRestore(storage, repacked, unwatched);
-  expect(holdings).toEqual({ inspections: 2, signed: 1, photos: 2, templates: 0 });
+  const { counts } = await stageRestore(storage, repacked, unwatched);
+  expect(counts).toEqual({ inspections: 2, signed: 1, photos: 2, templates: 0 });
 });
 
 test('a backup cut at any length is refused', async () => {

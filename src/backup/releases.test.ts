@@ -1,17 +1,15 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
 import { everythingIn, restore } from '../../test/backups';
+import { readCsv, readZip, sha256 } from '../../test/readExports';
+import { exported, printedHtml, RELEASED_IDS, unzipped, upgradedPhone } from '../../test/releases';
 import { testStorage } from '../../test/testStorage';
-import { reportOf } from '../domain/inspection/inspection';
+import { reportOf } from '../domain/record/inspection';
 import { templateSchema } from '../domain/templates/template';
 import { listInspections } from '../storage/inspections/listing';
 
 it('opens the sample inspection of format 1, signed and as a draft', async () => {
-  const storage = await restore(
-    await testStorage(),
-    new Uint8Array(gunzipSync(readFileSync('test/releases/format-1.tar.gz'))),
-  );
+  const storage = await restore(await testStorage(), unzipped('format-1'));
   const { settings, damage } = await everythingIn(storage);
   expect([settings.inspectorName, damage]).toEqual(['Sample inspector', [null, null]]);
 
@@ -29,4 +27,59 @@ it('opens the sample inspection of format 1, signed and as a draft', async () =>
 
   const [{ template }] = await storage.database.query('SELECT template FROM templates');
   expect(templateSchema.parse(JSON.parse(template)).name).toBe('Small');
+});
+
+/** Wording may improve from one release to the next. These may not change. */
+const KEPT_COLUMNS = [
+  'status',
+  'type',
+  'name',
+  'reading',
+  'result',
+  'figure',
+  'unit',
+  'finding',
+  'severity',
+  'points_off',
+  'estimate_usd',
+  'note',
+  'photos',
+];
+
+function keptCells(rows) {
+  return rows.map((row) => KEPT_COLUMNS.map((column) => row[column]).join(' | '));
+}
+
+describe.each([
+  ['in place', upgradedPhone],
+  ['restored', async (format) => restore(await testStorage(), unzipped(`${format}/backup`))],
+])('format 1, %s', (_how, open) => {
+  it('gives the score, figures and finding numbers that release 1 gave', async () => {
+    const storage = await open('format-1');
+    for (const id of RELEASED_IDS) {
+      const then = readCsv(readFileSync(`test/releases/format-1/${id}.csv`));
+      const now = readCsv(await exported(storage, id, 'data'));
+      expect([id, ...keptCells(now)]).toEqual([id, ...keptCells(then)]);
+    }
+  });
+
+  it('exports each signed record under its fingerprint, with its photos and numbers', async () => {
+    const storage = await open('format-1');
+    for (const id of RELEASED_IDS.filter((name) => name.endsWith('signed'))) {
+      const then = readCsv(readFileSync(`test/releases/format-1/${id}.csv`));
+      const fingerprint = then.find(({ name }) => name.startsWith('Fingerprint')).text;
+      const score = Number(then.find(({ name }) => name === 'Score').figure);
+
+      const { files, manifest } = await readZip(await exported(storage, id, 'photos'));
+      expect(sha256(files['record.json'])).toBe(fingerprint);
+      expect(manifest.map(({ condition }) => condition)).toEqual(Array(6).fill('intact'));
+
+      const html = printedHtml(await storage.inspections.open(id));
+      expect(html).toContain(fingerprint);
+      expect(html).toContain(`>${score.toFixed(1)}<`);
+      for (const { finding, name } of then.filter((row) => row.points_off)) {
+        expect(html.split(`id="finding-${finding}"`)[1].split('</h3>')[0]).toContain(name);
+      }
+    }
+  });
 });

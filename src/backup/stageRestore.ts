@@ -1,10 +1,10 @@
 import type { BackupSource } from '../services/backupPickers';
 import { type Database, queueDatabase } from '../storage/database';
 import { markReady, nextFolder, removeFolder } from '../storage/dataFolders';
-import { countHoldings, type Holdings } from '../storage/holdings';
 import { openPreferences, type PreferenceValues } from '../storage/preferences';
 import { CancelledError, type Progress } from '../storage/progress';
 import type { Storage } from '../storage/storage';
+import { countStored, type StoredCounts } from '../storage/storedCounts';
 import { WriteQueue } from '../storage/writeQueue';
 import { RefusedBackupError } from './format';
 import { unpackBackup } from './unpackBackup';
@@ -12,7 +12,7 @@ import { verifyData } from './verifyData';
 
 interface BackupContents {
   createdAt: string;
-  holdings: Holdings;
+  counts: StoredCounts;
   /** Photos that were already missing or altered when the backup was made. */
   lostPhotos: number;
 }
@@ -65,8 +65,8 @@ async function fillFolder(
       progress(UNPACKING_SHARE + fraction * (1 - UNPACKING_SHARE)),
     );
     await settlePreferences(database, { at: header.createdAt, bytes: source.size });
-    const holdings = await countHoldings(database.query);
-    return { createdAt: header.createdAt, holdings, lostPhotos: manifest.alreadyLost.length };
+    const counts = await countStored(database.query);
+    return { createdAt: header.createdAt, counts, lostPhotos: manifest.alreadyLost.length };
   } catch (error) {
     throw refusalOrDiskFailure(error);
   } finally {
@@ -81,8 +81,8 @@ export function stageRestore(
   progress: Progress,
 ): Promise<StagedRestore> {
   const { services } = storage;
-  const { inTurn } = storage.inspections;
-  return inTurn(async () => {
+  const { enqueue } = storage.inspections;
+  return enqueue(async () => {
     const folder = await nextFolder(services.files, storage.folder);
     // What cannot be removed now goes at the next launch.
     const remove = (): Promise<void> => removeFolder(services, folder).catch(() => undefined);
@@ -99,13 +99,13 @@ export function stageRestore(
     return {
       ...contents,
       replace: () =>
-        inTurn(async () => {
+        enqueue(async () => {
           if (answer === 'discarded') throw new CancelledError();
           await markReady(services.files, folder);
           answer = 'replaced';
         }),
       discard: () =>
-        inTurn(async () => {
+        enqueue(async () => {
           if (answer) return;
           answer = 'discarded';
           await remove();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatBytes } from '../domain/text/bytes';
+import { formatBytes } from '../domain/basics/text/bytes';
 import { t } from '../i18n';
 import type { StorageServices } from '../services';
 import type { BackupSource } from '../services/backupPickers';

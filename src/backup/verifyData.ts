@@ -1,6 +1,6 @@
-import { idSchema } from '../domain/id';
+import { idSchema } from '../domain/basics/id';
+import { readRecord } from '../domain/record/signedRecord';
 import { summarize, summarySchema } from '../domain/report/summary';
-import { signedRecordSchema } from '../domain/signing/record';
 import type { Query } from '../services/database';
 import type { Hashes } from '../services/system';
 import type { Database } from '../storage/database';
@@ -78,7 +78,7 @@ async function verifySigning(
     throw new RefusedBackupError('signedChanged');
   }
 
-  const { report, ...record } = signedRecordSchema.parse(JSON.parse(signed.record));
+  const { report, ...record } = readRecord(signed.record);
   const inOrder = (card: unknown): string => JSON.stringify(summarySchema.parse(card));
   const agrees =
     report.inspectionId === id &&

@@ -65,7 +65,7 @@ test('missing and altered photos are named, and the rest can be restored', async
     expect.stringContaining('Doors · Photo 1 is altered'),
   ]);
   const staged = await stageRestore(await testStorage(), memorySource(target.content()), unwatched);
-  expect(staged).toMatchObject({ lostPhotos: 2, holdings: { inspections: 2, signed: 1 } });
+  expect(staged).toMatchObject({ lostPhotos: 2, counts: { inspections: 2, signed: 1 } });
 });
 
 test('nothing of a deleted inspection is in a backup', async () => {

@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
-import { timestamp } from '../domain/text/dates';
+import { timestamp } from '../domain/basics/text/dates';
 import { t } from '../i18n';
 import type { BackupTarget } from '../services/backupPickers';
 import { SNAPSHOT_PATH } from '../storage/dataFolders';
 import { originalPath } from '../storage/photos/paths';
-import type { Damage } from '../storage/photos/photoFiles';
+import type { FileDamage } from '../storage/photos/photoFiles';
 import type { Progress } from '../storage/progress';
 import type { Storage } from '../storage/storage';
 import {
@@ -20,7 +20,7 @@ import { type StoredPhoto, storedPhotos } from './storedPhotos';
 import { writeTar } from './writeTar';
 
 export interface LostPhoto extends StoredPhoto {
-  damage: Damage;
+  damage: FileDamage;
 }
 
 interface WrittenBackup {
@@ -113,8 +113,8 @@ export async function writeBackup(
   const { files, clock } = storage.services;
   const now = clock.now();
   await storage.photoFiles.saved();
-  // Deleting and signing wait for this turn, so no photo goes while it is being copied.
-  return storage.inspections.inTurn(async () => {
+  // Deleting and signing wait for this task, so no photo goes while it is being copied.
+  return storage.inspections.enqueue(async () => {
     try {
       const written = await writeArchive(storage, target, now, progress);
       if ((await target.finish()) !== written.bytes) throw new Error(t('backup.shortFile'));

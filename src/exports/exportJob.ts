@@ -1,4 +1,4 @@
-import type { Inspection } from '../domain/inspection/inspection';
+import type { Inspection } from '../domain/record/inspection';
 import type { Report } from '../domain/report/report';
 import type { Printer } from '../services/printer';
 import type { DamagedPhoto } from '../storage/photos/photoFiles';

@@ -4,7 +4,7 @@ import { exporting } from '../../test/exporting';
 import { readCsv, readZip } from '../../test/readExports';
 import { startWith, takePhoto } from '../../test/testStorage';
 import { patchEntry } from '../domain/inspection/edits';
-import { recallsSchema } from '../domain/lookups/lookupEntries';
+import { recallsSchema } from '../domain/topics/recalls/recallsEntry';
 import { CancelledError, progressOf } from '../storage/progress';
 import { UnsavedError } from '../storage/writeQueue';
 import { EXPORT_KINDS } from './exportKinds';

@@ -1,12 +1,12 @@
-import { type Inspection, reportOf } from '../domain/inspection/inspection';
+import { formatBytes } from '../domain/basics/text/bytes';
+import { type Inspection, reportOf } from '../domain/record/inspection';
 import type { Report } from '../domain/report/report';
-import { formatBytes } from '../domain/text/bytes';
 import { t } from '../i18n';
 import type { Printer } from '../services/printer';
 import { exportFolder, EXPORTS_FOLDER } from '../storage/exportFolders';
 import { progressOf } from '../storage/progress';
 import type { Storage } from '../storage/storage';
-import { createTurns } from '../storage/turns';
+import { createTaskQueue } from '../storage/taskQueue';
 import type { ExportJob, ExportResult } from './exportJob';
 import { EXPORT_KINDS, type ExportKind, FORMATS } from './exportKinds';
 import { exportName } from './fileNames';
@@ -27,7 +27,7 @@ const SPARE_BYTES = 10e6;
 
 /** Makes the four files, one at a time. Only the latest inspection's files stay on the phone. */
 export class Exporter {
-  private readonly inTurn = createTurns();
+  private readonly enqueue = createTaskQueue();
   private readonly made = new Map<
     ExportKind,
     { inspection: Inspection; report: Report; exported: Exported }
@@ -48,10 +48,10 @@ export class Exporter {
   /** A failure or a cancel leaves no file behind. */
   make(inspectionId: string, kind: ExportKind, progress = progressOf({})): Promise<Exported> {
     const { photoFiles, inspections, queue } = this.storage;
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       await progress(0);
       await photoFiles.saved();
-      const inspection = await inspections.inTurn(() => inspections.open(inspectionId));
+      const inspection = await inspections.enqueue(() => inspections.open(inspectionId));
       if (!inspection) throw new Error(t('common.inspectionGone'));
       await queue.flush();
 

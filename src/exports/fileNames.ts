@@ -1,4 +1,4 @@
-import type { ReportPhoto } from '../domain/photos/photo';
+import type { ReportPhoto } from '../domain/report/finding';
 import type { Report } from '../domain/report/report';
 import { t } from '../i18n';
 

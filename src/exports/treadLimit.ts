@@ -1,4 +1,4 @@
-import { type Tread, treadText } from '../domain/tires/tread';
+import { type Tread, treadText } from '../domain/basics/tread';
 import { t } from '../i18n';
 
 /** A limit in its own unit, and in the other one too if any of `readings` was typed in that. */

@@ -1,5 +1,5 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
-import type { Inspection } from '../domain/inspection/inspection';
+import type { Inspection } from '../domain/record/inspection';
 import type { InspectionCache } from '../storage/inspections/openInspections';
 
 // The default waits for a timer, which can cost a tap its frame.

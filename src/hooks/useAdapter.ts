@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import type { Reading } from '../domain/codes/reading';
-import { recordReading } from '../domain/codes/scanEdits';
-import { timestamp } from '../domain/text/dates';
+import { timestamp } from '../domain/basics/text/dates';
+import { recordReading } from '../domain/inspection/scanEdits';
+import type { Reading } from '../domain/topics/codes/reading';
 import { t } from '../i18n';
 import { findAdapters, type FoundDevice } from '../obd/findAdapters';
 import type { Problem } from '../obd/problems';

@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 import { describeLostPhoto } from '../backup/describeLostPhoto';
 import { type StagedRestore, stageRestore } from '../backup/stageRestore';
 import { backupName, writeBackup } from '../backup/writeBackup';
-import { formatDateTime } from '../domain/text/dates';
+import { formatDateTime } from '../domain/basics/text/dates';
 import { t } from '../i18n';
 import { useReopen, useServices, useStorage } from '../providers/services';
-import { countHoldings, type Holdings } from '../storage/holdings';
 import type { PreferenceValues } from '../storage/preferences';
+import { countStored, type StoredCounts } from '../storage/storedCounts';
 import { useFailureToast } from './useFailureToast';
 import { type LongJob, useLongJob } from './useLongJob';
 
@@ -27,11 +27,11 @@ export function useLastBackup(): PreferenceValues['lastBackup'] {
 }
 
 /** What is on the phone. Undefined until it has been counted. */
-export function useHoldings(): Holdings | undefined {
+export function useStoredCounts(): StoredCounts | undefined {
   const { database, queue } = useStorage();
   return useQuery({
-    queryKey: ['holdings'],
-    queryFn: () => queue.drain().then(() => countHoldings(database.query)),
+    queryKey: ['stored-counts'],
+    queryFn: () => queue.drain().then(() => countStored(database.query)),
     staleTime: 0,
   }).data;
 }

@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
-import { type Change, type Edit, reversal } from '../domain/inspection/edits';
-import { dropLapsedChoices } from '../domain/inspection/severityChoices';
+import type { Edit } from '../domain/inspection/edits';
 import { t } from '../i18n';
 import { useStorage } from '../providers/services';
 import { useToast } from '../providers/toasts';
@@ -14,37 +13,34 @@ export function useLockedNotice(): () => void {
   );
 }
 
-function canMoveFlags(change: Change): boolean {
-  return change.kind === 'entry' && /^(tire|brake|panel):/.test(change.key);
-}
-
-/** The one way for a screen to change its inspection. A signed one answers with the notice. */
-export function useEdit(): (edit: Edit) => boolean {
-  const { inspections, preferences } = useStorage();
+/** Returns the edit's undo. A signed inspection answers with the notice instead. */
+function useReversibleEdit(): (edit: Edit) => Edit | null {
+  const { inspections } = useStorage();
   const { inspectionId } = useOpenInspection();
   const showLocked = useLockedNotice();
   return useCallback(
     (edit) => {
-      let changes: Change[] = [];
-      const accepted = inspections.edit(inspectionId, (draft) => (changes = edit(draft)));
-      if (!accepted) showLocked();
-      if (changes.some(canMoveFlags)) {
-        inspections.edit(inspectionId, dropLapsedChoices(preferences.getState().settings));
-      }
-      return accepted;
+      const undo = inspections.edit(inspectionId, edit);
+      if (!undo) showLocked();
+      return undo;
     },
-    [inspections, preferences, inspectionId, showLocked],
+    [inspections, inspectionId, showLocked],
   );
+}
+
+/** The one way for a screen to change its inspection. */
+export function useEdit(): (edit: Edit) => boolean {
+  const apply = useReversibleEdit();
+  return useCallback((edit) => apply(edit) !== null, [apply]);
 }
 
 /** Makes the edit and offers to take it back. */
 export function useUndoableEdit(): (title: string, edit: Edit, undo?: Edit) => boolean {
-  const apply = useEdit();
+  const apply = useReversibleEdit();
   const toast = useToast();
-  return (title, edit, undo) =>
-    apply((draft) => {
-      const changes = edit(draft);
-      toast({ title, undo: () => apply(undo ?? reversal(draft, changes)) });
-      return changes;
-    });
+  return (title, edit, undo) => {
+    const reversal = apply(edit);
+    if (reversal) toast({ title, undo: () => apply(undo ?? reversal) });
+    return reversal !== null;
+  };
 }

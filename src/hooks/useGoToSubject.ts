@@ -1,10 +1,10 @@
-import { reportOf } from '../domain/inspection/inspection';
-import { kindOf, type Subject } from '../domain/inspection/subject';
+import { kindOf, type Subject, type SubjectKind } from '../domain/basics/subject';
+import { reportOf } from '../domain/record/inspection';
 import { sectionHolding } from '../domain/report/subjects';
 import { useStorage } from '../providers/services';
 import { useOpenInspection } from './useInspection';
 import { useSettings } from './useSettings';
-import { useStack } from './useStack';
+import { type StackParams, useStack } from './useStack';
 
 const SCREEN_OF_KIND = {
   tire: 'Tires',
@@ -13,7 +13,7 @@ const SCREEN_OF_KIND = {
   pin: 'Diagram',
   view: 'VehicleDetails',
   scan: 'Codes',
-} as const;
+} as const satisfies Record<Exclude<SubjectKind, 'item'>, keyof StackParams>;
 
 /** Opens the screen where a subject is answered, at that subject. */
 export function useGoToSubject(

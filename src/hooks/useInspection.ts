@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { replaceEqualDeep, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type Inspection, reportOf } from '../domain/inspection/inspection';
+import type { Limits } from '../domain/basics/limits';
+import { type Inspection, reportOf } from '../domain/record/inspection';
 import type { Report } from '../domain/report/report';
 import { requiredContext } from '../providers/requiredContext';
 import { useStorage } from '../providers/services';
@@ -49,6 +50,10 @@ export function useInspection<Selected>(select: (inspection: Inspection) => Sele
 export function useReport<Selected>(select: (report: Report) => Selected): Selected {
   const settings = useSettings();
   return useInspection((inspection) => select(reportOf(inspection, settings)));
+}
+
+export function useLimits(): Limits {
+  return useReport((report) => report.limits);
 }
 
 /** Null for a draft. */

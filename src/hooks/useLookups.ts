@@ -1,6 +1,6 @@
-import { reportOf } from '../domain/inspection/inspection';
-import { type LatestLookups, latestLookups } from '../domain/lookups/latestLookups';
-import { fetchAgain } from '../domain/lookups/lookupChanges';
+import { fetchAgain } from '../domain/inspection/lookupChanges';
+import { lookupsOf, reportOf } from '../domain/record/inspection';
+import { type LatestLookups, latestLookups } from '../domain/report/latestLookups';
 import { useStorage } from '../providers/services';
 import { useInspection, useOpenInspection } from './useInspection';
 import { useSettings } from './useSettings';
@@ -19,5 +19,6 @@ export function useLookups(): LatestLookups {
 export function useFetchAgain(): () => void {
   const { inspections } = useStorage();
   const { inspectionId } = useOpenInspection();
-  return () => void inspections.update(inspectionId, fetchAgain);
+  return () =>
+    void inspections.update(inspectionId, (inspection) => fetchAgain(lookupsOf(inspection)));
 }

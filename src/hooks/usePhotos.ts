@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { Subject } from '../domain/inspection/subject';
+import type { Subject } from '../domain/basics/subject';
 import { t } from '../i18n';
 import { useServices, useStorage } from '../providers/services';
 import { importPhoto } from '../storage/photos/addPhoto';

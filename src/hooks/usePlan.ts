@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { type Entitlement, isFree, type PlanNeed } from '../domain/billing/plan';
 import { t } from '../i18n';
 import { useServices, useStorage } from '../providers/services';
-import { countHoldings } from '../storage/holdings';
+import { countStored } from '../storage/storedCounts';
 import { useFailureToast } from './useFailureToast';
 import { useForeground } from './useForeground';
 import { useStack } from './useStack';
@@ -50,8 +50,8 @@ export function usePlanGate(): (need: PlanNeed, carryOn: () => void) => void {
   );
 
   const decide = async (need: PlanNeed, carryOn: () => void): Promise<void> => {
-    // In turn, so that a draft which is still being deleted is not counted.
-    const { inspections } = await storage.inspections.inTurn(() => countHoldings(database.query));
+    // Queued, so that a draft which is still being deleted is not counted.
+    const { inspections } = await storage.inspections.enqueue(() => countStored(database.query));
     if (!navigation.isFocused()) return;
     if (isFree(need, { inspections, hasSigned: plan.state.getState().hasSigned })) return carryOn();
     afterPaywall.current = carryOn;

@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { convertTemplate } from '../domain/figures/units';
+import { timestamp } from '../domain/basics/text/dates';
+import { convertTemplate } from '../domain/templates/convertTemplate';
 import { startingTemplates } from '../domain/templates/starting';
 import type { Template } from '../domain/templates/template';
 import { copyName } from '../domain/templates/templateEdits';
-import { timestamp } from '../domain/text/dates';
 import { useStorage } from '../providers/services';
 import { readTemplates, type StoredTemplates, writeTemplate } from '../storage/templates';
 import { useSettings } from './useSettings';

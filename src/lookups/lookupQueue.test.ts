@@ -1,10 +1,10 @@
 import { readyToSign, settings, VIN } from '../../test/drafts';
 import { decodeAnswer, launchQueue } from '../../test/nhtsa/queueRig';
 import { startWith } from '../../test/testStorage';
-import type { SignedInspection } from '../domain/inspection/inspection';
-import { latestLookups } from '../domain/lookups/latestLookups';
-import { fetchAgain } from '../domain/lookups/lookupChanges';
-import { identifyVehicle, overrideField } from '../domain/vehicle/vehicleEdits';
+import { fetchAgain } from '../domain/inspection/lookupChanges';
+import { identifyVehicle, overrideField } from '../domain/inspection/vehicleEdits';
+import { lookupsOf, type SignedInspection } from '../domain/record/inspection';
+import { latestLookups } from '../domain/report/latestLookups';
 import { deleteInspection } from '../storage/inspections/deleteInspection';
 import { signInspection } from '../storage/inspections/signInspection';
 import { TYPING_PAUSE_MS } from './lookupQueue';
@@ -59,7 +59,7 @@ describe('waiting and retrying', () => {
     expect(await app.storedJobs()).toEqual([]);
 
     app.lookup.decode.mockResolvedValue(decodeAnswer(VIN));
-    await app.storage.inspections.update(id, fetchAgain);
+    await app.storage.inspections.update(id, (now) => fetchAgain(lookupsOf(now)));
     expect((await app.report(id)).recalls.outcome).toBe('found');
   });
 

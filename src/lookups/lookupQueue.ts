@@ -1,20 +1,21 @@
+import { timestamp } from '../domain/basics/text/dates';
 import type { Change } from '../domain/inspection/edits';
-import type { Inspection } from '../domain/inspection/inspection';
-import { afterFailure, type JobChange, waitLeftMs } from '../domain/lookups/jobs';
 import {
   endJob,
   giveUp,
+  type Lookups,
   searchOf,
   takeDecode,
   takeRecalls,
   vinToDecode,
-} from '../domain/lookups/lookupChanges';
-import { timestamp } from '../domain/text/dates';
+} from '../domain/inspection/lookupChanges';
+import { afterFailure, type JobChange, waitLeftMs } from '../domain/inspection/lookupJobs';
+import { lookupsOf } from '../domain/record/inspection';
 import type { Services } from '../services';
 import { type LookupJob, readLookupJobs } from '../storage/lookupJobs';
 import type { Storage } from '../storage/storage';
 
-type Outcome = (inspection: Inspection) => Change[];
+type Outcome = (lookups: Lookups) => Change[];
 
 export const TYPING_PAUSE_MS = 2000;
 /** Two, so that one request that hangs does not hold up the next. */
@@ -107,20 +108,22 @@ export class LookupQueue {
     // One that cannot be read says so when it is opened. Its job stays stored for the next launch.
     const inspection = await inspections.open(job.inspectionId).catch(() => null);
     if (inspection) {
-      const outcome = await this.attempt(job, inspection);
+      const outcome = await this.attempt(job, lookupsOf(inspection));
       if (this.stopped) return;
-      await inspections.update(inspection.id, (now) => (this.isCurrent(job) ? outcome(now) : []));
+      await inspections.update(inspection.id, (now) =>
+        this.isCurrent(job) ? outcome(lookupsOf(now)) : [],
+      );
     }
     if (this.isCurrent(job)) this.jobs.delete(keyOf(job));
     this.running.delete(job);
     this.runDue();
   }
 
-  private async attempt(job: LookupJob, inspection: Inspection): Promise<Outcome> {
+  private async attempt(job: LookupJob, lookups: Lookups): Promise<Outcome> {
     const { type, attempts } = job;
     const changesBefore = this.connectionChanges;
     try {
-      return await this.ask(job, inspection);
+      return await this.ask(job, lookups);
     } catch {
       const lostSignal = this.connectionChanges !== changesBefore;
       const schedule = lostSignal ? { attempts, nextMs: 0 } : afterFailure(job, this.nowMs());
@@ -128,14 +131,14 @@ export class LookupQueue {
     }
   }
 
-  private async ask({ type }: LookupJob, inspection: Inspection): Promise<Outcome> {
+  private async ask({ type }: LookupJob, lookups: Lookups): Promise<Outcome> {
     const { vehicleLookup, clock } = this.services;
-    const vin = type === 'decode' && vinToDecode(inspection);
+    const vin = type === 'decode' && vinToDecode(lookups);
     if (vin) {
       const answer = await vehicleLookup.decode(vin);
       return (now) => takeDecode(now, answer, timestamp(clock.now()));
     }
-    const search = type === 'recalls' && searchOf(inspection);
+    const search = type === 'recalls' && searchOf(lookups);
     if (search) {
       const answer = await vehicleLookup.recalls(search);
       return (now) => takeRecalls(now, answer, timestamp(clock.now()));

@@ -1,5 +1,5 @@
-import type { Campaign } from '../domain/lookups/lookupEntries';
-import { modelNames } from '../domain/lookups/modelNames';
+import { modelNames } from '../domain/topics/recalls/modelNames';
+import type { Campaign } from '../domain/topics/recalls/recallsEntry';
 import type { VehicleLookup } from '../services/vehicleLookup';
 import { readDecode } from './readDecode';
 import { isEmptyList, readCampaigns, readModels } from './readRecalls';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { DecodeAnswer } from '../domain/lookups/lookupEntries';
-import { readableMake } from '../domain/lookups/makes';
+import { readableMake } from '../domain/topics/recalls/makes';
+import type { DecodeAnswer } from '../domain/topics/vehicle/decodeEntry';
 
 const valueSchema = z
   .string()

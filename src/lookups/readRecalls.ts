@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { z } from 'zod';
-import type { Campaign } from '../domain/lookups/lookupEntries';
+import type { Campaign } from '../domain/topics/recalls/recallsEntry';
 
 const text = z.string().catch('');
 const flag = z.union([z.boolean(), z.stringbool()]).catch(false);

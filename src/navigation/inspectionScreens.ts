@@ -1,21 +1,21 @@
-import type { Subject } from '../domain/inspection/subject';
+import type { Subject } from '../domain/basics/subject';
+import { BrakesScreen } from '../screens/brakes/BrakesScreen';
+import { CodesScreen } from '../screens/codes/CodesScreen';
+import { DiagramScreen } from '../screens/diagram/DiagramScreen';
 import { ExportsScreen } from '../screens/exports/ExportsScreen';
 import { FinishScreen } from '../screens/finish/FinishScreen';
+import { MarkupScreen } from '../screens/markup/MarkupScreen';
 import { OverviewScreen } from '../screens/overview/OverviewScreen';
+import { PaintScreen } from '../screens/paint/PaintScreen';
 import { CameraScreen } from '../screens/photos/CameraScreen';
 import { MovePhotoScreen } from '../screens/photos/MovePhotoScreen';
 import { PhotoScreen } from '../screens/photos/PhotoScreen';
+import { RecallsScreen } from '../screens/recalls/RecallsScreen';
 import { FindItemScreen } from '../screens/section/FindItemScreen';
 import { SectionScreen } from '../screens/section/SectionScreen';
+import { TiresScreen } from '../screens/tires/TiresScreen';
 import { VehicleDetailsScreen } from '../screens/vehicle/VehicleDetailsScreen';
 import { VinScreen } from '../screens/vin/VinScreen';
-import { TiresScreen } from '../screens/tires/TiresScreen';
-import { BrakesScreen } from '../screens/brakes/BrakesScreen';
-import { PaintScreen } from '../screens/paint/PaintScreen';
-import { DiagramScreen } from '../screens/diagram/DiagramScreen';
-import { CodesScreen } from '../screens/codes/CodesScreen';
-import { RecallsScreen } from '../screens/recalls/RecallsScreen';
-import { MarkupScreen } from '../screens/markup/MarkupScreen';
 
 export interface InInspection {
   inspectionId: string;

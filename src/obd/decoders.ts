@@ -1,4 +1,4 @@
-import type { Readiness } from '../domain/codes/monitors';
+import type { Readiness } from '../domain/topics/codes/monitors';
 import type { Request } from './commands';
 import { decodeReadiness } from './readiness';
 

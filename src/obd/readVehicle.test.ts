@@ -8,8 +8,8 @@ import {
 } from '../../dev/adapter/radio';
 import { type Scenario, SCENARIOS } from '../../dev/adapter/scenarios';
 import { reportWith } from '../../test/drafts';
-import type { Reading } from '../domain/codes/reading';
-import { recordReading } from '../domain/codes/scanEdits';
+import { recordReading } from '../domain/inspection/scanEdits';
+import type { Reading } from '../domain/topics/codes/reading';
 import { type Command, COMMANDS } from './commands';
 import { findAdapters } from './findAdapters';
 import { readVehicle } from './readVehicle';

@@ -1,5 +1,5 @@
-import { type Reading, readingSchema } from '../domain/codes/reading';
-import { CODE_KINDS } from '../domain/codes/scan';
+import { type Reading, readingSchema } from '../domain/topics/codes/reading';
+import { CODE_KINDS } from '../domain/topics/codes/scan';
 import { type Adapters, type NearbyDevice, whenAborted } from '../services/adapters';
 import { Conversation } from './conversation';
 import { type Problem, problemOf } from './problems';

@@ -1,4 +1,4 @@
-import type { MonitorId, Readiness } from '../domain/codes/monitors';
+import type { MonitorId, Readiness } from '../domain/topics/codes/monitors';
 
 /** Each list is in the order of its bits, lowest first. */
 const CONTINUOUS: MonitorId[] = ['misfire', 'fuelSystem', 'components'];

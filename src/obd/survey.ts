@@ -1,5 +1,5 @@
-import type { CodeList, Reading } from '../domain/codes/reading';
-import type { CodeKind } from '../domain/codes/scan';
+import type { CodeList, Reading } from '../domain/topics/codes/reading';
+import type { CodeKind } from '../domain/topics/codes/scan';
 import type { Conversation } from './conversation';
 import type { ReplyError } from './problems';
 import type { Reply } from './reply';

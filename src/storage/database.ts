@@ -1,5 +1,5 @@
 import type { Connection, Query } from '../services/database';
-import { createTurns } from './turns';
+import { createTaskQueue } from './taskQueue';
 
 /** One connection behind one queue, since overlapping transactions corrupt each other. */
 export interface Database {
@@ -21,11 +21,11 @@ const PRAGMAS = [
 export async function queueDatabase(connection: Connection): Promise<Database> {
   const { query } = connection;
   for (const pragma of PRAGMAS) await query(`PRAGMA ${pragma}`);
-  const inTurn = createTurns();
+  const enqueue = createTaskQueue();
   return {
-    query: (sql, params) => inTurn(() => query(sql, params)),
+    query: (sql, params) => enqueue(() => query(sql, params)),
     transaction: (work) =>
-      inTurn(async () => {
+      enqueue(async () => {
         await query('BEGIN IMMEDIATE');
         try {
           const result = await work(query);
@@ -37,7 +37,7 @@ export async function queueDatabase(connection: Connection): Promise<Database> {
           throw error;
         }
       }),
-    snapshot: (path) => inTurn(() => connection.snapshot(path)),
-    close: () => inTurn(() => connection.close()),
+    snapshot: (path) => enqueue(() => connection.snapshot(path)),
+    close: () => enqueue(() => connection.close()),
   };
 }

@@ -1,4 +1,4 @@
-import type { JobChange, LookupType, Schedule } from '../domain/lookups/jobs';
+import type { JobChange, LookupType, Schedule } from '../domain/inspection/lookupJobs';
 import type { Query } from '../services/database';
 import type { Write } from './writeQueue';
 

@@ -37,14 +37,15 @@ export async function openStorage(
     const database = await queueDatabase(connection);
     await migrate(database);
     const queue = new WriteQueue(database);
+    const preferences = await openPreferences(database, queue);
     const storage: Storage = {
       services,
       folder,
       database,
       queue,
-      inspections: new OpenInspections(database, queue, cache),
+      inspections: new OpenInspections(database, queue, cache, preferences),
       photoFiles: new PhotoFiles(services, folder),
-      preferences: await openPreferences(database, queue),
+      preferences,
       plan: await openPlan(services, database),
       async close() {
         await queue.stop();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { subjectSchema } from '../domain/inspection/subject';
+import { subjectSchema } from '../domain/basics/subject';
 import { settingsSchema } from '../domain/settings/settings';
 import type { Database } from './database';
 import type { WriteQueue } from './writeQueue';

@@ -1,7 +1,7 @@
 import { gasket, mounts } from '../../test/drafts';
 import { failAfter } from '../../test/faults';
 import { startWith, testStorage } from '../../test/testStorage';
-import { chooseResult, patchAnswer } from '../domain/items/answers';
+import { chooseResult, patchAnswer } from '../domain/inspection/itemEdits';
 import { describeError } from '../i18n/describeError';
 import { readInspection } from './inspections/readInspection';
 

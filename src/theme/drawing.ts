@@ -1,6 +1,5 @@
-import type { Material } from '../domain/diagrams/drawing';
-import type { HeatBand } from '../domain/paint/heatBands';
-import type { Mark } from '../domain/photos/marks';
+import type { HeatBand, Material } from '../domain/drawings/drawing';
+import type { Mark } from '../domain/topics/photos/marks';
 import { darkColors, lightColors } from './colors';
 
 export type DrawingPalette = Record<Material, string>;

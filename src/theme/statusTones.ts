@@ -1,6 +1,7 @@
-import type { Severity } from '../domain/findings/severity';
-import type { Outcome } from '../domain/items/reportItem';
-import type { Recommendation } from '../domain/signing/signoff';
+import type { Severity } from '../domain/basics/severity';
+import type { WheelStatus } from '../domain/report/wheelStatus';
+import type { Outcome } from '../domain/topics/items/assessItem';
+import type { Recommendation } from '../domain/topics/signoff/signoff';
 import type { Tone } from './tones';
 
 export interface StatusTone {
@@ -23,4 +24,13 @@ export const STATUS_TONES: Record<Outcome | Severity | Recommendation, StatusTon
   proceed: { tone: 'pass' },
   negotiate: { tone: 'advisory' },
   walk_away: { tone: 'fail' },
+};
+
+/** The outcome whose look a tire's or brake's status takes. */
+export const WHEEL_OUTCOMES: Record<WheelStatus, Outcome> = {
+  flagged: 'fail',
+  noFlags: 'pass',
+  partlyMeasured: 'notInspected',
+  notInspected: 'notInspected',
+  notFitted: 'na',
 };

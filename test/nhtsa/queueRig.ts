@@ -1,5 +1,5 @@
-import { type Inspection, reportOf } from '../../src/domain/inspection/inspection';
-import type { RecallSearch } from '../../src/domain/lookups/recallSearch';
+import { type Inspection, reportOf } from '../../src/domain/record/inspection';
+import type { RecallSearch } from '../../src/domain/topics/recalls/recallSearch';
 import { LookupQueue } from '../../src/lookups/lookupQueue';
 import { readLookupJobs } from '../../src/storage/lookupJobs';
 import { settings, VIN } from '../drafts';

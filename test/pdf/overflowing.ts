@@ -1,11 +1,11 @@
-import { SEVERITIES } from '../../src/domain/findings/severity';
+import { SEVERITIES } from '../../src/domain/basics/severity';
+import { SIZE_LIMITS } from '../../src/domain/basics/sizeLimits';
+import { PANELS } from '../../src/domain/drawings/panels';
 import { patchEntry } from '../../src/domain/inspection/edits';
-import { patchAnswer } from '../../src/domain/items/answers';
-import { PANELS } from '../../src/domain/paint/panels';
-import { SIZE_LIMITS } from '../../src/domain/sizeLimits';
+import { patchAnswer } from '../../src/domain/inspection/itemEdits';
 import { section, startingTemplate } from '../../src/domain/templates/starting/assemble';
 import { newItem } from '../../src/domain/templates/template';
-import { tirePositions } from '../../src/domain/vehicle/wheels';
+import { traitsOf } from '../../src/domain/templates/vehicleClasses';
 import { readyToSign } from '../drafts';
 import type { Scenario } from './printJob';
 import { depths, photosOf, RECALLS, troubledScan } from './vehicles';
@@ -58,7 +58,7 @@ export const overflowing: Scenario = {
     patchAnswer(items[0]!, { note: `Note ${AWKWARD}\nSecond line` }),
     patchAnswer(items[3]!, { note: longestNote('fault').join(' ') }),
     patchAnswer(items[150]!, { result: 'pass', note: longestNote('sound').join(' ') }),
-    ...tirePositions('pickup', true).map((position) =>
+    ...traitsOf({ vehicleClass: 'pickup' }).dualTires!.map((position) =>
       patchEntry(`tire:${position}`, { ...depths(1, 10.5, 12.5, 'mm'), dot: '229' }),
     ),
     ...PANELS.map((panel, index) => patchEntry(`panel:${panel}`, { microns: 250 + 20 * index })),

@@ -1,15 +1,15 @@
-import { readingSchema } from '../../src/domain/codes/reading';
-import { SEVERITIES } from '../../src/domain/findings/severity';
+import { SEVERITIES } from '../../src/domain/basics/severity';
+import type { Subject } from '../../src/domain/basics/subject';
+import { tread, type TreadUnit } from '../../src/domain/basics/tread';
+import { PANELS } from '../../src/domain/drawings/panels';
 import { type Edit, patchEntry } from '../../src/domain/inspection/edits';
-import type { Subject } from '../../src/domain/inspection/subject';
-import { patchAnswer } from '../../src/domain/items/answers';
-import { type Campaign, recallsSchema } from '../../src/domain/lookups/lookupEntries';
-import { PANELS } from '../../src/domain/paint/panels';
-import type { Mark } from '../../src/domain/photos/marks';
+import { patchAnswer } from '../../src/domain/inspection/itemEdits';
 import { startingTemplates } from '../../src/domain/templates/starting';
-import type { Template, VehicleClass } from '../../src/domain/templates/template';
-import { tread, type TreadUnit } from '../../src/domain/tires/tread';
-import { brakeCorners, tirePositions } from '../../src/domain/vehicle/wheels';
+import type { Template } from '../../src/domain/templates/template';
+import { traitsOf, type VehicleClass } from '../../src/domain/templates/vehicleClasses';
+import { readingSchema } from '../../src/domain/topics/codes/reading';
+import type { Mark } from '../../src/domain/topics/photos/marks';
+import { type Campaign, recallsSchema } from '../../src/domain/topics/recalls/recallsEntry';
 import { readyToSign, VIN } from '../drafts';
 import type { Scenario } from './printJob';
 
@@ -75,7 +75,7 @@ export function itemsOf({ sections }: Template) {
 }
 
 function allSound(template: Template): Edit[] {
-  const { vehicleClass } = template;
+  const { tires, brakes } = traitsOf(template);
   return [
     readyToSign,
     patchEntry('details', {
@@ -94,12 +94,8 @@ function allSound(template: Template): Edit[] {
         }[item.kind],
       ),
     ),
-    ...tirePositions(vehicleClass, false).map((position) =>
-      patchEntry(`tire:${position}`, { ...depths(7, 8, 7), dot: '1023' }),
-    ),
-    ...brakeCorners(vehicleClass).map((corner) =>
-      patchEntry(`brake:${corner}`, { padPct: 70, rotor: 'good' }),
-    ),
+    ...tires.map((position) => patchEntry(`tire:${position}`, { ...depths(7, 8, 7), dot: '1023' })),
+    ...brakes.map((corner) => patchEntry(`brake:${corner}`, { padPct: 70, rotor: 'good' })),
     ...PANELS.map((panel, index) => patchEntry(`panel:${panel}`, { microns: 100 + 2 * index })),
   ];
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
-import type { Crop, Drawing, Shape } from '../../domain/diagrams/drawing';
+import type { Crop, Drawing, Shape } from '../../domain/drawings/drawing';
 import { useColors } from '../../providers/theme';
 import { darkColors } from '../../theme/colors';
 import { darkDrawing, type DrawingPalette, lightDrawing } from '../../theme/drawing';

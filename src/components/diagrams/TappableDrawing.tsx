@@ -7,9 +7,9 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import type { Drawing } from '../../domain/diagrams/drawing';
-import { distance } from '../../domain/diagrams/outlines';
-import { fractionOf, type Point, type Size } from '../../domain/diagrams/paths';
+import type { Drawing } from '../../domain/drawings/drawing';
+import { distance } from '../../domain/drawings/outlines';
+import { fractionOf, type Point, type Size } from '../../domain/drawings/paths';
 import { DrawingView } from './DrawingView';
 import { useMeasuredSize } from './useMeasuredSize';
 

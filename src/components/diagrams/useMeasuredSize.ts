@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../../domain/diagrams/paths';
+import type { Size } from '../../domain/drawings/paths';
 
 /** A view's size and its `onLayout`. The size is null until the view has one, and is never zero. */
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-import { withUnit } from '../../domain/text/numbers';
+import { withUnit } from '../../domain/basics/text/numbers';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';

@@ -9,9 +9,9 @@ import { layout, SPACE } from '../../theme/layout';
 import { InSheet } from '../frame/inSheet';
 import { Badge } from '../ui/Badge';
 import { Dialog } from '../ui/Dialog';
+import { FieldProblem } from '../ui/FieldProblem';
 import { IconButton } from '../ui/IconButton';
 import { KeyCatcher } from '../ui/KeyCatcher';
-import { FieldProblem } from '../ui/FieldProblem';
 import { Text } from '../ui/Text';
 import { fieldBeside, type FigureField } from './figureField';
 import { GridKeys } from './GridKeys';
@@ -41,7 +41,7 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
 
   const next = fieldBeside(fields, field, 1);
   const hasPrevious = fieldBeside(fields, field, -1) !== undefined;
-  const verdict = field.judge(typed ?? field.text);
+  const check = field.judge(typed ?? field.text);
 
   return (
     <View
@@ -66,7 +66,7 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
             <Text variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
               {field.label}
             </Text>
-            {!refusal && 'edit' in verdict && verdict.badge && <Badge {...verdict.badge} />}
+            {!refusal && 'edit' in check && check.badge && <Badge {...check.badge} />}
           </View>
           <FieldProblem text={refusal} />
           {!refusal && !!field.hint && (

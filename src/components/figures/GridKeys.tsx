@@ -27,8 +27,8 @@ const FITTED = { maxFontSizeMultiplier: 1.1 };
 function ValueKey({ field, value }: { field: FigureField; value: number }): ReactNode {
   const pad = usePad();
   const text = String(value);
-  const verdict = field.judge(text);
-  const tone = 'edit' in verdict ? verdict.badge?.tone : undefined;
+  const check = field.judge(text);
+  const tone = 'edit' in check ? check.badge?.tone : undefined;
   const saved = text === field.text;
   const { ground, ink } = tone || saved ? toneColors(tone ?? 'primary', saved) : PLAIN;
   return (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { gradeFigure, passingBand } from '../../domain/figures/grade';
-import type { Band, TemplateItem } from '../../domain/templates/template';
-import { formatNumber } from '../../domain/text/numbers';
+import type { Band } from '../../domain/basics/bands';
+import { formatNumber } from '../../domain/basics/text/numbers';
+import type { TemplateItem } from '../../domain/templates/template';
+import { gradeFigure, passingBand } from '../../domain/topics/items/grade';
 import { useColors } from '../../providers/theme';
 import { TONES } from '../../theme/tones';
 import { OUTCOME_LOOKS } from '../findings/looks';

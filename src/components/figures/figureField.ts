@@ -1,10 +1,10 @@
+import { parseNumber } from '../../domain/basics/text/numbers';
 import type { Edit } from '../../domain/inspection/edits';
-import { parseNumber } from '../../domain/text/numbers';
 import { t } from '../../i18n';
 import type { BadgeProps } from '../ui/Badge';
 
 /** What typed text means: a refusal, or the edit that saves it. */
-export type Verdict =
+export type FigureCheck =
   | { refusal: string }
   | {
       edit: Edit;
@@ -31,7 +31,7 @@ export interface FigureField {
   /** The saved figure as it would be typed; empty when blank. */
   text: string;
   /** Empty text clears the figure. */
-  judge(text: string): Verdict;
+  judge(text: string): FigureCheck;
 }
 
 /** Where Next or Previous leads. */
@@ -50,7 +50,7 @@ interface NumberField extends Omit<FigureField, 'text' | 'judge'> {
   /** May follow a typed or pasted figure, as in "45%". */
   unit?: string;
   /** Null is blank, which is never zero. */
-  judge(value: number | null): Verdict;
+  judge(value: number | null): FigureCheck;
 }
 
 function withoutUnit(text: string, unit: string): string {

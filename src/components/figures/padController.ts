@@ -126,21 +126,21 @@ export class PadController {
     }
 
     const dropPending = putEntry(`pending:${field.id}`, null);
-    const verdict = field.judge(typed);
-    if ('refusal' in verdict) {
+    const check = field.judge(typed);
+    if ('refusal' in check) {
       buzz('fail');
       this.host.edit(dropPending);
-      this.state.setState({ typed: null, refusal: verdict.refusal });
+      this.state.setState({ typed: null, refusal: check.refusal });
       return false;
     }
     const keep = (): void => {
-      buzz(verdict.badge?.tone);
-      this.host.edit(together([dropPending, verdict.edit]));
+      buzz(check.badge?.tone);
+      this.host.edit(together([dropPending, check.edit]));
       close();
     };
-    if (verdict.question) this.state.setState({ question: { text: verdict.question, keep } });
+    if (check.question) this.state.setState({ question: { text: check.question, keep } });
     else keep();
-    return !verdict.question;
+    return !check.question;
   }
 
   /** Drops a figure that was a slip, leaving the one from before. */

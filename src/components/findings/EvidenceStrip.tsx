@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Evidence } from '../../domain/findings/finding';
+import type { Evidence } from '../../domain/report/finding';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';

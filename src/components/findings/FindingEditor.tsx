@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Evidence } from '../../domain/findings/finding';
+import { formatDollars } from '../../domain/basics/text/numbers';
 import { patchEntry } from '../../domain/inspection/edits';
-import type { FindingSubject } from '../../domain/inspection/subject';
-import { formatDollars } from '../../domain/text/numbers';
+import type { FindingSubject } from '../../domain/inspection/entries';
+import type { Evidence } from '../../domain/report/finding';
 import { useEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';

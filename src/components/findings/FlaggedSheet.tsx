@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Evidence } from '../../domain/findings/finding';
-import type { Flag } from '../../domain/findings/flags';
-import { hasOwnSeverity } from '../../domain/findings/ownSeverity';
-import { worstOf } from '../../domain/findings/severity';
+import type { Flag, Flagged } from '../../domain/basics/flags';
 import { chooseFlagSeverity } from '../../domain/inspection/severityChoices';
+import { type Evidence, hasOwnSeverity } from '../../domain/report/finding';
 import { useEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
@@ -43,7 +41,7 @@ export function FlagNotices({ flags }: { flags: Flag[] }): ReactNode {
 }
 
 interface Props {
-  flagged: Evidence & { flags: Flag[] };
+  flagged: Evidence & Flagged;
   quickNotes: string[];
   onClose: () => void;
 }
@@ -51,7 +49,7 @@ interface Props {
 /** The sheet of a tire, a brake corner or a paint panel. */
 export function FlaggedSheet({ flagged, quickNotes, onClose }: Props): ReactNode {
   const edit = useEdit();
-  const worst = worstOf(flagged.flags);
+  const { gradedSeverity } = flagged;
   return (
     <Sheet
       title={flagged.title}
@@ -66,10 +64,10 @@ export function FlaggedSheet({ flagged, quickNotes, onClose }: Props): ReactNode
           onChoose={(severity) => edit(chooseFlagSeverity(flagged, severity))}
         />
       )}
-      {worst && hasOwnSeverity(flagged) && (
+      {gradedSeverity && hasOwnSeverity(flagged) && (
         <Text variant="meta" color="muted">
           {t('figures.ownSeverity', {
-            severity: t(`findings.severity.${worst.severity}`).toLowerCase(),
+            severity: t(`findings.severity.${gradedSeverity}`).toLowerCase(),
           })}
         </Text>
       )}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { Evidence } from '../../domain/findings/finding';
-import { hasQuickNote, toggleQuickNote } from '../../domain/findings/remarks';
+import { hasQuickNote, toggleQuickNote } from '../../domain/basics/remarks';
 import { patchEntry } from '../../domain/inspection/edits';
-import type { FindingSubject } from '../../domain/inspection/subject';
+import type { FindingSubject } from '../../domain/inspection/entries';
+import type { Evidence } from '../../domain/report/finding';
 import { useEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';

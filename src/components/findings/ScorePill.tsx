@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatScore } from '../../domain/text/numbers';
+import { formatScore } from '../../domain/basics/text/numbers';
 import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';

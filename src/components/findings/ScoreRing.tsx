@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { formatScore } from '../../domain/text/numbers';
+import { formatScore } from '../../domain/basics/text/numbers';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout } from '../../theme/layout';

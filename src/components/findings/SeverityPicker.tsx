@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Finding } from '../../domain/findings/finding';
 import {
   DEFAULT_PENALTIES,
   type Penalties,
   SEVERITIES,
   type Severity,
-} from '../../domain/findings/severity';
-import { weigh } from '../../domain/report/ledger';
-import { formatPoints } from '../../domain/text/numbers';
+} from '../../domain/basics/severity';
+import { formatPoints } from '../../domain/basics/text/numbers';
+import type { Finding } from '../../domain/report/finding';
+import { weigh } from '../../domain/report/scoreSheet';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';

@@ -1,9 +1,9 @@
-import type { Finding } from '../../domain/findings/finding';
-import type { Severity } from '../../domain/findings/severity';
-import type { Outcome } from '../../domain/items/reportItem';
-import type { Recommendation } from '../../domain/signing/signoff';
-import { formatDollars, formatPoints } from '../../domain/text/numbers';
-import { dotted } from '../../domain/text/phrases';
+import type { Severity } from '../../domain/basics/severity';
+import { formatDollars, formatPoints } from '../../domain/basics/text/numbers';
+import { dotted } from '../../domain/basics/text/phrases';
+import type { Finding } from '../../domain/report/finding';
+import type { Outcome } from '../../domain/topics/items/assessItem';
+import type { Recommendation } from '../../domain/topics/signoff/signoff';
 import { t } from '../../i18n';
 import { STATUS_TONES, type StatusTone } from '../../theme/statusTones';
 import type { BadgeProps } from '../ui/Badge';

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dotted } from '../../domain/text/phrases';
+import { dotted } from '../../domain/basics/text/phrases';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { type Toast, ToastProvider } from '../../providers/toasts';

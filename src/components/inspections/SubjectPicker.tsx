@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Evidence } from '../../domain/findings/finding';
+import { matchesSearch, searchWords } from '../../domain/basics/text/search';
+import type { Evidence } from '../../domain/report/finding';
 import { allSubjects } from '../../domain/report/subjects';
-import { matchesSearch, searchWords } from '../../domain/text/search';
 import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';

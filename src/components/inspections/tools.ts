@@ -1,7 +1,7 @@
-import type { Evidence } from '../../domain/findings/finding';
-import type { Flag } from '../../domain/findings/flags';
-import { worstOf } from '../../domain/findings/severity';
+import { worstOf } from '../../domain/basics/severity';
+import type { Evidence } from '../../domain/report/finding';
 import type { Report } from '../../domain/report/report';
+import type { ReportWheel } from '../../domain/report/wheelStatus';
 import type { SectionRole } from '../../domain/templates/template';
 import { t } from '../../i18n';
 import { SEVERITY_LOOKS } from '../findings/looks';
@@ -26,7 +26,7 @@ function findingsBadge(subjects: Evidence[], label: (count: number) => string): 
   return worst && { ...SEVERITY_LOOKS[worst.severity], label: label(findings.length) };
 }
 
-function wheelsBadge(wheels: (Evidence & { flags: Flag[]; inspected: boolean })[]): BadgeProps {
+function wheelsBadge(wheels: ReportWheel[]): BadgeProps {
   const count = wheels.flatMap(({ flags }) => flags).length;
   return (
     findingsBadge(wheels, () => t('overview.flags', { count })) ??
@@ -35,7 +35,7 @@ function wheelsBadge(wheels: (Evidence & { flags: Flag[]; inspected: boolean })[
 }
 
 export function toolsOf({ tires, brakes, paint, pins }: Report): Tool[] {
-  const fitted = tires.tires.filter(({ notFitted }) => !notFitted);
+  const fitted = tires.filter(({ notFitted }) => !notFitted);
   const pinLabel = (count: number): string => t('overview.pins', { count });
   const tools: (Tool | null)[] = [
     { screen: 'Tires', role: 'tires', icon: 'tire', badge: wheelsBadge(fitted) },

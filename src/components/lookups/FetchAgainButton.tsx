@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { LookupState } from '../../domain/lookups/lookupEntries';
+import type { LookupState } from '../../domain/topics/vehicle/decodeEntry';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { useFetchAgain } from '../../hooks/useLookups';
 import { useOnline } from '../../hooks/useOnline';

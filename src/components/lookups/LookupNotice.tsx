@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { MOST_ATTEMPTS } from '../../domain/lookups/jobs';
-import type { LookupState } from '../../domain/lookups/lookupEntries';
+import { MOST_ATTEMPTS } from '../../domain/inspection/lookupJobs';
+import type { LookupState } from '../../domain/topics/vehicle/decodeEntry';
 import { useOnline } from '../../hooks/useOnline';
 import { t } from '../../i18n';
 import { Notice } from '../ui/Notice';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { LatestField } from '../../domain/lookups/latestLookups';
+import type { LatestField } from '../../domain/report/latestLookups';
 import { t } from '../../i18n';
 import { Badge } from '../ui/Badge';
 

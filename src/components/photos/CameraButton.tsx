@@ -1,7 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { Evidence } from '../../domain/findings/finding';
-import type { Subject } from '../../domain/inspection/subject';
+import type { Subject } from '../../domain/basics/subject';
+import type { Evidence } from '../../domain/report/finding';
 import { useLockedNotice } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { markPath, markStrokes } from '../../domain/photos/marks';
-import type { ReportPhoto } from '../../domain/photos/photo';
+import type { ReportPhoto } from '../../domain/report/finding';
+import { markPath, markStrokes } from '../../domain/topics/photos/marks';
 import { MARK_COLORS, MARK_EDGE } from '../../theme/drawing';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import type { ReportPhoto } from '../../domain/photos/photo';
+import type { ReportPhoto } from '../../domain/report/finding';
 import { usePhotoUri } from '../../hooks/usePhotos';
 import type { CopySize } from '../../storage/photos/paths';
 import { layout } from '../../theme/layout';

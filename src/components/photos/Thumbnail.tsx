@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import type { ReportPhoto } from '../../domain/photos/photo';
+import type { ReportPhoto } from '../../domain/report/finding';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';

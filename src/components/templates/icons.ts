@@ -1,4 +1,5 @@
-import type { SectionIcon, VehicleClass } from '../../domain/templates/template';
+import type { SectionIcon } from '../../domain/templates/template';
+import type { VehicleClass } from '../../domain/templates/vehicleClasses';
 import type { IconName } from '../ui/Icon';
 
 export const VEHICLE_ICONS: Record<VehicleClass, IconName> = {

@@ -1,5 +1,5 @@
+import { dotted } from '../../domain/basics/text/phrases';
 import { countItems, type Template } from '../../domain/templates/template';
-import { dotted } from '../../domain/text/phrases';
 import { t } from '../../i18n';
 
 /** "11 sections · 110 items", which wraps only at the dot. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { SIZE_LIMITS } from '../../domain/sizeLimits';
+import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';

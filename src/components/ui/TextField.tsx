@@ -8,8 +8,8 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { SIZE_LIMITS } from '../../domain/sizeLimits';
-import { formatNumber } from '../../domain/text/numbers';
+import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
+import { formatNumber } from '../../domain/basics/text/numbers';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { formatDate } from '../../domain/text/dates';
+import { formatDate } from '../../domain/basics/text/dates';
 import { useSignedAt } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import type { FigureField } from '../figures/figureField';

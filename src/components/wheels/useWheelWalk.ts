@@ -1,17 +1,8 @@
 import { useCallback, useState } from 'react';
-import type { Evidence } from '../../domain/findings/finding';
-import type { Flag } from '../../domain/findings/flags';
-import type { Subject } from '../../domain/inspection/subject';
+import type { Subject } from '../../domain/basics/subject';
+import { isStillToMeasure, type ReportWheel } from '../../domain/report/wheelStatus';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { type StackParams, useStack } from '../../hooks/useStack';
-
-/** What a tire and a brake corner have in common in the Report. */
-export interface ReportWheel extends Evidence {
-  name: string;
-  inspected: boolean;
-  notFitted?: boolean;
-  flags: Flag[];
-}
 
 export interface WheelWalk<Wheel extends ReportWheel = ReportWheel> {
   wheels: Wheel[];
@@ -30,7 +21,7 @@ export function useWheelWalk<Wheel extends ReportWheel>(
   const navigation = useStack();
   const { locked } = useOpenInspection();
   const [start] = useState(
-    () => wheels.find(({ inspected, notFitted }) => locked || !(inspected || notFitted))?.subject,
+    () => wheels.find((wheel) => locked || isStillToMeasure(wheel))?.subject,
   );
   const goTo = useCallback(
     (subject: Subject) => {

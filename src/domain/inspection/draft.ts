@@ -1,7 +1,11 @@
-import { convertTemplate } from '../figures/units';
-import type { Photo } from '../photos/photo';
+import { type Limits, STANDARD_LIMITS } from '../basics/limits';
+import { wallClock } from '../basics/text/dates';
 import type { Settings } from '../settings/settings';
+import { convertTemplate } from '../templates/convertTemplate';
 import type { Template } from '../templates/template';
+import { traitsOf } from '../templates/vehicleClasses';
+import type { Photo } from '../topics/photos/photo';
+import { describeVehicle, type Vehicle } from '../topics/vehicle/describeVehicle';
 import { type Entries, entryOrBlank } from './entries';
 
 export interface Draft {
@@ -21,7 +25,7 @@ export function startDraft(
   template: Template,
   settings: Settings,
 ): Draft {
-  const { vehicleClass } = template;
+  const traits = traitsOf(template);
   return {
     status: 'draft',
     id,
@@ -30,10 +34,28 @@ export function startDraft(
     entries: {
       details: {
         ...entryOrBlank({}, 'details'),
-        odometerUnit: settings.units === 'metric' || vehicleClass === 'import' ? 'km' : 'mi',
-        treadUnit: vehicleClass === 'motorcycle' ? 'mm' : settings.treadUnit,
+        odometerUnit: traits.odometerUnit ?? (settings.units === 'metric' ? 'km' : 'mi'),
+        treadUnit: traits.treadUnit ?? settings.treadUnit,
       },
     },
     photos: [],
   };
+}
+
+export function limitsOf({ template }: Draft, settings: Settings): Limits {
+  const { thresholdSetting, wornOutTreadMm } = traitsOf(template);
+  return { ...STANDARD_LIMITS, treadThreshold: settings[thresholdSetting], wornOutTreadMm };
+}
+
+export function vehicleOf(
+  { entries, template, createdAt }: Draft,
+  decode = entryOrBlank(entries, 'decode'),
+): Vehicle {
+  const identity = entryOrBlank(entries, 'identity');
+  const details = entryOrBlank(entries, 'details');
+  return describeVehicle(
+    { identity, details, decode },
+    wallClock(createdAt).toDate(),
+    traitsOf(template),
+  );
 }

@@ -1,9 +1,8 @@
-import type { JobChange } from '../lookups/jobs';
-import type { Addendum } from '../lookups/lookupEntries';
-import type { Photo } from '../photos/photo';
+import type { Photo } from '../topics/photos/photo';
+import type { Addendum } from '../topics/recalls/recallsEntry';
 import type { Draft } from './draft';
-import { type Entry, type EntryKey, entryOrBlank } from './entries';
-import type { FindingSubject } from './subject';
+import { type Entry, type EntryKey, entryOrBlank, type FindingSubject } from './entries';
+import type { JobChange } from './lookupJobs';
 
 /** One row to write. A null entry deletes its row. */
 export type Change =

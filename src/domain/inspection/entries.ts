@@ -1,43 +1,57 @@
 import { z } from 'zod';
-import { brakeEntrySchema } from '../brakes/brakeEntry';
-import { scanSchema } from '../codes/scan';
-import { addedItemSchema, itemEntrySchema } from '../items/itemEntry';
-import { decodeSchema, recallsSchema } from '../lookups/lookupEntries';
-import { panelEntrySchema } from '../paint/panels';
-import { pinEntrySchema } from '../pins/pinEntry';
-import { signoffSchema } from '../signing/signoff';
-import { tireEntrySchema } from '../tires/tireEntry';
-import { detailsSchema, identitySchema } from '../vehicle/vehicleEntries';
-import { type FindingSubject, idOf, type KindOf, kindOf } from './subject';
+import type { FlaggedEntry } from '../basics/flags';
+import type { Remarks } from '../basics/remarks';
+import { idOf, type KindOf, kindOf, type Subject, type SubjectKind } from '../basics/subject';
+import { brakeEntrySchema } from '../topics/brakes/brakeEntry';
+import { scanSchema } from '../topics/codes/scan';
+import { addedItemSchema, itemEntrySchema } from '../topics/items/itemEntry';
+import { panelEntrySchema } from '../topics/paint/panelEntry';
+import { pinEntrySchema } from '../topics/pins/pinEntry';
+import { recallsSchema } from '../topics/recalls/recallsEntry';
+import { signoffSchema } from '../topics/signoff/signoff';
+import { tireEntrySchema } from '../topics/tires/tireEntry';
+import { decodeSchema } from '../topics/vehicle/decodeEntry';
+import { detailsSchema, identitySchema } from '../topics/vehicle/vehicleEntries';
 
-const ENTRY_SCHEMAS = {
-  identity: identitySchema,
-  details: detailsSchema,
-  decode: decodeSchema,
-  recalls: recallsSchema,
-  scan: scanSchema,
-  signoff: signoffSchema,
+const SUBJECT_ENTRIES = {
   item: itemEntrySchema,
-  added: addedItemSchema,
   tire: tireEntrySchema,
   brake: brakeEntrySchema,
   panel: panelEntrySchema,
   pin: pinEntrySchema,
+  scan: scanSchema,
+  // A view has only its photos.
+} satisfies Record<Exclude<SubjectKind, 'view'>, z.ZodType>;
+
+const ENTRY_SCHEMAS = {
+  ...SUBJECT_ENTRIES,
+  identity: identitySchema,
+  details: detailsSchema,
+  decode: decodeSchema,
+  recalls: recallsSchema,
+  signoff: signoffSchema,
+  added: addedItemSchema,
   /** Digits on the number pad that do not count yet. */
   pending: z.object({ text: z.string().default('') }),
 };
 type EntryKind = keyof typeof ENTRY_SCHEMAS;
 type EntryOfKind<Kind> = Kind extends EntryKind ? z.infer<(typeof ENTRY_SCHEMAS)[Kind]> : never;
 
+type KindWith<Fields> = {
+  [Kind in keyof typeof SUBJECT_ENTRIES]: EntryOfKind<Kind> extends Fields ? Kind : never;
+}[keyof typeof SUBJECT_ENTRIES];
+/** A subject that takes a note and an estimate and can become a finding. */
+export type FindingSubject = Subject<KindWith<Remarks>>;
+export type FlaggedSubject = Subject<KindWith<FlaggedEntry>>;
+
 /** An entry is the unit of saving: one key, one row, one write. */
 export type EntryKey =
-  | FindingSubject
+  | Subject<keyof typeof SUBJECT_ENTRIES>
   | `${'added' | 'pending'}:${string}`
   | 'identity'
   | 'details'
   | 'decode'
   | 'recalls'
-  | 'scan'
   | 'signoff';
 export type Entry<Key extends EntryKey = EntryKey> = EntryOfKind<KindOf<Key>>;
 export type Entries = Readonly<Partial<Record<string, Entry>>>;

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
-import { doors, gasket, mounts, reportWith } from '../../../test/drafts';
-import { DEFAULT_PENALTIES, SEVERITIES } from '../findings/severity';
+import { doors, gasket, mounts, onceSigned, reportWith } from '../../../test/drafts';
+import { DEFAULT_PENALTIES, SEVERITIES } from '../basics/severity';
 import { patchEntry } from '../inspection/edits';
-import { chooseResult, patchAnswer } from '../items/answers';
-import { RESULTS } from '../items/itemEntry';
+import { chooseResult, patchAnswer } from '../inspection/itemEdits';
 import { section, startingTemplate } from '../templates/starting/assemble';
 import { newItem } from '../templates/template';
+import { RESULTS } from '../topics/items/itemEntry';
 import { gapsBySection, nextGap } from './gaps';
-import { reportSchema } from './report';
 
 it('has no score until something is recorded', () => {
   expect(reportWith().score).toBeNull();
@@ -118,7 +117,13 @@ it('follows the formula, accounts for every item and survives storing, for any a
         inspected === 0 ? null : Math.round(Math.max(0, 400 - quarterPoints) * 2.5) / 10,
       );
       expect(gapsBySection(report).flatMap(({ gaps }) => gaps)).toHaveLength(total - inspected);
-      expect(reportSchema.parse(JSON.parse(JSON.stringify(report)))).toEqual(report);
+      expect(onceSigned(report)).toEqual({
+        ...report,
+        sections: report.sections.map((section) => ({
+          ...section,
+          items: section.items.map(({ definition, answer, ...printed }) => printed),
+        })),
+      });
     }),
     { numRuns: 60 },
   );

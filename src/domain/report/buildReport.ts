@@ -1,41 +1,17 @@
-import { reportBrakes } from '../brakes/reportBrakes';
-import { reportScan } from '../codes/reportScan';
-import type { Draft } from '../inspection/draft';
-import { entriesOfKind, entryOrBlank } from '../inspection/entries';
-import { prepareItem, type ReportItem, reportItem } from '../items/reportItem';
-import { reportRecalls } from '../lookups/reportRecalls';
-import { reportPaint } from '../paint/reportPaint';
-import { reportPins } from '../pins/reportPins';
-import { remembered } from '../remembered';
+import { SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
+import { roundTo } from '../basics/text/numbers';
+import { type Draft, limitsOf, vehicleOf } from '../inspection/draft';
+import { entryOrBlank } from '../inspection/entries';
+import { assessKind, type SubjectResults } from '../inspection/subjectKinds';
 import type { Settings } from '../settings/settings';
-import type { TemplateSection } from '../templates/template';
-import { roundTo } from '../text/numbers';
-import { reportTires } from '../tires/reportTires';
-import { describeVehicle } from '../vehicle/describeVehicle';
-import { vehicleViews } from '../vehicle/views';
-import { Ledger } from './ledger';
-import type { Report, ReportSection } from './report';
+import { traitsOf } from '../templates/vehicleClasses';
+import { summarizePaint } from '../topics/paint/assessPaint';
+import { reportRecalls } from '../topics/recalls/reportRecalls';
+import type { Evidence } from './finding';
+import type { Report, ReportPin, ReportScan } from './report';
+import { ScoreSheet } from './scoreSheet';
 
-const preparedItems = remembered((section: TemplateSection) => section.items.map(prepareItem));
-
-/** Each section is read out last, once its line has the tires, brakes, paint and pins too. */
-function fileSections({ template, entries }: Draft, ledger: Ledger): (() => ReportSection)[] {
-  const oneOffs = entriesOfKind(entries, 'added')
-    .map(([, added]) => added)
-    .sort((a, b) => a.item.order - b.item.order);
-  return template.sections.map((section) => {
-    const line = ledger.addLine(section);
-    const items: ReportItem[] = [];
-    for (const item of preparedItems(section)) {
-      items.push(reportItem(item, entries, ledger, line, false));
-    }
-    for (const { sectionId, item } of oneOffs) {
-      if (sectionId === section.id)
-        items.push(reportItem(prepareItem(item), entries, ledger, line, true));
-    }
-    return () => ({ ...line, icon: section.icon, items });
-  });
-}
+type FiledGroups = { [Kind in SubjectKind]: (SubjectResults[Kind] & Evidence)[][] };
 
 function sum(values: number[]): number {
   return roundTo(
@@ -46,7 +22,7 @@ function sum(values: number[]): number {
 
 type Totals = Pick<Report, 'coverage' | 'pointsOff' | 'score' | 'safetyCount' | 'estimate'>;
 
-function totals({ lines, findings }: Ledger): Totals {
+function totals({ lines, findings }: ScoreSheet): Totals {
   const inspected = sum(lines.map((line) => line.inspected));
   const pointsOff = sum(lines.map((line) => line.points));
   const estimates = findings.map(({ estimate }) => estimate).filter((price) => price !== null);
@@ -62,36 +38,44 @@ function totals({ lines, findings }: Ledger): Totals {
 
 export function buildReport(draft: Draft, settings: Settings): Report {
   const { template, entries } = draft;
-  const ledger = new Ledger(draft.photos);
-  // The order of these calls is the report order, which numbers findings and photos.
-  const subjects = {
-    views: vehicleViews(template.vehicleClass).map(([id, name]) =>
-      ledger.fileUnscored(`view:${id}`, name, 'Vehicle'),
-    ),
-    sections: fileSections(draft, ledger),
-    tires: reportTires(draft, settings, ledger),
-    brakes: reportBrakes(draft, ledger),
-    paint: reportPaint(draft, ledger),
-    pins: reportPins(draft, ledger),
-    scan: reportScan(draft, ledger),
-  };
+  const { drawings, paintDrawing } = traitsOf(template);
+  const limits = limitsOf(draft, settings);
+  const sheet = new ScoreSheet(draft, limits);
+  const filed = Object.fromEntries(
+    SUBJECT_KINDS.map((kind) => [
+      kind,
+      assessKind(kind, draft, limits).map((group) => sheet.file(group)),
+    ]),
+  ) as FiledGroups;
+  const panels = filed.panel.flat();
   return {
     inspectionId: draft.id,
     createdAt: draft.createdAt,
     templateName: template.name,
     vehicleClass: template.vehicleClass,
+    limits,
+    drawings,
     inspector: {
       name: settings.inspectorName.trim(),
       credentials: settings.inspectorCredentials.trim(),
     },
-    vehicle: describeVehicle(draft),
-    ...subjects,
-    sections: subjects.sections.map((readOut) => readOut()),
+    vehicle: vehicleOf(draft),
+    views: filed.view.flat(),
+    sections: template.sections.map(({ id, icon }, index) => ({
+      ...sheet.lineFor({ sectionId: id }),
+      icon,
+      items: filed.item[index] ?? [],
+    })),
+    tires: filed.tire.flat(),
+    brakes: filed.brake.flat(),
+    paint: paintDrawing && { drawing: paintDrawing, ...summarizePaint(panels, limits), panels },
+    pins: filed.pin.flat() as ReportPin[],
+    scan: filed.scan.flat()[0] as ReportScan,
     recalls: reportRecalls(entryOrBlank(entries, 'recalls')),
-    findings: ledger.findings,
-    photos: ledger.photos,
-    breakdown: ledger.lines,
-    ...totals(ledger),
+    findings: sheet.findings,
+    photos: sheet.photos,
+    breakdown: sheet.lines,
+    ...totals(sheet),
     signoff: entryOrBlank(entries, 'signoff'),
   };
 }

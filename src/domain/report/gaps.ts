@@ -1,13 +1,17 @@
-import type { Subject } from '../inspection/subject';
-import { isUnanswered, isWaiting } from '../items/answers';
+import type { Subject } from '../basics/subject';
 import type { SectionRole } from '../templates/template';
+import { isUnanswered, isWaiting } from '../topics/items/assessItem';
+import type { Evidence } from './finding';
 import type { Report } from './report';
+import { isPartlyMeasured, isStillToMeasure, type ReportWheel } from './wheelStatus';
 
 /** Something that counts in the coverage and was not inspected. */
 export interface Gap {
   subject: Subject;
   title: string;
   reason: string;
+  /** Some of its readings were taken, though too few to count. */
+  partlyMeasured?: boolean;
 }
 
 export interface SectionGaps {
@@ -16,21 +20,18 @@ export interface SectionGaps {
   gaps: Gap[];
 }
 
+function wheelGaps(wheels: ReportWheel[]): Gap[] {
+  return wheels.filter(isStillToMeasure).map((wheel) => ({
+    subject: wheel.subject,
+    title: wheel.title,
+    reason: 'padNotVisible' in wheel && wheel.padNotVisible ? 'Pad not visible' : '',
+    partlyMeasured: isPartlyMeasured(wheel),
+  }));
+}
+
 function roleGaps({ tires, brakes, paint }: Report, role: SectionRole | null): Gap[] {
-  if (role === 'tires') {
-    return tires.tires
-      .filter((tire) => !tire.inspected && !tire.notFitted)
-      .map(({ subject, title }) => ({ subject, title, reason: '' }));
-  }
-  if (role === 'brakes') {
-    return brakes
-      .filter((brake) => !brake.inspected)
-      .map(({ subject, title, padNotVisible }) => ({
-        subject,
-        title,
-        reason: padNotVisible ? 'Pad not visible' : '',
-      }));
-  }
+  if (role === 'tires') return wheelGaps(tires);
+  if (role === 'brakes') return wheelGaps(brakes);
   const unmeasured = paint?.panels.find((panel) => panel.microns === null);
   return role === 'body' && paint?.median === null && unmeasured
     ? [{ subject: unmeasured.subject, title: 'Paint thickness survey', reason: '' }]
@@ -42,15 +43,23 @@ export function gapsBySection(report: Report): SectionGaps[] {
   return report.breakdown
     .map((line) => {
       const items = report.sections.find((section) => section.id === line.id)?.items ?? [];
-      const itemGaps = items.filter(isUnanswered).map(({ subject, title, answer }) => ({
+      const itemGaps = items.filter(isUnanswered).map(({ subject, title, skipReason }) => ({
         subject,
         title,
-        reason: answer.skipReason.trim(),
+        reason: skipReason,
       }));
       const gaps = [...roleGaps(report, line.role), ...itemGaps];
       return { sectionId: line.id, sectionTitle: line.title, gaps };
     })
     .filter(({ gaps }) => gaps.length > 0);
+}
+
+/** What counts as inspected though it lacks some readings, which the coverage alone does not show. */
+export function checkedInPart({ sections, tires, brakes }: Report): Evidence[] {
+  return [
+    ...sections.flatMap(({ items }) => items.filter((item) => item.partlyChecked)),
+    ...[...tires, ...brakes].filter((wheel) => wheel.inspected && isPartlyMeasured(wheel)),
+  ];
 }
 
 /** Its items are dealt with and a later section is begun, though a gauge may not have been used. */

@@ -1,57 +1,78 @@
-import { z } from 'zod';
-import { reportBrakeSchema } from '../brakes/reportBrakes';
-import { reportScanSchema } from '../codes/reportScan';
-import { evidenceSchema, findingSchema } from '../findings/finding';
-import { idSchema } from '../id';
-import { reportItemSchema } from '../items/reportItem';
-import { reportRecallsSchema } from '../lookups/reportRecalls';
-import { reportPaintSchema } from '../paint/reportPaint';
-import { reportPhotoSchema } from '../photos/photo';
-import { reportPinSchema } from '../pins/reportPins';
-import { signoffSchema } from '../signing/signoff';
-import { sectionIconSchema, vehicleClassSchema } from '../templates/template';
-import { reportTiresSchema } from '../tires/reportTires';
-import { vehicleSchema } from '../vehicle/describeVehicle';
-import { scoreLineSchema } from './ledger';
+import type { Coverage } from '../basics/assessment';
+import type { Limits } from '../basics/limits';
+import type { BodyDrawingId, DrawingId } from '../drawings/drawings';
+import type { SectionIcon } from '../templates/template';
+import type { VehicleClass } from '../templates/vehicleClasses';
+import type { BrakeResult } from '../topics/brakes/assessBrake';
+import type { ScanResult } from '../topics/codes/assessScan';
+import type { DraftItemResult, ItemResult } from '../topics/items/assessItem';
+import type { PaintSummary, PanelResult } from '../topics/paint/assessPaint';
+import type { PinResult } from '../topics/pins/assessPins';
+import type { ReportRecalls } from '../topics/recalls/reportRecalls';
+import type { Signoff } from '../topics/signoff/signoff';
+import type { TireResult } from '../topics/tires/assessTire';
+import type { Vehicle } from '../topics/vehicle/describeVehicle';
+import type { Evidence, Finding, ReportPhoto } from './finding';
+import type { ScoreLine } from './scoreSheet';
+
+export type ReportItem = ItemResult & Evidence;
+export type DraftItem = DraftItemResult & Evidence;
+export type ReportTire = TireResult & Evidence;
+export type ReportBrake = BrakeResult & Evidence;
+export type ReportPanel = PanelResult & Evidence;
+export type ReportScan = ScanResult & Evidence;
+/** A pin is always a finding, and shows its number. */
+export type ReportPin = PinResult & Evidence & { finding: Finding };
+
+export interface ReportPaint extends PaintSummary {
+  drawing: BodyDrawingId;
+  panels: ReportPanel[];
+}
 
 /** Its counts and points take in the tires, brakes, paint and pins of the role that it holds. */
-const reportSectionSchema = scoreLineSchema.extend({
-  icon: sectionIconSchema,
-  items: z.array(reportItemSchema),
-});
-export type ReportSection = z.infer<typeof reportSectionSchema>;
+export interface ReportSection extends ScoreLine {
+  icon: SectionIcon;
+  items: ReportItem[];
+}
 
-/** All that screens and exports show. They compute nothing of their own. */
-export const reportSchema = z.object({
-  inspectionId: idSchema,
-  createdAt: z.string(),
-  templateName: z.string(),
-  vehicleClass: vehicleClassSchema,
-  inspector: z.object({ name: z.string(), credentials: z.string() }),
-  vehicle: vehicleSchema,
+/** All that screens and exports show. It is free to change: signing stores a record of its own. */
+export interface Report {
+  inspectionId: string;
+  createdAt: string;
+  templateName: string;
+  vehicleClass: VehicleClass;
+  limits: Limits;
+  /** Those that take pins, in the order they are shown. */
+  drawings: [DrawingId, ...DrawingId[]];
+  inspector: { name: string; credentials: string };
+  vehicle: Vehicle;
   /** The vehicle's own photos. The first photo among them is the cover. */
-  views: z.array(evidenceSchema),
-  sections: z.array(reportSectionSchema),
-  tires: reportTiresSchema,
-  brakes: z.array(reportBrakeSchema),
-  paint: reportPaintSchema.nullable(),
-  pins: z.array(reportPinSchema),
-  scan: reportScanSchema,
-  recalls: reportRecallsSchema,
-  findings: z.array(findingSchema),
-  photos: z.array(reportPhotoSchema),
-  breakdown: z.array(scoreLineSchema),
-  coverage: z.object({ inspected: z.number(), total: z.number() }),
-  pointsOff: z.number(),
+  views: Evidence[];
+  sections: ReportSection[];
+  tires: ReportTire[];
+  brakes: ReportBrake[];
+  paint: ReportPaint | null;
+  pins: ReportPin[];
+  scan: ReportScan;
+  recalls: ReportRecalls;
+  findings: Finding[];
+  photos: ReportPhoto[];
+  breakdown: ScoreLine[];
+  coverage: Coverage;
+  pointsOff: number;
   /** Null while nothing is recorded. */
-  score: z.number().nullable(),
-  safetyCount: z.number(),
-  estimate: z.object({ total: z.number(), pricedCount: z.number() }),
-  signoff: signoffSchema,
-});
-export type Report = z.infer<typeof reportSchema>;
+  score: number | null;
+  safetyCount: number;
+  estimate: { total: number; pricedCount: number };
+  signoff: Signoff;
+}
+
+/** A signed report's items hold only what prints. */
+export function isDraftItem(item: ReportItem): item is DraftItem {
+  return 'definition' in item;
+}
 
 /** Rounded down, so that 100 means everything. */
-export function coveragePercent({ inspected, total }: Report['coverage']): number {
+export function coveragePercent({ inspected, total }: Coverage): number {
   return total === 0 ? 100 : Math.floor((inspected * 100) / total);
 }

@@ -1,22 +1,21 @@
-import type { Evidence } from '../findings/finding';
-import type { Flag } from '../findings/flags';
-import type { Subject } from '../inspection/subject';
-import type { ReportPhoto } from '../photos/photo';
-import type { Report, ReportSection } from './report';
+import { type Subject, SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
+import type { DrawingId } from '../drawings/drawings';
+import type { Evidence, ReportPhoto } from './finding';
+import type { Report, ReportPin, ReportSection } from './report';
 
-export function flaggableSubjects(report: Report): (Evidence & { flags: Flag[] })[] {
-  return [...report.tires.tires, ...report.brakes, ...(report.paint?.panels ?? [])];
-}
+const SUBJECTS: Record<SubjectKind, (report: Report) => Evidence[]> = {
+  view: ({ views }) => views,
+  item: ({ sections }) => sections.flatMap(({ items }) => items),
+  tire: ({ tires }) => tires,
+  brake: ({ brakes }) => brakes,
+  panel: ({ paint }) => paint?.panels ?? [],
+  pin: ({ pins }) => pins,
+  scan: ({ scan }) => [scan],
+};
 
 /** Every subject, in report order. */
 export function allSubjects(report: Report): Evidence[] {
-  return [
-    ...report.views,
-    ...report.sections.flatMap((section) => section.items),
-    ...flaggableSubjects(report),
-    ...report.pins,
-    report.scan,
-  ];
+  return SUBJECT_KINDS.flatMap((kind) => SUBJECTS[kind](report));
 }
 
 export function findSubject(report: Report, subject: Subject): Evidence | null {
@@ -29,4 +28,8 @@ export function sectionHolding(report: Report, subject: Subject): ReportSection 
 
 export function coverPhoto(report: Report): ReportPhoto | null {
   return report.views.flatMap((view) => view.photos)[0] ?? null;
+}
+
+export function pinsOn({ pins }: Pick<Report, 'pins'>, drawing: DrawingId): ReportPin[] {
+  return pins.filter((pin) => pin.drawing === drawing);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { unitSystemSchema } from '../figures/units';
-import { tread, treadSchema, treadUnitSchema } from '../tires/tread';
+import { tread, treadSchema, treadUnitSchema } from '../basics/tread';
+import { unitSystemSchema } from '../basics/units';
 
 export const settingsSchema = z.object({
   inspectorName: z.string().default(''),

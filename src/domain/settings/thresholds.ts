@@ -1,5 +1,5 @@
-import { roundTo } from '../text/numbers';
-import { type Tread, tread, type TreadUnit, treadValue } from '../tires/tread';
+import { roundTo } from '../basics/text/numbers';
+import { type Tread, tread, type TreadUnit, treadValue } from '../basics/tread';
 import type { Settings } from './settings';
 
 export type ThresholdName = 'treadThreshold' | 'motorcycleTreadThreshold';

@@ -1,21 +1,7 @@
 import { z } from 'zod';
-import { DEFAULT_PENALTIES, penaltiesSchema, severitySchema } from '../findings/severity';
-
-export const VEHICLE_CLASSES = [
-  'sedan',
-  'pickup',
-  'ev',
-  'classic',
-  'motorcycle',
-  'import',
-] as const;
-export const vehicleClassSchema = z.enum(VEHICLE_CLASSES);
-export type VehicleClass = z.infer<typeof vehicleClassSchema>;
-
-/** Both ends are inside the band; null leaves that end open. */
-const bandSchema = z.object({ min: z.number().nullable(), max: z.number().nullable() });
-export type Band = z.infer<typeof bandSchema>;
-export const OPEN_BAND: Band = { min: null, max: null };
+import { bandSchema, OPEN_BAND } from '../basics/bands';
+import { DEFAULT_PENALTIES, penaltiesSchema, severitySchema } from '../basics/severity';
+import { vehicleClassSchema } from './vehicleClasses';
 
 export const MAX_DECIMALS = 4;
 

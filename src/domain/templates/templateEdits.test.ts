@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { gasket, smallTemplate, voltage } from '../../../test/drafts';
-import { convertTemplate } from '../figures/units';
+import { convertTemplate } from './convertTemplate';
 import { removeItems, removeSection, trimTemplate, undoRemoval } from './removals';
 import { sedan } from './starting/sedan';
 import type { Template } from './template';

@@ -1,4 +1,4 @@
-import { SIZE_LIMITS } from '../sizeLimits';
+import { SIZE_LIMITS } from '../basics/sizeLimits';
 import { inOrder, type Template, type TemplateItem, type TemplateSection } from './template';
 
 export type TemplateEdit = (template: Template) => Template;

@@ -1,4 +1,4 @@
-import { DEFAULT_PENALTIES } from '../findings/severity';
+import { DEFAULT_PENALTIES } from '../basics/severity';
 import {
   readName,
   readPenalties,

@@ -1,6 +1,6 @@
-import { DEFAULT_PENALTIES, type Penalties, SEVERITIES, type Severity } from '../findings/severity';
-import { SIZE_LIMITS } from '../sizeLimits';
-import { parseNumber } from '../text/numbers';
+import { DEFAULT_PENALTIES, type Penalties, SEVERITIES, type Severity } from '../basics/severity';
+import { SIZE_LIMITS } from '../basics/sizeLimits';
+import { parseNumber } from '../basics/text/numbers';
 import { MAX_SECTION_WEIGHT } from './template';
 
 export interface Problem {

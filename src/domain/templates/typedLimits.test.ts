@@ -1,5 +1,5 @@
 import { gasket } from '../../../test/drafts';
-import { convertTemplate } from '../figures/units';
+import { convertTemplate } from './convertTemplate';
 import { startingTemplates } from './starting';
 import { readLimits, showLimits, type TypedLimits } from './typedLimits';
 

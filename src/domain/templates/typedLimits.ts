@@ -1,5 +1,6 @@
-import { parseNumber, roundTo } from '../text/numbers';
-import { MAX_DECIMALS, OPEN_BAND, type TemplateItem } from './template';
+import { OPEN_BAND } from '../basics/bands';
+import { parseNumber, roundTo } from '../basics/text/numbers';
+import { MAX_DECIMALS, type TemplateItem } from './template';
 import type { Checked } from './typedFields';
 
 const BANDS = ['pass', 'failOutside', 'plausible'] as const;

@@ -1,14 +1,12 @@
-import { z } from 'zod';
 import { findMaker, type Maker } from './makers';
 
-export const vinFactsSchema = z.object({
-  year: z.number().nullable(),
+export interface VinFacts {
+  year: number | null;
   /** The year 30 away, where the VIN cannot tell the two apart. */
-  otherYear: z.number().nullable(),
-  region: z.string().nullable(),
-  maker: z.string().nullable(),
-});
-type VinFacts = z.infer<typeof vinFactsSchema>;
+  otherYear: number | null;
+  region: string | null;
+  maker: string | null;
+}
 
 const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
 const FIRST_YEAR = 1980;

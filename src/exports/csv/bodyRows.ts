@@ -1,6 +1,6 @@
-import type { ReportPaint, ReportPanel } from '../../domain/paint/reportPaint';
-import { PIN_TYPE_NAMES } from '../../domain/pins/pinEntry';
-import type { ReportPin } from '../../domain/pins/reportPins';
+import { drawingOf } from '../../domain/drawings/drawings';
+import type { ReportPaint, ReportPanel, ReportPin } from '../../domain/report/report';
+import { PIN_TYPE_NAMES } from '../../domain/topics/pins/pinEntry';
 import { t } from '../../i18n';
 import { type Row, subjectRows } from './columns';
 
@@ -35,7 +35,7 @@ export function paintRows({ panels, median, notice }: ReportPaint): Row[] {
 export function pinRows(pin: ReportPin): Row[] {
   return subjectRows(pin, {
     type: 'pin',
-    reading: t(`files.csv.diagram.${pin.diagram}`),
+    reading: t(`files.csv.diagram.${drawingOf(pin.drawing).diagram}`),
     result: PIN_TYPE_NAMES[pin.type],
     text: pin.place,
   });

@@ -1,5 +1,4 @@
-import type { Evidence } from '../../domain/findings/finding';
-import { hasOwnSeverity } from '../../domain/findings/ownSeverity';
+import { type Evidence, hasOwnSeverity } from '../../domain/report/finding';
 import { t } from '../../i18n';
 import type { CsvRow } from './csvFile';
 

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { Inspection } from '../../domain/inspection/inspection';
+import type { Inspection } from '../../domain/record/inspection';
 import { t } from '../../i18n';
 
 /** Pass figures as numbers. Every string is treated as text. */

@@ -3,11 +3,11 @@ import { reportWith, smallTemplate } from '../../../test/drafts';
 import { exporting, HOSTILE_TEXTS } from '../../../test/exporting';
 import { readCsv } from '../../../test/readExports';
 import { type Edit, patchEntry } from '../../domain/inspection/edits';
-import { addOneOffItem } from '../../domain/items/answers';
-import { recallsSchema } from '../../domain/lookups/lookupEntries';
+import { addOneOffItem } from '../../domain/inspection/itemEdits';
 import { allSubjects } from '../../domain/report/subjects';
 import { sedan } from '../../domain/templates/starting/sedan';
 import { newItem } from '../../domain/templates/template';
+import { recallsSchema } from '../../domain/topics/recalls/recallsEntry';
 
 async function rowsWith(edits: Edit[], template = smallTemplate) {
   const { bytesOf } = await exporting(edits, template);

@@ -1,3 +1,5 @@
+import { SUBJECT_KINDS, type SubjectKind } from '../../domain/basics/subject';
+import type { Report } from '../../domain/report/report';
 import type { ExportJob, ExportResult } from '../exportJob';
 import { paintRows, pinRows } from './bodyRows';
 import { COLUMNS, type Row } from './columns';
@@ -7,18 +9,22 @@ import { addendumRows, recallRows, scanRows } from './lookupRows';
 import { summaryRows } from './summaryRows';
 import { brakeRows, tireRows } from './wheelRows';
 
+const ROWS: Record<SubjectKind, (report: Report) => Row[]> = {
+  view: () => [],
+  item: ({ sections }) => sections.flatMap(({ items }) => items.flatMap(itemRows)),
+  tire: ({ tires, limits }) => tires.flatMap((tire) => tireRows(tire, limits)),
+  brake: ({ brakes, limits }) => brakes.flatMap((brake) => brakeRows(brake, limits)),
+  panel: ({ paint }) => (paint ? paintRows(paint) : []),
+  pin: ({ pins }) => pins.flatMap(pinRows),
+  scan: ({ scan }) => scanRows(scan),
+};
+
 function allRows({ inspection, report }: ExportJob): Row[] {
-  const { sections, tires, brakes, paint, pins, scan, recalls, vehicle } = report;
-  const onEveryRow = { status: statusCell(inspection), vin: vehicle.vin };
+  const onEveryRow = { status: statusCell(inspection), vin: report.vehicle.vin };
   return [
     ...summaryRows(inspection, report),
-    ...sections.flatMap(({ items }) => items.flatMap(itemRows)),
-    ...tires.tires.flatMap((tire) => tireRows(tire, tires.threshold)),
-    ...brakes.flatMap(brakeRows),
-    ...(paint ? paintRows(paint) : []),
-    ...pins.flatMap(pinRows),
-    ...scanRows(scan),
-    ...recallRows(recalls),
+    ...SUBJECT_KINDS.flatMap((kind) => ROWS[kind](report)),
+    ...recallRows(report.recalls),
     ...(inspection.status === 'signed' ? addendumRows(inspection.addendum) : []),
   ].map((row) => ({ ...onEveryRow, ...row }));
 }

@@ -1,12 +1,12 @@
-import type { ReportScan } from '../../domain/codes/reportScan';
-import type { Addendum } from '../../domain/lookups/lookupEntries';
-import { reportAddendum } from '../../domain/lookups/reportAddendum';
+import { dotted } from '../../domain/basics/text/phrases';
+import type { ReportScan } from '../../domain/report/report';
+import { reportAddendum } from '../../domain/report/reportAddendum';
+import type { Addendum } from '../../domain/topics/recalls/recallsEntry';
 import {
   type ReportCampaign,
   type ReportRecalls,
   SIMILAR_HEADING,
-} from '../../domain/lookups/reportRecalls';
-import { dotted } from '../../domain/text/phrases';
+} from '../../domain/topics/recalls/reportRecalls';
 import { t } from '../../i18n';
 import { type Row, sentences, subjectRows } from './columns';
 

@@ -1,6 +1,6 @@
-import type { Inspection } from '../../domain/inspection/inspection';
+import { dotted } from '../../domain/basics/text/phrases';
+import type { Inspection } from '../../domain/record/inspection';
 import type { Report } from '../../domain/report/report';
-import { dotted } from '../../domain/text/phrases';
 import { t } from '../../i18n';
 import type { Row } from './columns';
 

@@ -1,15 +1,15 @@
-import { ROTOR_NAMES } from '../../domain/brakes/brakeEntry';
-import { LOW_PAD_PCT, type ReportBrake } from '../../domain/brakes/reportBrakes';
-import { dotted } from '../../domain/text/phrases';
-import type { ReportTire } from '../../domain/tires/reportTires';
-import { type Tread, treadValue } from '../../domain/tires/tread';
+import type { Limits } from '../../domain/basics/limits';
+import { dotted } from '../../domain/basics/text/phrases';
+import { treadValue } from '../../domain/basics/tread';
+import type { ReportBrake, ReportTire } from '../../domain/report/report';
+import { type ReportWheel, wheelStatus } from '../../domain/report/wheelStatus';
+import { ROTOR_NAMES } from '../../domain/topics/brakes/brakeEntry';
 import { t } from '../../i18n';
 import { treadLimitText } from '../treadLimit';
-import { unflaggedResult } from '../wheelResult';
 import { blankReading, type Row, subjectRows } from './columns';
 
-function resultOf(wheel: ReportTire | ReportBrake): string {
-  return wheel.finding ? t('files.csv.flagged') : unflaggedResult(wheel);
+function resultOf(wheel: ReportWheel): string {
+  return t(`findings.wheelStatus.${wheelStatus(wheel)}`);
 }
 
 function ageReading({ dot, made, madeBefore2000 }: ReportTire): Row {
@@ -25,14 +25,14 @@ function ageReading({ dot, made, madeBefore2000 }: ReportTire): Row {
   };
 }
 
-export function tireRows(tire: ReportTire, threshold: Tread): Row[] {
-  if (tire.notFitted) return subjectRows(tire, { type: 'tire', result: t('tires.notFitted') });
+export function tireRows(tire: ReportTire, { treadThreshold }: Limits): Row[] {
+  if (tire.notFitted) return subjectRows(tire, { type: 'tire', result: resultOf(tire) });
   const treads = tire.points.map(({ name, depth }): Row => ({
     reading: t('files.csv.tread', { point: name }),
     figure: depth && treadValue(depth),
     unit: depth?.unit,
     ...(!depth && blankReading(tire)),
-    typical_limit: t('files.csv.treadLimit', { depth: treadLimitText(threshold, [depth]) }),
+    typical_limit: t('files.csv.treadLimit', { depth: treadLimitText(treadThreshold, [depth]) }),
   }));
   return subjectRows(
     tire,
@@ -41,7 +41,7 @@ export function tireRows(tire: ReportTire, threshold: Tread): Row[] {
   );
 }
 
-export function brakeRows(brake: ReportBrake): Row[] {
+export function brakeRows(brake: ReportBrake, { lowPadPct }: Limits): Row[] {
   const { padPct, padNotVisible, rotor } = brake;
   const whyNoPad = t(padNotVisible ? 'brakes.notVisible' : 'files.csv.notMeasured');
   return subjectRows(brake, { type: 'brake', result: resultOf(brake) }, [
@@ -50,7 +50,7 @@ export function brakeRows(brake: ReportBrake): Row[] {
       figure: padPct,
       unit: '%',
       ...(padPct === null && blankReading(brake, whyNoPad)),
-      typical_limit: t('files.csv.padLimit', { percent: LOW_PAD_PCT }),
+      typical_limit: t('files.csv.padLimit', { percent: lowPadPct }),
     },
     {
       reading: t('files.csv.rotor'),

@@ -1,7 +1,7 @@
-import type { SignedInspection } from '../../domain/inspection/inspection';
-import type { ReportAddendum } from '../../domain/lookups/reportAddendum';
-import type { ReportPhoto } from '../../domain/photos/photo';
+import type { SignedInspection } from '../../domain/record/inspection';
+import type { ReportPhoto } from '../../domain/report/finding';
 import type { Report } from '../../domain/report/report';
+import type { ReportAddendum } from '../../domain/report/reportAddendum';
 import type { Html } from './html';
 import type { Pictures } from './pictures';
 
@@ -15,7 +15,7 @@ export interface Content {
 }
 
 /** One of the two PDFs. */
-export interface Edition {
+export interface PdfLayout {
   title: string;
   /** The photos that it shows, those that most need detail first. */
   photos(report: Report): ReportPhoto[];

@@ -1,14 +1,14 @@
-import { reportAddendum } from '../../domain/lookups/reportAddendum';
-import { formatDateTime } from '../../domain/text/dates';
-import { dotted } from '../../domain/text/phrases';
+import { formatDateTime } from '../../domain/basics/text/dates';
+import { dotted } from '../../domain/basics/text/phrases';
+import { reportAddendum } from '../../domain/report/reportAddendum';
 import { t } from '../../i18n';
 import type { ExportJob, ExportResult } from '../exportJob';
-import type { Edition } from './content';
+import type { PdfLayout } from './content';
 import { printableDocument } from './document';
 import { fullReport } from './fullReport';
 import { vinText } from './parts/identity';
 import { loadPictures } from './pictures';
-import { printInTurn } from './printInTurn';
+import { queuePrint } from './queuePrint';
 import { stampPages } from './stamp';
 import { summary } from './summary';
 
@@ -16,23 +16,23 @@ import { summary } from './summary';
 const LOADED = 0.6;
 const PRINTED = 0.9;
 
-async function exportPdf(job: ExportJob, edition: Edition): Promise<ExportResult> {
+async function exportPdf(job: ExportJob, layout: PdfLayout): Promise<ExportResult> {
   const { storage, printer, inspection, report } = job;
   const { files } = storage.services;
   const signed = inspection.status === 'signed' ? inspection : null;
   const addendum = signed && reportAddendum(signed.addendum);
-  const pictures = await loadPictures(storage, report, edition.photos(report), (fraction) =>
+  const pictures = await loadPictures(storage, report, layout.photos(report), (fraction) =>
     job.progress(fraction * LOADED),
   );
 
   const path = `${job.basePath}.pdf`;
-  const pages = edition.pages({ report, signed, addendum, pictures });
+  const pages = layout.pages({ report, signed, addendum, pictures });
   await job.progress(LOADED);
-  await files.adopt(await printInTurn(printer, printableDocument(report, pages)), path);
+  await files.adopt(await queuePrint(printer, printableDocument(report, pages)), path);
   await job.progress(PRINTED);
 
   const stamped = await stampPages(await files.read(path), {
-    title: dotted(edition.title, report.vehicle.title),
+    title: dotted(layout.title, report.vehicle.title),
     author: report.inspector.name,
     footer: [
       vinText(report.vehicle),

@@ -1,22 +1,33 @@
-import { worstFirst } from '../../domain/findings/ranking';
+import { SUBJECT_KINDS, type SubjectKind } from '../../domain/basics/subject';
+import { worstFirst } from '../../domain/report/ranking';
 import { coverPhoto } from '../../domain/report/subjects';
 import { t } from '../../i18n';
 import { brakesChapter } from './chapters/brakes';
 import { cover, findingsOnCover } from './chapters/cover';
-import { damageChapter } from './chapters/damage';
 import { gapsChapter } from './chapters/gaps';
 import { paintChapter } from './chapters/paint';
+import { pinsChapter } from './chapters/pins';
 import { addendumChapter, recallsChapter } from './chapters/recalls';
 import { scanChapter } from './chapters/scan';
 import { scoreChapter } from './chapters/score';
 import { sectionChapters } from './chapters/sections';
 import { tiresChapter } from './chapters/tires';
 import { vehicleChapter } from './chapters/vehicle';
-import type { Edition } from './content';
-import { newPage } from './parts/blocks';
+import type { Content, PdfLayout } from './content';
+import { type Blocks, newPage } from './parts/blocks';
 import { allFindings } from './parts/findingsTable';
 
-export const fullReport: Edition = {
+const CHAPTERS: Record<SubjectKind, (content: Content) => Blocks> = {
+  view: vehicleChapter,
+  item: sectionChapters,
+  tire: tiresChapter,
+  brake: brakesChapter,
+  panel: paintChapter,
+  pin: pinsChapter,
+  scan: scanChapter,
+};
+
+export const fullReport: PdfLayout = {
   title: t('report.fullTitle'),
 
   photos: (report) =>
@@ -33,13 +44,7 @@ export const fullReport: Edition = {
       // In report order, so that the numbers of the findings run upwards.
       newPage([
         ...(report.findings.length > findingsOnCover(content) ? allFindings(report) : []),
-        ...vehicleChapter(content),
-        ...sectionChapters(content),
-        ...tiresChapter(content),
-        ...brakesChapter(content),
-        ...paintChapter(content),
-        ...damageChapter(content),
-        ...scanChapter(content),
+        ...SUBJECT_KINDS.flatMap((kind) => CHAPTERS[kind](content)),
         ...recallsChapter(report.recalls, !!addendum?.recalls),
         ...gapsChapter(report),
         ...scoreChapter(content),

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { gasket, settings } from '../../../test/drafts';
 import { startWith, takePhoto, testStorage } from '../../../test/testStorage';
-import { reportOf } from '../../domain/inspection/inspection';
-import type { Subject } from '../../domain/inspection/subject';
-import { chooseResult } from '../../domain/items/answers';
+import type { Subject } from '../../domain/basics/subject';
+import { chooseResult } from '../../domain/inspection/itemEdits';
+import { reportOf } from '../../domain/record/inspection';
 import { fullReport } from './fullReport';
 import { loadPictures, PHOTO_BUDGET_BYTES } from './pictures';
 

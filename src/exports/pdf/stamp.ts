@@ -1,5 +1,5 @@
 import type { Color, PDFFont, PDFPage, Rotation } from '@cantoo/pdf-lib';
-import { dotted } from '../../domain/text/phrases';
+import { dotted } from '../../domain/basics/text/phrases';
 import { t } from '../../i18n';
 import { PAGE, printColors } from '../../theme/print';
 

@@ -100,7 +100,7 @@ figcaption { padding-top: 3px }
 .cover-facts { width: 206px; display: flex; flex-direction: column; justify-content: space-between; font-size: 12px; line-height: 16px }
 .cover-photo { display: flex; flex-direction: column }
 .cover-photo > .picture { flex: 1; border-radius: 10px }
-.verdict { gap: 0; justify-content: space-between; white-space: nowrap }
+.key-figures { gap: 0; justify-content: space-between; white-space: nowrap }
 .figure { padding-left: 14px; border-left: 1px solid ${color.line} }
 .figure > .line { gap: 4px; color: ${color.navy}; font-size: 22px; line-height: 28px; font-weight: 700 }
 .signature { border-bottom: 1px solid ${color.text}; height: 72px; margin-bottom: 4px }

@@ -1,28 +1,27 @@
-import { worstFirst } from '../../domain/findings/ranking';
-import type { ReportPaint } from '../../domain/paint/reportPaint';
-import type { ScoreLine } from '../../domain/report/ledger';
-import type { Report } from '../../domain/report/report';
+import { dotted } from '../../domain/basics/text/phrases';
+import { worstFirst } from '../../domain/report/ranking';
+import type { Report, ReportPaint } from '../../domain/report/report';
+import type { ScoreLine } from '../../domain/report/scoreSheet';
 import { coverPhoto } from '../../domain/report/subjects';
-import { dotted } from '../../domain/text/phrases';
 import { t } from '../../i18n';
 import { brakesInBrief } from './chapters/brakes';
-import { damageInBrief } from './chapters/damage';
 import { gapsInBrief } from './chapters/gaps';
 import { paintHeadline } from './chapters/paint';
+import { pinsInBrief } from './chapters/pins';
 import { scanCaution } from './chapters/scan';
 import { reasonInBrief } from './chapters/score';
 import { tiresInBrief } from './chapters/tires';
-import type { Content, Edition } from './content';
+import type { Content, PdfLayout } from './content';
 import { type Html, html, type Part } from './html';
 import { badge, outcomeBadge } from './parts/badges';
 import { heading, inThirds, sheet, small, tile } from './parts/blocks';
 import { restRow, topFindings, totalRow } from './parts/findingsTable';
 import { banner, identity } from './parts/identity';
+import { keyFigures } from './parts/keyFigures';
 import { pictureBox, pictureLayers } from './parts/photos';
 import { shortList } from './parts/shorten';
 import { signatureBlock } from './parts/signature';
 import { table } from './parts/table';
-import { verdict } from './parts/verdict';
 import { frontPageWarnings, latestRecalls } from './parts/warnings';
 
 const MOST_FINDINGS = 10;
@@ -73,7 +72,7 @@ function firstPage(content: Content): Html {
   return sheet(
     banner(t('report.summaryTitle'), report),
     masthead(content),
-    verdict(report),
+    keyFigures(report),
     warnings,
     html`<div class="dense">
       ${topFindings(content, most)}${restRow(report, most)}
@@ -119,19 +118,19 @@ function otherChecks(content: Content): Part {
 function secondPage(content: Content): Html {
   const { report } = content;
   return sheet(
-    html`<div class="dense">${tiresInBrief(report.tires)}</div>
+    html`<div class="dense">${tiresInBrief(report)}</div>
       <div class="beside">
-        <div style="width: 290px">${brakesInBrief(report.brakes)}</div>
+        <div style="width: 290px">${brakesInBrief(report)}</div>
         <div class="grow dense">${otherChecks(content)}</div>
       </div>`,
-    damageInBrief(report),
+    pinsInBrief(report),
     reasonInBrief(report),
     html`<div class="foot">${signatureBlock(content)}</div>`,
   );
 }
 
 /** Two sheets of a fixed height, so that no content can make it one page or three. */
-export const summary: Edition = {
+export const summary: PdfLayout = {
   title: t('report.summaryTitle'),
   photos: (report) =>
     [

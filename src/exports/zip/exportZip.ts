@@ -1,4 +1,4 @@
-import { timestamp } from '../../domain/text/dates';
+import { timestamp } from '../../domain/basics/text/dates';
 import { t } from '../../i18n';
 import type { ExportJob, ExportResult } from '../exportJob';
 import { namePart, pathInZip } from '../fileNames';

@@ -1,5 +1,5 @@
-import type { ReportPhoto } from '../../domain/photos/photo';
-import type { Damage } from '../../storage/photos/photoFiles';
+import type { ReportPhoto } from '../../domain/report/finding';
+import type { FileDamage } from '../../storage/photos/photoFiles';
 import { csvFile, type CsvRow, statusCell } from '../csv/csvFile';
 import type { ExportJob } from '../exportJob';
 import { pathInZip } from '../fileNames';
@@ -26,7 +26,7 @@ type Row = CsvRow<(typeof COLUMNS)[number]>;
 export interface Packed {
   bytes?: number;
   sha256?: string;
-  damage: Damage | null;
+  damage: FileDamage | null;
 }
 export type PackedPhoto = Packed & { photo: ReportPhoto };
 

@@ -23,7 +23,7 @@ export const backup = {
 
   onPhone: 'On this phone',
   inBackup: 'In the backup',
-  holdings: {
+  counts: {
     inspections: 'Inspections',
     signed: 'Signed reports',
     photos: 'Photos',

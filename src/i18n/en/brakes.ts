@@ -1,8 +1,10 @@
 export const brakes = {
   title: 'Brakes',
-  recorded: '{{done}} of {{total}} corners recorded',
-  place: 'Corner {{number}} of {{total}}',
-  motorcycle: {
+  corners: {
+    recorded: '{{done}} of {{total}} corners recorded',
+    place: 'Corner {{number}} of {{total}}',
+  },
+  inLine: {
     recorded: '{{done}} of {{total}} brakes recorded',
     place: 'Brake {{number}} of {{total}}',
   },

@@ -7,6 +7,13 @@ export const findings = {
     recorded: 'Recorded',
     notInspected: 'Not inspected',
   },
+  wheelStatus: {
+    flagged: 'Flagged',
+    noFlags: 'No flags',
+    partlyMeasured: 'Partly measured',
+    notInspected: 'Not inspected',
+    notFitted: 'Not fitted',
+  },
   severity: { minor: 'Minor', moderate: 'Moderate', major: 'Major', safety: 'Safety' },
   recommendation: { proceed: 'Proceed', negotiate: 'Negotiate', walk_away: 'Walk away' },
   severityLabel: 'Severity',

@@ -14,7 +14,6 @@ export const report = {
   unsigned: 'Draft, not signed',
   unsignedDetail: 'Its results, score and numbering can still change.',
   notRecorded: 'Not recorded',
-  partlyMeasured: 'Partly measured',
   laterAnswer: 'A later answer is in the addendum',
   andMore: 'and {{count}} more',
   columns: {
@@ -55,7 +54,7 @@ export const report = {
     urgentRecall: 'Recall warning for this model: {{warnings}}. Check the VIN at {{site}}.',
     urgentSimilar: 'Recall warning under a similar name: {{warnings}}. Check the VIN at {{site}}.',
   },
-  verdict: {
+  keyFigures: {
     outOf: 'of 100',
     noRecommendation: 'Not given yet',
     safety: 'Safety findings',
@@ -134,7 +133,6 @@ export const report = {
     before2000: 'Before 2000',
     age: '{{count}} mo',
     dot: 'DOT {{dot}}',
-    notFitted: 'Not fitted',
     ageing: 'Aging',
   },
   brakes: {

@@ -62,5 +62,5 @@ export const tires = {
     cords: 'Cords showing',
   },
   /** Shared with Brakes. */
-  wheel: { next: 'Next: {{name}}', note: 'Note on {{title}}', noFlags: 'No flags' },
+  wheel: { next: 'Next: {{name}}', note: 'Note on {{title}}' },
 };

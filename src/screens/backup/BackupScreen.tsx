@@ -5,17 +5,17 @@ import { ScrollBody } from '../../components/frame/ScrollBody';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { formatBytes } from '../../domain/text/bytes';
-import { dotted } from '../../domain/text/phrases';
-import { type SavedBackup, useBackUp, useHoldings, useLastBackup } from '../../hooks/useBackup';
+import { formatBytes } from '../../domain/basics/text/bytes';
+import { dotted } from '../../domain/basics/text/phrases';
+import { type SavedBackup, useBackUp, useLastBackup, useStoredCounts } from '../../hooks/useBackup';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { describeError } from '../../i18n/describeError';
 import { describeLastBackup } from './describeLastBackup';
-import { HoldingsTable } from './HoldingsTable';
 import { JobBar } from './JobBar';
 import { Lead } from './Lead';
 import { LostPhotosNotice } from './LostPhotosNotice';
+import { StoredCountsTable } from './StoredCountsTable';
 import { Working } from './Working';
 
 const ICON = 'folder-upload-outline';
@@ -41,7 +41,7 @@ function Saved({ name, bytes, lostCount, lostPhotos }: SavedBackup): ReactNode {
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   const job = useBackUp();
   const { state } = job;
-  const holdings = useHoldings();
+  const counts = useStoredCounts();
   const lastBackup = useLastBackup();
   return (
     <Screen
@@ -80,7 +80,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
         ) : (
           <Lead icon={ICON} title={t('backup.pitch')} detail={t('backup.pitchDetail')} />
         )}
-        {holdings && <HoldingsTable onPhone={holdings} />}
+        {counts && <StoredCountsTable onPhone={counts} />}
       </ScrollBody>
     </Screen>
   );

@@ -6,18 +6,18 @@ import { ScrollBody } from '../../components/frame/ScrollBody';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import { Notice } from '../../components/ui/Notice';
-import { formatDateTime } from '../../domain/text/dates';
+import { formatDateTime } from '../../domain/basics/text/dates';
 import { useReplaceData } from '../../hooks/useBackup';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
-import type { Holdings } from '../../storage/holdings';
-import { HoldingsTable } from './HoldingsTable';
+import type { StoredCounts } from '../../storage/storedCounts';
 import { Lead } from './Lead';
 import { LostPhotosNotice } from './LostPhotosNotice';
+import { StoredCountsTable } from './StoredCountsTable';
 
 interface Props {
   staged: StagedRestore;
-  onPhone?: Holdings;
+  onPhone?: StoredCounts;
 }
 
 /** Says what a verified backup holds, and asks whether to replace or cancel. */
@@ -61,7 +61,7 @@ export function ReplaceQuestion({ staged, onPhone }: Props): ReactNode {
           detail={t('backup.madeOn', { date: formatDateTime(staged.createdAt) })}
         />
         <LostPhotosNotice count={staged.lostPhotos} />
-        <HoldingsTable onPhone={onPhone} inBackup={staged.holdings} />
+        <StoredCountsTable onPhone={onPhone} inBackup={staged.counts} />
         {erasesWork && (
           <Notice
             tone="advisory"

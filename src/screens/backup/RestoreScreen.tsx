@@ -3,13 +3,13 @@ import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { useHoldings, useStageRestore } from '../../hooks/useBackup';
+import { useStageRestore, useStoredCounts } from '../../hooks/useBackup';
 import { t } from '../../i18n';
 import { describeError } from '../../i18n/describeError';
-import { HoldingsTable } from './HoldingsTable';
 import { JobBar } from './JobBar';
 import { Lead } from './Lead';
 import { ReplaceQuestion } from './ReplaceQuestion';
+import { StoredCountsTable } from './StoredCountsTable';
 import { Working } from './Working';
 
 const ICON = 'backup-restore';
@@ -17,8 +17,8 @@ const ICON = 'backup-restore';
 export function RestoreScreen(): ReactNode {
   const job = useStageRestore();
   const { state } = job;
-  const holdings = useHoldings();
-  if (state.status === 'done') return <ReplaceQuestion staged={state.result} onPhone={holdings} />;
+  const counts = useStoredCounts();
+  if (state.status === 'done') return <ReplaceQuestion staged={state.result} onPhone={counts} />;
   return (
     <Screen
       title={t('backup.restore')}
@@ -52,7 +52,7 @@ export function RestoreScreen(): ReactNode {
             detail={t('backup.restorePitchDetail')}
           />
         )}
-        {holdings && <HoldingsTable onPhone={holdings} />}
+        {counts && <StoredCountsTable onPhone={counts} />}
       </ScrollBody>
     </Screen>
   );

@@ -1,5 +1,5 @@
-import { formatBytes } from '../../domain/text/bytes';
-import { formatDate } from '../../domain/text/dates';
+import { formatBytes } from '../../domain/basics/text/bytes';
+import { formatDate } from '../../domain/basics/text/dates';
 import { t } from '../../i18n';
 import type { PreferenceValues } from '../../storage/preferences';
 

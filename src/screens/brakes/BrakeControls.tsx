@@ -5,11 +5,12 @@ import { usePad } from '../../components/figures/padController';
 import { type Choice, ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Heading } from '../../components/ui/Heading';
 import { Text } from '../../components/ui/Text';
-import { setPad, setPadNotVisible, setRotor } from '../../domain/brakes/brakeEdits';
-import { ROTOR_NAMES, ROTOR_STATES, type RotorState } from '../../domain/brakes/brakeEntry';
-import type { ReportBrake } from '../../domain/brakes/reportBrakes';
+import { setPad, setPadNotVisible, setRotor } from '../../domain/inspection/brakeEdits';
 import type { Edit } from '../../domain/inspection/edits';
+import type { ReportBrake } from '../../domain/report/report';
+import { ROTOR_NAMES, ROTOR_STATES, type RotorState } from '../../domain/topics/brakes/brakeEntry';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
+import { useLimits } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { rotorLabel } from './brakeWords';
@@ -38,7 +39,7 @@ export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
   const editWithUndo = useUndoableEdit();
   const { width, fontScale } = useWindowDimensions();
   const { corner, padPct, padNotVisible, rotor } = brake;
-  const { id, label, text } = padField(brake);
+  const { id, label, text } = padField(brake, useLimits());
   const preset = PAD_PRESETS.find((value) => value === padPct) ?? null;
 
   // Tapping a choice again takes it back, except straight away, which is a glove bouncing.

@@ -4,7 +4,8 @@ import { ScrollBody } from '../../components/frame/ScrollBody';
 import { useWheelWalk } from '../../components/wheels/useWheelWalk';
 import { WheelCard } from '../../components/wheels/WheelCard';
 import { WheelScreen } from '../../components/wheels/WheelScreen';
-import { useOpenInspection, useReport } from '../../hooks/useInspection';
+import { traitsOf } from '../../domain/templates/vehicleClasses';
+import { useLimits, useOpenInspection, useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { BrakeControls } from './BrakeControls';
@@ -15,25 +16,25 @@ import { SignedBrake } from './SignedBrake';
 export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
   const { locked } = useOpenInspection();
   const brakes = useReport((report) => report.brakes);
-  const vehicleClass = useReport((report) => report.vehicleClass);
+  const limits = useLimits();
+  const wheelLayout = useReport((report) => traitsOf(report).wheelLayout);
   const walk = useWheelWalk(brakes, route.params);
   const { open } = walk;
-  const words = vehicleClass === 'motorcycle' ? 'brakes.motorcycle' : 'brakes';
   const done = brakes.filter(({ inspected }) => inspected).length;
   const total = brakes.length;
   return (
     <WheelScreen
       title={t('brakes.title')}
-      subtitle={t(`${words}.recorded`, { done, total })}
+      subtitle={t(`brakes.${wheelLayout}.recorded`, { done, total })}
       walk={walk}
-      figures={brakes.map(padField)}
+      figures={brakes.map((brake) => padField(brake, limits))}
       quickNotes={Object.values(t('brakes.quickNotes', { returnObjects: true }))}
     >
       <ScrollBody>
-        <CornerMap walk={walk} vehicleClass={vehicleClass} />
+        <CornerMap walk={walk} wheelLayout={wheelLayout} />
         <WheelCard
           walk={walk}
-          caption={t(`${words}.place`, { number: brakes.indexOf(open) + 1, total })}
+          caption={t(`brakes.${wheelLayout}.place`, { number: brakes.indexOf(open) + 1, total })}
         >
           {locked ? <SignedBrake brake={open} /> : <BrakeControls brake={open} />}
           <FlagNotices flags={open.flags} />

@@ -3,18 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { DrawingView } from '../../components/diagrams/DrawingView';
 import { Card } from '../../components/ui/Card';
 import type { WheelWalk } from '../../components/wheels/useWheelWalk';
-import type { ReportBrake } from '../../domain/brakes/reportBrakes';
-import { BODY, TOP_VIEW } from '../../domain/diagrams/body';
-import { MOTORCYCLE } from '../../domain/diagrams/motorcycle';
-import type { VehicleClass } from '../../domain/templates/template';
-import type { Wheel } from '../../domain/vehicle/wheels';
+import type { Wheel } from '../../domain/basics/wheels';
+import { TOP_VIEW } from '../../domain/drawings/body';
+import { drawingOf } from '../../domain/drawings/drawings';
+import type { ReportBrake } from '../../domain/report/report';
+import type { ClassTraits } from '../../domain/templates/vehicleClasses';
+import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { CornerCard } from './CornerCard';
 
 interface Props {
   walk: WheelWalk<ReportBrake>;
-  vehicleClass: VehicleClass;
+  wheelLayout: ClassTraits['wheelLayout'];
 }
 
 /** The roofs of the two side views reach this far into the crop. */
@@ -22,7 +23,8 @@ const OVERLAP = 3;
 const CAR_ALONE = { ...TOP_VIEW, x: TOP_VIEW.x + OVERLAP, width: TOP_VIEW.width - 2 * OVERLAP };
 
 /** Each brake's card, beside its wheel on the vehicle. */
-export function CornerMap({ walk: { wheels, open, goTo }, vehicleClass }: Props): ReactNode {
+export function CornerMap({ walk: { wheels, open, goTo }, wheelLayout }: Props): ReactNode {
+  const drawing = drawingOf(useReport((report) => report.drawings[0]));
   const column = (...corners: Wheel[]): ReactNode => (
     <View style={[layout.fill, styles.column]}>
       {wheels
@@ -34,9 +36,9 @@ export function CornerMap({ walk: { wheels, open, goTo }, vehicleClass }: Props)
   );
   return (
     <Card role="group" aria-label={t('brakes.all')}>
-      {vehicleClass === 'motorcycle' ? (
+      {wheelLayout === 'inLine' ? (
         <>
-          <DrawingView drawing={MOTORCYCLE} style={styles.motorcycle} />
+          <DrawingView drawing={drawing} style={styles.motorcycle} />
           <View style={styles.sides}>
             {column('front')}
             {column('rear')}
@@ -45,7 +47,7 @@ export function CornerMap({ walk: { wheels, open, goTo }, vehicleClass }: Props)
       ) : (
         <View style={styles.sides}>
           {column('lf', 'lr')}
-          <DrawingView drawing={BODY} crop={CAR_ALONE} style={styles.car} />
+          <DrawingView drawing={drawing} crop={CAR_ALONE} style={styles.car} />
           {column('rf', 'rr')}
         </View>
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import type { RotorState } from '../../domain/brakes/brakeEntry';
+import type { RotorState } from '../../domain/topics/brakes/brakeEntry';
 import { useColors } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '../../components/ui/Badge';
 import { Divider } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
-import type { ReportBrake } from '../../domain/brakes/reportBrakes';
+import type { ReportBrake } from '../../domain/report/report';
 import { useLockedNotice } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { padText, rotorLabel, rotorText } from './brakeWords';

@@ -1,5 +1,5 @@
-import { ROTOR_NAMES } from '../../domain/brakes/brakeEntry';
-import type { ReportBrake } from '../../domain/brakes/reportBrakes';
+import type { ReportBrake } from '../../domain/report/report';
+import { ROTOR_NAMES } from '../../domain/topics/brakes/brakeEntry';
 import { t } from '../../i18n';
 
 export function padText({ padPct, padNotVisible }: ReportBrake): string {

@@ -1,10 +1,16 @@
 import { type FigureField, numberField } from '../../components/figures/figureField';
 import { SEVERITY_LOOKS } from '../../components/findings/looks';
-import { isPadPercent, setPad } from '../../domain/brakes/brakeEdits';
-import { padFlag, type ReportBrake } from '../../domain/brakes/reportBrakes';
+import type { Limits } from '../../domain/basics/limits';
+import { setPad } from '../../domain/inspection/brakeEdits';
+import type { ReportBrake } from '../../domain/report/report';
+import { padFlag } from '../../domain/topics/brakes/assessBrake';
+import { isPadPercent } from '../../domain/topics/brakes/brakeEntry';
 import { t } from '../../i18n';
 
-export function padField({ subject, corner, name, padPct }: ReportBrake): FigureField {
+export function padField(
+  { subject, corner, name, padPct }: ReportBrake,
+  limits: Limits,
+): FigureField {
   return numberField({
     id: `${subject}/pad`,
     label: t('brakes.padField', { name }),
@@ -17,7 +23,7 @@ export function padField({ subject, corner, name, padPct }: ReportBrake): Figure
     unit: '%',
     judge(value) {
       if (value !== null && !isPadPercent(value)) return { refusal: t('brakes.padRange') };
-      const flag = padFlag(value);
+      const flag = padFlag(value, limits);
       return {
         edit: setPad(corner, value),
         badge: flag ? { ...SEVERITY_LOOKS[flag.severity], label: flag.title } : undefined,

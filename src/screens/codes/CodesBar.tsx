@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { DoneButton } from '../../components/frame/DoneButton';
 import { Button } from '../../components/ui/Button';
-import type { ReportScan } from '../../domain/codes/reportScan';
+import type { ReportScan } from '../../domain/report/report';
 import type { AdapterControls } from '../../hooks/useAdapter';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';

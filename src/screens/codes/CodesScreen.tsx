@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
-import { formatTime } from '../../domain/text/dates';
+import { formatTime } from '../../domain/basics/text/dates';
 import { useAdapter } from '../../hooks/useAdapter';
 import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';

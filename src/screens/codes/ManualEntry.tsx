@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/ui/Button';
-import type { ReportScan } from '../../domain/codes/reportScan';
-import { addTypedCodes, recordNoScan } from '../../domain/codes/scanEdits';
 import type { Edit } from '../../domain/inspection/edits';
+import { addTypedCodes, recordNoScan } from '../../domain/inspection/scanEdits';
+import type { ReportScan } from '../../domain/report/report';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { NoScanDialog } from './NoScanDialog';

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { Chips } from '../../components/ui/Chips';
 import { Dialog } from '../../components/ui/Dialog';
 import { TextField } from '../../components/ui/TextField';
-import type { ReportScan } from '../../domain/codes/reportScan';
-import { SIZE_LIMITS } from '../../domain/sizeLimits';
-import { countWords } from '../../domain/text/phrases';
+import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
+import { countWords } from '../../domain/basics/text/phrases';
+import type { ReportScan } from '../../domain/report/report';
 import { t } from '../../i18n';
 
 interface Props {

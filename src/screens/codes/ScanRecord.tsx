@@ -4,7 +4,7 @@ import { PhotoShelf } from '../../components/photos/PhotoShelf';
 import { Card, Divider } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
-import type { ReportScan } from '../../domain/codes/reportScan';
+import type { ReportScan } from '../../domain/report/report';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';

@@ -5,7 +5,7 @@ import { Card, RowCard } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import type { ReportScan } from '../../domain/codes/reportScan';
+import type { ReportScan } from '../../domain/report/report';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { AdapterCard } from './AdapterCard';

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Dialog } from '../../components/ui/Dialog';
 import { TextField } from '../../components/ui/TextField';
-import { CODE_KINDS, type CodeKind } from '../../domain/codes/scan';
-import { readTypedCodes, type TypedCodes } from '../../domain/codes/typedCodes';
+import { CODE_KINDS, type CodeKind } from '../../domain/topics/codes/scan';
+import { readTypedCodes, type TypedCodes } from '../../domain/topics/codes/typedCodes';
 import { t } from '../../i18n';
 
 interface Props {

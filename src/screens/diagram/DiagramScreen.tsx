@@ -8,14 +8,14 @@ import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { buzz } from '../../components/haptics';
 import { Button } from '../../components/ui/Button';
-import { diagramsOf, drawingOf } from '../../domain/diagrams/drawings';
-import type { Point } from '../../domain/diagrams/paths';
-import type { Subject } from '../../domain/inspection/subject';
-import { addPin, movePin, type PinTarget } from '../../domain/pins/pinEdits';
-import type { Diagram } from '../../domain/pins/pinEntry';
-import { placeAt } from '../../domain/pins/places';
-import type { ReportPin } from '../../domain/pins/reportPins';
-import { formatDate } from '../../domain/text/dates';
+import type { Subject } from '../../domain/basics/subject';
+import { formatDate } from '../../domain/basics/text/dates';
+import { drawingOf } from '../../domain/drawings/drawings';
+import type { Point } from '../../domain/drawings/paths';
+import { placeAt } from '../../domain/drawings/places';
+import { addPin, movePin, type PinTarget } from '../../domain/inspection/pinEdits';
+import type { ReportPin } from '../../domain/report/report';
+import { pinsOn } from '../../domain/report/subjects';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { useReport, useSignedAt } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
@@ -39,17 +39,17 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
   const editWithUndo = useUndoableEdit();
   const toast = useToast();
   const pins = useReport((report) => report.pins);
-  const vehicleClass = useReport((report) => report.vehicleClass);
-  const diagrams = diagramsOf(vehicleClass);
+  const drawings = useReport((report) => report.drawings);
   const selected = pins.find((pin) => pin.subject === (sheet ?? focus));
   const sheetPin = sheet && selected;
-  const [diagram, setDiagram] = useState(selected?.diagram ?? diagrams[0]);
+  const [shown, setShown] = useState(selected?.drawing ?? drawings[0]);
   const [listing, setListing] = useState(false);
   const [body, onBodyLayout] = useMeasuredSize();
   const short = useWindowDimensions().height < LEAST_HEIGHT_FOR_HALF_SHEET;
   const sheetHeight = short ? '66%' : '52%';
 
-  const pinsOn = (shown: Diagram): ReportPin[] => pins.filter((pin) => pin.diagram === shown);
+  const drawing = drawingOf(shown);
+  const shownPins = pinsOn({ pins }, shown);
   const open = ({ subject }: { subject: Subject }): void => {
     // It would cover the sheet's controls.
     toast(null);
@@ -57,14 +57,15 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
   };
   const add = (target: PinTarget): void => {
     const id = services.hashes.newId();
-    if (!edit(addPin(id, diagram, target))) return;
+    if (!edit(addPin(id, shown, target))) return;
     buzz();
     open({ subject: `pin:${id}` });
   };
-  const drop = ({ id, subject, x, y }: ReportPin, to: Point): void => {
-    const place = placeAt(diagram, vehicleClass, to).toLowerCase();
+  const drop = (pin: ReportPin, to: Point): void => {
+    const { subject, x, y } = pin;
+    const place = placeAt(shown, to).toLowerCase();
     buzz();
-    editWithUndo(t('diagram.moved', { place }), movePin(id, to), movePin(id, { x, y }));
+    editWithUndo(t('diagram.moved', { place }), movePin(pin, to), movePin(pin, { x, y }));
     navigation.setParams({ focus: subject });
   };
 
@@ -75,15 +76,15 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
         signedAt ? t('common.signedOn', { date: formatDate(signedAt) }) : t('diagram.tapToPin')
       }
       strip={
-        diagrams.length > 1 &&
+        drawings.length > 1 &&
         !(short && sheetPin) && (
           <HeaderTabs
-            chosen={diagram}
-            onChoose={setDiagram}
-            tabs={diagrams.map((value) => ({
+            chosen={shown}
+            onChoose={setShown}
+            tabs={drawings.map((value) => ({
               value,
-              label: t(`diagram.name.${value}`),
-              count: String(pinsOn(value).length),
+              label: t(`diagram.name.${drawingOf(value).diagram}`),
+              count: String(pinsOn({ pins }, value).length),
             }))}
           />
         )
@@ -99,7 +100,7 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
                 look="tint"
                 grow={1}
                 icon="map-marker-plus-outline"
-                label={t(`diagram.add.${diagram}`)}
+                label={t(`diagram.add.${drawing.diagram}`)}
                 onPress={() => setListing(true)}
               />
             )}
@@ -119,23 +120,21 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
       }
     >
       <View style={layout.fill} onLayout={onBodyLayout}>
-        <ScrollBody key={diagram}>
+        <ScrollBody key={shown}>
           <PinBoard
-            drawing={drawingOf(diagram, vehicleClass)}
-            label={t('diagram.drawing', { name: t(`diagram.name.${diagram}`) })}
-            pins={pinsOn(diagram)}
+            drawing={drawing}
+            label={t('diagram.drawing', { name: t(`diagram.name.${drawing.diagram}`) })}
+            pins={shownPins}
             selected={selected}
             room={sheetPin && body?.height}
             onAdd={add}
             onOpen={open}
             onDrop={drop}
           />
-          {!sheetPin && <PinList pins={pinsOn(diagram)} onOpen={open} />}
+          {!sheetPin && <PinList pins={shownPins} onOpen={open} />}
         </ScrollBody>
       </View>
-      {listing && (
-        <PlaceDialog diagram={diagram} onChoose={add} onClose={() => setListing(false)} />
-      )}
+      {listing && <PlaceDialog drawing={shown} onChoose={add} onClose={() => setListing(false)} />}
     </InspectionScreen>
   );
 }

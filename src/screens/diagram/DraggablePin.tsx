@@ -5,8 +5,8 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-
 import { scheduleOnRN } from 'react-native-worklets';
 import { TAP_SLOP } from '../../components/diagrams/TappableDrawing';
 import { Touch } from '../../components/ui/Touch';
-import type { Point, Size } from '../../domain/diagrams/paths';
-import type { ReportPin } from '../../domain/pins/reportPins';
+import type { Point, Size } from '../../domain/drawings/paths';
+import type { ReportPin } from '../../domain/report/report';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';

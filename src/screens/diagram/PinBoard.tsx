@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { TappableDrawing } from '../../components/diagrams/TappableDrawing';
 import { useKeptInView } from '../../components/frame/reveal';
 import { Card } from '../../components/ui/Card';
-import type { Drawing } from '../../domain/diagrams/drawing';
-import type { Point } from '../../domain/diagrams/paths';
-import type { ReportPin } from '../../domain/pins/reportPins';
+import type { Drawing } from '../../domain/drawings/drawing';
+import type { Point } from '../../domain/drawings/paths';
+import type { ReportPin } from '../../domain/report/report';
 import { SPACE, TARGET } from '../../theme/layout';
 import { DraggablePin } from './DraggablePin';
 

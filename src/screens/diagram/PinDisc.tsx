@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SEVERITY_LOOKS } from '../../components/findings/looks';
 import { Text } from '../../components/ui/Text';
-import type { Finding } from '../../domain/findings/finding';
+import type { Finding } from '../../domain/report/finding';
 import { useColors } from '../../providers/theme';
 import { layout } from '../../theme/layout';
 import { toneColors } from '../../theme/tones';

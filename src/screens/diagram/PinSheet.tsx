@@ -8,11 +8,12 @@ import { CameraButton } from '../../components/photos/CameraButton';
 import { Button } from '../../components/ui/Button';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { IconButton } from '../../components/ui/IconButton';
+import { dotted } from '../../domain/basics/text/phrases';
+import { drawingOf } from '../../domain/drawings/drawings';
 import { patchEntry, removeSubject } from '../../domain/inspection/edits';
-import { movePin } from '../../domain/pins/pinEdits';
-import { PIN_TYPE_NAMES, PIN_TYPES } from '../../domain/pins/pinEntry';
-import type { ReportPin } from '../../domain/pins/reportPins';
-import { dotted } from '../../domain/text/phrases';
+import { movePin } from '../../domain/inspection/pinEdits';
+import type { ReportPin } from '../../domain/report/report';
+import { PIN_TYPE_NAMES, PIN_TYPES } from '../../domain/topics/pins/pinEntry';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
@@ -67,7 +68,9 @@ export function PinSheet({ pin, height, onClose }: Props): ReactNode {
   const [padOpen, setPadOpen] = useState(false);
   const [moving, setMoving] = useState(false);
   const key = `pin:${pin.id}` as const;
-  const sides = pin.diagram === 'motorcycle' ? t('diagram.sides', { returnObjects: true }) : [];
+  const sides = drawingOf(pin.drawing).fromOneSide
+    ? t('diagram.sides', { returnObjects: true })
+    : [];
   return (
     <Sheet
       title={dotted(t('diagram.pin', { number: pin.finding.number }), PIN_TYPE_NAMES[pin.type])}
@@ -118,8 +121,8 @@ export function PinSheet({ pin, height, onClose }: Props): ReactNode {
       )}
       {moving && (
         <PlaceDialog
-          diagram={pin.diagram}
-          onChoose={(place) => edit(movePin(pin.id, place))}
+          drawing={pin.drawing}
+          onChoose={(place) => edit(movePin(pin, place))}
           onClose={() => setMoving(false)}
         />
       )}

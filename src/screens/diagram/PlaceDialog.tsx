@@ -3,22 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog } from '../../components/ui/Dialog';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import type { Diagram } from '../../domain/pins/pinEntry';
-import { type Place, placesOf } from '../../domain/pins/places';
-import { useReport } from '../../hooks/useInspection';
+import type { DrawingId } from '../../domain/drawings/drawings';
+import { type Place, placesOf } from '../../domain/drawings/places';
 import { t } from '../../i18n';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 
 interface Props {
-  diagram: Diagram;
+  drawing: DrawingId;
   onChoose: (place: Place) => void;
   onClose: () => void;
 }
 
 /** Every panel and part as a full-size target, for gloves and for screen readers. */
-export function PlaceDialog({ diagram, onChoose, onClose }: Props): ReactNode {
-  const vehicleClass = useReport((report) => report.vehicleClass);
-  const places = useMemo(() => placesOf(diagram, vehicleClass), [diagram, vehicleClass]);
+export function PlaceDialog({ drawing, onChoose, onClose }: Props): ReactNode {
+  const places = useMemo(() => placesOf(drawing), [drawing]);
   return (
     <Dialog title={t('diagram.where')} onDismiss={onClose}>
       <View style={styles.grid}>

@@ -8,8 +8,8 @@ import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
+import { formatDateTime } from '../../domain/basics/text/dates';
 import { coverPhoto } from '../../domain/report/subjects';
-import { formatDateTime } from '../../domain/text/dates';
 import { useReport, useSignedAt } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
@@ -48,7 +48,7 @@ export function CoverCard(): ReactNode {
   return (
     <Card style={styles.card}>
       <Cover />
-      <View style={styles.verdict}>
+      <View style={styles.keyFigures}>
         <View style={[layout.row, styles.scoreRow]}>
           <ScoreRing score={score} />
           <View style={layout.fill}>
@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   },
   photo: { aspectRatio: 2 },
   noPhoto: { padding: SPACE.gutter },
-  verdict: { padding: SPACE.gutter, gap: SPACE.gap },
+  keyFigures: { padding: SPACE.gutter, gap: SPACE.gap },
   scoreRow: { gap: SPACE.gutter },
 });

@@ -7,10 +7,10 @@ import { useReport, useSignedAt } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { Breakdown } from './Breakdown';
+import { RecommendationCard } from './RecommendationCard';
 import { SignatureCard, SignedCard } from './SignatureCard';
 import { SignBar } from './SignBar';
 import { StillOpen } from './StillOpen';
-import { Verdict } from './Verdict';
 
 export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): ReactNode {
   const report = useReport((whole) => whole);
@@ -36,7 +36,7 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
       <ScrollBody>
         <Breakdown report={report} />
         {!signedAt && <StillOpen report={report} />}
-        <Verdict {...report.signoff} />
+        <RecommendationCard {...report.signoff} />
         {signedAt ? (
           <SignedCard report={report} signedAt={signedAt} />
         ) : (

@@ -5,13 +5,14 @@ import { Heading } from '../../components/ui/Heading';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
+import { dotted } from '../../domain/basics/text/phrases';
 import { gapsBySection } from '../../domain/report/gaps';
 import type { Report } from '../../domain/report/report';
 import { coverPhoto } from '../../domain/report/subjects';
-import { dotted } from '../../domain/text/phrases';
 import { useGoToSubject } from '../../hooks/useGoToSubject';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { gapReason } from '../../i18n/describeGap';
 
 interface Link {
   title: string;
@@ -54,10 +55,10 @@ export function StillOpen({ report }: { report: Report }): ReactNode {
   const goToSubject = useGoToSubject();
   const { inspectionId } = report;
   const gaps = gapsBySection(report).flatMap((section) =>
-    section.gaps.map(({ subject, title, reason }) => ({
-      title,
-      detail: dotted(section.sectionTitle, reason),
-      onPress: () => goToSubject(subject),
+    section.gaps.map((gap) => ({
+      title: gap.title,
+      detail: dotted(section.sectionTitle, gapReason(gap)),
+      onPress: () => goToSubject(gap.subject),
     })),
   );
   const unphotographed = report.findings

@@ -5,9 +5,9 @@ import { ScoreRing } from '../../components/findings/ScoreRing';
 import { Badge } from '../../components/ui/Badge';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
+import { formatTime } from '../../domain/basics/text/dates';
+import { dotted } from '../../domain/basics/text/phrases';
 import type { Summary } from '../../domain/report/summary';
-import { formatTime } from '../../domain/text/dates';
-import { dotted } from '../../domain/text/phrases';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
 

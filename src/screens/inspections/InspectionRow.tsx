@@ -2,7 +2,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeleteInspectionDialog } from '../../components/inspections/DeleteInspectionDialog';
 import { Text } from '../../components/ui/Text';
-import { reportOf } from '../../domain/inspection/inspection';
+import { reportOf } from '../../domain/record/inspection';
 import { summarize } from '../../domain/report/summary';
 import { useCachedInspection, useLoadInspection } from '../../hooks/useInspection';
 import { useDeleteInspection } from '../../hooks/useInspections';

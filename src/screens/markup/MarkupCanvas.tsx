@@ -4,14 +4,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createStore, useStore } from 'zustand';
 import { useMeasuredSize } from '../../components/diagrams/useMeasuredSize';
 import { PhotoImage } from '../../components/photos/PhotoImage';
+import type { ReportPhoto } from '../../domain/report/finding';
 import {
   afterStroke,
   handlesOf,
   type Markup,
   type Pen,
   type Stroke,
-} from '../../domain/photos/marksEditing';
-import type { ReportPhoto } from '../../domain/photos/photo';
+} from '../../domain/topics/photos/marksEditing';
 import { t } from '../../i18n';
 import { MARK_COLORS, MARK_EDGE } from '../../theme/drawing';
 import { layout } from '../../theme/layout';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { patchPhoto } from '../../domain/inspection/edits';
-import type { Markup } from '../../domain/photos/marksEditing';
-import type { ReportPhoto } from '../../domain/photos/photo';
+import type { ReportPhoto } from '../../domain/report/finding';
+import type { Markup } from '../../domain/topics/photos/marksEditing';
 import { useEdit } from '../../hooks/useEdit';
 
 interface MarkupEditor {

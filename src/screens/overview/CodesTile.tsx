@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { BadgeProps } from '../../components/ui/Badge';
-import type { ReportScan } from '../../domain/codes/reportScan';
+import type { ReportScan } from '../../domain/report/report';
 import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { ToolTile } from './ToolTile';

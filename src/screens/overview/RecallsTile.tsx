@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { BadgeProps } from '../../components/ui/Badge';
-import type { ReportRecalls } from '../../domain/lookups/reportRecalls';
+import type { ReportRecalls } from '../../domain/topics/recalls/reportRecalls';
 import { useLookups } from '../../hooks/useLookups';
 import { t } from '../../i18n';
 import { ToolTile } from './ToolTile';

@@ -9,7 +9,7 @@ import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
-import { formatPoints } from '../../domain/text/numbers';
+import { formatPoints } from '../../domain/basics/text/numbers';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';

@@ -4,7 +4,7 @@ import { OriginBadge } from '../../components/lookups/OriginBadge';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { dotted } from '../../domain/text/phrases';
+import { dotted } from '../../domain/basics/text/phrases';
 import { yearText } from '../../domain/vin/decode';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useLookups } from '../../hooks/useLookups';

@@ -4,32 +4,27 @@ import { TappableDrawing } from '../../components/diagrams/TappableDrawing';
 import { OUTCOME_LOOKS } from '../../components/findings/looks';
 import { Badge } from '../../components/ui/Badge';
 import { Text } from '../../components/ui/Text';
-import { heatMap } from '../../domain/diagrams/heatMap';
-import { nearestPanel } from '../../domain/diagrams/nearestShape';
-import { NEAR_PERCENT } from '../../domain/paint/heatBands';
-import type { Panel } from '../../domain/paint/panels';
-import {
-  FEWEST_PAINT_READINGS,
-  OUTLIER_PERCENT,
-  type ReportPaint,
-  type ReportPanel,
-} from '../../domain/paint/reportPaint';
-import { formatNumber } from '../../domain/text/numbers';
-import { useOpenInspection } from '../../hooks/useInspection';
+import { formatNumber } from '../../domain/basics/text/numbers';
+import { nearestPanel } from '../../domain/drawings/nearestShape';
+import type { Panel } from '../../domain/drawings/panels';
+import type { ReportPaint } from '../../domain/report/report';
+import { heatMap } from '../../domain/topics/paint/heatMap';
+import { useLimits, useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { HEAT_FILLS } from '../../theme/drawing';
 import { layout, SPACE } from '../../theme/layout';
 
 interface Props {
-  panels: ReportPanel[];
+  paint: ReportPaint;
   /** The panel that the pad is on. */
   active?: Panel;
   onChoose: (panel: Panel) => void;
 }
 
-export function HeatMap({ panels, active, onChoose }: Props): ReactNode {
-  const drawing = useMemo(() => heatMap(panels, active), [panels, active]);
+export function HeatMap({ paint, active, onChoose }: Props): ReactNode {
+  const limits = useLimits();
+  const drawing = useMemo(() => heatMap(paint, limits, active), [paint, limits, active]);
   return (
     <TappableDrawing
       drawing={drawing}
@@ -45,12 +40,13 @@ export function HeatMap({ panels, active, onChoose }: Props): ReactNode {
 /** The median and the count of outliers, or what it takes to get them. */
 export function MedianLine({ paint }: { paint: ReportPaint }): ReactNode {
   const { locked } = useOpenInspection();
+  const { fewestPaintReadings } = useLimits();
   const { median, measuredCount, panels } = paint;
   if (median === null) {
     const prompt =
       measuredCount === 0
         ? t('paint.tapToStart')
-        : t('paint.needsMore', { count: FEWEST_PAINT_READINGS - measuredCount });
+        : t('paint.needsMore', { count: fewestPaintReadings - measuredCount });
     return (
       <View style={styles.line}>
         <Text color="muted">{locked ? t('paint.noMedian') : prompt}</Text>
@@ -70,10 +66,11 @@ export function MedianLine({ paint }: { paint: ReportPaint }): ReactNode {
 
 export function HeatLegend(): ReactNode {
   const borderColor = useColors().outline;
+  const { nearPaintPct, outlierPaintPct } = useLimits();
   const keys = [
-    [HEAT_FILLS.near, t('paint.upTo', { percent: NEAR_PERCENT })],
-    [HEAT_FILLS.apart, t('paint.upTo', { percent: OUTLIER_PERCENT })],
-    [HEAT_FILLS.outlier, t('paint.over', { percent: OUTLIER_PERCENT })],
+    [HEAT_FILLS.near, t('paint.upTo', { percent: nearPaintPct })],
+    [HEAT_FILLS.apart, t('paint.upTo', { percent: outlierPaintPct })],
+    [HEAT_FILLS.outlier, t('paint.over', { percent: outlierPaintPct })],
   ];
   return (
     <View style={styles.line}>

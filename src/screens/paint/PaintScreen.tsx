@@ -5,11 +5,11 @@ import { BottomBar } from '../../components/frame/BottomBar';
 import { DoneButton } from '../../components/frame/DoneButton';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import { Button } from '../../components/ui/Button';
-import type { Subject } from '../../domain/inspection/subject';
-import type { Panel } from '../../domain/paint/panels';
-import { nextPanelToMeasure } from '../../domain/paint/readings';
-import { formatDate } from '../../domain/text/dates';
-import { useReport, useSignedAt } from '../../hooks/useInspection';
+import type { Subject } from '../../domain/basics/subject';
+import { formatDate } from '../../domain/basics/text/dates';
+import type { Panel } from '../../domain/drawings/panels';
+import { nextPanelToMeasure } from '../../domain/topics/paint/readings';
+import { useLimits, useReport, useSignedAt } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { PaintSurvey, type Sought } from './PaintSurvey';
@@ -35,6 +35,7 @@ export function PaintScreen({ navigation, route }: ScreenProps<'Paint'>): ReactN
   const { focus, sheet } = route.params;
   const signedAt = useSignedAt();
   const paint = useReport((report) => report.paint);
+  const limits = useLimits();
   const [sought, setSought] = useState<Sought>(sheet ?? focus);
   const showSheet = useCallback(
     (subject?: Subject) => navigation.setParams({ sheet: subject }),
@@ -52,11 +53,14 @@ export function PaintScreen({ navigation, route }: ScreenProps<'Paint'>): ReactN
           ? t('common.signedOn', { date: formatDate(signedAt) })
           : t('paint.progress', { done: measuredCount, total: panels.length })
       }
-      figures={panelFields(panels)}
+      figures={panelFields(panels, limits)}
       footer={
         <BottomBar>
           {!signedAt && (
-            <MeasureInOrder from={nextPanelToMeasure(paint)} onStart={() => setSought('map')} />
+            <MeasureInOrder
+              from={nextPanelToMeasure(paint.panels)}
+              onStart={() => setSought('map')}
+            />
           )}
           <DoneButton grow={1} />
         </BottomBar>

@@ -7,10 +7,10 @@ import { ScrollBody } from '../../components/frame/ScrollBody';
 import { FittedBox } from '../../components/photos/FittedBox';
 import { Card, RowCard } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
-import { BODY } from '../../domain/diagrams/body';
-import type { Subject } from '../../domain/inspection/subject';
-import { type Panel, PANELS } from '../../domain/paint/panels';
-import type { ReportPaint } from '../../domain/paint/reportPaint';
+import type { Subject } from '../../domain/basics/subject';
+import { drawingOf } from '../../domain/drawings/drawings';
+import { type Panel, PANELS } from '../../domain/drawings/panels';
+import type { ReportPaint } from '../../domain/report/report';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, SPACE } from '../../theme/layout';
@@ -35,7 +35,7 @@ function MapCard({ paint, onChoose, sought }: MapProps & { sought: boolean }): R
     <View ref={useKeptInView(sought)} collapsable={false}>
       <Card style={styles.card}>
         <MedianLine paint={paint} />
-        <HeatMap panels={paint.panels} onChoose={onChoose} />
+        <HeatMap paint={paint} onChoose={onChoose} />
         <HeatLegend />
       </Card>
     </View>
@@ -45,12 +45,13 @@ function MapCard({ paint, onChoose, sought }: MapProps & { sought: boolean }): R
 /** Stays above the rows while the pad is open, to show where the gauge goes next. */
 function DockedMap({ paint, onChoose, active }: MapProps & { active: Panel }): ReactNode {
   const colors = useColors();
+  const { width, height } = drawingOf(paint.drawing);
   return (
     <View style={[styles.dock, { backgroundColor: colors.surface, borderColor: colors.line }]}>
       <View style={[layout.fill, layout.column, styles.docked]}>
         <MedianLine paint={paint} />
-        <FittedBox aspect={BODY.width / BODY.height}>
-          <HeatMap panels={paint.panels} active={active} onChoose={onChoose} />
+        <FittedBox aspect={width / height}>
+          <HeatMap paint={paint} active={active} onChoose={onChoose} />
         </FittedBox>
       </View>
     </View>

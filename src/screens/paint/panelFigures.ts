@@ -1,16 +1,22 @@
-import { type FigureField, numberField, type Verdict } from '../../components/figures/figureField';
+import {
+  type FigureCheck,
+  type FigureField,
+  numberField,
+} from '../../components/figures/figureField';
 import { OUTCOME_LOOKS } from '../../components/findings/looks';
 import type { BadgeProps } from '../../components/ui/Badge';
+import type { Limits } from '../../domain/basics/limits';
+import { formatNumber } from '../../domain/basics/text/numbers';
+import type { Panel } from '../../domain/drawings/panels';
 import { patchEntry } from '../../domain/inspection/edits';
-import type { Panel } from '../../domain/paint/panels';
+import type { ReportPanel } from '../../domain/report/report';
+import { type Comparison, previewReading } from '../../domain/topics/paint/assessPaint';
 import {
   isUsuallyPlastic,
   MOST_MICRONS,
   readingProblem,
   USUAL_MICRONS,
-} from '../../domain/paint/readings';
-import { type Comparison, previewReading, type ReportPanel } from '../../domain/paint/reportPaint';
-import { formatNumber } from '../../domain/text/numbers';
+} from '../../domain/topics/paint/readings';
 import { t } from '../../i18n';
 
 export function panelFieldId(panel: Panel): string {
@@ -33,7 +39,12 @@ export function readingBadge({
     : { tone: 'pass', icon: 'check-circle', label };
 }
 
-function judgeReading(panels: ReportPanel[], panel: Panel, microns: number | null): Verdict {
+function judgeReading(
+  panels: ReportPanel[],
+  panel: Panel,
+  microns: number | null,
+  limits: Limits,
+): FigureCheck {
   const edit = patchEntry(`panel:${panel}`, { microns });
   if (microns === null) return { edit };
   const problem = readingProblem(microns);
@@ -44,11 +55,11 @@ function judgeReading(panels: ReportPanel[], panel: Panel, microns: number | nul
   return {
     edit,
     question: problem ? t(`paint.problem.${problem}`, figures) : undefined,
-    badge: readingBadge(previewReading(panels, panel, microns)),
+    badge: readingBadge(previewReading(panels, panel, microns, limits)),
   };
 }
 
-export function panelFields(panels: ReportPanel[]): FigureField[] {
+export function panelFields(panels: ReportPanel[], limits: Limits): FigureField[] {
   return panels.map(({ panel, name, microns }) =>
     numberField({
       id: panelFieldId(panel),
@@ -56,7 +67,7 @@ export function panelFields(panels: ReportPanel[]): FigureField[] {
       hint: t(isUsuallyPlastic(panel) ? 'paint.plasticHint' : 'paint.hint'),
       value: microns,
       decimals: 0,
-      judge: (value) => judgeReading(panels, panel, value),
+      judge: (value) => judgeReading(panels, panel, value, limits),
     }),
   );
 }

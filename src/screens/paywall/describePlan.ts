@@ -1,5 +1,5 @@
+import { formatDate } from '../../domain/basics/text/dates';
 import type { Entitlement } from '../../domain/billing/plan';
-import { formatDate } from '../../domain/text/dates';
 import { t } from '../../i18n';
 
 export function describePlan(entitlement: Entitlement | null): string {

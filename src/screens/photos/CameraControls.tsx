@@ -6,7 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import type { ReportPhoto } from '../../domain/photos/photo';
+import type { ReportPhoto } from '../../domain/report/finding';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, SPACE } from '../../theme/layout';

@@ -7,7 +7,7 @@ import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useStorage } from '../../providers/services';
 import { addPhoto, type PhotoTarget } from '../../storage/photos/addPhoto';
-import { createTurns } from '../../storage/turns';
+import { createTaskQueue } from '../../storage/taskQueue';
 
 interface ShutterControl {
   shoot: () => Promise<void>;
@@ -22,7 +22,7 @@ export function useShutter(
   const navigation = useStack();
   const storage = useStorage();
   const showFailure = useFailureToast(t('photos.failed'));
-  const [inTurn] = useState(createTurns);
+  const [enqueue] = useState(createTaskQueue);
   const [inFlight, setInFlight] = useState(0);
   const [savedCount, setSavedCount] = useState(0);
   const busy = inFlight > 0;
@@ -40,7 +40,7 @@ export function useShutter(
     buzz();
     setInFlight((count) => count + 1);
     try {
-      const picture = await inTurn(() => storage.services.images.capture(shutter));
+      const picture = await enqueue(() => storage.services.images.capture(shutter));
       await addPhoto(storage, target, picture);
       setSavedCount((count) => count + 1);
     } catch (error) {

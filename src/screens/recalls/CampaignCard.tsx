@@ -5,7 +5,7 @@ import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { CAMPAIGN_TEXTS, type ReportCampaign } from '../../domain/lookups/reportRecalls';
+import { CAMPAIGN_TEXTS, type ReportCampaign } from '../../domain/topics/recalls/reportRecalls';
 import { layout } from '../../theme/layout';
 
 interface Props {

@@ -7,13 +7,13 @@ import { type Choice, ChoiceRow } from '../../components/ui/ChoiceRow';
 import type { IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
-import { gradeFigure } from '../../domain/figures/grade';
+import { formatNumber } from '../../domain/basics/text/numbers';
 import { entryOrBlank } from '../../domain/inspection/entries';
-import { canPass, chooseResult, patchAnswer, recordFluid } from '../../domain/items/answers';
-import { FLUID_CONDITIONS, FLUID_LEVELS, type FluidState } from '../../domain/items/fluids';
-import { type Result, RESULTS } from '../../domain/items/itemEntry';
-import type { ReportItem } from '../../domain/items/reportItem';
-import { formatNumber } from '../../domain/text/numbers';
+import { canPass, chooseResult, patchAnswer, recordFluid } from '../../domain/inspection/itemEdits';
+import type { DraftItem } from '../../domain/report/report';
+import { FLUID_CONDITIONS, FLUID_LEVELS, type FluidState } from '../../domain/topics/items/fluids';
+import { gradeFigure } from '../../domain/topics/items/grade';
+import { type Result, RESULTS } from '../../domain/topics/items/itemEntry';
 import { useEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
@@ -21,7 +21,7 @@ import type { Tone } from '../../theme/tones';
 import { figureId, figureLabel, readingNames } from './itemFigures';
 
 interface Props {
-  item: ReportItem;
+  item: DraftItem;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -10,9 +10,8 @@ import { FlatList, type ListRenderItem, type ViewToken } from 'react-native';
 import { RevealArea } from '../../components/frame/reveal';
 import { cardList } from '../../components/ui/cardList';
 import { Text } from '../../components/ui/Text';
-import type { Subject } from '../../domain/inspection/subject';
-import type { ReportItem } from '../../domain/items/reportItem';
-import type { ReportSection } from '../../domain/report/report';
+import type { Subject } from '../../domain/basics/subject';
+import { isDraftItem, type ReportItem, type ReportSection } from '../../domain/report/report';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
@@ -56,8 +55,8 @@ export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
   }, []);
   const renderItem = useCallback<ListRenderItem<ReportItem>>(
     ({ item }) =>
-      locked ? <SignedItemRow item={item} /> : <ItemRow item={item} onOpen={onOpen} />,
-    [locked, onOpen],
+      isDraftItem(item) ? <ItemRow item={item} onOpen={onOpen} /> : <SignedItemRow item={item} />,
+    [onOpen],
   );
 
   useImperativeHandle(ref, () => ({

@@ -10,10 +10,10 @@ import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import type { Subject } from '../../domain/inspection/subject';
-import { isUnanswered, isWaiting } from '../../domain/items/answers';
-import type { ReportItem } from '../../domain/items/reportItem';
-import { dotted } from '../../domain/text/phrases';
+import type { Subject } from '../../domain/basics/subject';
+import { dotted } from '../../domain/basics/text/phrases';
+import type { DraftItem, ReportItem } from '../../domain/report/report';
+import { isUnanswered } from '../../domain/topics/items/assessItem';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import {
@@ -25,16 +25,15 @@ import {
 } from './ItemControls';
 
 interface Props {
-  item: ReportItem;
+  item: DraftItem;
   onOpen: (subject: Subject) => void;
 }
 
-export function skipNote(item: ReportItem): string {
-  const skipped = isUnanswered(item) && !isWaiting(item);
-  return skipped ? t('section.skipped', { reason: item.answer.skipReason }) : '';
+export function skipNote({ skipReason: reason }: ReportItem): string {
+  return reason && t('section.skipped', { reason });
 }
 
-function underLabel({ definition, outcome, limit, measured }: ReportItem): string {
+function underLabel({ definition, outcome, limit, measured }: DraftItem): string {
   if (definition.kind === 'fluid') return t('section.fluidOrder');
   if (outcome === 'recorded') return t('findings.outcome.recorded');
   if (definition.kind === 'measure') return limit || t('section.noLimit');

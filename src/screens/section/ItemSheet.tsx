@@ -11,18 +11,17 @@ import { Heading } from '../../components/ui/Heading';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
-import type { Subject } from '../../domain/inspection/subject';
+import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
+import type { Subject } from '../../domain/basics/subject';
+import { dotted } from '../../domain/basics/text/phrases';
 import {
   chooseResult,
   chooseSeverity,
-  isUnanswered,
   patchAnswer,
   removeOneOffItem,
-} from '../../domain/items/answers';
-import type { ReportItem } from '../../domain/items/reportItem';
-import type { ReportSection } from '../../domain/report/report';
-import { SIZE_LIMITS } from '../../domain/sizeLimits';
-import { dotted } from '../../domain/text/phrases';
+} from '../../domain/inspection/itemEdits';
+import type { DraftItem, ReportSection } from '../../domain/report/report';
+import { isUnanswered } from '../../domain/topics/items/assessItem';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
@@ -37,7 +36,7 @@ import {
 import { itemFigureFields } from './itemFigures';
 import { SkipReasonField } from './SkipReasonField';
 
-function Measurement({ item }: { item: ReportItem }): ReactNode {
+function Measurement({ item }: { item: DraftItem }): ReactNode {
   const { definition, answer, finding, limit, failLimit } = item;
   const single = definition.readings.length === 0;
   return (
@@ -62,7 +61,7 @@ function Measurement({ item }: { item: ReportItem }): ReactNode {
   );
 }
 
-function OptionalFigure({ item }: { item: ReportItem }): ReactNode {
+function OptionalFigure({ item }: { item: DraftItem }): ReactNode {
   const edit = useEdit();
   return (
     <View style={layout.stack}>
@@ -94,7 +93,7 @@ function NextItemButton({ onPress }: { onPress: () => void }): ReactNode {
 
 interface Props {
   section: ReportSection;
-  item: ReportItem;
+  item: DraftItem;
   /** Shows another item, or none. */
   onShow: (subject?: Subject) => void;
 }

@@ -4,8 +4,8 @@ import { BottomBar } from '../../components/frame/BottomBar';
 import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { buzz } from '../../components/haptics';
 import { Button } from '../../components/ui/Button';
-import { answerAll, remainingChecks } from '../../domain/items/answers';
-import type { ReportSection } from '../../domain/report/report';
+import { answerAll, remainingChecks } from '../../domain/inspection/itemEdits';
+import { isDraftItem, type ReportSection } from '../../domain/report/report';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
@@ -23,7 +23,7 @@ export function SectionBar({ section, onNext }: Props): ReactNode {
   const editWithUndo = useUndoableEdit();
   // The bar appears where Continue, the camera's Done or the pad's Next was just tapped.
   useFocusEffect(ignoreSecondTap);
-  const checks = remainingChecks(section.items);
+  const checks = remainingChecks(section.items.filter(isDraftItem));
   const passRemaining = (): void => {
     const { apply, undo } = answerAll(checks, 'result', 'pass');
     buzz('pass');

@@ -3,7 +3,7 @@ import { Button } from '../../components/ui/Button';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Dialog } from '../../components/ui/Dialog';
 import { TextField } from '../../components/ui/TextField';
-import { SIZE_LIMITS } from '../../domain/sizeLimits';
+import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
 import type { TemplateItem } from '../../domain/templates/template';
 import { t } from '../../i18n';
 import { SkipReasonField } from './SkipReasonField';

@@ -2,9 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePad } from '../../components/figures/padController';
 import { Button } from '../../components/ui/Button';
-import { addOneOffItem, answerAll, isUnanswered, isWaiting } from '../../domain/items/answers';
-import type { ReportSection } from '../../domain/report/report';
+import { addOneOffItem, answerAll } from '../../domain/inspection/itemEdits';
+import { isDraftItem, type ReportSection } from '../../domain/report/report';
 import { newItem } from '../../domain/templates/template';
+import { isUnanswered, isWaiting } from '../../domain/topics/items/assessItem';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { useServices } from '../../providers/services';
@@ -19,8 +20,9 @@ export function SectionEnd({ section }: { section: ReportSection }): ReactNode {
   const pad = usePad();
   const [dialog, setDialog] = useState<'add' | 'skip' | null>(null);
   const close = (): void => setDialog(null);
+  const items = section.items.filter(isDraftItem);
   // An item's own reason is left alone, unless every unanswered item already has one.
-  const skippable = section.items.filter(section.items.some(isWaiting) ? isWaiting : isUnanswered);
+  const skippable = items.filter(items.some(isWaiting) ? isWaiting : isUnanswered);
 
   const skip = (reason: string | null): void => {
     const { apply, undo } =

@@ -1,10 +1,10 @@
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import { ignoreSecondTap } from '../../components/frame/TapShield';
-import type { Subject } from '../../domain/inspection/subject';
-import type { Report } from '../../domain/report/report';
-import { formatDate } from '../../domain/text/dates';
-import { dotted } from '../../domain/text/phrases';
+import type { Subject } from '../../domain/basics/subject';
+import { formatDate } from '../../domain/basics/text/dates';
+import { dotted } from '../../domain/basics/text/phrases';
+import { isDraftItem, type Report } from '../../domain/report/report';
 import { useReport, useSignedAt } from '../../hooks/useInspection';
 import { useSaveFailure } from '../../hooks/useSaveFailure';
 import type { ScreenProps } from '../../hooks/useStack';
@@ -51,8 +51,8 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
   );
   if (!section) throw new Error(`This inspection has no section ${sectionId}.`);
 
-  const { items } = section;
-  const sheetItem = signedAt ? undefined : items.find((item) => item.subject === sheet);
+  const items = section.items.filter(isDraftItem);
+  const sheetItem = items.find((item) => item.subject === sheet);
   const leaveSheet = (next?: Subject): void => {
     list.current?.bringIntoView(items.findIndex((item) => item.subject === next));
     showSheet(next);
@@ -70,7 +70,7 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
             )
       }
       strip={<SectionStrip sectionId={sectionId} onChoose={showSection} />}
-      figures={items.filter((item) => item.definition.kind === 'measure').flatMap(itemFigureFields)}
+      figures={items.filter((item) => item.kind === 'measure').flatMap(itemFigureFields)}
       onFigureFocus={(fieldId) =>
         list.current?.bringIntoView(
           items.findIndex((item) => fieldId.startsWith(`${item.subject}/`)),

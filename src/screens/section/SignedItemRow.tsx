@@ -6,8 +6,8 @@ import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import type { ReportItem } from '../../domain/items/reportItem';
-import { dotted } from '../../domain/text/phrases';
+import { dotted } from '../../domain/basics/text/phrases';
+import type { ReportItem } from '../../domain/report/report';
 import { useLockedNotice } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
@@ -48,9 +48,7 @@ export const SignedItemRow = memo(function SignedItemRow({
       )}
       {(finding || note !== '') && (
         <View style={layout.spread}>
-          <Text style={layout.fill}>
-            {note || (item.definition.kind === 'measure' && finding?.detail)}
-          </Text>
+          <Text style={layout.fill}>{note || (item.kind === 'measure' && finding?.detail)}</Text>
           {finding && <Text variant="metaStrong">{findingCost(finding)}</Text>}
         </View>
       )}

@@ -1,16 +1,21 @@
-import { type FigureField, numberField, type Verdict } from '../../components/figures/figureField';
+import {
+  type FigureCheck,
+  type FigureField,
+  numberField,
+} from '../../components/figures/figureField';
 import { OUTCOME_LOOKS } from '../../components/findings/looks';
-import { figureText, limitText } from '../../domain/figures/describe';
-import { gradeFigure, isInside } from '../../domain/figures/grade';
-import { recordFigure } from '../../domain/items/answers';
-import type { ReportItem } from '../../domain/items/reportItem';
-import { remembered } from '../../domain/remembered';
+import { isInside } from '../../domain/basics/bands';
+import { remembered } from '../../domain/basics/remembered';
+import { recordFigure } from '../../domain/inspection/itemEdits';
+import type { DraftItem } from '../../domain/report/report';
 import type { TemplateItem } from '../../domain/templates/template';
+import { figureText, limitText } from '../../domain/topics/items/figureWords';
+import { gradeFigure } from '../../domain/topics/items/grade';
 import { t } from '../../i18n';
 
 const OPTIONAL_FIGURE_DECIMALS = 3;
 
-export function figureId({ subject }: ReportItem, index: number): string {
+export function figureId({ subject }: DraftItem, index: number): string {
   return `${subject}/${index}`;
 }
 
@@ -19,11 +24,11 @@ export function readingNames({ kind, readings }: TemplateItem): string[] {
   return kind === 'measure' && readings.length > 0 ? readings : [''];
 }
 
-export function figureLabel({ title }: ReportItem, reading: string): string {
+export function figureLabel({ title }: DraftItem, reading: string): string {
   return reading ? `${title}, ${reading}` : title;
 }
 
-function judgeFigure(item: TemplateItem, index: number, value: number | null): Verdict {
+function judgeFigure(item: TemplateItem, index: number, value: number | null): FigureCheck {
   const edit = recordFigure(item, index, value);
   if (value === null || item.kind !== 'measure') return { edit };
   const grade = gradeFigure(item, value);
@@ -36,7 +41,7 @@ function judgeFigure(item: TemplateItem, index: number, value: number | null): V
   return { edit, question, badge: { ...OUTCOME_LOOKS[grade], label: t(`figures.grade.${grade}`) } };
 }
 
-export const itemFigureFields = remembered((item: ReportItem): FigureField[] => {
+export const itemFigureFields = remembered((item: DraftItem): FigureField[] => {
   const { definition, answer } = item;
   return readingNames(definition).map((reading, index) =>
     numberField({

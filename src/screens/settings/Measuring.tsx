@@ -5,13 +5,13 @@ import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Heading } from '../../components/ui/Heading';
 import { Stepper } from '../../components/ui/Stepper';
 import { Text } from '../../components/ui/Text';
-import { unitSystemSchema } from '../../domain/figures/units';
+import { treadText, treadUnitSchema } from '../../domain/basics/tread';
+import { unitSystemSchema } from '../../domain/basics/units';
 import {
   inTreadUnit,
   steppedThreshold,
   type ThresholdName,
 } from '../../domain/settings/thresholds';
-import { treadText, treadUnitSchema } from '../../domain/tires/tread';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';

@@ -2,9 +2,9 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 import { RevealArea } from '../../components/frame/reveal';
 import { Notice } from '../../components/ui/Notice';
-import { limitText } from '../../domain/figures/describe';
+import { dotted } from '../../domain/basics/text/phrases';
 import type { TemplateItem } from '../../domain/templates/template';
-import { dotted } from '../../domain/text/phrases';
+import { limitText } from '../../domain/topics/items/figureWords';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { type Movable, MovableRow, useRowHeight } from './MovableRow';

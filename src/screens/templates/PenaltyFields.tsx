@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Heading } from '../../components/ui/Heading';
 import { TextField } from '../../components/ui/TextField';
-import { SEVERITIES } from '../../domain/findings/severity';
+import { SEVERITIES } from '../../domain/basics/severity';
 import { readPenalties, showPenalties } from '../../domain/templates/typedFields';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';

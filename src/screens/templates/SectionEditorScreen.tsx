@@ -1,7 +1,8 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { Screen } from '../../components/frame/Screen';
 import { type MenuOption, OverflowMenu } from '../../components/ui/OverflowMenu';
-import { SIZE_LIMITS } from '../../domain/sizeLimits';
+import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
+import { dotted } from '../../domain/basics/text/phrases';
 import { removeItems, removeSection } from '../../domain/templates/removals';
 import { countItems, newItem } from '../../domain/templates/template';
 import {
@@ -13,7 +14,6 @@ import {
   patchSection,
   type TemplateEdit,
 } from '../../domain/templates/templateEdits';
-import { dotted } from '../../domain/text/phrases';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useServices } from '../../providers/services';

@@ -1,10 +1,10 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { SIZE_LIMITS } from '../../domain/sizeLimits';
+import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
+import { formatNumber } from '../../domain/basics/text/numbers';
 import { undoRemoval } from '../../domain/templates/removals';
 import { countItems, type Template } from '../../domain/templates/template';
 import type { TemplateEdit } from '../../domain/templates/templateEdits';
-import { formatNumber } from '../../domain/text/numbers';
 import type { StackParams } from '../../hooks/useStack';
 import { useOwnTemplates, useStartingTemplates, useTemplateShelf } from '../../hooks/useTemplates';
 import { t } from '../../i18n';

@@ -4,8 +4,14 @@ import { usePad } from '../../components/figures/padController';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Dialog } from '../../components/ui/Dialog';
 import { Text } from '../../components/ui/Text';
-import { type InnerTireRecords, innerTireRecords, setDualRear } from '../../domain/tires/dualRear';
+import {
+  hasDualRear,
+  type InnerTireRecords,
+  innerTireRecords,
+  setDualRear,
+} from '../../domain/inspection/dualRear';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
+import { useInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 
@@ -18,7 +24,10 @@ function recordsText(records: InnerTireRecords): string {
 }
 
 /** Single or dual rear tires. */
-export function RearAxle({ dual }: { dual: boolean }): ReactNode {
+export function RearAxle(): ReactNode {
+  const dual = useInspection(
+    (inspection) => inspection.status === 'draft' && hasDualRear(inspection),
+  );
   const pad = usePad();
   const edit = useEdit();
   const editWithUndo = useUndoableEdit();

@@ -3,9 +3,10 @@ import { ScrollBody } from '../../components/frame/ScrollBody';
 import { RowCard } from '../../components/ui/Card';
 import { useWheelWalk } from '../../components/wheels/useWheelWalk';
 import { WheelScreen } from '../../components/wheels/WheelScreen';
-import { canHaveDualRear } from '../../domain/tires/dualRear';
-import { treadText } from '../../domain/tires/tread';
-import { useOpenInspection, useReport } from '../../hooks/useInspection';
+import { treadText } from '../../domain/basics/tread';
+import { entryOrBlank } from '../../domain/inspection/entries';
+import { traitsOf } from '../../domain/templates/vehicleClasses';
+import { useInspection, useOpenInspection, useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { RearAxle } from './RearAxle';
@@ -16,12 +17,19 @@ import { UnitToggle } from './UnitToggle';
 
 export function TiresScreen({ route }: ScreenProps<'Tires'>): ReactNode {
   const { locked } = useOpenInspection();
-  const report = useReport(({ tires, vehicleClass, createdAt }) => ({
+  const report = useReport(({ tires, limits, vehicleClass, createdAt }) => ({
     tires,
+    limits,
     vehicleClass,
     createdAt,
   }));
-  const { tires, threshold, unit, dualRear } = report.tires;
+  const { tires } = report;
+  const threshold = report.limits.treadThreshold;
+  const unit = useInspection((inspection) =>
+    inspection.status === 'draft'
+      ? entryOrBlank(inspection.entries, 'details').treadUnit
+      : threshold.unit,
+  );
   const walk = useWheelWalk(tires, route.params);
   return (
     <WheelScreen
@@ -29,14 +37,14 @@ export function TiresScreen({ route }: ScreenProps<'Tires'>): ReactNode {
       subtitle={t('tires.flaggedBelow', { threshold: treadText(threshold) })}
       action={locked ? undefined : <UnitToggle unit={unit} />}
       walk={walk}
-      figures={tireFigures(report)}
+      figures={tireFigures({ ...report, unit })}
       quickNotes={Object.values(t('tires.quickNotes', { returnObjects: true }))}
     >
       {/* Keyed, so that each tire opens scrolled to its card. */}
       <ScrollBody key={walk.open.subject}>
         <TireCard walk={walk} threshold={threshold} unit={unit} />
         <RowCard role="group" aria-label={t('tires.all')}>
-          {canHaveDualRear(report.vehicleClass) && !locked && <RearAxle dual={dualRear} />}
+          {traitsOf(report).dualTires && !locked && <RearAxle />}
           {tires.map((tire) => (
             <TireRow
               key={tire.subject}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { usePad } from '../../components/figures/padController';
 import { HeaderTabs } from '../../components/frame/HeaderTabs';
+import { type TreadUnit, treadUnitSchema } from '../../domain/basics/tread';
 import { patchEntry } from '../../domain/inspection/edits';
-import { type TreadUnit, treadUnitSchema } from '../../domain/tires/tread';
 import { useEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 

@@ -1,21 +1,22 @@
-import { reportWith } from '../../../test/drafts';
+import { draftWith, reportWith } from '../../../test/drafts';
 import { fieldBeside } from '../../components/figures/figureField';
+import { tread } from '../../domain/basics/tread';
 import { type Edit, patchEntry } from '../../domain/inspection/edits';
-import { tread } from '../../domain/tires/tread';
 import { tireFigures } from './tireFigures';
 
 const inMm = patchEntry('details', { treadUnit: 'mm' });
 
 function fieldOf(id: string, edits: Edit[] = []) {
-  const fields = tireFigures(reportWith(edits));
+  const unit = draftWith(edits).entries.details.treadUnit;
+  const fields = tireFigures({ ...reportWith(edits), unit });
   const field = fields.find((other) => other.id === id)!;
   return { ...field, nextId: fieldBeside(fields, field, 1)?.id };
 }
 
 /** The left front tire after the text is typed, or why it was refused. */
 function type(place: string, text: string, edits: Edit[] = []) {
-  const verdict = fieldOf(`tire:lf/${place}`, edits).judge(text);
-  return 'edit' in verdict ? reportWith([...edits, verdict.edit]).tires.tires[0] : verdict.refusal;
+  const check = fieldOf(`tire:lf/${place}`, edits).judge(text);
+  return 'edit' in check ? reportWith([...edits, check.edit]).tires[0] : check.refusal;
 }
 
 describe('typing on a tire', () => {

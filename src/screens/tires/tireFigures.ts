@@ -1,22 +1,30 @@
-import { type FigureField, numberField, type Verdict } from '../../components/figures/figureField';
-import { patchEntry } from '../../domain/inspection/edits';
-import type { Report } from '../../domain/report/report';
-import { wallClock } from '../../domain/text/dates';
-import { cleanDotCode, readDotCode } from '../../domain/tires/dot';
-import type { ReportTire } from '../../domain/tires/reportTires';
-import { isLow } from '../../domain/tires/tireFlags';
+import {
+  type FigureCheck,
+  type FigureField,
+  numberField,
+} from '../../components/figures/figureField';
+import { wallClock } from '../../domain/basics/text/dates';
 import {
   DEEPEST_TREAD,
   isLikelySlip,
   isTreadReading,
   tread,
   treadText,
+  type TreadUnit,
   treadValue,
-} from '../../domain/tires/tread';
+} from '../../domain/basics/tread';
+import { patchEntry } from '../../domain/inspection/edits';
+import type { Report, ReportTire } from '../../domain/report/report';
+import { traitsOf } from '../../domain/templates/vehicleClasses';
+import { cleanDotCode, readDotCode } from '../../domain/topics/tires/dot';
+import { isLow } from '../../domain/topics/tires/tireFlags';
 import { t } from '../../i18n';
 import { flagsText } from './tireWords';
 
-type TiresOfReport = Pick<Report, 'tires' | 'vehicleClass' | 'createdAt'>;
+interface TiresOfReport extends Pick<Report, 'tires' | 'limits' | 'vehicleClass' | 'createdAt'> {
+  /** The unit that the next reading is typed in. */
+  unit: TreadUnit;
+}
 type Point = ReportTire['points'][number];
 type FieldName = Pick<FigureField, 'id' | 'label'>;
 
@@ -38,12 +46,12 @@ export function dotFieldName({ subject, name }: ReportTire): FieldName {
 }
 
 function judgeTread(
-  { tires, vehicleClass }: TiresOfReport,
+  report: TiresOfReport,
   { position }: ReportTire,
   { point }: Point,
   value: number | null,
-): Verdict {
-  const { unit } = tires;
+): FigureCheck {
+  const { unit, limits } = report;
   if (value === null) return { edit: patchEntry(`tire:${position}`, { [point]: null }) };
   if (!isTreadReading(value, unit)) {
     return { refusal: t(`tires.treadRange.${unit}`, { most: DEEPEST_TREAD[unit] }) };
@@ -51,17 +59,17 @@ function judgeTread(
   const depth = tread(value, unit);
   return {
     edit: patchEntry(`tire:${position}`, { [point]: depth }),
-    badge: isLow(depth, tires)
+    badge: isLow(depth, limits)
       ? { tone: 'fail', icon: 'close-circle', label: t('tires.low') }
       : undefined,
-    question: isLikelySlip(depth, vehicleClass)
+    question: isLikelySlip(depth, traitsOf(report).newTreadMm)
       ? t('tires.deepTread', { depth: treadText(depth) })
       : undefined,
   };
 }
 
 function treadFields(report: TiresOfReport, tire: ReportTire, before?: ReportTire): FigureField[] {
-  const { unit } = report.tires;
+  const { unit } = report;
   // The pad leaves a tire on its last reading, so it tells here what that reading showed.
   const news =
     before?.finding && t('tires.previousTire', { name: before.name, flags: flagsText(before) });
@@ -81,7 +89,7 @@ function treadFields(report: TiresOfReport, tire: ReportTire, before?: ReportTir
   );
 }
 
-function judgeDot({ position }: ReportTire, text: string, inspectedOn: Date): Verdict {
+function judgeDot({ position }: ReportTire, text: string, inspectedOn: Date): FigureCheck {
   const edit = patchEntry(`tire:${position}`, { dot: cleanDotCode(text) });
   if (text.trim() === '') return { edit };
   const date = readDotCode(text, inspectedOn);
@@ -106,7 +114,7 @@ function judgeDot({ position }: ReportTire, text: string, inspectedOn: Date): Ve
 
 /** Two laps of the vehicle: every tread point, and every DOT date. */
 export function tireFigures(report: TiresOfReport): FigureField[] {
-  const fitted = report.tires.tires.filter(({ notFitted }) => !notFitted);
+  const fitted = report.tires.filter(({ notFitted }) => !notFitted);
   return fitted.flatMap((tire, index): FigureField[] => [
     ...treadFields(report, tire, fitted[index - 1]),
     {

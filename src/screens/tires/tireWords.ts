@@ -1,6 +1,6 @@
-import { dotted } from '../../domain/text/phrases';
-import type { ReportTire } from '../../domain/tires/reportTires';
-import { treadFigure, treadText } from '../../domain/tires/tread';
+import { dotted } from '../../domain/basics/text/phrases';
+import { treadFigure, treadText } from '../../domain/basics/tread';
+import type { ReportTire } from '../../domain/report/report';
 import { t } from '../../i18n';
 
 /** Empty while the tire has no date. */

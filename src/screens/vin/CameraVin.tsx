@@ -18,7 +18,7 @@ import type { CameraProblem } from './CameraProblemNotice';
 import { useShortScreen } from './useShortScreen';
 import { Viewfinder } from './Viewfinder';
 import { VinCells } from './VinCells';
-import { VinVerdict } from './VinVerdict';
+import { VinCheck } from './VinCheck';
 
 interface Props {
   mode: 'scan' | 'ocr';
@@ -93,7 +93,7 @@ export function CameraVin({
         <>
           <ScrollBody>
             <VinCells vin={vin} />
-            <VinVerdict vin={vin} onCorrect={onChange} onNonStandard={onNonStandard} />
+            <VinCheck vin={vin} onCorrect={onChange} onNonStandard={onNonStandard} />
           </ScrollBody>
           <BottomBar>
             <Button

@@ -12,8 +12,8 @@ import { useToast } from '../../providers/toasts';
 import { layout } from '../../theme/layout';
 import { useShortScreen } from './useShortScreen';
 import { VinCells } from './VinCells';
+import { VinCheck } from './VinCheck';
 import { VinKeypad } from './VinKeypad';
-import { VinVerdict } from './VinVerdict';
 
 interface Props {
   /** I, O and Q are still letters here, in case the number turns out to be non-standard. */
@@ -91,7 +91,7 @@ export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: P
           />
         </View>
         {notice}
-        <VinVerdict vin={vin} onCorrect={set} onNonStandard={onNonStandard} />
+        <VinCheck vin={vin} onCorrect={set} onNonStandard={onNonStandard} />
         <View style={layout.row}>
           <Button
             compact

@@ -17,7 +17,8 @@ const GROUP_STARTS = [3, 9];
 /** The 17 characters, grouped 3, 6, 8, with the check digit outlined. */
 export function VinCells({ vin, caret }: Props): ReactNode {
   const colors = useColors();
-  const verdict = vin.length < VIN_LENGTH ? null : TONES[hasValidCheckDigit(vin) ? 'pass' : 'fail'];
+  const checkTone =
+    vin.length < VIN_LENGTH ? null : TONES[hasValidCheckDigit(vin) ? 'pass' : 'fail'];
   return (
     <View
       accessible
@@ -27,7 +28,7 @@ export function VinCells({ vin, caret }: Props): ReactNode {
     >
       {Array.from({ length: VIN_LENGTH }, (_, index) => {
         const isCheckDigit = index === CHECK_DIGIT_INDEX;
-        const tone = index === caret ? TONES.primary : isCheckDigit ? verdict : null;
+        const tone = index === caret ? TONES.primary : isCheckDigit ? checkTone : null;
         return (
           <View
             key={index}

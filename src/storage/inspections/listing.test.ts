@@ -1,7 +1,7 @@
 import { readyToSign, settings, VIN } from '../../../test/drafts';
 import { startWith, testStorage } from '../../../test/testStorage';
 import { patchEntry } from '../../domain/inspection/edits';
-import { addendumSchema } from '../../domain/lookups/lookupEntries';
+import { addendumSchema } from '../../domain/topics/recalls/recallsEntry';
 import { listInspections, PAGE_SIZE } from './listing';
 import { signInspection } from './signInspection';
 

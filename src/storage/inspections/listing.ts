@@ -1,8 +1,7 @@
-import type { Draft } from '../../domain/inspection/draft';
+import { foldForSearch, searchWords } from '../../domain/basics/text/search';
+import { type Draft, vehicleOf } from '../../domain/inspection/draft';
 import type { Change } from '../../domain/inspection/edits';
 import { type Summary, summarySchema } from '../../domain/report/summary';
-import { foldForSearch, searchWords } from '../../domain/text/search';
-import { describeVehicle } from '../../domain/vehicle/describeVehicle';
 import type { Query } from '../../services/database';
 import type { Write } from '../writeQueue';
 
@@ -43,7 +42,7 @@ export function affectsSearch(change: Change): boolean {
 
 export function writeSearchText(draft: Draft): Write {
   return (query) => {
-    const { vin, title, clientName, location } = describeVehicle(draft);
+    const { vin, title, clientName, location } = vehicleOf(draft);
     const text = foldForSearch([vin, title, clientName, location].join(' '));
     return query('UPDATE inspections SET search_text = ? WHERE id = ?', [text, draft.id]);
   };

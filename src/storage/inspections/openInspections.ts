@@ -1,8 +1,10 @@
-import { applyChanges, type Change, type Edit } from '../../domain/inspection/edits';
-import type { Inspection } from '../../domain/inspection/inspection';
-import type { JobChange } from '../../domain/lookups/jobs';
+import { withConsequences } from '../../domain/inspection/consequences';
+import { applyChanges, type Change, type Edit, reversal } from '../../domain/inspection/edits';
+import type { JobChange } from '../../domain/inspection/lookupJobs';
+import type { Inspection } from '../../domain/record/inspection';
 import type { Database } from '../database';
-import { createTurns } from '../turns';
+import type { Preferences } from '../preferences';
+import { createTaskQueue } from '../taskQueue';
 import type { WriteQueue } from '../writeQueue';
 import { affectsSearch, writeSearchText } from './listing';
 import { readInspection } from './readInspection';
@@ -19,8 +21,8 @@ type JobListener = (inspectionId: string, change: JobChange) => void;
 
 /** An inspection is read once. After that, every change patches cache and database together. */
 export class OpenInspections {
-  /** Signing, deleting, backing up and results that arrive late take turns here. */
-  readonly inTurn = createTurns();
+  /** Signing, deleting, backing up and results that arrive late run one at a time. */
+  readonly enqueue = createTaskQueue();
   private readonly frozen = new Set<string>();
   private readonly jobListeners = new Set<JobListener>();
 
@@ -28,6 +30,7 @@ export class OpenInspections {
     private readonly database: Database,
     private readonly queue: WriteQueue,
     private readonly cache: InspectionCache,
+    private readonly preferences: Preferences,
   ) {}
 
   async open(id: string): Promise<Inspection | null> {
@@ -39,12 +42,13 @@ export class OpenInspections {
     return this.cache.get(id) ?? null;
   }
 
-  /** Edits an open draft at once. False when it is signed, being signed or gone. */
-  edit(id: string, edit: Edit): boolean {
+  /** Edits an open draft at once, and returns the undo. Null when it is signed, being signed or gone. */
+  edit(id: string, edit: Edit): Edit | null {
     const draft = this.cache.get(id);
-    if (draft?.status !== 'draft' || this.frozen.has(id)) return false;
-    this.commit(draft, edit(draft));
-    return true;
+    if (draft?.status !== 'draft' || this.frozen.has(id)) return null;
+    const changes = withConsequences(edit, this.preferences.getState().settings)(draft);
+    this.commit(draft, changes);
+    return reversal(draft, changes);
   }
 
   /**
@@ -52,7 +56,7 @@ export class OpenInspections {
    * under way, opens the inspection if need be, and does nothing if that has been deleted.
    */
   update(id: string, work: (inspection: Inspection) => Change[]): Promise<void> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       await this.open(id);
       const inspection = this.cache.get(id);
       if (inspection) this.commit(inspection, work(inspection));
@@ -64,7 +68,7 @@ export class OpenInspections {
     id: string,
     work: (current: Inspection | null) => Promise<Inspection | null>,
   ): Promise<void> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       this.frozen.add(id);
       try {
         // One that cannot be read must still be deletable.

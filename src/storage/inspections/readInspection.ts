@@ -1,10 +1,10 @@
-import { parseEntry } from '../../domain/inspection/entries';
 import type { Draft } from '../../domain/inspection/draft';
-import type { Inspection, SignedInspection } from '../../domain/inspection/inspection';
-import { addendumSchema } from '../../domain/lookups/lookupEntries';
-import { photoSchema } from '../../domain/photos/photo';
-import { signedRecordSchema } from '../../domain/signing/record';
+import { parseEntry } from '../../domain/inspection/entries';
+import type { Inspection, SignedInspection } from '../../domain/record/inspection';
+import { readRecord } from '../../domain/record/signedRecord';
 import { templateSchema } from '../../domain/templates/template';
+import { photoSchema } from '../../domain/topics/photos/photo';
+import { addendumSchema } from '../../domain/topics/recalls/recallsEntry';
 import type { Query } from '../../services/database';
 
 async function readSigned(query: Query, id: string): Promise<SignedInspection | null> {
@@ -17,7 +17,7 @@ async function readSigned(query: Query, id: string): Promise<SignedInspection | 
   return {
     status: 'signed',
     id,
-    record: signedRecordSchema.parse(JSON.parse(row.record)),
+    record: readRecord(row.record),
     recordJson: row.record,
     fingerprint: row.fingerprint,
     addendum: addendumSchema.parse(JSON.parse(row.addendum ?? '{}')),

@@ -3,7 +3,7 @@ import { gasket, readyToSign, settings } from '../../../test/drafts';
 import { DISK_FAULTS, failAfter } from '../../../test/faults';
 import { startWith, takePhoto, testStorage } from '../../../test/testStorage';
 import { patchPhoto } from '../../domain/inspection/edits';
-import { chooseResult } from '../../domain/items/answers';
+import { chooseResult } from '../../domain/inspection/itemEdits';
 import { readInspection } from './readInspection';
 import { signInspection } from './signInspection';
 
@@ -52,14 +52,14 @@ it('refuses every direct write to a signed inspection', async () => {
       'This inspection is signed and locked',
     ]);
   }
-  expect(storage.inspections.edit(id, chooseResult(gasket, 'pass'))).toBe(false);
+  expect(storage.inspections.edit(id, chooseResult(gasket, 'pass'))).toBeNull();
 });
 
 it('refuses an edit that arrives while it is signing', async () => {
   const { storage, id, sign } = await readyDraft();
   const accepted = [];
   storage.services.beforeWrite = () =>
-    accepted.push(storage.inspections.edit(id, chooseResult(gasket, 'pass')));
+    accepted.push(storage.inspections.edit(id, chooseResult(gasket, 'pass')) !== null);
   await sign();
   expect([...new Set(accepted)]).toEqual([false]);
 });

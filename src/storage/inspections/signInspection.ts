@@ -1,9 +1,9 @@
+import { timestamp } from '../../domain/basics/text/dates';
+import { readRecord, writeRecord } from '../../domain/record/signedRecord';
 import { buildReport } from '../../domain/report/buildReport';
+import { signingNeed } from '../../domain/report/readiness';
 import { summarize } from '../../domain/report/summary';
 import type { Settings } from '../../domain/settings/settings';
-import { signingNeed } from '../../domain/signing/readiness';
-import { RECORD_FORMAT, signedRecordSchema } from '../../domain/signing/record';
-import { timestamp } from '../../domain/text/dates';
 import type { DamagedPhoto } from '../photos/photoFiles';
 import type { Storage } from '../storage';
 import { emptyTrash, trashDeletedPhotos } from '../trash';
@@ -36,9 +36,9 @@ export async function signInspection(
     if (damaged.length > 0) throw new DamagedPhotosError(damaged);
 
     const signedAt = timestamp(services.clock.now());
-    // Parsing proves that the record will open again, before it becomes the only truth.
-    const record = signedRecordSchema.parse({ format: RECORD_FORMAT, signedAt, report });
-    const recordJson = JSON.stringify(record);
+    const recordJson = writeRecord(report, signedAt);
+    // Reading it back proves that the record will open again, before it becomes the only truth.
+    const record = readRecord(recordJson);
     const fingerprint = await services.hashes.sha256(new TextEncoder().encode(recordJson));
     await database.transaction(async (query) => {
       await trashDeletedPhotos(query, id);

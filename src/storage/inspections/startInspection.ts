@@ -1,8 +1,8 @@
+import { timestamp } from '../../domain/basics/text/dates';
 import { startDraft } from '../../domain/inspection/draft';
 import { entryOrBlank } from '../../domain/inspection/entries';
 import type { Settings } from '../../domain/settings/settings';
 import type { Template } from '../../domain/templates/template';
-import { timestamp } from '../../domain/text/dates';
 import type { Storage } from '../storage';
 import { writeChange } from './writeChange';
 

@@ -1,8 +1,8 @@
+import { foldForSearch } from '../../domain/basics/text/search';
 import type { Change } from '../../domain/inspection/edits';
 import type { Entry, EntryKey } from '../../domain/inspection/entries';
-import type { Addendum } from '../../domain/lookups/lookupEntries';
-import type { Photo } from '../../domain/photos/photo';
-import { foldForSearch } from '../../domain/text/search';
+import type { Photo } from '../../domain/topics/photos/photo';
+import type { Addendum } from '../../domain/topics/recalls/recallsEntry';
 import { writeLookupJob } from '../lookupJobs';
 import type { Write } from '../writeQueue';
 

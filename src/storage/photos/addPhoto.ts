@@ -1,7 +1,7 @@
-import type { Subject } from '../../domain/inspection/subject';
-import { SIZE_LIMITS } from '../../domain/sizeLimits';
-import { timestamp } from '../../domain/text/dates';
-import { formatNumber } from '../../domain/text/numbers';
+import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
+import type { Subject } from '../../domain/basics/subject';
+import { timestamp } from '../../domain/basics/text/dates';
+import { formatNumber } from '../../domain/basics/text/numbers';
 import type { PickedPhoto, Picture } from '../../services/images';
 import type { Storage } from '../storage';
 import { COPY_SIZES } from './paths';
@@ -66,7 +66,7 @@ async function fileAndRecord(
 
 /** Files a picture from the camera. Returns the photo's id. */
 export function addPhoto(storage: Storage, target: PhotoTarget, picture: Picture): Promise<string> {
-  return storage.photoFiles.inSavingTurn(async () => {
+  return storage.photoFiles.enqueueSave(async () => {
     await refuseIfFull(storage, target.inspectionId);
     return fileAndRecord(storage, target, picture, false);
   });
@@ -81,7 +81,7 @@ export async function importPhoto(
   if (picked.bytes > SIZE_LIMITS.importedPhotoBytes) {
     throw new Error(`An imported photo can be at most ${SIZE_LIMITS.importedPhotoBytes / 1e6} MB.`);
   }
-  return storage.photoFiles.inSavingTurn(async () => {
+  return storage.photoFiles.enqueueSave(async () => {
     await refuseIfFull(storage, target.inspectionId);
     const picture = await storage.services.images
       .encode(picked.uri, { quality: IMPORT_QUALITY })

@@ -1,12 +1,13 @@
-import type { Photo, ReportPhoto } from '../../domain/photos/photo';
+import type { ReportPhoto } from '../../domain/report/finding';
+import type { Photo } from '../../domain/topics/photos/photo';
 import type { StorageServices } from '../../services';
-import { createTurns } from '../turns';
+import { createTaskQueue } from '../taskQueue';
 import { copyPath, type CopySize, originalPath } from './paths';
 
-export type Damage = 'missing' | 'altered';
+export type FileDamage = 'missing' | 'altered';
 export interface DamagedPhoto {
   photo: ReportPhoto;
-  damage: Damage;
+  damage: FileDamage;
 }
 
 type Original =
@@ -17,9 +18,9 @@ const COPY_QUALITY: Record<CopySize, number> = { 480: 0.6, 800: 0.7 };
 /** The originals and their smaller copies in one data folder. */
 export class PhotoFiles {
   /** Originals are saved in the order of the shutter presses. */
-  readonly inSavingTurn = createTurns();
+  readonly enqueueSave = createTaskQueue();
   /** Each copy decodes a whole photo, so only one is made at a time. */
-  private readonly inCopyingTurn = createTurns();
+  private readonly enqueueCopy = createTaskQueue();
 
   constructor(
     private readonly services: StorageServices,
@@ -28,7 +29,7 @@ export class PhotoFiles {
 
   /** Resolves once every photo taken so far has its record. */
   saved(): Promise<void> {
-    return this.inSavingTurn(async () => undefined);
+    return this.enqueueSave(async () => undefined);
   }
 
   /** The original's path, for `Files`. */
@@ -41,7 +42,7 @@ export class PhotoFiles {
     const { files, images } = this.services;
     const path = `${this.folder}/${copyPath(inspectionId, photoId, size)}`;
     if (await files.size(path)) return path;
-    return this.inCopyingTurn(async () => {
+    return this.enqueueCopy(async () => {
       if (await files.size(path)) return path;
       const source = await files.uri(this.original(inspectionId, photoId));
       const copy = await images.encode(source, { longEdge: size, quality: COPY_QUALITY[size] });
@@ -61,8 +62,6 @@ export class PhotoFiles {
 
   /** Waits for copies under way, which would otherwise reappear after the removal. */
   remove(pathInDataFolder: string): Promise<void> {
-    return this.inCopyingTurn(() =>
-      this.services.files.remove(`${this.folder}/${pathInDataFolder}`),
-    );
+    return this.enqueueCopy(() => this.services.files.remove(`${this.folder}/${pathInDataFolder}`));
   }
 }

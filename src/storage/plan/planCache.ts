@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ProductId } from '../../domain/billing/plan';
 import type { Billing, Purchase } from '../../services/billing';
 import type { Files } from '../../services/files';
-import { createTurns } from '../turns';
+import { createTaskQueue } from '../taskQueue';
 import { type PlanState, writePlanFile } from './planFile';
 
 export type StoreOutcome = Purchase['outcome'] | 'restored' | 'nothingToRestore';
@@ -10,7 +10,7 @@ export type StoreOutcome = Purchase['outcome'] | 'restored' | 'nothingToRestore'
 /** The store's last answer, which holds until the store gives another. */
 export class PlanCache {
   readonly state: StoreApi<PlanState>;
-  private readonly inTurn = createTurns();
+  private readonly enqueue = createTaskQueue();
 
   constructor(
     private readonly files: Files,
@@ -47,13 +47,13 @@ export class PlanCache {
 
   /** Resolves once every change so far has been written, or has failed to be. */
   saved(): Promise<void> {
-    return this.inTurn(async () => undefined);
+    return this.enqueue(async () => undefined);
   }
 
   private async keep(change: Partial<PlanState>): Promise<void> {
     this.state.setState(change);
     // On a full disk it still holds for this run, and the next check writes it again.
-    await this.inTurn(() => writePlanFile(this.files, this.state.getState())).catch(
+    await this.enqueue(() => writePlanFile(this.files, this.state.getState())).catch(
       () => undefined,
     );
   }

@@ -1,5 +1,6 @@
-import type { Severity } from '../../findings/severity';
-import { type Band, newItem, type TemplateItem } from '../template';
+import type { Band } from '../../basics/bands';
+import type { Severity } from '../../basics/severity';
+import { newItem, type TemplateItem } from '../template';
 
 type Definition = Pick<TemplateItem, 'label' | 'kind'> & Partial<TemplateItem>;
 type Ends = [min: number | null, max: number | null];

@@ -5,8 +5,8 @@ import {
   type Template,
   type TemplateItem,
   type TemplateSection,
-  type VehicleClass,
 } from '../template';
+import type { VehicleClass } from '../vehicleClasses';
 
 /** A section drawn with the body, tires or brakes icon holds that role. */
 export function section(

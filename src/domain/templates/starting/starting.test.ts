@@ -1,12 +1,7 @@
+import { convertTemplate } from '../convertTemplate';
+import { countItems, type Template, type TemplateItem, templateSchema } from '../template';
+import { VEHICLE_CLASSES } from '../vehicleClasses';
 import { startingTemplates } from '.';
-import { convertTemplate } from '../../figures/units';
-import {
-  countItems,
-  type Template,
-  type TemplateItem,
-  templateSchema,
-  VEHICLE_CLASSES,
-} from '../template';
 import { ev } from './ev';
 import { motorcycle } from './motorcycle';
 import { sedan } from './sedan';

@@ -1,5 +1,6 @@
-import { ROTOR_NAMES } from '../../../domain/brakes/brakeEntry';
-import { LOW_PAD_PCT, type ReportBrake } from '../../../domain/brakes/reportBrakes';
+import type { Limits } from '../../../domain/basics/limits';
+import type { Report, ReportBrake } from '../../../domain/report/report';
+import { ROTOR_NAMES } from '../../../domain/topics/brakes/brakeEntry';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
 import type { Content } from '../content';
@@ -35,18 +36,20 @@ function brakeCells(brake: ReportBrake): Part[] {
   ];
 }
 
-const LIMIT = t('report.brakes.limit', { percent: LOW_PAD_PCT });
+function limitText({ lowPadPct }: Limits): string {
+  return t('report.brakes.limit', { percent: lowPadPct });
+}
 
-export function brakesInBrief(brakes: ReportBrake[]): Part {
+export function brakesInBrief({ brakes, limits }: Report): Part {
   const rows = brakes.map((brake) => BRIEF.row(...brakeCells(brake)));
-  return [heading(t('report.brakes.title'), LIMIT), BRIEF.of(rows)];
+  return [heading(t('report.brakes.title'), limitText(limits)), BRIEF.of(rows)];
 }
 
 export function brakesChapter(content: Content): Blocks {
-  const { brakes } = content.report;
+  const { brakes, limits } = content.report;
   const rows = brakes.map((brake) => BRAKES.row(...brakeCells(brake), flagBadges(brake)));
   return [
-    whole(chapter(t('report.brakes.chapter'), LIMIT), BRAKES.of(rows)),
+    whole(chapter(t('report.brakes.chapter'), limitText(limits)), BRAKES.of(rows)),
     ...flaggedCards(brakes, content),
   ];
 }

@@ -1,15 +1,14 @@
-import { diagramsOf, drawingOf } from '../../../domain/diagrams/drawings';
+import { dotted } from '../../../domain/basics/text/phrases';
 import { coverPhoto } from '../../../domain/report/subjects';
-import { dotted } from '../../../domain/text/phrases';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import { sheet, small } from '../parts/blocks';
-import { drawingSvg } from '../parts/drawings';
+import { pinnedDrawing } from '../parts/drawings';
 import { topFindings } from '../parts/findingsTable';
 import { banner, identity } from '../parts/identity';
+import { keyFigures } from '../parts/keyFigures';
 import { photoCaption, pictureLayers } from '../parts/photos';
-import { verdict } from '../parts/verdict';
 import { frontPageWarnings, latestRecalls } from '../parts/warnings';
 import { gapsInBrief } from './gaps';
 import { scanCaution } from './scan';
@@ -27,10 +26,7 @@ function coverPicture(content: Content): Html {
   const { report, pictures } = content;
   const photo = coverPhoto(report);
   if (!photo) {
-    const [diagram] = diagramsOf(report.vehicleClass);
-    const drawing = drawingOf(diagram, report.vehicleClass);
-    const pins = report.pins.filter((pin) => pin.diagram === diagram);
-    return html`<div class="picture">${drawingSvg(drawing, pins)}</div>
+    return html`<div class="picture">${pinnedDrawing(report, report.drawings[0])}</div>
       ${small(t('report.cover.noPhoto'))}`;
   }
   // Cropping an upright photo to this wide box would cut off most of the vehicle.
@@ -67,7 +63,7 @@ export function cover(content: Content): Html {
         <div class="grow cover-photo">${coverPicture(content)}</div>
         <div class="cover-facts">${facts}</div>
       </div>`,
-    verdict(report),
+    keyFigures(report),
     frontPageWarnings(content),
     topFindings(content, most),
     gapsInBrief(report),

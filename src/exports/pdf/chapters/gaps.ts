@@ -1,8 +1,8 @@
-import { gapsBySection, type SectionGaps } from '../../../domain/report/gaps';
-import { partlyChecked } from '../../../domain/report/partlyChecked';
+import { dotted } from '../../../domain/basics/text/phrases';
+import { checkedInPart, gapsBySection, type SectionGaps } from '../../../domain/report/gaps';
 import type { Report } from '../../../domain/report/report';
-import { dotted } from '../../../domain/text/phrases';
 import { t } from '../../../i18n';
+import { gapReason } from '../../../i18n/describeGap';
 import { type Html, html } from '../html';
 import { notice } from '../parts/badges';
 import { type Blocks, chapter, textUnder, under, whole } from '../parts/blocks';
@@ -17,32 +17,19 @@ function withReason(name: string, reason: string): string {
 }
 
 function reasonsOf({ gaps }: SectionGaps): string[] {
-  return [...new Set(gaps.map(({ reason }) => reason))];
+  return [...new Set(gaps.map(gapReason))];
 }
 
-interface Unseen {
-  sections: SectionGaps[];
-  /** The titles of what counts as inspected, though some of its readings were not taken. */
-  inPart: string[];
-}
-
-function unseen(report: Report): Unseen {
-  const partial = new Map(partlyChecked(report).map(({ subject, title }) => [subject, title]));
-  const sections = gapsBySection(report).map((section) => ({
-    ...section,
-    gaps: section.gaps.map((gap) =>
-      partial.has(gap.subject) ? { ...gap, reason: t('report.partlyMeasured') } : gap,
-    ),
-  }));
-  for (const { subject } of sections.flatMap(({ gaps }) => gaps)) partial.delete(subject);
-  return { sections, inPart: [...partial.values()] };
+function titlesInPart(report: Report): string[] {
+  return checkedInPart(report).map(({ title }) => title);
 }
 
 /** Names each item if they all fit, and otherwise counts them by section, the largest first. */
 export function gapsInBrief(report: Report): Html {
-  const { sections, inPart } = unseen(report);
+  const sections = gapsBySection(report);
+  const inPart = titlesInPart(report);
   const items = sections.flatMap(({ gaps }) =>
-    gaps.map((gap) => withReason(gap.title, gap.reason)),
+    gaps.map((gap) => withReason(gap.title, gapReason(gap))),
   );
   if (items.length + inPart.length === 0) return notice('info', t('report.gaps.none'));
 
@@ -77,14 +64,17 @@ function list(name: string, aside: string, titles: string[]): Blocks {
 
 function sectionGaps(section: SectionGaps): Blocks {
   return reasonsOf(section).flatMap((reason) => {
-    const titles = section.gaps.filter((gap) => gap.reason === reason).map(({ title }) => title);
+    const titles = section.gaps
+      .filter((gap) => gapReason(gap) === reason)
+      .map(({ title }) => title);
     const why = reason ? t('report.section.reason', { reason }) : t('report.gaps.noReason');
     return list(section.sectionTitle, why, titles);
   });
 }
 
 export function gapsChapter(report: Report): Blocks {
-  const { sections, inPart } = unseen(report);
+  const sections = gapsBySection(report);
+  const inPart = titlesInPart(report);
   const blocks = [
     ...sections.flatMap(sectionGaps),
     ...list(

@@ -1,11 +1,7 @@
-import { heatMap } from '../../../domain/diagrams/heatMap';
-import { NEAR_PERCENT } from '../../../domain/paint/heatBands';
-import {
-  OUTLIER_PERCENT,
-  type ReportPaint,
-  type ReportPanel,
-} from '../../../domain/paint/reportPaint';
-import { formatNumber } from '../../../domain/text/numbers';
+import type { Limits } from '../../../domain/basics/limits';
+import { formatNumber } from '../../../domain/basics/text/numbers';
+import type { ReportPaint, ReportPanel } from '../../../domain/report/report';
+import { heatMap } from '../../../domain/topics/paint/heatMap';
 import { t } from '../../../i18n';
 import { HEAT_FILLS } from '../../../theme/drawing';
 import { printColors } from '../../../theme/print';
@@ -36,37 +32,36 @@ function panelRow({ name, microns, percentOff, flags }: ReportPanel): Html {
   return PANELS.row(...(flags.length > 0 ? cells.map(outlier) : cells));
 }
 
-function legend(): Html {
-  const limits = { near: NEAR_PERCENT, far: OUTLIER_PERCENT };
+function legend({ nearPaintPct: near, outlierPaintPct: far }: Limits): Html {
   const keys = (['near', 'apart', 'outlier'] as const).map(
     (band) =>
       html`<svg width="12" height="12" fill="${HEAT_FILLS[band]}" stroke="${printColors.muted}">
           <rect x="1" y="1" width="10" height="10" rx="2" />
         </svg>
-        <span>${t(`report.paint.${band}`, limits)}</span>`,
+        <span>${t(`report.paint.${band}`, { near, far })}</span>`,
   );
   return html`<div class="line small" style="justify-content: center; gap: 5px">
     <span>${t('report.paint.legend')}</span>${keys}
   </div>`;
 }
 
-function survey({ panels, median }: ReportPaint): Html {
+function survey(paint: ReportPaint, limits: Limits): Html {
   return html`<div class="beside" style="align-items: center">
-    <div class="grow dense">${PANELS.of(panels.map(panelRow))}</div>
+    <div class="grow dense">${PANELS.of(paint.panels.map(panelRow))}</div>
     <div class="grow">
-      <div class="fitted" style="height: 340px">${drawingSvg(heatMap(panels))}</div>
-      ${median !== null && legend()}
+      <div class="fitted" style="height: 340px">${drawingSvg(heatMap(paint, limits))}</div>
+      ${paint.median !== null && legend(limits)}
     </div>
   </div>`;
 }
 
 export function paintChapter(content: Content): Blocks {
-  const { paint } = content.report;
+  const { paint, limits } = content.report;
   if (!paint) return [];
   return [
     whole(
       chapter(t('report.paint.chapter'), paintHeadline(paint)),
-      paint.measuredCount > 0 && survey(paint),
+      paint.measuredCount > 0 && survey(paint, limits),
       paint.notice && notice('info', paint.notice),
     ),
     ...flaggedCards(paint.panels, content),

@@ -1,10 +1,10 @@
-import type { ReportAddendum } from '../../../domain/lookups/reportAddendum';
+import type { ReportAddendum } from '../../../domain/report/reportAddendum';
 import {
   CAMPAIGN_TEXTS,
   type ReportCampaign,
   type ReportRecalls,
   SIMILAR_HEADING,
-} from '../../../domain/lookups/reportRecalls';
+} from '../../../domain/topics/recalls/reportRecalls';
 import { t } from '../../../i18n';
 import { html } from '../html';
 import { badge, notice } from '../parts/badges';

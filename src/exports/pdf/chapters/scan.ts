@@ -1,5 +1,6 @@
-import type { ReportCode, ReportMonitor, ReportScan } from '../../../domain/codes/reportScan';
-import { dotted } from '../../../domain/text/phrases';
+import { dotted } from '../../../domain/basics/text/phrases';
+import type { ReportScan } from '../../../domain/report/report';
+import type { ReportCode, ReportMonitor } from '../../../domain/topics/codes/assessScan';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html } from '../html';

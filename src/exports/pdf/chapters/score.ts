@@ -1,8 +1,7 @@
-import { DEFAULT_PENALTIES } from '../../../domain/findings/severity';
-import type { ScoreLine } from '../../../domain/report/ledger';
+import { formatNumber, formatPoints, formatScore } from '../../../domain/basics/text/numbers';
+import { dotted } from '../../../domain/basics/text/phrases';
 import type { Report } from '../../../domain/report/report';
-import { formatNumber, formatPoints, formatScore } from '../../../domain/text/numbers';
-import { dotted } from '../../../domain/text/phrases';
+import type { ScoreLine } from '../../../domain/report/scoreSheet';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
@@ -19,10 +18,10 @@ import {
   under,
   whole,
 } from '../parts/blocks';
+import { scoreRing } from '../parts/keyFigures';
 import { shorten } from '../parts/shorten';
 import { signatureBlock } from '../parts/signature';
 import { table } from '../parts/table';
-import { scoreRing } from '../parts/verdict';
 
 const BREAKDOWN = table(
   ['section', 36],
@@ -58,7 +57,7 @@ function formula(report: Report): Html {
       <h3>${t('report.score.formula')}</h3>
       <p><b>${workedSum(report)}</b></p>
       <p>${standing}</p>
-      ${small(t('report.score.rules', DEFAULT_PENALTIES))}
+      ${small(t('report.score.rules', report.limits.penalties))}
     </div>
   </div>`;
 }

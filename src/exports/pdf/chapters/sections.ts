@@ -1,10 +1,9 @@
-import { worstOf } from '../../../domain/findings/severity';
-import { kindOf } from '../../../domain/inspection/subject';
-import { isUnanswered } from '../../../domain/items/answers';
-import type { Outcome, ReportItem } from '../../../domain/items/reportItem';
-import type { Report, ReportSection } from '../../../domain/report/report';
-import { formatNumber, formatPoints } from '../../../domain/text/numbers';
-import { dotted } from '../../../domain/text/phrases';
+import { worstOf } from '../../../domain/basics/severity';
+import { kindOf } from '../../../domain/basics/subject';
+import { formatNumber, formatPoints } from '../../../domain/basics/text/numbers';
+import { dotted } from '../../../domain/basics/text/phrases';
+import type { Report, ReportItem, ReportSection } from '../../../domain/report/report';
+import { isUnanswered, type Outcome } from '../../../domain/topics/items/assessItem';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
@@ -18,11 +17,9 @@ const OUTCOMES: Outcome[] = ['pass', 'advisory', 'fail', 'recorded', 'na', 'notI
 const LONGEST_IN_A_CELL = 160;
 
 /** Figures sit beside their limit. A typed answer too long for that goes on lines of its own. */
-function splitMeasured({ definition, measured }: ReportItem): { figure: string; text: string } {
+function splitMeasured({ kind, measured }: ReportItem): { figure: string; text: string } {
   const long = measured.length > LONGEST_IN_A_CELL || measured.includes('\n');
-  return definition.kind === 'text' && long
-    ? { figure: '', text: measured }
-    : { figure: measured, text: '' };
+  return kind === 'text' && long ? { figure: '', text: measured } : { figure: measured, text: '' };
 }
 
 function itemCard(item: ReportItem, content: Content): Blocks {
@@ -44,7 +41,7 @@ function itemCard(item: ReportItem, content: Content): Blocks {
 
 function itemRow(item: ReportItem, content: Content): Blocks {
   const { figure, text } = splitMeasured(item);
-  const reason = isUnanswered(item) && item.answer.skipReason.trim();
+  const reason = item.skipReason;
   const row = ITEMS.row(
     [item.title, small(item.oneOff && t('report.section.oneOff'))],
     [html`<b>${figure}</b>`, small(reason && t('report.section.reason', { reason }))],

@@ -1,8 +1,9 @@
-import { worstOf } from '../../../domain/findings/severity';
-import { dotted } from '../../../domain/text/phrases';
-import { treadProfile } from '../../../domain/tires/profile';
-import type { ReportTire, ReportTires } from '../../../domain/tires/reportTires';
-import { type Tread, treadText } from '../../../domain/tires/tread';
+import type { Limits } from '../../../domain/basics/limits';
+import { worstOf } from '../../../domain/basics/severity';
+import { dotted } from '../../../domain/basics/text/phrases';
+import { type Tread, treadText } from '../../../domain/basics/tread';
+import type { Report, ReportTire } from '../../../domain/report/report';
+import { treadProfile } from '../../../domain/topics/tires/profile';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
 import { treadLimitText } from '../../treadLimit';
@@ -30,7 +31,7 @@ function profile({ points }: ReportTire, threshold: Tread): Part {
   </svg>`;
 }
 
-function tiresTable({ tires }: ReportTires): Table {
+function tiresTable(tires: ReportTire[]): Table {
   const points = (tires[0]?.points ?? []).map(({ name }): Column => [{ name }, 8]);
   return table(
     ['position', 14],
@@ -43,7 +44,6 @@ function tiresTable({ tires }: ReportTires): Table {
 }
 
 function result(tire: ReportTire): Part {
-  if (tire.notFitted) return badge('na', t('report.tires.notFitted'));
   const ageing = tire.notice !== '' && tire.flags.length === 0;
   return [ageing && badge('info', t('report.tires.ageing')), flagBadges(tire)];
 }
@@ -63,24 +63,24 @@ function tireCells(tire: ReportTire, threshold: Tread): Part[] {
   ];
 }
 
-function limitText({ threshold, wornOutMm, tires }: ReportTires): string {
+function limitText(tires: ReportTire[], { treadThreshold, wornOutTreadMm }: Limits): string {
   const readings = tires.flatMap(({ points }) => points.map(({ depth }) => depth));
   return t('report.tires.limit', {
-    threshold: treadLimitText(threshold, readings),
-    wornOut: treadLimitText({ ...threshold, mm: wornOutMm }, readings),
+    threshold: treadLimitText(treadThreshold, readings),
+    wornOut: treadLimitText({ ...treadThreshold, mm: wornOutTreadMm }, readings),
   });
 }
 
 /** One line a tire, whatever its flags. */
-export function tiresInBrief(tires: ReportTires): Part {
+export function tiresInBrief({ tires, limits }: Report): Part {
   const grid = tiresTable(tires);
-  const rows = tires.tires.map((tire) => {
+  const rows = tires.map((tire) => {
     const worst = tire.flags.length > FLAGS_ON_ONE_LINE && worstOf(tire.flags);
     const others = t('report.andMore', { count: tire.flags.length - 1 });
     const brief = worst ? badge(worst.severity, `${worst.title} ${others}`) : result(tire);
-    return grid.row(...tireCells(tire, tires.threshold), brief);
+    return grid.row(...tireCells(tire, limits.treadThreshold), brief);
   });
-  return [heading(t('report.tires.title'), limitText(tires)), grid.of(rows)];
+  return [heading(t('report.tires.title'), limitText(tires, limits)), grid.of(rows)];
 }
 
 function footnote({ name, dot, dotDate, notice }: ReportTire): Part {
@@ -91,14 +91,11 @@ function footnote({ name, dot, dotDate, notice }: ReportTire): Part {
 }
 
 export function tiresChapter(content: Content): Blocks {
-  const { tires } = content.report;
+  const { tires, limits } = content.report;
   const grid = tiresTable(tires);
-  const rows = tires.tires.map((tire) =>
-    grid.row(...tireCells(tire, tires.threshold), result(tire)),
+  const rows = tires.map((tire) =>
+    grid.row(...tireCells(tire, limits.treadThreshold), result(tire)),
   );
-  const head = chapter(t('report.tires.chapter'), limitText(tires));
-  return [
-    whole(head, grid.of(rows), tires.tires.map(footnote)),
-    ...flaggedCards(tires.tires, content),
-  ];
+  const head = chapter(t('report.tires.chapter'), limitText(tires, limits));
+  return [whole(head, grid.of(rows), tires.map(footnote)), ...flaggedCards(tires, content)];
 }

@@ -1,7 +1,7 @@
-import { formatDateTime } from '../../../domain/text/dates';
-import { dotted } from '../../../domain/text/phrases';
-import { odometerText, type ShownField } from '../../../domain/vehicle/describeVehicle';
-import { VEHICLE_FIELDS } from '../../../domain/vehicle/vehicleEntries';
+import { formatDateTime } from '../../../domain/basics/text/dates';
+import { dotted } from '../../../domain/basics/text/phrases';
+import { odometerText, type ShownField } from '../../../domain/topics/vehicle/describeVehicle';
+import { VEHICLE_FIELDS } from '../../../domain/topics/vehicle/vehicleEntries';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import type { Html } from '../html';

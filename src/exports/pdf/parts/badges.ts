@@ -1,14 +1,12 @@
-import type { ReportBrake } from '../../../domain/brakes/reportBrakes';
-import type { Finding } from '../../../domain/findings/finding';
-import { kindOf } from '../../../domain/inspection/subject';
-import type { Outcome } from '../../../domain/items/reportItem';
-import type { Recommendation } from '../../../domain/signing/signoff';
-import type { ReportTire } from '../../../domain/tires/reportTires';
+import { kindOf } from '../../../domain/basics/subject';
+import type { Finding } from '../../../domain/report/finding';
+import { type ReportWheel, wheelStatus } from '../../../domain/report/wheelStatus';
+import type { Outcome } from '../../../domain/topics/items/assessItem';
+import type { Recommendation } from '../../../domain/topics/signoff/signoff';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
-import { STATUS_TONES, type StatusTone } from '../../../theme/statusTones';
+import { STATUS_TONES, type StatusTone, WHEEL_OUTCOMES } from '../../../theme/statusTones';
 import { toneColors } from '../../../theme/tones';
-import { unflaggedResult } from '../../wheelResult';
 import { type Html, html, type Part } from '../html';
 import { icon, type IconName } from './icons';
 
@@ -76,12 +74,14 @@ export function resultBadge(finding: Finding): Html {
 export function recommendationBadge(recommendation: Recommendation | null): Html {
   return recommendation
     ? badge(recommendation, t(`findings.recommendation.${recommendation}`), true)
-    : badge('notInspected', t('report.verdict.noRecommendation'), true);
+    : badge('notInspected', t('report.keyFigures.noRecommendation'), true);
 }
 
-export function flagBadges(wheel: ReportTire | ReportBrake): Html {
-  const { flags, inspected } = wheel;
-  if (flags.length === 0) return badge(inspected ? 'pass' : 'notInspected', unflaggedResult(wheel));
+export function flagBadges(wheel: ReportWheel): Html {
+  const { flags } = wheel;
+  const status = wheelStatus(wheel);
+  if (status !== 'flagged')
+    return badge(WHEEL_OUTCOMES[status], t(`findings.wheelStatus.${status}`));
   return html`<span class="flags">${flags.map((flag) => badge(flag.severity, flag.title))}</span>`;
 }
 

@@ -1,5 +1,7 @@
-import type { Drawing, Label, Shape } from '../../../domain/diagrams/drawing';
-import type { ReportPin } from '../../../domain/pins/reportPins';
+import type { Drawing, Label, Shape } from '../../../domain/drawings/drawing';
+import { type DrawingId, drawingOf } from '../../../domain/drawings/drawings';
+import type { Report, ReportPin } from '../../../domain/report/report';
+import { pinsOn } from '../../../domain/report/subjects';
 import { lightDrawing } from '../../../theme/drawing';
 import { printColors } from '../../../theme/print';
 import { type Html, html } from '../html';
@@ -43,4 +45,8 @@ export function drawingSvg(drawing: Drawing, pins: ReportPin[] = [], pinScale = 
     <g stroke-linejoin="round" stroke-linecap="round">${drawing.shapes.map(shape)}</g>
     ${drawing.labels.map(label)}${pins.map((placed) => pin(placed, drawing, pinScale))}
   </svg>`;
+}
+
+export function pinnedDrawing(report: Report, id: DrawingId, pinScale = 1): Html {
+  return drawingSvg(drawingOf(id), pinsOn(report, id), pinScale);
 }

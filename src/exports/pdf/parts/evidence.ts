@@ -1,8 +1,11 @@
-import type { Evidence, Finding } from '../../../domain/findings/finding';
-import type { Flag } from '../../../domain/findings/flags';
-import { hasOwnSeverity } from '../../../domain/findings/ownSeverity';
-import type { ReportPhoto } from '../../../domain/photos/photo';
-import { formatDollars, formatNumber } from '../../../domain/text/numbers';
+import type { Flagged } from '../../../domain/basics/flags';
+import { formatDollars, formatNumber } from '../../../domain/basics/text/numbers';
+import {
+  type Evidence,
+  type Finding,
+  hasOwnSeverity,
+  type ReportPhoto,
+} from '../../../domain/report/finding';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
@@ -96,7 +99,7 @@ export function findingCard(
 }
 
 /** What follows a table of tires, brakes or panels: its findings, and any other note or photo. */
-export function flaggedCards(subjects: (Evidence & { flags: Flag[] })[], content: Content): Blocks {
+export function flaggedCards(subjects: (Evidence & Flagged)[], content: Content): Blocks {
   const findings = subjects.flatMap((subject) => {
     const aside = hasOwnSeverity(subject) ? t('section.inspectorsCall') : '';
     return subject.finding ? findingCard(subject.finding, content, { aside }) : [];

@@ -1,19 +1,19 @@
-import type { Finding } from '../../../domain/findings/finding';
-import { worstFirst } from '../../../domain/findings/ranking';
-import { SEVERITIES } from '../../../domain/findings/severity';
+import { SEVERITIES } from '../../../domain/basics/severity';
+import { formatDollars, formatPoints } from '../../../domain/basics/text/numbers';
+import { dotted } from '../../../domain/basics/text/phrases';
+import type { Finding } from '../../../domain/report/finding';
+import { worstFirst } from '../../../domain/report/ranking';
 import type { Report } from '../../../domain/report/report';
 import { sectionHolding } from '../../../domain/report/subjects';
-import { formatDollars, formatPoints } from '../../../domain/text/numbers';
-import { dotted } from '../../../domain/text/phrases';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import { findingBadge, notice, numberDisc } from './badges';
 import { type Blocks, chapter, heading, under } from './blocks';
+import { estimateText } from './keyFigures';
 import { pictureBox, pictureLayers } from './photos';
 import { shorten } from './shorten';
 import { table } from './table';
-import { estimateText } from './verdict';
 
 const FINDINGS = table(
   ['finding', 52],
@@ -29,7 +29,7 @@ const EXCERPT_LETTERS = { besideThumbnail: 53, alone: 66 };
 function excerpt({ subject, detail, note }: Finding, report: Report, letters: number): string {
   const item = sectionHolding(report, subject)?.items.find((held) => held.subject === subject);
   const reading =
-    item?.measured && item.limit && item.definition.readings.length === 0
+    item?.measured && item.limit && item.readings[0]?.label === ''
       ? t('report.findings.reading', { measured: item.measured, limit: item.limit })
       : detail;
   // Without it, a fail beside a figure inside its limit reads as a mistake.

@@ -1,7 +1,7 @@
+import { formatDate } from '../../../domain/basics/text/dates';
+import { dotted } from '../../../domain/basics/text/phrases';
 import type { Report } from '../../../domain/report/report';
-import { formatDate } from '../../../domain/text/dates';
-import { dotted } from '../../../domain/text/phrases';
-import { odometerText, type Vehicle } from '../../../domain/vehicle/describeVehicle';
+import { odometerText, type Vehicle } from '../../../domain/topics/vehicle/describeVehicle';
 import { t } from '../../../i18n';
 import { type Html, html } from '../html';
 import { badge } from './badges';

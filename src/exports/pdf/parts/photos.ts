@@ -1,8 +1,8 @@
-import type { Size } from '../../../domain/diagrams/paths';
-import { markPath, markStrokes } from '../../../domain/photos/marks';
-import type { ReportPhoto } from '../../../domain/photos/photo';
-import { formatDate, formatDateTime, formatTime } from '../../../domain/text/dates';
-import { dotted } from '../../../domain/text/phrases';
+import { formatDate, formatDateTime, formatTime } from '../../../domain/basics/text/dates';
+import { dotted } from '../../../domain/basics/text/phrases';
+import type { Size } from '../../../domain/drawings/paths';
+import type { ReportPhoto } from '../../../domain/report/finding';
+import { markPath, markStrokes } from '../../../domain/topics/photos/marks';
 import { t } from '../../../i18n';
 import { MARK_COLORS, MARK_EDGE } from '../../../theme/drawing';
 import type { Content } from '../content';

@@ -1,5 +1,5 @@
-import { SIGNATURE_BOX } from '../../../domain/signing/signoff';
-import { formatDateTime } from '../../../domain/text/dates';
+import { formatDateTime } from '../../../domain/basics/text/dates';
+import { SIGNATURE_BOX } from '../../../domain/topics/signoff/signoff';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
 import type { Content } from '../content';

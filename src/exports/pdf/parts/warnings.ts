@@ -1,9 +1,9 @@
+import { dotted } from '../../../domain/basics/text/phrases';
 import {
   type ReportCampaign,
   type ReportRecalls,
   VIN_CHECK_SITE,
-} from '../../../domain/lookups/reportRecalls';
-import { dotted } from '../../../domain/text/phrases';
+} from '../../../domain/topics/recalls/reportRecalls';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import type { Part } from '../html';

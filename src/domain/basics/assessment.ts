@@ -1,0 +1,33 @@
+import type { Remarks } from './remarks';
+import type { Penalties, Severity } from './severity';
+import type { Subject } from './subject';
+
+/** What is wrong with a subject, before the Report numbers and weighs it. */
+export interface Fault {
+  severity: Severity;
+  /** What the figures show, in sentences. */
+  detail: string;
+  /** Follows the subject's name in the finding's title. */
+  problem?: string;
+  advisory?: boolean;
+  penalties?: Penalties;
+}
+
+/** What a topic's rules make of one subject. */
+export interface Assessment<Result> {
+  subject: Subject;
+  title: string;
+  result: Result;
+  remarks?: Remarks;
+  fault?: Fault | null;
+}
+
+export type Coverage = Record<'inspected' | 'total', number>;
+
+export function coverageOf(inspected: boolean[]): Coverage {
+  return { inspected: inspected.filter(Boolean).length, total: inspected.length };
+}
+
+export function someButNotAll(taken: boolean[]): boolean {
+  return taken.includes(true) && taken.includes(false);
+}

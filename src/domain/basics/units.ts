@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+export const unitSystemSchema = z.enum(['us', 'metric']);
+export type UnitSystem = z.infer<typeof unitSystemSchema>;
+
+/** metric = (us - offset) × factor */
+export const UNIT_PAIRS = [
+  { us: 'mi', metric: 'km', factor: 1.609344, offset: 0 },
+  { us: 'mph', metric: 'km/h', factor: 1.609344, offset: 0 },
+  { us: 'Wh/mi', metric: 'Wh/km', factor: 1 / 1.609344, offset: 0 },
+  { us: '°F', metric: '°C', factor: 5 / 9, offset: 32 },
+  { us: 'Δ°F', metric: 'Δ°C', factor: 5 / 9, offset: 0 },
+  { us: 'psi', metric: 'kPa', factor: 6.894757, offset: 0 },
+  { us: 'lb', metric: 'kg', factor: 0.45359237, offset: 0 },
+];

@@ -1,0 +1,14 @@
+export type Wheel =
+  'lf' | 'rf' | 'lr' | 'lr-inner' | 'rr' | 'rr-inner' | 'spare' | 'front' | 'rear';
+
+export const WHEEL_NAMES: Record<Wheel, string> = {
+  lf: 'Left front',
+  rf: 'Right front',
+  lr: 'Left rear',
+  'lr-inner': 'Left rear inner',
+  rr: 'Right rear',
+  'rr-inner': 'Right rear inner',
+  spare: 'Spare',
+  front: 'Front',
+  rear: 'Rear',
+};

@@ -1,0 +1,71 @@
+import { reportWith } from '../../../test/drafts';
+import { sha256 } from '../../../test/readExports';
+import { STANDARD_LIMITS } from '../basics/limits';
+import { patchEntry } from '../inspection/edits';
+import { heatMap } from '../topics/paint/heatMap';
+import { BODY } from './body';
+import { DRAWING_IDS, drawingOf } from './drawings';
+import { nearestPanel } from './nearestShape';
+import { distanceToOutline, encloses, outlineOf } from './outlines';
+import { PANELS } from './panels';
+import { fractionOf, oval } from './paths';
+import { PANEL_SPOTS } from './spots';
+
+const TESTABLE_PATH = /^(([ML][\d.]+,[\d.]+|C([\d.]+,[\d.]+ ?){3}|Z) ?)+$/;
+
+test.each(DRAWING_IDS)('a tap can be tested against every shape of the %s', (id) => {
+  expect(drawingOf(id).shapes.filter(({ d }) => !TESTABLE_PATH.test(d))).toEqual([]);
+});
+
+// Signed pins lie on these. A better drawing needs a new id.
+test.each([
+  ['sedan', '56e5ed92a0e2af1b'],
+  ['sedanAsPickup', '56e5ed92a0e2af1b'],
+  ['underside', '000fc1e7be2bc17e'],
+  ['electricUnderside', 'bf75971201d94890'],
+  ['motorcycle', '4f8931708fb27bb5'],
+])('the released %s has not changed', (id, outline) => {
+  const { width, height, shapes } = drawingOf(id);
+  const geometry = JSON.stringify([width, height, shapes.map(({ d }) => d)]);
+  expect(sha256(Buffer.from(geometry)).slice(0, 16)).toBe(outline);
+});
+
+test('an outline follows its curves', () => {
+  const circle = outlineOf(oval(100, 100, 50));
+  expect(encloses(circle, { x: 134, y: 134 })).toBe(true);
+  expect(encloses(circle, { x: 137, y: 137 })).toBe(false);
+  expect(distanceToOutline(circle, { x: 160, y: 180 })).toBeCloseTo(50, 0);
+});
+
+test.each(PANELS)('the figure of the %s is on that panel', (panel) => {
+  const [x, y] = PANEL_SPOTS[panel];
+  expect(nearestPanel(BODY, fractionOf({ x, y }, BODY))).toBe(panel);
+});
+
+describe('the heat map', () => {
+  const readings = { hood: 100, roof: 100, rockers: 120, 'lf-fender': 170, trunk: 60 };
+  const edits = Object.entries(readings).map(([panel, microns]) =>
+    patchEntry(`panel:${panel}`, { microns }),
+  );
+  const map = heatMap(reportWith(edits).paint!, STANDARD_LIMITS);
+
+  test('fills only the panels that were measured', () => {
+    const fillOf = (panel: string) =>
+      map.shapes.find((shape) => shape.fill && shape.panel === panel)?.fill;
+    expect(['hood', 'rockers', 'trunk', 'lf-door'].map(fillOf)).toEqual([
+      'near',
+      'apart',
+      'outlier',
+      'panel',
+    ]);
+  });
+
+  test('shows each figure, and a percentage for each outlier', () => {
+    const texts = map.labels.slice(BODY.labels.length).map(({ text }) => text);
+    expect(texts).toEqual(['100', '+70%', '170', '100', '−40%', '60', '120']);
+  });
+
+  test('takes a tap on a figure that overhangs its panel for that panel', () => {
+    expect(nearestPanel(map, fractionOf({ x: 62, y: 305 }, map))).toBe('rockers');
+  });
+});

@@ -1,0 +1,49 @@
+import { type DrawingId, drawingOf } from './drawings';
+import { nearestShape } from './nearestShape';
+import { distance } from './outlines';
+import { fractionOf, type Point, scaled } from './paths';
+
+/** A panel or part, and a fraction of the drawing that lies on it. */
+export interface Place extends Point {
+  name: string;
+}
+
+/** Names the panel or part nearest to a fraction of the drawing. */
+export function placeAt(id: DrawingId, fraction: Point): string {
+  const drawing = drawingOf(id);
+  const shape = nearestShape(drawing, fraction, ({ panel, part }) => !!(panel ?? part));
+  // Both rockers share one paint reading, but damage is on one side.
+  if (shape?.panel === 'rockers') return fraction.x < 0.5 ? 'Left rocker' : 'Right rocker';
+  return (shape?.panel ? drawing.panelNames?.[shape.panel] : shape?.part) ?? '';
+}
+
+/** Every place on a diagram, for pinning from a list. */
+export function placesOf(id: DrawingId): Place[] {
+  const drawing = drawingOf(id);
+  const places = drawing.places.map(([x, y]) => {
+    const fraction = fractionOf({ x, y }, drawing);
+    return { ...fraction, name: placeAt(id, fraction) };
+  });
+  // On an electric car, several spots fall on the drive unit and the battery.
+  return places.filter((place) => place === places.find(({ name }) => name === place.name));
+}
+
+/** In a drawing's units: about the width of a pin. */
+const PIN_CLEARANCE = 50;
+const SIDESTEPS = [0, 1, -1, 0.5, -0.5].map((share) => share * PIN_CLEARANCE);
+
+/** A spot on the place that keeps as clear of other pins as its size allows. */
+export function freeSpotOn(place: Place, id: DrawingId, pins: Point[]): Point {
+  const drawing = drawingOf(id);
+  const middle = scaled(place, drawing);
+  const room = (point: Point): number =>
+    Math.round(
+      Math.min(PIN_CLEARANCE, ...pins.map((pin) => distance(point, scaled(pin, drawing)))),
+    );
+  const candidates = SIDESTEPS.flatMap((dx) =>
+    SIDESTEPS.map((dy) => ({ x: middle.x + dx, y: middle.y + dy })),
+  )
+    .sort((a, b) => room(b) - room(a) || distance(a, middle) - distance(b, middle))
+    .map((point) => fractionOf(point, drawing));
+  return candidates.find((spot) => placeAt(id, spot) === place.name) ?? place;
+}

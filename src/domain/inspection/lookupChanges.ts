@@ -1,0 +1,142 @@
+import { type RecallSearch, recallSearch } from '../topics/recalls/recallSearch';
+import type { Addendum, Recalls, RecallsAnswer } from '../topics/recalls/recallsEntry';
+import type { Decode, DecodeAnswer } from '../topics/vehicle/decodeEntry';
+import type { Vehicle } from '../topics/vehicle/describeVehicle';
+import { type Draft, vehicleOf } from './draft';
+import { applyChanges, type Change } from './edits';
+import { entryOrBlank } from './entries';
+import { type JobChange, LOOKUP_TYPES, type LookupType } from './lookupJobs';
+
+/** An inspection's two lookups. A draft keeps them as entries, a signed one in its addendum. */
+export interface Lookups extends Required<Addendum> {
+  /** A finished lookup is not asked again. */
+  answersStand: boolean;
+  vehicleWith(decode: Decode): Vehicle;
+  save(states: Addendum): Change[];
+}
+
+/** New states for the lookups, and the jobs that go with them. */
+type Step = Addendum & { jobs: JobChange[] };
+
+const BLANK = { decode: entryOrBlank({}, 'decode'), recalls: entryOrBlank({}, 'recalls') };
+
+function startJob(type: LookupType): JobChange {
+  return { kind: 'job', type, schedule: { attempts: 0, nextMs: 0 } };
+}
+
+export function endJob(type: LookupType): JobChange {
+  return { kind: 'job', type, schedule: null };
+}
+
+export function draftLookups(draft: Draft): Lookups {
+  return {
+    decode: entryOrBlank(draft.entries, 'decode'),
+    recalls: entryOrBlank(draft.entries, 'recalls'),
+    answersStand: false,
+    vehicleWith: (decode) => vehicleOf(draft, decode),
+    save: (states) =>
+      LOOKUP_TYPES.flatMap((key): Change[] =>
+        states[key] ? [{ kind: 'entry', key, entry: states[key] }] : [],
+      ),
+  };
+}
+
+function changesFor(lookups: Lookups, ...steps: Step[]): Change[] {
+  const states = steps.reduce<Addendum>((all, { jobs: _, ...step }) => ({ ...all, ...step }), {});
+  return [...lookups.save(states), ...steps.flatMap((step) => step.jobs)];
+}
+
+/** Null for a VIN that is missing or non-standard. */
+export function vinToDecode(lookups: Lookups): string | null {
+  const { vin, nonStandard } = lookups.vehicleWith(lookups.decode);
+  return nonStandard ? null : vin || null;
+}
+
+export function searchOf(lookups: Lookups, decode = lookups.decode): RecallSearch | null {
+  return recallSearch(lookups.vehicleWith(decode), decode);
+}
+
+function askDecode(decode: Decode): Required<Omit<Step, 'recalls'>> {
+  return { decode: { ...decode, state: 'queued' }, jobs: [startJob('decode')] };
+}
+
+function askRecalls(search: RecallSearch | null, decode: Decode, kept: Recalls): Step {
+  if (search) return { recalls: { ...kept, state: 'queued' }, jobs: [startJob('recalls')] };
+  // With no names to search by, recalls wait for the decode and fail with it.
+  const state = decode.fetchedAt ? 'none' : decode.state;
+  return { recalls: { ...kept, state }, jobs: [endJob('recalls')] };
+}
+
+/**
+ * Another make or year takes what was found off the report. It is only set aside, because a stray
+ * key is such a change too, and with no signal the campaigns could not be fetched again.
+ */
+function recallsFor(
+  search: RecallSearch | null,
+  old: RecallSearch | null,
+  { setAside: earlier, ...recalls }: Recalls,
+): Recalls {
+  const setAside = old && recalls.fetchedAt ? { year: old.year, make: old.make, recalls } : earlier;
+  if (!setAside) return BLANK.recalls;
+  const sameVehicle = search?.year === setAside.year && search.make === setAside.make;
+  return sameVehicle ? setAside.recalls : { ...BLANK.recalls, setAside };
+}
+
+/** Searches again if the names changed. */
+function followNames(before: Lookups, search: RecallSearch | null, decode: Decode): Step {
+  const old = searchOf(before);
+  if (search && JSON.stringify(search) === JSON.stringify(old)) return { jobs: [] };
+  return askRecalls(search, decode, recallsFor(search, old, before.recalls));
+}
+
+/** Drops what was fetched for the old VIN, and asks about the one that `draft` now has. */
+export function afterNewVin(draft: Draft): Change[] {
+  const lookups = draftLookups(draft);
+  const step = vinToDecode(lookups)
+    ? askDecode(BLANK.decode)
+    : { decode: BLANK.decode, jobs: [endJob('decode')] };
+  const search = searchOf(lookups, step.decode);
+  return changesFor(lookups, step, askRecalls(search, step.decode, BLANK.recalls));
+}
+
+export function afterTyping(draft: Draft, typed: Change[]): Change[] {
+  const before = draftLookups(draft);
+  const search = searchOf(draftLookups(applyChanges(draft, typed)));
+  if (!search && !searchOf(before)) return [];
+  const step = followNames(before, search, before.decode);
+  return changesFor(before, { ...step, jobs: step.jobs.map((job) => ({ ...job, typing: true })) });
+}
+
+/** A draft asks everything afresh; a signed inspection only what never finished. */
+export function fetchAgain(lookups: Lookups): Change[] {
+  const { decode, recalls } = lookups;
+  const wanted = ({ state }: Decode | Recalls): boolean =>
+    !lookups.answersStand || state === 'queued' || state === 'failed';
+  const first = vinToDecode(lookups) && wanted(decode) ? askDecode(decode) : null;
+  const second = wanted(recalls) && askRecalls(searchOf(lookups), first?.decode ?? decode, recalls);
+  return changesFor(lookups, ...[first, second].filter((step) => !!step));
+}
+
+function endDecode(lookups: Lookups, decode: Decode): Change[] {
+  const next = followNames(lookups, searchOf(lookups, decode), decode);
+  return changesFor(lookups, { decode, jobs: [endJob('decode')] }, next);
+}
+
+function endRecalls(lookups: Lookups, recalls: Recalls): Change[] {
+  return changesFor(lookups, { recalls, jobs: [endJob('recalls')] });
+}
+
+export function takeDecode(lookups: Lookups, answer: DecodeAnswer, at: string): Change[] {
+  return endDecode(lookups, { ...answer, state: 'done', fetchedAt: at });
+}
+
+export function takeRecalls(lookups: Lookups, answer: RecallsAnswer, at: string): Change[] {
+  return endRecalls(lookups, { ...answer, state: 'done', fetchedAt: at });
+}
+
+export function giveUp(lookups: Lookups, type: LookupType): Change[] {
+  const { decode, recalls } = lookups;
+  return type === 'decode'
+    ? endDecode(lookups, { ...decode, state: 'failed' })
+    : endRecalls(lookups, { ...recalls, state: 'failed' });
+}

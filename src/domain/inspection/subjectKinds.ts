@@ -1,0 +1,135 @@
+import { type Assessment, type Coverage, coverageOf } from '../basics/assessment';
+import type { Limits } from '../basics/limits';
+import { remembered } from '../basics/remembered';
+import type { SubjectKind } from '../basics/subject';
+import { wallClock } from '../basics/text/dates';
+import { type Panel, PANELS } from '../drawings/panels';
+import type { SectionRole, TemplateItem } from '../templates/template';
+import { traitsOf } from '../templates/vehicleClasses';
+import { assessBrake, type BrakeResult } from '../topics/brakes/assessBrake';
+import { assessScan, type ScanResult } from '../topics/codes/assessScan';
+import { assessItem, type DraftItemResult, isUnanswered } from '../topics/items/assessItem';
+import type { ItemEntry } from '../topics/items/itemEntry';
+import { assessPanel, type PanelResult, summarizePaint } from '../topics/paint/assessPaint';
+import type { PanelEntry } from '../topics/paint/panelEntry';
+import { assessPins, type PinResult } from '../topics/pins/assessPins';
+import { assessTire, type TireResult } from '../topics/tires/assessTire';
+import type { Draft } from './draft';
+import { hasDualRear } from './dualRear';
+import { entriesOfKind, entryOrBlank } from './entries';
+
+/** Subjects of one kind that print and count together. */
+export interface SubjectGroup<Result> {
+  /** A section, the section that holds a role, or a heading that is not scored. */
+  under: { sectionId: string } | { role: SectionRole } | { heading: string };
+  subjects: Assessment<Result>[];
+  coverage?: Coverage;
+}
+
+/** What each kind of subject says of itself in the Report. */
+export interface SubjectResults {
+  view: object;
+  item: DraftItemResult;
+  tire: TireResult;
+  brake: BrakeResult;
+  panel: PanelResult;
+  pin: PinResult;
+  scan: ScanResult;
+}
+
+/** A tap changes one answer, so every other item keeps the assessment that it has. */
+const assessorOf = remembered((item: TemplateItem) => ({
+  subject: `item:${item.id}` as const,
+  assess: remembered((answer: ItemEntry) => assessItem(item, answer, false)),
+}));
+
+/** For each kind: which subjects a draft has, and its topic's rules applied to their entries. */
+const KINDS: {
+  [Kind in SubjectKind]: (draft: Draft, limits: Limits) => SubjectGroup<SubjectResults[Kind]>[];
+} = {
+  view({ template }) {
+    const subjects = Object.entries(traitsOf(template).views).map(([id, title]) => ({
+      subject: `view:${id}` as const,
+      title,
+      result: {},
+    }));
+    return [{ under: { heading: 'Vehicle' }, subjects }];
+  },
+
+  item({ template, entries }) {
+    const oneOffs = entriesOfKind(entries, 'added')
+      .map(([, added]) => added)
+      .sort((a, b) => a.item.order - b.item.order);
+    return template.sections.map(({ id, items }) => {
+      const subjects = [
+        ...items
+          .map(assessorOf)
+          .map(({ subject, assess }) => assess(entryOrBlank(entries, subject))),
+        ...oneOffs
+          .filter(({ sectionId }) => sectionId === id)
+          .map(({ item }) => assessItem(item, entryOrBlank(entries, `item:${item.id}`), true)),
+      ];
+      const counted = subjects.filter(({ result }) => result.outcome !== 'na');
+      const coverage = coverageOf(counted.map(({ result }) => !isUnanswered(result)));
+      return { under: { sectionId: id }, subjects, coverage };
+    });
+  },
+
+  tire(draft, limits) {
+    const { tires, dualTires = tires, treadPointNames: pointNames } = traitsOf(draft.template);
+    const dualRear = hasDualRear(draft);
+    const rules = {
+      ...limits,
+      pointNames,
+      dualRear,
+      inspectedOn: wallClock(draft.createdAt).toDate(),
+    };
+    const subjects = (dualRear ? dualTires : tires).map((position) =>
+      assessTire(position, entryOrBlank(draft.entries, `tire:${position}`), rules),
+    );
+    const fitted = subjects.filter(({ result }) => !result.notFitted);
+    const coverage = coverageOf(fitted.map(({ result }) => result.inspected));
+    return [{ under: { role: 'tires' }, subjects, coverage }];
+  },
+
+  brake({ template, entries }, limits) {
+    const subjects = traitsOf(template).brakes.map((corner) =>
+      assessBrake(corner, entryOrBlank(entries, `brake:${corner}`), limits),
+    );
+    const coverage = coverageOf(subjects.map(({ result }) => result.inspected));
+    return [{ under: { role: 'brakes' }, subjects, coverage }];
+  },
+
+  panel({ template, entries }, limits) {
+    const drawing = traitsOf(template).paintDrawing;
+    if (!drawing) return [];
+    const entryOf = (panel: Panel): PanelEntry => entryOrBlank(entries, `panel:${panel}`);
+    const { median } = summarizePaint(PANELS.map(entryOf), limits);
+    const subjects = PANELS.map((panel) =>
+      assessPanel(panel, entryOf(panel), { drawing, median, limits }),
+    );
+    // The whole survey counts once.
+    return [{ under: { role: 'body' }, subjects, coverage: coverageOf([median !== null]) }];
+  },
+
+  pin({ template, entries }) {
+    const pins = entriesOfKind(entries, 'pin');
+    const subjects = traitsOf(template).drawings.flatMap((drawing) => assessPins(pins, drawing));
+    return [{ under: { role: 'body' }, subjects }];
+  },
+
+  scan({ entries, photos }) {
+    const { odometerUnit } = entryOrBlank(entries, 'details');
+    const hasPhotos = photos.some(({ subject, deleted }) => subject === 'scan' && !deleted);
+    const subjects = [assessScan(entryOrBlank(entries, 'scan'), odometerUnit, hasPhotos)];
+    return [{ under: { heading: 'Codes' }, subjects }];
+  },
+};
+
+export function assessKind<Kind extends SubjectKind>(
+  kind: Kind,
+  draft: Draft,
+  limits: Limits,
+): SubjectGroup<SubjectResults[Kind]>[] {
+  return KINDS[kind](draft, limits);
+}

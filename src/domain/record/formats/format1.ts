@@ -1,0 +1,269 @@
+import { z } from 'zod';
+
+// Release 1's signed record. It is released, so this file never changes.
+
+const text = z.string();
+const texts = z.array(text);
+const number = z.number();
+const figure = number.nullable();
+const yesNo = z.boolean();
+/** Ids become file names. */
+const id = text.regex(/^[\w-]+$/);
+
+const severity = z.enum(['minor', 'moderate', 'major', 'safety']);
+const subject = z.union([
+  z.literal('scan'),
+  z.templateLiteral([z.enum(['item', 'tire', 'brake', 'panel', 'pin', 'view']), ':', text]),
+]);
+/** Each also holds copies of its photos and finding, which are read from the report's own lists. */
+const evidence = z.object({ subject, title: text, sectionTitle: text, note: text });
+const flagged = evidence.extend({
+  name: text,
+  flags: z.array(z.object({ code: text, title: text, detail: text, severity })),
+});
+
+const lookup = z.object({
+  state: z.enum(['none', 'queued', 'done', 'failed']),
+  source: text,
+  fetchedAt: text.nullable(),
+  statements: texts,
+});
+
+const vehicleField = z.enum(['year', 'make', 'model', 'body', 'engine']);
+const vehicle = z.object({
+  vin: text,
+  vinSource: z.enum(['scan', 'ocr', 'typed']),
+  nonStandard: yesNo,
+  title: text,
+  fromVin: z.object({
+    year: figure,
+    otherYear: figure,
+    region: text.nullable(),
+    maker: text.nullable(),
+  }),
+  fields: z.record(
+    vehicleField,
+    z.object({
+      value: text,
+      origin: z.enum(['edited', 'fetched', 'pending', 'vin', 'none']),
+      fallback: text,
+    }),
+  ),
+  decode: lookup.extend({
+    fields: z.partialRecord(vehicleField, text),
+    series: text,
+    yearInDoubt: yesNo,
+  }),
+  clientName: text,
+  location: text,
+  odometer: figure,
+  odometerUnit: z.enum(['mi', 'km']),
+});
+
+const band = z.object({ min: figure, max: figure });
+/** The definition and answer also hold editing state that never printed, and is not read. */
+const item = evidence.extend({
+  definition: z.object({
+    kind: z.enum(['check', 'measure', 'text', 'fluid']),
+    quickNotes: texts,
+    unit: text,
+    decimals: number,
+    pass: band,
+    failOutside: band,
+    readings: texts,
+  }),
+  answer: z.object({
+    figures: z.array(figure),
+    figureUnit: text,
+    text,
+    level: z.enum(['low', 'ok', 'high', 'notChecked']).nullable(),
+    condition: z.enum(['clean', 'dark', 'contaminated', 'notChecked']).nullable(),
+    skipReason: text,
+  }),
+  outcome: z.enum(['pass', 'advisory', 'fail', 'na', 'recorded', 'notInspected']),
+  inspectorsCall: yesNo,
+  measured: text,
+  limit: text,
+  failLimit: text,
+  oneOff: yesNo,
+});
+
+const wheel = z.enum(['lf', 'rf', 'lr', 'lr-inner', 'rr', 'rr-inner', 'spare', 'front', 'rear']);
+const tread = z.object({ mm: number, unit: z.enum(['32nds', 'mm']) });
+const tire = flagged.extend({
+  position: wheel,
+  notFitted: yesNo,
+  inspected: yesNo,
+  points: z.array(
+    z.object({
+      point: z.enum(['outer', 'center', 'inner']),
+      name: text,
+      depth: tread.nullable(),
+      low: yesNo,
+    }),
+  ),
+  dot: text,
+  dotDate: text,
+  made: z.object({ week: number, year: number, ageMonths: number }).nullable(),
+  madeBefore2000: yesNo,
+  notice: text,
+});
+
+const brake = flagged.extend({
+  corner: wheel,
+  inspected: yesNo,
+  padPct: figure,
+  padLow: yesNo,
+  padNotVisible: yesNo,
+  rotor: z.enum(['good', 'lightWear', 'grooved', 'lipped', 'replace']).nullable(),
+});
+
+const panel = flagged.extend({
+  // prettier-ignore
+  panel: z.enum([
+    'front-bumper', 'hood', 'lf-fender', 'lf-door', 'roof', 'lr-door', 'lr-quarter',
+    'trunk', 'rear-bumper', 'rr-quarter', 'rr-door', 'rf-door', 'rf-fender', 'rockers',
+  ]),
+  microns: figure,
+  percentOff: figure,
+});
+
+const point = z.object({ x: number, y: number });
+const pin = evidence.extend({
+  ...point.shape,
+  id: text,
+  diagram: z.enum(['body', 'under', 'motorcycle']),
+  place: text,
+  type: z.enum(['dent', 'scratch', 'rust', 'crack', 'leak', 'repair', 'other']),
+});
+
+const scan = evidence.extend({
+  state: z.enum(['notRecorded', 'noScan', 'typed', 'partial', 'complete']),
+  headline: text,
+  statements: texts,
+  facts: z.array(z.object({ label: text, value: text })),
+  clearedNotice: text,
+  clearedTitle: text,
+  codes: z.array(
+    z.object({
+      code: text,
+      kind: z.enum(['stored', 'pending']),
+      source: z.enum(['adapter', 'manual']),
+      title: text,
+      label: text,
+      origin: text,
+    }),
+  ),
+  monitors: z.array(
+    z.object({ name: text, status: z.enum(['complete', 'incomplete', 'na']), label: text }),
+  ),
+  monitorSummary: text,
+  adapter: z.object({ name: text, readAt: text }).nullable(),
+  lampOn: yesNo.nullable(),
+  noCodes: yesNo,
+  noScanReason: text,
+});
+
+const campaign = z.object({
+  campaign: text,
+  component: text,
+  summary: text,
+  consequence: text,
+  remedy: text,
+  reportDate: text,
+  doNotDrive: yesNo,
+  parkOutside: yesNo,
+  model: text.optional(),
+  warnings: texts,
+  caption: text,
+});
+const recalls = lookup.extend({
+  outcome: z.enum(['notLookedUp', 'pending', 'failed', 'noneFound', 'found']),
+  headline: text,
+  searched: texts,
+  campaigns: z.array(campaign),
+  similar: z.array(campaign),
+});
+
+const finding = evidence.extend({
+  number,
+  detail: text,
+  sectionId: text,
+  severity,
+  advisory: yesNo,
+  penalty: number,
+  weight: number,
+  points: number,
+  estimate: figure,
+});
+
+const photo = z.object({
+  number,
+  id,
+  subject,
+  subjectTitle: text,
+  sectionTitle: text,
+  takenAt: text,
+  sha256: text,
+  bytes: number,
+  width: number,
+  height: number,
+  imported: yesNo,
+  marks: z.array(
+    z.object({
+      shape: z.enum(['arrow', 'circle']),
+      color: z.enum(['amber', 'red', 'white']),
+      from: point,
+      to: point,
+    }),
+  ),
+});
+
+const coverage = z.object({ inspected: number, total: number });
+const scoreLine = coverage.extend({
+  id: text,
+  title: text,
+  role: z.enum(['body', 'tires', 'brakes']).nullable(),
+  weight: number,
+  findingCount: number,
+  worst: severity.nullable(),
+  penalties: number,
+  points: number,
+});
+
+export const format1Schema = z.object({
+  format: z.literal(1),
+  signedAt: text,
+  report: z.object({
+    inspectionId: id,
+    createdAt: text,
+    templateName: text,
+    vehicleClass: z.enum(['sedan', 'pickup', 'ev', 'classic', 'motorcycle', 'import']),
+    inspector: z.object({ name: text, credentials: text }),
+    vehicle,
+    views: z.array(evidence),
+    sections: z.array(scoreLine.extend({ icon: text, items: z.array(item) })),
+    tires: z.object({ threshold: tread, wornOutMm: number, tires: z.array(tire) }),
+    brakes: z.array(brake),
+    paint: z
+      .object({ median: figure, measuredCount: number, notice: text, panels: z.array(panel) })
+      .nullable(),
+    pins: z.array(pin),
+    scan,
+    recalls,
+    findings: z.array(finding),
+    photos: z.array(photo),
+    breakdown: z.array(scoreLine),
+    coverage,
+    pointsOff: number,
+    score: figure,
+    safetyCount: number,
+    estimate: z.object({ total: number, pricedCount: number }),
+    signoff: z.object({
+      recommendation: z.enum(['proceed', 'negotiate', 'walk_away']).nullable(),
+      reason: text,
+      signature: text.regex(/^[MLQ\d .]*$/),
+    }),
+  }),
+});
+export type Format1 = z.infer<typeof format1Schema>;

@@ -1,0 +1,48 @@
+import type { Draft } from '../inspection/draft';
+import { entryOrBlank } from '../inspection/entries';
+import { draftLookups, type Lookups } from '../inspection/lookupChanges';
+import { buildReport } from '../report/buildReport';
+import type { Report } from '../report/report';
+import type { Settings } from '../settings/settings';
+import type { Template } from '../templates/template';
+import type { Addendum } from '../topics/recalls/recallsEntry';
+import type { SignedRecord } from './signedRecord';
+
+export interface SignedInspection {
+  status: 'signed';
+  id: string;
+  record: SignedRecord;
+  /** The exact text that was hashed. */
+  recordJson: string;
+  fingerprint: string;
+  addendum: Addendum;
+}
+
+export type Inspection = Draft | SignedInspection;
+
+/** By frozen template, which lasts as long as its draft, so each Report frees the one before. */
+const reports = new WeakMap<Template, { draft: Draft; settings: Settings; report: Report }>();
+
+/** A signed inspection shows its record; a draft follows the settings of today. */
+export function reportOf(inspection: Inspection, settings: Settings): Report {
+  if (inspection.status === 'signed') return inspection.record.report;
+  const known = reports.get(inspection.template);
+  if (known?.draft === inspection && known.settings === settings) return known.report;
+  const report = buildReport(inspection, settings);
+  reports.set(inspection.template, { draft: inspection, settings, report });
+  return report;
+}
+
+/** A signed inspection's lookups go on from their state at signing, without the signed answers. */
+export function lookupsOf(inspection: Inspection): Lookups {
+  if (inspection.status === 'draft') return draftLookups(inspection);
+  const { addendum } = inspection;
+  const { vehicle, recalls } = inspection.record.report;
+  return {
+    decode: addendum.decode ?? { ...entryOrBlank({}, 'decode'), state: vehicle.decode.state },
+    recalls: addendum.recalls ?? { ...entryOrBlank({}, 'recalls'), state: recalls.state },
+    answersStand: true,
+    vehicleWith: () => vehicle,
+    save: (states) => [{ kind: 'addendum', addendum: { ...addendum, ...states } }],
+  };
+}

@@ -1,0 +1,87 @@
+import { someButNotAll } from '../basics/assessment';
+import { type Flag, type Flagged, flaggedAt } from '../basics/flags';
+import type { Subject } from '../basics/subject';
+import { isChecked } from '../topics/items/fluids';
+import type { Format1 } from './formats/format1';
+import type { UnlinkedReport } from './linkReport';
+
+type Stored = Format1['report'];
+type StoredItem = Stored['sections'][number]['items'][number];
+
+// Format 1 did not store these. They are release 1's, and stay so whatever today's become.
+const LIMITS_OF_ITS_DAY = {
+  penalties: { minor: 2, moderate: 5, major: 10, safety: 20 },
+  shoulderGapMm: 1.5875,
+  agingTireMonths: 72,
+  oldTireMonths: 120,
+  lowPadPct: 25,
+  wornOutPadPct: 10,
+  fewestPaintReadings: 3,
+  nearPaintPct: 10,
+  outlierPaintPct: 30,
+  thickPaintMicrons: 200,
+};
+const CAR = { body: 'sedan', under: 'underside' } as const;
+const DRAWINGS_OF_ITS_DAY = {
+  sedan: CAR,
+  pickup: { ...CAR, body: 'sedanAsPickup' },
+  ev: { ...CAR, under: 'electricUnderside' },
+  classic: CAR,
+  import: CAR,
+  motorcycle: null,
+} as const;
+
+function readItem({
+  definition,
+  answer,
+  ...item
+}: StoredItem): UnlinkedReport['sections'][number]['items'][number] {
+  const { kind } = definition;
+  const labels = kind === 'measure' && definition.readings.length > 0 ? definition.readings : [''];
+  const readings = labels.map((label, index) => ({ label, figure: answer.figures[index] ?? null }));
+  const taken = readings.map(({ figure }) => figure !== null);
+  const checked = kind === 'fluid' ? [answer.level, answer.condition].map(isChecked) : [];
+  // An optional figure follows the fluid's words, after a semicolon.
+  const [fluidWords = ''] = checked.includes(true) ? item.measured.split(';') : [];
+  const ownUnit = taken[0] ? answer.figureUnit.trim() : '';
+  return {
+    ...item,
+    kind,
+    readings,
+    unit: kind === 'measure' ? definition.unit : ownUnit,
+    words: kind === 'text' ? answer.text.trim() : fluidWords,
+    partlyChecked: item.outcome !== 'na' && someButNotAll(kind === 'fluid' ? checked : taken),
+    skipReason: item.outcome === 'notInspected' ? answer.skipReason.trim() : '',
+  };
+}
+
+export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport {
+  const car = DRAWINGS_OF_ITS_DAY[stored.vehicleClass];
+  const severities = new Map(stored.findings.map(({ subject, severity }) => [subject, severity]));
+  const readFlags = <Part extends { subject: Subject; flags: Flag[] }>(
+    part: Part,
+  ): Part & Flagged => ({
+    ...part,
+    ...flaggedAt(part.flags, severities.get(part.subject)),
+  });
+  return {
+    ...stored,
+    limits: {
+      ...LIMITS_OF_ITS_DAY,
+      treadThreshold: tires.threshold,
+      wornOutTreadMm: tires.wornOutMm,
+    },
+    drawings: car ? [car.body, car.under] : ['motorcycle'],
+    sections: stored.sections.map((section) => ({
+      ...section,
+      items: section.items.map(readItem),
+    })),
+    tires: tires.tires.map(readFlags),
+    brakes: stored.brakes.map(readFlags),
+    paint: paint && car && { ...paint, drawing: car.body, panels: paint.panels.map(readFlags) },
+    pins: stored.pins.map(({ diagram, ...pin }) => ({
+      ...pin,
+      drawing: car && diagram !== 'motorcycle' ? car[diagram] : 'motorcycle',
+    })),
+  };
+}

@@ -1,0 +1,120 @@
+import type { Coverage, Fault } from '../basics/assessment';
+import type { Limits } from '../basics/limits';
+import { isWorse, type Severity } from '../basics/severity';
+import { roundTo } from '../basics/text/numbers';
+import type { Draft } from '../inspection/draft';
+import type { SubjectGroup } from '../inspection/subjectKinds';
+import type { SectionRole } from '../templates/template';
+import { type Album, albumOf } from './album';
+import type { Evidence, Finding, ReportPhoto } from './finding';
+
+/** One line of the score's breakdown. */
+export interface ScoreLine extends Coverage {
+  id: string;
+  title: string;
+  role: SectionRole | null;
+  weight: number;
+  findingCount: number;
+  worst: Severity | null;
+  penalties: number;
+  points: number;
+}
+
+const ROLE_TITLES: Record<SectionRole, string> = { body: 'Body', tires: 'Tires', brakes: 'Brakes' };
+
+export function weigh(penalty: number, weight: number): number {
+  return roundTo(penalty * weight, 4);
+}
+
+function blankLine({
+  id,
+  title,
+  role,
+  weight,
+}: Pick<ScoreLine, 'id' | 'title' | 'role' | 'weight'>): ScoreLine {
+  const totals = { inspected: 0, total: 0, findingCount: 0, penalties: 0, points: 0 };
+  return { id, title, role, weight, worst: null, ...totals };
+}
+
+/** Numbers findings and photos and keeps the totals, as subjects are filed in report order. */
+export class ScoreSheet {
+  readonly lines: ScoreLine[];
+  readonly findings: Finding[] = [];
+  readonly photos: ReportPhoto[] = [];
+  private readonly album: Album;
+
+  constructor(
+    { template, photos }: Draft,
+    private readonly limits: Limits,
+  ) {
+    this.lines = template.sections.map(blankLine);
+    this.album = albumOf(photos);
+  }
+
+  file<Result>({ under, subjects, coverage }: SubjectGroup<Result>): (Result & Evidence)[] {
+    const line = this.lineFor(under);
+    line.inspected += coverage?.inspected ?? 0;
+    line.total += coverage?.total ?? 0;
+    return subjects.map(({ subject, title, result, remarks, fault }) => {
+      const photos = this.album.numbered(subject, this.photos.length + 1, title, line.title);
+      if (photos.length > 0) this.photos.push(...photos);
+      const note = remarks?.note.trim() ?? '';
+      const evidence: Evidence = {
+        subject,
+        title,
+        sectionTitle: line.title,
+        note,
+        photos,
+        finding: null,
+      };
+      if (fault) evidence.finding = this.charge(evidence, line, fault, remarks?.estimate ?? null);
+      return Object.assign(evidence, result);
+    });
+  }
+
+  lineFor(under: SubjectGroup<unknown>['under']): ScoreLine {
+    if ('heading' in under)
+      return blankLine({ id: under.heading, title: under.heading, role: null, weight: 1 });
+    if ('sectionId' in under)
+      return this.lines.find(({ id }) => id === under.sectionId) as ScoreLine;
+    const { role } = under;
+    let line = this.lines.find((held) => held.role === role);
+    // With no section in the role, it gets a line of its own at weight 1.
+    if (!line)
+      this.lines.push(
+        (line = blankLine({ id: `role-${role}`, title: ROLE_TITLES[role], role, weight: 1 })),
+      );
+    return line;
+  }
+
+  private charge(
+    { subject, title, note, photos }: Evidence,
+    line: ScoreLine,
+    { severity, detail, problem, advisory = false, penalties = this.limits.penalties }: Fault,
+    estimate: number | null,
+  ): Finding {
+    const penalty = penalties[severity];
+    line.findingCount += 1;
+    line.penalties = roundTo(line.penalties + penalty, 4);
+    line.points = weigh(line.penalties, line.weight);
+    if (!line.worst || isWorse(severity, line.worst)) line.worst = severity;
+    const finding = {
+      number: this.findings.length + 1,
+      subject,
+      title: problem ? `${title}: ${problem.toLowerCase()}` : title,
+      detail,
+      note,
+      sectionId: line.id,
+      sectionTitle: line.title,
+      severity,
+      advisory,
+      penalty,
+      weight: line.weight,
+      points: weigh(penalty, line.weight),
+      estimate,
+      photos,
+    };
+    this.findings.push(finding);
+    return finding;
+  }
+}

@@ -1,0 +1,27 @@
+import { someButNotAll } from '../basics/assessment';
+import type { ReportBrake, ReportTire } from './report';
+
+export type ReportWheel = ReportTire | ReportBrake;
+
+/** Figures within their limits are "no flags", which claims less than a pass. */
+export type WheelStatus = 'flagged' | 'noFlags' | 'partlyMeasured' | 'notInspected' | 'notFitted';
+
+export function isPartlyMeasured(wheel: ReportWheel): boolean {
+  return someButNotAll(
+    'points' in wheel
+      ? wheel.points.map(({ depth }) => depth !== null)
+      : [wheel.padPct !== null, wheel.rotor !== null],
+  );
+}
+
+export function wheelStatus(wheel: ReportWheel): WheelStatus {
+  if (wheel.finding) return 'flagged';
+  if ('notFitted' in wheel && wheel.notFitted) return 'notFitted';
+  if (wheel.inspected) return 'noFlags';
+  return isPartlyMeasured(wheel) ? 'partlyMeasured' : 'notInspected';
+}
+
+/** It counts in the coverage, and is not done. */
+export function isStillToMeasure(wheel: ReportWheel): boolean {
+  return !wheel.inspected && wheelStatus(wheel) !== 'notFitted';
+}

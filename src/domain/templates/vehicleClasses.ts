@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import type { TreadPoint, TreadUnit } from '../basics/tread';
+import type { Wheel } from '../basics/wheels';
+import type { BodyDrawingId, DrawingId } from '../drawings/drawings';
+import type { ThresholdName } from '../settings/thresholds';
+
+export const VEHICLE_CLASSES = [
+  'sedan',
+  'pickup',
+  'ev',
+  'classic',
+  'motorcycle',
+  'import',
+] as const;
+export const vehicleClassSchema = z.enum(VEHICLE_CLASSES);
+export type VehicleClass = z.infer<typeof vehicleClassSchema>;
+
+/** What a class of vehicle has. Code asks this table, and never compares the class itself. */
+export interface ClassTraits {
+  /** In the order they are shown. */
+  drawings: [DrawingId, ...DrawingId[]];
+  /** Null where there is no paint survey. */
+  paintDrawing: BodyDrawingId | null;
+  /** The suggested vehicle photos by id. The first one taken in this order is the cover. */
+  views: Record<string, string>;
+  wheelLayout: 'corners' | 'inLine';
+  brakes: Wheel[];
+  tires: Wheel[];
+  /** The tires with dual rears, where it can have them. */
+  dualTires?: Wheel[];
+  treadPointNames: Record<TreadPoint, string>;
+  thresholdSetting: ThresholdName;
+  wornOutTreadMm: number;
+  /** The most that its tires have when new. */
+  newTreadMm: number;
+  /** These two start an inspection whatever the settings say. */
+  treadUnit?: TreadUnit;
+  odometerUnit?: 'km';
+  /** Made for another market, so US rules on the VIN's year do not bind it. */
+  foreignVin?: boolean;
+}
+
+const CAR: ClassTraits = {
+  drawings: ['sedan', 'underside'],
+  paintDrawing: 'sedan',
+  views: {
+    'front-left': 'Left front',
+    'front-right': 'Right front',
+    'rear-right': 'Right rear',
+    'rear-left': 'Left rear',
+    odometer: 'Odometer',
+    'vin-plate': 'VIN plate',
+    engine: 'Engine bay',
+    cabin: 'Cabin',
+    other: 'Other views',
+  },
+  wheelLayout: 'corners',
+  brakes: ['lf', 'rf', 'lr', 'rr'],
+  tires: ['lf', 'rf', 'lr', 'rr', 'spare'],
+  treadPointNames: { outer: 'Outer', center: 'Center', inner: 'Inner' },
+  thresholdSetting: 'treadThreshold',
+  wornOutTreadMm: 1.6,
+  newTreadMm: 11,
+};
+
+const TRAITS: Record<VehicleClass, ClassTraits> = {
+  sedan: CAR,
+  pickup: {
+    ...CAR,
+    drawings: ['sedanAsPickup', 'underside'],
+    paintDrawing: 'sedanAsPickup',
+    dualTires: ['lf', 'rf', 'lr', 'lr-inner', 'rr', 'rr-inner', 'spare'],
+    newTreadMm: 15,
+  },
+  ev: {
+    ...CAR,
+    drawings: ['sedan', 'electricUnderside'],
+    views: { ...CAR.views, engine: 'Under the hood' },
+  },
+  classic: CAR,
+  motorcycle: {
+    drawings: ['motorcycle'],
+    paintDrawing: null,
+    views: { ...CAR.views, engine: 'Engine', cabin: 'Controls' },
+    wheelLayout: 'inLine',
+    brakes: ['front', 'rear'],
+    tires: ['front', 'rear'],
+    treadPointNames: { outer: 'Left', center: 'Center', inner: 'Right' },
+    thresholdSetting: 'motorcycleTreadThreshold',
+    wornOutTreadMm: 1,
+    newTreadMm: 11,
+    treadUnit: 'mm',
+  },
+  import: { ...CAR, odometerUnit: 'km', foreignVin: true },
+};
+
+/** Takes a template or a Report. */
+export function traitsOf({ vehicleClass }: { vehicleClass: VehicleClass }): ClassTraits {
+  return TRAITS[vehicleClass];
+}

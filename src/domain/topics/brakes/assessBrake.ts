@@ -1,0 +1,67 @@
+import type { Assessment } from '../../basics/assessment';
+import { faultFromFlags, type Flag, type Flagged, flaggedAt } from '../../basics/flags';
+import type { Limits } from '../../basics/limits';
+import { type Wheel, WHEEL_NAMES } from '../../basics/wheels';
+import type { BrakeEntry, RotorState } from './brakeEntry';
+
+export interface BrakeResult extends Flagged {
+  corner: Wheel;
+  name: string;
+  inspected: boolean;
+  padPct: number | null;
+  padLow: boolean;
+  padNotVisible: boolean;
+  rotor: RotorState | null;
+}
+
+export function padFlag(padPct: number | null, limits: Limits): Flag | null {
+  if (padPct === null || padPct >= limits.lowPadPct) return null;
+  const detail = `${padPct}% of the pad is left`;
+  return padPct <= limits.wornOutPadPct
+    ? { code: 'pad-worn-out', title: 'Pad worn out', detail, severity: 'safety' }
+    : { code: 'pad-low', title: 'Low pad', detail, severity: 'moderate' };
+}
+
+/** Behind a hidden pad there may be a drum, so the finding must not insist on a rotor. */
+function rotorFlag(rotor: RotorState | null, padNotVisible: boolean): Flag | null {
+  const code = `rotor-${rotor}`;
+  const name = padNotVisible ? 'Rotor or drum' : 'Rotor';
+  const part = name.toLowerCase();
+  if (rotor === 'replace') {
+    const detail = `The ${part} needs replacing`;
+    return { code, title: `Replace ${part}`, detail, severity: 'moderate' };
+  }
+  return rotor === 'grooved' || rotor === 'lipped'
+    ? { code, title: `${name} wear`, detail: `The ${part} is ${rotor}`, severity: 'minor' }
+    : null;
+}
+
+export function assessBrake(
+  corner: Wheel,
+  entry: BrakeEntry,
+  limits: Limits,
+): Assessment<BrakeResult> {
+  const { padNotVisible, rotor } = entry;
+  const padPct = padNotVisible ? null : entry.padPct;
+  const pad = padFlag(padPct, limits);
+  const flags = [pad, rotorFlag(rotor, padNotVisible)].filter((flag) => flag !== null);
+  const fault = faultFromFlags(flags, entry);
+  const name = WHEEL_NAMES[corner];
+  return {
+    subject: `brake:${corner}`,
+    title: `${name} brake`,
+    remarks: entry,
+    fault,
+    result: {
+      corner,
+      name,
+      // A hidden pad with no word on the rotor or drum establishes nothing.
+      inspected: padPct !== null || (padNotVisible && rotor !== null),
+      padPct,
+      padLow: pad !== null,
+      padNotVisible,
+      rotor,
+      ...flaggedAt(flags, fault?.severity),
+    },
+  };
+}

@@ -1,0 +1,147 @@
+import type { Assessment } from '../../basics/assessment';
+import { dotted } from '../../basics/text/phrases';
+import { readingFacts, readingStatements } from './describeReading';
+import { codeTitle } from './meaning';
+import { clearedNotice, type DistanceUnit } from './memoryReset';
+import { MONITOR_IDS, MONITOR_NAMES } from './monitors';
+import { isComplete } from './reading';
+import { CODE_KINDS, type CodeKind, type Scan, type TroubleCode } from './scan';
+import { CODE_TITLES } from './titles';
+
+export interface ReportCode extends TroubleCode {
+  source: 'adapter' | 'manual';
+  title: string;
+  /** The kind as it prints. */
+  label: string;
+  /** Where the code and its title came from, as it prints. */
+  origin: string;
+}
+
+export interface ReportMonitor {
+  name: string;
+  status: 'complete' | 'incomplete' | 'na';
+  /** The status as it prints. */
+  label: string;
+}
+
+export interface ScanResult {
+  state: 'notRecorded' | 'noScan' | 'typed' | 'partial' | 'complete';
+  /** A few words for a tile or the cover, such as "0 stored, 1 pending". */
+  headline: string;
+  /** How the scan was made and what it does not cover, in sentences. */
+  statements: string[];
+  /** Such as the warning lamp and the distance since the memory was reset. */
+  facts: { label: string; value: string }[];
+  /** Why codes may have been cleared recently; empty when nothing suggests it. */
+  clearedNotice: string;
+  /** The heading of that notice; empty with it. */
+  clearedTitle: string;
+  /** Stored before pending, each in order of code. */
+  codes: ReportCode[];
+  /** Incomplete ones first, unsupported ones last. */
+  monitors: ReportMonitor[];
+  /** Such as "5 of 8 complete"; empty when the vehicle named no monitor. */
+  monitorSummary: string;
+  adapter: { name: string; readAt: string } | null;
+  lampOn: boolean | null;
+  /** The scan is complete with both lists whole, and no code was read or typed. */
+  noCodes: boolean;
+  noScanReason: string;
+}
+
+const KIND_LABELS = { stored: 'Stored', pending: 'Pending' };
+const SOURCE_LABELS = { adapter: 'From the adapter', manual: 'Typed by the inspector' };
+const MONITOR_STATES = [
+  { read: 'incomplete', status: 'incomplete', label: 'Incomplete' },
+  { read: 'complete', status: 'complete', label: 'Complete' },
+  { read: 'n/a', status: 'na', label: 'N/A' },
+] as const;
+
+function reportCodes({ reading, typed }: Scan): ReportCode[] {
+  return CODE_KINDS.flatMap((kind) => {
+    const read = reading?.[kind]?.codes ?? [];
+    const byHand = typed.filter((entry) => entry.kind === kind).map(({ code }) => code);
+    return [...new Set([...read, ...byHand])].sort().map((code): ReportCode => {
+      const source = read.includes(code) ? 'adapter' : 'manual';
+      const origin = dotted(SOURCE_LABELS[source], code in CODE_TITLES && 'generic meaning');
+      return { code, kind, source, title: codeTitle(code), label: KIND_LABELS[kind], origin };
+    });
+  });
+}
+
+function reportMonitors({ reading }: Scan): Pick<ScanResult, 'monitors' | 'monitorSummary'> {
+  const monitors = MONITOR_STATES.flatMap(({ read, status, label }) =>
+    MONITOR_IDS.filter((id) => reading?.readiness?.monitors[id] === read).map((id) => ({
+      name: MONITOR_NAMES[id],
+      status,
+      label,
+    })),
+  );
+  const supported = monitors.filter(({ status }) => status !== 'na').length;
+  const complete = monitors.filter(({ status }) => status === 'complete').length;
+  return { monitors, monitorSummary: supported > 0 ? `${complete} of ${supported} complete` : '' };
+}
+
+type Summary = Pick<ScanResult, 'state' | 'headline' | 'statements'>;
+
+function summarizeScan(
+  { reading, noScanReason }: Scan,
+  codes: ReportCode[],
+  hasPhotos: boolean,
+): Summary {
+  const total = `${codes.length} ${codes.length === 1 ? 'code' : 'codes'}`;
+  const tally = (kind: CodeKind): string => {
+    const count = codes.filter((code) => code.kind === kind).length;
+    const known = count > 0 || reading?.[kind]?.extent === 'whole';
+    return known ? `${count} ${kind}` : `${kind} not reported`;
+  };
+  if (reading) {
+    const statements = readingStatements(reading);
+    if (isComplete(reading)) {
+      return { state: 'complete', headline: CODE_KINDS.map(tally).join(', '), statements };
+    }
+    const headline = codes.length > 0 ? `Partial scan, ${total}` : 'Partial scan';
+    return { state: 'partial', headline, statements };
+  }
+  if (codes.length > 0) {
+    const statements = [
+      'The inspector typed these codes. This app did not read the vehicle, so there may be others.',
+    ];
+    return { state: 'typed', headline: `${total} typed`, statements };
+  }
+  if (noScanReason) {
+    const statements = [`No code scan was done. Reason: ${noScanReason}`];
+    return { state: 'noScan', headline: 'No scan done', statements };
+  }
+  if (hasPhotos) {
+    const statements = ['The inspector added photos only. This app did not read the vehicle.'];
+    return { state: 'notRecorded', headline: 'Photos only', statements };
+  }
+  const statements = ['No code scan was recorded.'];
+  return { state: 'notRecorded', headline: 'No scan recorded', statements };
+}
+
+export function assessScan(
+  scan: Scan,
+  odometerUnit: DistanceUnit,
+  hasPhotos: boolean,
+): Assessment<ScanResult> {
+  const { reading, noScanReason } = scan;
+  const codes = reportCodes(scan);
+  const summary = summarizeScan(scan, codes, hasPhotos);
+  const listsWhole = CODE_KINDS.every((kind) => reading?.[kind]?.extent === 'whole');
+  const notice = reading ? clearedNotice(reading, odometerUnit) : '';
+  const result = {
+    ...summary,
+    facts: reading ? readingFacts(reading, odometerUnit) : [],
+    clearedNotice: notice,
+    clearedTitle: notice && 'Codes may have been cleared recently',
+    codes,
+    ...reportMonitors(scan),
+    adapter: reading && { name: reading.adapterName, readAt: reading.readAt },
+    lampOn: reading?.readiness?.mil ?? null,
+    noCodes: summary.state === 'complete' && listsWhole && codes.length === 0,
+    noScanReason,
+  };
+  return { subject: 'scan', title: 'Code scan', result };
+}

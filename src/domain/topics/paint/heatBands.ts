@@ -1,0 +1,14 @@
+import type { Limits } from '../../basics/limits';
+import type { HeatBand } from '../../drawings/drawing';
+import type { PanelResult } from './assessPaint';
+
+/** Null for a panel with no reading. It follows the percentage as printed, so the two agree. */
+export function heatBand(
+  { microns, percentOff, flags }: PanelResult,
+  { nearPaintPct }: Limits,
+): HeatBand | null {
+  if (microns === null) return null;
+  if (percentOff === null) return 'measured';
+  if (flags.length > 0) return 'outlier';
+  return Math.abs(percentOff) <= nearPaintPct ? 'near' : 'apart';
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { idSchema } from '../../basics/id';
+import { subjectSchema } from '../../basics/subject';
+import { markSchema } from './marks';
+
+export const photoSchema = z.object({
+  id: idSchema,
+  subject: subjectSchema,
+  /** Its place in the order of taking; several photos can share one second. */
+  sequence: z.number(),
+  takenAt: z.string(),
+  sha256: z.string(),
+  bytes: z.number(),
+  width: z.number(),
+  height: z.number(),
+  imported: z.boolean(),
+  marks: z.array(markSchema),
+  /** Marked for deletion, and kept until signing or the next launch so that Undo works. */
+  deleted: z.boolean(),
+});
+export type Photo = z.infer<typeof photoSchema>;

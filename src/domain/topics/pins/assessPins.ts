@@ -1,0 +1,38 @@
+import type { Assessment } from '../../basics/assessment';
+import { type DrawingId, drawingOf } from '../../drawings/drawings';
+import { PIN_TYPE_NAMES, type PinEntry, type PinType } from './pinEntry';
+
+export interface PinResult {
+  id: string;
+  drawing: DrawingId;
+  /** Fractions of the drawing's box. */
+  x: number;
+  y: number;
+  place: string;
+  type: PinType;
+}
+
+const TITLES = { ...PIN_TYPE_NAMES, other: 'Other damage' };
+
+/** The pins on one drawing, in the order of pinning. Each is a finding. */
+export function assessPins(
+  pins: [id: string, PinEntry][],
+  drawing: DrawingId,
+): Assessment<PinResult>[] {
+  return (
+    pins
+      .filter(([, pin]) => pin.diagram === drawingOf(drawing).diagram)
+      // Undoing a deletion can bring back a sequence number that was given out again.
+      .sort(([idA, a], [idB, b]) => a.sequence - b.sequence || (idA < idB ? -1 : 1))
+      .map(([id, pin]) => {
+        const { x, y, place, type, severity } = pin;
+        return {
+          subject: `pin:${id}`,
+          title: [TITLES[type], place.toLowerCase()].filter(Boolean).join(', '),
+          remarks: pin,
+          fault: { severity, detail: '' },
+          result: { id, drawing, x, y, place, type },
+        };
+      })
+  );
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { remarksSchema } from '../../basics/remarks';
+import { severitySchema } from '../../basics/severity';
+import { diagramSchema } from '../../drawings/drawings';
+
+export const PIN_TYPES = ['dent', 'scratch', 'rust', 'crack', 'leak', 'repair', 'other'] as const;
+export type PinType = (typeof PIN_TYPES)[number];
+
+export const PIN_TYPE_NAMES: Record<PinType, string> = {
+  dent: 'Dent',
+  scratch: 'Scratch',
+  rust: 'Rust',
+  crack: 'Crack',
+  leak: 'Leak',
+  repair: 'Repair',
+  other: 'Other',
+};
+
+export const pinEntrySchema = remarksSchema.extend({
+  diagram: diagramSchema.default('body'),
+  /** Fractions of the drawing's box. */
+  x: z.number().min(0).max(1).default(0.5),
+  y: z.number().min(0).max(1).default(0.5),
+  /** The panel or part under the pin, in words. */
+  place: z.string().default(''),
+  type: z.enum(PIN_TYPES).default('other'),
+  severity: severitySchema.default('minor'),
+  sequence: z.number().default(0),
+});
+export type PinEntry = z.infer<typeof pinEntrySchema>;

@@ -1,0 +1,62 @@
+import type { Flag } from '../../basics/flags';
+import type { Limits } from '../../basics/limits';
+import { exactMm, type Tread, TREAD_POINTS, type TreadPoint, treadText } from '../../basics/tread';
+import type { DotReading } from './dot';
+import type { TireEntry } from './tireEntry';
+
+export interface TireRules extends Limits {
+  pointNames: Record<TreadPoint, string>;
+}
+
+export function isLow(depth: Tread, { treadThreshold, wornOutTreadMm }: Limits): boolean {
+  return depth.mm < treadThreshold.mm || depth.mm <= wornOutTreadMm;
+}
+
+function depthFlag(tire: TireEntry, rules: TireRules): Flag | null {
+  const [lowest] = TREAD_POINTS.flatMap((point) => {
+    const depth = tire[point];
+    return depth ? [{ point, depth }] : [];
+  }).sort((a, b) => a.depth.mm - b.depth.mm);
+  if (!lowest || !isLow(lowest.depth, rules)) return null;
+
+  const detail = `${rules.pointNames[lowest.point]} is ${treadText(lowest.depth)}`;
+  return lowest.depth.mm <= rules.wornOutTreadMm
+    ? { code: 'worn-out', title: 'Low tread, worn out', detail, severity: 'safety' }
+    : { code: 'low-tread', title: 'Low tread', detail, severity: 'moderate' };
+}
+
+function shoulderFlag(
+  { outer, inner }: TireEntry,
+  { pointNames, shoulderGapMm }: TireRules,
+): Flag | null {
+  if (!outer || !inner) return null;
+  const mm = exactMm(Math.abs(outer.mm - inner.mm));
+  if (mm < shoulderGapMm) return null;
+
+  const gap = treadText({ mm, unit: outer.unit === inner.unit ? outer.unit : 'mm' });
+  const worn = outer.mm < inner.mm ? pointNames.outer : pointNames.inner;
+  const other = outer.mm < inner.mm ? pointNames.inner : pointNames.outer;
+  const detail = `${worn} is ${gap} below ${other.toLowerCase()}`;
+  return { code: 'shoulder', title: 'Shoulder wear', detail, severity: 'minor' };
+}
+
+function ageFlag(date: DotReading, { oldTireMonths }: Limits): Flag | null {
+  const flag = { code: 'old', title: 'Over age', severity: 'moderate' } as const;
+  if (date.status === 'pre-2000') return { ...flag, detail: 'Made before 2000' };
+  if (date.status !== 'ok' || date.ageMonths < oldTireMonths) return null;
+  return { ...flag, detail: `${Math.floor(date.ageMonths / 12)} years old` };
+}
+
+/** The most serious first, which still names the finding on a spare, where all are minor. */
+export function tireFlags(tire: TireEntry, date: DotReading, rules: TireRules): Flag[] {
+  return [depthFlag(tire, rules), ageFlag(date, rules), shoulderFlag(tire, rules)].filter(
+    (flag) => flag !== null,
+  );
+}
+
+/** Worth telling the buyer, but not yet worth points. */
+export function ageNotice(date: DotReading, { agingTireMonths, oldTireMonths }: Limits): string {
+  const aging =
+    date.status === 'ok' && date.ageMonths >= agingTireMonths && date.ageMonths < oldTireMonths;
+  return aging ? 'Six years or older: many makers advise replacing it' : '';
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { treadUnitSchema } from '../../basics/tread';
+
+export const VEHICLE_FIELDS = ['year', 'make', 'model', 'body', 'engine'] as const;
+export type VehicleField = (typeof VEHICLE_FIELDS)[number];
+
+export const vehicleFieldsSchema = z.partialRecord(z.enum(VEHICLE_FIELDS), z.string());
+
+export const identitySchema = z.object({
+  vin: z.string().default(''),
+  vinSource: z.enum(['scan', 'ocr', 'typed']).default('typed'),
+  nonStandard: z.boolean().default(false),
+});
+export type Identity = z.infer<typeof identitySchema>;
+
+export const detailsSchema = z.object({
+  /** What the inspector typed, which always wins over what was fetched. */
+  overrides: vehicleFieldsSchema.default({}),
+  clientName: z.string().default(''),
+  location: z.string().default(''),
+  odometer: z.number().nullable().default(null),
+  odometerUnit: z.enum(['mi', 'km']).default('mi'),
+  treadUnit: treadUnitSchema.default('32nds'),
+  dualRear: z.boolean().default(false),
+});
+export type Details = z.infer<typeof detailsSchema>;

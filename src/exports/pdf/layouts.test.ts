@@ -1,0 +1,99 @@
+import { readyToSign, reportWith, voltage } from '../../../test/drafts';
+import { cleanCar, depths, itemsOf, RECALLS } from '../../../test/pdf/vehicles';
+import { type Edit, patchEntry } from '../../domain/inspection/edits';
+import { patchAnswer, recordFigure } from '../../domain/inspection/itemEdits';
+import { readingSchema } from '../../domain/topics/codes/reading';
+import type { Content } from './content';
+import { fullReport } from './fullReport';
+import { html } from './html';
+import { summary } from './summary';
+
+const report = reportWith([readyToSign, recordFigure(voltage, 0, 12.1)]);
+const draft: Content = {
+  report,
+  signed: null,
+  addendum: null,
+  pictures: { jpegs: new Map(), damaged: [] },
+};
+const signed: Content = {
+  ...draft,
+  signed: {
+    status: 'signed',
+    id: report.inspectionId,
+    record: { format: 1, signedAt: '2025-06-15T11:00:00-04:00', report },
+    recordJson: '',
+    fingerprint: 'f'.repeat(64),
+    addendum: {},
+  },
+};
+
+describe.each([fullReport, summary])('$title', ({ pages }) => {
+  function soundCarWith(...edits: Edit[]) {
+    const report = reportWith([...cleanCar.edits, ...edits], cleanCar.template);
+    const printed = pages({ ...draft, report });
+    return { first: printed[0]!.text, all: html`${printed}`.text };
+  }
+
+  it('prints a drawn signature only once the record is locked', () => {
+    expect(html`${pages(draft)}`.text).not.toContain(report.signoff.signature);
+    const { text } = html`${pages(signed)}`;
+    expect(text).toContain(report.signoff.signature);
+    expect(text).toContain('11:00 AM (UTC-04:00)');
+  });
+
+  it('shows a finding’s figure beside its limit on the first page', () => {
+    expect(pages(draft)[0]!.text).toContain('12.1 V (typical limit: Min 12.4 V)');
+  });
+
+  it('says when a finding on a good figure is the inspector’s call', () => {
+    const report = reportWith([patchAnswer(voltage, { figures: [12.6], result: 'fail' })]);
+    expect(pages({ ...draft, report })[0]!.text).toContain('Inspector’s call. 12.6 V');
+  });
+
+  it('claims that everything was inspected only when nothing was checked in part', () => {
+    const everything = 'Every checklist item that applies was inspected';
+    const items = itemsOf(cleanCar.template);
+    const fluid = items.find(({ kind }) => kind === 'fluid')!;
+    const labelled = items.filter(({ readings }) => readings.length > 0);
+    const notApplicable = labelled.map((item) => patchAnswer(item, { result: 'na' }));
+    expect(soundCarWith(...notApplicable).first).toContain(everything);
+
+    const { first, all } = soundCarWith(
+      ...notApplicable.slice(1),
+      patchAnswer(fluid, { condition: 'notChecked' }),
+      patchEntry('brake:lf', { rotor: null }),
+    );
+    expect(all).not.toContain(everything);
+    expect(first).toContain('3 items checked only in part');
+    for (const title of [fluid.label, labelled[0]!.label, 'Left front brake']) {
+      expect(first).toContain(`${title} (in part)`);
+    }
+  });
+
+  it('words a tire’s result as the screen and the CSV do', () => {
+    const { first, all } = soundCarWith(patchEntry('tire:lf', { inner: null }));
+    expect(first).toContain('Left front tire (Partly measured)');
+    expect(all).toMatch(/Partly measured\s*<\/span\s*>/);
+    expect(all).toContain('No flags');
+  });
+
+  it('gives the tread limits in the unit of the readings too', () => {
+    expect(soundCarWith().all).toContain('below 4/32 and worn out at 2/32');
+    expect(soundCarWith(patchEntry('tire:lf', depths(5, 5, 5, 'mm'))).all).toContain(
+      'below 4/32 (about 3.2 mm) and worn out at 2/32 (about 1.6 mm)',
+    );
+  });
+
+  it('says beside a clean scan and a count of recalls what they leave out', () => {
+    const none = { codes: [], extent: 'whole' };
+    const reading = readingSchema.parse({
+      adapterName: 'Sample adapter',
+      readAt: report.createdAt,
+      stored: none,
+      pending: none,
+    });
+    const { all } = soundCarWith(patchEntry('scan', { reading }), patchEntry('recalls', RECALLS));
+    expect(all).toContain('ABS and airbags not covered');
+    expect(all).toContain('By model, not by VIN');
+  });
+});
