@@ -6,6 +6,7 @@ import {
   type SQLiteDatabase,
 } from 'expo-sqlite';
 import { queryOn } from '../../src/device/database';
+import { UserError } from '../../src/domain/basics/userError';
 import type { Databases } from '../../src/services/database';
 import { beforeWrite } from './disk';
 import { browserFiles } from './files';
@@ -14,7 +15,7 @@ function openIn(folder: string): Promise<SQLiteDatabase> {
   return openDatabaseAsync(`${folder}.db`).catch((error: unknown) => {
     const taken = /NoModificationAllowed|Access Handle/i.test(String(error));
     throw taken
-      ? new Error('It is open in another tab. Close that tab and reload this one.')
+      ? new UserError('It is open in another tab. Close that tab and reload this one.')
       : error;
   });
 }

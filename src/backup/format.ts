@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UserError } from '../domain/basics/userError';
 import { t } from '../i18n';
 import { isPhotoPath } from '../storage/photos/paths';
 
@@ -45,7 +46,7 @@ type Refusal =
   | 'signedChanged'
   | 'unlocked';
 
-export class RefusedBackupError extends Error {
+export class RefusedBackupError extends UserError {
   constructor(
     readonly refusal: Refusal,
     cause?: unknown,

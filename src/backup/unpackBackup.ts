@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatBytes } from '../domain/basics/text/bytes';
+import { UserError } from '../domain/basics/userError';
 import { t } from '../i18n';
 import type { StorageServices } from '../services';
 import type { BackupSource } from '../services/backupPickers';
@@ -58,7 +59,7 @@ function parseHeader(content: Uint8Array, source: BackupSource): Header {
 
 async function requireRoom(files: Files, source: BackupSource): Promise<void> {
   const short = source.size + SPARE_BYTES - (await files.freeBytes());
-  if (short > 0) throw new Error(t('backup.noRoom', { size: formatBytes(short) }));
+  if (short > 0) throw new UserError(t('backup.noRoom', { size: formatBytes(short) }));
 }
 
 function compareWithManifest(found: Found, { files }: Manifest): void {

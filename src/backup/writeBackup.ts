@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { timestamp } from '../domain/basics/text/dates';
+import { UserError } from '../domain/basics/userError';
 import { t } from '../i18n';
 import type { BackupTarget } from '../services/backupPickers';
 import { SNAPSHOT_PATH } from '../storage/dataFolders';
@@ -59,7 +60,7 @@ async function writeArchive(
   await progress(0);
   const photos = await takeSnapshot(storage);
   const databaseBytes = await files.size(SNAPSHOT_PATH);
-  if (!databaseBytes) throw new Error(t('backup.noSnapshot'));
+  if (!databaseBytes) throw new UserError(t('backup.noSnapshot'));
   let total = databaseBytes;
   for (const { inspectionId, id } of photos) {
     total += (await files.size(photoFiles.original(inspectionId, id))) ?? 0;
@@ -117,7 +118,7 @@ export async function writeBackup(
   return storage.inspections.enqueue(async () => {
     try {
       const written = await writeArchive(storage, target, now, progress);
-      if ((await target.finish()) !== written.bytes) throw new Error(t('backup.shortFile'));
+      if ((await target.finish()) !== written.bytes) throw new UserError(t('backup.shortFile'));
       storage.preferences.setState({ lastBackup: { at: timestamp(now), bytes: written.bytes } });
       return written;
     } catch (error) {

@@ -1,4 +1,5 @@
 import { formatBytes } from '../domain/basics/text/bytes';
+import { UserError } from '../domain/basics/userError';
 import { type Inspection, reportOf } from '../domain/record/inspection';
 import type { Report } from '../domain/report/report';
 import { t } from '../i18n';
@@ -52,7 +53,7 @@ export class Exporter {
       await progress(0);
       await photoFiles.saved();
       const inspection = await inspections.enqueue(() => inspections.open(inspectionId));
-      if (!inspection) throw new Error(t('common.inspectionGone'));
+      if (!inspection) throw new UserError(t('common.inspectionGone'));
       await queue.flush();
 
       const earlier = this.current(inspection, kind);
@@ -95,7 +96,9 @@ export class Exporter {
   private async requireRoom(needed: number): Promise<void> {
     const free = await this.storage.services.files.freeBytes();
     if (free >= needed) return;
-    throw new Error(t('files.noRoom', { needed: formatBytes(needed), free: formatBytes(free) }));
+    throw new UserError(
+      t('files.noRoom', { needed: formatBytes(needed), free: formatBytes(free) }),
+    );
   }
 
   private async write(

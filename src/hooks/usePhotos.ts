@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Subject } from '../domain/basics/subject';
+import { UserError } from '../domain/basics/userError';
 import { t } from '../i18n';
 import { useServices, useStorage } from '../providers/services';
 import { importPhoto } from '../storage/photos/addPhoto';
@@ -24,7 +25,7 @@ export function usePhotoUri(photoId: string, size: CopySize | 'original'): UseQu
         size === 'original'
           ? photoFiles.original(inspectionId, photoId)
           : await photoFiles.copy(inspectionId, photoId, size);
-      if ((await services.files.size(path)) === null) throw new Error(t('photos.missing'));
+      if ((await services.files.size(path)) === null) throw new UserError(t('photos.missing'));
       return services.files.uri(path);
     },
   });

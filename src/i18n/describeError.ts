@@ -1,11 +1,10 @@
 import { t } from '.';
+import { failureKind } from '../domain/basics/failures';
+import { UserError } from '../domain/basics/userError';
 
-// SQLite, iOS and Android each have their own words for it.
-const FULL_DISK = /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space|quota/i;
-
-/** The cause of a failure, in words for the inspector. */
+/** The cause of a failure, in words for the inspector. A library's own text is never shown. */
 export function describeError(error: unknown): string {
-  const message = error instanceof Error ? error.message : String(error);
-  const cause = error instanceof Error ? String(error.cause) : '';
-  return FULL_DISK.test(`${message} ${cause}`) ? t('common.diskFull') : message;
+  const kind = failureKind(error);
+  if (kind === 'fullDisk') return t('common.diskFull');
+  return error instanceof UserError ? error.message : t(`common.failures.${kind ?? 'unknown'}`);
 }

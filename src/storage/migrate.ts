@@ -1,7 +1,8 @@
+import { UserError } from '../domain/basics/userError';
 import type { Database } from './database';
 import { MIGRATIONS } from './migrations';
 
-export class NewerDataError extends Error {
+export class NewerDataError extends UserError {
   constructor() {
     super('This data was saved by a newer release of Treadmark. Update the app to open it.');
   }

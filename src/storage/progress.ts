@@ -1,3 +1,5 @@
+import { UserError } from '../domain/basics/userError';
+
 /** Call it between steps, with 0 to 1. It lets the screen draw, and throws once cancelled. */
 export type Progress = (fraction: number) => Promise<void>;
 
@@ -6,7 +8,7 @@ interface Watcher {
   onProgress?: (fraction: number) => void;
 }
 
-export class CancelledError extends Error {
+export class CancelledError extends UserError {
   constructor() {
     super('It was cancelled.');
   }

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { UserError } from '../domain/basics/userError';
 import type { Query } from '../services/database';
 import type { Database } from './database';
 
@@ -6,7 +7,7 @@ export type Write = (query: Query) => Promise<unknown>;
 
 const RETRY_MS = 3000;
 
-export class UnsavedError extends Error {
+export class UnsavedError extends UserError {
   constructor(cause: unknown) {
     super('Some changes are not saved yet.', { cause });
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UserError } from '../basics/userError';
 import type { Report } from '../report/report';
 import { format1Schema } from './formats/format1';
 import { type Format2, format2Schema } from './formats/format2';
@@ -15,7 +16,7 @@ export interface SignedRecord {
   report: Report;
 }
 
-export class NewerRecordError extends Error {
+export class NewerRecordError extends UserError {
   constructor() {
     super('This report was signed in a newer release of Treadmark. Update the app to open it.');
   }

@@ -1,3 +1,4 @@
+import { UserError } from '../../domain/basics/userError';
 import type { Printer } from '../../services/printer';
 import { createTaskQueue } from '../../storage/taskQueue';
 
@@ -10,7 +11,9 @@ export function queuePrint(printer: Printer, html: string): Promise<string> {
   return enqueue(() => {
     let timer: ReturnType<typeof setTimeout>;
     const timeout = new Promise<never>((_, reject) => {
-      const error = new Error('The phone did not finish the PDF. Close other apps and try again.');
+      const error = new UserError(
+        'The phone did not finish the PDF. Close other apps and try again.',
+      );
       timer = setTimeout(() => reject(error), PRINT_TIMEOUT_MS);
     });
     return Promise.race([printer.toPdf(html), timeout]).finally(() => clearTimeout(timer));

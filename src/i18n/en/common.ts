@@ -14,6 +14,12 @@ export const common = {
   countOf: '{{done}} of {{total}}',
   tooLong: 'That would pass the limit of {{most}} characters.',
   diskFull: 'The phone’s storage is full. Free some space; what was already saved is safe.',
+  failures: {
+    damagedData: 'Part of the saved data is damaged. Back up from Settings to keep the rest safe.',
+    refusedWrite: 'That change could not be stored.',
+    failingDisk: 'The phone’s storage did not answer. If this goes on, restart the phone.',
+    unknown: 'Something unexpected stopped it. Try again; what was already saved is safe.',
+  },
   locked: 'Signed – locked',
   lockedDetail: 'A signed inspection can’t be changed.',
   signedOn: 'Signed {{date}}',

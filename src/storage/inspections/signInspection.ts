@@ -1,4 +1,5 @@
 import { timestamp } from '../../domain/basics/text/dates';
+import { UserError } from '../../domain/basics/userError';
 import { readRecord, writeRecord } from '../../domain/record/signedRecord';
 import { buildReport } from '../../domain/report/buildReport';
 import { signingNeed } from '../../domain/report/readiness';
@@ -8,7 +9,7 @@ import type { DamagedPhoto } from '../photos/photoFiles';
 import type { Storage } from '../storage';
 import { emptyTrash, trashDeletedPhotos } from '../trash';
 
-export class DamagedPhotosError extends Error {
+export class DamagedPhotosError extends UserError {
   constructor(readonly damaged: DamagedPhoto[]) {
     super('A photo is missing or altered.');
   }
@@ -22,11 +23,11 @@ export async function signInspection(
   const { services, database, queue, photoFiles } = storage;
   await photoFiles.saved();
   await storage.inspections.replace(id, async (draft) => {
-    if (draft?.status !== 'draft') throw new Error('Only a draft can be signed.');
+    if (draft?.status !== 'draft') throw new UserError('Only a draft can be signed.');
     await queue.flush();
     const report = buildReport(draft, settings);
     const need = signingNeed(report);
-    if (need) throw new Error(`The inspection is not ready to sign: it has no ${need}.`);
+    if (need) throw new UserError(`The inspection is not ready to sign: it has no ${need}.`);
 
     const damaged: DamagedPhoto[] = [];
     for (const photo of report.photos) {

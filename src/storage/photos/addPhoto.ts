@@ -2,6 +2,7 @@ import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
 import type { Subject } from '../../domain/basics/subject';
 import { timestamp } from '../../domain/basics/text/dates';
 import { formatNumber } from '../../domain/basics/text/numbers';
+import { UserError } from '../../domain/basics/userError';
 import type { PickedPhoto, Picture } from '../../services/images';
 import type { Storage } from '../storage';
 import { COPY_SIZES } from './paths';
@@ -16,10 +17,10 @@ const NOT_A_DRAFT = 'This inspection is signed or deleted, so it takes no more p
 
 async function refuseIfFull({ inspections }: Storage, inspectionId: string): Promise<void> {
   const draft = await inspections.open(inspectionId);
-  if (draft?.status !== 'draft') throw new Error(NOT_A_DRAFT);
+  if (draft?.status !== 'draft') throw new UserError(NOT_A_DRAFT);
   if (draft.photos.filter((photo) => !photo.deleted).length >= SIZE_LIMITS.inspectionPhotos) {
     const most = formatNumber(SIZE_LIMITS.inspectionPhotos);
-    throw new Error(`An inspection holds at most ${most} photos. Delete one first.`);
+    throw new UserError(`An inspection holds at most ${most} photos. Delete one first.`);
   }
 }
 
@@ -52,7 +53,7 @@ async function fileAndRecord(
       };
       return [{ kind: 'photo', photo }];
     });
-    if (!recorded) throw new Error(NOT_A_DRAFT);
+    if (!recorded) throw new UserError(NOT_A_DRAFT);
   } catch (error) {
     await files.remove(path);
     throw error;
@@ -79,14 +80,16 @@ export async function importPhoto(
   picked: PickedPhoto,
 ): Promise<string> {
   if (picked.bytes > SIZE_LIMITS.importedPhotoBytes) {
-    throw new Error(`An imported photo can be at most ${SIZE_LIMITS.importedPhotoBytes / 1e6} MB.`);
+    throw new UserError(
+      `An imported photo can be at most ${SIZE_LIMITS.importedPhotoBytes / 1e6} MB.`,
+    );
   }
   return storage.photoFiles.enqueueSave(async () => {
     await refuseIfFull(storage, target.inspectionId);
     const picture = await storage.services.images
       .encode(picked.uri, { quality: IMPORT_QUALITY })
       .catch((cause: unknown) => {
-        throw new Error('That file could not be read as a picture.', { cause });
+        throw new UserError('That file could not be read as a picture.', { cause });
       });
     return fileAndRecord(storage, target, picture, true);
   });
