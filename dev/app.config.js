@@ -1,7 +1,7 @@
 const { expo } = require('../app.json');
 
-// This folder is its own Expo project, so the pictures are one folder up.
-const shared = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/'));
+// This folder is its own Expo project, so the pictures and plugins are one folder up.
+const shared = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 
 module.exports = {
   ...shared,
