@@ -4,7 +4,7 @@ import { expect, test } from './support/test';
 const MOUNTS = 'Engine mounts';
 
 async function storedPhotos(app) {
-  const rows = await app.sql('SELECT inspection_id, id, sha256 FROM photos');
+  const rows = await app.sql('SELECT inspection_id, id, sha256 FROM photos ORDER BY rowid');
   const contents = await app.page.evaluate((photos) => {
     const { services, photoFiles } = treadmark.storage;
     return Promise.all(
@@ -58,7 +58,7 @@ test('a double tap on Delete takes one photo, not two', async ({ app }) => {
   await expect(app.text('Photo 1 of 1')).toBeVisible();
 });
 
-test('a library photo loses its metadata and is labelled, and a bad file is named', async ({
+test('a library photo loses its metadata, lies on white and is labelled, and a bad file is named', async ({
   app,
 }) => {
   const jpeg = await app.page.screenshot({ type: 'jpeg' });
@@ -69,17 +69,33 @@ test('a library photo loses its metadata and is labelled, and a bad file is name
     location,
     jpeg.subarray(2),
   ]);
+  const clear = await app.page.evaluate(() => document.createElement('canvas').toDataURL());
   await app.openItem(MOUNTS);
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Library')]);
   await chooser.setFiles([
     { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') },
     { name: 'mount.jpg', mimeType: 'image/jpeg', buffer: tagged },
+    {
+      name: 'clear.png',
+      mimeType: 'image/png',
+      buffer: Buffer.from(clear.split(',')[1], 'base64'),
+    },
   ]);
   await expect(app.text('could not be read as a picture')).toBeVisible();
   await app.tap('Dismiss');
   await app.tap(`Photo 1 of ${MOUNTS}`);
-  await expect(app.text('Photo 1 of 1 · Imported')).toBeVisible();
-  expect((await storedPhotos(app))[0].bytes.includes('GPS 39.96')).toBe(false);
+  await expect(app.text('Photo 1 of 2 · Imported')).toBeVisible();
+  const [mount, wasClear] = await storedPhotos(app);
+  expect(mount.bytes.includes('GPS 39.96')).toBe(false);
+  const corner = await app.page.evaluate(
+    async (bytes) => {
+      const context = new OffscreenCanvas(1, 1).getContext('2d');
+      context.drawImage(await createImageBitmap(new Blob([new Uint8Array(bytes)])), 0, 0);
+      return Array.from(context.getImageData(0, 0, 1, 1).data);
+    },
+    [...wasClear.bytes],
+  );
+  expect(corner).toEqual([255, 255, 255, 255]);
 });
 
 test.describe('with the camera denied', () => {

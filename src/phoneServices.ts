@@ -25,7 +25,7 @@ export function phoneServices(): Services {
     sharing: phoneSharing,
     vehicleLookup: liveNhtsa(),
     connectivity: phoneConnectivity(),
-    textRecognition: phoneTextRecognition(),
+    textRecognition: phoneTextRecognition,
     adapters: bluetoothAdapters(),
     backupPickers: phoneBackupPickers(),
     billing: null,

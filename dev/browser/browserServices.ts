@@ -32,7 +32,7 @@ export function browserServices(): Services {
     images: browserImages,
     hashes: phoneHashes,
     clock: browserClock,
-    photoLibrary: phonePhotoLibrary,
+    photoLibrary: { ...phonePhotoLibrary, release: async ({ uri }) => URL.revokeObjectURL(uri) },
     printer: browserPrinter,
     sharing: browserSharing,
     vehicleLookup: browserVehicleLookup(),

@@ -33,6 +33,8 @@ export const browserImages: Images = {
     const [width, height] = [Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale)];
     const canvas = new OffscreenCanvas(width, height);
     const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
     context.imageSmoothingQuality = 'high';
     context.drawImage(bitmap, 0, 0, width, height);
     bitmap.close();

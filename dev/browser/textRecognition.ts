@@ -3,7 +3,7 @@ import { knob } from './knobs';
 
 export const plateText = knob<string>('plateText', 'VIN 2HGFC2F61KH541938');
 
-/** ML Kit has no browser build, so every picture reads as the panel's text. */
+/** Neither phone's reader has a browser build, so every picture reads as the panel's text. */
 export function browserTextRecognition(): TextRecognition {
   return { read: async () => plateText.get() };
 }

@@ -1,4 +1,5 @@
 import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { CACHE_FOLDER, type Files } from '../services/files';
 
 function rootOf(path: string): Directory {
@@ -17,6 +18,21 @@ export function emptyFileAt(path: string): File {
   const file = fileAt(path);
   file.create({ intermediates: true, overwrite: true });
   return file;
+}
+
+/** Deletes a working copy that a library made. A `content:` address is the user's own file. */
+export function discardCopy(uri: string): void {
+  if (!uri.startsWith('file:')) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
+/** Hands a working copy to its one reader, then deletes it. */
+export function consume<Result>(
+  uri: string,
+  read: (uri: string) => Promise<Result>,
+): Promise<Result> {
+  return read(uri).finally(() => discardCopy(uri));
 }
 
 export function withHandle<Result>(
@@ -67,5 +83,6 @@ export const phoneFiles: Files = {
   async remove(path) {
     [folderAt(path), fileAt(path)].find((entry) => entry.exists)?.delete();
   },
-  freeBytes: async () => Paths.availableDiskSpace,
+  // `Paths.availableDiskSpace` leaves out what iOS frees on demand, which can be most of it.
+  freeBytes: getFreeDiskStorageAsync,
 };

@@ -5,6 +5,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import type { PhotoLibrary, PickedPhoto } from '../services/images';
+import { discardCopy } from './files';
 
 function photosIn({ assets }: ImagePickerResult): PickedPhoto[] {
   return (assets ?? []).map(({ uri, fileSize = 0 }) => ({ uri, bytes: fileSize }));
@@ -23,4 +24,5 @@ export const phonePhotoLibrary: PhotoLibrary = {
     const result = await getPendingResultAsync();
     return result && 'assets' in result ? photosIn(result) : [];
   },
+  release: async ({ uri }) => discardCopy(uri),
 };

@@ -11,7 +11,7 @@ export interface Shutter {
 
 export interface Images {
   capture(shutter: Shutter): Promise<Picture>;
-  /** Writes an upright JPEG with no metadata, scaled down to `longEdge` if it is larger. */
+  /** Writes an upright JPEG on white with no metadata, scaled down to `longEdge` if it is larger. */
   encode(uri: string, options: { quality: number; longEdge?: number }): Promise<Picture>;
 }
 
@@ -23,6 +23,8 @@ export interface PickedPhoto {
 export interface PhotoLibrary {
   /** Empty when the user cancels. */
   pick(): Promise<PickedPhoto[]>;
-  /** What was picked while Android had the app killed in the background. */
+  /** What was picked while Android had the app closed. Empty after a kill, which saves nothing. */
   recoverPicked(): Promise<PickedPhoto[]>;
+  /** Deletes the picker's full-size copy, location and all. The user's own picture stays. */
+  release(photo: PickedPhoto): Promise<void>;
 }

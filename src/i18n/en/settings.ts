@@ -41,10 +41,10 @@ export const settings = {
       detail:
         'To decode a vehicle and list its recall campaigns, its VIN, make, model and year are sent to the US National Highway Traffic Safety Administration.',
     },
-    mlKit: {
-      title: 'Google’s ML Kit sends usage metrics',
+    reading: {
+      title: 'Plates and barcodes are read on the phone',
       detail:
-        'It reads VIN plates, and barcodes on Android, on the phone itself. It sends Google usage and performance metrics, but no pictures.',
+        'No picture is sent anywhere to be read. An iPhone uses Apple’s built-in readers. Android uses Google’s ML Kit, with the part that uploads usage metrics turned off.',
     },
     vehicleData: {
       title: 'Vehicle data',

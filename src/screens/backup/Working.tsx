@@ -24,6 +24,8 @@ export function Working({ icon, title, fraction }: Props): ReactNode {
         accessible
         role="progressbar"
         aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
         aria-valuenow={percent}
         style={layout.row}
       >

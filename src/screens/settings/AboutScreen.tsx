@@ -14,7 +14,7 @@ import { layout, RADIUS, SPACE } from '../../theme/layout';
 const ICONS = {
   onPhone: 'cellphone-lock',
   lookups: 'car-search-outline',
-  mlKit: 'text-recognition',
+  reading: 'text-recognition',
   vehicleData: 'database-outline',
   artwork: 'format-font',
 } as const;
@@ -52,7 +52,7 @@ export function AboutScreen(): ReactNode {
         <RowCard>
           <Statement about="onPhone" />
           <Statement about="lookups" />
-          <Statement about="mlKit" />
+          <Statement about="reading" />
         </RowCard>
         <Heading title={t('settings.credits')} />
         <RowCard>
