@@ -12,6 +12,7 @@ module.exports = {
       transformIgnorePatterns: ['/node_modules/(?!modern-tar|expo/virtual)'],
     },
     ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
       preset: `jest-expo/${platform}`,
       roots: ROOTS,
       testMatch: ['**/*.test.tsx'],
