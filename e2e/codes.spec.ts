@@ -44,7 +44,8 @@ test('a dropped link keeps what was read, and reading again keeps typed codes', 
   await readAdapter(app, 'codes');
   await expect(app.text('6 stored, 1 pending')).toBeVisible();
   await readAdapter(app, 'droppedLink');
-  await expect(app.text('Partial scan, 7 codes')).toBeVisible();
+  await expect(app.text('The connection was lost')).toBeVisible();
+  await expect(app.text('6 stored, 1 pending')).toBeVisible();
 });
 
 test('a silent adapter times out, and is never shown as a clean car', async ({ app }) => {

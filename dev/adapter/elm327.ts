@@ -55,11 +55,19 @@ function canLines(address: string, message: string[], headers: boolean): Line[] 
   });
 }
 
-function iso9141Lines(address: string, message: string[], headers: boolean): Line[] {
-  const framed = ['48', '6B', address, ...message];
+function checkedLines(header: string[], message: string[], headers: boolean): Line[] {
+  const framed = [...header, ...message];
   const sum = framed.reduce((total, byte) => total + parseInt(byte, 16), 0);
   return [headers ? [...framed, hex(sum % 256)] : message];
 }
+
+const FRAMERS: Record<Vehicle['protocol'], typeof canLines> = {
+  3: (address, message, headers) => checkedLines(['48', '6B', address], message, headers),
+  5: (address, message, headers) =>
+    checkedLines([hex(0x80 + message.length), 'F1', address], message, headers),
+  6: canLines,
+  7: canLines,
+};
 
 const FACTORY_SWITCHES = { E: true, L: false, S: true, H: false };
 
@@ -73,6 +81,7 @@ export class Elm327 {
   constructor(
     private readonly vehicle?: Vehicle,
     private readonly refuses: string[] = [],
+    private readonly ignores: string[] = [],
   ) {}
 
   answer(command: string): string {
@@ -83,6 +92,7 @@ export class Elm327 {
 
   private obey(setting: string): string[] {
     if (this.refuses.includes(`AT${setting}`)) return ['?'];
+    if (this.ignores.includes(`AT${setting}`)) return ['OK'];
     if (setting === 'DPN') return [(this.searched ? 'A' : '') + this.protocol];
     if (setting === 'Z') {
       this.switches = FACTORY_SWITCHES;
@@ -112,7 +122,7 @@ export class Elm327 {
       if (can) return ['CAN ERROR'];
       return [this.protocol >= '3' ? 'BUS INIT: ...ERROR' : 'NO DATA'];
     }
-    const frame = can ? canLines : iso9141Lines;
+    const frame = FRAMERS[vehicle.protocol];
     const lines = vehicle.units.flatMap((unit) =>
       messagesOf(unit, request, can).flatMap((message) => frame(unit.address, message, switches.H)),
     );

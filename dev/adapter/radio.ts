@@ -46,8 +46,8 @@ function adapterLink(
   { scenario, wait, split = inPackets, onWrite }: Simulation,
   signal: AbortSignal,
 ): Link {
-  const { vehicle, dropsDuring, refuses, distort = (reply: string) => reply } = scenario();
-  const elm = new Elm327(vehicle, refuses);
+  const { vehicle, dropsDuring, refuses, ignores, distort = (reply: string) => reply } = scenario();
+  const elm = new Elm327(vehicle, refuses, ignores);
   const drop = new AbortController();
   const isClosed = (): boolean => signal.aborted || drop.signal.aborted;
   const listeners = new Set<(text: string) => void>();

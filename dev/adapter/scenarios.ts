@@ -11,6 +11,8 @@ export interface Scenario {
   dropsDuring?: string;
   /** Settings that this adapter does not know. */
   refuses?: string[];
+  /** Settings that this adapter agrees to and does not apply. */
+  ignores?: string[];
   /** Changes what the adapter prints, to play a faulty one. */
   distort?: (reply: string, command: string) => string;
 }
@@ -21,6 +23,18 @@ export const SCENARIOS = {
   codes: { label: 'Codes in two control units', vehicle: VEHICLES.codes },
   diesel: { label: 'Diesel', vehicle: VEHICLES.diesel },
   olderProtocol: { label: 'Older protocol (ISO 9141)', vehicle: VEHICLES.olderProtocol },
+  kwp: { label: 'Older protocol (KWP)', vehicle: VEHICLES.kwp },
+  noCheckByte: {
+    label: 'Clone with no KWP check byte',
+    vehicle: VEHICLES.kwp,
+    distort: (reply) => reply.replace(/^(8\wF1\w+)\w\w$/gm, '$1'),
+  },
+  ignoresHeaders: { label: 'Clone that ignores ATH1', vehicle: VEHICLES.codes, ignores: ['ATH1'] },
+  waitDots: {
+    label: 'Clone with dots before the data',
+    vehicle: VEHICLES.olderProtocol,
+    distort: (reply) => reply.replace(/^486B/m, '...$&'),
+  },
   droppedLink: { label: 'Link drops part-way', vehicle: VEHICLES.codes, dropsDuring: '07' },
   silentVehicle: { label: 'Ignition off' },
   silentAdapter: { label: 'Adapter never answers', distort: () => '' },

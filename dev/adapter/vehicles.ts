@@ -9,7 +9,7 @@ export interface ControlUnit {
 }
 
 export interface Vehicle {
-  protocol: '3' | '6' | '7';
+  protocol: '3' | '5' | '6' | '7';
   units: ControlUnit[];
 }
 
@@ -64,6 +64,16 @@ export const VEHICLES = {
         pending: null,
         parameters: { '00': 'BE1FB810', '01': '8407E500' },
       },
+    ],
+  },
+  kwp: {
+    protocol: '5',
+    units: [
+      gearbox('18'),
+      engine(
+        { '01': '8207E500' },
+        { address: '10', stored: ['P0135', 'P0340'], pending: ['P0128'] },
+      ),
     ],
   },
 } satisfies Record<string, Vehicle>;

@@ -1,7 +1,8 @@
 import { type Command, FALLBACK_PROTOCOLS, type Request } from './commands';
 import { splitLines } from './lines';
+import type { Framing } from './messages';
 import { ReadFailure, type ReplyError } from './problems';
-import { parseReply, type Reply } from './reply';
+import { framingOf, parseReply, type Reply } from './reply';
 import type { Terminal } from './terminal';
 
 const WORTH_A_RETRY: (ReplyError | undefined)[] = ['bad-data', 'incomplete', 'stopped'];
@@ -17,6 +18,7 @@ async function retryOnce<Result extends { error?: ReplyError }>(
 export class Conversation {
   private protocol = '0';
   private headers = false;
+  private framing: Framing | undefined;
 
   constructor(private readonly terminal: Terminal) {}
 
@@ -77,6 +79,11 @@ export class Conversation {
   }
 
   private parse<Name extends Request>(request: Name, reply: string): Reply<Name> {
-    return parseReply({ protocol: this.protocol, headers: this.headers, request, reply });
+    const { protocol, headers, framing } = this;
+    const exchange = { protocol, headers, framing, request, reply };
+    const parsed = parseReply(exchange);
+    // The first answer settles the framing, so a line that loses bytes never passes for a clone's.
+    if (request === '0100' && 'value' in parsed) this.framing = framingOf(exchange);
+    return parsed;
   }
 }

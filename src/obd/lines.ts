@@ -1,6 +1,7 @@
 import type { ReplyError } from './problems';
 
-const CHATTER = /^(OK|SEARCHING\.*|BUSINIT:?\.*(OK)?)$/;
+/** What an adapter prints while it waits, on a line of its own or run into the data. */
+const CHATTER = /^(SEARCHING|BUSINIT:?|\.|OK)+(?=[0-9A-F:]*$)/;
 
 const COMPLAINTS: [RegExp, ReplyError][] = [
   [/LVRESET|^ERR\d\d|(ACT|LP)ALERT|ELM32\d/, 'adapter-reset'],
@@ -29,9 +30,9 @@ export function splitLines(reply: string, command: string): Lines {
     .replace(/[^!-~\r\n]/g, '')
     .toUpperCase()
     .split(/[\r\n>]/);
-  const said = (ended ? all : all.slice(0, -1)).filter(
-    (line) => line !== '' && line !== command && !CHATTER.test(line),
-  );
+  const said = (ended ? all : all.slice(0, -1))
+    .map((line) => line.replace(CHATTER, ''))
+    .filter((line) => line !== '' && line !== command);
   return {
     lines: said.filter((line) => !COMPLAINTS.some(([pattern]) => pattern.test(line))),
     complaint: COMPLAINTS.find(([pattern]) => said.some((line) => pattern.test(line)))?.[1],

@@ -7,6 +7,10 @@ export interface Message {
   whole: boolean;
 }
 
+/** What an adapter prints around the data. Clones leave off KWP's check byte, or the header too. */
+export const FRAMINGS = ['full', 'unchecked', 'bare'] as const;
+export type Framing = (typeof FRAMINGS)[number];
+
 interface Framed {
   messages: Message[];
   /** Some line could not be read. */
@@ -20,6 +24,8 @@ type CanFrame = { ecu: string; data: number[] } & (
 );
 
 const MOST_DATA_BYTES = 7;
+const KWP_FORMAT = 0x80;
+const KWP_LENGTH_BITS = 0x3f;
 
 function hexBytes(hex: string): number[] | null {
   if (!/^([0-9A-F]{2})+$/.test(hex)) return null;
@@ -62,15 +68,21 @@ function assemble(frames: (CanFrame | null)[]): Framed {
   const started: Started[] = [];
   const open = new Map<string, Started>();
   let strayFrame = false;
+  // Only a last frame can be short. After any other, padding would make up for the lost bytes.
+  const endIfShort = ({ ecu, data }: CanFrame, isFirst: boolean): void => {
+    if (data.length < MOST_DATA_BYTES - Number(isFirst)) open.delete(ecu);
+  };
   for (const frame of frames) {
     if (!frame) continue;
     if ('length' in frame) {
       started.push(frame);
       if (!Number.isNaN(frame.nextIndex)) open.set(frame.ecu, frame);
+      if (frame.nextIndex === 1) endIfShort(frame, true);
       continue;
     }
     const message = open.get(frame.ecu);
     if (message?.nextIndex === frame.index) {
+      endIfShort(frame, message.data.length === 0);
       message.data.push(...frame.data);
       message.nextIndex = (frame.index + 1) % 16;
     } else {
@@ -86,17 +98,32 @@ function assemble(frames: (CanFrame | null)[]): Framed {
   return { messages, garbled: frames.includes(null), strayFrame };
 }
 
-/** J1850, ISO 9141 and KWP: one line is one message. */
-function olderMessage(line: string, protocol: string, headers: boolean): Message | null {
-  const all = hexBytes(line);
-  if (!all) return null;
-  const hasLengthByte = '45'.includes(protocol) && all[0] === 0x80;
-  const bytes = headers ? all.slice(hasLengthByte ? 4 : 3, -1) : all;
+/** The size of the header and, on KWP, the number of data bytes that it promises. */
+function olderHeader(all: number[], protocol: string): { size: number; promised?: number } {
+  const [format = 0, , , lengthByte = 0] = all;
+  if (!'45'.includes(protocol) || format < KWP_FORMAT) return { size: 3 };
+  const promised = format & KWP_LENGTH_BITS;
+  return promised > 0 ? { size: 3, promised } : { size: 4, promised: lengthByte };
+}
+
+function olderData(all: number[], protocol: string, framing: Framing): number[] | null {
+  if (framing === 'bare') return all;
+  const { size, promised } = olderHeader(all, protocol);
+  if (framing === 'unchecked') return all.length - size === promised ? all.slice(size) : null;
+
+  const data = all.slice(size, -1);
   const sum = all.slice(0, -1).reduce((total, byte) => total + byte, 0) % 256;
   // J1850 ends in a CRC, which the adapter has checked.
-  const corrupt = headers && '345'.includes(protocol) && sum !== all.at(-1);
-  if (corrupt || bytes.length === 0 || bytes.length > MOST_DATA_BYTES) return null;
-  return { ecu: headers ? line.slice(4, 6) : '', bytes, whole: true };
+  const corrupt = '345'.includes(protocol) && sum !== all.at(-1);
+  return corrupt || data.length !== (promised ?? data.length) ? null : data;
+}
+
+/** J1850, ISO 9141 and KWP: one line is one message. */
+function olderMessage(line: string, protocol: string, framing: Framing): Message | null {
+  const all = hexBytes(line);
+  const bytes = all && olderData(all, protocol, framing);
+  if (!bytes || bytes.length === 0 || bytes.length > MOST_DATA_BYTES) return null;
+  return { ecu: framing === 'bare' ? '' : line.slice(4, 6), bytes, whole: true };
 }
 
 export function isCan(protocol: string): boolean {
@@ -104,16 +131,18 @@ export function isCan(protocol: string): boolean {
 }
 
 /** The protocol number decides the framing. A line's length would only be a guess. */
-export function readMessages(lines: string[], protocol: string, headers: boolean): Framed {
+export function readMessages(lines: string[], protocol: string, framing: Framing): Framed {
   if (isCan(protocol)) {
     const idLength = '68'.includes(protocol) ? 3 : 8;
     return assemble(
-      lines.map((line) => (headers ? frameWithHeader(line, idLength) : frameWithoutHeader(line))),
+      lines.map((line) =>
+        framing === 'bare' ? frameWithoutHeader(line) : frameWithHeader(line, idLength),
+      ),
     );
   }
   const known = /^[1-5]$/.test(protocol);
   const messages = known
-    ? lines.flatMap((line) => olderMessage(line, protocol, headers) ?? [])
+    ? lines.flatMap((line) => olderMessage(line, protocol, framing) ?? [])
     : [];
   return { messages, garbled: messages.length < lines.length, strayFrame: false };
 }

@@ -30,9 +30,11 @@ async function settled<Value>(work: Promise<Value>) {
 interface Options extends Pick<Simulation, 'split'> {
   device?: typeof ADAPTER;
   cancelAt?: string;
+  readAt?: string;
 }
 
-async function read(scenario: Scenario, { device = ADAPTER, cancelAt, split }: Options = {}) {
+async function read(scenario: Scenario, options: Options = {}) {
+  const { device = ADAPTER, readAt = '2025-06-15T10:30:00-04:00', cancelAt, split } = options;
   const written: string[] = [];
   const readings: Reading[] = [];
   const cancel = new AbortController();
@@ -47,7 +49,7 @@ async function read(scenario: Scenario, { device = ADAPTER, cancelAt, split }: O
   const problem = await settled(
     readVehicle(radio, {
       device,
-      readAt: '2025-06-15T10:30:00-04:00',
+      readAt,
       signal: cancel.signal,
       onStep: () => undefined,
       onReading: (reading) => readings.push(reading),
@@ -55,7 +57,14 @@ async function read(scenario: Scenario, { device = ADAPTER, cancelAt, split }: O
   );
   const { scan } = reportWith(readings.map(recordReading));
   const codes = scan.codes.map(({ code }) => code);
-  return { problem, written, scan, codes, disconnected: connect.mock.calls[0]?.[1].aborted };
+  return {
+    problem,
+    written,
+    readings,
+    scan,
+    codes,
+    disconnected: connect.mock.calls[0]?.[1].aborted,
+  };
 }
 
 /** The scenario, with the first few replies to one command replaced. */
@@ -103,6 +112,7 @@ describe('a full read', () => {
       ['P0301', 'P0420', 'P0456', 'P0741', 'P1456', 'P0171'],
     ],
     ['justCleared', '0 stored, 1 pending', '5 of 8 complete', ['P0171']],
+    ['kwp', '2 stored, 1 pending', '8 of 8 complete', ['P0135', 'P0340', 'P0128']],
     ['diesel', '1 stored, 0 pending', '7 of 8 complete', ['P2002']],
     [
       'olderProtocol',
@@ -160,6 +170,33 @@ describe('a full read', () => {
     expect(scan).toEqual((await read(codes)).scan);
   });
 
+  test.each<[string, Scenario]>([
+    ['omits the KWP check byte', SCENARIOS.noCheckByte],
+    ['ignores ATH1 on CAN', SCENARIOS.ignoresHeaders],
+    ['ignores ATH1 on 29-bit CAN', { ...SCENARIOS.diesel, ignores: ['ATH1'] }],
+    ['ignores every setting on KWP', { ...SCENARIOS.kwp, ignores: ['ATH1', 'ATS0', 'ATE0'] }],
+    [
+      'ignores ATH1 and fails its search',
+      answering(SCENARIOS.ignoresHeaders, '0100', 'NO DATA', 1),
+    ],
+    ['runs wait dots into the data', SCENARIOS.waitDots],
+    ['runs SEARCHING into the data', { ...codes, distort: (reply) => reply.replace('.\r', '.') }],
+  ])('an adapter that %s reads as a true one does', async (_name, scenario) => {
+    const { problem, scan } = await read(scenario);
+    expect([problem, scan.state, scan.lampOn]).toEqual([null, 'complete', true]);
+    expect(scan).toEqual((await read({ label: 'True', vehicle: scenario.vehicle })).scan);
+  });
+
+  test.each(['0101', '03', '07', '0131'])(
+    'stands when the next is cancelled at %s',
+    async (cancelAt) => {
+      const first = await read(SCENARIOS.healthy);
+      const next = await read(SCENARIOS.healthy, { cancelAt, readAt: '2025-06-15T10:40:00-04:00' });
+      const { scan } = reportWith([...first.readings, ...next.readings].map(recordReading));
+      expect(scan).toEqual({ ...first.scan, noCodes: true });
+    },
+  );
+
   test('takes silence about stored codes as none only when the vehicle counts none', async () => {
     expect((await read(answering(SCENARIOS.healthy, '03', 'NO DATA'))).scan.noCodes).toBe(true);
     const { problem, scan } = await read(answering(codes, '03', 'NO DATA'));
@@ -196,6 +233,42 @@ describe('a read that falls short', () => {
       problem,
       scan: { state: 'partial', headline: 'Partial scan', noCodes: false },
     });
+  });
+
+  test.each<[string, Scenario]>([
+    ['its header', answering(healthy, '03', '4300')],
+    ['a byte before its check byte', answering(SCENARIOS.kwp, '03', '87F11043350340000044')],
+  ])('a line that lost %s is not taken for a clone’s', async (_name, scenario) => {
+    const { problem, readings } = await read(scenario);
+    expect([problem, readings.at(-1)?.stored]).toEqual([
+      'bad-data',
+      { codes: [], extent: 'partial' },
+    ]);
+  });
+
+  test('a line of codes that loses characters yields neither a code nor "no codes"', async () => {
+    const adapters = fc.constantFrom<Scenario>(
+      SCENARIOS.kwp,
+      SCENARIOS.noCheckByte,
+      SCENARIOS.diesel,
+      { ...SCENARIOS.diesel, ignores: ['ATH1'] },
+    );
+    const loss = fc.record({ at: fc.nat(), length: fc.integer({ min: 1, max: 10 }) });
+    await fc.assert(
+      fc.asyncProperty(adapters, loss, async (adapter, { at, length }) => {
+        const cut = (line: string) =>
+          line.slice(0, at % line.length) + line.slice((at % line.length) + length);
+        const { readings, scan } = await read({
+          ...adapter,
+          distort(reply, sent) {
+            const printed = adapter.distort?.(reply, sent) ?? reply;
+            return sent === '03' ? printed.replace(/\w+(?=\s+>)/, cut) : printed;
+          },
+        });
+        expect(readings.at(-1)?.stored).toEqual({ codes: [], extent: 'partial' });
+        expect(scan).toMatchObject({ state: 'partial', noCodes: false });
+      }),
+    );
   });
 
   test('keeps a whole message from the reply that the link dropped in', async () => {

@@ -40,6 +40,16 @@ describe('code lists', () => {
     ['a wait and then an answer', '6', true, ['7E8037F0378', '7E80443010128'], ['P0128']],
     ['a unit without the mode', '6', true, ['7EA037F0311', '7E8024300'], []],
     ['no count byte before CAN', '3', false, ['43 01 25 00 00 00 00'], ['P0125']],
+    ['KWP with no check byte', '4', true, ['80 F1 10 03 43 01 25'], ['P0125']],
+    ['a last byte that only looks like a check byte', '5', true, ['83 F1 10 43 01 C8'], ['P01C8']],
+    ['J1850 with ATH1 ignored', '2', true, ['43 01 25 00 00 00 00'], ['P0125']],
+    [
+      'a bus start run into the data',
+      '3',
+      false,
+      ['BUS INIT: ...OK43 01 25 00 00 00 00'],
+      ['P0125'],
+    ],
     ['a KWP length byte', '5', true, ['80 F1 10 03 43 01 25 ED'], ['P0125']],
   ])('reads %s', (_name, protocol, headers, lines, codes) => {
     expect(parse('03', lines, protocol, headers)).toEqual({ codes, listed: expect.any(Number) });
@@ -58,6 +68,13 @@ describe('code lists', () => {
     ['bus-error', 'CAN ERROR'],
   ])('keeps whole messages and reports %s for %s', (error, line) => {
     expect(parse('03', ['7E90443010741', line])).toMatchObject({ error, codes: ['P0741'] });
+  });
+
+  test.each([
+    [true, ['7E810084303010102', '7E82101030000000000']],
+    [false, ['008', '0:4303010102', '1:01030000000000']],
+  ])('padding never makes up for a frame that lost a byte (headers: %s)', (headers, lines) => {
+    expect(parse('03', lines, '6', headers)).toEqual({ error: 'incomplete' });
   });
 
   test('drops a line whose check byte is wrong', () => {
@@ -108,12 +125,12 @@ describe('properties', () => {
   const exchange = fc
     .record({
       stored: fc.uniqueArray(code, { maxLength: 70, size: 'max' }),
-      protocol: fc.constantFrom('3', '6', '7'),
+      protocol: fc.constantFrom('3', '5', '6', '7'),
       headers: fc.boolean(),
       settings: fc.subarray(['ATE0', 'ATL1', 'ATS0']),
     })
     .map(({ stored, protocol, headers, settings }) => {
-      const address = { 3: '10', 6: '7E8', 7: '18DAF110' }[protocol];
+      const address = { 3: '10', 5: '10', 6: '7E8', 7: '18DAF110' }[protocol];
       const elm = new Elm327({
         protocol,
         units: [{ address, stored, pending: [], parameters: {} }],

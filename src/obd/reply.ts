@@ -1,14 +1,16 @@
 import type { Request } from './commands';
 import { type Answers, type Decoder, DECODERS } from './decoders';
 import { splitLines } from './lines';
-import { isCan, type Message, readMessages } from './messages';
+import { type Framing, FRAMINGS, isCan, type Message, readMessages } from './messages';
 import type { ReplyError } from './problems';
 
 interface Exchange<Name extends Request = Request> {
   /** The number that ATDPN gave; "0" while none is found. */
   protocol: string;
-  /** Whether ATH1 is in force. */
+  /** Whether the adapter agreed to ATH1. Some agree and ignore it. */
   headers: boolean;
+  /** How the adapter has framed its answers so far. The first answer has to show it. */
+  framing?: Framing;
   request: Name;
   reply: string;
 }
@@ -20,6 +22,28 @@ const POSITIVE_OFFSET = 0x40;
 const NEGATIVE = 0x7f;
 const PLEASE_WAIT = 0x78;
 const NOT_SUPPORTED = [0x11, 0x12, 0x31, 0x7f];
+
+function topicOf(request: Request): { mode: number; pid: number[]; opening: number[] } {
+  const mode = parseInt(request.slice(0, 2), 16);
+  const pid = request.length > 2 ? [parseInt(request.slice(2), 16)] : [];
+  return { mode, pid, opening: [mode + POSITIVE_OFFSET, ...pid] };
+}
+
+/** Takes a framing looser than was agreed only if every line then answers the request. */
+export function framingOf({ protocol, headers, framing, request, reply }: Exchange): Framing {
+  if (framing) return framing;
+  if (!headers) return 'bare';
+  const { lines } = splitLines(reply, request);
+  const { mode, opening } = topicOf(request);
+  const isOnTopic = ({ bytes }: Message): boolean =>
+    [opening, [NEGATIVE, mode]].some((start) => start.every((byte, at) => bytes[at] === byte));
+  const fitting = FRAMINGS.find((candidate) => {
+    const { messages, garbled } = readMessages(lines, protocol, candidate);
+    if (candidate === 'full') return messages.some(isOnTopic);
+    return !garbled && messages.length > 0 && messages.every(isOnTopic);
+  });
+  return fitting ?? 'full';
+}
 
 /** What the negative replies mean for the result as a whole. */
 function refusal(messages: Message[], answers: Message[], mode: number): ReplyError | undefined {
@@ -48,16 +72,10 @@ function decodeProtocol(lines: string[]): Decoded {
   return { answer: undefined, fault: lines.length > 0 ? 'bad-data' : undefined };
 }
 
-function decodeVehicle(
-  lines: string[],
-  { protocol, headers, request }: Exchange,
-  decoder: Decoder<object>,
-): Decoded {
-  const mode = parseInt(request.slice(0, 2), 16);
-  const pid = request.length > 2 ? [parseInt(request.slice(2), 16)] : [];
-  const opening = [mode + POSITIVE_OFFSET, ...pid];
-
-  const { messages, garbled, strayFrame } = readMessages(lines, protocol, headers);
+function decodeVehicle(lines: string[], exchange: Exchange, decoder: Decoder<object>): Decoded {
+  const { protocol, request } = exchange;
+  const { mode, pid, opening } = topicOf(request);
+  const { messages, garbled, strayFrame } = readMessages(lines, protocol, framingOf(exchange));
   // A message cut off before it names its topic may have been an answer.
   const answers = messages.filter(({ bytes }) =>
     opening.every((byte, at) => (bytes[at] ?? byte) === byte),

@@ -76,31 +76,42 @@ describe('reading again', () => {
     expect(scanAfter(first, again).headline).toBe('1 stored, 1 pending');
   });
 
-  test('a read that is cut short loses nothing of the one before', () => {
-    const again = recordReading({ ...started, readiness: full.readiness });
+  test.each<[string, Partial<Reading>]>([
+    ['the lamp', { readiness: full.readiness }],
+    ['the same codes', { readiness: full.readiness, stored: full.stored, pending: full.pending }],
+    ['all but the lamp', { ...full, readAt: started.readAt, readiness: null }],
+  ])('a complete read stands when the next gets only %s', (_name, seen) => {
+    const again = recordReading({ ...started, ...seen });
+    expect(scanAfter(recordReading(full), again)).toEqual(scanAfter(recordReading(full)));
+  });
+
+  test('a read that differs and is cut short loses nothing of the one before', () => {
+    const again = recordReading({ ...started, readiness: { mil: true, count: 2, monitors: {} } });
     const { codes, facts } = scanAfter(recordReading(full));
     const scan = scanAfter(recordReading(full), again, again);
     expect(scan).toMatchObject({ codes, facts, state: 'partial' });
     expect(scan.statements[1]).toContain('results from Jun 15, 2025, 10:12 AM are kept');
   });
 
-  test('an earlier clean read does not make one that is cut short clean', () => {
-    const clean: Partial<Reading> = {
-      readiness: { mil: false, count: 0, monitors: {} },
-      stored: { codes: [], extent: 'whole' },
-    };
+  test('an earlier clean read does not stand once the lamp has come on', () => {
+    const readiness = { mil: false, count: 0, monitors: {} };
     const scan = scanAfter(
-      recordReading({ ...full, ...clean }),
-      recordReading({ ...started, ...clean }),
+      recordReading({ ...full, readiness, stored: { codes: [], extent: 'whole' } }),
+      recordReading({ ...started, readiness: { ...readiness, mil: true } }),
     );
-    expect(scan).toMatchObject({ headline: 'Partial scan', noCodes: false });
+    expect(scan).toMatchObject({ headline: 'Partial scan', noCodes: false, lampOn: true });
     expect(scan.statements).toContain(
       'The pending codes were not read again; the earlier read found none.',
     );
   });
 
-  test('an earlier lamp reading does not complete a read that lacks its own', () => {
-    const again = recordReading({ ...full, readAt: started.readAt, readiness: null });
+  test('an earlier lamp reading does not complete a read with new codes', () => {
+    const again = recordReading({
+      ...full,
+      readAt: started.readAt,
+      readiness: null,
+      pending: { codes: ['P0171'], extent: 'whole' },
+    });
     expect(scanAfter(recordReading(full), again)).toMatchObject({ state: 'partial', lampOn: true });
   });
 
@@ -144,11 +155,14 @@ describe('without an adapter', () => {
 
 describe('recently cleared codes', () => {
   test.each([
-    [4, 5_000, 0, 'likely'],
+    [4, 1_600, 0, 'likely'],
+    [4, 1_601, 0, 'noSign'],
+    [9, 31_029, 1, 'noSign'],
+    [4, null, 0, 'likely'],
     [200, 79, 0, 'likely'],
     [null, 0, 0, 'likely'],
     [5, 80, 0, 'noSign'],
-    [14, 5_000, 1, 'possible'],
+    [14, 1_600, 1, 'possible'],
     [200, 319, 1, 'possible'],
     [15, 320, 3, 'noSign'],
     [null, null, 2, 'possible'],

@@ -8,6 +8,8 @@ const KM_PER_MILE = 1.609344;
 const CEILING = { warmUps: 255, km: 65_535 };
 const LIKELY_UNDER = { warmUps: 5, km: 80 };
 const POSSIBLE_UNDER = { warmUps: 15, km: 320 };
+/** Some vehicles count few warm-ups however far they go. No reset is recent after this distance. */
+const RECENT_UP_TO_KM = 1_600;
 
 export function describeDistance(km: number, unit: DistanceUnit): string {
   const distance = formatNumber(unit === 'km' ? km : km / KM_PER_MILE, 0);
@@ -27,6 +29,7 @@ export function recentReset(reading: Reading): 'likely' | 'possible' | 'noSign' 
   const { warmUpsSinceReset: warmUps, kmSinceReset: km } = reading;
   const incomplete = countIncomplete(reading);
   if (warmUps === null && km === null) return incomplete >= 2 ? 'possible' : 'unknown';
+  if (km !== null && km > RECENT_UP_TO_KM) return 'noSign';
   const isUnder = (limit: typeof CEILING): boolean =>
     (warmUps ?? Infinity) < limit.warmUps || (km ?? Infinity) < limit.km;
   if (isUnder(LIKELY_UNDER)) return 'likely';

@@ -43,12 +43,21 @@ function supersedes(latest: Reading, earlier: Reading): boolean {
   return isComplete(latest) && !losesPending;
 }
 
+function contradicts(latest: Reading, earlier: Reading): boolean {
+  const [now, before] = [latest.readiness, earlier.readiness];
+  const hasNewCode = (kind: 'stored' | 'pending'): boolean =>
+    !!latest[kind]?.codes.some((code) => !earlier[kind]?.codes.includes(code));
+  const statusChanged = !!now && (now.mil !== before?.mil || now.count !== before.count);
+  return statusChanged || hasNewCode('stored') || hasNewCode('pending');
+}
+
 /**
- * Only a complete read replaces the one before it. Until then it adds to it and loses nothing, but
- * the scan is partial: the vehicle may have set a code between the two.
+ * Only a complete read replaces the one before it, and a complete one stands until something
+ * contradicts it. Otherwise the two add up to a partial scan that loses nothing.
  */
 export function combineReadings(earlier: Reading | null, latest: Reading): Reading {
   if (!earlier || supersedes(latest, earlier)) return latest;
+  if (isComplete(earlier) && !contradicts(latest, earlier)) return earlier;
   const firstReadAt = earlier.earlierReadAt ?? earlier.readAt;
   const isOneRead = firstReadAt === latest.readAt;
   return {
