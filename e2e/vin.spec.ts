@@ -17,11 +17,7 @@ test('acceptance 2: o and i type 0 and 1, and a wrong check digit blocks entry a
   await page.keyboard.press('Enter');
   await expect(app.text('The check digit doesn’t match')).toBeVisible();
   await expect(app.button('Confirm')).toBeDisabled();
-  await expect(app.group('Corrections').getByRole('button')).toHaveText([
-    /2HGFC2F61KH541938/,
-    /2HGFC2F61KHS4193B/,
-    /ZHGFC2F61KH54193B/,
-  ]);
+  await expect(app.group('Corrections').getByRole('button')).toHaveText([/2HGFC2F61KH541938/]);
 
   await app.tap(/B to 8/);
   await app.tap('Confirm');
@@ -97,12 +93,13 @@ test('a non-standard number gets back its letters and is not decoded', async ({ 
 
 test('on a small phone the candidates take the keypad’s place', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await app.field('VIN').fill('2HGFC2F61KH54193B');
+  await app.field('VIN').fill('2HGFC2F61KHS41938');
+  await expect(app.group('Corrections').getByRole('button')).toHaveCount(3);
   await expect(app.group('Corrections')).toBeInViewport({ ratio: 1 });
 
   await app.tap('Edit');
-  await app.tap('Move left');
-  await app.tap('8', app.group('VIN keypad'));
+  for (let step = 0; step < 6; step++) await app.tap('Move left');
+  await app.tap('5', app.group('VIN keypad'));
   await expectCells(app, CIVIC);
   await expect(app.button('Confirm')).toBeEnabled();
 });

@@ -43,9 +43,11 @@ export function decodeVin(vin: string, today: Date, imported = false): VinFacts 
   const [year = null, otherYear = null] = (
     coded ? [coded, coded - CYCLE, coded + CYCLE] : []
   ).filter((candidate) => candidate >= FIRST_YEAR && candidate <= today.getFullYear() + 1);
+  // Only a VIN made for another market has this filler, and its position 7 says nothing of the year.
+  const foreign = imported || vin.slice(3, 6) === 'ZZZ';
   return {
     year,
-    otherYear: imported || !isLightVehicle(maker) ? otherYear : null,
+    otherYear: foreign || !isLightVehicle(maker) ? otherYear : null,
     region: REGIONS.find(([prefix]) => prefix.test(vin))?.[1] ?? null,
     maker: maker?.name ?? null,
   };

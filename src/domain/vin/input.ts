@@ -16,13 +16,17 @@ export function toVinCharacters(text: string): string {
   return lettersAndDigits(text).replaceAll('I', '1').replace(/[OQ]/g, '0');
 }
 
-/** Invisible marks, which come with text copied from a message, are no part of the number. */
+/**
+ * Invisible marks, which come with text copied from a message, are no part of the number. Empty for
+ * text with no letter or digit, which identifies nothing.
+ */
 export function cleanNonStandard(text: string): string {
-  return text
+  const number = text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .trim()
     .toUpperCase();
+  return /[\p{L}\p{N}]/u.test(number) ? number : '';
 }
 
 /**

@@ -63,18 +63,45 @@ describe('the check digit', () => {
 });
 
 describe('candidates', () => {
-  test('put the likeliest first and an unknown maker last', () => {
-    expect(correctionCandidates('2HGFC2F61KH54193B', TODAY)).toEqual([
-      { vin: CIVIC, changedIndex: 16, recomputed: false },
-      { vin: '2HGFC2F61KHS4193B', changedIndex: 11, recomputed: false },
-      { vin: 'ZHGFC2F61KH54193B', changedIndex: 0, recomputed: false },
-    ]);
+  test('put an unknown maker after a known one, though its swap comes first', () => {
+    fc.assert(
+      fc.property(issuedVin, (issued) => {
+        const known = correctionCandidates(`2HG${issued.slice(3)}`, TODAY)
+          .filter(({ recomputed }) => !recomputed)
+          .map(({ vin }) => decodeVin(vin, TODAY).maker !== null);
+        expect(known).toEqual([...known].sort().reverse());
+      }),
+      { numRuns: 500 },
+    );
+  });
+
+  test.each([
+    ['one digit', '2HGFC2F61KH54193B', CIVIC, [16]],
+    ['three digits', '1HGCM82633A0D43SZ', ACCORD, [12, 15, 16]],
+    ['a digit and the maker code', '1H6CM82633A00435Z', ACCORD, [2, 16]],
+    ['the check digit and a digit', '2HGFC2F6LKH54L938', CIVIC, [8, 13]],
+  ])('start with the true VIN when %s were misread', (_name, typed, vin, changedIndexes) => {
+    expect(correctionCandidates(typed, TODAY)[0]).toEqual({
+      vin,
+      changedIndexes,
+      recomputed: false,
+    });
+  });
+
+  test('are only the true VIN when its serial was read as letters', () => {
+    fc.assert(
+      fc.property(issuedVin, (vin) => {
+        const typed = vin.slice(0, 13) + vin.slice(13).replace(/./g, (d) => LOOKALIKE.get(d) ?? d);
+        fc.pre(!hasValidCheckDigit(typed));
+        expect(correctionCandidates(typed, TODAY)).toMatchObject([{ vin, recomputed: false }]);
+      }),
+    );
   });
 
   test('end with the recomputed check digit when a place is left', () => {
     expect(correctionCandidates(put(ACCORD, 8, '4'), TODAY).at(-1)).toEqual({
       vin: ACCORD,
-      changedIndex: 8,
+      changedIndexes: [8],
       recomputed: true,
     });
   });
@@ -84,7 +111,7 @@ describe('candidates', () => {
     expect(correctionCandidates(CIVIC.slice(0, 16), TODAY)).toEqual([]);
   });
 
-  test('are one to three different valid VINs, each one character away', () => {
+  test('are one to three different valid VINs, each naming its changes', () => {
     fc.assert(
       fc.property(anySeventeen, (typed) => {
         fc.pre(!hasValidCheckDigit(typed));
@@ -92,9 +119,12 @@ describe('candidates', () => {
         expect([1, 2, 3]).toContain(candidates.length);
         expect(new Set(candidates.map(({ vin }) => vin)).size).toBe(candidates.length);
         expect(candidates.slice(0, -1).some(({ recomputed }) => recomputed)).toBe(false);
-        for (const { vin, changedIndex } of candidates) {
+        for (const { vin, changedIndexes } of candidates) {
           expect(hasValidCheckDigit(vin)).toBe(true);
-          expect(put(vin, changedIndex, typed.charAt(changedIndex))).toBe(typed);
+          expect(vin.slice(14)).not.toMatch(/[SBZGD]/);
+          expect(
+            changedIndexes.reduce((undone, at) => put(undone, at, typed.charAt(at)), vin),
+          ).toBe(typed);
         }
       }),
     );
@@ -122,6 +152,7 @@ describe('the offline decode', () => {
     [ACCORD, '2003', 'North America', /Honda/],
     ['7SAYGDEE0PF123456', '2023', 'North America', /Tesla/],
     ['WBAAM3D401F123456', '2001', 'Europe', /BMW/],
+    ['WAUZZZ8V5KA123451', '1989 or 2019', 'Europe', /Audi/],
     ['JH2PC4000MM112345', '1991 or 2021', 'Asia', /Honda/],
   ])('reads %s as %s, %s', (vin, year, region, maker) => {
     const facts = decodeVin(vin, TODAY);
@@ -162,6 +193,10 @@ describe('input', () => {
   test('keeps a non-standard number as typed, upper-cased', () => {
     expect(cleanNonStandard(' ｂｎｒ32-io/q ')).toBe('BNR32-IO/Q');
     expect(cleanNonStandard('\u202a 7r01\u200bc \u202c')).toBe('7R01C');
+  });
+
+  test.each(['?', ' ??? ', '-', '- / -', '…'])('takes %j for no number at all', (text) => {
+    expect(cleanNonStandard(text)).toBe('');
   });
 
   test('drops the I that a scanner keys before a VIN, but not an I keyed for its first 1', () => {

@@ -98,6 +98,7 @@ function judgeDot({ position }: ReportTire, text: string, inspectedOn: Date): Fi
       return {
         edit,
         badge: { tone: 'primary', label: t('tires.dot.age', { count: date.ageMonths }) },
+        question: date.doubtful && t('tires.dot.shortNumber', date),
       };
     case 'pre-2000':
       return { edit, question: t('tires.dot.threeDigits') };

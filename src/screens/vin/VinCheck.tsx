@@ -34,22 +34,24 @@ function CandidateRow({
   candidate: Candidate;
   onPress: () => void;
 }): ReactNode {
-  const { vin, changedIndex: at, recomputed } = candidate;
+  const { vin, changedIndexes, recomputed } = candidate;
+  const changedStyle = [styles.changed, { backgroundColor: useColors().primaryTint }];
+  const changes = changedIndexes.map((at) => t('vin.changed', { from: typed[at], to: vin[at] }));
   return (
     <Touch style={[layout.row, styles.candidate]} onPress={onPress}>
       <Text variant="bodyStrong" tabular>
-        {vin.slice(0, at)}
-        <Text
-          variant="bodyStrong"
-          color="primary"
-          style={[styles.changed, { backgroundColor: useColors().primaryTint }]}
-        >
-          {vin[at]}
-        </Text>
-        {vin.slice(at + 1)}
+        {[...vin].map((character, at) =>
+          changedIndexes.includes(at) ? (
+            <Text key={at} variant="bodyStrong" color="primary" style={changedStyle}>
+              {character}
+            </Text>
+          ) : (
+            character
+          ),
+        )}
       </Text>
       <Text variant="meta" color="muted" style={styles.reason}>
-        {recomputed ? t('vin.recomputed') : t('vin.changed', { from: typed[at], to: vin[at] })}
+        {recomputed ? t('vin.recomputed') : [...new Set(changes)].join(', ')}
       </Text>
       <Icon name="chevron-right" color="muted" />
     </Touch>

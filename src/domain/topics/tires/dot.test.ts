@@ -25,7 +25,17 @@ describe('readDotCode', () => {
     expect(read(text)).toEqual({ status: 'ok', week: 22, year: 2019, ageMonths: 72 });
   });
 
+  it.each(['DOT 7K 4C 2219', '7K4C2219', 'DOT-R ABC 2219', '7K 4C R 2219'])(
+    'doubts the date of the short number %p',
+    (text) => expect(read(text)).toEqual({ ...read('2219'), doubtful: true }),
+  );
+
   it.each([
+    ['DOT M6 9X', { status: 'no-date' }],
+    ['DOT 7K4C 7719', { status: 'no-date' }],
+    ['DOT 7K4C 2240', { status: 'no-date' }],
+    ['DOT 7K4C R219', { status: 'no-date' }],
+    ['DOT 17K 4C2219', { status: 'no-date' }],
     ['5419', { status: 'invalid', impossibleWeek: 54 }],
     ['0021', { status: 'invalid', impossibleWeek: 0 }],
     ['22', { status: 'invalid' }],

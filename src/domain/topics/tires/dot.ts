@@ -1,15 +1,19 @@
 import dayjs from 'dayjs';
 
 export type DotReading =
-  | { status: 'ok'; week: number; year: number; ageMonths: number }
+  /** `doubtful` digits end a number so short that they may be its part number instead. */
+  | { status: 'ok'; week: number; year: number; ageMonths: number; doubtful?: true }
   | { status: 'future'; week: number; year: number }
   | { status: 'pre-2000'; week: number }
   | { status: 'invalid'; impossibleWeek?: number }
   | { status: 'no-date' };
 
-/** The shortest whole DOT number that ends in a date. Less is the sidewall without one. */
-const SHORTEST_DATED_NUMBER = 10;
+/** Plant, size and date, or a retreader's mark and date. The sidewall with no date is as long. */
+const SHORTEST_DATED_NUMBER = 8;
 const SHORTEST_UNDATED_NUMBER = 6;
+const LONGEST_UNDATED_NUMBER = 9;
+/** Letters where a plant code has them, or too many for a slip in a date. */
+const START_OF_NUMBER = /^.?[A-Z]|[A-Z].*[A-Z]/;
 
 /** Counted on from ISO week 1, since tire makers use a week 53 in years where ISO has none. */
 function weekStart(week: number, year: number): dayjs.Dayjs {
@@ -48,19 +52,29 @@ export function cleanDotCode(text: string): string {
   return groups.join(groups.join('').length < SHORTEST_UNDATED_NUMBER ? '' : ' ');
 }
 
+function mayBeUndated({ length }: string): boolean {
+  return length >= SHORTEST_UNDATED_NUMBER && length <= LONGEST_UNDATED_NUMBER;
+}
+
 /** The digits that should be the date; null for a number that has none. */
 export function dotDateDigits(text: string): string | null {
   const groups = groupsOf(text);
   const number = groups.join('');
-  if (number.length < SHORTEST_UNDATED_NUMBER) return number;
+  if (number.length < SHORTEST_UNDATED_NUMBER) return START_OF_NUMBER.test(number) ? null : number;
   if (number.length < SHORTEST_DATED_NUMBER) return null;
 
   const lastGroup = groups.at(-1) ?? '';
-  return /\d{3,4}$/.exec(lastGroup.length >= 3 ? lastGroup : number)?.[0] ?? null;
+  // Today's number has nine characters before its date, so only a group set apart can be one.
+  if (number.length === LONGEST_UNDATED_NUMBER && lastGroup.length !== 4) return null;
+  const date = mayBeUndated(number) ? /\d{4}$/ : /\d{3,4}$/;
+  return date.exec(lastGroup.length >= 3 ? lastGroup : number)?.[0] ?? null;
 }
 
 /** Takes the date alone or the whole DOT number. */
 export function readDotCode(text: string, inspectedOn: Date): DotReading {
   const digits = dotDateDigits(text);
-  return digits === null ? { status: 'no-date' } : readDate(digits, inspectedOn);
+  if (digits === null) return { status: 'no-date' };
+  const date = readDate(digits, inspectedOn);
+  if (!mayBeUndated(groupsOf(text).join(''))) return date;
+  return date.status === 'ok' ? { ...date, doubtful: true } : { status: 'no-date' };
 }
