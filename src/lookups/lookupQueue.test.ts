@@ -198,6 +198,7 @@ describe('typing', () => {
   test.each([
     ['year', '2018', 'pending'],
     ['make', 'Acura', 'pending'],
+    ['model', 'Odyssey', 'pending'],
     ['year', '201', 'notLookedUp'],
   ] as const)('the %s %s drops the campaigns at once', async (field, text, outcome) => {
     const { app, id } = await fetched();
@@ -208,6 +209,7 @@ describe('typing', () => {
   test.each([
     ['make', ['Hondax', 'Hondaxx', 'Honda']],
     ['year', ['201', '2018', '2019']],
+    ['model', ['Civi', 'Civix', 'Civic']],
   ] as const)('a slip in the %s, undone with no signal, loses nothing', async (field, keys) => {
     const { app, id } = await fetched();
     const before = await app.report(id);
@@ -219,6 +221,49 @@ describe('typing', () => {
     const { vehicle, recalls } = await app.report(id);
     expect(recalls.campaigns).toEqual(before.recalls.campaigns);
     expect(vehicle.fields).toEqual(before.vehicle.fields);
+  });
+
+  test('another model gets only its own campaigns', async () => {
+    const { app, id } = await fetched();
+    app.storage.inspections.edit(id, overrideField('model', 'Odyssey'));
+    await app.wait(TYPING_PAUSE_MS);
+    expect((await app.report(id)).recalls.campaigns).toMatchObject([{ campaign: 'Odyssey' }]);
+  });
+
+  test('a word that two models share does not carry campaigns from one to the other', async () => {
+    const { app, id } = await fetched();
+    app.storage.inspections.edit(id, overrideField('model', 'CR-V'));
+    await app.wait(TYPING_PAUSE_MS);
+    for (const text of ['CR-', 'CR-Z'])
+      app.storage.inspections.edit(id, overrideField('model', text));
+    expect((await app.report(id)).recalls).toMatchObject({ outcome: 'pending', campaigns: [] });
+  });
+
+  const nothingFor = (name: string) => ({
+    source: 'Test',
+    searched: [name],
+    campaigns: [],
+    similar: [],
+  });
+
+  test('empty replies to the same questions leave the answers as they were', async () => {
+    const { app, id } = await fetched();
+    const { vehicle, recalls } = await app.report(id);
+    await app.wait(MINUTE);
+    app.lookup.decode.mockResolvedValue({ ...decodeAnswer(VIN), fields: {} });
+    app.lookup.recalls.mockClear().mockResolvedValue(nothingFor('2019 Honda Civic'));
+    await app.storage.inspections.update(id, (now) => fetchAgain(lookupsOf(now)));
+    expect(await app.storedJobs()).toEqual([]);
+    expect(app.lookup.recalls).toHaveBeenCalledTimes(1);
+    expect(await app.report(id)).toMatchObject({ vehicle, recalls });
+  });
+
+  test('an empty reply about another model is its answer', async () => {
+    const { app, id } = await fetched();
+    app.lookup.recalls.mockResolvedValue(nothingFor('2019 Honda Fit'));
+    app.storage.inspections.edit(id, overrideField('model', 'Fit'));
+    await app.wait(TYPING_PAUSE_MS);
+    expect((await app.report(id)).recalls.outcome).toBe('noneFound');
   });
 
   test('brings back no campaigns from before a change of VIN', async () => {

@@ -52,6 +52,28 @@ describe('decoding', () => {
     expect((await client().decode(vin)).fields.engine).toBe(engine);
   });
 
+  test.each([
+    ['Electric', 'Gasoline', 'PHEV (Plug-in Hybrid Electric Vehicle)', 'gasoline plug-in hybrid'],
+    ['Gasoline', 'Electric', 'PHEV (Plug-in Hybrid Electric Vehicle)', 'gasoline plug-in hybrid'],
+    ['Electric', '', 'PHEV (Plug-in Hybrid Electric Vehicle)', 'plug-in hybrid'],
+    ['Electric', 'Gasoline', 'Strong HEV (Hybrid Electric Vehicle)', 'gasoline hybrid'],
+    ['Gasoline', 'Electric', 'Mild HEV (Hybrid Electric Vehicle)', 'gasoline mild hybrid'],
+    ['Electric', 'Gasoline', '', 'gasoline hybrid'],
+    ['Gasoline', 'Ethanol (E85)', '', 'gasoline'],
+  ])('words %s, %s and %s as %s', async (FuelTypePrimary, FuelTypeSecondary, level, words) => {
+    const row = { FuelTypePrimary, FuelTypeSecondary, ElectrificationLevel: level };
+    alwaysReply(200, { Results: [{ Make: 'KIA', EngineCylinders: '4', ...row }] });
+    expect((await client().decode(VIN)).fields.engine).toBe(`4-cylinder ${words}`);
+  });
+
+  test.each([
+    ['215', '275', '215 to 275 hp'],
+    ['181.03', '181', '181 hp'],
+  ])('words %s to %s horsepower as %s', async (EngineHP, EngineHP_to, words) => {
+    alwaysReply(200, { Results: [{ Make: 'KIA', EngineHP, EngineHP_to }] });
+    expect((await client().decode(VIN)).fields.engine).toBe(words);
+  });
+
   test('every sample VIN can be entered', () => {
     expect(SAMPLE_VEHICLES.filter(({ vin }) => !hasValidCheckDigit(vin))).toEqual([]);
   });
@@ -85,6 +107,7 @@ describe('recalls', () => {
     expect(await client().recalls(search('Honda', 'Civc'))).toMatchObject({
       searched: ['2019 Honda Civc'],
       campaigns: [],
+      unmatchedAmong: ['CIVIC'],
     });
   });
 
@@ -106,6 +129,60 @@ describe('recalls', () => {
 
   test('typed text stays one value in the address', async () => {
     expect((await client().recalls(search('Honda', 'Civic&trim=#1'))).campaigns).toEqual([]);
+  });
+});
+
+describe('the names that a vehicle is filed under', () => {
+  /** Files one campaign under each "MAKE/MODEL", numbered with that name. */
+  const filing = (names: string[]) =>
+    nhtsaStandIn(new Map(names.map((name) => [`2019/${name}`, [{ NHTSACampaignNumber: name }]])));
+  const numbers = (rows: { campaign: string }[]) => rows.map(({ campaign }) => campaign).sort();
+
+  // The decoded make, model and series; then the names that are its own, similar and unrelated.
+  test.each([
+    ['GMC|Sierra HD|3500', 'SIERRA 3500', 'SIERRA 1500', 'CANYON'],
+    ['GMC|sierra 2500hd|', 'SIERRA 2500', 'SIERRA', 'SIERRA 1500'],
+    ['Ford|f250|', 'F-250 SD,F-250 SUPER DUTY,REDUNDANT  F-250', '', 'F-150'],
+    ['Ford|Mustang|GT', 'MUSTANG', 'MUSTANG MACH E,GT', ''],
+    ['Ford|Mustang Mach-E|', 'MUSTANG MACH E', 'MUSTANG', 'GT'],
+    ['Harley-Davidson|Road King|FLHR,Shrine', 'FLHR', '', 'FLHRXS,FLHX'],
+    ['BMW|328i|', '328,328I,328I XDRIVE,3 SERIES', '', 'X3,M3,335I'],
+    ['MINI|Clubman|Cooper S', 'COOPER S CLUBMAN', 'COOPER S,JCW CLUBMAN', 'JCW'],
+    ['Toyota|Corolla Matrix|', 'MATRIX,COROLLA MATRIX', 'COROLLA', ''],
+    ['Toyota|Grand Highlander|', '', 'HIGHLANDER', ''],
+    ['Toyota|Scion FR-S|', 'SCION/FR-S', '', 'SCION/TC'],
+    ['Dodge|Ram|2500', 'RAM 2500,RAM/2500', 'RAM 1500', 'RAM/1500'],
+    ['Ram|1500|', 'DODGE/RAM 1500', '', 'DODGE/RAM 2500'],
+    ['Mercedes-Benz|C-Class|C300', 'C 300,MERCEDES BENZ/C 300 4MATIC', 'AMG C43', 'CLA 250'],
+    ['Lexus|LX|URJ201L', 'LX570', '', 'LS'],
+    ['Lexus|RX 350|', 'RX', 'RX HYBRID', 'RC'],
+    ['Nissan|NV200|', 'NV200', 'NV', ''],
+    ['Cadillac|Escalade ESV|', 'ESCALADE', '', ''],
+    ['Chrysler|Town & Country|', 'TOWN AND COUNTRY', '', ''],
+    ['Mazda|3|', 'MAZDA3', '', 'CX-3'],
+    ['Porsche|911|', '911', [...'ABCDEFGHIJ'].map((trim) => `911 ${trim}`).join(), '918'],
+  ])('%s owns %s', async (vehicle, ...lists) => {
+    const [make = '', model = '', series = ''] = vehicle.split('|');
+    const withMake = (name: string) =>
+      name.includes('/') ? name : `${make.toUpperCase()}/${name}`;
+    const names = lists.map((list) => list.split(',').filter(Boolean).map(withMake).sort());
+    respond = filing(names.flat());
+    const answer = await client().recalls({ ...search(make, model), series });
+    expect([answer.campaigns, answer.similar].map(numbers)).toEqual(names.slice(0, 2));
+    expect('unmatchedAmong' in answer).toBe(lists[0] === '');
+  });
+
+  test('a name missing from the list is still found, and a wrong guess does not print', async () => {
+    const [listing, filed] = [filing([]), filing(['SUBARU/WRX', 'SUBARU/IMPREZA'])];
+    respond = (request, response) =>
+      (request.url?.includes('/models') ? listing : filed)(request, response);
+    expect(
+      await client().recalls({ ...search('Subaru', 'Impreza WRX'), series: 'Premium' }),
+    ).toMatchObject({
+      searched: ['2019 Subaru Impreza WRX', '2019 Subaru WRX', '2019 Subaru Impreza'],
+      campaigns: [{ model: 'WRX' }],
+      similar: [{ model: 'IMPREZA' }],
+    });
   });
 });
 

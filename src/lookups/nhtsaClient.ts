@@ -1,8 +1,7 @@
-import { modelNames } from '../domain/topics/recalls/modelNames';
-import type { Campaign } from '../domain/topics/recalls/recallsEntry';
 import type { VehicleLookup } from '../services/vehicleLookup';
 import { readDecode } from './readDecode';
 import { isEmptyList, readCampaigns, readModels } from './readRecalls';
+import { searchRecalls } from './searchRecalls';
 
 interface Options {
   /** The name that prints beside the answers. */
@@ -41,33 +40,15 @@ export function nhtsaClient({
       return { source, ...readDecode(await get(url, { format: 'json' })) };
     },
 
-    // One failed request fails the search, because part of a list would pass for all of it.
     async recalls(search) {
-      const vehicle = { make: search.make, modelYear: search.year };
-      const listed = await get(`${recallsUrl}/products/vehicle/models`, {
-        ...vehicle,
-        issueType: 'r',
+      const ask = (path: string, params: Record<string, string>): Promise<unknown> =>
+        get(`${recallsUrl}/${path}`, { ...params, modelYear: search.year });
+      const found = await searchRecalls(search, {
+        models: (make) => ask('products/vehicle/models', { make, issueType: 'r' }).then(readModels),
+        campaigns: (make, model) =>
+          ask('recalls/recallsByVehicle', { make, model }).then(readCampaigns),
       });
-      const { own, similar } = modelNames(search, readModels(listed));
-
-      const seen = new Set<string>();
-      const filedUnder = async (models: string[]): Promise<Campaign[]> => {
-        const found: Campaign[] = [];
-        for (const model of models) {
-          const body = await get(`${recallsUrl}/recalls/recallsByVehicle`, { ...vehicle, model });
-          for (const row of readCampaigns(body)) {
-            if (!seen.has(row.campaign)) found.push(row);
-            seen.add(row.campaign);
-          }
-        }
-        return found;
-      };
-      return {
-        source,
-        searched: [...own, ...similar].map((model) => `${search.year} ${search.make} ${model}`),
-        campaigns: await filedUnder(own),
-        similar: await filedUnder(similar),
-      };
+      return { source, ...found };
     },
   };
 }

@@ -33,23 +33,48 @@ function cylinders({ EngineCylinders: count, EngineConfiguration: shape = '' }: 
   return prefix ? prefix + count : `${count}-cylinder`;
 }
 
+function hybridKind(level: string, fuels: string[]): string {
+  if (level.includes('PHEV')) return 'plug-in hybrid';
+  if (level.includes('Mild HEV')) return 'mild hybrid';
+  const hasBoth = fuels.includes('Electric') && fuels.some((fuel) => fuel !== 'Electric');
+  return (level ? level.includes('HEV') : hasBoth) ? 'hybrid' : '';
+}
+
+/** A hybrid's two fuels come in either order, and the one that it burns names it. */
+function powertrain(row: Row): string {
+  const fuels = [row.FuelTypePrimary, row.FuelTypeSecondary].flatMap((fuel) => fuel || []);
+  const hybrid = hybridKind(row.ElectrificationLevel ?? '', fuels);
+  const fuel = fuels.find((name) => !hybrid || name !== 'Electric');
+  return joined(
+    ' ',
+    fuel?.replace(/\b[A-Z](?=[a-z])/g, (initial) => initial.toLowerCase()),
+    hybrid,
+  );
+}
+
+/** A range where one VIN pattern covers several tunes. */
+function horsepower(row: Row): string {
+  const ends = [row.EngineHP, row.EngineHP_to]
+    .map((end) => Math.round(Number(end)))
+    .filter((end) => end > 0)
+    .sort((a, b) => a - b);
+  return ends.length > 0 ? `${[...new Set(ends)].join(' to ')} hp` : '';
+}
+
 /** Such as "3.5 L V6 turbo gasoline, 375 hp (GTDI)". EngineModel alone is a code, and often blank. */
 function describeEngine(row: Row): string {
-  const level = row.ElectrificationLevel ?? '';
   const kind = joined(
     ' ',
     displacement(row),
     cylinders(row),
     row.Turbo === 'Yes' && 'turbo',
-    row.FuelTypePrimary?.replace(/\b[A-Z](?=[a-z])/g, (initial) => initial.toLowerCase()),
-    level.includes('PHEV') ? 'plug-in hybrid' : level.includes('HEV') && 'hybrid',
+    powertrain(row),
   );
-  const power = Number(row.EngineHP);
   const described = joined(
     ', ',
     kind.replace(/^./, (first) => first.toUpperCase()),
     row.EVDriveUnit?.toLowerCase(),
-    power > 0 && `${Math.round(power)} hp`,
+    horsepower(row),
   );
   const code = row.EngineModel ?? '';
   return described && code ? `${described} (${code})` : described || code;

@@ -3,6 +3,8 @@ import { decodeVin } from '../../src/domain/vin/decode';
 import { SAMPLE_CAMPAIGNS, SAMPLE_SOURCE, SAMPLE_VEHICLES } from './samples';
 
 type Reply = [status: number, body: object | string];
+/** Campaigns by "year/make/model". */
+type Filed = ReadonlyMap<string, object[]>;
 
 const SLOW_MS = 4000;
 const ERROR_PAGE = '<html><body><h1>Sample error page</h1></body></html>';
@@ -23,40 +25,40 @@ function decode(vin: string): Reply {
   return [200, { Count: 1, Message: SAMPLE_SOURCE, SearchCriteria: `VIN:${vin}`, Results: [row] }];
 }
 
-function models(modelYear: string, make: string): Reply {
+function models(filed: Filed, modelYear: string, make: string): Reply {
   const prefix = `${modelYear}/${make}/`;
-  const results = [...SAMPLE_CAMPAIGNS.keys()]
+  const results = [...filed.keys()]
     .filter((name) => name.startsWith(prefix))
     .map((name) => ({ modelYear, make, model: name.slice(prefix.length) }));
   return [200, { count: results.length, message: SAMPLE_SOURCE, results }];
 }
 
-function recalls(ModelYear: string, Make: string, Model: string): Reply {
-  const campaigns = SAMPLE_CAMPAIGNS.get(`${ModelYear}/${Make}/${Model}`) ?? [];
+function recalls(filed: Filed, ModelYear: string, Make: string, Model: string): Reply {
+  const campaigns = filed.get(`${ModelYear}/${Make}/${Model}`) ?? [];
   const results = campaigns.map((row) => ({ Manufacturer: Make, ...row, ModelYear, Make, Model }));
   return [results.length ? 200 : 400, { Count: results.length, Message: SAMPLE_SOURCE, results }];
 }
 
-function answer(path: string, params: URLSearchParams): Reply {
+function answer(filed: Filed, path: string, params: URLSearchParams): Reply {
   const param = (name: string) => (params.get(name) ?? '').toUpperCase();
   const vin = /^\/api\/vehicles\/DecodeVinValues\/(\w+)$/.exec(path)?.[1];
   if (vin) return params.get('format') === 'json' ? decode(vin) : [200, '<Response />'];
-  if (path === '/products/vehicle/models') return models(param('modelYear'), param('make'));
+  if (path === '/products/vehicle/models') return models(filed, param('modelYear'), param('make'));
   if (path === '/recalls/recallsByVehicle') {
-    return recalls(param('modelYear'), param('make'), param('model'));
+    return recalls(filed, param('modelYear'), param('make'), param('model'));
   }
   return [403, { message: 'Missing Authentication Token' }];
 }
 
 /** Serves NHTSA's paths under /nhtsa/<manner>, where the manner is samples, slow, failing or html. */
-export function nhtsaStandIn(): RequestListener {
+export function nhtsaStandIn(filed: Filed = SAMPLE_CAMPAIGNS): RequestListener {
   return (request, response) => {
     const { pathname, searchParams } = new URL(request.url ?? '', 'http://localhost');
     const [, manner, path = ''] = /^\/nhtsa\/(\w+)(.*)/.exec(pathname) ?? [];
     const broken = manner === 'failing' || manner === 'html';
     const [status, body]: Reply = broken
       ? [manner === 'html' ? 200 : 504, ERROR_PAGE]
-      : answer(path, searchParams);
+      : answer(filed, path, searchParams);
     const isJson = typeof body !== 'string';
     const send = () =>
       response

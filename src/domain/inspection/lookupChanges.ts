@@ -1,5 +1,11 @@
-import { type RecallSearch, recallSearch } from '../topics/recalls/recallSearch';
-import type { Addendum, Recalls, RecallsAnswer } from '../topics/recalls/recallsEntry';
+import { isSameName } from '../topics/recalls/nameWords';
+import { isSameVehicle, type RecallSearch, recallSearch } from '../topics/recalls/recallSearch';
+import {
+  type Addendum,
+  hasCampaigns,
+  type Recalls,
+  type RecallsAnswer,
+} from '../topics/recalls/recallsEntry';
 import type { Decode, DecodeAnswer } from '../topics/vehicle/decodeEntry';
 import type { Vehicle } from '../topics/vehicle/describeVehicle';
 import { type Draft, vehicleOf } from './draft';
@@ -68,18 +74,18 @@ function askRecalls(search: RecallSearch | null, decode: Decode, kept: Recalls):
 }
 
 /**
- * Another make or year takes what was found off the report. It is only set aside, because a stray
- * key is such a change too, and with no signal the campaigns could not be fetched again.
+ * Another make, year or model family takes what was found off the report. It is only set aside,
+ * because a stray key is such a change too, and with no signal it could not be fetched again.
  */
 function recallsFor(
   search: RecallSearch | null,
   old: RecallSearch | null,
   { setAside: earlier, ...recalls }: Recalls,
 ): Recalls {
-  const setAside = old && recalls.fetchedAt ? { year: old.year, make: old.make, recalls } : earlier;
+  const setAside = earlier ?? (old && recalls.fetchedAt ? { ...old, recalls } : undefined);
   if (!setAside) return BLANK.recalls;
-  const sameVehicle = search?.year === setAside.year && search.make === setAside.make;
-  return sameVehicle ? setAside.recalls : { ...BLANK.recalls, setAside };
+  const shown = search && isSameVehicle(search, setAside) ? setAside.recalls : BLANK.recalls;
+  return { ...shown, setAside };
 }
 
 /** Searches again if the names changed. */
@@ -126,12 +132,25 @@ function endRecalls(lookups: Lookups, recalls: Recalls): Change[] {
   return changesFor(lookups, { recalls, jobs: [endJob('recalls')] });
 }
 
+/** The source sometimes answers with nothing, so an empty reply never replaces an answer. */
 export function takeDecode(lookups: Lookups, answer: DecodeAnswer, at: string): Change[] {
-  return endDecode(lookups, { ...answer, state: 'done', fetchedAt: at });
+  const { decode } = lookups;
+  const stands = (['make', 'model'] as const).some(
+    (name) => decode.fields[name] && !answer.fields[name],
+  );
+  return endDecode(lookups, { ...(stands ? decode : { ...answer, fetchedAt: at }), state: 'done' });
 }
 
+/** Campaigns are never withdrawn, so none for a name that had some is no answer. */
 export function takeRecalls(lookups: Lookups, answer: RecallsAnswer, at: string): Change[] {
-  return endRecalls(lookups, { ...answer, state: 'done', fetchedAt: at });
+  const { recalls } = lookups;
+  const [answeredFor = ''] = recalls.searched;
+  const askedAgain = answer.searched.some((name) => isSameName(name, answeredFor));
+  const stands = askedAgain && hasCampaigns(recalls) && !hasCampaigns(answer);
+  return endRecalls(lookups, {
+    ...(stands ? recalls : { ...answer, fetchedAt: at }),
+    state: 'done',
+  });
 }
 
 export function giveUp(lookups: Lookups, type: LookupType): Change[] {

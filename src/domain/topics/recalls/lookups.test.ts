@@ -4,8 +4,8 @@ import { identifyVehicle, overrideField } from '../../inspection/vehicleEdits';
 import { reportAddendum } from '../../report/reportAddendum';
 import { decodeSchema } from '../vehicle/decodeEntry';
 import type { VehicleField } from '../vehicle/vehicleEntries';
+import { isSameFamily } from './aliases';
 import { readableMake } from './makes';
-import { modelNames } from './modelNames';
 import { type Campaign, type Recalls, recallsSchema } from './recallsEntry';
 import { reportRecalls } from './reportRecalls';
 
@@ -35,28 +35,25 @@ test.each([
 ])('the make %s reads %s', (make, readable) => expect(readableMake(make)).toBe(readable));
 
 describe('the names searched', () => {
-  const LISTED = [
-    'F-350 SD',
-    'F-350 SD',
-    'F-350 SUPER DUTY',
-    'F-150',
-    'MUSTANG',
-    'MUSTANG MACH E',
-    'RAM 1500',
-    'RAM 2500',
-    'RX',
-  ];
-
   test.each([
-    ['f350', '', ['f350', 'F-350 SD', 'F-350 SUPER DUTY'], []],
-    ['Mustang', '', ['Mustang'], ['MUSTANG MACH E']],
-    ['Mustang Mach-E', '', ['Mustang Mach-E', 'MUSTANG MACH E'], ['MUSTANG']],
-    ['Ram', '1500', ['Ram', 'RAM 1500'], ['RAM 2500']],
-    ['RX 350', '', ['RX 350'], ['RX']],
-    ['F-15', '', ['F-15'], []],
-  ])('for %s %s', (model, series, own, similar) => {
-    const search = { year: '2019', make: 'Any', models: [model], series };
-    expect(modelNames(search, LISTED)).toEqual({ own, similar });
+    ['Civic Si', 'Civic', '', true],
+    ['crv ex', 'CR-V', '', true],
+    ['Honda Accord', 'Accord', '', true],
+    ['GTI', 'Golf GTI', '', true],
+    ['FLHR', 'Road King', 'FLHR', true],
+    ['3 series', '328i', '', true],
+    ['Sierra 2500HD', 'Sierra HD', '2500', true],
+    ['Sierra 1500', 'Sierra HD', '2500', false],
+    ['Ram 2500', 'Ram', '1500', false],
+    ['Odyssey', 'Accord', '', false],
+    ['Odyssey EX-L', 'Accord', 'EX-L', false],
+    ['Grand Cherokee', 'Cherokee', '', false],
+    ['Cherokee', 'Grand Cherokee', '', false],
+    ['Model Y', 'Model 3', '', false],
+    ['CX-50', 'CX-5', '', false],
+    ['F-250', 'F-150', '', false],
+  ])('%s is of the family of %s %s: %s', (typed, fetched, series, same) => {
+    expect(isSameFamily(typed, fetched, series)).toBe(same);
   });
 
   function searchAfterTyping(vin: string, typed: Partial<Record<VehicleField, string>>) {
@@ -107,6 +104,13 @@ describe('what prints', () => {
       'None found for 2019 Honda Civic.',
       'Source: Test source, fetched Jun 16, 2025, 9:05 AM.',
     ]);
+  });
+
+  test('says when the model matched no name, and keeps the other names out', () => {
+    const unmatched = printed({ ...ANSWERED, unmatchedAmong: ['PILOT'] });
+    expect(unmatched.headline).toBe('Model name not matched');
+    expect(unmatched.statements[1]).toContain('may be filed under another');
+    expect(JSON.stringify(unmatched)).not.toContain('PILOT');
   });
 
   test('puts "do not drive" and "park outside" before the newest', () => {

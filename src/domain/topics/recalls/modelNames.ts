@@ -1,41 +1,52 @@
+import { aliasesOf, isOtherSize, seriesNames, sizeIn, withoutSize } from './aliases';
+import { distinctNames, holdsName, isSameName, startsWithName, wordsOf } from './nameWords';
 import type { RecallSearch } from './recallSearch';
 
 interface ModelNames {
-  /** The models asked for, and the source's own spellings of them. */
+  /** The models asked for, and the source's own names for them. */
   own: string[];
-  /** Longer and shorter names: a Mustang Mach-E is no Mustang, but an RX 350 is an RX. */
+  /** Longer and shorter names: a Mustang Mach-E is no Mustang, but may share its campaigns. */
   similar: string[];
 }
 
-const MOST_SIMILAR = 8;
-/** Endings that the source adds to a name or leaves off without meaning another vehicle. */
-const FAMILY_ENDING = /\W+(SD|SUPER DUTY|CLASS)$/;
-
-/** "F-350 SD", "f350" and "F 350" all give "F 350 ". */
-function words(name: string): string {
-  const parts = name
-    .toUpperCase()
-    .replace(FAMILY_ENDING, '')
-    .match(/\p{L}+|\p{N}+/gu) ?? [name];
-  return `${parts.join(' ')} `;
+/** GX460 for a GX, E 450 for an E-Class. A model with a name, such as Sierra, is split by weight. */
+function addsEngineNumber(name: string, model: string, series: string): boolean {
+  const isLetters = /^[A-Z]{1,3}$/.test(wordsOf(model).join(' '));
+  const size = isLetters && startsWithName(name, model) ? sizeIn(name, model) : undefined;
+  return !!size && size.length < 4 && !isOtherSize(name, model, series);
 }
 
-/** The source ignores case, so names that differ only in that are one search. */
-function distinctNames(names: string[]): string[] {
-  const upper = names.map((name) => name.toUpperCase());
-  return names.filter((name, index) => upper.indexOf(name.toUpperCase()) === index);
+/** "Range" and "Range Rover" for a Range Rover Sport. */
+function shorterNames(model: string): string[] {
+  return [1, 2].map((count) => model.split(' ').slice(0, count).join(' '));
 }
 
-/** Picks the names to search from those `listed` for the make and year. That list has gaps. */
-export function modelNames({ models, series }: RecallSearch, listed: string[]): ModelNames {
-  const isSpelling = (name: string, model: string): boolean =>
-    name.startsWith(model) && (model + words(series)).startsWith(name);
-  const isSimilar = (name: string, model: string): boolean =>
-    name.startsWith(model) || model.startsWith(name);
-  const matching = (test: typeof isSimilar): string[] =>
-    listed.filter((name) => models.some((model) => test(words(name), words(model))));
+/**
+ * The names to search, given those `listed` for the make and year. That list has gaps, so a name
+ * that the rules build is searched even when it is not there.
+ */
+export function modelNames({ make, models, series }: RecallSearch, listed: string[]): ModelNames {
+  const spellings = (name: string): string[] => listed.filter((filed) => isSameName(filed, name));
+  const isListed = (name: string): boolean => spellings(name).length > 0;
+  const asFiled = (name: string): string[] => (isListed(name) ? spellings(name) : [name]);
 
-  const own = distinctNames([...models, ...matching(isSpelling)]);
-  const similar = distinctNames([...own, ...matching(isSimilar)]).slice(own.length);
-  return { own, similar: similar.slice(0, MOST_SIMILAR) };
+  const aliases = models.flatMap((model) => [
+    ...aliasesOf(model, series),
+    // Filed under both, they are two vehicles: an NV200 is no NV.
+    ...(isListed(model) ? [] : withoutSize(model)),
+    ...spellings(`${make} ${model}`),
+    ...listed.filter((name) => isSameName(`${make} ${name}`, model)),
+    ...listed.filter((name) => addsEngineNumber(name, model, series)),
+  ]);
+  const own = distinctNames([...models, ...aliases.flatMap(asFiled)]);
+
+  // An F is the stem of every F-150 and F-250, so only a whole word relates two names.
+  const stems = models.flatMap(withoutSize).filter(({ length }) => length > 3);
+  const known = [...models, ...stems, ...own.filter(isListed)];
+  const related = [
+    ...listed.filter((name) => known.some((one) => holdsName(name, one) || holdsName(one, name))),
+    ...seriesNames(series).flatMap(spellings),
+    ...models.flatMap(shorterNames).flatMap(asFiled),
+  ];
+  return { own, similar: distinctNames([...own, ...related]).slice(own.length) };
 }

@@ -1,11 +1,12 @@
 import type { Decode } from '../vehicle/decodeEntry';
 import type { Vehicle } from '../vehicle/describeVehicle';
+import { isSameFamily } from './aliases';
 import { readableMake } from './makes';
 
 export interface RecallSearch {
   year: string;
   make: string;
-  /** The typed model and the fetched one. */
+  /** The model shown, then the fetched one if that is of the same family. */
   models: string[];
   series: string;
 }
@@ -43,5 +44,14 @@ export function recallSearch(vehicle: Vehicle, decode: Decode): RecallSearch | n
   const { year, make, model } = searchTerms(vehicle, decode);
   if (!year || !make || !model) return null;
   const { fields, series } = vehicle.decode.fields.model ? vehicle.decode : decode;
-  return { year, make, models: [...new Set([model, tidy(fields.model) || model])], series };
+  const fetched = tidy(fields.model) || model;
+  if (!isSameFamily(model, fetched, series)) return { year, make, models: [model], series: '' };
+  return { year, make, models: [...new Set([model, fetched])], series };
+}
+
+/** Whether what `earlier` found is about the vehicle that `search` names. */
+export function isSameVehicle(search: RecallSearch, earlier: RecallSearch): boolean {
+  const [model = '', family = model] = [search.models[0], earlier.models.at(-1)];
+  const sameRange = search.year === earlier.year && search.make === earlier.make;
+  return sameRange && isSameFamily(model, family, earlier.series);
 }

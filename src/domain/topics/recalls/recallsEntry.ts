@@ -23,16 +23,28 @@ const shownRecallsSchema = lookupSchema.extend({
   campaigns: z.array(campaignSchema).default([]),
   /** Filed only under a longer or shorter name, which may be another vehicle. */
   similar: z.array(campaignSchema).default([]),
+  /** Set when none of them is the model: the source's names for the make and year. */
+  unmatchedAmong: z.array(z.string()).optional(),
 });
 
 export const recallsSchema = shownRecallsSchema.extend({
-  /** The answer for a year and make since typed over. It never prints unless they come back. */
+  /** The last answer and its search, once that is typed over. It shows only for the same vehicle. */
   setAside: z
-    .object({ year: z.string(), make: z.string(), recalls: shownRecallsSchema })
+    .object({
+      year: z.string(),
+      make: z.string(),
+      models: z.array(z.string()).default([]),
+      series: z.string().default(''),
+      recalls: shownRecallsSchema,
+    })
     .optional(),
 });
 export type Recalls = z.infer<typeof recallsSchema>;
-export type RecallsAnswer = Pick<Recalls, 'source' | 'searched' | 'campaigns' | 'similar'>;
+export type RecallsAnswer = Omit<Recalls, 'state' | 'fetchedAt' | 'setAside'>;
+
+export function hasCampaigns({ campaigns, similar }: RecallsAnswer): boolean {
+  return campaigns.length + similar.length > 0;
+}
 
 /** Lookups that moved on after signing, kept outside the signed record. */
 export const addendumSchema = z.object({ decode: decodeSchema, recalls: recallsSchema }).partial();

@@ -1,6 +1,6 @@
 import { formatDate, formatDateTime } from '../../basics/text/dates';
 import { dotted } from '../../basics/text/phrases';
-import type { Campaign, Recalls } from './recallsEntry';
+import { type Campaign, hasCampaigns, type Recalls } from './recallsEntry';
 
 export const SIMILAR_HEADING = 'Filed under similar names, which may be other models';
 export const VIN_CHECK_SITE = 'nhtsa.gov/recalls';
@@ -20,7 +20,7 @@ export interface ReportCampaign extends Campaign {
   caption: string;
 }
 
-export interface ReportRecalls extends Omit<Recalls, 'setAside'> {
+export interface ReportRecalls extends Omit<Recalls, 'setAside' | 'unmatchedAmong'> {
   outcome: 'notLookedUp' | 'pending' | 'failed' | 'noneFound' | 'found';
   /** A few words for a tile or the cover, such as "2 campaigns". */
   headline: string;
@@ -34,6 +34,8 @@ export interface ReportRecalls extends Omit<Recalls, 'setAside'> {
 type Wording = Pick<ReportRecalls, 'outcome' | 'headline' | 'statements'>;
 
 const CHECK_THE_VIN = `Check the VIN at ${VIN_CHECK_SITE} or with a dealer.`;
+const NOT_MATCHED =
+  'The model matches none of the source’s names for this make and year, so its campaigns, if any, may be filed under another.';
 
 function reportCampaigns(campaigns: Campaign[]): ReportCampaign[] {
   const urgency = ({ doNotDrive, parkOutside }: Campaign): number =>
@@ -72,13 +74,16 @@ function countCampaigns({ campaigns, similar }: Recalls): string {
 }
 
 function answered(recalls: Recalls, fetchedAt: string): Wording {
-  const found = recalls.campaigns.length + recalls.similar.length > 0;
+  const found = hasCampaigns(recalls);
+  const unmatched = !!recalls.unmatchedAmong;
+  const none = unmatched ? 'Model name not matched' : 'None found for the names searched';
   const names = recalls.searched.join('; ');
   return {
     outcome: found ? 'found' : 'noneFound',
-    headline: found ? countCampaigns(recalls) : 'None found for the names searched',
+    headline: found ? countCampaigns(recalls) : none,
     statements: [
       found ? `Searched for ${names}.` : `None found for ${names}.`,
+      ...(unmatched ? [NOT_MATCHED] : []),
       `Source: ${recalls.source}, fetched ${formatDateTime(fetchedAt)}.`,
       found
         ? 'Campaigns are listed by make, model and year, not by VIN, so this does not show whether this vehicle is affected or has been repaired.'
@@ -90,10 +95,11 @@ function answered(recalls: Recalls, fetchedAt: string): Wording {
   };
 }
 
-export function reportRecalls({ setAside: _, ...recalls }: Recalls): ReportRecalls {
+export function reportRecalls(entry: Recalls): ReportRecalls {
+  const { setAside: _, unmatchedAmong: __, ...recalls } = entry;
   return {
     ...recalls,
-    ...(recalls.fetchedAt ? answered(recalls, recalls.fetchedAt) : unanswered(recalls)),
+    ...(entry.fetchedAt ? answered(entry, entry.fetchedAt) : unanswered(entry)),
     campaigns: reportCampaigns(recalls.campaigns),
     similar: reportCampaigns(recalls.similar),
   };
