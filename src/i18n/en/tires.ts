@@ -33,7 +33,7 @@ export const tires = {
     before2000: 'Made before 2000',
     threeDigits: 'Three digits mean that the tire was made before 2000. Newer tires have four.',
     shortNumber:
-      'Week {{week}} of {{year}}? So short a number may end in a part number. Check the other sidewall.',
+      'This reads as week {{week}} of {{year}}, but it could be a part number. Check the other sidewall for a longer number.',
     notADate: 'A DOT date is four digits: week, then year. 2219 is week 22 of 2019.',
     noSuchWeek: 'There is no week {{week}}. The first two digits run from 01 to 53.',
     future: 'Week {{week}} of {{year}} is in the future. The week comes first, then the year.',

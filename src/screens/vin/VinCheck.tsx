@@ -36,7 +36,8 @@ function CandidateRow({
 }): ReactNode {
   const { vin, changedIndexes, recomputed } = candidate;
   const changedStyle = [styles.changed, { backgroundColor: useColors().primaryTint }];
-  const changes = changedIndexes.map((at) => t('vin.changed', { from: typed[at], to: vin[at] }));
+  const [first = 0] = changedIndexes;
+  const change = { count: changedIndexes.length, from: typed[first], to: vin[first] };
   return (
     <Touch style={[layout.row, styles.candidate]} onPress={onPress}>
       <Text variant="bodyStrong" tabular>
@@ -51,7 +52,7 @@ function CandidateRow({
         )}
       </Text>
       <Text variant="meta" color="muted" style={styles.reason}>
-        {recomputed ? t('vin.recomputed') : [...new Set(changes)].join(', ')}
+        {recomputed ? t('vin.recomputed') : t('vin.changed', change)}
       </Text>
       <Icon name="chevron-right" color="muted" />
     </Touch>
