@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { replaceEqualDeep, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Limits } from '../domain/basics/limits';
-import { type Inspection, reportOf } from '../domain/record/inspection';
+import { type Inspection, isAltered, reportOf } from '../domain/record/inspection';
 import type { Report } from '../domain/report/report';
 import { requiredContext } from '../providers/requiredContext';
 import { useStorage } from '../providers/services';
@@ -14,12 +14,16 @@ export const [OpenInspectionProvider, useOpenInspection] = requiredContext<{
   locked: boolean;
 }>('inspection');
 
-/** Reads an inspection into the cache. Its data is false when there is no such inspection. */
-export function useLoadInspection(id: string): UseQueryResult<boolean> {
+/**
+ * Reads an inspection into the cache. Its data is false when there is no such inspection.
+ * When not `enabled`, it only tells how an earlier reading ended.
+ */
+export function useLoadInspection(id: string, enabled = true): UseQueryResult<boolean> {
   const { inspections } = useStorage();
   return useQuery({
     queryKey: ['inspection-load', id],
     queryFn: async () => (await inspections.open(id)) !== null,
+    enabled,
   });
 }
 
@@ -54,6 +58,11 @@ export function useReport<Selected>(select: (report: Report) => Selected): Selec
 
 export function useLimits(): Limits {
   return useReport((report) => report.limits);
+}
+
+/** Whether it is signed, and its record no longer matches its fingerprint. */
+export function useAltered(): boolean {
+  return useInspection(isAltered);
 }
 
 /** Null for a draft. */

@@ -14,6 +14,7 @@ import { useStorage } from '../providers/services';
 import { deleteInspection } from '../storage/inspections/deleteInspection';
 import { type Listed, listInspections, PAGE_SIZE } from '../storage/inspections/listing';
 import { startInspection } from '../storage/inspections/startInspection';
+import { inspectionKey } from './queryClient';
 import { useFailureToast } from './useFailureToast';
 import { useSettings } from './useSettings';
 
@@ -27,13 +28,17 @@ export function useInspectionList(search: string): UseInfiniteQueryResult<Listed
     filters: { mutationKey: DELETE_KEY, status: 'pending' },
     select: ({ state }) => state.variables,
   });
+  const client = useQueryClient();
+  // On a full disk, a deleted inspection's rows may have to wait for room.
+  const isGone = (id: string): boolean =>
+    beingDeleted.includes(id) || client.getQueryData(inspectionKey(id)) === null;
   return useInfiniteQuery({
     queryKey: [...LIST_KEY, search],
     queryFn: ({ pageParam }) =>
       queue.drain().then(() => listInspections(database.query, search, pageParam)),
     initialPageParam: 0,
     getNextPageParam: (last, pages) => (last.length === PAGE_SIZE ? pages.length : null),
-    select: ({ pages }) => pages.flat().filter(({ id }) => !beingDeleted.includes(id)),
+    select: ({ pages }) => pages.flat().filter(({ id }) => !isGone(id)),
     placeholderData: keepPreviousData,
     staleTime: 0,
     enabled: useIsFocused(),

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import type { Subject } from '../domain/basics/subject';
 import { UserError } from '../domain/basics/userError';
 import { t } from '../i18n';
@@ -29,6 +30,12 @@ export function usePhotoUri(photoId: string, size: CopySize | 'original'): UseQu
       return services.files.uri(path);
     },
   });
+}
+
+/** How many of these photos have no row written yet. */
+export function useUnsavedCount(photos: { id: string }[]): number {
+  const unsaved = useStore(useStorage().photoFiles.notes.unsaved);
+  return photos.filter((photo) => unsaved.some(({ id }) => id === photo.id)).length;
 }
 
 /** One bad file among those picked is reported, and the others are still filed. */

@@ -5,3 +5,10 @@ import { useStorage } from '../providers/services';
 export function useSaveFailure(): unknown {
   return useStore(useStorage().queue.status, (status) => status.failure);
 }
+
+/** The name of the first write that was set aside and not dismissed, or ''. */
+export function useSetAside(): { name: string; dismiss(): void } {
+  const { queue } = useStorage();
+  const first = useStore(queue.status, ({ setAside }) => setAside[0]);
+  return { name: first?.name ?? '', dismiss: () => first && queue.dismiss(first.row) };
+}

@@ -1,13 +1,16 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { Screen } from '../components/frame/Screen';
+import { DeleteInspectionDialog } from '../components/inspections/DeleteInspectionDialog';
 import { Button } from '../components/ui/Button';
 import { Busy, EmptyState } from '../components/ui/EmptyState';
+import { DamagedRecordError, NewerRecordError } from '../domain/record/signedRecord';
 import {
   OpenInspectionProvider,
   useCachedInspection,
   useLoadInspection,
 } from '../hooks/useInspection';
+import { useDeleteInspection } from '../hooks/useInspections';
 import { useStack } from '../hooks/useStack';
 import { t } from '../i18n';
 import { describeError } from '../i18n/describeError';
@@ -15,6 +18,34 @@ import { describeError } from '../i18n/describeError';
 interface Props {
   inspectionId: string;
   children: ReactNode;
+}
+
+function DeleteUnopenable({ inspectionId }: { inspectionId: string }): ReactNode {
+  const navigation = useStack();
+  const deletion = useDeleteInspection();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        compact
+        look="plain"
+        tone="fail"
+        label={t('overview.deleteInspection')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <DeleteInspectionDialog
+          signed
+          title={t('damage.thisInspection')}
+          onClose={() => setAsking(false)}
+          onDelete={() => {
+            navigation.popToTop();
+            deletion.mutate(inspectionId);
+          }}
+        />
+      )}
+    </>
+  );
 }
 
 /** Wraps every screen of an inspection, which can then count on it being in the cache. */
@@ -40,6 +71,9 @@ export function OpenInspection({ inspectionId, children }: Props): ReactNode {
           detail={error ? describeError(error) : t('common.inspectionGone')}
         >
           <Button label={t('common.crashAction')} onPress={navigation.popToTop} />
+          {(error instanceof DamagedRecordError || error instanceof NewerRecordError) && (
+            <DeleteUnopenable inspectionId={inspectionId} />
+          )}
         </EmptyState>
       )}
     </Screen>

@@ -1,5 +1,6 @@
 import type { JobChange, LookupType, Schedule } from '../domain/inspection/lookupJobs';
 import type { Query } from '../services/database';
+import { ifDamaged } from './damagedRows';
 import type { Write } from './writeQueue';
 
 export interface LookupJob extends Schedule {
@@ -12,7 +13,7 @@ export function readLookupJobs(query: Query): Promise<LookupJob[]> {
   return query<LookupJob>(
     `SELECT inspection_id AS inspectionId, type, attempts, next_ms AS nextMs
      FROM lookup_jobs ORDER BY rowid DESC`,
-  );
+  ).catch(ifDamaged(() => []));
 }
 
 export function writeLookupJob(inspectionId: string, { type, schedule }: JobChange): Write {

@@ -1,9 +1,11 @@
 import type { StorageServices } from '../services';
 import { type Database, queueDatabase } from './database';
 import { currentFolder, removeLeftovers } from './dataFolders';
+import { finishDeletions } from './inspections/deleteInspection';
 import { type InspectionCache, OpenInspections } from './inspections/openInspections';
 import { migrate } from './migrate';
 import { PhotoFiles } from './photos/photoFiles';
+import { recoverPhotos } from './photos/recoverPhotos';
 import { PlanCache } from './plan/planCache';
 import { readPlanFile } from './plan/planFile';
 import { openPreferences } from './preferences';
@@ -23,6 +25,8 @@ async function openPlan({ files }: StorageServices, database: Database): Promise
 async function tidy(storage: Storage): Promise<void> {
   const { services, folder, database } = storage;
   await removeLeftovers(services, folder).catch(() => undefined);
+  await finishDeletions(storage).catch(() => undefined);
+  await recoverPhotos(storage).catch(() => undefined);
   await database.transaction((query) => trashDeletedPhotos(query, null)).catch(() => undefined);
   await emptyTrash(storage);
 }
@@ -38,14 +42,17 @@ export async function openStorage(
     await migrate(database);
     const queue = new WriteQueue(database);
     const preferences = await openPreferences(database, queue);
-    const storage: Storage = {
+    const source = {
       services,
-      folder,
       database,
-      queue,
-      inspections: new OpenInspections(database, queue, cache, preferences),
-      photoFiles: new PhotoFiles(services, folder),
       preferences,
+      photoFiles: new PhotoFiles(services, folder),
+    };
+    const storage: Storage = {
+      ...source,
+      folder,
+      queue,
+      inspections: new OpenInspections(source, queue, cache),
       plan: await openPlan(services, database),
       async close() {
         await queue.stop();

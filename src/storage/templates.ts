@@ -1,5 +1,7 @@
 import { type Template, templateSchema } from '../domain/templates/template';
-import type { Storage } from './storage';
+import { t } from '../i18n';
+import type { Database } from './database';
+import type { WriteQueue } from './writeQueue';
 
 /** The user's own templates. The starting ones ship with the app and are never stored. */
 export interface StoredTemplates {
@@ -8,7 +10,11 @@ export interface StoredTemplates {
   unreadableIds: string[];
 }
 
-export async function readTemplates({ database }: Storage): Promise<StoredTemplates> {
+export async function readTemplates({
+  database,
+}: {
+  database: Database;
+}): Promise<StoredTemplates> {
   const rows = await database.query<{ id: string; template: string }>(
     'SELECT id, template FROM templates',
   );
@@ -24,14 +30,25 @@ export async function readTemplates({ database }: Storage): Promise<StoredTempla
 }
 
 /** Null deletes it. Both share one place in the queue, so the later of them wins. */
-export function writeTemplate({ queue }: Storage, id: string, template: Template | null): void {
-  queue.put(`template/${id}`, (query) =>
+export function writeTemplate(
+  { queue }: { queue: WriteQueue },
+  id: string,
+  template: Template | null,
+): void {
+  const name = (): string =>
     template
-      ? query(
-          `INSERT INTO templates (id, template) VALUES (?, ?)
+      ? t('damage.rows.ownTemplate', { name: template.name })
+      : t('damage.rows.deletedTemplate');
+  queue.put(
+    `template/${id}`,
+    (query) =>
+      template
+        ? query(
+            `INSERT INTO templates (id, template) VALUES (?, ?)
            ON CONFLICT DO UPDATE SET template = excluded.template`,
-          [id, JSON.stringify(template)],
-        )
-      : query('DELETE FROM templates WHERE id = ?', [id]),
+            [id, JSON.stringify(template)],
+          )
+        : query('DELETE FROM templates WHERE id = ?', [id]),
+    { name },
   );
 }

@@ -1,9 +1,29 @@
 import { createStore } from 'zustand/vanilla';
+import { failureKind } from '../domain/basics/failures';
 import { UserError } from '../domain/basics/userError';
 import type { Query } from '../services/database';
 import type { Database } from './database';
 
 export type Write = (query: Query) => Promise<unknown>;
+
+interface WriteOptions {
+  /** What to call it if it is set aside. One with no name held nothing of the inspector's. */
+  name?: () => string;
+  onSetAside?: () => void;
+  onSaved?: () => unknown;
+}
+
+interface Queued extends WriteOptions {
+  write: Write;
+  refused?: boolean;
+}
+
+interface Status {
+  /** Null while nothing is stuck. */
+  failure: unknown;
+  /** Until each is dismissed, saved or replaced. */
+  setAside: { row: string; name: string }[];
+}
 
 const RETRY_MS = 3000;
 
@@ -15,28 +35,40 @@ export class UnsavedError extends UserError {
 
 /**
  * Saves at once, with no debounce. Whatever arrives during a write goes into the next one, where
- * a newer write of a row takes the place of an older. A failed write stays until it succeeds.
+ * a newer write of a row takes the place of an older. A write that the disk fails stays until it
+ * succeeds. One that fails for a reason of its own is set aside, so that it blocks no other.
  */
 export class WriteQueue {
-  /** `failure` is null while nothing is stuck. */
-  readonly status = createStore<{ failure: unknown }>(() => ({ failure: null }));
-  private readonly waiting = new Map<string, Write>();
+  readonly status = createStore<Status>(() => ({ failure: null, setAside: [] }));
+  private readonly waiting = new Map<string, Queued>();
+  private readonly aside = new Map<string, Queued>();
   private draining: Promise<void> | null = null;
   private retry: ReturnType<typeof setTimeout> | undefined;
   private stopped = false;
 
   constructor(private readonly database: Database) {}
 
-  put(row: string, write: Write): void {
-    this.waiting.set(row, write);
+  put(row: string, write: Write, options: WriteOptions = {}): void {
+    this.aside.delete(row);
+    this.waiting.set(row, { write, ...options });
     void this.drain();
   }
 
-  /** Drops the waiting writes of rows that no longer exist. */
+  /** Drops the writes of rows that no longer exist, or can no longer change. */
   forget(rowPrefix: string): void {
-    for (const row of this.waiting.keys()) {
-      if (row.startsWith(rowPrefix)) this.waiting.delete(row);
+    for (const row of [...this.waiting.keys(), ...this.aside.keys()]) {
+      if (!row.startsWith(rowPrefix)) continue;
+      this.waiting.delete(row);
+      this.aside.delete(row);
+      this.dismiss(row);
     }
+  }
+
+  /** Stops naming a write that was set aside. */
+  dismiss(row: string): void {
+    const { setAside } = this.status.getState();
+    const others = setAside.filter((named) => named.row !== row);
+    if (others.length < setAside.length) this.status.setState({ setAside: others });
   }
 
   /** Tries everything that is waiting. It never rejects: see `status`. */
@@ -45,8 +77,11 @@ export class WriteQueue {
     return this.draining;
   }
 
-  /** Resolves once everything is saved, or rejects with an UnsavedError. */
+  /** Resolves once everything is saved or set aside, or rejects with an UnsavedError. */
   async flush(): Promise<void> {
+    // What was set aside gets another try.
+    this.aside.forEach((queued, row) => this.waiting.set(row, queued));
+    this.aside.clear();
     await this.drain();
     const { failure } = this.status.getState();
     if (failure) throw new UnsavedError(failure);
@@ -74,13 +109,38 @@ export class WriteQueue {
   }
 
   private async writeBatch(): Promise<void> {
-    const written = await this.database.transaction(async (query) => {
-      const batch = [...this.waiting];
-      for (const [, write] of batch) await write(query);
-      return batch;
-    });
-    for (const [row, write] of written) {
-      if (this.waiting.get(row) === write) this.waiting.delete(row);
+    let batch: [string, Queued][] = [];
+    let done = 0;
+    try {
+      await this.database.transaction(async (query) => {
+        batch = [...this.waiting];
+        for (const [, { write }] of batch) {
+          await write(query);
+          done += 1;
+        }
+      });
+    } catch (error) {
+      const culprit = batch[done];
+      const kind = failureKind(error);
+      if (!culprit || kind === 'fullDisk' || kind === 'failingDisk') throw error;
+      return this.setAside(...culprit);
     }
+    for (const [row, queued] of batch) {
+      if (this.waiting.get(row) === queued) this.waiting.delete(row);
+      this.dismiss(row);
+      queued.onSaved?.();
+    }
+  }
+
+  private setAside(row: string, queued: Queued): void {
+    if (this.waiting.get(row) !== queued) return;
+    this.waiting.delete(row);
+    this.aside.set(row, { ...queued, refused: true });
+    if (queued.refused) return;
+    queued.onSetAside?.();
+    const name = queued.name?.();
+    if (!name) return;
+    this.dismiss(row);
+    this.status.setState(({ setAside }) => ({ setAside: [...setAside, { row, name }] }));
   }
 }

@@ -56,6 +56,10 @@ export function safetyBadge(count: number): BadgeProps {
   return { ...(count > 0 && SEVERITY_LOOKS.safety), label: t('findings.safetyCount', { count }) };
 }
 
+export function damageBadge(damage: 'altered' | 'unopenable'): BadgeProps {
+  return { icon: 'file-alert', tone: 'fail', label: t(`damage.${damage}`) };
+}
+
 export function statusBadge(signed: boolean): BadgeProps {
   return signed
     ? { icon: 'lock', label: t('common.signed') }

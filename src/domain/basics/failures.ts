@@ -5,7 +5,8 @@ const WORDS = {
   fullDisk: /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space|quota/i,
   damagedData: /malformed|SQLITE_CORRUPT|not a database|SQLITE_NOTADB/i,
   refusedWrite: /constraint|signed and locked|too ?big|datatype mismatch/i,
-  failingDisk: /I\/O error|SQLITE_IOERR|\bEIO\b|unable to open database|readonly database/i,
+  failingDisk:
+    /I\/O error|SQLITE_IOERR|\bEIO\b|unable to open database|readonly database|database is locked/i,
 };
 export type FailureKind = keyof typeof WORDS;
 

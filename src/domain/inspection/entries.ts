@@ -33,6 +33,12 @@ const ENTRY_SCHEMAS = {
   added: addedItemSchema,
   /** Digits on the number pad that do not count yet. */
   pending: z.object({ text: z.string().default('') }),
+  /** A row that was set aside, under that row's key. */
+  lost: z.object({
+    cause: z.enum(['unreadable', 'unsaved', 'rebuilt']).default('unreadable'),
+    text: z.string().default(''),
+    checked: z.boolean().default(false),
+  }),
 };
 type EntryKind = keyof typeof ENTRY_SCHEMAS;
 type EntryOfKind<Kind> = Kind extends EntryKind ? z.infer<(typeof ENTRY_SCHEMAS)[Kind]> : never;
@@ -47,7 +53,7 @@ export type FlaggedSubject = Subject<KindWith<FlaggedEntry>>;
 /** An entry is the unit of saving: one key, one row, one write. */
 export type EntryKey =
   | Subject<keyof typeof SUBJECT_ENTRIES>
-  | `${'added' | 'pending'}:${string}`
+  | `${'added' | 'pending' | 'lost'}:${string}`
   | 'identity'
   | 'details'
   | 'decode'

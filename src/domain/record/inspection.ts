@@ -12,13 +12,22 @@ export interface SignedInspection {
   status: 'signed';
   id: string;
   record: SignedRecord;
-  /** The exact text that was hashed. */
+  /** The exact text that is stored. */
   recordJson: string;
+  /** As stored at signing. */
   fingerprint: string;
+  /** The stored text no longer has that fingerprint. */
+  altered: boolean;
   addendum: Addendum;
+  /** There was an addendum, and it can no longer be read. */
+  addendumLost: boolean;
 }
 
 export type Inspection = Draft | SignedInspection;
+
+export function isAltered(inspection: Inspection): boolean {
+  return inspection.status === 'signed' && inspection.altered;
+}
 
 /** By frozen template, which lasts as long as its draft, so each Report frees the one before. */
 const reports = new WeakMap<Template, { draft: Draft; settings: Settings; report: Report }>();

@@ -22,6 +22,12 @@ export class NewerRecordError extends UserError {
   }
 }
 
+export class DamagedRecordError extends UserError {
+  constructor() {
+    super('Its signed record is damaged. An earlier backup or export holds the original.');
+  }
+}
+
 /** Done once, at signing. This text is stored, hashed and exported, and never rewritten. */
 export function writeRecord(report: Report, signedAt: string): string {
   const record: Format2 = { format: NEWEST_FORMAT, signedAt, report };

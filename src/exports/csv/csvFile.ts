@@ -24,6 +24,7 @@ export function csvFile<Column extends string>(
 }
 
 /** The first column of the CSV and of the manifest. */
-export function statusCell({ status }: Inspection): string {
-  return status === 'draft' ? t('files.csv.draft') : t('common.signed');
+export function statusCell(inspection: Inspection): string {
+  if (inspection.status === 'draft') return t('files.csv.draft');
+  return t(inspection.altered ? 'damage.alteredStatus' : 'common.signed');
 }

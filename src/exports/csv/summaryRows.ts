@@ -8,7 +8,13 @@ function signingRows(inspection: Inspection): Row[] {
   if (inspection.status === 'draft') return [];
   return [
     { name: t('common.signed'), text: inspection.record.signedAt },
-    { name: t('finish.fingerprint'), text: inspection.fingerprint },
+    inspection.altered
+      ? {
+          name: t('damage.alteredFingerprint'),
+          text: inspection.fingerprint,
+          detail: t('damage.alteredWarning'),
+        }
+      : { name: t('finish.fingerprint'), text: inspection.fingerprint },
   ];
 }
 

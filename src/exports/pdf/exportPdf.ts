@@ -1,5 +1,6 @@
 import { formatDateTime } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
+import type { SignedInspection } from '../../domain/record/inspection';
 import { reportAddendum } from '../../domain/report/reportAddendum';
 import { t } from '../../i18n';
 import type { ExportJob, ExportResult } from '../exportJob';
@@ -16,6 +17,16 @@ import { summary } from './summary';
 const LOADED = 0.6;
 const PRINTED = 0.9;
 
+/** What every page says of the signature. */
+function standing(signed: SignedInspection | null): { status: string; watermark: string } {
+  if (!signed) return { status: t('report.unsigned'), watermark: t('report.watermark') };
+  if (signed.altered) {
+    return { status: t('damage.alteredStatus'), watermark: t('damage.alteredWatermark') };
+  }
+  const date = formatDateTime(signed.record.signedAt);
+  return { status: t('common.signedOn', { date }), watermark: '' };
+}
+
 async function exportPdf(job: ExportJob, layout: PdfLayout): Promise<ExportResult> {
   const { storage, printer, inspection, report } = job;
   const { files } = storage.services;
@@ -31,17 +42,12 @@ async function exportPdf(job: ExportJob, layout: PdfLayout): Promise<ExportResul
   await files.adopt(await queuePrint(printer, printableDocument(report, pages)), path);
   await job.progress(PRINTED);
 
+  const { status, watermark } = standing(signed);
   const stamped = await stampPages(await files.read(path), {
     title: dotted(layout.title, report.vehicle.title),
     author: report.inspector.name,
-    footer: [
-      vinText(report.vehicle),
-      signed
-        ? t('common.signedOn', { date: formatDateTime(signed.record.signedAt) })
-        : t('report.unsigned'),
-      t('report.madeWith'),
-    ],
-    draft: !signed,
+    footer: [vinText(report.vehicle), status, t('report.madeWith')],
+    watermark,
   });
   await files.write(path, stamped.bytes);
   return { paths: [path], pages: stamped.pages, damaged: pictures.damaged };

@@ -7,7 +7,8 @@ interface Stamp {
   title: string;
   author: string;
   footer: string[];
-  draft: boolean;
+  /** Empty for none. */
+  watermark: string;
 }
 
 const { margins } = PAGE;
@@ -48,8 +49,7 @@ function drawFooter(
   page.drawText(right, { ...look, x: RIGHT - font.widthOfTextAtSize(right, size) });
 }
 
-function drawWatermark(page: PDFPage, { bold: font, ink, diagonal }: Pens): void {
-  const word = t('report.watermark');
+function drawWatermark(page: PDFPage, { bold: font, ink, diagonal }: Pens, word: string): void {
   const along = (font.widthOfTextAtSize(word, WATERMARK.size) / 2) * Math.SQRT1_2;
   const across = (font.heightAtSize(WATERMARK.size, { descender: false }) / 2) * Math.SQRT1_2;
   page.drawText(word, {
@@ -89,7 +89,7 @@ export async function stampPages(
   pages.forEach((page, index) => {
     if (index > 0) page.drawPage(header, { x: margins.left, y: TOP + HEADER.gap });
     drawFooter(page, pens, footer, t('report.page', { page: index + 1, pages: pages.length }));
-    if (stamp.draft) drawWatermark(page, pens);
+    if (stamp.watermark) drawWatermark(page, pens, stamp.watermark);
   });
   pdf.setTitle(stamp.title);
   pdf.setAuthor(stamp.author);

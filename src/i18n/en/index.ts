@@ -2,6 +2,7 @@ import { backup } from './backup';
 import { brakes } from './brakes';
 import { codes } from './codes';
 import { common } from './common';
+import { damage } from './damage';
 import { diagram } from './diagram';
 import { figures } from './figures';
 import { files } from './files';
@@ -27,6 +28,7 @@ export const en = {
   brakes,
   codes,
   common,
+  damage,
   diagram,
   figures,
   files,

@@ -15,6 +15,8 @@ export const photos = {
   off: 'Off',
   saving: 'Saving…',
   savedHere: 'Photo {{count}} saved to this item',
+  unsaved_one: '{{count}} photo not saved yet',
+  unsaved_other: '{{count}} photos not saved yet',
   failed: 'The photo was not saved',
   deniedTitle: 'Treadmark can’t use the camera',
   deniedDetail:

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { recommendationBadge, safetyBadge, statusBadge } from '../../components/findings/looks';
+import {
+  damageBadge,
+  recommendationBadge,
+  safetyBadge,
+  statusBadge,
+} from '../../components/findings/looks';
 import { ScoreRing } from '../../components/findings/ScoreRing';
 import { PhotoImage } from '../../components/photos/PhotoImage';
 import { VEHICLE_ICONS } from '../../components/templates/icons';
@@ -10,7 +15,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { formatDateTime } from '../../domain/basics/text/dates';
 import { coverPhoto } from '../../domain/report/subjects';
-import { useReport, useSignedAt } from '../../hooks/useInspection';
+import { useAltered, useReport, useSignedAt } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
@@ -44,6 +49,7 @@ export function CoverCard(): ReactNode {
     client: report.vehicle.clientName,
     recommendation: report.signoff.recommendation,
   }));
+  const altered = useAltered();
   const signed = signedAt !== null;
   return (
     <Card style={styles.card}>
@@ -53,7 +59,7 @@ export function CoverCard(): ReactNode {
           <ScoreRing score={score} />
           <View style={layout.fill}>
             <Text variant="item" numberOfLines={2}>
-              {headline(signed, client)}
+              {altered ? t('damage.alteredStatus') : headline(signed, client)}
             </Text>
             {signed && (
               <Text variant="meta" color="muted">
@@ -66,7 +72,7 @@ export function CoverCard(): ReactNode {
           </View>
         </View>
         <View style={layout.badges}>
-          <Badge {...statusBadge(signed)} />
+          <Badge {...(altered ? damageBadge('altered') : statusBadge(signed))} />
           {signed && recommendation && <Badge {...recommendationBadge(recommendation)} />}
           <Badge {...safetyBadge(safetyCount)} />
         </View>

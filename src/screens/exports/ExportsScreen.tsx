@@ -3,6 +3,7 @@ import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { ignoreSecondTap } from '../../components/frame/TapShield';
+import { DamageNotices } from '../../components/inspections/DamageNotices';
 import { Button } from '../../components/ui/Button';
 import { RowCard } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
@@ -65,6 +66,7 @@ export function ExportsScreen(): ReactNode {
       }
     >
       <ScrollBody>
+        <DamageNotices />
         <CoverCard />
         <Heading title={t('files.heading')} aside={locked ? undefined : t('files.allDraft')} />
         <RowCard role="group" aria-label={t('files.heading')}>

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
+import { DamageNotices } from '../../components/inspections/DamageNotices';
 import { Button } from '../../components/ui/Button';
 import { useReport, useSignedAt } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
@@ -34,6 +35,7 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
       footer={<SignBar report={report} onceSigned={exportsBar} />}
     >
       <ScrollBody>
+        <DamageNotices />
         <Breakdown report={report} />
         {!signedAt && <StillOpen report={report} />}
         <RecommendationCard {...report.signoff} />

@@ -1,12 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { buzz } from '../../components/haptics';
+import { LossRow } from '../../components/inspections/DamageNotices';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import { ListRow } from '../../components/ui/ListRow';
+import { acceptLosses } from '../../domain/inspection/losses';
 import { signingNeed } from '../../domain/report/readiness';
 import type { Report } from '../../domain/report/report';
+import { useEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
+import { useLosses } from '../../hooks/useLosses';
 import { useSignInspection } from '../../hooks/useSignInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -27,6 +31,9 @@ export function SignBar({ report, onceSigned }: Props): ReactNode {
   const [safetyQuestion, setSafetyQuestion] = useState<'unasked' | 'asking' | 'answered'>(
     'unasked',
   );
+  const edit = useEdit();
+  const losses = useLosses();
+  const [namingLosses, setNamingLosses] = useState(false);
   const params = { inspectionId: report.inspectionId };
   const need = signingNeed(report);
   const mustAsk =
@@ -49,6 +56,11 @@ export function SignBar({ report, onceSigned }: Props): ReactNode {
     setSafetyQuestion('answered');
     sign();
   };
+  const askOrSign = mustAsk ? () => setSafetyQuestion('asking') : sign;
+  const afterLosses = (next: () => void) => (): void => {
+    setNamingLosses(false);
+    next();
+  };
 
   if (locked) return onceSigned;
   return (
@@ -59,8 +71,23 @@ export function SignBar({ report, onceSigned }: Props): ReactNode {
         label={t(signing.isPending ? 'finish.signing' : 'finish.sign')}
         disabled={need !== null}
         busy={signing.isPending}
-        onPress={mustAsk ? () => setSafetyQuestion('asking') : sign}
+        onPress={losses.length > 0 ? () => setNamingLosses(true) : askOrSign}
       />
+      {namingLosses && (
+        <Dialog
+          title={t('damage.lossesTitle', { count: losses.length })}
+          detail={t('damage.signDetail')}
+          onDismiss={() => setNamingLosses(false)}
+          action={{
+            label: t('damage.signAnyway'),
+            onPress: afterLosses(() => edit(acceptLosses) && askOrSign()),
+          }}
+        >
+          {losses.map((loss) => (
+            <LossRow key={loss.row} {...loss} open={loss.open && afterLosses(loss.open)} />
+          ))}
+        </Dialog>
+      )}
       {safetyQuestion === 'asking' && (
         <Dialog
           title={t('finish.proceedTitle', { count: report.safetyCount })}

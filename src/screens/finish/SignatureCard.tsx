@@ -13,7 +13,7 @@ import { patchEntry } from '../../domain/inspection/edits';
 import type { Report } from '../../domain/report/report';
 import { FEWEST_REASON_WORDS } from '../../domain/topics/signoff/signoff';
 import { useEdit } from '../../hooks/useEdit';
-import { useInspection } from '../../hooks/useInspection';
+import { useAltered, useInspection } from '../../hooks/useInspection';
 import { useChangeSettings } from '../../hooks/useSettings';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
@@ -88,6 +88,11 @@ export function SignedCard({ report, signedAt }: { report: Report; signedAt: str
   const fingerprint = useInspection(
     (inspection) => inspection.status === 'signed' && inspection.fingerprint,
   );
+  const altered = useAltered();
+  const seal = altered
+    ? ({ tone: 'fail', icon: 'file-alert', title: t('damage.alteredStatus') } as const)
+    : ({ icon: 'lock-outline', title: t('finish.signedTitle') } as const);
+  const date = formatDateTime(signedAt);
   return (
     <>
       <Card>
@@ -95,8 +100,10 @@ export function SignedCard({ report, signedAt }: { report: Report; signedAt: str
         <SignaturePad signature={report.signoff.signature} />
         <Signer {...report.inspector} />
       </Card>
-      <Notice icon="lock-outline" title={t('finish.signedTitle')} detail={formatDateTime(signedAt)}>
-        <Text variant="metaStrong">{t('finish.fingerprint')}</Text>
+      <Notice {...seal} detail={altered ? t('common.signedOn', { date }) : date}>
+        <Text variant="metaStrong">
+          {t(altered ? 'damage.alteredFingerprint' : 'finish.fingerprint')}
+        </Text>
         <Text variant="meta" tabular selectable>
           {fingerprint}
         </Text>

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { recommendationBadge, safetyBadge, statusBadge } from '../../components/findings/looks';
+import {
+  damageBadge,
+  recommendationBadge,
+  safetyBadge,
+  statusBadge,
+} from '../../components/findings/looks';
 import { ScoreRing } from '../../components/findings/ScoreRing';
 import { Badge } from '../../components/ui/Badge';
 import { ProgressBar } from '../../components/ui/ProgressBar';
@@ -15,9 +20,10 @@ interface Props {
   summary: Summary;
   createdAt: string;
   signed: boolean;
+  damage: 'altered' | 'unopenable' | null;
 }
 
-export function InspectionCard({ summary, createdAt, signed }: Props): ReactNode {
+export function InspectionCard({ summary, createdAt, signed, damage }: Props): ReactNode {
   const progress = { done: summary.coverage.inspected, total: summary.coverage.total };
   return (
     <>
@@ -36,7 +42,7 @@ export function InspectionCard({ summary, createdAt, signed }: Props): ReactNode
         <ScoreRing score={summary.score} />
       </View>
       <View style={layout.wrap}>
-        <Badge {...statusBadge(signed)} />
+        <Badge {...(damage ? damageBadge(damage) : statusBadge(signed))} />
         {signed && summary.recommendation && (
           <Badge {...recommendationBadge(summary.recommendation)} />
         )}

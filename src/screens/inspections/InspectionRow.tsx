@@ -2,23 +2,44 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeleteInspectionDialog } from '../../components/inspections/DeleteInspectionDialog';
 import { Text } from '../../components/ui/Text';
-import { reportOf } from '../../domain/record/inspection';
+import { isAltered, reportOf } from '../../domain/record/inspection';
 import { summarize } from '../../domain/report/summary';
 import { useCachedInspection, useLoadInspection } from '../../hooks/useInspection';
 import { useDeleteInspection } from '../../hooks/useInspections';
 import { useSettings } from '../../hooks/useSettings';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { describeError } from '../../i18n/describeError';
 import type { Listed } from '../../storage/inspections/listing';
+import { layout } from '../../theme/layout';
 import { InspectionCard } from './InspectionCard';
 import { SwipeToDelete } from './SwipeToDelete';
 
-interface RowProps extends Listed {
-  signed: boolean;
-  unreadable?: boolean;
+function Unread({ error }: { error: Error | null }): ReactNode {
+  return (
+    <View style={[layout.stack, styles.waiting]}>
+      {error && <Text variant="item">{t('common.inspectionFailed')}</Text>}
+      <Text color="muted">{error ? describeError(error) : t('common.loading')}</Text>
+    </View>
+  );
 }
 
-function Row({ id, createdAt, summary, signed, unreadable }: RowProps): ReactNode {
+/** A stored summary spares opening the record, so damage to that shows once it has been opened. */
+export const InspectionRow = memo(function InspectionRow({
+  listed,
+}: {
+  listed: Listed;
+}): ReactNode {
+  const { id, createdAt } = listed;
+  const settings = useSettings();
+  const { error } = useLoadInspection(id, !listed.summary);
+  const opened = useCachedInspection(id, (inspection) => ({
+    summary: summarize(reportOf(inspection, settings)),
+    signed: inspection.status === 'signed',
+    damage: isAltered(inspection) ? ('altered' as const) : null,
+  }));
+  const { summary, signed } = opened ?? listed;
+  const damage = error ? 'unopenable' : (opened?.damage ?? null);
   const navigation = useStack();
   const deletion = useDeleteInspection();
   const [asking, setAsking] = useState(false);
@@ -31,13 +52,9 @@ function Row({ id, createdAt, summary, signed, unreadable }: RowProps): ReactNod
         onDelete={() => setAsking(true)}
       >
         {summary ? (
-          <InspectionCard summary={summary} createdAt={createdAt} signed={signed} />
+          <InspectionCard summary={summary} createdAt={createdAt} signed={signed} damage={damage} />
         ) : (
-          <View style={styles.waiting}>
-            <Text color="muted">
-              {t(unreadable ? 'common.inspectionFailed' : 'common.loading')}
-            </Text>
-          </View>
+          <Unread error={error} />
         )}
       </SwipeToDelete>
       {asking && (
@@ -50,21 +67,6 @@ function Row({ id, createdAt, summary, signed, unreadable }: RowProps): ReactNod
       )}
     </>
   );
-}
-
-function DraftRow(listed: Listed): ReactNode {
-  const settings = useSettings();
-  const { isError } = useLoadInspection(listed.id);
-  const summary = useCachedInspection(listed.id, (draft) => summarize(reportOf(draft, settings)));
-  return <Row {...listed} summary={summary} signed={false} unreadable={isError} />;
-}
-
-export const InspectionRow = memo(function InspectionRow({
-  listed,
-}: {
-  listed: Listed;
-}): ReactNode {
-  return listed.summary ? <Row {...listed} signed /> : <DraftRow {...listed} />;
 });
 
 const styles = StyleSheet.create({ waiting: { minHeight: 98 } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
+import { DamageNotices } from '../../components/inspections/DamageNotices';
 import { DeleteInspectionDialog } from '../../components/inspections/DeleteInspectionDialog';
 import { toolsOf } from '../../components/inspections/tools';
 import { Button } from '../../components/ui/Button';
@@ -13,7 +14,7 @@ import { dotted } from '../../domain/basics/text/phrases';
 import { nextGap } from '../../domain/report/gaps';
 import { odometerText } from '../../domain/topics/vehicle/describeVehicle';
 import { useGoToSubject } from '../../hooks/useGoToSubject';
-import { useReport, useSignedAt } from '../../hooks/useInspection';
+import { useAltered, useReport, useSignedAt } from '../../hooks/useInspection';
 import { useDeleteInspection } from '../../hooks/useInspections';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -32,6 +33,7 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
     tools: toolsOf(report),
   }));
   const signedAt = useSignedAt();
+  const altered = useAltered();
   const goToSubject = useGoToSubject();
   const deletion = useDeleteInspection();
   const [deleting, setDeleting] = useState(false);
@@ -105,7 +107,8 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
       }
     >
       <ScrollBody>
-        {signedAt && (
+        <DamageNotices />
+        {signedAt && !altered && (
           <Notice
             icon="lock-outline"
             title={t('common.signedOn', { date: formatDateTime(signedAt) })}

@@ -11,7 +11,7 @@ import { dotted } from '../../domain/basics/text/phrases';
 import { findSubject } from '../../domain/report/subjects';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { useReport } from '../../hooks/useInspection';
-import { useLibraryImport } from '../../hooks/usePhotos';
+import { useLibraryImport, useUnsavedCount } from '../../hooks/usePhotos';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useServices } from '../../providers/services';
@@ -28,7 +28,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
   const access = useCameraAccess();
   const focused = useIsFocused();
   const camera = useRef<CameraView>(null);
-  const { shoot, busy, savedCount } = useShutter(camera, route.params);
+  const { shoot, busy, takenCount } = useShutter(camera, route.params);
   const library = useLibraryImport(route.params.subject);
   const [torch, setTorch] = useState(false);
   const [preview, setPreview] = useState<'starting' | 'ready' | 'broken'>('starting');
@@ -78,6 +78,12 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
   const photos = evidence?.photos ?? [];
   const count = photos.length;
   const saving = busy || library.isPending;
+  const unsaved = useUnsavedCount(photos);
+  const status = (): string => {
+    if (saving) return t('photos.saving');
+    if (unsaved > 0) return t('photos.unsaved', { count: unsaved });
+    return t(takenCount > 0 && count > 0 ? 'photos.savedHere' : 'photos.count', { count });
+  };
   return (
     <DarkScreen
       title={evidence?.title ?? t('photos.camera')}
@@ -90,11 +96,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
       footer={
         <CameraControls
           photos={photos}
-          status={
-            saving
-              ? t('photos.saving')
-              : t(savedCount > 0 && count > 0 ? 'photos.savedHere' : 'photos.count', { count })
-          }
+          status={status()}
           ready={access === 'granted' && preview === 'ready'}
           busy={saving}
           onShoot={shoot}

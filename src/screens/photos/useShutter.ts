@@ -12,7 +12,7 @@ import { createTaskQueue } from '../../storage/taskQueue';
 interface ShutterControl {
   shoot: () => Promise<void>;
   busy: boolean;
-  savedCount: number;
+  takenCount: number;
 }
 
 export function useShutter(
@@ -24,7 +24,7 @@ export function useShutter(
   const showFailure = useFailureToast(t('photos.failed'));
   const [enqueue] = useState(createTaskQueue);
   const [inFlight, setInFlight] = useState(0);
-  const [savedCount, setSavedCount] = useState(0);
+  const [takenCount, setTakenCount] = useState(0);
   const busy = inFlight > 0;
 
   // iOS drops the picture if the camera unmounts mid-capture, so Done and Back wait for it.
@@ -42,12 +42,12 @@ export function useShutter(
     try {
       const picture = await enqueue(() => storage.services.images.capture(shutter));
       await addPhoto(storage, target, picture);
-      setSavedCount((count) => count + 1);
+      setTakenCount((count) => count + 1);
     } catch (error) {
       showFailure(error);
     } finally {
       setInFlight((count) => count - 1);
     }
   };
-  return { shoot, busy, savedCount };
+  return { shoot, busy, takenCount };
 }

@@ -37,3 +37,38 @@ it('finishes removing files at the next launch if it was cut short', async () =>
   await storage.close();
   expect(filesOf(await testStorage(storage.services), id)).toEqual([]);
 });
+
+describe('on a full disk', () => {
+  /** Of three photos, one must go before a file can be made, and all before the database can write. */
+  async function filled() {
+    const storage = await testStorage();
+    const id = await startWith(storage);
+    for (let count = 0; count < 3; count++) await takePhoto(storage, id, 'scan');
+    const originals = () => storage.services.files.list(`${storage.folder}/photos/${id}`);
+    storage.services.beforeWrite = async (what) => {
+      const most = what.startsWith(storage.folder) ? 2 : 0;
+      if ((await originals()).length > most) throw new Error('database or disk is full');
+    };
+    return { storage, id };
+  }
+
+  it('frees the photos, and then the rows', async () => {
+    const { storage, id } = await filled();
+    await deleteInspection(storage, id);
+    expect(filesOf(storage, id).filter((path) => path.endsWith('.jpg'))).toEqual([]);
+    expect(await storage.database.query('SELECT id FROM inspections')).toEqual([]);
+  });
+
+  it('is finished by the next launch after a kill', async () => {
+    const { storage, id } = await filled();
+    jest.spyOn(storage.queue, 'forget').mockImplementation(() => {
+      throw new Error('Killed');
+    });
+    await expect(deleteInspection(storage, id)).rejects.toThrow('Killed');
+    expect(filesOf(storage, id).filter((path) => path.endsWith('.jpg'))).toHaveLength(2);
+    await storage.close();
+    const again = await testStorage(storage.services);
+    expect(await again.database.query('SELECT id FROM inspections')).toEqual([]);
+    expect(filesOf(again, id)).toEqual([]);
+  });
+});

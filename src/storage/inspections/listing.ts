@@ -1,14 +1,18 @@
+import { readJson } from '../../domain/basics/storedJson';
+import { timestamp } from '../../domain/basics/text/dates';
 import { foldForSearch, searchWords } from '../../domain/basics/text/search';
 import { type Draft, vehicleOf } from '../../domain/inspection/draft';
 import type { Change } from '../../domain/inspection/edits';
 import { type Summary, summarySchema } from '../../domain/report/summary';
 import type { Query } from '../../services/database';
+import { ifDamaged } from '../damagedRows';
 import type { Write } from '../writeQueue';
 
 export interface Listed {
   id: string;
   createdAt: string;
-  /** Null for a draft, whose card runs the Report. */
+  signed: boolean;
+  /** Null for a draft, and when it is damaged: the card then opens the inspection for its Report. */
   summary: Summary | null;
 }
 
@@ -17,23 +21,81 @@ const MOST_SEARCH_WORDS = 20;
 /** One signed with no signal has its model only in the addendum. */
 const HOLDS_WORD = " AND instr(concat_ws(' ', inspections.search_text, addenda.search_text), ?)";
 
+const COLUMNS = `id, created_at AS createdAt, signed_at AS signedAt, summary,
+  inspections.search_text AS searchText`;
+const NEWEST_FIRST = 'ORDER BY created_ms DESC, inspections.rowid DESC';
+
+interface Row {
+  id: string;
+  createdAt: string;
+  signedAt?: string | null;
+  summary?: string | null;
+  searchText?: string;
+}
+
+function listed({ id, createdAt, signedAt, summary }: Row): Listed {
+  const card = summary ? readJson(summarySchema, summary) : null;
+  return { id, createdAt, signed: !!signedAt, summary: card ?? null };
+}
+
+/** All that the two indexes know of each inspection, for when the table has an unreadable page. */
+async function indexedRows(query: Query): Promise<Row[]> {
+  const ids = await query<{ place: number; id: string }>(
+    'SELECT rowid AS place, id FROM inspections ORDER BY id',
+  );
+  const dates = await query<{ place: number; ms: number }>(
+    `SELECT rowid AS place, created_ms AS ms FROM inspections ${NEWEST_FIRST}`,
+  );
+  const idAt = new Map(ids.map(({ place, id }) => [place, id]));
+  return dates.flatMap(({ place, ms }) => {
+    const id = idAt.get(place);
+    return id ? { id, createdAt: timestamp(new Date(ms)) } : [];
+  });
+}
+
+function rowsWithId(query: Query, id: string, hint = ''): Promise<Row[]> {
+  return query(`SELECT ${COLUMNS} FROM inspections ${hint} WHERE id = ?`, [id]);
+}
+
+/** Every inspection, without the indexes if one of them is damaged, and else row by row. */
+function survivingRows(query: Query): Promise<Row[]> {
+  return query<Row>(`SELECT ${COLUMNS} FROM inspections NOT INDEXED ${NEWEST_FIRST}`).catch(
+    ifDamaged(async () => {
+      const rows = (await indexedRows(query)).map((bare) =>
+        rowsWithId(query, bare.id).catch(ifDamaged(() => [bare])),
+      );
+      return (await Promise.all(rows)).flat();
+    }),
+  );
+}
+
+export async function readListedRow(query: Query, id: string): Promise<Listed | null> {
+  const rows = await rowsWithId(query, id)
+    .catch(ifDamaged(() => rowsWithId(query, id, 'NOT INDEXED')))
+    .catch(ifDamaged(() => indexedRows(query)));
+  const row = rows.find((one) => one.id === id);
+  return row ? listed(row) : null;
+}
+
 export async function listInspections(
   query: Query,
   search: string,
   page: number,
 ): Promise<Listed[]> {
   const words = searchWords(search).slice(0, MOST_SEARCH_WORDS);
-  const rows = await query<{ id: string; createdAt: string; summary: string | null }>(
-    `SELECT id, created_at AS createdAt, summary FROM inspections
-     LEFT JOIN addenda ON inspection_id = id
-     WHERE true ${HOLDS_WORD.repeat(words.length)}
-     ORDER BY created_ms DESC, inspections.rowid DESC LIMIT ${PAGE_SIZE} OFFSET ?`,
-    [...words, page * PAGE_SIZE],
+  const first = page * PAGE_SIZE;
+  const rows = await query<Row>(
+    `SELECT ${COLUMNS} FROM inspections LEFT JOIN addenda ON inspection_id = id
+     WHERE true ${HOLDS_WORD.repeat(words.length)} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE} OFFSET ?`,
+    [...words, first],
+  ).catch(
+    ifDamaged(async () =>
+      (await survivingRows(query))
+        .filter(({ searchText = '' }) => words.every((word) => searchText.includes(word)))
+        .slice(first, first + PAGE_SIZE),
+    ),
   );
-  return rows.map(({ summary, ...row }) => ({
-    ...row,
-    summary: summary ? summarySchema.parse(JSON.parse(summary)) : null,
-  }));
+  return rows.map(listed);
 }
 
 export function affectsSearch(change: Change): boolean {

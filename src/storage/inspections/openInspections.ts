@@ -1,14 +1,17 @@
 import { withConsequences } from '../../domain/inspection/consequences';
 import { applyChanges, type Change, type Edit, reversal } from '../../domain/inspection/edits';
 import type { JobChange } from '../../domain/inspection/lookupJobs';
-import type { Inspection } from '../../domain/record/inspection';
-import type { Database } from '../database';
-import type { Preferences } from '../preferences';
+import { holdsWork, noteLoss, subjectOfRow, uncheckedLosses } from '../../domain/inspection/losses';
+import { type Inspection, reportOf } from '../../domain/record/inspection';
+import type { Settings } from '../../domain/settings/settings';
+import { describeRow } from '../../i18n/describeLoss';
 import { createTaskQueue } from '../taskQueue';
 import type { WriteQueue } from '../writeQueue';
 import { affectsSearch, writeSearchText } from './listing';
+import type { InspectionSource } from './readDraft';
 import { readInspection } from './readInspection';
 import { writeChange } from './writeChange';
+import { writeLosses } from './writeLosses';
 
 /** Where open inspections live: the query cache in the app, a Map anywhere else. */
 export interface InspectionCache {
@@ -27,17 +30,19 @@ export class OpenInspections {
   private readonly jobListeners = new Set<JobListener>();
 
   constructor(
-    private readonly database: Database,
+    private readonly source: InspectionSource,
     private readonly queue: WriteQueue,
     private readonly cache: InspectionCache,
-    private readonly preferences: Preferences,
   ) {}
 
   async open(id: string): Promise<Inspection | null> {
     if (this.cache.get(id) === undefined) {
-      const stored = await readInspection(this.database.query, id);
+      const stored = await readInspection(this.source, id);
       // Another reader may have finished first, and its copy may have been edited since.
-      if (this.cache.get(id) === undefined) this.cache.set(id, stored);
+      if (this.cache.get(id) === undefined) {
+        this.cache.set(id, stored);
+        if (stored?.status === 'draft' && uncheckedLosses(stored).length > 0) this.saveLosses(id);
+      }
     }
     return this.cache.get(id) ?? null;
   }
@@ -46,7 +51,7 @@ export class OpenInspections {
   edit(id: string, edit: Edit): Edit | null {
     const draft = this.cache.get(id);
     if (draft?.status !== 'draft' || this.frozen.has(id)) return null;
-    const changes = withConsequences(edit, this.preferences.getState().settings)(draft);
+    const changes = withConsequences(edit, this.settings())(draft);
     this.commit(draft, changes);
     return reversal(draft, changes);
   }
@@ -85,6 +90,36 @@ export class OpenInspections {
     return () => this.jobListeners.delete(listener);
   }
 
+  private settings(): Settings {
+    return this.source.preferences.getState().settings;
+  }
+
+  private saveLosses(id: string): void {
+    this.queue.put(`${id}/losses`, async (query) => {
+      const draft = this.cache.get(id);
+      if (draft?.status === 'draft') await writeLosses(query, draft);
+    });
+  }
+
+  private save(inspection: Inspection, change: Change): void {
+    const { id } = inspection;
+    const { notes } = this.source.photoFiles;
+    const [row, write] = writeChange(id, change);
+    if (!holdsWork(row)) return this.queue.put(`${id}/${row}`, write);
+    if (change.kind === 'photo') notes.follow(change.photo);
+    this.queue.put(`${id}/${row}`, write, {
+      name: () => {
+        const subject = inspection.status === 'draft' ? subjectOfRow(inspection, row) : null;
+        return describeRow({ row, subject }, reportOf(inspection, this.settings()));
+      },
+      onSetAside: () => {
+        const now = this.cache.get(id);
+        if (now) this.commit(now, [noteLoss(row, 'unsaved', JSON.stringify(change))]);
+      },
+      onSaved: () => change.kind === 'photo' && notes.drop(change.photo.id),
+    });
+  }
+
   private commit(before: Inspection, changes: Change[]): void {
     // Lookup jobs aside, a signed inspection takes only an addendum, and a draft never has one.
     const signed = before.status === 'signed';
@@ -96,12 +131,9 @@ export class OpenInspections {
     const { id } = before;
     const addendum = allowed.findLast((change) => change.kind === 'addendum')?.addendum;
     const after = signed
-      ? { ...before, addendum: addendum ?? before.addendum }
+      ? { ...before, ...(addendum && { addendum, addendumLost: false }) }
       : applyChanges(before, allowed);
-    for (const change of allowed) {
-      const [row, write] = writeChange(id, change);
-      this.queue.put(`${id}/${row}`, write);
-    }
+    for (const change of allowed) this.save(after, change);
     if (after.status === 'draft' && allowed.some(affectsSearch)) {
       this.queue.put(`${id}/search`, writeSearchText(after));
     }

@@ -1,59 +1,60 @@
-import type { Draft } from '../../domain/inspection/draft';
-import { parseEntry } from '../../domain/inspection/entries';
+import { readJson } from '../../domain/basics/storedJson';
 import type { Inspection, SignedInspection } from '../../domain/record/inspection';
-import { readRecord } from '../../domain/record/signedRecord';
-import { templateSchema } from '../../domain/templates/template';
-import { photoSchema } from '../../domain/topics/photos/photo';
+import {
+  DamagedRecordError,
+  NewerRecordError,
+  readRecord,
+  type SignedRecord,
+} from '../../domain/record/signedRecord';
 import { addendumSchema } from '../../domain/topics/recalls/recallsEntry';
-import type { Query } from '../../services/database';
+import { readOwnRows } from '../damagedRows';
+import { readListedRow } from './listing';
+import { type InspectionSource, readDraft } from './readDraft';
 
-async function readSigned(query: Query, id: string): Promise<SignedInspection | null> {
-  const [row] = await query<{ record: string; fingerprint: string; addendum: string | null }>(
-    `SELECT record, fingerprint, addendum FROM signed_records
-     LEFT JOIN addenda USING (inspection_id) WHERE inspection_id = ?`,
-    [id],
-  );
+type RecordRow = Record<'inspection_id' | 'record' | 'fingerprint', string>;
+type AddendumRow = Record<'inspection_id' | 'addendum', string>;
+
+function openRecord(json: string, altered: boolean): SignedRecord {
+  try {
+    return readRecord(json);
+  } catch (error) {
+    // Damage can change the format's number too, and no update would mend that.
+    throw error instanceof NewerRecordError && !altered ? error : new DamagedRecordError();
+  }
+}
+
+async function readSigned(
+  { database: { query }, services }: InspectionSource,
+  id: string,
+): Promise<SignedInspection | null> {
+  const key = 'inspection_id';
+  const [row] = await readOwnRows<RecordRow, typeof key>(query, 'signed_records', key, id);
   if (!row) return null;
+  const { record: recordJson = '', fingerprint = '' } = row;
+  const altered =
+    (await services.hashes.sha256(new TextEncoder().encode(recordJson))) !== fingerprint;
+  const record = openRecord(recordJson, altered);
+  const [later] = await readOwnRows<AddendumRow, typeof key>(query, 'addenda', key, id);
+  const addendum = later ? readJson(addendumSchema, later.addendum ?? '') : {};
   return {
     status: 'signed',
     id,
-    record: readRecord(row.record),
-    recordJson: row.record,
-    fingerprint: row.fingerprint,
-    addendum: addendumSchema.parse(JSON.parse(row.addendum ?? '{}')),
+    record,
+    recordJson,
+    fingerprint,
+    altered,
+    addendum: addendum ?? {},
+    addendumLost: !addendum,
   };
 }
 
-async function readDraft(query: Query, id: string): Promise<Draft | null> {
-  const [row] = await query<{ created_at: string; template: string }>(
-    'SELECT created_at, template FROM inspections JOIN frozen_templates ON inspection_id = id WHERE id = ?',
-    [id],
-  );
-  if (!row) return null;
-  const entries = await query<{ key: string; entry: string }>(
-    'SELECT key, entry FROM entries WHERE inspection_id = ?',
-    [id],
-  );
-  const photos = await query<{ deleted: number; details: string }>(
-    'SELECT id, subject, sha256, bytes, deleted, details FROM photos WHERE inspection_id = ?',
-    [id],
-  );
-  return {
-    status: 'draft',
-    id,
-    createdAt: row.created_at,
-    template: templateSchema.parse(JSON.parse(row.template)),
-    entries: Object.fromEntries(
-      entries.map(({ key, entry }) => [key, parseEntry(key, JSON.parse(entry))]),
-    ),
-    photos: photos
-      .map(({ details, deleted, ...columns }) =>
-        photoSchema.parse({ ...JSON.parse(details), ...columns, deleted: deleted === 1 }),
-      )
-      .sort((a, b) => a.sequence - b.sequence),
-  };
-}
-
-export async function readInspection(query: Query, id: string): Promise<Inspection | null> {
-  return (await readSigned(query, id)) ?? readDraft(query, id);
+export async function readInspection(
+  source: InspectionSource,
+  id: string,
+): Promise<Inspection | null> {
+  const signed = await readSigned(source, id);
+  if (signed) return signed;
+  const listed = await readListedRow(source.database.query, id);
+  if (listed?.signed) throw new DamagedRecordError();
+  return listed ? readDraft(source, id, listed.createdAt) : null;
 }

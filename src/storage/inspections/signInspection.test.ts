@@ -19,7 +19,7 @@ async function readyDraft() {
 it('stores one record, whose hash is the fingerprint', async () => {
   const { storage, id, sign } = await readyDraft();
   await sign();
-  const signed = await readInspection(storage.database.query, id);
+  const signed = await readInspection(storage, id);
   expect(signed).toEqual(await storage.inspections.open(id));
   expect(signed.fingerprint).toBe(createHash('sha256').update(signed.recordJson).digest('hex'));
   expect(signed.record.signedAt).toMatch(/^2025-06-15T10:30:00[+-]\d\d:\d\d$/);
@@ -89,9 +89,7 @@ it.each(DISK_FAULTS)('is whole or not at all when any step fails with "%s"', asy
     const repair = failAfter(storage.services, refusals, fault);
     await sign().catch(() => refusals++);
     repair();
-    expect(await readInspection(storage.database.query, id)).toEqual(
-      await storage.inspections.open(id),
-    );
+    expect(await readInspection(storage, id)).toEqual(await storage.inspections.open(id));
   }
   expect(refusals).toBeGreaterThanOrEqual(3);
 });

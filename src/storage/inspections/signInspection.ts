@@ -1,5 +1,6 @@
 import { timestamp } from '../../domain/basics/text/dates';
 import { UserError } from '../../domain/basics/userError';
+import { uncheckedLosses } from '../../domain/inspection/losses';
 import { readRecord, writeRecord } from '../../domain/record/signedRecord';
 import { buildReport } from '../../domain/report/buildReport';
 import { signingNeed } from '../../domain/report/readiness';
@@ -22,9 +23,14 @@ export async function signInspection(
 ): Promise<void> {
   const { services, database, queue, photoFiles } = storage;
   await photoFiles.saved();
-  await storage.inspections.replace(id, async (draft) => {
-    if (draft?.status !== 'draft') throw new UserError('Only a draft can be signed.');
+  await storage.inspections.replace(id, async () => {
     await queue.flush();
+    // Read after the flush, which may have set a write aside.
+    const draft = await storage.inspections.open(id);
+    if (draft?.status !== 'draft') throw new UserError('Only a draft can be signed.');
+    if (uncheckedLosses(draft).length > 0) {
+      throw new UserError('Part of this draft could not be read or saved. Check it first.');
+    }
     const report = buildReport(draft, settings);
     const need = signingNeed(report);
     if (need) throw new UserError(`The inspection is not ready to sign: it has no ${need}.`);
@@ -53,7 +59,10 @@ export async function signInspection(
         id,
       ]);
     });
-    return { status: 'signed', id, record, recordJson, fingerprint, addendum: {} };
+    // The record holds whatever was set aside.
+    queue.forget(`${id}/`);
+    const intact = { altered: false, addendum: {}, addendumLost: false };
+    return { status: 'signed', id, record, recordJson, fingerprint, ...intact };
   });
   await emptyTrash(storage);
 }

@@ -3,9 +3,11 @@ import type { Subject } from '../../domain/basics/subject';
 import { timestamp } from '../../domain/basics/text/dates';
 import { formatNumber } from '../../domain/basics/text/numbers';
 import { UserError } from '../../domain/basics/userError';
+import type { Inspection } from '../../domain/record/inspection';
 import type { PickedPhoto, Picture } from '../../services/images';
 import type { Storage } from '../storage';
 import { COPY_SIZES } from './paths';
+import type { PhotoNote } from './photoNotes';
 
 export interface PhotoTarget {
   inspectionId: string;
@@ -24,41 +26,55 @@ async function refuseIfFull({ inspections }: Storage, inspectionId: string): Pro
   }
 }
 
-/** The file first and then its record, so that no record ever lacks its photo. */
+function nextSequence(inspection: Inspection | null): number {
+  return ((inspection?.status === 'draft' && inspection.photos.at(-1)?.sequence) || 0) + 1;
+}
+
+/** Adds a photo whose file is in place to its draft. */
+export async function recordPhoto(
+  { services, inspections, photoFiles }: Storage,
+  { inspectionId, ...noted }: PhotoNote,
+): Promise<void> {
+  const content = await services.files.read(photoFiles.original(inspectionId, noted.id));
+  const file = { sha256: await services.hashes.sha256(content), bytes: content.length };
+  const recorded = inspections.edit(inspectionId, (draft) => [
+    { kind: 'photo', photo: { ...noted, ...file, sequence: nextSequence(draft), marks: [] } },
+  ]);
+  if (!recorded) throw new UserError(NOT_A_DRAFT);
+}
+
+/** A note, the file and then its row, so that no row lacks its photo and no photo its place. */
 async function fileAndRecord(
-  { services, inspections, photoFiles, queue }: Storage,
+  storage: Storage,
   { inspectionId, subject }: PhotoTarget,
   { uri, width, height }: Picture,
   imported: boolean,
 ): Promise<string> {
+  const { services, inspections, photoFiles, queue } = storage;
   const { files, hashes, clock } = services;
   const id = hashes.newId();
   const path = photoFiles.original(inspectionId, id);
+  const note = {
+    inspectionId,
+    id,
+    subject,
+    sequence: nextSequence(await inspections.open(inspectionId)),
+    takenAt: timestamp(clock.now()),
+    width,
+    height,
+    imported,
+    deleted: false,
+  };
   try {
+    await photoFiles.notes.keep(note);
     await files.adopt(uri, path);
-    const content = await files.read(path);
-    const file = { sha256: await hashes.sha256(content), bytes: content.length, width, height };
-    const takenAt = timestamp(clock.now());
-    const recorded = inspections.edit(inspectionId, ({ photos }) => {
-      const sequence = (photos.at(-1)?.sequence ?? 0) + 1;
-      const photo = {
-        id,
-        subject,
-        sequence,
-        takenAt,
-        imported,
-        marks: [],
-        deleted: false,
-        ...file,
-      };
-      return [{ kind: 'photo', photo }];
-    });
-    if (!recorded) throw new UserError(NOT_A_DRAFT);
+    await recordPhoto(storage, note);
   } catch (error) {
     await files.remove(path);
+    await photoFiles.notes.drop(id);
     throw error;
   }
-  // The camera says "saved" when this returns.
+  // It counts as saved once its row is written, which drops the note.
   await queue.drain();
   // A copy that fails now is made again when something needs it.
   COPY_SIZES.forEach((size) => photoFiles.copy(inspectionId, id, size).catch(() => undefined));

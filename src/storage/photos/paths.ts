@@ -16,7 +16,7 @@ export function photoPaths(inspectionId: string, photoId: string): string[] {
   return [originalPath(inspectionId, photoId), ...copies];
 }
 
-export function photoFolders(inspectionId: string): string[] {
+export function photoFolders(inspectionId: string): [originals: string, copies: string] {
   return [`photos/${inspectionId}`, `copies/${inspectionId}`];
 }
 

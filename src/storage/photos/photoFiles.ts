@@ -3,6 +3,7 @@ import type { Photo } from '../../domain/topics/photos/photo';
 import type { StorageServices } from '../../services';
 import { createTaskQueue } from '../taskQueue';
 import { copyPath, type CopySize, originalPath } from './paths';
+import { PhotoNotes } from './photoNotes';
 
 export type FileDamage = 'missing' | 'altered';
 export interface DamagedPhoto {
@@ -21,11 +22,14 @@ export class PhotoFiles {
   readonly enqueueSave = createTaskQueue();
   /** Each copy decodes a whole photo, so only one is made at a time. */
   private readonly enqueueCopy = createTaskQueue();
+  readonly notes: PhotoNotes;
 
   constructor(
     private readonly services: StorageServices,
     private readonly folder: string,
-  ) {}
+  ) {
+    this.notes = new PhotoNotes(services.files, `${folder}/unsaved-photos`);
+  }
 
   /** Resolves once every photo taken so far has its record. */
   saved(): Promise<void> {

@@ -3,6 +3,9 @@ import { idSchema } from '../../basics/id';
 import { subjectSchema } from '../../basics/subject';
 import { markSchema } from './marks';
 
+/** Where a photo goes when its own subject is lost. */
+export const STRAY_SUBJECT = 'view:other';
+
 export const photoSchema = z.object({
   id: idSchema,
   subject: subjectSchema,

@@ -19,9 +19,16 @@ function seal({ signed }: Content): Html {
   if (!signed) return notice('advisory', t('report.unsigned'), t('report.unsignedDetail'));
   const { signedAt } = signed.record;
   const when = { time: formatDateTime(signedAt), offset: signedAt.slice(19) };
+  const fingerprint = html`<p class="fingerprint">${signed.fingerprint}</p>`;
+  if (signed.altered) {
+    return notice('fail', t('damage.alteredTitle'), [
+      small(t('damage.alteredFingerprint')),
+      fingerprint,
+    ]);
+  }
   return notice('signed', t('report.score.signed', when), [
     small(t('report.score.fingerprint')),
-    html`<p class="fingerprint">${signed.fingerprint}</p>`,
+    fingerprint,
   ]);
 }
 

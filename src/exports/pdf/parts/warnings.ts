@@ -47,5 +47,6 @@ function photoWarning({ pictures: { damaged } }: Content): Part {
 
 /** What a reader of the first page alone must not miss, in a line each. */
 export function frontPageWarnings(content: Content): Part[] {
-  return [recallWarning(content), photoWarning(content)].filter(Boolean);
+  const altered = content.signed?.altered && notice('safety', t('damage.alteredWarning'));
+  return [altered, recallWarning(content), photoWarning(content)].filter(Boolean);
 }

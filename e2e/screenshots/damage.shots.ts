@@ -1,0 +1,43 @@
+import { damageRows } from '../support/damageRows';
+import { openSample } from '../support/sample';
+import { expect, test } from '../support/test';
+import { shoot } from './shoot';
+
+test('a damaged signed record', async ({ app }) => {
+  await openSample(app, 'signed');
+  await damageRows(app, "UPDATE signed_records SET record = replace(record, 'leak', 'leek')");
+  await expect(app.text('This report was altered')).toBeVisible();
+  await shoot(app, 'altered-overview');
+  await app.tap('Exports');
+  await shoot(app, 'altered-exports');
+  await app.back();
+  await app.back();
+  await shoot(app, 'altered-list');
+  await damageRows(app, "UPDATE signed_records SET record = '{'");
+  await app.tap(/^2019 Honda/);
+  await expect(app.text('Its signed record is damaged')).toBeVisible();
+  await shoot(app, 'record-unreadable');
+});
+
+test('a damaged draft', async ({ app }) => {
+  await app.start();
+  await app.openSection('Engine bay');
+  await app.answer('Engine mounts', 'Pass');
+  await app.back();
+  await damageRows(
+    app,
+    "UPDATE entries SET entry = '{' WHERE key LIKE 'item:%'",
+    'UPDATE frozen_templates SET template = substr(template, 2)',
+  );
+  await expect(app.text('2 things to check again')).toBeVisible();
+  await shoot(app, 'losses-overview');
+
+  await app.sql(
+    "CREATE TRIGGER refuse BEFORE INSERT ON photos BEGIN SELECT RAISE(ABORT, 'Never'); END",
+  );
+  await app.tap(/^The answer to Engine mounts/);
+  await app.tap('Photograph Engine mounts');
+  await app.tap('Take photo');
+  await expect(app.text('1 photo not saved yet')).toBeVisible();
+  await shoot(app, 'camera-set-aside');
+});

@@ -1,0 +1,54 @@
+import { readJson, soundFields } from '../basics/storedJson';
+import { UNIT_PAIRS, type UnitSystem } from '../basics/units';
+import { convertTemplate } from './convertTemplate';
+import { type Template, type TemplateItem, templateItemSchema, templateSchema } from './template';
+import { traitsOf } from './vehicleClasses';
+
+/** An object that holds only flat objects, as an item does. */
+const ITEM_TEXT = /\{(?:[^{}]|\{[^{}]*\})*\}/g;
+
+export function subjectsOfTemplate(template: Template): string[] {
+  const { tires, brakes } = traitsOf(template);
+  return [
+    ...template.sections.flatMap(({ items }) => items.map(({ id }) => `item:${id}`)),
+    ...tires.map((wheel) => `tire:${wheel}`),
+    ...brakes.map((wheel) => `brake:${wheel}`),
+  ];
+}
+
+function unitsOf(items: TemplateItem[]): UnitSystem | undefined {
+  const units = items.filter(({ fixedUnit }) => !fixedUnit).map(({ unit }) => unit);
+  return (['us', 'metric'] as const).find((system) =>
+    UNIT_PAIRS.some((pair) => units.includes(pair[system])),
+  );
+}
+
+/**
+ * A draft's damaged template, made again from the source that it names or else that best fits the
+ * answers. Each item that can still be read keeps the limits and unit that it was frozen with.
+ */
+export function rebuildTemplate(
+  damaged: string,
+  answered: string[],
+  sources: Template[],
+  todaysUnits: UnitSystem,
+): Template {
+  const { id, name } = soundFields(templateSchema, damaged);
+  const fit = (source: Template): number =>
+    Number(source.id === id) +
+    Number(source.name === name) +
+    subjectsOfTemplate(source).filter((key) => answered.includes(key)).length /
+      (answered.length + 1);
+  const source = sources.reduce((best, other) => (fit(other) > fit(best) ? other : best));
+  const survivors = (damaged.match(ITEM_TEXT) ?? []).flatMap(
+    (text) => readJson(templateItemSchema, text) ?? [],
+  );
+  const template = convertTemplate(source, unitsOf(survivors) ?? todaysUnits);
+  return {
+    ...template,
+    sections: template.sections.map((section) => ({
+      ...section,
+      items: section.items.map((item) => survivors.find((old) => old.id === item.id) ?? item),
+    })),
+  };
+}
