@@ -1,6 +1,8 @@
 import {
+  answerReplace,
   backUp,
   chooseBackup,
+  launchDamaged,
   openSettings,
   restoreBackup,
   signWithPhotos,
@@ -87,4 +89,31 @@ test('a backup can be cancelled, and says when the disk is full', async ({ app }
   await expect(app.text('The backup was not saved')).toBeVisible();
   await expect(app.text(/storage is full/)).toBeVisible();
   await expect(app.text('No backup yet')).toBeVisible();
+});
+
+test('damaged data launches the rescue screen, which saves, carries on and restores', async ({
+  app,
+}) => {
+  await signWithPhotos(app);
+  const { inspections, records, fileHashes } = await storedData(app);
+  await launchDamaged(app, ['inspections', 'photos']);
+  await app.tap(/^Try again/);
+  await expect(app.text('Every inspection survives')).toBeVisible();
+  const { bytes } = await app.receive('Save what survives');
+  await app.tap(/^Carry on with what survives/);
+  await app.tap('Carry on', app.dialog);
+  await expect(app.text('Your data is rebuilt')).toBeVisible();
+  expect(await storedData(app)).toMatchObject({ inspections, records, fileHashes });
+
+  await app.page.evaluate(async () => {
+    const { storage } = treadmark;
+    await storage.close();
+    await storage.services.databases.remove(storage.folder);
+  });
+  await app.page.reload();
+  await expect(app.text(/^2 photos have no record/)).toBeVisible();
+  await chooseBackup(app, bytes, /^Restore a backup/);
+  await answerReplace(app);
+  await expect(app.text('Backup restored')).toBeVisible();
+  expect(await storedData(app)).toMatchObject({ inspections, records, fileHashes });
 });

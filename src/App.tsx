@@ -17,10 +17,13 @@ import {
   ReopenProvider,
   ServicesProvider,
   StorageProvider,
+  useReopen,
   useStorage,
 } from './providers/services';
 import { type Toast, useToast } from './providers/toasts';
+import { RescueScreen } from './screens/rescue/RescueScreen';
 import type { Services } from './services';
+import { DamagedDataError } from './storage/damage';
 import { openStorage } from './storage/openStorage';
 import type { Storage } from './storage/storage';
 import { layout } from './theme/layout';
@@ -29,7 +32,7 @@ import { FONT_FILES } from './theme/typography';
 type Session =
   | { state: 'opening'; previous?: Storage; greeting?: Toast }
   | { state: 'open'; storage: Storage; client: QueryClient; greeting?: Toast }
-  | { state: 'failed'; failure: unknown };
+  | { state: 'failed'; failure: unknown; client: QueryClient };
 
 function useSession(services: Services): [Session, reopen: (greeting?: Toast) => void] {
   const [session, setSession] = useState<Session>({ state: 'opening' });
@@ -42,7 +45,7 @@ function useSession(services: Services): [Session, reopen: (greeting?: Toast) =>
       .then(() => openStorage(services, inspectionCache(client)))
       .then(
         (storage) => setSession({ state: 'open', storage, client, greeting }),
-        (failure: unknown) => setSession({ state: 'failed', failure }),
+        (failure: unknown) => setSession({ state: 'failed', failure, client }),
       );
   }, [services, session]);
 
@@ -74,6 +77,20 @@ function OpenApp({ greeting }: { greeting?: Toast }): ReactNode {
   );
 }
 
+function Unopened({ failure }: { failure: unknown }): ReactNode {
+  const reopen = useReopen();
+  if (failure instanceof DamagedDataError) return <RescueScreen folder={failure.folder} />;
+  return (
+    <EmptyState
+      icon="database-alert-outline"
+      title={t('common.openFailed')}
+      detail={describeError(failure)}
+    >
+      <Button label={t('common.retry')} onPress={reopen} />
+    </EmptyState>
+  );
+}
+
 interface Props {
   services: Services;
   /** Mounted beside the screens, with the same storage and cache. */
@@ -87,31 +104,27 @@ export function App({ services, children }: Props): ReactNode {
   return (
     <GestureHandlerRootView style={layout.fill}>
       <SafeAreaProvider>
-        {session?.state === 'open' ? (
-          <ServicesProvider value={services}>
-            <StorageProvider value={session.storage}>
-              <QueryClientProvider client={session.client}>
-                <ReopenProvider value={reopen}>
-                  <OpenApp greeting={session.greeting} />
-                </ReopenProvider>
-                {children}
-              </QueryClientProvider>
-            </StorageProvider>
-          </ServicesProvider>
-        ) : (
+        {!session || session.state === 'opening' ? (
           <Appearance appearance="system">
-            {session?.state === 'failed' ? (
-              <EmptyState
-                icon="database-alert-outline"
-                title={t('common.openFailed')}
-                detail={describeError(session.failure)}
-              >
-                <Button label={t('common.retry')} onPress={reopen} />
-              </EmptyState>
-            ) : (
-              <Busy />
-            )}
+            <Busy />
           </Appearance>
+        ) : (
+          <ServicesProvider value={services}>
+            <QueryClientProvider client={session.client}>
+              <ReopenProvider value={reopen}>
+                {session.state === 'open' ? (
+                  <StorageProvider value={session.storage}>
+                    <OpenApp greeting={session.greeting} />
+                    {children}
+                  </StorageProvider>
+                ) : (
+                  <Appearance appearance="system">
+                    <Unopened failure={session.failure} />
+                  </Appearance>
+                )}
+              </ReopenProvider>
+            </QueryClientProvider>
+          </ServicesProvider>
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

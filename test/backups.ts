@@ -120,23 +120,39 @@ export function forged(backup: Uint8Array, change: (contents: Contents) => unkno
       bytes: content.length,
       sha256: createHash('sha256').update(content).digest('hex'),
     }));
-    contents.set(MANIFEST_NAME, Buffer.from(JSON.stringify({ files, alreadyLost: [] })));
+    contents.set(
+      MANIFEST_NAME,
+      Buffer.from(JSON.stringify({ files, alreadyLost: [], losses: [] })),
+    );
   });
 }
 
-/** Runs SQL on a backup's database with its locks lifted, and puts back those that `keep` passes. */
-export function withSql(backup: Uint8Array, sql: string, keep = (_trigger: string) => true) {
+/** Release 1's manifest named no damage but that of photos. */
+export function asRelease1(backup: Uint8Array) {
+  return edited(backup, (contents) => {
+    const { files, alreadyLost } = JSON.parse(String(contents.get(MANIFEST_NAME)));
+    contents.set(MANIFEST_NAME, Buffer.from(JSON.stringify({ files, alreadyLost })));
+  });
+}
+
+/** Runs SQL on a database file with its locks lifted, and puts back those that `keep` passes. */
+export function runUnlocked(path: string, sql: string, keep = (_trigger: string) => true) {
+  const database = new Sqlite(path);
+  const triggers = database
+    .prepare("SELECT name, sql FROM sqlite_master WHERE type = 'trigger'")
+    .all() as { name: string; sql: string }[];
+  triggers.forEach(({ name }) => database.exec(`DROP TRIGGER ${name}`));
+  database.exec(`PRAGMA foreign_keys = OFF; ${sql}`);
+  triggers.filter(({ name }) => keep(name)).forEach((trigger) => database.exec(trigger.sql));
+  database.close();
+}
+
+/** The same, on a backup's database. */
+export function withSql(backup: Uint8Array, sql: string, keep?: (trigger: string) => boolean) {
   return forged(backup, (contents) => {
     const path = join(testServices().root, `${randomUUID()}.db`);
     writeFileSync(path, contents.get(pieceName(0))!);
-    const database = new Sqlite(path);
-    const triggers = database
-      .prepare("SELECT name, sql FROM sqlite_master WHERE type = 'trigger'")
-      .all() as { name: string; sql: string }[];
-    triggers.forEach(({ name }) => database.exec(`DROP TRIGGER ${name}`));
-    database.exec(`PRAGMA foreign_keys = OFF; ${sql}`);
-    triggers.filter(({ name }) => keep(name)).forEach((trigger) => database.exec(trigger.sql));
-    database.close();
+    runUnlocked(path, sql, keep);
     contents.set(pieceName(0), readFileSync(path));
   });
 }

@@ -61,11 +61,12 @@ function nodeFiles(root: string, beforeWrite: (what: string) => unknown): Files 
 /** Real SQLite, files and hashes under `root`. Pictures are copied, not decoded. */
 export function nodeServices(root: string): NodeServices {
   const beforeWrite = (what: string) => services.beforeWrite(what);
+  const files = nodeFiles(root, beforeWrite);
   const services: NodeServices = {
     root,
     beforeWrite: () => undefined,
-    databases: nodeDatabases(root, beforeWrite),
-    files: nodeFiles(root, beforeWrite),
+    databases: nodeDatabases(root, files, beforeWrite),
+    files,
     images: {
       capture: (shutter) => shutter.takePictureAsync({ quality: 1 }),
       async encode(uri, { longEdge = 4000 }) {

@@ -7,12 +7,22 @@ import {
 } from 'expo-sqlite';
 import { queryOn } from '../../src/device/database';
 import { UserError } from '../../src/domain/basics/userError';
+import { databaseFiles } from '../../src/device/databaseFiles';
 import type { Databases } from '../../src/services/database';
+import { CACHE_FOLDER } from '../../src/services/files';
 import { beforeWrite } from './disk';
 import { browserFiles } from './files';
+import { knob } from './knobs';
+
+/** The data folder whose database acts as if cut short, since the pool's files cannot be cut. */
+export const unopenable = knob<string>('unopenable', '');
+
+function nameOf(folder: string): string {
+  return `${folder.replaceAll('/', '-')}.db`;
+}
 
 function openIn(folder: string): Promise<SQLiteDatabase> {
-  return openDatabaseAsync(`${folder}.db`).catch((error: unknown) => {
+  return openDatabaseAsync(nameOf(folder)).catch((error: unknown) => {
     const taken = /NoModificationAllowed|Access Handle/i.test(String(error));
     throw taken
       ? new UserError('It is open in another tab. Close that tab and reload this one.')
@@ -23,6 +33,7 @@ function openIn(folder: string): Promise<SQLiteDatabase> {
 /** In a browser, expo-sqlite keeps databases and journals in a pool of six files of its own. */
 export const browserDatabases: Databases = {
   async open(folder) {
+    if (unopenable.get() === folder) throw new Error('database disk image is malformed');
     const database = await openIn(folder);
     const query = queryOn(database);
     return {
@@ -46,9 +57,23 @@ export const browserDatabases: Databases = {
       await destDatabase.closeAsync();
     }
     await browserFiles.remove(path);
+    if (unopenable.get() === folder) unopenable.set('');
+  },
+  async filesOf(folder) {
+    // The pool's files are out of reach, so a copy stands in.
+    const copy = databaseFiles(CACHE_FOLDER);
+    const database = await openIn(folder);
+    try {
+      const pages = await database.getFirstAsync<{ page_count: number }>('PRAGMA page_count');
+      const bytes = pages?.page_count ? await database.serializeAsync() : new Uint8Array();
+      await browserFiles.write(copy.main, bytes);
+    } finally {
+      await database.closeAsync();
+    }
+    return copy;
   },
   async remove(folder) {
-    await deleteDatabaseAsync(`${folder}.db`);
-    await deleteDatabaseAsync(`${folder}.db-journal`);
+    await deleteDatabaseAsync(nameOf(folder));
+    await deleteDatabaseAsync(`${nameOf(folder)}-journal`);
   },
 };

@@ -21,6 +21,9 @@ export function PhonePanel(): ReactNode {
         knob={disk}
         options={{ sound: 'Working', slow: 'Slow', failing: 'Failing', full: 'Full' }}
       />
+      <button onClick={() => treadmark.damage(['inspections']).then(() => location.reload())}>
+        Damage the database and relaunch
+      </button>
     </fieldset>
   );
 }

@@ -15,18 +15,21 @@ export async function backUp(app: Inspector) {
   return bytes;
 }
 
-/** On the Restore screen. It does not wait for the check. */
-export async function chooseBackup(app: Inspector, buffer: Buffer) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.tap('Choose a backup'),
-  ]);
+/** On the Restore or rescue screen. It does not wait for the check. */
+export async function chooseBackup(
+  app: Inspector,
+  buffer: Buffer,
+  button: string | RegExp = 'Choose a backup',
+) {
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(button)]);
   await chooser.setFiles({ name: 'Treadmark-backup.tar', mimeType: 'application/x-tar', buffer });
 }
 
 /** Answers Replace, and confirms if there is work to lose. It does not wait for the reopening. */
 export async function answerReplace(app: Inspector) {
-  await expect(app.heading('This backup passed every check')).toBeVisible({ timeout: 60_000 });
+  await expect(app.heading(/^This backup (passed every check|can be restored)$/)).toBeVisible({
+    timeout: 60_000,
+  });
   const asksAgain = await app.text('Replacing erases what is on this phone').isVisible();
   await app.tap('Replace');
   if (asksAgain) await app.tap('Replace', app.dialog);
@@ -74,4 +77,11 @@ export async function signWithPhotos(app: Inspector) {
   await app.sign();
   await app.back();
   await app.back();
+}
+
+/** Zeroes a page of each table, and relaunches onto the rescue screen once it has surveyed them. */
+export async function launchDamaged(app: Inspector, tables: string[]) {
+  await app.page.evaluate((names) => treadmark.damage(names), tables);
+  await app.page.reload();
+  await expect(app.page.getByRole('columnheader', { name: 'Survives' })).toBeVisible();
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { UserError } from '../domain/basics/userError';
 import { t } from '../i18n';
 import { isPhotoPath } from '../storage/photos/paths';
+import { type Loss, lossSchema } from './losses';
 
 // A backup is a tar file: the header, the database in pieces, the photos, and the manifest.
 
@@ -32,8 +33,19 @@ export const manifestSchema = z.object({
   files: z.array(z.object({ name: z.string(), bytes: z.number(), sha256: z.string() })),
   /** Photos that were missing or altered before the backup was made. */
   alreadyLost: z.array(z.object({ name: z.string(), damage: z.enum(['missing', 'altered']) })),
+  /** Photo files whose rows are gone. */
+  strays: z.array(z.string()).default([]),
+  /** All that was found damaged when the backup was made. Release 1 did not look. */
+  losses: z.array(lossSchema).optional(),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
+
+export function photoLosses({ alreadyLost }: Manifest): Loss[] {
+  return alreadyLost.map(({ name, damage }) => {
+    const [, inspectionId, photoId] = name.split(/[/.]/);
+    return { kind: damage, inspectionId, photoId };
+  });
+}
 
 type Refusal =
   | 'notBackup'

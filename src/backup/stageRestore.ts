@@ -1,20 +1,29 @@
+import type { StorageServices } from '../services';
 import type { BackupSource } from '../services/backupPickers';
-import { type Database, queueDatabase } from '../storage/database';
+import { isDamage } from '../storage/damage';
+import type { Database } from '../storage/database';
 import { markReady, nextFolder, removeFolder } from '../storage/dataFolders';
 import { openPreferences, type PreferenceValues } from '../storage/preferences';
-import { CancelledError, type Progress } from '../storage/progress';
+import { CancelledError, partOf, type Progress } from '../storage/progress';
 import type { Storage } from '../storage/storage';
 import { countStored, type StoredCounts } from '../storage/storedCounts';
+import type { TaskQueue } from '../storage/taskQueue';
 import { WriteQueue } from '../storage/writeQueue';
 import { RefusedBackupError } from './format';
+import { withDatabase } from './scratchDatabase';
 import { unpackBackup } from './unpackBackup';
-import { verifyData } from './verifyData';
+import { type Verified, verifyData } from './verifyData';
 
-interface BackupContents {
+interface BackupContents extends Verified {
   createdAt: string;
   counts: StoredCounts;
-  /** Photos that were already missing or altered when the backup was made. */
-  lostPhotos: number;
+}
+
+/** The data in use, and the queue that its long tasks wait in. */
+interface CurrentData {
+  services: StorageServices;
+  folder: string;
+  enqueue: TaskQueue;
 }
 
 /** A verified backup, unpacked beside the data in use. Only the first answer counts. */
@@ -25,16 +34,6 @@ export interface StagedRestore extends BackupContents {
 }
 
 const UNPACKING_SHARE = 0.9;
-const DISK_FAILURE = /disk is full|disk I\/O|ENOSPC/;
-
-/** Whatever else stops a database from being read is the fault of the backup. */
-function refusalOrDiskFailure(error: unknown): unknown {
-  const explained =
-    error instanceof RefusedBackupError ||
-    error instanceof CancelledError ||
-    DISK_FAILURE.test(String(error));
-  return explained ? error : new RefusedBackupError('damagedDatabase', error);
-}
 
 /** Proves that the preferences open, and drops those that only the other phone could act on. */
 async function settlePreferences(
@@ -50,45 +49,39 @@ async function settlePreferences(
 }
 
 async function fillFolder(
-  storage: Storage,
+  services: StorageServices,
   source: BackupSource,
   folder: string,
   progress: Progress,
 ): Promise<BackupContents> {
-  const { header, manifest } = await unpackBackup(storage.services, source, folder, (fraction) =>
-    progress(fraction * UNPACKING_SHARE),
-  );
-  const connection = await storage.services.databases.open(folder);
+  const unpacking = partOf(progress, 0, UNPACKING_SHARE);
+  const { header, manifest } = await unpackBackup(services, source, folder, unpacking);
+  const { createdAt } = header;
   try {
-    const database = await queueDatabase(connection);
-    await verifyData(database, manifest, storage, (fraction) =>
-      progress(UNPACKING_SHARE + fraction * (1 - UNPACKING_SHARE)),
-    );
-    await settlePreferences(database, { at: header.createdAt, bytes: source.size });
-    const counts = await countStored(database.query);
-    return { createdAt: header.createdAt, counts, lostPhotos: manifest.alreadyLost.length };
+    const verifying = partOf(progress, UNPACKING_SHARE, 1);
+    const verified = await verifyData(services, folder, manifest, verifying);
+    return await withDatabase(services, folder, async (database) => {
+      await settlePreferences(database, { at: createdAt, bytes: source.size });
+      return { ...verified, createdAt, counts: await countStored(database.query) };
+    });
   } catch (error) {
-    throw refusalOrDiskFailure(error);
-  } finally {
-    await connection.close();
+    throw isDamage(error) ? new RefusedBackupError('damagedDatabase', error) : error;
   }
 }
 
-/** Unpacks and verifies a backup. The data in use is not touched. */
-export function stageRestore(
-  storage: Storage,
+/** Unpacks and verifies a backup. The data in use is not touched, and need not open. */
+export function stageBeside(
+  { services, folder: current, enqueue }: CurrentData,
   source: BackupSource,
   progress: Progress,
 ): Promise<StagedRestore> {
-  const { services } = storage;
-  const { enqueue } = storage.inspections;
   return enqueue(async () => {
-    const folder = await nextFolder(services.files, storage.folder);
+    const folder = await nextFolder(services.files, current);
     // What cannot be removed now goes at the next launch.
     const remove = (): Promise<void> => removeFolder(services, folder).catch(() => undefined);
     let contents: BackupContents;
     try {
-      contents = await fillFolder(storage, source, folder, progress);
+      contents = await fillFolder(services, source, folder, progress);
       await progress(1);
     } catch (error) {
       await remove();
@@ -112,4 +105,12 @@ export function stageRestore(
         }),
     };
   });
+}
+
+export function stageRestore(
+  { services, folder, inspections }: Storage,
+  source: BackupSource,
+  progress: Progress,
+): Promise<StagedRestore> {
+  return stageBeside({ services, folder, enqueue: inspections.enqueue }, source, progress);
 }

@@ -1,112 +1,93 @@
-import { idSchema } from '../domain/basics/id';
-import { readRecord } from '../domain/record/signedRecord';
-import { summarize, summarySchema } from '../domain/report/summary';
+import type { StorageServices } from '../services';
 import type { Query } from '../services/database';
-import type { Hashes } from '../services/system';
-import type { Database } from '../storage/database';
+import { isDamage } from '../storage/damage';
+import { SNAPSHOT_PATH } from '../storage/dataFolders';
 import { migrate, NewerDataError } from '../storage/migrate';
 import { originalPath } from '../storage/photos/paths';
-import type { Progress } from '../storage/progress';
-import type { Storage } from '../storage/storage';
-import { isOriginalPhoto, type Manifest, RefusedBackupError } from './format';
-import { type StoredPhoto, storedPhotos } from './storedPhotos';
+import { partOf, type Progress } from '../storage/progress';
+import { type Examined, examineData, expectedSchema } from './examineData';
+import { isOriginalPhoto, type Manifest, photoLosses, RefusedBackupError } from './format';
+import { type Loss, lossKey, nameLosses } from './losses';
+import { withSalvagedData } from './salvage/salvageData';
+import { withDatabase } from './scratchDatabase';
+import { sourceOf } from './sourceOf';
+import { storedPhotos } from './storedPhotos';
 
 // Anyone can write a manifest that matches, so the data has to stand up by itself as well.
 
-interface InspectionRow {
-  id: string;
-  signedAt: string | null;
-  summary: string | null;
-}
+export type Verified = Omit<Examined, 'fault'>;
 
-/** The SHA-256 that each photo had when it was taken, by its name in a backup. */
-type PhotoHashes = Map<string, string>;
-
-function hashesByName(photos: StoredPhoto[]): PhotoHashes {
-  return new Map(
-    photos.map(({ inspectionId, id, sha256 }) => [
-      originalPath(inspectionId, idSchema.parse(id)),
-      sha256,
-    ]),
-  );
-}
-
-async function schemaOf(query: Query): Promise<string> {
-  return JSON.stringify(await query('SELECT name, sql FROM sqlite_master ORDER BY name'));
-}
-
-async function verifyStructure(restored: Database, live: Database): Promise<void> {
-  const [result] = await restored.query<{ integrity_check: string }>('PRAGMA integrity_check(1)');
-  if (result?.integrity_check !== 'ok') throw new RefusedBackupError('damagedDatabase');
-  await migrate(restored).catch((error: unknown) => {
-    throw error instanceof NewerDataError ? new RefusedBackupError('newer') : error;
-  });
-  // The triggers that lock signed inspections are part of the schema.
-  if ((await schemaOf(restored.query)) !== (await schemaOf(live.query))) {
-    throw new RefusedBackupError('unlocked');
-  }
-  const orphans = await restored.query('PRAGMA foreign_key_check');
-  if (orphans.length > 0) throw new RefusedBackupError('damagedDatabase');
-}
-
-function verifyPhotos(recorded: PhotoHashes, { files, alreadyLost }: Manifest): void {
+async function verifyPhotos(query: Query, { files, alreadyLost, strays }: Manifest): Promise<void> {
   const lost = new Set(alreadyLost.map(({ name }) => name));
   const unpacked = new Map(files.map(({ name, sha256 }) => [name, sha256]));
-  for (const [name, sha256] of recorded) {
+  const expected = new Set(strays);
+  for (const { inspectionId, id, sha256 } of await storedPhotos(query)) {
+    const name = originalPath(inspectionId, id);
+    expected.add(name);
     if (lost.has(name) || unpacked.get(name) === sha256) continue;
     throw new RefusedBackupError(unpacked.has(name) ? 'altered' : 'missingFile');
   }
-  if (files.some(({ name }) => isOriginalPhoto(name) && !recorded.has(name))) {
+  if (files.some(({ name }) => isOriginalPhoto(name) && !expected.has(name))) {
     throw new RefusedBackupError('foreignFile');
   }
 }
 
-async function verifySigning(
-  query: Query,
-  hashes: Hashes,
-  { id, signedAt, summary }: InspectionRow,
-  photos: PhotoHashes,
-): Promise<void> {
-  const [signed] = await query<{ record: string; fingerprint: string }>(
-    'SELECT record, fingerprint FROM signed_records WHERE inspection_id = ?',
-    [id],
-  );
-  if (!signed && signedAt === null && summary === null) return;
-  if (!signed) throw new RefusedBackupError('signedChanged');
-  if (signedAt === null) throw new RefusedBackupError('unlocked');
-  if ((await hashes.sha256(new TextEncoder().encode(signed.record))) !== signed.fingerprint) {
-    throw new RefusedBackupError('signedChanged');
-  }
-
-  const { report, ...record } = readRecord(signed.record);
-  const inOrder = (card: unknown): string => JSON.stringify(summarySchema.parse(card));
-  const agrees =
-    report.inspectionId === id &&
-    record.signedAt === signedAt &&
-    inOrder(JSON.parse(summary ?? 'null')) === inOrder(summarize(report)) &&
-    report.photos.every((photo) => photos.get(originalPath(id, photo.id)) === photo.sha256);
-  if (!agrees) throw new RefusedBackupError('signedChanged');
+async function examineFolder(
+  services: StorageServices,
+  folder: string,
+  progress: Progress,
+): Promise<Examined> {
+  const schema = await expectedSchema(services);
+  return withDatabase(services, folder, async (database) => {
+    try {
+      await migrate(database);
+    } catch (error) {
+      if (error instanceof NewerDataError) throw new RefusedBackupError('newer');
+      if (!isDamage(error)) throw error;
+      return { fault: 'damagedDatabase', losses: [], newerRecords: 0 };
+    }
+    return examineData(await sourceOf(services, folder, database), schema, progress);
+  });
 }
 
-/**
- * Migrates a restored database and checks it. Drafts are checked as the app opens them, so that
- * one unreadable draft does not cost the inspector a whole backup.
- */
-export async function verifyData(
-  restored: Database,
-  manifest: Manifest,
-  { database: live, services }: Storage,
+async function repairFolder(
+  services: StorageServices,
+  folder: string,
   progress: Progress,
-): Promise<void> {
-  await verifyStructure(restored, live);
-  const photos = hashesByName(await storedPhotos(restored.query));
-  verifyPhotos(photos, manifest);
-  const inspections = await restored.query<InspectionRow>(
-    'SELECT id, signed_at AS signedAt, summary FROM inspections',
+): Promise<Examined> {
+  const losses = await withSalvagedData(services, folder, partOf(progress, 0, 0.8), (data) =>
+    data.source.database.snapshot(SNAPSHOT_PATH).then(() => data.losses),
   );
-  for (const [index, inspection] of inspections.entries()) {
-    idSchema.parse(inspection.id);
-    await verifySigning(restored.query, services.hashes, inspection, photos);
-    await progress((index + 1) / inspections.length);
+  await services.databases.adopt(SNAPSHOT_PATH, folder);
+  return { ...(await examineFolder(services, folder, partOf(progress, 0.8, 1))), losses };
+}
+
+/** Migrates an unpacked backup and checks it. Damage from before the backup is named, not refused. */
+export async function verifyData(
+  services: StorageServices,
+  folder: string,
+  manifest: Manifest,
+  progress: Progress,
+): Promise<Verified> {
+  const unpacked = await examineFolder(services, folder, partOf(progress, 0, 0.5));
+  // Release 1 backed up damaged data without noticing, so its manifests cannot have named any.
+  const repairs = unpacked.fault !== null && !manifest.losses;
+  const { fault, losses, newerRecords } = repairs
+    ? await repairFolder(services, folder, partOf(progress, 0.5, 1))
+    : unpacked;
+  if (fault) throw new RefusedBackupError(fault);
+
+  const stated: Loss[] = manifest.losses ?? photoLosses(manifest);
+  const statedKeys = new Set(stated.map(lossKey));
+  const unstated = losses.filter((loss) => !statedKeys.has(lossKey(loss)));
+  const wasSound = ({ inspectionId }: Loss): boolean =>
+    !stated.some((loss) => loss.inspectionId === inspectionId && loss.kind === 'recordUnreadable');
+  if (manifest.losses && unstated.some((loss) => loss.kind === 'recordAltered' && wasSound(loss))) {
+    throw new RefusedBackupError('signedChanged');
   }
+  return withDatabase(services, folder, async (database) => {
+    if (!repairs) await verifyPhotos(database.query, manifest);
+    const source = await sourceOf(services, folder, database);
+    return { newerRecords, losses: await nameLosses(source, [...stated, ...unstated]) };
+  });
 }

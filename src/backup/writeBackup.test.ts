@@ -17,8 +17,8 @@ import { SNAPSHOT_PATH } from '../storage/dataFolders';
 import { deleteInspection } from '../storage/inspections/deleteInspection';
 import { CancelledError } from '../storage/progress';
 import { UnsavedError } from '../storage/writeQueue';
-import { describeLostPhoto } from './describeLostPhoto';
 import { PIECE_BYTES, pieceName } from './format';
+import { describeLoss } from './losses';
 import { stageRestore } from './stageRestore';
 import { writeBackup } from './writeBackup';
 
@@ -59,13 +59,13 @@ test('missing and altered photos are named, and the rest can be restored', async
   await files.write(storage.photoFiles.original(draft, draftPhoto), new Uint8Array());
 
   const target = memoryTarget();
-  const { lost } = await writeBackup(storage, target, unwatched);
-  expect(await Promise.all(lost.map((photo) => describeLostPhoto(storage, photo)))).toEqual([
+  const { losses } = await writeBackup(storage, target, unwatched);
+  expect(losses.map((loss) => describeLoss(loss).detail)).toEqual([
     expect.stringContaining('Gasket · Photo 1 is missing'),
     expect.stringContaining('Doors · Photo 1 is altered'),
   ]);
   const staged = await stageRestore(await testStorage(), memorySource(target.content()), unwatched);
-  expect(staged).toMatchObject({ lostPhotos: 2, counts: { inspections: 2, signed: 1 } });
+  expect(staged).toMatchObject({ losses, counts: { inspections: 2, signed: 1 } });
 });
 
 test('nothing of a deleted inspection is in a backup', async () => {

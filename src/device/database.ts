@@ -1,8 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { Databases, Query, SqlValue } from '../services/database';
+import { DATABASE_NAME, databaseFiles, refuseIfCutShort, removeLog } from './databaseFiles';
 import { emptyFileAt, fileAt, folderAt, phoneFiles } from './files';
-
-const FILE_NAME = 'treadmark.db';
 
 export function queryOn(database: SQLiteDatabase): Query {
   return async <Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> => {
@@ -24,9 +23,10 @@ function plainPath(uri: string): string {
 
 export const phoneDatabases: Databases = {
   async open(folder) {
+    await refuseIfCutShort(phoneFiles, folder);
     const directory = folderAt(folder);
     directory.create({ intermediates: true, idempotent: true });
-    const database = await openDatabaseAsync(FILE_NAME, {}, directory.uri);
+    const database = await openDatabaseAsync(DATABASE_NAME, {}, directory.uri);
     const query = queryOn(database);
     return {
       query,
@@ -36,6 +36,10 @@ export const phoneDatabases: Databases = {
       close: () => database.closeAsync(),
     };
   },
-  adopt: (path, folder) => phoneFiles.adopt(fileAt(path).uri, `${folder}/${FILE_NAME}`),
-  remove: (folder) => phoneFiles.remove(`${folder}/${FILE_NAME}`),
+  async adopt(path, folder) {
+    await removeLog(phoneFiles, folder);
+    await phoneFiles.adopt(fileAt(path).uri, databaseFiles(folder).main);
+  },
+  filesOf: async (folder) => databaseFiles(folder),
+  remove: (folder) => phoneFiles.remove(databaseFiles(folder).main),
 };

@@ -11,6 +11,8 @@ export interface LongJob<Result> {
   state: JobState<Result>;
   start(): void;
   cancel(): void;
+  /** Forgets how it ended. */
+  reset(): void;
 }
 
 /**
@@ -47,5 +49,6 @@ export function useLongJob<Result>(
       void run(running.current).then(setState);
     },
     cancel: () => running.current?.abort(),
+    reset: () => setState({ status: 'idle' }),
   };
 }

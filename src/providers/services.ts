@@ -7,4 +7,4 @@ export const [ServicesProvider, useServices] = requiredContext<Services>('servic
 export const [StorageProvider, useStorage] = requiredContext<Storage>('storage');
 
 /** Closes every screen and the storage, opens whatever data is now current, and shows the toast. */
-export const [ReopenProvider, useReopen] = requiredContext<(greeting: Toast) => void>('reopen');
+export const [ReopenProvider, useReopen] = requiredContext<(greeting?: Toast) => void>('reopen');

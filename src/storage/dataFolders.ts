@@ -7,7 +7,12 @@ import { CACHE_FOLDER, type Files } from '../services/files';
 /** Where a copy of the database waits on its way into or out of a backup. */
 export const SNAPSHOT_PATH = `${CACHE_FOLDER}/snapshot.db`;
 
+/** Holds a database for as long as one backup, restore or rescue needs it. */
+export const SCRATCH_FOLDER = `${CACHE_FOLDER}/scratch`;
+
 const PREFIX = 'data-';
+const DAMAGED = 'damaged';
+const COPY_BYTES = 4 * 1024 * 1024;
 
 function numberOf(folder: string): number {
   return Number(folder.slice(PREFIX.length));
@@ -53,9 +58,41 @@ export async function removeFolder(services: StorageServices, folder: string): P
   await services.files.remove(folder);
 }
 
+/** A folder marked so outlives the restore that replaces it. */
+export function markDamaged(files: Files, folder: string): Promise<void> {
+  return files.write(`${folder}/${DAMAGED}`, new Uint8Array(1));
+}
+
+/** Copies a folder's database, byte for byte, to where nothing removes it. */
+export async function keepDamagedDatabase(
+  { files, databases }: StorageServices,
+  folder: string,
+): Promise<void> {
+  const kept = `${DAMAGED}/${(await files.list(DAMAGED)).length + 1}`;
+  const { main, log } = await databases.filesOf(folder);
+  for (const path of [main, log]) {
+    const size = await files.size(path);
+    if (!size) continue;
+    const copy = await files.openWriter(`${kept}/${path.split('/').at(-1)}`);
+    try {
+      for (let at = 0; at < size; at += COPY_BYTES) {
+        await copy.write(await files.readPart(path, at, COPY_BYTES));
+      }
+    } finally {
+      await copy.close();
+    }
+  }
+}
+
 /** Removes replaced data, the files exported from it, and what a killed backup or restore left. */
 export async function removeLeftovers(services: StorageServices, current: string): Promise<void> {
-  const others = (await newestFirst(services.files)).filter((folder) => folder !== current);
-  await services.files.remove(others.length > 0 ? CACHE_FOLDER : SNAPSHOT_PATH);
+  const { files } = services;
+  const others: string[] = [];
+  for (const folder of await newestFirst(files)) {
+    const kept = folder === current || (await files.size(`${folder}/${DAMAGED}`)) !== null;
+    if (!kept) others.push(folder);
+  }
+  await files.remove(others.length > 0 ? CACHE_FOLDER : SNAPSHOT_PATH);
+  await files.remove(SCRATCH_FOLDER);
   for (const folder of others) await removeFolder(services, folder);
 }

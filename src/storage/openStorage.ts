@@ -1,4 +1,5 @@
 import type { StorageServices } from '../services';
+import { DamagedDataError, isDamage, refuseIfEmptied } from './damage';
 import { type Database, queueDatabase } from './database';
 import { currentFolder, removeLeftovers } from './dataFolders';
 import { finishDeletions } from './inspections/deleteInspection';
@@ -31,13 +32,14 @@ async function tidy(storage: Storage): Promise<void> {
   await emptyTrash(storage);
 }
 
-export async function openStorage(
+async function openFolder(
   services: StorageServices,
+  folder: string,
   cache: InspectionCache,
 ): Promise<Storage> {
-  const folder = await currentFolder(services.files);
   const connection = await services.databases.open(folder);
   try {
+    await refuseIfEmptied(connection.query, services.files, folder);
     const database = await queueDatabase(connection);
     await migrate(database);
     const queue = new WriteQueue(database);
@@ -66,4 +68,15 @@ export async function openStorage(
     await connection.close();
     throw error;
   }
+}
+
+/** Rejects with a DamagedDataError when the data needs rescuing. */
+export async function openStorage(
+  services: StorageServices,
+  cache: InspectionCache,
+): Promise<Storage> {
+  const folder = await currentFolder(services.files);
+  return openFolder(services, folder, cache).catch((error: unknown) => {
+    throw isDamage(error) ? new DamagedDataError(folder, error) : error;
+  });
 }

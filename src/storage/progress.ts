@@ -29,3 +29,8 @@ export function progressOf({ signal, onProgress }: Watcher): Progress {
     if (signal?.aborted) throw new CancelledError();
   };
 }
+
+/** The progress of one stage, which fills the whole from `start` to `end`. */
+export function partOf(progress: Progress, start: number, end: number): Progress {
+  return (fraction) => progress(start * (1 - fraction) + end * fraction);
+}

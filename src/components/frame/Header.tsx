@@ -20,25 +20,13 @@ export interface HeaderProps {
   strip?: ReactNode;
 }
 
-export function Header({
-  title,
-  subtitle,
-  backIcon = 'arrow-left',
-  action,
-  strip,
-}: HeaderProps): ReactNode {
-  const leave = useLeaveScreen();
-  const focused = useIsFocused();
+type BarProps = Omit<HeaderProps, 'backIcon'> & { leading: ReactNode };
+
+export function HeaderBar({ leading, title, subtitle, action, strip }: BarProps): ReactNode {
   return (
     <View style={{ backgroundColor: useColors().header, paddingTop: useSafeAreaInsets().top }}>
-      {focused && <StatusBar style="light" />}
       <View style={[layout.column, styles.bar]}>
-        <IconButton
-          icon={backIcon}
-          color="onHeader"
-          label={t(backIcon === 'close' ? 'common.close' : 'common.back')}
-          onPress={leave}
-        />
+        {leading}
         <View style={layout.fill}>
           <Text role="heading" variant="title" color="onHeader" numberOfLines={1}>
             {title}
@@ -53,6 +41,21 @@ export function Header({
       </View>
       {!!strip && <View style={[layout.column, styles.strip]}>{strip}</View>}
     </View>
+  );
+}
+
+export function Header({ backIcon = 'arrow-left', ...bar }: HeaderProps): ReactNode {
+  const leave = useLeaveScreen();
+  const focused = useIsFocused();
+  const label = t(backIcon === 'close' ? 'common.close' : 'common.back');
+  return (
+    <>
+      {focused && <StatusBar style="light" />}
+      <HeaderBar
+        {...bar}
+        leading={<IconButton icon={backIcon} color="onHeader" label={label} onPress={leave} />}
+      />
+    </>
   );
 }
 

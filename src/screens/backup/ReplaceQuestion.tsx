@@ -6,14 +6,11 @@ import { ScrollBody } from '../../components/frame/ScrollBody';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import { Notice } from '../../components/ui/Notice';
-import { formatDateTime } from '../../domain/basics/text/dates';
 import { useReplaceData } from '../../hooks/useBackup';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import type { StoredCounts } from '../../storage/storedCounts';
-import { Lead } from './Lead';
-import { LostPhotosNotice } from './LostPhotosNotice';
-import { StoredCountsTable } from './StoredCountsTable';
+import { BackupContents } from './BackupContents';
 
 interface Props {
   staged: StagedRestore;
@@ -54,14 +51,7 @@ export function ReplaceQuestion({ staged, onPhone }: Props): ReactNode {
       }
     >
       <ScrollBody>
-        <Lead
-          icon="shield-check"
-          tone="pass"
-          title={t('backup.verified')}
-          detail={t('backup.madeOn', { date: formatDateTime(staged.createdAt) })}
-        />
-        <LostPhotosNotice count={staged.lostPhotos} />
-        <StoredCountsTable onPhone={onPhone} inBackup={staged.counts} />
+        <BackupContents staged={staged} onPhone={onPhone} />
         {erasesWork && (
           <Notice
             tone="advisory"

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
-import { Notice } from '../../components/ui/Notice';
-import { Text } from '../../components/ui/Text';
 import { useStageRestore, useStoredCounts } from '../../hooks/useBackup';
 import { t } from '../../i18n';
-import { describeError } from '../../i18n/describeError';
 import { JobBar } from './JobBar';
+import { RestoreNotice } from './JobNotices';
 import { Lead } from './Lead';
 import { ReplaceQuestion } from './ReplaceQuestion';
 import { StoredCountsTable } from './StoredCountsTable';
@@ -26,23 +24,7 @@ export function RestoreScreen(): ReactNode {
       footer={<JobBar job={job} label={t('backup.chooseBackup')} />}
     >
       <ScrollBody>
-        {state.status === 'failed' && (
-          <Notice
-            tone="fail"
-            icon="alert-circle"
-            title={t('backup.notRestored')}
-            detail={describeError(state.error)}
-          >
-            <Text variant="meta">{t('backup.untouched')}</Text>
-          </Notice>
-        )}
-        {state.status === 'cancelled' && (
-          <Notice
-            icon="information"
-            title={t('backup.restoreCancelled')}
-            detail={t('backup.untouched')}
-          />
-        )}
+        <RestoreNotice job={job} />
         {state.status === 'running' ? (
           <Working icon={ICON} title={t('backup.checking')} fraction={state.fraction} />
         ) : (

@@ -8,11 +8,12 @@ import type { StoredCounts } from '../../storage/storedCounts';
 import { layout, SPACE } from '../../theme/layout';
 
 const ROWS = ['inspections', 'signed', 'photos', 'templates'] as const;
-const COLUMNS = ['onPhone', 'inBackup'] as const;
+const COLUMNS = ['onPhone', 'survives', 'inBackup'] as const;
 
 /** What the phone holds, what a backup holds, or the two side by side. */
 export function StoredCountsTable(counts: {
   onPhone?: StoredCounts;
+  survives?: StoredCounts;
   inBackup?: StoredCounts;
 }): ReactNode {
   const columns = COLUMNS.flatMap((name) => (counts[name] ? { name, ...counts[name] } : []));

@@ -4,6 +4,7 @@ import { foldForSearch, searchWords } from '../../domain/basics/text/search';
 import { type Draft, vehicleOf } from '../../domain/inspection/draft';
 import type { Change } from '../../domain/inspection/edits';
 import { type Summary, summarySchema } from '../../domain/report/summary';
+import type { Vehicle } from '../../domain/topics/vehicle/describeVehicle';
 import type { Query } from '../../services/database';
 import { ifDamaged } from '../damagedRows';
 import type { Write } from '../writeQueue';
@@ -102,10 +103,13 @@ export function affectsSearch(change: Change): boolean {
   return change.kind === 'entry' && ['identity', 'details', 'decode'].includes(change.key);
 }
 
+export function searchTextOf({ vin, title, clientName, location }: Vehicle): string {
+  return foldForSearch([vin, title, clientName, location].join(' '));
+}
+
 export function writeSearchText(draft: Draft): Write {
   return (query) => {
-    const { vin, title, clientName, location } = vehicleOf(draft);
-    const text = foldForSearch([vin, title, clientName, location].join(' '));
+    const text = searchTextOf(vehicleOf(draft));
     return query('UPDATE inspections SET search_text = ? WHERE id = ?', [text, draft.id]);
   };
 }
