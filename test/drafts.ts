@@ -1,4 +1,4 @@
-import { withConsequences } from '../src/domain/inspection/consequences';
+import { settle } from '../src/domain/inspection/consequences';
 import { type Draft, startDraft } from '../src/domain/inspection/draft';
 import { applyChanges, type Edit, patchEntry, together } from '../src/domain/inspection/edits';
 import { readRecord, writeRecord } from '../src/domain/record/signedRecord';
@@ -36,7 +36,7 @@ export const smallTemplate = startingTemplate('sedan', 'Small', [
 export function draftWith(edits: Edit[] = [], template: Template = smallTemplate): Draft {
   const blank = startDraft('sample', '2025-06-15T10:30:00-04:00', template, settings);
   return edits.reduce(
-    (draft, edit) => applyChanges(draft, withConsequences(edit, settings)(draft)),
+    (draft, edit) => applyChanges(draft, settle(draft, edit, settings).changes),
     blank,
   );
 }

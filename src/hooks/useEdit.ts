@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import type { SettledEdit } from '../domain/inspection/consequences';
 import type { Edit } from '../domain/inspection/edits';
 import { t } from '../i18n';
 import { useStorage } from '../providers/services';
@@ -13,34 +14,43 @@ export function useLockedNotice(): () => void {
   );
 }
 
-/** Returns the edit's undo. A signed inspection answers with the notice instead. */
-function useReversibleEdit(): (edit: Edit) => Edit | null {
+/** A signed inspection answers with its notice. Whatever an edit takes away is offered back. */
+function useSettledEdit(): (edit: Edit) => SettledEdit | null {
   const { inspections } = useStorage();
   const { inspectionId } = useOpenInspection();
   const showLocked = useLockedNotice();
+  const toast = useToast();
   return useCallback(
     (edit) => {
-      const undo = inspections.edit(inspectionId, edit);
-      if (!undo) showLocked();
-      return undo;
+      const settled = inspections.edit(inspectionId, edit);
+      if (!settled) showLocked();
+      const [lapse] = settled?.lapses ?? [];
+      if (lapse) {
+        toast({
+          title: t(`findings.lapsed.${lapse.what}`),
+          detail: settled?.lapses.map(({ title }) => title).join(', '),
+          undo: () => inspections.edit(inspectionId, lapse.undo) ?? showLocked(),
+        });
+      }
+      return settled;
     },
-    [inspections, inspectionId, showLocked],
+    [inspections, inspectionId, showLocked, toast],
   );
 }
 
 /** The one way for a screen to change its inspection. */
 export function useEdit(): (edit: Edit) => boolean {
-  const apply = useReversibleEdit();
+  const apply = useSettledEdit();
   return useCallback((edit) => apply(edit) !== null, [apply]);
 }
 
 /** Makes the edit and offers to take it back. */
 export function useUndoableEdit(): (title: string, edit: Edit, undo?: Edit) => boolean {
-  const apply = useReversibleEdit();
+  const apply = useSettledEdit();
   const toast = useToast();
   return (title, edit, undo) => {
-    const reversal = apply(edit);
-    if (reversal) toast({ title, undo: () => apply(undo ?? reversal) });
-    return reversal !== null;
+    const settled = apply(edit);
+    if (settled) toast({ title, undo: () => apply(undo ?? settled.undo) });
+    return settled !== null;
   };
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatDollars } from '../../domain/basics/text/numbers';
 import { patchEntry } from '../../domain/inspection/edits';
 import type { FindingSubject } from '../../domain/inspection/entries';
+import { rewriteNote } from '../../domain/inspection/findingEdits';
 import type { Evidence } from '../../domain/report/finding';
 import { useEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
@@ -59,7 +60,7 @@ export function FindingEditor({ evidence, quickNotes }: Props): ReactNode {
           multiline
           placeholder={t('findings.notePlaceholder')}
           value={evidence.note}
-          onChangeText={(note) => edit(patchEntry(evidence.subject as FindingSubject, { note }))}
+          onChangeText={(note) => edit(rewriteNote(evidence, () => note))}
         />
       </View>
       <PhotoShelf evidence={evidence} />

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Flag, Flagged } from '../../domain/basics/flags';
-import { chooseFlagSeverity } from '../../domain/inspection/severityChoices';
+import type { Severity } from '../../domain/basics/severity';
+import { chooseFlagSeverity } from '../../domain/inspection/findingEdits';
 import { type Evidence, hasOwnSeverity } from '../../domain/report/finding';
 import { useEdit } from '../../hooks/useEdit';
+import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { toneColors } from '../../theme/tones';
 import { Sheet } from '../frame/Sheet';
+import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { estimateFields, FindingEditor } from './FindingEditor';
@@ -49,7 +52,10 @@ interface Props {
 /** The sheet of a tire, a brake corner or a paint panel. */
 export function FlaggedSheet({ flagged, quickNotes, onClose }: Props): ReactNode {
   const edit = useEdit();
+  const { locked } = useOpenInspection();
   const { gradedSeverity } = flagged;
+  const choose = (severity: Severity | null): boolean =>
+    edit(chooseFlagSeverity(flagged, severity));
   return (
     <Sheet
       title={flagged.title}
@@ -58,12 +64,23 @@ export function FlaggedSheet({ flagged, quickNotes, onClose }: Props): ReactNode
       onClose={onClose}
     >
       <FlagNotices flags={flagged.flags} />
-      {flagged.finding && (
-        <SeverityPicker
-          finding={flagged.finding}
-          onChoose={(severity) => edit(chooseFlagSeverity(flagged, severity))}
-        />
-      )}
+      <SeverityPicker evidence={flagged} onChoose={choose} />
+      {!locked &&
+        !gradedSeverity &&
+        (flagged.finding ? (
+          <Button
+            compact
+            look="tint"
+            tone="neutral"
+            icon="eraser"
+            label={t('findings.clearSeverity')}
+            onPress={() => choose(null)}
+          />
+        ) : (
+          <Text variant="meta" color="muted">
+            {t('findings.noSeverity')}
+          </Text>
+        ))}
       {gradedSeverity && hasOwnSeverity(flagged) && (
         <Text variant="meta" color="muted">
           {t('figures.ownSeverity', {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { hasQuickNote, toggleQuickNote } from '../../domain/basics/remarks';
-import { patchEntry } from '../../domain/inspection/edits';
-import type { FindingSubject } from '../../domain/inspection/entries';
+import { rewriteNote } from '../../domain/inspection/findingEdits';
 import type { Evidence } from '../../domain/report/finding';
 import { useEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
@@ -21,13 +20,7 @@ export function QuickNotes({ evidence, phrases }: Props): ReactNode {
       label={t('findings.quickNotes')}
       phrases={phrases}
       isOn={(phrase) => hasQuickNote(evidence.note, phrase)}
-      onToggle={(phrase) =>
-        edit(
-          patchEntry(evidence.subject as FindingSubject, ({ note }) => ({
-            note: toggleQuickNote(note, phrase),
-          })),
-        )
-      }
+      onToggle={(phrase) => edit(rewriteNote(evidence, (note) => toggleQuickNote(note, phrase)))}
     />
   );
 }

@@ -1,15 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  DEFAULT_PENALTIES,
-  type Penalties,
-  SEVERITIES,
-  type Severity,
-} from '../../domain/basics/severity';
+import { type Penalties, SEVERITIES, type Severity } from '../../domain/basics/severity';
 import { formatPoints } from '../../domain/basics/text/numbers';
-import type { Finding } from '../../domain/report/finding';
+import type { Evidence } from '../../domain/report/finding';
 import { weigh } from '../../domain/report/scoreSheet';
-import { useOpenInspection } from '../../hooks/useInspection';
+import { weightOf } from '../../domain/report/subjects';
+import { useLimits, useOpenInspection, useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
 import { Badge } from '../ui/Badge';
@@ -19,23 +15,24 @@ import { Text } from '../ui/Text';
 import { findingBadge, SEVERITY_LOOKS } from './looks';
 
 interface Props {
-  finding: Finding;
+  evidence: Evidence;
   penalties?: Penalties;
   onChoose: (severity: Severity) => void;
 }
 
-export function SeverityPicker({
-  finding,
-  penalties = DEFAULT_PENALTIES,
-  onChoose,
-}: Props): ReactNode {
-  const { weight } = finding;
+export function SeverityPicker({ evidence, penalties: own, onChoose }: Props): ReactNode {
+  const { finding } = evidence;
+  const { penalties: standard } = useLimits();
+  const penalties = own ?? standard;
+  const weight = useReport((report) => weightOf(report, evidence));
   if (useOpenInspection().locked) {
     return (
-      <View style={layout.row}>
-        <Badge {...findingBadge(finding)} />
-        <Text variant="metaStrong">{formatPoints(finding.points)}</Text>
-      </View>
+      finding && (
+        <View style={layout.row}>
+          <Badge {...findingBadge(finding)} />
+          <Text variant="metaStrong">{formatPoints(finding.points)}</Text>
+        </View>
+      )
     );
   }
   return (
@@ -47,7 +44,7 @@ export function SeverityPicker({
       />
       <ChoiceRow
         label={t('findings.severityLabel')}
-        chosen={finding.severity}
+        chosen={finding?.severity ?? null}
         onChoose={onChoose}
         choices={SEVERITIES.map((value) => ({
           value,

@@ -19,6 +19,8 @@ export interface Assessment<Result> {
   title: string;
   result: Result;
   remarks?: Remarks;
+  /** Those that are offered for it. */
+  quickNotes?: string[];
   fault?: Fault | null;
 }
 

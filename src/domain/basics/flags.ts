@@ -18,9 +18,27 @@ export interface Flagged {
   gradedSeverity: Severity | null;
 }
 
+/** Format 1 did not store which way a choice went. These were its flags above minor. */
+const FORMAT_1_SEVERITIES: Record<string, Severity> = {
+  'worn-out': 'safety',
+  'pad-worn-out': 'safety',
+  'low-tread': 'moderate',
+  old: 'moderate',
+  'pad-low': 'moderate',
+  'rotor-replace': 'moderate',
+};
+
+/** The inspector's own severity, with the flag that was the worst when it was chosen. */
+const severityChoiceSchema = z
+  .object({ flag: z.string(), severity: severitySchema, raised: z.boolean().optional() })
+  .transform(({ flag, severity, raised }) => ({
+    flag,
+    severity,
+    raised: raised ?? isWorse(severity, FORMAT_1_SEVERITIES[flag] ?? 'minor'),
+  }));
+
 export const flaggedEntrySchema = remarksSchema.extend({
-  /** The inspector's own severity, which holds only while this flag is the worst. */
-  severityChoice: z.object({ flag: z.string(), severity: severitySchema }).nullable().default(null),
+  severityChoice: severityChoiceSchema.nullable().default(null),
 });
 export type FlaggedEntry = z.infer<typeof flaggedEntrySchema>;
 
@@ -37,13 +55,29 @@ export function flaggedAt(graded: Flag[], severity: Severity | undefined): Flagg
   };
 }
 
+/** Null for the severity that the figures give anyway. */
+export function severityChoice(
+  { flags, gradedSeverity }: Flagged,
+  severity: Severity | null,
+): FlaggedEntry['severityChoice'] {
+  if (!severity || severity === gradedSeverity) return null;
+  const raised = !gradedSeverity || isWorse(severity, gradedSeverity);
+  return { flag: flags[0]?.code ?? '', severity, raised };
+}
+
+/** A raised severity stays. A lowered one speaks only for the flag that it was chosen over. */
+export function hasLapsed({ severityChoice: choice }: FlaggedEntry, [worst]: Flag[]): boolean {
+  return !!choice && !choice.raised && choice.flag !== worst?.code;
+}
+
 /** However many flags a subject has, it is one finding, at the worst of them. */
-export function faultFromFlags(flags: Flag[], { severityChoice }: FlaggedEntry): Fault | null {
-  const worst = worstOf(flags);
-  if (!worst) return null;
+export function faultFromFlags(flags: Flag[], entry: FlaggedEntry): Fault | null {
+  const choice = hasLapsed(entry, flags) ? null : entry.severityChoice;
+  const deciding = choice?.raised ? worstOf([choice, ...flags]) : (choice ?? flags[0]);
+  if (!deciding) return null;
   return {
-    problem: worst.title,
+    problem: flags[0]?.title,
     detail: flags.map((flag) => `${flag.detail}.`).join(' '),
-    severity: severityChoice?.flag === worst.code ? severityChoice.severity : worst.severity,
+    severity: deciding.severity,
   };
 }

@@ -3,6 +3,8 @@ import { z } from 'zod';
 /** What the inspector can say about any subject that may become a finding. */
 export const remarksSchema = z.object({
   note: z.string().default(''),
+  /** The quick notes within `note` that describe its finding, and print only with it. */
+  findingNotes: z.array(z.string()).default([]),
   /** In dollars. It counts only while the subject is a finding. */
   estimate: z.number().nullable().default(null),
 });
@@ -29,4 +31,18 @@ export function toggleQuickNote(note: string, phrase: string): string {
   const at = sentenceIndex(note, phrase);
   if (at >= 0) return (note.slice(0, at) + note.slice(at + sentence.length).trimStart()).trim();
   return note.trim() === '' ? sentence : `${asSentence(note.trim())} ${sentence}`;
+}
+
+export function quickNotesIn(note: string, phrases: string[]): string[] {
+  return phrases.filter((phrase) => hasQuickNote(note, phrase));
+}
+
+export function withoutQuickNotes(note: string, phrases: string[]): string {
+  return quickNotesIn(note, [...new Set(phrases)]).reduce(toggleQuickNote, note);
+}
+
+export function printedNote({ note, findingNotes }: Remarks, isFinding: boolean): string {
+  return (
+    isFinding || findingNotes.length === 0 ? note : withoutQuickNotes(note, findingNotes)
+  ).trim();
 }

@@ -1,18 +1,122 @@
+import type { Assessment } from '../basics/assessment';
+import { type FlaggedEntry, hasLapsed } from '../basics/flags';
+import type { Limits } from '../basics/limits';
+import { quickNotesIn, type Remarks, withoutQuickNotes } from '../basics/remarks';
+import { kindOf, SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import type { Settings } from '../settings/settings';
-import { limitsOf } from './draft';
-import { applyChanges, type Change, type Edit } from './edits';
-import { dropLapsedChoices } from './severityChoices';
+import { isWorseGrade } from '../topics/items/grade';
+import { type Draft, limitsOf } from './draft';
+import { applyChanges, type Change, type Edit, patchEntry, reversal } from './edits';
+import type { Entry, FindingSubject } from './entries';
+import { assessKind, type SubjectResults } from './subjectKinds';
 
-function canMoveFlags(change: Change): boolean {
-  return change.kind === 'entry' && !!change.entry && 'severityChoice' in change.entry;
+/** Something of the inspector's that an edit took away. They are told, and can have it back. */
+export interface Lapse {
+  what: 'call' | 'severity' | 'remarks';
+  title: string;
+  undo: Edit;
 }
 
-/** The edit together with what follows from it, so that both are saved, and undone, as one. */
-export function withConsequences(edit: Edit, settings: Settings): Edit {
-  return (draft) => {
-    const changes = edit(draft);
-    if (!changes.some(canMoveFlags)) return changes;
-    const edited = applyChanges(draft, changes);
-    return [...changes, ...dropLapsedChoices(limitsOf(edited, settings))(edited)];
+export interface SettledEdit {
+  /** The edit's own, then those that follow from it. They are saved as one. */
+  changes: Change[];
+  undo: Edit;
+  lapses: Lapse[];
+}
+
+type Assessed = Assessment<SubjectResults[SubjectKind]>;
+
+/** One subject on both sides of an edit. */
+interface Step {
+  before: Assessed;
+  after: Assessed;
+  remarks: Remarks;
+  /** The edit was to this subject, not to something that it is judged against. */
+  direct: boolean;
+}
+
+type Rule = (step: Step) => { patch: Partial<Entry<FindingSubject>>; lapse?: Lapse['what'] } | null;
+
+const milderCallLapses: Rule = ({ before: { result: before }, after: { result: after } }) => {
+  if (!('grade' in before && 'grade' in after && before.grade && after.grade)) return null;
+  const call = after.answer.result;
+  if (!call || call === 'na' || call !== before.answer.result) return null;
+  if (!isWorseGrade(after.grade, before.grade) || !isWorseGrade(after.grade, call)) return null;
+  return { patch: { result: null }, lapse: call === before.grade ? undefined : 'call' };
+};
+
+/** It is forgotten, so that it cannot come back with its flag. */
+const loweredSeverityLapses: Rule = ({ after: { result, fault }, remarks }) =>
+  'flags' in result && hasLapsed(remarks as FlaggedEntry, result.flags)
+    ? { patch: { severityChoice: null }, lapse: fault ? 'severity' : undefined }
+    : null;
+
+const remarksGoWithTheirFinding: Rule = ({ before, after, remarks, direct }) => {
+  if (!direct || !before.fault || after.fault) return null;
+  const note = withoutQuickNotes(remarks.note, after.quickNotes ?? []);
+  return {
+    patch: {
+      note,
+      findingNotes: [],
+      estimate: null,
+      ...('grade' in after.result && { severity: null }),
+    },
+    lapse: note !== remarks.note || remarks.estimate !== null ? 'remarks' : undefined,
+  };
+};
+
+/** A setting can end a finding with no edit at all, so its quick notes are marked beforehand. */
+const quickNotesJoinTheirFinding: Rule = ({ after, remarks }) => {
+  if (!after.fault) return null;
+  const findingNotes = quickNotesIn(remarks.note, after.quickNotes ?? []);
+  return findingNotes.join() === remarks.findingNotes.join() ? null : { patch: { findingNotes } };
+};
+
+const RULES = [
+  milderCallLapses,
+  loweredSeverityLapses,
+  remarksGoWithTheirFinding,
+  quickNotesJoinTheirFinding,
+];
+
+function stepsBetween(draft: Draft, edited: Draft, keys: string[], limits: Limits): Step[] {
+  const kinds = SUBJECT_KINDS.filter((kind) => keys.some((key) => kindOf(key) === kind));
+  const assess = (state: Draft): Assessed[] =>
+    kinds.flatMap((kind) => assessKind(kind, state, limits)).flatMap(({ subjects }) => subjects);
+  const earlier = new Map(assess(draft).map((before) => [before.subject, before]));
+  return assess(edited).flatMap((after) => {
+    const { subject, remarks } = after;
+    const before = earlier.get(subject);
+    return before && before !== after && remarks
+      ? { before, after, remarks, direct: keys.includes(subject) }
+      : [];
+  });
+}
+
+/** Works out an edit together with all that follows from it. */
+export function settle(draft: Draft, edit: Edit, settings: Settings): SettledEdit {
+  const changes = edit(draft);
+  const keys = changes.flatMap((change) => (change.kind === 'entry' ? change.key : []));
+  const edited = applyChanges(draft, changes);
+  const followed: Change[] = [];
+  const lapsed: Omit<Lapse, 'undo'>[] = [];
+  for (const step of stepsBetween(draft, edited, keys, limitsOf(draft, settings))) {
+    const { subject, title } = step.after;
+    const effects = RULES.flatMap((rule) => rule(step) ?? []);
+    if (effects.length === 0) continue;
+    const patch = Object.assign({}, ...effects.map((effect) => effect.patch));
+    followed.push(...patchEntry(subject as FindingSubject, patch)(edited));
+    for (const { lapse } of effects) if (lapse) lapsed.push({ what: lapse, title });
+  }
+  const all = [...changes, ...followed];
+  const undo = reversal(draft, all);
+  return {
+    changes: all,
+    undo,
+    // A call can come back over the new figure. The rest belong to the finding as it was.
+    lapses: lapsed.map((lapse) => ({
+      ...lapse,
+      undo: lapse.what === 'call' ? reversal(edited, followed) : undo,
+    })),
   };
 }

@@ -1,3 +1,4 @@
+import { kindOf } from '../basics/subject';
 import type { Photo } from '../topics/photos/photo';
 import type { Addendum } from '../topics/recalls/recallsEntry';
 import type { Draft } from './draft';
@@ -74,8 +75,10 @@ export function removeSubject(subject: FindingSubject): Edit {
 /** The edit that puts back the rows which `changes` are about to overwrite. */
 export function reversal(before: Draft, changes: Change[]): Edit {
   const restored = changes.flatMap((change): Change[] => {
-    if (change.kind === 'entry') return [{ ...change, entry: before.entries[change.key] ?? null }];
-    return change.kind === 'photo' ? patchPhoto(change.photo.id, {})(before) : [];
+    if (change.kind === 'photo') return patchPhoto(change.photo.id, {})(before);
+    // Digits that were on the pad are the very edit that is being undone.
+    if (change.kind !== 'entry' || kindOf(change.key) === 'pending') return [];
+    return [{ ...change, entry: before.entries[change.key] ?? null }];
   });
   return () => restored;
 }

@@ -29,10 +29,11 @@ describe('a measure', () => {
     });
   });
 
-  it('keeps a tapped result, and marks it as the inspector’s call where it differs', () => {
-    const tapped = [figure(12.1), chooseResult(voltage, 'advisory')];
-    expect(after(voltage, ...tapped).inspectorsCall).toBe(false);
-    expect(after(voltage, ...tapped, figure(12.8))).toMatchObject({
+  it('marks a different result as the inspector’s call', () => {
+    expect(after(voltage, figure(12.1), chooseResult(voltage, 'advisory')).inspectorsCall).toBe(
+      false,
+    );
+    expect(after(voltage, figure(12.8), chooseResult(voltage, 'advisory'))).toMatchObject({
       outcome: 'advisory',
       inspectorsCall: true,
     });

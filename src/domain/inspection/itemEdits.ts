@@ -1,6 +1,6 @@
 import type { Severity } from '../basics/severity';
 import type { TemplateItem } from '../templates/template';
-import { type DraftItemResult, isWaiting } from '../topics/items/assessItem';
+import { assessItem, type DraftItemResult, isWaiting } from '../topics/items/assessItem';
 import { type FluidState, gradeFluid } from '../topics/items/fluids';
 import type { ItemEntry, Result } from '../topics/items/itemEntry';
 import { type Edit, patchEntry, putEntry, removeSubject, together } from './edits';
@@ -22,18 +22,36 @@ function withoutBaselessPass(item: TemplateItem, answer: ItemEntry): ItemEntry {
   return answer.result === 'pass' && !canPass(item, answer) ? { ...answer, result: null } : answer;
 }
 
+/** Agreeing with the grade is no call, so the item goes on grading itself. */
+function callFor(item: TemplateItem, answer: ItemEntry, result: Result | null): Result | null {
+  const agrees =
+    result !== answer.result && result === assessItem(item, answer, false).result.grade;
+  return agrees ? null : result;
+}
+
+/** Recording something takes back an N/A. */
+function withoutNotApplicable(answer: ItemEntry): ItemEntry {
+  return answer.result === 'na' ? { ...answer, result: null } : answer;
+}
+
 export function chooseResult(item: TemplateItem, result: Result | null): Edit {
   return patchAnswer(item, (answer) =>
     result === 'pass' && item.kind === 'fluid' && !canPass(item, answer)
       ? { result: null, level: 'ok', condition: 'clean' }
-      : withoutBaselessPass(item, { ...answer, result }),
+      : withoutBaselessPass(item, { ...answer, result: callFor(item, answer, result) }),
   );
 }
 
-/** An advisory is always minor, so anything worse makes it a fail. */
-export function chooseSeverity({ definition, outcome }: DraftItemResult, severity: Severity): Edit {
-  if (outcome === 'fail') return patchAnswer(definition, { severity });
-  return patchAnswer(definition, severity === 'minor' ? {} : { severity, result: 'fail' });
+/** An advisory is always minor, so anything worse makes it a fail, and Minor makes it one again. */
+export function chooseSeverity(
+  { definition, outcome, grade }: DraftItemResult,
+  severity: Severity,
+): Edit {
+  const advisory = severity === 'minor' && (outcome === 'advisory' || grade === 'advisory');
+  return patchAnswer(definition, (answer) => ({
+    result: callFor(definition, answer, advisory ? 'advisory' : 'fail'),
+    severity: advisory ? null : severity,
+  }));
 }
 
 export function recordFigure(item: TemplateItem, index: number, value: number | null): Edit {
@@ -42,18 +60,22 @@ export function recordFigure(item: TemplateItem, index: number, value: number | 
     const figures = Array.from({ length }, (_, at) =>
       at === index ? value : (answer.figures[at] ?? null),
     );
-    return withoutBaselessPass(item, { ...answer, figures });
+    const recorded = { ...answer, figures };
+    if (value === null) return withoutBaselessPass(item, recorded);
+    // An optional figure answers nothing.
+    return item.kind === 'measure' ? withoutNotApplicable(recorded) : recorded;
   });
 }
 
-/** A fluid's row has no result buttons, so a new level or condition takes back an N/A. */
 export function recordFluid(item: TemplateItem, state: Partial<FluidState>): Edit {
   return patchAnswer(item, (answer) =>
-    withoutBaselessPass(item, {
-      ...answer,
-      ...state,
-      result: answer.result === 'na' ? null : answer.result,
-    }),
+    withoutBaselessPass(item, withoutNotApplicable({ ...answer, ...state })),
+  );
+}
+
+export function recordText(item: TemplateItem, text: string): Edit {
+  return patchAnswer(item, (answer) =>
+    text.trim() ? withoutNotApplicable({ ...answer, text }) : { text },
   );
 }
 

@@ -28,7 +28,7 @@ export interface SubjectGroup<Result> {
 
 /** What each kind of subject says of itself in the Report. */
 export interface SubjectResults {
-  view: object;
+  view: Record<never, never>;
   item: DraftItemResult;
   tire: TireResult;
   brake: BrakeResult;

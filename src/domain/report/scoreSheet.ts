@@ -1,5 +1,6 @@
 import type { Coverage, Fault } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
+import { printedNote } from '../basics/remarks';
 import { isWorse, type Severity } from '../basics/severity';
 import { roundTo } from '../basics/text/numbers';
 import type { Draft } from '../inspection/draft';
@@ -58,7 +59,7 @@ export class ScoreSheet {
     return subjects.map(({ subject, title, result, remarks, fault }) => {
       const photos = this.album.numbered(subject, this.photos.length + 1, title, line.title);
       if (photos.length > 0) this.photos.push(...photos);
-      const note = remarks?.note.trim() ?? '';
+      const note = remarks ? printedNote(remarks, !!fault) : '';
       const evidence: Evidence = {
         subject,
         title,

@@ -33,3 +33,10 @@ export function coverPhoto(report: Report): ReportPhoto | null {
 export function pinsOn({ pins }: Pick<Report, 'pins'>, drawing: DrawingId): ReportPin[] {
   return pins.filter((pin) => pin.drawing === drawing);
 }
+
+/** What a finding on this subject would be weighted by. */
+export function weightOf({ breakdown }: Report, { finding, sectionTitle }: Evidence): number {
+  return (
+    (finding ?? breakdown.find(({ role, title }) => role && title === sectionTitle))?.weight ?? 1
+  );
+}

@@ -3,7 +3,7 @@ import { gapReason } from '../../i18n/describeGap';
 import { tread } from '../basics/tread';
 import { setRotor } from '../inspection/brakeEdits';
 import { patchEntry } from '../inspection/edits';
-import { chooseFlagSeverity } from '../inspection/severityChoices';
+import { chooseFlagSeverity } from '../inspection/findingEdits';
 import { gapsBySection } from './gaps';
 import { wheelStatus } from './wheelStatus';
 

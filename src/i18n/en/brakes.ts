@@ -22,11 +22,4 @@ export const brakes = {
   rotorSpoken: 'rotor {{rotor}}',
   notRated: 'Not rated',
   rotorCleared: 'Rotor rating cleared',
-  quickNotes: {
-    uneven: 'Uneven pad wear',
-    outerOnly: 'Inner pad not seen',
-    heat: 'Heat spots',
-    rust: 'Rusty rotor face',
-    leak: 'Leaking fluid',
-  },
 };

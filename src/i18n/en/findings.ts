@@ -18,6 +18,13 @@ export const findings = {
   recommendation: { proceed: 'Proceed', negotiate: 'Negotiate', walk_away: 'Walk away' },
   severityLabel: 'Severity',
   pointsAtWeight: 'Points off at weight ×{{weight}}',
+  noSeverity: 'Choose one to make this a finding.',
+  clearSeverity: 'Not a finding',
+  lapsed: {
+    call: 'Your result gave way to the worse reading',
+    severity: 'Your severity gave way to the new reading',
+    remarks: 'Quick notes and estimate went with the finding',
+  },
   note: 'Note',
   notePlaceholder: 'What did you see?',
   quickNotes: 'Quick notes',

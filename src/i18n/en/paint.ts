@@ -30,5 +30,4 @@ export const paint = {
     thick:
       '{{figure}} µm is thicker than paint usually reads ({{min}} to {{max}} µm), though body filler can read this high.',
   },
-  quickNotes: ['Color mismatch', 'Overspray on trim', 'Tape line at the edge', 'Orange peel'],
 };

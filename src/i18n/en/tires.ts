@@ -55,14 +55,6 @@ export const tires = {
     remove: 'Remove',
     removed: 'Inner rear tires removed',
   },
-  quickNotes: {
-    cracks: 'Sidewall cracks',
-    bulge: 'Sidewall bulge',
-    cupping: 'Cupped tread',
-    repair: 'Plugged puncture',
-    mismatch: 'Mismatched tire',
-    cords: 'Cords showing',
-  },
   /** Shared with Brakes. */
   wheel: { next: 'Next: {{name}}', note: 'Note on {{title}}' },
 };

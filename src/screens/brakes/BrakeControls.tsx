@@ -56,8 +56,7 @@ export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
     else if (padNotVisible) takeBack(() => edit(setPadNotVisible(corner, false)));
     else choose(setPadNotVisible(corner, true));
   };
-  const clearRotor = (): boolean =>
-    editWithUndo(t('brakes.rotorCleared'), setRotor(corner, null), setRotor(corner, rotor));
+  const clearRotor = (): boolean => editWithUndo(t('brakes.rotorCleared'), setRotor(corner, null));
   const chooseRotor = (state: RotorState): void =>
     state === rotor ? takeBack(clearRotor) : choose(setRotor(corner, state));
   return (

@@ -5,6 +5,7 @@ import { useWheelWalk } from '../../components/wheels/useWheelWalk';
 import { WheelCard } from '../../components/wheels/WheelCard';
 import { WheelScreen } from '../../components/wheels/WheelScreen';
 import { traitsOf } from '../../domain/templates/vehicleClasses';
+import { BRAKE_NOTES } from '../../domain/topics/brakes/assessBrake';
 import { useLimits, useOpenInspection, useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -28,7 +29,7 @@ export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
       subtitle={t(`brakes.${wheelLayout}.recorded`, { done, total })}
       walk={walk}
       figures={brakes.map((brake) => padField(brake, limits))}
-      quickNotes={Object.values(t('brakes.quickNotes', { returnObjects: true }))}
+      quickNotes={BRAKE_NOTES}
     >
       <ScrollBody>
         <CornerMap walk={walk} wheelLayout={wheelLayout} />

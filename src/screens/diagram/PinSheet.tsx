@@ -102,10 +102,7 @@ export function PinSheet({ pin, height, onClose }: Props): ReactNode {
           ))}
         </View>
       )}
-      <SeverityPicker
-        finding={pin.finding}
-        onChoose={(severity) => edit(patchEntry(key, { severity }))}
-      />
+      <SeverityPicker evidence={pin} onChoose={(severity) => edit(patchEntry(key, { severity }))} />
       <FindingEditor
         evidence={pin}
         quickNotes={[...sides, ...t(`diagram.quickNotes.${pin.type}`, { returnObjects: true })]}

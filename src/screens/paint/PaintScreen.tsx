@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import type { Subject } from '../../domain/basics/subject';
 import { formatDate } from '../../domain/basics/text/dates';
 import type { Panel } from '../../domain/drawings/panels';
+import { PANEL_NOTES } from '../../domain/topics/paint/assessPaint';
 import { nextPanelToMeasure } from '../../domain/topics/paint/readings';
 import { useLimits, useReport, useSignedAt } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
@@ -67,11 +68,7 @@ export function PaintScreen({ navigation, route }: ScreenProps<'Paint'>): ReactN
       }
       sheet={
         sheetPanel && (
-          <FlaggedSheet
-            flagged={sheetPanel}
-            quickNotes={t('paint.quickNotes', { returnObjects: true })}
-            onClose={showSheet}
-          />
+          <FlaggedSheet flagged={sheetPanel} quickNotes={PANEL_NOTES} onClose={showSheet} />
         )
       }
     >

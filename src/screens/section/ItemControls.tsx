@@ -9,7 +9,7 @@ import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import { formatNumber } from '../../domain/basics/text/numbers';
 import { entryOrBlank } from '../../domain/inspection/entries';
-import { canPass, chooseResult, patchAnswer, recordFluid } from '../../domain/inspection/itemEdits';
+import { canPass, chooseResult, recordFluid, recordText } from '../../domain/inspection/itemEdits';
 import type { DraftItem } from '../../domain/report/report';
 import { FLUID_CONDITIONS, FLUID_LEVELS, type FluidState } from '../../domain/topics/items/fluids';
 import { gradeFigure } from '../../domain/topics/items/grade';
@@ -112,7 +112,7 @@ export function TextAnswer({ item }: Props): ReactNode {
       placeholder={t('section.textPlaceholder')}
       autoCorrect={false}
       value={item.answer.text}
-      onChangeText={(text) => edit(patchAnswer(item.definition, { text }))}
+      onChangeText={(text) => edit(recordText(item.definition, text))}
     />
   );
 }

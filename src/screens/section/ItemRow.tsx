@@ -12,8 +12,11 @@ import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import type { Subject } from '../../domain/basics/subject';
 import { dotted } from '../../domain/basics/text/phrases';
+import { patchAnswer } from '../../domain/inspection/itemEdits';
 import type { DraftItem, ReportItem } from '../../domain/report/report';
 import { isUnanswered } from '../../domain/topics/items/assessItem';
+import { isMarkedUnchecked } from '../../domain/topics/items/fluids';
+import { useEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import {
@@ -23,6 +26,7 @@ import {
   ResultButtons,
   TextAnswer,
 } from './ItemControls';
+import { CommonReasons } from './SkipReasonField';
 
 interface Props {
   item: DraftItem;
@@ -52,6 +56,7 @@ function looksSame(before: Props, after: Props): boolean {
 
 export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode {
   const pad = usePad();
+  const edit = useEdit();
   const { kind, readings, quickNotes } = item.definition;
   const open = (): boolean => pad.leave(() => onOpen(item.subject));
   // Once offered, the quick notes stay, so that choosing one does not collapse the row.
@@ -87,6 +92,12 @@ export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode
           <ResultButtons item={item} style={styles.results} />
           <CameraButton evidence={item} />
         </View>
+      )}
+      {isUnanswered(item) && isMarkedUnchecked(item.answer) && (
+        <CommonReasons
+          reason={item.skipReason}
+          onChange={(skipReason) => edit(patchAnswer(item.definition, { skipReason }))}
+        />
       )}
       <EvidenceStrip evidence={item} onPress={open} />
       {item.finding && offersNotes && <QuickNotes evidence={item} phrases={quickNotes} />}

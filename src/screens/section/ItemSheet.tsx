@@ -142,7 +142,7 @@ export function ItemSheet({ section, item, onShow }: Props): ReactNode {
       {definition.kind === 'text' && <TextAnswer item={item} />}
       {finding && (
         <SeverityPicker
-          finding={finding}
+          evidence={item}
           penalties={definition.penalty}
           onChoose={(severity) => edit(chooseSeverity(item, severity))}
         />

@@ -11,16 +11,22 @@ interface Props {
   onChange: (reason: string) => void;
 }
 
+export function CommonReasons({ reason, onChange }: Omit<Props, 'label'>): ReactNode {
+  return (
+    <Chips
+      label={t('section.commonReasons')}
+      phrases={Object.values(t('section.skipReasons', { returnObjects: true }))}
+      isOn={(phrase) => phrase === reason}
+      onToggle={(phrase) => onChange(phrase === reason ? '' : phrase)}
+    />
+  );
+}
+
 export function SkipReasonField({ label, reason, onChange }: Props): ReactNode {
   return (
     <View style={layout.stack}>
       <TextField label={label} value={reason} onChangeText={onChange} />
-      <Chips
-        label={t('section.commonReasons')}
-        phrases={Object.values(t('section.skipReasons', { returnObjects: true }))}
-        isOn={(phrase) => phrase === reason}
-        onToggle={(phrase) => onChange(phrase === reason ? '' : phrase)}
-      />
+      <CommonReasons reason={reason} onChange={onChange} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { WheelScreen } from '../../components/wheels/WheelScreen';
 import { treadText } from '../../domain/basics/tread';
 import { entryOrBlank } from '../../domain/inspection/entries';
 import { traitsOf } from '../../domain/templates/vehicleClasses';
+import { TIRE_NOTES } from '../../domain/topics/tires/assessTire';
 import { useInspection, useOpenInspection, useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -38,7 +39,7 @@ export function TiresScreen({ route }: ScreenProps<'Tires'>): ReactNode {
       action={locked ? undefined : <UnitToggle unit={unit} />}
       walk={walk}
       figures={tireFigures({ ...report, unit })}
-      quickNotes={Object.values(t('tires.quickNotes', { returnObjects: true }))}
+      quickNotes={TIRE_NOTES}
     >
       {/* Keyed, so that each tire opens scrolled to its card. */}
       <ScrollBody key={walk.open.subject}>

@@ -1,5 +1,5 @@
-import { withConsequences } from '../../domain/inspection/consequences';
-import { applyChanges, type Change, type Edit, reversal } from '../../domain/inspection/edits';
+import { settle, type SettledEdit } from '../../domain/inspection/consequences';
+import { applyChanges, type Change, type Edit } from '../../domain/inspection/edits';
 import type { JobChange } from '../../domain/inspection/lookupJobs';
 import { holdsWork, noteLoss, subjectOfRow, uncheckedLosses } from '../../domain/inspection/losses';
 import { type Inspection, reportOf } from '../../domain/record/inspection';
@@ -47,13 +47,13 @@ export class OpenInspections {
     return this.cache.get(id) ?? null;
   }
 
-  /** Edits an open draft at once, and returns the undo. Null when it is signed, being signed or gone. */
-  edit(id: string, edit: Edit): Edit | null {
+  /** Edits an open draft at once. Null when it is signed, being signed or gone. */
+  edit(id: string, edit: Edit): SettledEdit | null {
     const draft = this.cache.get(id);
     if (draft?.status !== 'draft' || this.frozen.has(id)) return null;
-    const changes = withConsequences(edit, this.settings())(draft);
-    this.commit(draft, changes);
-    return reversal(draft, changes);
+    const settled = settle(draft, edit, this.settings());
+    this.commit(draft, settled.changes);
+    return settled;
   }
 
   /**

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { reportWith, smallTemplate } from '../../../../test/drafts';
 import { setPad, setPadNotVisible, setRotor } from '../../inspection/brakeEdits';
 import type { Edit } from '../../inspection/edits';
-import { chooseFlagSeverity } from '../../inspection/severityChoices';
+import { chooseFlagSeverity } from '../../inspection/findingEdits';
 import { section, startingTemplate } from '../../templates/starting/assemble';
 import { isPadPercent, ROTOR_STATES } from './brakeEntry';
 

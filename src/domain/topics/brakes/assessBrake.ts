@@ -14,6 +14,14 @@ export interface BrakeResult extends Flagged {
   rotor: RotorState | null;
 }
 
+export const BRAKE_NOTES = [
+  'Uneven pad wear',
+  'Inner pad not seen',
+  'Heat spots',
+  'Rusty rotor face',
+  'Leaking fluid',
+];
+
 export function padFlag(padPct: number | null, limits: Limits): Flag | null {
   if (padPct === null || padPct >= limits.lowPadPct) return null;
   const detail = `${padPct}% of the pad is left`;
@@ -51,6 +59,7 @@ export function assessBrake(
     subject: `brake:${corner}`,
     title: `${name} brake`,
     remarks: entry,
+    quickNotes: BRAKE_NOTES,
     fault,
     result: {
       corner,

@@ -2,7 +2,7 @@ import { type Assessment, type Fault, someButNotAll } from '../../basics/assessm
 import { formatNumber, withUnit } from '../../basics/text/numbers';
 import type { TemplateItem } from '../../templates/template';
 import { failLimitText, limitText, overshootText, readingsText } from './figureWords';
-import { fluidText, gradeFluid, isChecked } from './fluids';
+import { fluidText, gradeFluid, isChecked, isMarkedUnchecked } from './fluids';
 import { type Grade, worstReading } from './grade';
 import type { ItemEntry, Result } from './itemEntry';
 
@@ -34,6 +34,8 @@ export interface ItemResult {
 export interface DraftItemResult extends ItemResult {
   definition: TemplateItem;
   answer: ItemEntry;
+  /** What its figures or fluid state give by themselves. */
+  grade: Grade | null;
 }
 
 interface Observation extends Pick<
@@ -92,6 +94,11 @@ function faultOf(
   return { severity, advisory, detail, penalties: item.penalty };
 }
 
+/** A fluid marked as not checked has been dealt with, even before a better reason is given. */
+function skipReasonOf(answer: ItemEntry): string {
+  return answer.skipReason.trim() || (isMarkedUnchecked(answer) ? 'Not checked' : '');
+}
+
 export function assessItem(
   item: TemplateItem,
   answer: ItemEntry,
@@ -108,6 +115,7 @@ export function assessItem(
     subject: `item:${item.id}`,
     title: item.label,
     remarks: answer,
+    quickNotes: item.quickNotes,
     fault: faultOf(item, answer, outcome, detail),
     result: {
       ...observed,
@@ -117,10 +125,11 @@ export function assessItem(
       limit: isMeasure ? limitText(item) : '',
       failLimit: isMeasure ? failLimitText(item) : '',
       partlyChecked: observed.partlyChecked && outcome !== 'na',
-      skipReason: outcome === 'notInspected' ? answer.skipReason.trim() : '',
+      skipReason: outcome === 'notInspected' ? skipReasonOf(answer) : '',
       oneOff,
       definition: item,
       answer,
+      grade,
     },
   };
 }

@@ -20,6 +20,10 @@ export function isChecked(state: string | null): boolean {
   return state !== null && state !== 'notChecked';
 }
 
+export function isMarkedUnchecked({ level, condition }: FluidState): boolean {
+  return level === 'notChecked' && condition === 'notChecked';
+}
+
 function inWords(state: FluidState[keyof FluidState]): string {
   if (state === 'ok') return 'OK';
   return state && isChecked(state) ? state : 'not checked';

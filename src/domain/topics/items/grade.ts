@@ -5,6 +5,10 @@ import type { TemplateItem } from '../../templates/template';
 const GRADES = ['recorded', 'pass', 'advisory', 'fail'] as const;
 export type Grade = (typeof GRADES)[number];
 
+export function isWorseGrade(grade: Grade, than: Grade): boolean {
+  return GRADES.indexOf(grade) > GRADES.indexOf(than);
+}
+
 /** The figures that pass: where the pass band leaves an end open, the fail limit closes it. */
 export function passingBand({ pass, failOutside }: TemplateItem): Band {
   return { min: pass.min ?? failOutside.min, max: pass.max ?? failOutside.max };

@@ -8,7 +8,7 @@ export const RESULTS = ['pass', 'advisory', 'fail', 'na'] as const;
 export type Result = (typeof RESULTS)[number];
 
 export const itemEntrySchema = remarksSchema.extend({
-  /** Only ever what the inspector tapped. A figure's own grade is never stored. */
+  /** Only ever the inspector's own call. A figure's grade is never stored. */
   result: z.enum(RESULTS).nullable().default(null),
   severity: severitySchema.nullable().default(null),
   figures: z.array(z.number().nullable()).default([]),

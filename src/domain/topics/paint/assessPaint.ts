@@ -20,6 +20,13 @@ export interface PaintSummary {
   notice: string;
 }
 
+export const PANEL_NOTES = [
+  'Color mismatch',
+  'Overspray on trim',
+  'Tape line at the edge',
+  'Orange peel',
+];
+
 function medianOf(readings: number[], { fewestPaintReadings }: Limits): number | null {
   if (readings.length < fewestPaintReadings) return null;
   const half = readings.length / 2;
@@ -85,6 +92,7 @@ export function assessPanel(
     subject: `panel:${panel}`,
     title: `${name} paint`,
     remarks: entry,
+    quickNotes: PANEL_NOTES,
     fault,
     result: { panel, name, microns, percentOff, ...flaggedAt(flags, fault?.severity) },
   };

@@ -22,6 +22,15 @@ export interface TireResult extends Flagged {
   notice: string;
 }
 
+export const TIRE_NOTES = [
+  'Sidewall cracks',
+  'Sidewall bulge',
+  'Cupped tread',
+  'Plugged puncture',
+  'Mismatched tire',
+  'Cords showing',
+];
+
 function tireName(position: Wheel, dualRear: boolean): string {
   const paired = dualRear && (position === 'lr' || position === 'rr');
   return paired ? `${WHEEL_NAMES[position]} outer` : WHEEL_NAMES[position];
@@ -37,12 +46,13 @@ export function assessTire(
   const flags = tireFlags(measured, date, rules).map((flag): Flag =>
     position === 'spare' ? { ...flag, severity: 'minor' } : flag,
   );
-  const fault = faultFromFlags(flags, entry);
+  const fault = faultFromFlags(flags, measured);
   const name = tireName(position, rules.dualRear);
   return {
     subject: `tire:${position}`,
     title: `${name} tire`,
     remarks: entry,
+    quickNotes: TIRE_NOTES,
     fault,
     result: {
       position,
