@@ -104,13 +104,7 @@ module.exports = defineConfig([
     files: ['src/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
-      'no-restricted-globals': [
-        'error',
-        ...['Buffer', 'crypto', 'Iterator'].map((name) => notInHermes({ name })),
-        '__DEV__',
-        'window',
-        'document',
-      ],
+      'no-restricted-globals': ['error', notInHermes({ name: 'Iterator' }), '__DEV__', 'process'],
       'no-restricted-properties': [
         'error',
         ...['toSorted', 'groupBy', 'fromAsync', 'toHex', 'toBase64', 'throwIfAborted'].map(

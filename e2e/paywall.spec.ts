@@ -22,6 +22,9 @@ test('a second inspection starts after a purchase, and after nothing less', asyn
     /Yearly.*\$79\.99per year/,
     /Lifetime.*\$199\.99once/,
   ]);
+  await app.tap('Privacy');
+  await expect(app.heading('About and privacy')).toBeVisible();
+  await app.back();
   await app.tap('Restore purchase');
   await expect(app.text('No purchase to restore')).toBeVisible();
   for (const [store, message] of Object.entries({

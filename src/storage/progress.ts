@@ -23,7 +23,7 @@ export function progressOf({ signal, onProgress }: Watcher): Progress {
     if (!signal?.aborted && performance.now() - resumedAt >= WORK_BETWEEN_PAUSES_MS) {
       onProgress?.(fraction);
       // Only a timer lets a tap through: React Native's setImmediate is a microtask.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await new Promise<void>((resolve) => setTimeout(resolve, 0));
       resumedAt = performance.now();
     }
     if (signal?.aborted) throw new CancelledError();

@@ -11,6 +11,7 @@ import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { useHasPlan } from '../../hooks/usePlan';
+import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, SHORT_SCREEN, SPACE } from '../../theme/layout';
@@ -59,6 +60,7 @@ interface Props {
 /** The hero scrolls with the plans, so that a small phone still has room for them. */
 export function PaywallFrame({ action, notice, footer, children }: Props): ReactNode {
   const colors = useColors();
+  const navigation = useStack();
   const focused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top;
   const close = useLeaveScreen();
