@@ -60,7 +60,7 @@ export function usePlanGate(): (need: PlanNeed, carryOn: () => void) => void {
 
   return (need, carryOn) => {
     if (hasPlan) return carryOn();
-    // A second tap from a glove must not pass as another first inspection.
+    // While a slow disk counts, another request must not also pass as the first inspection.
     if (deciding.current) return;
     deciding.current = true;
     decide(need, carryOn)

@@ -10,6 +10,7 @@ import {
 import type { Drawing } from '../../domain/drawings/drawing';
 import { distance } from '../../domain/drawings/outlines';
 import { fractionOf, type Point, type Size } from '../../domain/drawings/paths';
+import { takeTap } from '../ui/secondTouch';
 import { DrawingView } from './DrawingView';
 import { useMeasuredSize } from './useMeasuredSize';
 
@@ -37,7 +38,8 @@ export function TappableDrawing({ drawing, label, onTap, overlay, style }: Props
   const finish = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void => {
     if (!size || !down.current) return;
     const { onDrawing, onPage } = down.current;
-    if (distance(onPage, { x: pageX, y: pageY }) < TAP_SLOP) onTap(fractionOf(onDrawing, size));
+    if (distance(onPage, { x: pageX, y: pageY }) < TAP_SLOP && takeTap())
+      onTap(fractionOf(onDrawing, size));
   };
   return (
     <View onLayout={onLayout} style={[styles.frame, style]}>

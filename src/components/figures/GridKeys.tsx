@@ -32,7 +32,7 @@ function ValueKey({ field, value }: { field: FigureField; value: number }): Reac
   const saved = text === field.text;
   const { ground, ink } = tone || saved ? toneColors(tone ?? 'primary', saved) : PLAIN;
   return (
-    <Key label={text} ground={ground} onPress={() => pad.pick(value)}>
+    <Key label={text} ground={ground} repeats="afterPause" onPress={() => pad.pick(value)}>
       <Text variant="figure" color={ink} maxFontSizeMultiplier={1.4}>
         {text}
       </Text>

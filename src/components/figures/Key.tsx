@@ -6,6 +6,7 @@ import type { ColorName } from '../../theme/colors';
 import { layout, RADIUS, SHORT_SCREEN, TARGET } from '../../theme/layout';
 import { buzz } from '../haptics';
 import { Icon, type IconName } from '../ui/Icon';
+import type { Repeats } from '../ui/secondTouch';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 
@@ -15,6 +16,7 @@ interface Props {
   ground?: ColorName;
   span?: number;
   disabled?: boolean;
+  repeats?: Repeats;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Key({
   ground = 'key',
   span = 1,
   disabled,
+  repeats,
   children,
 }: Props): ReactNode {
   return (
@@ -36,6 +39,7 @@ export function Key({
       aria-label={label}
       ground={ground}
       disabled={disabled}
+      repeats={repeats}
       style={[layout.centered, layout.raised, styles.key, { flex: span }]}
       onPress={() => {
         buzz();

@@ -29,6 +29,7 @@ export const NumberKeys = memo(function NumberKeys({
     <Key
       key={key}
       label={spoken[key] ?? key}
+      repeats={key in spoken ? undefined : 'atOnce'}
       onPress={() => (key === '±' ? pad.flipSign() : pad.append(key))}
     >
       <Text variant="figure">{key === '±' ? '+/−' : key}</Text>
@@ -58,7 +59,12 @@ export const NumberKeys = memo(function NumberKeys({
       </View>
       <View style={styles.actions}>
         <View style={row}>
-          <Key label={t('figures.backspace')} ground="quietKey" onPress={() => pad.backspace()}>
+          <Key
+            label={t('figures.backspace')}
+            repeats="atOnce"
+            ground="quietKey"
+            onPress={() => pad.backspace()}
+          >
             <Icon name="backspace-outline" />
           </Key>
         </View>

@@ -6,6 +6,7 @@ import { ColorsProvider } from '../../providers/theme';
 import { darkColors, lightColors } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { paperTheme } from '../../theme/libraryThemes';
+import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 import { UnderDialogs } from './UnderDialogs';
 
@@ -24,11 +25,13 @@ export function Appearance({ appearance, children }: Props): ReactNode {
     <ColorsProvider value={colors}>
       <PaperThemeProvider theme={theme}>
         <View style={[layout.fill, { backgroundColor: colors.bg }]}>
-          <ToastHost>
-            <Portal.Host>
-              <UnderDialogs>{children}</UnderDialogs>
-            </Portal.Host>
-          </ToastHost>
+          <TapShield>
+            <ToastHost>
+              <Portal.Host>
+                <UnderDialogs>{children}</UnderDialogs>
+              </Portal.Host>
+            </ToastHost>
+          </TapShield>
         </View>
       </PaperThemeProvider>
     </ColorsProvider>

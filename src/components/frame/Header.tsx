@@ -3,12 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, SPACE } from '../../theme/layout';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { useLeaveScreen } from './useLeaveScreen';
 
 export interface HeaderProps {
   title: string;
@@ -45,7 +45,7 @@ export function HeaderBar({ leading, title, subtitle, action, strip }: BarProps)
 }
 
 export function Header({ backIcon = 'arrow-left', ...bar }: HeaderProps): ReactNode {
-  const leave = useLeaveScreen();
+  const leave = useStack().goBack;
   const focused = useIsFocused();
   const label = t(backIcon === 'close' ? 'common.close' : 'common.back');
   return (

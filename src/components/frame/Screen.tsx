@@ -3,7 +3,6 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useColors } from '../../providers/theme';
 import { layout } from '../../theme/layout';
 import { Header, type HeaderProps } from './Header';
-import { TapShield } from './TapShield';
 import { UnsavedNotice } from './UnsavedNotice';
 
 export interface ScreenFrame extends HeaderProps {
@@ -31,7 +30,6 @@ export function Screen({ children, footer, sheet, ...header }: ScreenFrame): Rea
         {footer}
       </KeyboardAvoidingView>
       {sheet}
-      <TapShield />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
@@ -11,11 +11,11 @@ import { FigurePad } from '../figures/FigurePad';
 import { PadProvider } from '../figures/padController';
 import { usePadController } from '../figures/usePadController';
 import { Button } from '../ui/Button';
+import { takeTap } from '../ui/secondTouch';
 import { Text } from '../ui/Text';
 import { BottomBar } from './BottomBar';
 import { InSheet } from './inSheet';
 import { ScrollBody } from './ScrollBody';
-import { ignoreSecondTap } from './TapShield';
 import { UnsavedNotice } from './UnsavedNotice';
 
 interface Props {
@@ -74,14 +74,13 @@ export function Sheet({
     if (!pad.leave(onClose)) sheet.current?.expand();
   };
   usePreventRemove(true, close);
-  useEffect(ignoreSecondTap, []);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.clipped]}>
       <Pressable
         role="button"
         aria-label={t('common.close')}
-        onPress={close}
+        onPress={() => takeTap() && close()}
         style={[layout.fill, dimmed && { backgroundColor: colors.scrim }]}
       />
       <BottomSheet

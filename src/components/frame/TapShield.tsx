@@ -1,19 +1,51 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { createStore, useStore } from 'zustand';
+import { type ReactNode, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { layout } from '../../theme/layout';
+import { noteTouch, shieldedSpot } from '../ui/secondTouch';
 
-const DOUBLE_TAP_MS = 300;
-
-const raised = createStore(() => false);
-let lowering: ReturnType<typeof setTimeout> | undefined;
-
-/** Call when a tap puts other controls under the finger, so that a bounce answers nothing there. */
-export function ignoreSecondTap(): void {
-  raised.setState(true);
-  clearTimeout(lowering);
-  lowering = setTimeout(() => raised.setState(false), DOUBLE_TAP_MS);
+function watch({ nativeEvent }: GestureResponderEvent): boolean {
+  noteTouch(nativeEvent);
+  return false;
 }
 
-export function TapShield(): ReactNode {
-  return useStore(raised) && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+function swallow(event: GestureResponderEvent): void {
+  event.preventDefault();
+  noteTouch(null);
 }
+
+function OverSpot({ children }: { children: ReactNode }): ReactNode {
+  const { left = 0, top = 0, right = 0, bottom = 0 } = useStore(shieldedSpot) ?? {};
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={swallow}
+      style={[styles.shield, { left, top, width: right - left, height: bottom - top }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/**
+ * Tells the rule in `secondTouch` of every touch, and covers the spot just tapped, so that text
+ * fields and gestures, which never ask that rule, miss the second touch too.
+ */
+export function TapShield({ children }: { children: ReactNode }): ReactNode {
+  // Android's gestures pass through a clear view that has none of its own.
+  const [gesture] = useState(() => Gesture.Tap());
+  return (
+    <View style={layout.fill} onStartShouldSetResponderCapture={watch}>
+      {children}
+      <OverSpot>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={layout.fill} />
+        </GestureDetector>
+      </OverSpot>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ shield: { position: 'absolute' } });

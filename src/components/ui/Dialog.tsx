@@ -5,9 +5,9 @@ import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { useToast } from '../../providers/toasts';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
-import { ignoreSecondTap } from '../frame/TapShield';
 import { openDialogs } from '../frame/UnderDialogs';
 import { Button, type ButtonProps } from './Button';
+import { takeTap } from './secondTouch';
 import { Text } from './Text';
 
 interface Props {
@@ -40,14 +40,13 @@ export function Dialog({
     toast(null);
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, [toast]);
-  useEffect(() => () => ignoreSecondTap(), []);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View style={layout.fill} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
           <Modal
             visible
-            onDismiss={onDismiss}
+            onDismiss={() => takeTap() && onDismiss()}
             overlayAccessibilityLabel={t('common.close')}
             // Not a maxWidth, which on iOS Paper gives to the wrong one of its two layers.
             style={{

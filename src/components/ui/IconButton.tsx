@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { layout, RADIUS } from '../../theme/layout';
 import { Icon, type IconName } from './Icon';
+import type { Repeats } from './secondTouch';
 import { Touch } from './Touch';
 
 interface Props {
@@ -12,15 +13,25 @@ interface Props {
   color?: ColorName;
   ground?: ColorName;
   disabled?: boolean;
+  repeats?: Repeats;
 }
 
-export function IconButton({ icon, label, onPress, color, ground, disabled }: Props): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  ground,
+  disabled,
+  repeats,
+}: Props): ReactNode {
   return (
     <Touch
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled}
       ground={ground}
+      repeats={repeats}
       style={[layout.centered, styles.button, disabled && styles.disabled]}
     >
       <Icon name={icon} color={color} />

@@ -22,6 +22,7 @@ export function Stepper({ label, onStep, canDecrease, canIncrease, children }: P
       label={t(by > 0 ? 'figures.increase' : 'figures.decrease', { label })}
       color="primary"
       ground="primaryTint"
+      repeats="atOnce"
       disabled={by > 0 ? !canIncrease : !canDecrease}
       onPress={() => {
         buzz();

@@ -18,6 +18,7 @@ import { PadProvider } from '../figures/padController';
 import { InSheet } from '../frame/inSheet';
 import { useKeptInView } from '../frame/reveal';
 import { FieldProblem } from './FieldProblem';
+import { takeTap } from './secondTouch';
 import { Text } from './Text';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -89,6 +90,8 @@ export function TextField({
         placeholderTextColor={colors.muted}
         onChangeText={change}
         onFocus={() => {
+          // A second touch may select a word, but not press what scrolls into the field's place.
+          takeTap({ key: label, repeats: 'atOnce' });
           setFocused(true);
           pad?.leave();
         }}

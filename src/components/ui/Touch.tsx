@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useId, useLayoutEffect } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -10,17 +10,22 @@ import {
 import { useColors } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
 import { TARGET } from '../../theme/layout';
+import { noteKeyGone, type Repeats, takeTap } from './secondTouch';
 
 interface Props extends Omit<PressableProps, 'style'> {
   ground?: ColorName;
   edge?: ColorName;
+  /** For a key that is pressed twice on purpose. */
+  repeats?: Repeats;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
 
-/** Anything that can be tapped: big enough for a glove, and dimmed while pressed. */
-export function Touch({ ground, edge, style, ...rest }: Props): ReactNode {
+/** Anything that can be tapped: big enough for a glove, deaf to its bounce, dimmed while pressed. */
+export function Touch({ ground, edge, repeats, style, onPress, ...rest }: Props): ReactNode {
   const colors = useColors();
+  const key = useId();
+  useLayoutEffect(() => repeats && (() => noteKeyGone(key)), [key, repeats]);
   const paint = { backgroundColor: ground && colors[ground], borderColor: edge && colors[edge] };
   return (
     <Pressable
@@ -32,6 +37,10 @@ export function Touch({ ground, edge, style, ...rest }: Props): ReactNode {
         style,
         pressed && styles.pressed,
       ]}
+      onPress={(event) => {
+        const liftedAt = event?.nativeEvent.timestamp;
+        if (takeTap({ key, repeats, control: event?.currentTarget, liftedAt })) onPress?.(event);
+      }}
       {...rest}
     />
   );

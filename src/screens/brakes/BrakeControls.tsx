@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FigureBox } from '../../components/figures/FigureBox';
 import { usePad } from '../../components/figures/padController';
@@ -6,7 +6,6 @@ import { type Choice, ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Heading } from '../../components/ui/Heading';
 import { Text } from '../../components/ui/Text';
 import { setPad, setPadNotVisible, setRotor } from '../../domain/inspection/brakeEdits';
-import type { Edit } from '../../domain/inspection/edits';
 import type { ReportBrake } from '../../domain/report/report';
 import { ROTOR_NAMES, ROTOR_STATES, type RotorState } from '../../domain/topics/brakes/brakeEntry';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
@@ -20,7 +19,6 @@ import { RotorDrawing } from './RotorDrawing';
 type PadChoice = number | 'notVisible';
 
 const PAD_PRESETS = [10, 25, 50, 75, 100];
-const BOUNCE_MS = 700;
 
 /** From this width up, "Light wear" fits on one line and the five drawings line up. */
 const WIDTH_FOR_ONE_LINE = 360;
@@ -42,23 +40,16 @@ export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
   const { id, label, text } = padField(brake, useLimits());
   const preset = PAD_PRESETS.find((value) => value === padPct) ?? null;
 
-  // Tapping a choice again takes it back, except straight away, which is a glove bouncing.
-  const chosenAt = useRef(-Infinity);
-  const choose = (choice: Edit): void => {
-    chosenAt.current = Date.now();
-    edit(choice);
-  };
-  const takeBack = (clear: () => void): void => {
-    if (Date.now() - chosenAt.current > BOUNCE_MS) clear();
-  };
+  // Tapping Not visible or a rotor's state again takes it back.
   const choosePad = (choice: PadChoice): void => {
-    if (choice !== 'notVisible') choose(setPad(corner, choice));
-    else if (padNotVisible) takeBack(() => edit(setPadNotVisible(corner, false)));
-    else choose(setPadNotVisible(corner, true));
+    edit(
+      choice === 'notVisible' ? setPadNotVisible(corner, !padNotVisible) : setPad(corner, choice),
+    );
   };
-  const clearRotor = (): boolean => editWithUndo(t('brakes.rotorCleared'), setRotor(corner, null));
-  const chooseRotor = (state: RotorState): void =>
-    state === rotor ? takeBack(clearRotor) : choose(setRotor(corner, state));
+  const chooseRotor = (state: RotorState): void => {
+    if (state === rotor) editWithUndo(t('brakes.rotorCleared'), setRotor(corner, null));
+    else edit(setRotor(corner, state));
+  };
   return (
     <>
       <View style={layout.row}>

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '../../components/ui/Badge';
 import { Heading } from '../../components/ui/Heading';
@@ -11,7 +11,6 @@ import type { CodeKind } from '../../domain/topics/codes/scan';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
-import { useServices } from '../../providers/services';
 import { layout, SPACE } from '../../theme/layout';
 import { DiscLine } from './DiscLine';
 import { ResultCard } from './ResultCard';
@@ -20,8 +19,6 @@ const KIND_LOOKS: Record<CodeKind, Omit<BadgeProps, 'label'>> = {
   stored: { tone: 'fail', icon: 'close-circle' },
   pending: { tone: 'advisory', icon: 'clock-outline' },
 };
-
-const DOUBLE_TAP_MS = 400;
 
 type CardProps = ReportCode & { onRemove: () => void };
 
@@ -70,14 +67,8 @@ function NothingListed({ confirmed }: { confirmed: boolean }): ReactNode {
 }
 
 export function CodeList({ scan: { codes, headline, noCodes } }: { scan: ReportScan }): ReactNode {
-  const { clock } = useServices();
   const editWithUndo = useUndoableEdit();
-  const removedAt = useRef(0);
   const remove = ({ code, kind }: ReportCode): void => {
-    // The next code's bin moves under the thumb, where a second tap from a glove would land.
-    const now = clock.now().getTime();
-    if (Math.abs(now - removedAt.current) < DOUBLE_TAP_MS) return;
-    removedAt.current = now;
     editWithUndo(
       t('codes.removed', { code }),
       removeTypedCode({ code, kind }),

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
-import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { DamageNotices } from '../../components/inspections/DamageNotices';
 import { Button } from '../../components/ui/Button';
 import { RowCard } from '../../components/ui/Card';
@@ -31,13 +30,6 @@ export function ExportsScreen(): ReactNode {
       else setHeld({ exported, to });
     });
 
-  // They share one button, so a bounce would undo the tap.
-  function previewOrCancel(): void {
-    ignoreSecondTap();
-    if (making) cancel();
-    else send('full', 'preview');
-  }
-
   return (
     <Screen
       title={t('overview.exports')}
@@ -53,7 +45,7 @@ export function ExportsScreen(): ReactNode {
             grow={1}
             label={t(making ? 'common.cancel' : 'files.preview')}
             disabled={open}
-            onPress={previewOrCancel}
+            onPress={making ? cancel : () => send('full', 'preview')}
           />
           <Button
             grow={4}

@@ -1,11 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useLayoutEffect } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '../../components/frame/BottomBar';
-import { ignoreSecondTap, TapShield } from '../../components/frame/TapShield';
-import { useLeaveScreen } from '../../components/frame/useLeaveScreen';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
@@ -63,18 +61,18 @@ export function PaywallFrame({ action, notice, footer, children }: Props): React
   const navigation = useStack();
   const focused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top;
-  const close = useLeaveScreen();
-  // Subscribe appears where Share was tapped, and Back reappears under Close.
-  useLayoutEffect(() => {
-    ignoreSecondTap();
-    return ignoreSecondTap;
-  }, []);
+  const navigation = useStack();
   return (
     <View style={[layout.fill, { backgroundColor: colors.bg }]}>
       {focused && <StatusBar style="light" />}
       <View style={{ backgroundColor: colors.header, paddingTop }}>
         <View style={[layout.column, layout.spread, styles.bar]}>
-          <IconButton icon="close" color="onHeader" label={t('common.close')} onPress={close} />
+          <IconButton
+            icon="close"
+            color="onHeader"
+            label={t('common.close')}
+            onPress={navigation.goBack}
+          />
           {action}
         </View>
       </View>
@@ -99,10 +97,9 @@ export function PaywallFrame({ action, notice, footer, children }: Props): React
       <View aria-live="polite">{!!notice && <View style={layout.page}>{notice}</View>}</View>
       {footer ?? (
         <BottomBar>
-          <Button grow={1} label={t('common.done')} onPress={close} />
+          <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />
         </BottomBar>
       )}
-      <TapShield />
     </View>
   );
 }

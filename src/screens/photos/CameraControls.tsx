@@ -58,6 +58,7 @@ export function CameraControls({
           aria-label={t('photos.shutter')}
           disabled={!ready}
           edge={shutterColor}
+          repeats="atOnce"
           style={styles.shutter}
           onPress={onShoot}
         >

@@ -12,7 +12,6 @@ export function MovePhotoScreen({ navigation, route }: ScreenProps<'MovePhoto'>)
     <Screen title={t('photos.moveTitle')}>
       <SubjectPicker
         onPick={({ subject, title }) => {
-          if (!navigation.isFocused()) return;
           editWithUndo(t('photos.moved', { title }), patchPhoto(route.params.photoId, { subject }));
           navigation.goBack();
         }}

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { DarkScreen } from '../../components/frame/DarkScreen';
 import { DoneButton } from '../../components/frame/DoneButton';
-import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { FittedBox } from '../../components/photos/FittedBox';
 import { PhotoImage } from '../../components/photos/PhotoImage';
 import { Button } from '../../components/ui/Button';
@@ -39,8 +38,6 @@ export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactN
   const show = (other: ReportPhoto | undefined): void =>
     other ? navigation.setParams({ photoId: other.id }) : navigation.goBack();
   const remove = (): void => {
-    // Undo brings back one photo only, so a bounce must not take the next one too.
-    ignoreSecondTap();
     show(next ?? previous);
     editWithUndo(t('photos.deleted'), patchPhoto(photoId, { deleted: true }));
   };

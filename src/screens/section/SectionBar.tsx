@@ -1,7 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
-import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { buzz } from '../../components/haptics';
 import { Button } from '../../components/ui/Button';
 import { answerAll, remainingChecks } from '../../domain/inspection/itemEdits';
@@ -21,8 +19,6 @@ export function SectionBar({ section, onNext }: Props): ReactNode {
   const navigation = useStack();
   const { inspectionId, locked } = useOpenInspection();
   const editWithUndo = useUndoableEdit();
-  // The bar appears where Continue, the camera's Done or the pad's Next was just tapped.
-  useFocusEffect(ignoreSecondTap);
   const checks = remainingChecks(section.items.filter(isDraftItem));
   const passRemaining = (): void => {
     const { apply, undo } = answerAll(checks, 'result', 'pass');
@@ -39,7 +35,6 @@ export function SectionBar({ section, onNext }: Props): ReactNode {
           onPress={() => navigation.navigate('Exports', { inspectionId })}
         />
       ) : (
-        // It stays in place when spent, so that a second tap cannot land on Next section.
         <Button
           compact
           look="tint"

@@ -1,6 +1,5 @@
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
-import { ignoreSecondTap } from '../../components/frame/TapShield';
 import type { Subject } from '../../domain/basics/subject';
 import { formatDate } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
@@ -56,7 +55,6 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
   const leaveSheet = (next?: Subject): void => {
     list.current?.bringIntoView(items.findIndex((item) => item.subject === next));
     showSheet(next);
-    ignoreSecondTap();
   };
   return (
     <InspectionScreen

@@ -29,7 +29,7 @@ export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker
   const gate = usePlanGate();
   const starting = useStartInspection();
   const start = (template: Template): void => {
-    // A second tap from a glove must not make a second draft.
+    // The tiles stay in reach while a slow disk writes the draft.
     if (starting.isPending || starting.isSuccess) return;
     gate('inspection', () =>
       starting.mutate(template, {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
-import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { Button } from '../../components/ui/Button';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -14,11 +13,6 @@ interface Props {
 
 export function EditorBar({ addLabel, onAdd, refusal }: Props): ReactNode {
   const navigation = useStack();
-  // A second tap from a glove lands on this bar again, or on the next screen's.
-  const once = (action: () => void) => (): void => {
-    ignoreSecondTap();
-    if (navigation.isFocused()) action();
-  };
   return (
     <BottomBar reason={refusal}>
       <Button
@@ -27,9 +21,9 @@ export function EditorBar({ addLabel, onAdd, refusal }: Props): ReactNode {
         icon="plus"
         label={addLabel}
         disabled={!!refusal}
-        onPress={once(onAdd)}
+        onPress={onAdd}
       />
-      <Button grow={3} label={t('common.done')} onPress={once(navigation.goBack)} />
+      <Button grow={3} label={t('common.done')} onPress={navigation.goBack} />
     </BottomBar>
   );
 }

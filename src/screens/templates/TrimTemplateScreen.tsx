@@ -3,7 +3,6 @@ import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
-import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { Button } from '../../components/ui/Button';
 import { cardList } from '../../components/ui/cardList';
 import { Dialog } from '../../components/ui/Dialog';
@@ -51,11 +50,9 @@ export function TrimTemplateScreen({ navigation, route }: ScreenProps<'TrimTempl
   const leave = (): void => {
     decided.current = true;
     setAsking(false);
-    ignoreSecondTap();
     navigation.goBack();
   };
   const trim = (ticks: 'go' | 'stay'): void => {
-    if (!navigation.isFocused()) return;
     leave();
     remove(
       t('templates.itemsDeleted', { count: ticks === 'go' ? count : total - count }),

@@ -22,16 +22,32 @@ export function VinKeypad({ onCharacter, onBackspace, onMove, onConfirm }: Props
   const rowEnds: Record<number, ReactNode> = {
     0: (
       <>
-        <Key label={t('vin.caretLeft')} ground="quietKey" onPress={() => onMove(-1)}>
+        <Key
+          label={t('vin.caretLeft')}
+          repeats="atOnce"
+          ground="quietKey"
+          onPress={() => onMove(-1)}
+        >
           <Icon name="chevron-left" />
         </Key>
-        <Key label={t('vin.caretRight')} ground="quietKey" onPress={() => onMove(1)}>
+        <Key
+          label={t('vin.caretRight')}
+          repeats="atOnce"
+          ground="quietKey"
+          onPress={() => onMove(1)}
+        >
           <Icon name="chevron-right" />
         </Key>
       </>
     ),
     1: (
-      <Key label={t('figures.backspace')} ground="quietKey" span={2.08} onPress={onBackspace}>
+      <Key
+        label={t('figures.backspace')}
+        repeats="atOnce"
+        ground="quietKey"
+        span={2.08}
+        onPress={onBackspace}
+      >
         <Icon name="backspace-outline" />
       </Key>
     ),
@@ -61,6 +77,7 @@ export function VinKeypad({ onCharacter, onBackspace, onMove, onConfirm }: Props
                 <Key
                   key={key}
                   label={key}
+                  repeats="atOnce"
                   ground={mapped ? 'primaryTint' : 'key'}
                   onPress={() => onCharacter(key)}
                 >

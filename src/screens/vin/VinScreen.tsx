@@ -3,7 +3,6 @@ import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { HeaderTabs } from '../../components/frame/HeaderTabs';
 import { Screen } from '../../components/frame/Screen';
-import { ignoreSecondTap } from '../../components/frame/TapShield';
 import { Dialog } from '../../components/ui/Dialog';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
@@ -57,7 +56,6 @@ export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode 
   const confirm = (accepted: string): void => {
     if (!edit(identifyVehicle({ vin: accepted, nonStandard, vinSource }))) return;
     confirmed.current = true;
-    ignoreSecondTap();
     if (saved.vin === '') navigation.replace('Overview', route.params);
     else navigation.goBack();
   };
