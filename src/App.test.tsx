@@ -75,11 +75,18 @@ async function withApp(status: 'draft' | 'signed', steps) {
     systemSettings: { open: jest.fn() },
   };
   services.billing = phoneBilling(services);
-  const { unmount } = render(
+  const app = (
     <App services={services}>
       <WithStorage onOpen={(opened) => (storage = opened)} />
-    </App>,
+    </App>
   );
+  render(app);
+  const remount = async () => {
+    screen.unmount();
+    render(app);
+    await screen.findByText(/^2019 Honda Civic/);
+    return storage;
+  };
   try {
     await screen.findByText(/^2019 Honda Civic/);
     const { navigation } = screen.UNSAFE_getByType(MainTabs).props;
@@ -97,10 +104,10 @@ async function withApp(status: 'draft' | 'signed', steps) {
           routes: [navigation.getState().routes[0], { name, params: { ...params, ...more } }],
         }),
       );
-    await steps({ open, storage });
+    await steps({ open, storage, remount });
     expect(errors.mock.calls).toEqual([]);
   } finally {
-    unmount();
+    screen.unmount();
     await storage.close();
   }
 }
@@ -133,6 +140,11 @@ it('renders the tabs and every screen outside an inspection', () =>
       ['TemplatePicker', ...Object.keys({ ...templateScreens, ...settingsScreens })],
       open,
     );
+  }));
+
+it('keeps its storage when the phone mounts it again, as after a change of font size', () =>
+  withApp('draft', async ({ storage, remount }) => {
+    expect((await remount()) === storage).toBe(true);
   }));
 
 it('saves a figure typed on the pad of an item’s sheet', () =>

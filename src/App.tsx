@@ -1,14 +1,14 @@
-import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Appearance } from './components/frame/Appearance';
 import { ErrorBoundary } from './components/frame/ErrorBoundary';
 import { Button } from './components/ui/Button';
 import { Busy, EmptyState } from './components/ui/EmptyState';
-import { createQueryClient, inspectionCache } from './hooks/queryClient';
 import { usePlanChecks } from './hooks/usePlan';
+import { useSession } from './hooks/useSession';
 import { useSettings } from './hooks/useSettings';
 import { t } from './i18n';
 import { describeError } from './i18n/describeError';
@@ -24,39 +24,8 @@ import { type Toast, useToast } from './providers/toasts';
 import { RescueScreen } from './screens/rescue/RescueScreen';
 import type { Services } from './services';
 import { DamagedDataError } from './storage/damage';
-import { openStorage } from './storage/openStorage';
-import type { Storage } from './storage/storage';
 import { layout } from './theme/layout';
 import { FONT_FILES } from './theme/typography';
-
-type Session =
-  | { state: 'opening'; previous?: Storage; greeting?: Toast }
-  | { state: 'open'; storage: Storage; client: QueryClient; greeting?: Toast }
-  | { state: 'failed'; failure: unknown; client: QueryClient };
-
-function useSession(services: Services): [Session, reopen: (greeting?: Toast) => void] {
-  const [session, setSession] = useState<Session>({ state: 'opening' });
-  useEffect(() => {
-    if (session.state !== 'opening') return;
-    const { previous, greeting } = session;
-    const client = createQueryClient();
-    // The screens have unmounted by now, and the lookup queue has stopped with them.
-    Promise.resolve(previous?.close())
-      .then(() => openStorage(services, inspectionCache(client)))
-      .then(
-        (storage) => setSession({ state: 'open', storage, client, greeting }),
-        (failure: unknown) => setSession({ state: 'failed', failure, client }),
-      );
-  }, [services, session]);
-
-  const reopen = (greeting?: Toast): void =>
-    setSession((current) => {
-      if (current.state === 'opening') return current;
-      const previous = current.state === 'open' ? current.storage : undefined;
-      return { state: 'opening', previous, greeting };
-    });
-  return [session, reopen];
-}
 
 function Greeting({ toast }: { toast: Toast }): null {
   const show = useToast();
