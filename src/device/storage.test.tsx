@@ -157,6 +157,21 @@ describe('databases', () => {
     await second.close();
   });
 
+  it('leaves the log of a database that is cut short, until another takes its place', async () => {
+    const sound = await phoneDatabases.open('data-1');
+    await sound.query('CREATE TABLE notes (note)');
+    await sound.snapshot('cache/snapshot.db');
+    await sound.close();
+    const { main, log } = await phoneDatabases.filesOf('data-1');
+    await phoneFiles.write(main, bytes(''));
+    await phoneFiles.write(log, bytes('latest changes'));
+
+    await expect(phoneDatabases.open('data-1')).rejects.toThrow('cut short');
+    expect(await phoneFiles.read(log)).toEqual(bytes('latest changes'));
+    await phoneDatabases.adopt('cache/snapshot.db', 'data-1');
+    expect(namesIn('Documents/data-1')).toEqual(['treadmark.db']);
+  });
+
   it('keeps the reason that a statement was refused', async () => {
     const { query, close } = await phoneDatabases.open('data-1');
     await query('CREATE TABLE notes (note NOT NULL)');
