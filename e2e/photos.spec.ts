@@ -98,6 +98,13 @@ test('a library photo loses its metadata, lies on white and is labelled, and a b
   expect(corner).toEqual([255, 255, 255, 255]);
 });
 
+test('a kill while the library is open asks for the photos again', async ({ app }) => {
+  await app.openItem(MOUNTS);
+  await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Library')]);
+  await app.relaunch();
+  await expect(app.text('Pick the photos again')).toBeVisible();
+});
+
 test.describe('with the camera denied', () => {
   test.use({ permissions: [] });
 

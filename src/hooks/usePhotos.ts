@@ -10,7 +10,7 @@ import type { Subject } from '../domain/basics/subject';
 import { UserError } from '../domain/basics/userError';
 import { t } from '../i18n';
 import { useServices, useStorage } from '../providers/services';
-import { importPhoto } from '../storage/photos/addPhoto';
+import { importPicked } from '../storage/photos/importPicked';
 import type { CopySize } from '../storage/photos/paths';
 import { useFailureToast } from './useFailureToast';
 import { useOpenInspection } from './useInspection';
@@ -51,15 +51,13 @@ export function useLibraryImport(subject: Subject): UseMutationResult<void, unkn
       const picked = await photoLibrary
         .pick()
         .finally(() => storage.preferences.setState({ pickingFor: null }));
-      await Promise.all(
-        picked.map((photo) => importPhoto(storage, target, photo).catch(showFailure)),
-      );
+      await importPicked(storage, photoLibrary, target, picked);
     },
     onError: showFailure,
   });
 }
 
-/** Files the photos that were picked while Android had the app killed. */
+/** Files the photos that were picked while the system had the app closed, or asks for them again. */
 export function useRecoverPickedPhotos(): void {
   const storage = useStorage();
   const { photoLibrary } = useServices();
@@ -70,7 +68,10 @@ export function useRecoverPickedPhotos(): void {
     storage.preferences.setState({ pickingFor: null });
     photoLibrary
       .recoverPicked()
-      .then((picked) => Promise.all(picked.map((photo) => importPhoto(storage, target, photo))))
+      .then((picked) => {
+        if (picked.length === 0) throw new UserError(t('photos.pickAgain'));
+        return importPicked(storage, photoLibrary, target, picked);
+      })
       .catch(showFailure);
   }, [storage, photoLibrary, showFailure]);
 }

@@ -18,6 +18,7 @@ export const photos = {
   unsaved_one: '{{count}} photo not saved yet',
   unsaved_other: '{{count}} photos not saved yet',
   failed: 'The photo was not saved',
+  pickAgain: 'Treadmark was closed while the library was open. Pick the photos again.',
   deniedTitle: 'Treadmark can’t use the camera',
   deniedDetail:
     'Photos are the evidence for each finding. Allow the camera in your phone’s settings, or add pictures from the library.',

@@ -42,7 +42,7 @@ export const settings = {
         'To decode a vehicle and list its recall campaigns, its VIN, make, model and year are sent to the US National Highway Traffic Safety Administration.',
     },
     reading: {
-      title: 'Plates and barcodes are read on the phone',
+      title: 'VINs are read on the phone',
       detail:
         'No picture is sent anywhere to be read. An iPhone uses Apple’s built-in readers. Android uses Google’s ML Kit, with the part that uploads usage metrics turned off.',
     },
