@@ -58,7 +58,6 @@ interface Props {
 /** The hero scrolls with the plans, so that a small phone still has room for them. */
 export function PaywallFrame({ action, notice, footer, children }: Props): ReactNode {
   const colors = useColors();
-  const navigation = useStack();
   const focused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top;
   const navigation = useStack();
