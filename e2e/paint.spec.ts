@@ -32,6 +32,7 @@ test('a pickup’s paint refuses 0, asks about a slip, and takes evidence on any
   await measure(app, ['1300']);
   await expect(app.dialog).toContainText('1,300 µm is thicker than paint usually reads');
   await app.tap('Fix it');
+  await app.tap('Backspace');
   await app.tap('Hide the number pad');
   await expect(app.group('Tailgate')).toContainText('30% over median');
   await expect(app.text('No outliers')).toBeVisible();

@@ -39,7 +39,7 @@ export function FigureBox({
   figure,
   unit: savedUnit = '',
   typingUnit = savedUnit,
-  prefix = '',
+  prefix: ownPrefix = '',
   tone,
   narrow,
   style,
@@ -49,15 +49,21 @@ export function FigureBox({
   const { locked } = useOpenInspection();
   const active = useStore(pad.state, (state) => state.fieldId === fieldId);
   const typed = useStore(pad.state, (state) => (state.fieldId === fieldId ? state.typed : null));
-  const unit = typed === null ? savedUnit : typingUnit;
+  const willBeReplaced = useStore(
+    pad.state,
+    (state) => state.fieldId === fieldId && state.restart !== null,
+  );
+  // Pasted text may bring a unit of its own.
+  const bare = !/[^-−\d\s.,]/.test(typed ?? '');
+  const prefix = bare ? ownPrefix : '';
+  const unit = typed === null ? savedUnit : bare ? typingUnit : '';
   const shown = typed?.replace('-', '−') ?? figure;
   const { tint, ink } = tone && !active ? TONES[tone] : locked ? LOCKED : PLAIN;
   const restingEdge = locked ? tint : tone ? ink : 'outline';
   const long = shown.length > LONGEST_LARGE;
-  const willBeReplaced = active && typed === null;
   return (
     <Touch
-      ref={useKeptInView(active)}
+      ref={useKeptInView(active, shown)}
       aria-label={`${label}: ${shown ? withUnit(prefix + shown, unit) : t('figures.blank')}`}
       ground={tint}
       edge={active ? 'primary' : restingEdge}

@@ -30,7 +30,7 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
   const colors = useColors();
   const navigation = useStack();
   const inSheet = use(InSheet);
-  const { fieldId, typed, refusal, question } = useStore(pad.state);
+  const { fieldId, typed, restart, refusal, question } = useStore(pad.state);
   // Going back leaves the field too. A sheet sees to that for its own pad.
   usePreventRemove(typed !== null && !inSheet, ({ data }) =>
     pad.leave(() => navigation.dispatch(data.action)),
@@ -52,10 +52,10 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
       <View style={[layout.column, styles.bar]}>
         <KeyCatcher
           aria-label={t('figures.typeHere', { label: field.label })}
-          value={typed ?? ''}
+          value={restart === '' ? '' : (typed ?? '')}
           onChangeText={(text) => pad.type(text)}
           onKeyPress={(event) => {
-            if (event.nativeEvent.key !== 'Backspace' || typed !== null) return;
+            if (event.nativeEvent.key !== 'Backspace' || restart !== '') return;
             event.preventDefault();
             pad.backspace();
           }}
@@ -87,6 +87,7 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
         ) : (
           <NumberKeys
             isCode={field.isCode}
+            signed={field.signed}
             hasPrevious={hasPrevious}
             nextLabel={next?.shortLabel ?? next?.label}
           />

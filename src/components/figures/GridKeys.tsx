@@ -8,6 +8,7 @@ import { Text } from '../ui/Text';
 import type { FigureField } from './figureField';
 import { Key, useKeyHeight, WordKey } from './Key';
 import { usePad } from './padController';
+import { PreviousKey } from './PreviousKey';
 
 interface Props {
   field: FigureField;
@@ -77,14 +78,7 @@ export function GridKeys({ field, pages, hasPrevious, hasNext }: Props): ReactNo
           <WordKey icon="eraser" label={t('figures.clear')} onPress={() => pad.clear()} />
         </View>
         <View style={row}>
-          <Key
-            label={t('figures.previous')}
-            ground="quietKey"
-            disabled={!hasPrevious}
-            onPress={() => pad.step(-1)}
-          >
-            <Icon name="arrow-left" color={hasPrevious ? 'text' : 'outline'} />
-          </Key>
+          <PreviousKey narrow enabled={hasPrevious} />
         </View>
         <Key label={t('figures.next')} ground="primary" onPress={() => pad.step(1)}>
           <Icon name={hasNext ? 'arrow-right' : 'check-bold'} color="on" />

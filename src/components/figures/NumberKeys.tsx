@@ -6,9 +6,11 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Key, useKeyHeight, WordKey } from './Key';
 import { usePad } from './padController';
+import { PreviousKey } from './PreviousKey';
 
 interface Props {
   isCode?: boolean;
+  signed?: boolean;
   hasPrevious: boolean;
   /** The field that Next leads to; at the last one it only saves. */
   nextLabel: string | undefined;
@@ -19,6 +21,7 @@ const GAP = 6;
 
 export const NumberKeys = memo(function NumberKeys({
   isCode,
+  signed,
   hasPrevious,
   nextLabel,
 }: Props): ReactNode {
@@ -43,19 +46,23 @@ export const NumberKeys = memo(function NumberKeys({
             {[...keys].map(typingKey)}
           </View>
         ))}
-        {isCode ? (
-          <View style={row}>
+        <View style={row}>
+          {isCode ? (
+            <WordKey icon="eraser" label={t('figures.clear')} onPress={() => pad.clear()} />
+          ) : (
+            typingKey('.')
+          )}
+          {typingKey('0')}
+          {signed ? (
+            typingKey('±')
+          ) : (
             <WordKey
               icon="content-paste"
               label={t('figures.paste')}
               onPress={async () => pad.paste(await getStringAsync().catch(() => ''))}
             />
-            {typingKey('0')}
-            <WordKey icon="eraser" label={t('figures.clear')} onPress={() => pad.clear()} />
-          </View>
-        ) : (
-          <View style={row}>{[...'.0±'].map(typingKey)}</View>
-        )}
+          )}
+        </View>
       </View>
       <View style={styles.actions}>
         <View style={row}>
@@ -69,20 +76,7 @@ export const NumberKeys = memo(function NumberKeys({
           </Key>
         </View>
         <View style={row}>
-          <Key
-            label={t('figures.previous')}
-            ground="quietKey"
-            disabled={!hasPrevious}
-            onPress={() => pad.step(-1)}
-          >
-            <Text
-              variant="bodyStrong"
-              color={hasPrevious ? 'text' : 'outline'}
-              maxFontSizeMultiplier={1.1}
-            >
-              {t('figures.previous')}
-            </Text>
-          </Key>
+          <PreviousKey enabled={hasPrevious} />
         </View>
         <Key label={t('figures.next')} ground="primary" onPress={() => pad.step(1)}>
           <Icon name={nextLabel ? 'arrow-down' : 'check-bold'} color="on" />

@@ -1,4 +1,5 @@
-import { parseNumber } from '../../domain/basics/text/numbers';
+import { formatFigure } from '../../domain/basics/text/numbers';
+import { type FigureFormat, readFigure } from '../../domain/basics/text/typedFigure';
 import type { Edit } from '../../domain/inspection/edits';
 import { t } from '../../i18n';
 import type { BadgeProps } from '../ui/Badge';
@@ -26,9 +27,11 @@ export interface FigureField {
   run?: string;
   /** Pages of whole values that take the place of the number keys: one tap saves and moves on. */
   grid?: number[][];
-  /** A code has no point or sign, so those keys become Paste and Clear. */
+  /** It can be negative, so +/− takes the place of Paste. */
+  signed?: boolean;
+  /** A code has no point, so that key becomes Clear. */
   isCode?: boolean;
-  /** The saved figure as it would be typed; empty when blank. */
+  /** The saved figure as its box shows it; empty when blank. */
   text: string;
   /** Empty text clears the figure. */
   judge(text: string): FigureCheck;
@@ -44,34 +47,29 @@ export function fieldBeside(
   return field && run[run.indexOf(field) + by];
 }
 
-interface NumberField extends Omit<FigureField, 'text' | 'judge'> {
+interface NumberField extends Omit<FigureField, 'text' | 'judge'>, FigureFormat {
   value: number | null;
-  decimals: number;
-  /** May follow a typed or pasted figure, as in "45%". */
-  unit?: string;
   /** Null is blank, which is never zero. */
   judge(value: number | null): FigureCheck;
 }
 
-function withoutUnit(text: string, unit: string): string {
-  const follows = unit !== '' && text.toLowerCase().endsWith(unit.toLowerCase());
-  return follows ? text.slice(0, -unit.length) : text;
-}
-
 export function numberField({
   value,
+  unit,
   decimals,
-  unit = '',
+  mostDecimals,
   judge,
   ...names
 }: NumberField): FigureField {
   return {
     ...names,
-    text: value === null ? '' : String(value),
+    text: formatFigure(value, decimals),
     judge(text) {
       if (text.trim() === '') return judge(null);
-      const typed = parseNumber(withoutUnit(text.trim(), unit), decimals);
-      return typed === null ? { refusal: t('figures.notANumber', { text }) } : judge(typed);
+      const typed = readFigure(text, { unit, decimals, mostDecimals });
+      if ('value' in typed) return judge(typed.value);
+      const cause = typed.cause === 'otherUnit' && !unit ? 'noUnit' : typed.cause;
+      return { refusal: t(`figures.${cause}`, { ...typed, text, unit }) };
     },
   };
 }

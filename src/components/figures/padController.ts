@@ -7,10 +7,13 @@ import { fieldBeside, type FigureField } from './figureField';
 
 interface PadState {
   fieldId: string | null;
-  /** Null until a key is pressed; the first digit replaces the saved figure. */
+  /** Null until a key is pressed. */
   typed: string | null;
-  /** The saved figure has only had its sign turned, so a digit still starts a new, negative one. */
-  signOnly: boolean;
+  /**
+   * While the figure is selected, the next digit starts a new one with this sign. Backspace and
+   * +/− work on the figure itself. Null once digits are added to it.
+   */
+  restart: '' | '-' | null;
   refusal: string;
   question: { text: string; keep: () => void } | null;
 }
@@ -26,7 +29,7 @@ export interface PadHost {
 const CLOSED: PadState = {
   fieldId: null,
   typed: null,
-  signOnly: false,
+  restart: '',
   refusal: '',
   question: null,
 };
@@ -45,7 +48,7 @@ export class PadController {
   open(fieldId: string, typed: string | null = null): void {
     if (fieldId === this.state.getState().fieldId || !this.host.edit(() => [])) return;
     this.leave(() => {
-      this.state.setState({ fieldId, typed });
+      this.state.setState({ fieldId, typed, restart: typed === null ? '' : null });
       this.host.onFocus(fieldId);
     });
   }
@@ -57,13 +60,12 @@ export class PadController {
       this.state.setState({ refusal: t('common.tooLong', { most: LONGEST_TYPED }) });
       return;
     }
-    this.state.setState({ typed: text, signOnly: false, refusal: '' });
+    this.state.setState({ typed: text, restart: null, refusal: '' });
     this.host.edit(putEntry(`pending:${field.id}`, { text }));
   }
 
   append(key: string): void {
-    const { typed, signOnly } = this.state.getState();
-    const start = typed === null ? '' : signOnly ? '-' : typed;
+    const start = this.state.getState().restart ?? this.shownText();
     if (key !== '.' || !/[.,]/.test(start)) this.type(start + key);
   }
 
@@ -78,10 +80,10 @@ export class PadController {
   }
 
   flipSign(): void {
-    const signOnly = this.state.getState().typed === null;
+    const { restart } = this.state.getState();
     const shown = this.shownText();
-    this.type(shown.startsWith('-') ? shown.slice(1) : `-${shown}`);
-    this.state.setState({ signOnly });
+    this.type(/^[-−–]/.test(shown) ? shown.slice(1) : `-${shown}`);
+    if (restart !== null) this.state.setState({ restart: restart ? '' : '-' });
   }
 
   /** A value on the grid is a whole figure, so it counts at once. */
@@ -130,7 +132,7 @@ export class PadController {
     if ('refusal' in check) {
       buzz('fail');
       this.host.edit(dropPending);
-      this.state.setState({ typed: null, refusal: check.refusal });
+      this.state.setState({ typed: null, restart: '', refusal: check.refusal });
       return false;
     }
     const keep = (): void => {
@@ -143,10 +145,9 @@ export class PadController {
     return !check.question;
   }
 
-  /** Drops a figure that was a slip, leaving the one from before. */
+  /** Goes back to a questioned figure, selected, so that it can be mended or typed afresh. */
   retype(): void {
-    this.host.edit(putEntry(`pending:${this.state.getState().fieldId}`, null));
-    this.state.setState({ typed: null, question: null });
+    this.state.setState({ restart: '', question: null });
   }
 
   private field(): FigureField | undefined {
@@ -154,8 +155,10 @@ export class PadController {
     return this.host.fields.find((field) => field.id === fieldId);
   }
 
+  /** Thousands commas are dropped, or Backspace on 45,210 would leave a decimal comma. */
   private shownText(): string {
-    return this.state.getState().typed ?? this.field()?.text ?? '';
+    const saved = this.field()?.text ?? '';
+    return this.state.getState().typed ?? saved.replaceAll(',', '').replace('−', '-');
   }
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDollars } from '../../domain/basics/text/numbers';
+import { dollarDecimals, formatDollars } from '../../domain/basics/text/numbers';
 import { patchEntry } from '../../domain/inspection/edits';
 import type { FindingSubject } from '../../domain/inspection/entries';
 import { rewriteNote } from '../../domain/inspection/findingEdits';
@@ -18,19 +18,17 @@ import { QuickNotes } from './QuickNotes';
 
 const LARGEST_ESTIMATE = 1_000_000;
 
-function estimateFieldId({ subject }: Evidence): string {
-  return `${subject}/estimate`;
-}
-
 /** Give these to the Sheet that holds a FindingEditor. */
 export function estimateFields(evidence: Evidence): FigureField[] {
   if (!evidence.finding) return [];
   return [
     numberField({
-      id: estimateFieldId(evidence),
+      id: `${evidence.subject}/estimate`,
       label: t('findings.estimate'),
       value: evidence.finding.estimate,
-      decimals: 2,
+      unit: '$',
+      decimals: dollarDecimals(evidence.finding.estimate),
+      mostDecimals: 2,
       judge: (estimate) =>
         estimate !== null && (estimate < 0 || estimate > LARGEST_ESTIMATE)
           ? { refusal: t('findings.estimateRange', { most: formatDollars(LARGEST_ESTIMATE) }) }
@@ -47,7 +45,7 @@ interface Props {
 /** The note, photos and estimate of an item, a tire, a brake corner, a panel or a pin. */
 export function FindingEditor({ evidence, quickNotes }: Props): ReactNode {
   const edit = useEdit();
-  const { finding } = evidence;
+  const [estimate] = estimateFields(evidence);
   return (
     <>
       <View style={layout.stack}>
@@ -64,7 +62,7 @@ export function FindingEditor({ evidence, quickNotes }: Props): ReactNode {
         />
       </View>
       <PhotoShelf evidence={evidence} />
-      {finding && (
+      {estimate && (
         <View style={layout.row}>
           <View style={layout.fill}>
             <Text variant="bodyStrong">{t('findings.estimate')}</Text>
@@ -73,10 +71,10 @@ export function FindingEditor({ evidence, quickNotes }: Props): ReactNode {
             </Text>
           </View>
           <FigureBox
-            fieldId={estimateFieldId(evidence)}
-            label={t('findings.estimate')}
+            fieldId={estimate.id}
+            label={estimate.label}
             prefix="$"
-            figure={finding.estimate === null ? '' : formatDollars(finding.estimate).slice(1)}
+            figure={estimate.text}
           />
         </View>
       )}

@@ -3,6 +3,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
@@ -68,6 +69,8 @@ export function Sheet({
   const colors = useColors();
   const sheet = useRef<BottomSheet>(null);
   const pad = usePadController(figures);
+  // On a small phone the figure being typed needs the heading's room.
+  const padOpen = useStore(pad.state, ({ fieldId }) => fieldId !== null);
   const close = (): void => {
     Keyboard.dismiss();
     // A figure that needs an answer keeps the sheet up, even after a swipe down.
@@ -111,10 +114,10 @@ export function Sheet({
             >
               <View style={[layout.column, layout.row, styles.title]}>
                 <View style={layout.fill}>
-                  <Text role="heading" variant="title" numberOfLines={3}>
+                  <Text role="heading" variant="title" numberOfLines={padOpen ? 1 : 3}>
                     {title}
                   </Text>
-                  {!!subtitle && (
+                  {!!subtitle && !padOpen && (
                     <Text variant="meta" color="muted" numberOfLines={1}>
                       {subtitle}
                     </Text>

@@ -15,6 +15,7 @@ class Revealer {
   private frame: View | null = null;
   private target: View | null = null;
   private offset = 0;
+  private latestTurn = 0;
 
   constructor(private readonly scrollTo: (offset: number) => void) {}
 
@@ -30,12 +31,16 @@ class Revealer {
   };
 
   readonly reveal = (): void => {
+    // Measuring takes time, so an earlier turn's figures may be from before a scroll.
+    const turn = ++this.latestTurn;
     this.target?.measureInWindow((_x, top, _width, height) => {
       this.frame?.measureInWindow((_frameX, frameTop, _frameWidth, frameHeight) => {
         const roomAbove = top - frameTop - SPACE.gutter;
         const hiddenBelow = top + height + SPACE.gutter - frameTop - frameHeight;
         const shift = Math.min(roomAbove, Math.max(0, hiddenBelow));
-        if (shift !== 0) this.scrollTo(Math.max(0, this.offset + shift));
+        if (turn !== this.latestTurn || Math.abs(shift) < 1) return;
+        this.offset = Math.max(0, this.offset + shift);
+        this.scrollTo(this.offset);
       });
     });
   };
@@ -68,10 +73,10 @@ export function RevealArea({ scrollTo, children }: Props): ReactNode {
   );
 }
 
-/** While `active`, the view given this ref is scrolled into sight. */
-export function useKeptInView(active: boolean): RefObject<View | null> {
+/** While `active`, the view given this ref is scrolled into sight, and again for new `text`. */
+export function useKeptInView(active: boolean, text?: string): RefObject<View | null> {
   const revealer = use(RevealerContext);
   const view = useRef<View>(null);
-  useEffect(() => (active ? revealer?.follow(view.current) : undefined), [active, revealer]);
+  useEffect(() => (active ? revealer?.follow(view.current) : undefined), [active, revealer, text]);
   return view;
 }

@@ -43,6 +43,15 @@ export function treadText(depth: Tread): string {
   return treadFigure(depth) + (depth.unit === 'mm' ? ' mm' : '/32');
 }
 
+/** Rounded up, so that a reading equal to the printed threshold is never below it. */
+export function thresholdValue({ mm, unit }: Tread): number {
+  return Math.ceil(roundTo((10 * mm) / tread(1, unit).mm, 3)) / 10;
+}
+
+export function thresholdText(threshold: Tread): string {
+  return treadText(tread(thresholdValue(threshold), threshold.unit));
+}
+
 /** Deeper than such a vehicle's tires come new, so probably 16 typed for 1.6. */
 export function isLikelySlip({ mm, unit }: Tread, newTreadMm: number): boolean {
   return unit === 'mm' && mm > newTreadMm;

@@ -13,3 +13,9 @@ export const UNIT_PAIRS = [
   { us: 'psi', metric: 'kPa', factor: 6.894757, offset: 0 },
   { us: 'lb', metric: 'kg', factor: 0.45359237, offset: 0 },
 ];
+
+/** These never convert back: US mechanics measure in mm too, and kPa would return as psi. */
+export const ONE_WAY_PAIRS = [
+  { us: 'in', metric: 'mm', factor: 25.4, offset: 0 },
+  { us: 'inHg', metric: 'kPa', factor: 3.386389, offset: 0 },
+];

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { readyToSign, settings } from '../../../test/drafts';
 import { startWith, testStorage } from '../../../test/testStorage';
 import { signInspection } from '../../storage/inspections/signInspection';
-import { tread, treadText, treadValue } from '../basics/tread';
+import { thresholdText, thresholdValue, tread } from '../basics/tread';
 import { patchEntry } from '../inspection/edits';
 import { reportOf } from '../record/inspection';
 import { initialsOf } from './initials';
@@ -11,7 +11,7 @@ import { inTreadUnit, steppedThreshold, type ThresholdName } from './thresholds'
 
 function allSteps(from: Settings, name: ThresholdName, by: 1 | -1): string[] {
   const next = steppedThreshold(from, name, by);
-  return next ? [treadText(next), ...allSteps({ ...from, [name]: next }, name, by)] : [];
+  return next ? [thresholdText(next), ...allSteps({ ...from, [name]: next }, name, by)] : [];
 }
 
 test('a threshold steps down to the safety limit and no further', () => {
@@ -29,6 +29,22 @@ test('4/32 shows as 3.2 mm and stays exactly 4/32', () => {
   expect({ ...metric, ...inTreadUnit(metric, '32nds') }).toEqual(settings);
 });
 
+test.each([3, 4, 5, 6, 7, 8, 9])('%d/32 survives a round trip of units, and + then −', (depth) => {
+  const start = { ...settings, treadThreshold: tread(depth, '32nds') };
+  const step = (from: Settings, by: 1 | -1) => ({
+    ...from,
+    treadThreshold: steppedThreshold(from, 'treadThreshold', by)!,
+  });
+  const shownIn = (from: Settings, unit) => ({ ...from, ...inTreadUnit(from, unit) });
+  const metric = shownIn(start, 'mm');
+  expect(shownIn(metric, '32nds')).toEqual(start);
+  expect(shownIn(shownIn(step(metric, 1), '32nds'), 'mm')).toEqual(step(metric, 1));
+  for (const from of [start, metric, step(metric, 1)]) {
+    expect(step(step(from, 1), -1)).toEqual(from);
+    expect(step(step(from, -1), 1)).toEqual(from);
+  }
+});
+
 test('after any steps and unit changes, a reading at the printed threshold is not below it', () => {
   fc.assert(
     fc.property(fc.array(fc.constantFrom(1, -1, 'mm', '32nds'), { size: 'medium' }), (moves) => {
@@ -44,7 +60,7 @@ test('after any steps and unit changes, a reading at the printed threshold is no
         }),
         settings,
       );
-      const printed = treadValue(treadThreshold);
+      const printed = thresholdValue(treadThreshold);
       expect(tread(printed, treadThreshold.unit).mm).toBeGreaterThanOrEqual(treadThreshold.mm);
       expect(tread(printed - 0.1, treadThreshold.unit).mm).toBeLessThan(treadThreshold.mm);
     }),

@@ -1,5 +1,5 @@
 import { roundTo } from '../basics/text/numbers';
-import { type Tread, tread, type TreadUnit, treadValue } from '../basics/tread';
+import { thresholdValue, type Tread, tread, type TreadUnit, treadValue } from '../basics/tread';
 import type { Settings } from './settings';
 
 export type ThresholdName = 'treadThreshold' | 'motorcycleTreadThreshold';
@@ -10,6 +10,13 @@ const RANGES: Record<ThresholdName, [least: Tread, most: Tread]> = {
   motorcycleTreadThreshold: [tread(1, 'mm'), tread(5, 'mm')],
 };
 
+/** A threshold that prints as a whole 32nd does is that 32nd: 3.2 mm passes a tire of 4/32. */
+function onWhole32nd(threshold: Tread): Tread {
+  const whole = tread(Math.round(treadValue({ ...threshold, unit: '32nds' })), '32nds');
+  const inMm = ({ mm }: Tread): number => thresholdValue({ mm, unit: 'mm' });
+  return inMm(whole) === inMm(threshold) ? { ...threshold, mm: whole.mm } : threshold;
+}
+
 /** The next whole 32nd or tenth of a millimetre. Null at the end of the range. */
 export function steppedThreshold(
   settings: Settings,
@@ -17,18 +24,14 @@ export function steppedThreshold(
   by: 1 | -1,
 ): Tread | null {
   const { unit } = settings[name];
-  const value = treadValue(settings[name]);
+  const value = thresholdValue(settings[name]);
   const whole = by > 0 ? Math.floor(value) : Math.ceil(value);
-  const next = tread(unit === 'mm' ? roundTo(value + by / 10, 1) : whole + by, unit);
+  const next = onWhole32nd(tread(unit === 'mm' ? roundTo(value + by / 10, 1) : whole + by, unit));
   const [least, most] = RANGES[name];
   return next.mm >= least.mm && next.mm <= most.mm ? next : null;
 }
 
-/**
- * The threshold follows the unit. Rounding never raises it, so 4/32 shown as 3.2 mm still passes a
- * tire of exactly 4/32, and a reading equal to the printed threshold is never flagged.
- */
+/** The threshold is shown in the new unit, and keeps its depth. */
 export function inTreadUnit({ treadThreshold }: Settings, unit: TreadUnit): Partial<Settings> {
-  const printed = tread(treadValue({ mm: treadThreshold.mm, unit }), unit);
-  return { treadUnit: unit, treadThreshold: { mm: Math.min(treadThreshold.mm, printed.mm), unit } };
+  return { treadUnit: unit, treadThreshold: onWhole32nd({ ...treadThreshold, unit }) };
 }

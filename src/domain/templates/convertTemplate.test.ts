@@ -28,7 +28,8 @@ it.each([
   ['mi', 100, 'metric', [161, 'km']],
   ['°C', 10, 'us', [50, '°F']],
   ['°F', 50, 'us', [50, '°F']],
-  ['in', 2, 'metric', [2, 'in']],
+  ['in', 2, 'metric', [51, 'mm']],
+  ['inHg', 17, 'metric', [58, 'kPa']],
   ['mm', 3, 'us', [3, 'mm']],
   ['clicks', 7, 'metric', [7, 'clicks']],
 ])('turns a limit in %s of %d into %s units', (unit, max, system, expected) => {
@@ -37,4 +38,12 @@ it.each([
 
 it('leaves a fixed unit alone', () => {
   expect(converted('km', 100, 'us', { fixedUnit: true })).toEqual([100, 'km']);
+  expect(converted('in', 2, 'metric', { fixedUnit: true })).toEqual([2, 'in']);
+});
+
+it('never turns a vacuum into psi on the way back', () => {
+  const vacuum = newItem({ id: 'a', label: 'A', kind: 'measure', unit: 'inHg' });
+  const template = startingTemplate('sedan', 'T', [section('S', 'list', 1, [vacuum])]);
+  const metric = convertTemplate(template, 'metric');
+  expect(convertTemplate(metric, 'us')).toEqual(metric);
 });

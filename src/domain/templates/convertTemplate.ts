@@ -1,11 +1,12 @@
 import type { Band } from '../basics/bands';
 import { roundTo } from '../basics/text/numbers';
-import { UNIT_PAIRS, type UnitSystem } from '../basics/units';
+import { ONE_WAY_PAIRS, UNIT_PAIRS, type UnitSystem } from '../basics/units';
 import type { Template, TemplateItem } from './template';
 
 function convertItem(item: TemplateItem, system: UnitSystem): TemplateItem {
   const from = system === 'us' ? 'metric' : 'us';
-  const pair = UNIT_PAIRS.find((units) => units[from] === item.unit);
+  const pairs = system === 'metric' ? [...UNIT_PAIRS, ...ONE_WAY_PAIRS] : UNIT_PAIRS;
+  const pair = pairs.find((units) => units[from] === item.unit);
   if (!pair || item.fixedUnit) return item;
 
   const convert = (value: number | null): number | null => {
@@ -18,6 +19,7 @@ function convertItem(item: TemplateItem, system: UnitSystem): TemplateItem {
   return {
     ...item,
     unit: pair[system],
+    fixedUnit: ONE_WAY_PAIRS.includes(pair),
     plausible: convertBand(item.plausible),
     pass: convertBand(item.pass),
     failOutside: convertBand(item.failOutside),

@@ -6,6 +6,8 @@ export const tires = {
   place: 'Tire {{number}} of {{total}}',
   all: 'All tires',
   limit: 'Limit {{threshold}}',
+  limitInBothUnits: 'Limit {{threshold}} ≈ {{other}}',
+  converted: '≈ {{figures}} {{unit}}',
   point: '{{name}}, {{point}}',
   low: 'Low',
   pointHint: { '32nds': 'Tap the depth in 32nds of an inch', mm: 'Depth in mm' },

@@ -18,8 +18,6 @@ export function padField(
     // A run of its own: the same corner's rotor comes next, and the keys would cover it.
     run: subject,
     value: padPct,
-    // Read finely and refused, so that 24.6 is not rounded out of its flag.
-    decimals: 2,
     unit: '%',
     judge(value) {
       if (value !== null && !isPadPercent(value)) return { refusal: t('brakes.padRange') };

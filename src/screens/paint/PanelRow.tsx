@@ -9,7 +9,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import type { Subject } from '../../domain/basics/subject';
-import { formatNumber, withUnit } from '../../domain/basics/text/numbers';
+import { formatFigure, withUnit } from '../../domain/basics/text/numbers';
 import type { ReportPanel } from '../../domain/report/report';
 import { useLockedNotice } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
@@ -34,7 +34,7 @@ export const PanelRow = memo(function PanelRow({ panel, sought, onOpen }: Props)
   const showLocked = useLockedNotice();
   const { width, fontScale } = useWindowDimensions();
   const open = (): boolean => pad.leave(() => onOpen(panel.subject));
-  const figure = panel.microns === null ? '' : formatNumber(panel.microns);
+  const figure = formatFigure(panel.microns);
   const { icon, tone, label } = figure
     ? readingBadge(panel)
     : ({ icon: 'circle-outline', tone: 'neutral', label: t('paint.notMeasured') } as const);

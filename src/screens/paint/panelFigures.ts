@@ -66,7 +66,8 @@ export function panelFields(panels: ReportPanel[], limits: Limits): FigureField[
       label: name,
       hint: t(isUsuallyPlastic(panel) ? 'paint.plasticHint' : 'paint.hint'),
       value: microns,
-      decimals: 0,
+      unit: t('paint.unit'),
+      mostDecimals: 1,
       judge: (value) => judgeReading(panels, panel, value, limits),
     }),
   );

@@ -7,7 +7,6 @@ import { type Choice, ChoiceRow } from '../../components/ui/ChoiceRow';
 import type { IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
-import { formatNumber } from '../../domain/basics/text/numbers';
 import { entryOrBlank } from '../../domain/inspection/entries';
 import { canPass, chooseResult, recordFluid, recordText } from '../../domain/inspection/itemEdits';
 import type { DraftItem } from '../../domain/report/report';
@@ -18,7 +17,7 @@ import { useEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import type { Tone } from '../../theme/tones';
-import { figureId, figureLabel, readingNames } from './itemFigures';
+import { figureId, itemFigureFields } from './itemFigures';
 
 interface Props {
   item: DraftItem;
@@ -119,16 +118,16 @@ export function TextAnswer({ item }: Props): ReactNode {
 
 export function ItemFigure({ item, index = 0, style }: Props & { index?: number }): ReactNode {
   const { definition, answer } = item;
+  const field = itemFigureFields(item)[index];
+  if (!field) return null;
   const value = answer.figures[index] ?? null;
   const isMeasure = definition.kind === 'measure';
   const grade = isMeasure && value !== null ? gradeFigure(definition, value) : undefined;
   return (
     <FigureBox
-      fieldId={figureId(item, index)}
-      label={figureLabel(item, readingNames(definition)[index] ?? '')}
-      figure={
-        value === null ? '' : formatNumber(value, isMeasure ? definition.decimals : undefined)
-      }
+      fieldId={field.id}
+      label={field.label}
+      figure={field.text}
       unit={isMeasure ? definition.unit : ''}
       tone={grade && OUTCOME_LOOKS[grade].tone}
       style={style}

@@ -55,7 +55,7 @@ export function SectionEnd({ section }: { section: ReportSection }): ReactNode {
         <AddItemDialog
           onClose={close}
           onAdd={(fields) =>
-            edit(addOneOffItem(section.id, newItem({ ...fields, id: hashes.newId() })))
+            edit(addOneOffItem(section.id, newItem({ ...fields, decimals: 0, id: hashes.newId() })))
           }
         />
       )}

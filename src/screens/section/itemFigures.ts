@@ -13,18 +13,16 @@ import { figureText, limitText } from '../../domain/topics/items/figureWords';
 import { gradeFigure } from '../../domain/topics/items/grade';
 import { t } from '../../i18n';
 
-const OPTIONAL_FIGURE_DECIMALS = 3;
-
 export function figureId({ subject }: DraftItem, index: number): string {
   return `${subject}/${index}`;
 }
 
 /** One per figure of the item; a single figure has an empty one. */
-export function readingNames({ kind, readings }: TemplateItem): string[] {
+function readingNames({ kind, readings }: TemplateItem): string[] {
   return kind === 'measure' && readings.length > 0 ? readings : [''];
 }
 
-export function figureLabel({ title }: DraftItem, reading: string): string {
+function figureLabel({ title }: DraftItem, reading: string): string {
   return reading ? `${title}, ${reading}` : title;
 }
 
@@ -50,7 +48,10 @@ export const itemFigureFields = remembered((item: DraftItem): FigureField[] => {
       shortLabel: index > 0 ? reading : item.title,
       hint: definition.hint,
       value: answer.figures[index] ?? null,
-      decimals: definition.kind === 'measure' ? definition.decimals : OPTIONAL_FIGURE_DECIMALS,
+      signed: true,
+      ...(definition.kind === 'measure'
+        ? { unit: definition.unit, decimals: definition.decimals }
+        : { unit: answer.figureUnit.trim() }),
       judge: (value) => judgeFigure(definition, index, value),
     }),
   );

@@ -5,7 +5,7 @@ import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Heading } from '../../components/ui/Heading';
 import { Stepper } from '../../components/ui/Stepper';
 import { Text } from '../../components/ui/Text';
-import { treadText, treadUnitSchema } from '../../domain/basics/tread';
+import { thresholdText, treadUnitSchema } from '../../domain/basics/tread';
 import { unitSystemSchema } from '../../domain/basics/units';
 import {
   inTreadUnit,
@@ -55,7 +55,7 @@ function ThresholdRow({ name }: { name: ThresholdName }): ReactNode {
         onStep={(by) => change({ [name]: (by > 0 ? higher : lower) ?? settings[name] })}
       >
         <Text variant="item" tabular>
-          {treadText(settings[name])}
+          {thresholdText(settings[name])}
         </Text>
       </Stepper>
     </ControlRow>

@@ -17,7 +17,7 @@ import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { dotFieldName, treadFieldName } from './tireFigures';
-import { dateText } from './tireWords';
+import { convertedText, dateText } from './tireWords';
 import { TreadSection } from './TreadSection';
 
 function TreadPoints({ tire, unit }: { tire: ReportTire; unit: TreadUnit }): ReactNode {
@@ -47,6 +47,15 @@ function TreadPoints({ tire, unit }: { tire: ReportTire; unit: TreadUnit }): Rea
           );
         })}
       </View>
+      {convertedText(tire.points, unit) !== '' && (
+        <View style={styles.columns}>
+          {tire.points.map((point) => (
+            <Text key={point.name} variant="metaStrong" centered tabular style={layout.fill}>
+              {convertedText([point], unit)}
+            </Text>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -118,7 +127,7 @@ export function TireCard({ walk, threshold, unit }: Props): ReactNode {
         />
       ) : (
         <>
-          <TreadSection tire={tire} threshold={threshold} />
+          <TreadSection tire={tire} threshold={threshold} unit={unit} />
           <TreadPoints tire={tire} unit={unit} />
           <FlagNotices flags={tire.flags} />
           <DotDate tire={tire} />

@@ -7,28 +7,36 @@ import { Touch } from '../../components/ui/Touch';
 import { wheelBadge } from '../../components/wheels/wheelBadge';
 import type { Subject } from '../../domain/basics/subject';
 import { dotted } from '../../domain/basics/text/phrases';
-import type { Tread } from '../../domain/basics/tread';
+import type { Tread, TreadUnit } from '../../domain/basics/tread';
 import type { ReportTire } from '../../domain/report/report';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
 import { TONES } from '../../theme/tones';
-import { depthsText, flagsText, progressText } from './tireWords';
+import { convertedText, depthsText, flagsText, progressText } from './tireWords';
 import { TreadSection } from './TreadSection';
 
 interface Props {
   tire: ReportTire;
   threshold: Tread;
+  unit: TreadUnit;
   open: boolean;
   onOpen: (subject: Subject) => void;
 }
 
-/** Any narrower, or with a unit on each reading, and the words need the drawing's room. */
+/** Any narrower, or with readings in two units, and the words need the drawing's room. */
 const WIDTH_FOR_DRAWING = 360;
 
-export const TireRow = memo(function TireRow({ tire, threshold, open, onOpen }: Props): ReactNode {
+export const TireRow = memo(function TireRow({
+  tire,
+  threshold,
+  unit: screenUnit,
+  open,
+  onOpen,
+}: Props): ReactNode {
   const pad = usePad();
   const { width, fontScale } = useWindowDimensions();
   const { icon, tone = 'neutral', label: status } = wheelBadge(tire);
   const { figures, unit } = depthsText(tire);
+  const converted = convertedText(tire.points, screenUnit);
   const flags = flagsText(tire);
   const progress = progressText(tire);
   return (
@@ -36,6 +44,7 @@ export const TireRow = memo(function TireRow({ tire, threshold, open, onOpen }: 
       aria-label={dotted(
         tire.name,
         `${figures} ${unit}`.trim(),
+        converted,
         flags,
         progress,
         !tire.notFitted && status,
@@ -69,9 +78,14 @@ export const TireRow = memo(function TireRow({ tire, threshold, open, onOpen }: 
                 {unit}
               </Text>
             )}
+            {converted !== '' && (
+              <Text variant="metaStrong" centered tabular>
+                {converted}
+              </Text>
+            )}
           </View>
-          {unit !== '' && width / fontScale >= WIDTH_FOR_DRAWING && (
-            <TreadSection small tire={tire} threshold={threshold} />
+          {converted === '' && width / fontScale >= WIDTH_FOR_DRAWING && (
+            <TreadSection small tire={tire} threshold={threshold} unit={screenUnit} />
           )}
         </>
       )}

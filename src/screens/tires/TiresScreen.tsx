@@ -3,7 +3,7 @@ import { ScrollBody } from '../../components/frame/ScrollBody';
 import { RowCard } from '../../components/ui/Card';
 import { useWheelWalk } from '../../components/wheels/useWheelWalk';
 import { WheelScreen } from '../../components/wheels/WheelScreen';
-import { treadText } from '../../domain/basics/tread';
+import { thresholdText } from '../../domain/basics/tread';
 import { entryOrBlank } from '../../domain/inspection/entries';
 import { traitsOf } from '../../domain/templates/vehicleClasses';
 import { TIRE_NOTES } from '../../domain/topics/tires/assessTire';
@@ -35,7 +35,7 @@ export function TiresScreen({ route }: ScreenProps<'Tires'>): ReactNode {
   return (
     <WheelScreen
       title={t('tires.title')}
-      subtitle={t('tires.flaggedBelow', { threshold: treadText(threshold) })}
+      subtitle={t('tires.flaggedBelow', { threshold: thresholdText({ ...threshold, unit }) })}
       action={locked ? undefined : <UnitToggle unit={unit} />}
       walk={walk}
       figures={tireFigures({ ...report, unit })}
@@ -51,6 +51,7 @@ export function TiresScreen({ route }: ScreenProps<'Tires'>): ReactNode {
               key={tire.subject}
               tire={tire}
               threshold={threshold}
+              unit={unit}
               open={tire === walk.open}
               onOpen={walk.goTo}
             />

@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { Text } from '../../components/ui/Text';
-import { type Tread, treadText } from '../../domain/basics/tread';
+import type { Tread, TreadUnit } from '../../domain/basics/tread';
 import type { ReportTire } from '../../domain/report/report';
 import { treadProfile } from '../../domain/topics/tires/profile';
-import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { SPACE } from '../../theme/layout';
+import { limitLegend } from './tireWords';
 
 interface Props {
   tire: ReportTire;
   threshold: Tread;
+  unit: TreadUnit;
   /** For a row, without the limit's label. */
   small?: boolean;
 }
@@ -21,7 +22,7 @@ const SMALL = { width: 56, height: 26 };
 const LEGEND_WIDTH = 21;
 
 /** The tire in cross-section. Decorative: the figures beside it say the same. */
-export function TreadSection({ tire, threshold, small }: Props): ReactNode {
+export function TreadSection({ tire, threshold, unit, small }: Props): ReactNode {
   const colors = useColors();
   const size = small ? SMALL : LARGE;
   const { blocks, casing, limitY } = treadProfile(tire.points, threshold, size);
@@ -43,7 +44,7 @@ export function TreadSection({ tire, threshold, small }: Props): ReactNode {
           <Svg width={LEGEND_WIDTH} height={2}>
             <Line x1={0} x2={LEGEND_WIDTH} y1={1} y2={1} {...dashes} />
           </Svg>
-          <Text variant="metaStrong">{t('tires.limit', { threshold: treadText(threshold) })}</Text>
+          <Text variant="metaStrong">{limitLegend(threshold, unit)}</Text>
         </View>
       )}
       <Svg

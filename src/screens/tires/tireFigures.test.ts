@@ -34,7 +34,7 @@ describe('typing on a tire', () => {
   it.each([
     ['outer', '3.5', 'whole number of 32nds'],
     ['outer', '33', 'from 0 to 32'],
-    ['outer', '5 mm', 'not a number'],
+    ['outer', '5 mm', 'in /32, not “mm”'],
     ['dot', '0019', 'no week 0'],
     ['dot', '--', 'four digits'],
     ['dot', '2525', 'in the future'],

@@ -82,7 +82,8 @@ function treadFields(report: TiresOfReport, tire: ReportTire, before?: ReportTir
       grid: unit === '32nds' ? GRID_OF_32NDS : undefined,
       // A reading in the other unit can be replaced, but its digits mean nothing in this one.
       value: point.depth?.unit === unit ? treadValue(point.depth) : null,
-      decimals: 1,
+      decimals: unit === 'mm' ? 1 : 0,
+      mostDecimals: 1,
       unit: t(`tires.unitAfterFigure.${unit}`),
       judge: (value) => judgeTread(report, tire, point, value),
     }),

@@ -1,5 +1,11 @@
 import { dotted } from '../../domain/basics/text/phrases';
-import { treadFigure, treadText } from '../../domain/basics/tread';
+import {
+  thresholdText,
+  type Tread,
+  treadFigure,
+  treadText,
+  type TreadUnit,
+} from '../../domain/basics/tread';
 import type { ReportTire } from '../../domain/report/report';
 import { t } from '../../i18n';
 
@@ -38,4 +44,19 @@ export function depthsText({ points }: ReportTire): { figures: string; unit: str
     figures: dotted(...points.map(({ depth }) => (depth ? write(depth) : '–'))),
     unit: otherUnit ? '' : t(`tires.unit.${unit}`),
   };
+}
+
+/** "≈ 4.8 · 4.8 · 4.0 mm"; empty where all were typed in that unit. */
+export function convertedText(points: ReportTire['points'], unit: TreadUnit): string {
+  if (points.every(({ depth }) => !depth || depth.unit === unit)) return '';
+  const figures = points.map(({ depth }) => (depth ? treadFigure({ ...depth, unit }) : '–'));
+  return t('tires.converted', { figures: dotted(...figures), unit: t(`tires.unit.${unit}`) });
+}
+
+/** "Limit 4/32", or "Limit 4/32 ≈ 3.2 mm" where the screen is in the other unit. */
+export function limitLegend(threshold: Tread, unit: TreadUnit): string {
+  return t(unit === threshold.unit ? 'tires.limit' : 'tires.limitInBothUnits', {
+    threshold: thresholdText(threshold),
+    other: thresholdText({ ...threshold, unit }),
+  });
 }

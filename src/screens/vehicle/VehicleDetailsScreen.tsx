@@ -25,12 +25,13 @@ import { VehiclePhotos } from './VehiclePhotos';
 const HIGHEST_ODOMETER = 1_999_999;
 const ODOMETER_UNITS = (['mi', 'km'] as const).map((value) => ({ value, label: value }));
 
-function odometerField(value: number | null): FigureField {
+function odometerField(value: number | null, unit: string): FigureField {
   return numberField({
     id: 'odometer',
     label: t('vehicle.odometer'),
     value,
-    decimals: 0,
+    unit,
+    mostDecimals: 1,
     judge: (odometer) =>
       odometer !== null && (odometer < 0 || odometer > HIGHEST_ODOMETER)
         ? { refusal: t('vehicle.odometerRange', { most: formatNumber(HIGHEST_ODOMETER) }) }
@@ -46,7 +47,7 @@ export function VehicleDetailsScreen({
   const vehicle = useReport((report) => report.vehicle);
   const edit = useEdit();
   const showLocked = useLockedNotice();
-  const odometer = odometerField(vehicle.odometer);
+  const odometer = odometerField(vehicle.odometer, vehicle.odometerUnit);
   return (
     <InspectionScreen
       title={t('vehicle.details')}
@@ -79,7 +80,7 @@ export function VehicleDetailsScreen({
             <FigureBox
               fieldId={odometer.id}
               label={odometer.label}
-              figure={vehicle.odometer === null ? '' : formatNumber(vehicle.odometer)}
+              figure={odometer.text}
               unit={vehicle.odometerUnit}
               style={layout.fill}
             />

@@ -18,13 +18,19 @@ function withoutGrouping(digits: string, decimals: number): string {
   return digits;
 }
 
-/** Reads a number as people type it and rounds it to `decimals`. Null when it is no number. */
-export function parseNumber(text: string, decimals: number): number | null {
+/** Reads a number as people type it, where `decimals` are usual. Null when it is no number. */
+export function exactNumber(text: string, decimals: number): number | null {
   const compact = text.normalize('NFKC').replace(/[\s'’]/g, '');
   const sign = /^[-−–]/.test(compact) ? -1 : 1;
   const digits = withoutGrouping(compact.replace(/^[-−–+]/, ''), decimals).replace(',', '.');
   if (!/^(\d{1,12}(\.\d*)?|\.\d+)$/.test(digits)) return null;
-  return roundTo(sign * Number(digits), decimals);
+  return sign * Number(digits) || 0;
+}
+
+/** The same, rounded to `decimals`. */
+export function parseNumber(text: string, decimals: number): number | null {
+  const value = exactNumber(text, decimals);
+  return value === null ? null : roundTo(value, decimals);
 }
 
 /** Groups thousands and uses a true minus. Without `decimals`, prints as many as there are. */
@@ -38,12 +44,27 @@ export function formatNumber(value: number, decimals?: number): string {
   return value < 0 ? `−${grouped}` : grouped;
 }
 
+/** The finest that a typed figure can be. */
+export const MOST_DECIMALS = 6;
+
+/** A figure with every decimal that it has, and at least `decimals`. Empty for a blank. */
+export function formatFigure(value: number | null, decimals = 0): string {
+  if (value === null) return '';
+  const [, fraction = ''] = String(Number(value.toFixed(MOST_DECIMALS))).split('.');
+  return formatNumber(value, Math.max(decimals, fraction.length));
+}
+
 export function withUnit(figure: string, unit: string): string {
   return unit === '' || unit === '%' ? figure + unit : `${figure} ${unit}`;
 }
 
+/** Cents print only where there are some. */
+export function dollarDecimals(amount: number | null): number {
+  return Number.isInteger(amount) ? 0 : 2;
+}
+
 export function formatDollars(amount: number): string {
-  return `$${formatNumber(amount, Number.isInteger(amount) ? 0 : 2)}`;
+  return `$${formatNumber(amount, dollarDecimals(amount))}`;
 }
 
 /** Points are held as a positive cost and shown as a deduction. */

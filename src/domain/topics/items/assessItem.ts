@@ -1,5 +1,5 @@
 import { type Assessment, type Fault, someButNotAll } from '../../basics/assessment';
-import { formatNumber, withUnit } from '../../basics/text/numbers';
+import { formatFigure, withUnit } from '../../basics/text/numbers';
 import type { TemplateItem } from '../../templates/template';
 import { failLimitText, limitText, overshootText, readingsText } from './figureWords';
 import { fluidText, gradeFluid, isChecked, isMarkedUnchecked } from './fluids';
@@ -71,7 +71,7 @@ function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation 
   return {
     grade: fluidGrade ?? (typed ? 'recorded' : null),
     detail: fluidGrade ? `${words}.` : '',
-    measured: [words, figure !== null && withUnit(formatNumber(figure), unit)]
+    measured: [words, figure !== null && withUnit(formatFigure(figure), unit)]
       .filter(Boolean)
       .join('; '),
     readings: [{ label: '', figure }],

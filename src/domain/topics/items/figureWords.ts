@@ -1,9 +1,9 @@
-import { formatNumber, withUnit } from '../../basics/text/numbers';
+import { formatFigure, formatNumber, withUnit } from '../../basics/text/numbers';
 import type { TemplateItem } from '../../templates/template';
 import { type GradedReading, overshoot, passingBand } from './grade';
 
 export function figureText(item: TemplateItem, value: number): string {
-  return withUnit(formatNumber(value, item.decimals), item.unit);
+  return withUnit(formatFigure(value, item.decimals), item.unit);
 }
 
 /** "Min 12.4 V", "Max 50 °F" or "13.5 to 14.9 V"; empty when there is no limit. */

@@ -67,7 +67,7 @@ function limitText(tires: ReportTire[], { treadThreshold, wornOutTreadMm }: Limi
   const readings = tires.flatMap(({ points }) => points.map(({ depth }) => depth));
   return t('report.tires.limit', {
     threshold: treadLimitText(treadThreshold, readings),
-    wornOut: treadLimitText({ ...treadThreshold, mm: wornOutTreadMm }, readings),
+    wornOut: treadLimitText({ ...treadThreshold, mm: wornOutTreadMm }, readings, treadText),
   });
 }
 
