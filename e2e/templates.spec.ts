@@ -86,19 +86,73 @@ test('an invalid value gets a message, and the value from before stays stored', 
   await expect(app.text('This can’t be empty.')).toBeVisible();
   await app.field('Item label').fill('x'.repeat(201));
   await expect(app.text('limit of 200 characters')).toBeVisible();
-  await fillFields(app, { Minor: '-1', Max: '12.2' });
+  await fillFields(app, { Minor: '-1', Major: '12', Max: '12.2' });
   await expect(app.text('Points are a number from 0 to 100.')).toBeVisible();
   await expect(app.text('The minimum is above the maximum.')).toBeVisible();
   const { weight, items } = await storedSection(app, 'Engine bay');
   expect(weight).toBe(1.5);
   expect(items[1]).toMatchObject({
     label: 'Battery voltage at rest',
-    penalty: { minor: 2 },
+    penalty: { minor: 2, major: 12 },
     pass: { min: 12.4, max: null },
   });
 
   await app.field('Min').fill('12.1');
   expect((await storedSection(app, 'Engine bay')).items[1]!.pass).toEqual({ min: 12.1, max: 12.2 });
+});
+
+test('a unit and its limits are saved or refused together, and leaving asks', async ({ app }) => {
+  const stored = async () =>
+    (await storedSection(app, 'Cabin')).items.find(({ label }) => label === 'Steering free play');
+  await openRows(app, 'Sedan', 'Cabin', 'Steering free play');
+  await fillFields(app, { Max: '1.5', Unit: 'mm' });
+  await expect(app.text('The limits were not converted')).toBeVisible();
+  await fillFields(app, { Max: '25', Major: '12' });
+  for (const wayOut of ['Close this item', 'Add item', 'Done', 'Back']) {
+    await app.tap(wayOut);
+    await expect(app.dialog).toContainText('Min and Max must stay within the fail limits.');
+    await app.tap('Fix it', app.dialog);
+  }
+  expect(await stored()).toMatchObject({
+    unit: 'in',
+    fixedUnit: false,
+    pass: { max: 1.5 },
+    penalty: { major: 12 },
+  });
+
+  await openRows(app, 'Fail limits');
+  await app.field('Fails over').clear();
+  await expect(app.text('This figure can never fail')).toBeVisible();
+  await fillFields(app, { 'Fails over': '50', 'Separate readings': 'Left, left' });
+  await expect(app.text('can never fail')).toBeHidden();
+  await openRows(app, 'Fail limits');
+  await app.back();
+  await expect(app.dialog).toContainText('Separate readings');
+  await app.tap('Discard', app.dialog);
+  await expect(app.button('Add section')).toBeVisible();
+  expect(await stored()).toMatchObject({
+    unit: 'mm',
+    pass: { max: 25 },
+    failOutside: { max: 50 },
+    readings: [],
+  });
+});
+
+test('a section titled Tires is the one Tires line of the score', async ({ app }) => {
+  await app.tap('New template');
+  await app.field('Template name').fill('Quick look');
+  await app.tap('Create');
+  for (const title of ['Tires in the trunk', 'Tires']) {
+    await app.tap('Add section');
+    await app.field('Section title').clear();
+    await app.field('Section title').pressSequentially(title);
+    await app.tap('Done');
+  }
+  await app.relaunch();
+  await app.start('Quick look');
+  await app.tap('Finish');
+  await expect(app.group('Score breakdown').getByText('Tires', { exact: true })).toHaveCount(1);
+  expect(await storedSection(app, 'Tires')).toMatchObject({ role: 'tires' });
 });
 
 test('items, sections and templates are moved, duplicated and deleted with Undo', async ({
@@ -138,6 +192,9 @@ test('items, sections and templates are moved, duplicated and deleted with Undo'
     await app.tap('Options for Sedan, hatch, SUV (copy)');
     await app.tap(option, app.dialog);
   }
+  await expect(app.heading('Delete this template?')).toBeVisible();
+  expect(await storedTemplates(app)).toHaveLength(2);
+  await app.tap('Delete', app.dialog);
   expect(await storedTemplates(app)).toMatchObject([{ name: 'Sedan, hatch, SUV (copy 2)' }]);
   await app.tap('Undo');
   expect(await storedTemplates(app)).toHaveLength(2);
@@ -260,6 +317,7 @@ test('acceptance 10: a signed inspection is locked, and its template no longer r
   await app.back();
   await openTab(app, 'Templates');
   await app.tap('Options for Trade-in');
+  await app.tap('Delete', app.dialog);
   await app.tap('Delete', app.dialog);
   expect(await storedTemplates(app)).toEqual([]);
   expect(await reopenAndPrint()).toBe(signed);

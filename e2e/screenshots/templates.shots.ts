@@ -16,6 +16,14 @@ test('editing a starting template', async ({ app }) => {
   await openRows(app, 'Fail limits');
   await app.field('Max').fill('11');
   await shoot(app, 'template-item-limits');
+  await app.tap('Close this item');
+  await shoot(app, 'template-discard');
+  await app.tap('Fix it');
+  await app.field('Max').clear();
+  await app.field('Unit').fill('mV');
+  await app.field('Fails under').clear();
+  await openRows(app, 'Fail limits');
+  await shoot(app, 'template-item-warnings');
   await openRows(app, 'Engine mounts', 'Severity, hint');
   await shoot(app, 'template-item-notes');
   await app.tap('Done');
@@ -39,8 +47,13 @@ test('a new template', async ({ app }) => {
   await app.field('Section weight').fill('4');
   await shoot(app, 'template-section-new');
   await app.tap('Done');
+  await app.tap('Discard');
   await app.tap('Done');
   await shoot(app, 'templates');
+  await app.tap(/^Options for Northside/);
+  await app.tap('Delete', app.dialog);
+  await shoot(app, 'template-delete');
+  await app.tap('Cancel', app.dialog);
   await openTab(app, 'Inspections');
   await app.tap('New inspection');
   await shoot(app, 'start-picker-own');

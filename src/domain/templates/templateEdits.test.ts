@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { gasket, smallTemplate, voltage } from '../../../test/drafts';
-import { convertTemplate } from './convertTemplate';
+import { gasket, smallTemplate } from '../../../test/drafts';
 import { removeItems, removeSection, trimTemplate, undoRemoval } from './removals';
 import { sedan } from './starting/sedan';
 import type { Template } from './template';
@@ -48,14 +47,6 @@ test('only one section holds a role, even after an Undo', () => {
   expect(rolesOf(takeBody(smallTemplate))).toEqual(['body', null]);
   const without = removeSection('bodywork')(smallTemplate);
   expect(rolesOf(undoRemoval(smallTemplate, without)(takeBody(without)))).toEqual(['body', null]);
-});
-
-test('a unit that the user typed is never converted', () => {
-  const edited = patchItem('engine-bay', 'voltage', { unit: 'psi' })(smallTemplate);
-  expect(itemsOf(convertTemplate(edited, 'metric'))[2]).toMatchObject({
-    unit: 'psi',
-    pass: voltage.pass,
-  });
 });
 
 test('a copy’s name is free and within the limit on a label', () => {

@@ -98,10 +98,8 @@ export function addItem(
 export type ItemPatch = Partial<Omit<TemplateItem, 'id' | 'order'>>;
 
 export function patchItem(sectionId: string, itemId: string, patch: ItemPatch): TemplateEdit {
-  // A unit that the user typed is theirs, and never converts.
-  const whole = patch.unit === undefined ? patch : { ...patch, fixedUnit: true };
   return editItems(sectionId, (items) =>
-    items.map((item) => (item.id === itemId ? { ...item, ...whole } : item)),
+    items.map((item) => (item.id === itemId ? { ...item, ...patch } : item)),
   );
 }
 

@@ -1,11 +1,10 @@
-import { DEFAULT_PENALTIES } from '../basics/severity';
 import {
   readName,
-  readPenalties,
+  readPenalty,
   readQuickNotes,
   readReadingLabels,
+  readSectionTitle,
   readWeight,
-  showPenalties,
   stepWeight,
 } from './typedFields';
 
@@ -33,11 +32,22 @@ test('a name is trimmed and never blank', () => {
 });
 
 test('a penalty out of range is refused', () => {
-  const typed = showPenalties(DEFAULT_PENALTIES);
-  expect(readPenalties({ ...typed, minor: '0,5' })).toEqual({
-    value: { ...DEFAULT_PENALTIES, minor: 0.5 },
+  expect(readPenalty('0,5')).toEqual({ value: 0.5 });
+  expect(readPenalty('101').problem?.cause).toBe('penalty');
+});
+
+test.each([
+  [' tires ', null, 'tires'],
+  ['Body', null, 'body'],
+  ['Body electrics', null, null],
+  ['Brakes', null, null],
+  ['Tires', 'body', 'body'],
+  ['Wheels', 'tires', 'tires'],
+] as const)('with Brakes taken, the title %j turns the role %s into %s', (text, role, after) => {
+  const others = [{ title: 'Stopping', role: 'brakes' } as const];
+  expect(readSectionTitle(text, { title: 'New section', role }, others)).toEqual({
+    value: { title: text.trim(), role: after },
   });
-  expect(readPenalties({ ...typed, major: '101' }).problem?.cause).toBe('penalty');
 });
 
 test('commas separate readings but not quick notes', () => {

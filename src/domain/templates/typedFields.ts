@@ -1,7 +1,6 @@
-import { DEFAULT_PENALTIES, type Penalties, SEVERITIES, type Severity } from '../basics/severity';
 import { SIZE_LIMITS } from '../basics/sizeLimits';
 import { parseNumber } from '../basics/text/numbers';
-import { MAX_SECTION_WEIGHT } from './template';
+import { MAX_SECTION_WEIGHT, sectionRoleSchema, type TemplateSection } from './template';
 
 export interface Problem {
   cause:
@@ -35,25 +34,31 @@ export function readName(text: string): Checked<string> {
   return value === '' ? { problem: { cause: 'empty' } } : { value };
 }
 
+export type SectionName = Pick<TemplateSection, 'title' | 'role'>;
+
+/** The title Body, Tires or Brakes brings that role to a section with none, if it is free. */
+export function readSectionTitle(
+  text: string,
+  before: SectionName,
+  otherSections: SectionName[],
+): Checked<SectionName> {
+  const title = readName(text);
+  if (title.problem) return title;
+  const named = sectionRoleSchema.options.find(
+    (role) =>
+      role === title.value.toLowerCase() && otherSections.every((other) => other.role !== role),
+  );
+  return { value: { title: title.value, role: before.role ?? named ?? null } };
+}
+
 function numberUpTo(most: number, text: string): number | null {
   const value = parseNumber(text, 2);
   return value !== null && value >= 0 && value <= most ? value : null;
 }
 
-type TypedPenalties = Record<Severity, string>;
-
-export function showPenalties({ minor, moderate, major, safety }: Penalties): TypedPenalties {
-  return { minor: `${minor}`, moderate: `${moderate}`, major: `${major}`, safety: `${safety}` };
-}
-
-export function readPenalties(typed: TypedPenalties): Checked<Penalties> {
-  const value = { ...DEFAULT_PENALTIES };
-  for (const severity of SEVERITIES) {
-    const points = numberUpTo(MOST_PENALTY, typed[severity]);
-    if (points === null) return { problem: { cause: 'penalty', most: MOST_PENALTY } };
-    value[severity] = points;
-  }
-  return { value };
+export function readPenalty(text: string): Checked<number> {
+  const value = numberUpTo(MOST_PENALTY, text);
+  return value === null ? { problem: { cause: 'penalty', most: MOST_PENALTY } } : { value };
 }
 
 export function readWeight(text: string): Checked<number> {

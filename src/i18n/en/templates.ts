@@ -24,6 +24,8 @@ export const templates = {
   },
   optionsOf: 'Options for {{name}}',
   duplicate: 'Duplicate',
+  deleteTitle: 'Delete this template?',
+  deleteDetail: '{{name}} will be removed from this phone. Inspections made with it do not change.',
   deleted: 'Template deleted',
   copySaved: 'Saved as your own copy',
   startingDetail: 'Changing it saves your own copy.',
@@ -81,6 +83,15 @@ export const templates = {
     plausible: { min: 'Plausible from', max: 'Plausible to' },
   },
   noLimit: 'None',
+  measure: 'Unit, decimals and limits',
+  notConverted: 'The limits were not converted',
+  notConvertedDetail: 'Some still have the figure that they had in {{unit}}.',
+  neverFails: {
+    anywhere: 'This figure can never fail',
+    min: 'A low figure can never fail',
+    max: 'A high figure can never fail',
+  },
+  neverFailsDetail: 'However far out, it is an advisory until you set a fail limit.',
   moreLimits: 'Fail limits and readings',
   limitsDetail:
     'Outside Min and Max a figure is an advisory, until it crosses a fail limit. The pad questions one that is not plausible.',
@@ -105,6 +116,9 @@ export const templates = {
   leaveTrimDetail: 'The list stays as it is, and your selection is lost.',
   leave: 'Leave',
 
+  discardTitle: 'Discard what is not saved?',
+  discardDetail: 'What is listed here goes back to how it was. Your other changes are saved.',
+  discard: 'Discard',
   problems: {
     empty: 'This can’t be empty.',
     weight: 'A weight is a number from 0 to {{most}}.',

@@ -19,7 +19,6 @@ interface Props<Value>
   extends
     CheckedSource<Value, string>,
     Pick<TextInputProps, 'autoFocus' | 'multiline' | 'numberOfLines' | 'placeholder'> {
-  label: string;
   hideLabel?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -32,7 +31,7 @@ export function CheckedField<Value>({
   onSave,
   ...field
 }: Props<Value>): ReactNode {
-  const input = useChecked({ saved, show, read, onSave });
+  const input = useChecked({ label: field.label, saved, show, read, onSave });
   return (
     <TextField
       {...field}

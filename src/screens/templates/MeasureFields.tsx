@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { Notice } from '../../components/ui/Notice';
 import { Stepper } from '../../components/ui/Stepper';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
@@ -7,7 +8,14 @@ import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
 import { dotted } from '../../domain/basics/text/phrases';
 import { MAX_DECIMALS } from '../../domain/templates/template';
 import { readReadingLabels } from '../../domain/templates/typedFields';
-import { type LimitField, readLimits, showLimits } from '../../domain/templates/typedLimits';
+import {
+  type LimitField,
+  measureOf,
+  mixesUnits,
+  readMeasure,
+  showMeasure,
+  whereNeverFails,
+} from '../../domain/templates/typedMeasure';
 import { failLimitText } from '../../domain/topics/items/figureWords';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
@@ -20,25 +28,30 @@ import { useChecked } from './useChecked';
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
-  const { pass, failOutside, plausible, decimals } = item;
-  const { typed, problem, isUnsaved, type, enter, leave } = useChecked({
-    saved: { pass, failOutside, plausible, decimals },
-    show: showLimits,
-    read: readLimits,
+  const { before, typed, problem, isUnsaved, type, enter, leave } = useChecked({
+    label: t('templates.measure'),
+    saved: measureOf(item),
+    show: showMeasure,
+    read: readMeasure,
+    isHalfDone: mixesUnits,
     onSave: onPatch,
   });
+  const neverFails = !problem && whereNeverFails(item);
   const problemIn = (band: string): typeof problem =>
     problem?.field?.startsWith(band) ? problem : undefined;
+  const bound = (field: LimitField | 'unit'): Omit<ComponentProps<typeof TextField>, 'label'> => ({
+    value: typed[field],
+    error: isUnsaved(field) ? t('common.unsaved') : undefined,
+    onChangeText: (text) => type({ ...typed, [field]: text }),
+    onBlur: leave,
+    style: layout.fill,
+  });
   const limit = (field: LimitField): ReactNode => (
     <TextField
       label={t(`templates.limits.${field}`)}
       placeholder={t('templates.noLimit')}
       keyboardType={SIGNED_KEYBOARD}
-      value={typed[field]}
-      error={isUnsaved(field) ? t('common.unsaved') : undefined}
-      onChangeText={(text) => type({ ...typed, [field]: text })}
-      onBlur={leave}
-      style={layout.fill}
+      {...bound(field)}
     />
   );
   return (
@@ -49,9 +62,7 @@ export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
           limit={SIZE_LIMITS.unitCharacters}
           autoCapitalize="none"
           autoCorrect={false}
-          value={item.unit}
-          onChangeText={(unit) => onPatch({ unit: unit.trim() })}
-          style={layout.fill}
+          {...bound('unit')}
         />
         {limit('pass.min')}
         {limit('pass.max')}
@@ -60,7 +71,7 @@ export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
         title={t('templates.moreLimits')}
         summary={dotted(
           failLimitText(item),
-          t('templates.decimalCount', { count: decimals }),
+          t('templates.decimalCount', { count: item.decimals }),
           item.readings.join(', '),
         )}
         whileClosed={!problemIn('pass') && <ProblemLine problem={problem} />}
@@ -96,6 +107,21 @@ export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
           onSave={(readings) => onPatch({ readings })}
         />
       </Disclosure>
+      {mixesUnits(item, before) && (
+        <Notice
+          tone="advisory"
+          icon="alert"
+          title={t('templates.notConverted')}
+          detail={t('templates.notConvertedDetail', { unit: before.unit })}
+        />
+      )}
+      {neverFails && (
+        <Notice
+          icon="information-outline"
+          title={t(`templates.neverFails.${neverFails}`)}
+          detail={t('templates.neverFailsDetail')}
+        />
+      )}
     </>
   );
 }

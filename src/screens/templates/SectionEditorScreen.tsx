@@ -18,9 +18,11 @@ import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useServices } from '../../providers/services';
 import { EditorBar } from './EditorBar';
+import { FormArea } from './FormArea';
 import { ItemEditor } from './ItemEditor';
 import { ItemEditorList } from './ItemEditorList';
 import { SectionFields } from './SectionFields';
+import { useEditorForm } from './useEditorForm';
 import { templateFullText, useTemplateEditor } from './useTemplateEditor';
 
 export function SectionEditorScreen({
@@ -31,6 +33,8 @@ export function SectionEditorScreen({
   const { hashes } = useServices();
   const { template, edit, remove } = useTemplateEditor(params);
   const [openId, setOpenId] = useState<string | null>(null);
+  const form = useEditorForm();
+  const open = useCallback((id: string | null) => form.leave(() => setOpenId(id)), [form]);
   const move = useCallback(
     (id: string, by: 1 | -1) => edit(moveItem(sectionId, id, by)),
     [edit, sectionId],
@@ -38,25 +42,28 @@ export function SectionEditorScreen({
   const section = template?.sections.find(({ id }) => id === sectionId);
   if (!template || !section) return null;
 
-  const addAndOpen = (addition: (id: string) => TemplateEdit): void => {
-    const id = hashes.newId();
-    if (edit(addition(id))) setOpenId(id);
-  };
+  const addAndOpen = (addition: (id: string) => TemplateEdit): void =>
+    form.leave(() => {
+      const id = hashes.newId();
+      if (edit(addition(id))) setOpenId(id);
+    });
   const blankItem = (id: string): TemplateEdit =>
     addItem(sectionId, newItem({ id, label: t('templates.newItem'), kind: 'check' }), openId);
   const options: MenuOption[] = [
     {
       icon: 'content-copy',
       label: t('templates.duplicateSection'),
-      onPress() {
-        if (edit(duplicateSection(section, () => hashes.newId()))) navigation.goBack();
-      },
+      onPress: () =>
+        form.leave(() => {
+          if (edit(duplicateSection(section, () => hashes.newId()))) navigation.goBack();
+        }),
     },
     {
       icon: 'trash-can-outline',
       tone: 'fail',
       label: t('templates.deleteSection'),
       onPress() {
+        form.discard();
         navigation.goBack();
         remove(t('templates.sectionDeleted'), removeSection(sectionId));
       },
@@ -77,33 +84,37 @@ export function SectionEditorScreen({
         />
       }
     >
-      <ItemEditorList
-        items={section.items}
-        openId={openId}
-        onOpen={setOpenId}
-        onMove={move}
-        header={
-          <SectionFields
-            section={section}
-            onPatch={(patch) => edit(patchSection(sectionId, patch))}
-          />
-        }
-        renderOpen={(item, movable) => (
-          <ItemEditor
-            item={item}
-            movable={movable}
-            onPatch={(patch) => edit(patchItem(sectionId, item.id, patch))}
-            onDuplicate={() => addAndOpen((id) => duplicateItem(sectionId, item, id))}
-            onDelete={() =>
-              remove(
-                t('templates.itemsDeleted', { count: 1 }),
-                removeItems((id) => id === item.id),
-              )
-            }
-            onClose={() => setOpenId(null)}
-          />
-        )}
-      />
+      <FormArea form={form}>
+        <ItemEditorList
+          items={section.items}
+          openId={openId}
+          onOpen={open}
+          onMove={move}
+          header={
+            <SectionFields
+              section={section}
+              others={template.sections.filter((other) => other !== section)}
+              onPatch={(patch) => edit(patchSection(sectionId, patch))}
+            />
+          }
+          renderOpen={(item, movable) => (
+            <ItemEditor
+              item={item}
+              movable={movable}
+              onPatch={(patch) => edit(patchItem(sectionId, item.id, patch))}
+              onDuplicate={() => addAndOpen((id) => duplicateItem(sectionId, item, id))}
+              onDelete={() => {
+                form.discard();
+                remove(
+                  t('templates.itemsDeleted', { count: 1 }),
+                  removeItems((id) => id === item.id),
+                );
+              }}
+              onClose={() => open(null)}
+            />
+          )}
+        />
+      </FormArea>{' '}
     </Screen>
   );
 }

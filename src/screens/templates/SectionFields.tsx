@@ -11,10 +11,15 @@ import {
   type TemplateSection,
 } from '../../domain/templates/template';
 import type { SectionPatch } from '../../domain/templates/templateEdits';
-import { readName, readWeight, stepWeight } from '../../domain/templates/typedFields';
+import {
+  readSectionTitle,
+  readWeight,
+  type SectionName,
+  stepWeight,
+} from '../../domain/templates/typedFields';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
-import { CheckedField, ProblemLine } from './CheckedField';
+import { ProblemLine, problemText } from './CheckedField';
 import { Disclosure } from './Disclosure';
 import { useChecked } from './useChecked';
 
@@ -29,6 +34,7 @@ const WEIGHT_WIDTH = 68;
 function WeightField({ section: { weight }, onPatch }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const input = useChecked<number, string>({
+    label: t('templates.weight'),
     saved: weight,
     show: String,
     read: readWeight,
@@ -67,9 +73,20 @@ function WeightField({ section: { weight }, onPatch }: Props): ReactNode {
   );
 }
 
-export function SectionFields({ section, onPatch }: Props): ReactNode {
+export function SectionFields({
+  section,
+  others,
+  onPatch,
+}: Props & { others: TemplateSection[] }): ReactNode {
   const unnamed = section.title === t('templates.newSection');
   const role = section.role ?? 'none';
+  const title = useChecked<SectionName, string>({
+    label: t('templates.sectionTitle'),
+    saved: { title: section.title, role: section.role },
+    show: (name) => name.title,
+    read: (text, before) => readSectionTitle(text, before, others),
+    onSave: onPatch,
+  });
   return (
     <Card style={styles.card}>
       <WeightField section={section} onPatch={onPatch} />
@@ -80,19 +97,23 @@ export function SectionFields({ section, onPatch }: Props): ReactNode {
         startsOpen={unnamed}
       >
         <View style={styles.fields}>
-          <CheckedField
+          <TextField
             label={t('templates.sectionTitle')}
             autoFocus={unnamed}
-            saved={section.title}
-            show={String}
-            read={readName}
-            onSave={(title) => onPatch({ title })}
+            selectTextOnFocus={unnamed}
+            value={title.typed}
+            error={problemText(title.problem)}
+            onChangeText={title.type}
+            onBlur={title.leave}
           />
           <ChoiceRow
             label={t('templates.role')}
             choices={ROLE_CHOICES.map((value) => ({ value, label: t(`templates.roles.${value}`) }))}
             chosen={role}
-            onChoose={(chosen) => onPatch({ role: chosen === 'none' ? null : chosen })}
+            onChoose={(chosen) => {
+              title.reset();
+              onPatch({ role: chosen === 'none' ? null : chosen });
+            }}
           />
           <Text variant="meta" color="muted">
             {t('templates.roleDetail')}

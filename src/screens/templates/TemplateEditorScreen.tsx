@@ -19,7 +19,9 @@ import { useServices } from '../../providers/services';
 import { layout } from '../../theme/layout';
 import { CheckedField } from './CheckedField';
 import { EditorBar } from './EditorBar';
+import { FormArea } from './FormArea';
 import { MovableRow } from './MovableRow';
+import { useEditorForm } from './useEditorForm';
 import { useTemplateEditor } from './useTemplateEditor';
 
 const SPACING = cardList();
@@ -30,6 +32,7 @@ export function TemplateEditorScreen({
 }: ScreenProps<'TemplateEditor'>): ReactNode {
   const { hashes } = useServices();
   const { template, edit } = useTemplateEditor(params);
+  const form = useEditorForm();
   const move = useCallback((id: string, by: 1 | -1) => edit(moveSection(id, by)), [edit]);
   const open = useCallback(
     (sectionId: string) => navigation.navigate('SectionEditor', { ...params, sectionId }),
@@ -73,36 +76,38 @@ export function TemplateEditorScreen({
       subtitle={dotted(t(`templates.classes.${template.vehicleClass}`), templateSize(template))}
       footer={<EditorBar addLabel={t('templates.addSection')} onAdd={add} />}
     >
-      <FlatList
-        data={template.sections}
-        initialNumToRender={14}
-        keyboardShouldPersistTaps="handled"
-        removeClippedSubviews={false}
-        {...SPACING}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <Notice
-            icon="format-list-checks"
-            title={t('templates.noSections')}
-            detail={t('templates.noSectionsDetail')}
-          />
-        }
-        renderItem={({ item: { id, title, icon, items, weight }, index }) => (
-          <MovableRow
-            id={id}
-            title={title}
-            icon={SECTION_ICONS[icon]}
-            detail={dotted(
-              t('inspections.itemCount', { count: items.length }),
-              t('templates.times', { weight }),
-            )}
-            isFirst={index === 0}
-            isLast={index === template.sections.length - 1}
-            onOpen={open}
-            onMove={move}
-          />
-        )}
-      />
+      <FormArea form={form}>
+        <FlatList
+          data={template.sections}
+          initialNumToRender={14}
+          keyboardShouldPersistTaps="handled"
+          removeClippedSubviews={false}
+          {...SPACING}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <Notice
+              icon="format-list-checks"
+              title={t('templates.noSections')}
+              detail={t('templates.noSectionsDetail')}
+            />
+          }
+          renderItem={({ item: { id, title, icon, items, weight }, index }) => (
+            <MovableRow
+              id={id}
+              title={title}
+              icon={SECTION_ICONS[icon]}
+              detail={dotted(
+                t('inspections.itemCount', { count: items.length }),
+                t('templates.times', { weight }),
+              )}
+              isFirst={index === 0}
+              isLast={index === template.sections.length - 1}
+              onOpen={open}
+              onMove={move}
+            />
+          )}
+        />
+      </FormArea>{' '}
     </Screen>
   );
 }
