@@ -40,6 +40,33 @@ test('a dragged pin is where it was dropped, after a reload and at another width
   await expectPinAt(app, 0.86, 0.6);
 });
 
+test('where two pins overlap, the nearer one is opened or dragged', async ({ app }) => {
+  await app.start();
+  await app.openTool('Diagram');
+  const drawing = picture(app, 'Body drawing');
+  for (const type of ['Dent', 'Scratch']) {
+    await app.tap('Add by panel');
+    await app.tap('Front bumper', app.dialog);
+    await describePin(app, type);
+  }
+  const [first, second] = [app.button(/^Pin \d: Dent/), app.button(/^Pin \d: Scratch/)];
+  await second.hover();
+  // The rim of the second pin's target lies over the first pin.
+  const rim = (await first.boundingBox())!.x < (await second.boundingBox())!.x ? 0.04 : 0.96;
+  await tapAt(second, rim, 0.5);
+  await expect(app.option('Dent')).toBeChecked();
+  await describePin(app, 'Dent');
+  await app.drag(second, [rim, 0.5], [rim, 1.7]);
+  await expect(first).toHaveAccessibleName(/hood$/);
+  await expect(second).toHaveAccessibleName(/front bumper$/);
+
+  await app.page.getByRole('tab', { name: /^Under/ }).click();
+  await expect(drawing).toBeHidden();
+  await tapAt(picture(app, 'Under'), 0.14, 0.65);
+  await describePin(app, 'Leak');
+  await expect(app.button(/^Pin \d: Leak, fuel tank$/)).toBeVisible();
+});
+
 test('a deleted pin comes back with its photo, and a signed one stays put', async ({ app }) => {
   await app.start();
   await app.openTool('Diagram');

@@ -1,4 +1,4 @@
-import { picture } from './support/drawings';
+import { picture, tapAt } from './support/drawings';
 import { expect, test } from './support/test';
 
 test('marks are drawn, resized and undone, and stay on the photo after a reload', async ({
@@ -14,6 +14,7 @@ test('marks are drawn, resized and undone, and stay on the photo after a reload'
   await app.drag(canvas, [0.4, 0.3], [0.7, 0.7]);
   const circle = canvas.locator('path').first();
   const drawn = (await circle.getAttribute('d'))!;
+  await tapAt(canvas, 0.4, 0.5);
   await app.drag(canvas, [0.7, 0.5], [0.9, 0.5]);
   await expect(circle).not.toHaveAttribute('d', drawn);
   await expect(canvas).toHaveAccessibleName('Photo with 1 mark');
@@ -23,6 +24,7 @@ test('marks are drawn, resized and undone, and stay on the photo after a reload'
   await app.option('Arrow').click();
   await app.option('Red').click();
   await app.drag(canvas, [0.1, 0.9], [0.35, 0.6]);
+  await tapAt(canvas, 0.22, 0.75);
   await app.tap('Erase the selected mark');
   await expect(canvas).toHaveAccessibleName('Photo with 1 mark');
   await app.tap('Undo');

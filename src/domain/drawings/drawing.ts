@@ -41,6 +41,8 @@ export interface Label extends Point {
   size: number;
   anchor: 'start' | 'middle' | 'end';
   fill: Material;
+  /** The point that the words are about. A touch on them is a touch there. */
+  about?: Point;
 }
 
 /** The screen and the PDF both draw the shapes in order, then the labels. */
@@ -56,8 +58,20 @@ const HALF_CAP_HEIGHT = 0.36;
 
 /** Text whose middle is at the height `y`. */
 export function label(text: string, x: number, y: number, look: Partial<Label> = {}): Label {
-  const { size = 23, anchor = 'middle', fill = 'label' } = look;
-  return { text, x, y: Math.round(y + size * HALF_CAP_HEIGHT), size, anchor, fill };
+  const { size = 23, anchor = 'middle', fill = 'label', about } = look;
+  return { text, x, y: Math.round(y + size * HALF_CAP_HEIGHT), size, anchor, fill, about };
+}
+
+/** Of an average character, as a share of the type size. */
+const CHARACTER_WIDTH = 0.6;
+
+export function distanceToLabel({ text, x, y, size, anchor }: Label, point: Point): number {
+  const halfWidth = (text.length * size * CHARACTER_WIDTH) / 2;
+  const middle = x + halfWidth * { start: 1, middle: 0, end: -1 }[anchor];
+  return Math.hypot(
+    Math.max(0, Math.abs(point.x - middle) - halfWidth),
+    Math.max(0, Math.abs(point.y - (y - size * HALF_CAP_HEIGHT)) - size / 2),
+  );
 }
 
 export function solid(fill: Material, d: string, strokeWidth = 2): Shape {

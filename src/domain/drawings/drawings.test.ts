@@ -67,5 +67,6 @@ describe('the heat map', () => {
 
   test('takes a tap on a figure that overhangs its panel for that panel', () => {
     expect(nearestPanel(map, fractionOf({ x: 62, y: 305 }, map))).toBe('rockers');
+    expect(nearestPanel(map, fractionOf({ x: 85, y: 198 }, map))).toBe('lf-fender');
   });
 });

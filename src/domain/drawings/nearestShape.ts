@@ -1,7 +1,10 @@
-import type { Drawing, Shape } from './drawing';
+import { distanceToLabel, type Drawing, type Shape } from './drawing';
 import { distanceToOutline, encloses, nearest, type Outline, outlineOf } from './outlines';
 import type { Panel } from './panels';
-import { type Point, scaled } from './paths';
+import { fractionOf, type Point, scaled } from './paths';
+
+/** In a drawing's units: about half a fingertip. */
+const WORDS_REACH = 32;
 
 const outlines = new WeakMap<Shape, Outline>();
 
@@ -13,13 +16,29 @@ function distanceToShape(shape: Shape, point: Point): number {
   return encloses(outline, point) ? 0 : distanceToOutline(outline, point);
 }
 
+export function isPlace({ panel, part }: Shape): boolean {
+  return !!(panel ?? part);
+}
+
+/** For a touch on a drawing's words, or nearer to them than to any place: what they are about. */
+export function spotNamedAt(drawing: Drawing, fraction: Point): Point | undefined {
+  const point = scaled(fraction, drawing);
+  const naming = drawing.labels.filter(({ about }) => about);
+  const words = nearest(naming, (label) => distanceToLabel(label, point), WORDS_REACH);
+  if (!words?.about) return undefined;
+  const away = distanceToLabel(words, point);
+  const isNearer = (shape: Shape): boolean =>
+    isPlace(shape) && distanceToShape(shape, point) < away;
+  return drawing.shapes.some(isNearer) ? undefined : fractionOf(words.about, drawing);
+}
+
 /** The topmost wanted shape at a fraction of the drawing or, off all of them, the closest. */
 export function nearestShape(
   drawing: Drawing,
   fraction: Point,
   isWanted: (shape: Shape) => boolean,
 ): Shape | undefined {
-  const point = scaled(fraction, drawing);
+  const point = scaled(spotNamedAt(drawing, fraction) ?? fraction, drawing);
   return nearest(drawing.shapes.filter(isWanted), (shape) => distanceToShape(shape, point));
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { DRAWING_IDS, drawingOf } from './drawings';
 import { fractionOf } from './paths';
-import { placeAt, placesOf } from './places';
+import { placeAt, placesOf, spotFor } from './places';
 
 test.each([
   ['sedan', 300, 120, 'Hood'],
@@ -15,6 +15,8 @@ test.each([
   ['underside', 370, 300, 'Right rail'],
   ['underside', 344, 420, 'Exhaust'],
   ['underside', 280, 400, 'Fuel tank'],
+  ['underside', 85, 388, 'Fuel tank'],
+  ['underside', 145, 425, 'Left rear wheel'],
   ['electricUnderside', 280, 400, 'Battery pack'],
   ['motorcycle', 70, 310, 'Front wheel'],
   ['motorcycle', 260, 110, 'Fuel tank'],
@@ -35,4 +37,25 @@ test.each(DRAWING_IDS)('the list for the %s has every place that a tap can reach
       expect(listed).toContain(placeAt(id, { x, y }));
     }),
   );
+});
+
+test('every name on a drawing, from its first letter to its last, pins the part that it names', () => {
+  const names = DRAWING_IDS.flatMap((id) =>
+    drawingOf(id)
+      .labels.filter(({ text }) => !/^(Left|Right)$/.test(text))
+      .map((label) => ({ id, ...label })),
+  );
+  expect(names.length).toBeGreaterThan(10);
+  for (const { id, text, x, y, size, anchor } of names) {
+    const drawing = drawingOf(id);
+    const width = (text.length * size) / 2;
+    const left = x - width * { start: 0, middle: 0.5, end: 1 }[anchor];
+    for (const along of [0, 0.5, 1]) {
+      const touch = fractionOf({ x: left + along * width, y }, drawing);
+      const spot = spotFor(touch, id, []);
+      expect(spot).not.toEqual(touch);
+      expect(placeAt(id, spot)).toBe(placeAt(id, touch));
+      expect(placeAt(id, spot).toLowerCase()).toContain(text.toLowerCase());
+    }
+  }
 });

@@ -1,5 +1,5 @@
 import { type DrawingId, drawingOf } from './drawings';
-import { nearestShape } from './nearestShape';
+import { isPlace, nearestShape, spotNamedAt } from './nearestShape';
 import { distance } from './outlines';
 import { fractionOf, type Point, scaled } from './paths';
 
@@ -11,7 +11,7 @@ export interface Place extends Point {
 /** Names the panel or part nearest to a fraction of the drawing. */
 export function placeAt(id: DrawingId, fraction: Point): string {
   const drawing = drawingOf(id);
-  const shape = nearestShape(drawing, fraction, ({ panel, part }) => !!(panel ?? part));
+  const shape = nearestShape(drawing, fraction, isPlace);
   // Both rockers share one paint reading, but damage is on one side.
   if (shape?.panel === 'rockers') return fraction.x < 0.5 ? 'Left rocker' : 'Right rocker';
   return (shape?.panel ? drawing.panelNames?.[shape.panel] : shape?.part) ?? '';
@@ -33,7 +33,7 @@ const PIN_CLEARANCE = 50;
 const SIDESTEPS = [0, 1, -1, 0.5, -0.5].map((share) => share * PIN_CLEARANCE);
 
 /** A spot on the place that keeps as clear of other pins as its size allows. */
-export function freeSpotOn(place: Place, id: DrawingId, pins: Point[]): Point {
+function freeSpotOn(place: Place, id: DrawingId, pins: Point[]): Point {
   const drawing = drawingOf(id);
   const middle = scaled(place, drawing);
   const room = (point: Point): number =>
@@ -46,4 +46,10 @@ export function freeSpotOn(place: Place, id: DrawingId, pins: Point[]): Point {
     .sort((a, b) => room(b) - room(a) || distance(a, middle) - distance(b, middle))
     .map((point) => fractionOf(point, drawing));
   return candidates.find((spot) => placeAt(id, spot) === place.name) ?? place;
+}
+
+/** Where a pin goes: under the finger, or on the place that was picked or whose name was touched. */
+export function spotFor(target: Point | Place, id: DrawingId, pins: Point[]): Point {
+  const named = 'name' in target ? target : spotNamedAt(drawingOf(id), target);
+  return named ? freeSpotOn({ ...named, name: placeAt(id, named) }, id, pins) : target;
 }

@@ -164,8 +164,12 @@ function withCallouts(shapes: Shape[], callouts: Callout[]): Drawing {
     crease(x < 300 ? `M132,${row} L146,${row} L${x},${y}` : `M468,${row} L454,${row} L${x},${y}`),
     solid('label', oval(x, y, 2.5), 0),
   ]);
-  const labels = callouts.map(([text, row, x]) =>
-    label(text, x < 300 ? 128 : 474, row, { size: 19, anchor: x < 300 ? 'end' : 'start' }),
+  const labels = callouts.map(([text, row, x, y]) =>
+    label(text, x < 300 ? 128 : 474, row, {
+      size: 19,
+      anchor: x < 300 ? 'end' : 'start',
+      about: { x, y },
+    }),
   );
   // Someone who looks up at a real underside sees the sides swapped, so the drawing names them.
   const sides = [label('Left', 66, 18), label('Right', 534, 18)];

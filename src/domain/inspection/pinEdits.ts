@@ -1,6 +1,6 @@
 import { type DrawingId, drawingOf } from '../drawings/drawings';
 import type { Point } from '../drawings/paths';
-import { freeSpotOn, type Place, placeAt } from '../drawings/places';
+import { type Place, placeAt, spotFor } from '../drawings/places';
 import type { PinResult } from '../topics/pins/assessPins';
 import type { PinEntry } from '../topics/pins/pinEntry';
 import type { Draft } from './draft';
@@ -20,7 +20,7 @@ function locate(
   const others = entriesOfKind(draft.entries, 'pin')
     .filter(([otherId, pin]) => otherId !== id && pin.diagram === diagram)
     .map(([, pin]) => pin);
-  const { x, y } = 'name' in target ? freeSpotOn(target, drawing, others) : target;
+  const { x, y } = spotFor(target, drawing, others);
   return { diagram, x, y, place: placeAt(drawing, { x, y }) };
 }
 

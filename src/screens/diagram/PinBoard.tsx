@@ -7,7 +7,7 @@ import type { Drawing } from '../../domain/drawings/drawing';
 import type { Point } from '../../domain/drawings/paths';
 import type { ReportPin } from '../../domain/report/report';
 import { SPACE, TARGET } from '../../theme/layout';
-import { DraggablePin } from './DraggablePin';
+import { PinLayer } from './PinLayer';
 
 interface Props {
   drawing: Drawing;
@@ -59,16 +59,7 @@ export function PinBoard({
         overlay={(size) => (
           <>
             {shrunk && selected && <KeptInView key={selected.y} x={selected.x} y={selected.y} />}
-            {pins.map((pin) => (
-              <DraggablePin
-                key={pin.id}
-                pin={pin}
-                size={size}
-                selected={pin === selected}
-                onOpen={() => onOpen(pin)}
-                onDrop={(fraction) => onDrop(pin, fraction)}
-              />
-            ))}
+            <PinLayer pins={pins} size={size} selected={selected} onOpen={onOpen} onDrop={onDrop} />
           </>
         )}
       />

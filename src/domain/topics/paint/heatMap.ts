@@ -56,7 +56,8 @@ export function heatMap(
     if (overhangs) {
       shapes.push({ ...pill(band, figure, body.panelSpots[panel]), stroke: 'figure', panel });
     }
-    labels.push(label(figure, ...body.panelSpots[panel], { fill: 'figure' }));
+    const [x, y] = body.panelSpots[panel];
+    labels.push(label(figure, x, y, { fill: 'figure', about: { x, y } }));
   }
   return { ...body, shapes, labels };
 }

@@ -37,13 +37,21 @@ describe('drawing a mark', () => {
 });
 
 describe('a stroke', () => {
-  const circled = stroke(BLANK, CIRCLE, [100, 40, 300, 160]);
+  const circled = { ...stroke(BLANK, CIRCLE, [100, 40, 300, 160]), selected: 0 };
 
-  test('draws a mark in fractions of the picture, and selects it', () => {
+  test('draws a mark in fractions of the picture', () => {
     expect(stroke(BLANK, ARROW, [100, 50, 900, 100])).toEqual({
       marks: [{ ...ARROW, from: { x: 0.25, y: 0.25 }, to: { x: 1, y: 0.5 } }],
-      selected: 0,
+      selected: null,
     });
+  });
+
+  test('from beside the mark just drawn draws another, and leaves that one alone', () => {
+    const first = stroke(BLANK, ARROW, [40, 40, 200, 100]);
+    expect(corners(stroke(first, ARROW, [45, 48, 200, 180]))).toEqual([
+      [40, 40, 200, 100],
+      [45, 48, 200, 180],
+    ]);
   });
 
   test('that is straight still leaves a circle to see', () => {
@@ -59,7 +67,7 @@ describe('a stroke', () => {
 
   test('from a handle moves only that side or end', () => {
     expect(corners(stroke(circled, CIRCLE, [305, 100, 355, 130]))).toEqual([[100, 40, 350, 160]]);
-    const arrowed = stroke(BLANK, ARROW, [40, 40, 200, 100]);
+    const arrowed = { ...stroke(BLANK, ARROW, [40, 40, 200, 100]), selected: 0 };
     expect(corners(stroke(arrowed, ARROW, [200, 100, 240, 150]))).toEqual([[40, 40, 240, 150]]);
   });
 

@@ -84,7 +84,10 @@ function reshaped(mark: Mark, { start, end, size }: Stroke): Mark | null {
   return visible({ ...mark, [handle.end]: fractionOf(pulled, size) }, size) ?? mark;
 }
 
-/** A tap selects, a drag from the selected mark reshapes it, and any other drag draws a new one. */
+/**
+ * A drag from the selected mark reshapes it, and any other drag draws a new one. Only a tap
+ * selects, so a second mark can start right beside the first.
+ */
 export function afterStroke({ marks, selected }: Markup, pen: Pen, stroke: Stroke): Markup {
   const { start, end, size } = stroke;
   if (distance(start, end) < SHORTEST_STROKE) {
@@ -97,5 +100,5 @@ export function afterStroke({ marks, selected }: Markup, pen: Pen, stroke: Strok
     return { marks: marks.map((mark, at) => (at === selected ? changed : mark)), selected };
 
   const drawn = visible({ ...pen, from: fractionOf(start, size), to: fractionOf(end, size) }, size);
-  return drawn ? { marks: [...marks, drawn], selected: marks.length } : { marks, selected };
+  return drawn ? { marks: [...marks, drawn], selected: null } : { marks, selected };
 }
