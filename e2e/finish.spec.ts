@@ -42,6 +42,34 @@ test('acceptance 9: nineteen words keep the signature pad shut, and twenty open 
   await expect(app.text('Record at least one item before signing.')).toBeVisible();
 });
 
+test('a scroll from the pad signs nothing, and a mistyped name can be corrected', async ({
+  app,
+}) => {
+  await failGasket(app, 'Major');
+  await app.back();
+  await app.tap('Finish');
+  await app.prepareToSign();
+  const pad = app.group('Signature pad');
+  const ink = pad.locator('path').nth(1);
+  const signature = (await ink.getAttribute('d'))!;
+  const top = (await pad.boundingBox())!.y;
+  await app.drag(pad, [0.5, 0.4], [0.52, 1.3], [0.53, 1.7]);
+  await expect.poll(async () => (await pad.boundingBox())!.y).toBeGreaterThan(top);
+  await expect(ink).toHaveAttribute('d', signature);
+
+  await app.tap('Clear');
+  await app.drag(pad, [0.5, 0.9], [0.52, 0.1]);
+  await expect(ink).toHaveCount(0);
+  await expect(app.text('Draw your signature to sign.')).toBeVisible();
+
+  await app.field('Your name, for the report').fill('Sma');
+  await app.back();
+  await app.tap('Finish');
+  await expect(app.field('Your name, for the report')).toHaveValue('Sma');
+  await app.field('Your name, for the report').fill('Sam');
+  await expect(app.text(/^Sam$/)).toBeVisible();
+});
+
 test('acceptance 10: a signed inspection refuses a change, on the screen and in SQL', async ({
   app,
 }) => {

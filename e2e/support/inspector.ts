@@ -180,7 +180,7 @@ export class Inspector {
     await this.field('Reason').fill(TWENTY_WORDS);
     await expect(this.heading('Signature')).toBeVisible();
     const name = this.field('Your name, for the report');
-    if (await name.isVisible()) await name.fill('Sample inspector');
+    if ((await name.inputValue()) === '') await name.fill('Sample inspector');
     await this.drag(this.group('Signature pad'), [0.1, 0.7], [0.25, 0.2], [0.4, 0.7], [0.8, 0.4]);
   }
 

@@ -45,6 +45,11 @@ class Revealer {
     });
   };
 
+  grab(fromY: number): (toY: number) => void {
+    const { offset } = this;
+    return (toY) => this.scrollTo(Math.max(0, offset + fromY - toY));
+  }
+
   follow(target: View | null): () => void {
     this.target = target;
     const frame = requestAnimationFrame(this.reveal);
@@ -79,4 +84,10 @@ export function useKeptInView(active: boolean, text?: string): RefObject<View | 
   const view = useRef<View>(null);
   useEffect(() => (active ? revealer?.follow(view.current) : undefined), [active, revealer, text]);
   return view;
+}
+
+/** For a view that has taken a touch from the page: scrolls the page as that finger moves on. */
+export function useGrabPage(): Revealer['grab'] {
+  const revealer = use(RevealerContext);
+  return (fromY) => revealer?.grab(fromY) ?? (() => undefined);
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -32,7 +32,6 @@ export function SignatureCard({ report: { signoff, inspector } }: { report: Repo
   const colors = useColors();
   const edit = useEdit();
   const changeSettings = useChangeSettings();
-  const [asksForName] = useState(inspector.name === '');
   const wordsMissing = FEWEST_REASON_WORDS - countWords(signoff.reason);
 
   if (wordsMissing > 0) {
@@ -53,14 +52,12 @@ export function SignatureCard({ report: { signoff, inspector } }: { report: Repo
   return (
     <>
       <Card>
-        {asksForName && (
-          <TextField
-            label={t('finish.inspectorName')}
-            autoCapitalize="words"
-            value={inspector.name}
-            onChangeText={(inspectorName) => changeSettings({ inspectorName })}
-          />
-        )}
+        <TextField
+          label={t('finish.inspectorName')}
+          autoCapitalize="words"
+          value={inspector.name}
+          onChangeText={(inspectorName) => changeSettings({ inspectorName })}
+        />
         <View style={layout.spread}>
           <Heading flush title={t('finish.signature')} />
           <Button

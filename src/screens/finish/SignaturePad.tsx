@@ -2,13 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
+import { useGrabPage } from '../../components/frame/reveal';
 import { Text } from '../../components/ui/Text';
-import { type PenPoint, strokePath } from '../../domain/topics/signoff/signature';
+import type { Point } from '../../domain/drawings/paths';
 import { SIGNATURE_BOX } from '../../domain/topics/signoff/signoff';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, RADIUS } from '../../theme/layout';
+import { Pen } from './pen';
 
 interface Props {
   signature: string;
@@ -21,28 +23,26 @@ const { width: BOX_WIDTH, height: BOX_HEIGHT } = SIGNATURE_BOX;
 export function SignaturePad({ signature, onStroke }: Props): ReactNode {
   const colors = useColors();
   const [width, setWidth] = useState(BOX_WIDTH);
-  // A store, because the stroke can end before React has drawn its last points.
-  const [stroke] = useState(() => createStore<{ points: PenPoint[] }>(() => ({ points: [] })));
-  const drawn = signature + strokePath(useStore(stroke).points);
+  const grabPage = useGrabPage();
+  const [pen] = useState(() => new Pen(grabPage));
+  const drawn = signature + useStore(pen.wetInk);
 
-  const extend = ({ x, y }: PenPoint): void => {
-    const point = { x: (x * BOX_WIDTH) / width, y: (y * BOX_WIDTH) / width };
-    stroke.setState(({ points }) => ({ points: [...points, point] }));
-  };
-  const pen = Gesture.Pan()
+  const move = ({ x, y, absoluteY }: Point & { absoluteY: number }): void =>
+    pen.move({ x: (x * BOX_WIDTH) / width, y: (y * BOX_WIDTH) / width }, absoluteY);
+  const writing = Gesture.Pan()
     .enabled(onStroke !== undefined)
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(extend)
-    .onUpdate(extend)
+    .onBegin(move)
+    .onUpdate(move)
     .onFinalize(() => {
-      onStroke?.(strokePath(stroke.getState().points));
-      stroke.setState({ points: [] });
+      const ink = pen.lift();
+      if (ink !== '') onStroke?.(ink);
     });
 
   return (
-    <GestureDetector gesture={pen}>
+    <GestureDetector gesture={writing}>
       <View
         accessible
         role="group"

@@ -1,21 +1,19 @@
+import { distance, distanceToOutline } from '../../drawings/outlines';
+import type { Point } from '../../drawings/paths';
 import { SIGNATURE_BOX } from './signoff';
 
-export interface PenPoint {
-  x: number;
-  y: number;
-}
-
-/** A smudge from a glove is no signature. */
+/** A smudge from a glove is no signature, and nor is a straight line. */
 const SMALLEST_SIGNATURE = 40;
+const FLATTEST_SIGNATURE = 8;
 
-function coordinates({ x, y }: PenPoint): string {
+function coordinates({ x, y }: Point): string {
   const clamp = (value: number, most: number): number =>
     Math.round(Math.min(most, Math.max(0, value)));
   return `${clamp(x, SIGNATURE_BOX.width)} ${clamp(y, SIGNATURE_BOX.height)}`;
 }
 
 /** One stroke as path data, curved through the midpoints so that a quick hand stays smooth. */
-export function strokePath(points: PenPoint[]): string {
+export function strokePath(points: Point[]): string {
   return points
     .map((point, index) => {
       const next = points[index + 1];
@@ -28,9 +26,14 @@ export function strokePath(points: PenPoint[]): string {
 }
 
 export function isSignatureDrawn(signature: string): boolean {
-  const numbers = (signature.match(/[\d.]+/g) ?? []).map(Number);
-  // The numbers alternate x and y, so each is compared with the first point's own.
-  return numbers.some(
-    (value, index) => Math.abs(value - (numbers[index % 2] ?? value)) >= SMALLEST_SIGNATURE,
+  const points = [...signature.matchAll(/([\d.]+) ([\d.]+)/g)].map(([, x, y]) => ({
+    x: Number(x),
+    y: Number(y),
+  }));
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last) return false;
+  return (
+    points.some((point) => distance(first, point) >= SMALLEST_SIGNATURE) &&
+    points.some((point) => distanceToOutline([[first, last]], point) >= FLATTEST_SIGNATURE)
   );
 }
