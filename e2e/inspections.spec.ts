@@ -22,6 +22,36 @@ test('a draft with no VIN stays in the list and reopens at VIN entry', async ({ 
   await app.back();
   await app.tap(/No VIN yet/);
   await expect(app.heading('VIN')).toBeVisible();
+
+  await app.back();
+  await app.page.getByRole('searchbox').fill('ford');
+  await app.chooseTemplate('Classic');
+  await app.back();
+  await expect(app.button(/No VIN yet.*Classic/)).toBeVisible();
+});
+
+test('a restart in a section reopens at the item being answered or photographed', async ({
+  app,
+}) => {
+  await app.start();
+  await app.openSection('Engine bay');
+  const rows = app.page.getByRole('group').filter({ has: app.button(/^Photograph /) });
+  const reach = async (index: number) => {
+    for (let row = 0; row <= index; row++) await rows.nth(row).scrollIntoViewIfNeeded();
+    return (await rows.nth(index).getAttribute('aria-label'))!;
+  };
+  const answered = await reach(10);
+  await app.answer(answered, 'Pass');
+  await expect(app.option('Pass', app.group(answered))).toBeChecked();
+  await app.relaunch();
+  await expect(app.group(answered)).toBeInViewport({ ratio: 1 });
+
+  await app.page.mouse.move(100, 400);
+  await app.page.mouse.wheel(0, -600);
+  await app.tap('Photograph Valve cover gasket');
+  await expect(app.button('Take photo')).toBeVisible();
+  await app.relaunch();
+  await expect(app.group('Valve cover gasket')).toBeInViewport({ ratio: 1 });
 });
 
 test('the list shows edited details, finds them, and deletes a draft after asking', async ({
@@ -44,7 +74,9 @@ test('the list shows edited details, finds them, and deletes a draft after askin
   await app.tap('Clear search');
 
   await swipeAndDelete(app);
-  await expect(app.dialog).toContainText('Delete this draft?');
+  await expect(app.dialog).toContainText(
+    /Delete this draft\?.*For Zoë Motors.*Started \w+ \d+, \d{4}, \d+:\d\d/,
+  );
   await app.tap('Delete', app.dialog);
   await expect(app.heading('No inspections yet')).toBeVisible();
 });

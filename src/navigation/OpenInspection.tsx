@@ -36,7 +36,6 @@ function DeleteUnopenable({ inspectionId }: { inspectionId: string }): ReactNode
       {asking && (
         <DeleteInspectionDialog
           signed
-          title={t('damage.thisInspection')}
           onClose={() => setAsking(false)}
           onDelete={() => {
             navigation.popToTop();

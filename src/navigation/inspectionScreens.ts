@@ -37,7 +37,11 @@ declare global {
     Vin: InInspection;
     Overview: InInspection;
     VehicleDetails: AtSubject;
-    Section: AtSubject & { sectionId: string };
+    Section: AtSubject & {
+      sectionId: string;
+      /** The item last worked on, where a restart reopens the list. */
+      answering?: Subject;
+    };
     FindItem: InInspection;
     Tires: AtSubject;
     Brakes: AtSubject;

@@ -1,21 +1,35 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { formatDateTime } from '../../domain/basics/text/dates';
+import type { Summary } from '../../domain/report/summary';
 import { t } from '../../i18n';
 import { Dialog } from '../ui/Dialog';
+import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 interface Props {
-  title: string;
+  /** What tells it from a like vehicle. An inspection that cannot be read has less. */
+  vehicle?: Pick<Summary, 'title' | 'vin' | 'clientName'> | null;
+  createdAt?: string;
   signed: boolean;
   onDelete: () => void;
   onClose: () => void;
 }
 
-export function DeleteInspectionDialog({ title, signed, onDelete, onClose }: Props): ReactNode {
+export function DeleteInspectionDialog({
+  vehicle,
+  createdAt,
+  signed,
+  onDelete,
+  onClose,
+}: Props): ReactNode {
   const [typed, setTyped] = useState('');
   return (
     <Dialog
       title={t(signed ? 'inspections.deleteSignedTitle' : 'inspections.deleteDraftTitle')}
-      detail={t('inspections.deleteDetail', { title })}
+      detail={t('inspections.deleteDetail', {
+        title: vehicle?.title ?? t('damage.thisInspection'),
+      })}
       onDismiss={onClose}
       action={{
         label: t('common.delete'),
@@ -27,6 +41,23 @@ export function DeleteInspectionDialog({ title, signed, onDelete, onClose }: Pro
         },
       }}
     >
+      {!!createdAt && (
+        <View>
+          {!!vehicle?.clientName && (
+            <Text variant="bodyStrong">
+              {t('inspections.forClient', { name: vehicle.clientName })}
+            </Text>
+          )}
+          <Text variant="bodyStrong">
+            {t('inspections.startedOn', { date: formatDateTime(createdAt) })}
+          </Text>
+          {!!vehicle?.vin && (
+            <Text color="muted" tabular>
+              {vehicle.vin}
+            </Text>
+          )}
+        </View>
+      )}
       {signed && (
         <TextField
           label={t('inspections.typeDelete')}

@@ -15,6 +15,8 @@ export const inspections = {
   deleteDraftTitle: 'Delete this draft?',
   deleteSignedTitle: 'Delete this signed inspection?',
   deleteDetail: '{{title}} and its photos will be removed from this phone. This can’t be undone.',
+  forClient: 'For {{name}}',
+  startedOn: 'Started {{date}}',
   deleteWord: 'DELETE',
   typeDelete: 'Type DELETE to confirm',
   deleteFailed: 'The inspection was not deleted',

@@ -59,7 +59,8 @@ export const InspectionRow = memo(function InspectionRow({
       </SwipeToDelete>
       {asking && (
         <DeleteInspectionDialog
-          title={summary?.title ?? t('common.inspection')}
+          vehicle={summary}
+          createdAt={createdAt}
           signed={signed}
           onDelete={() => deletion.mutate(id)}
           onClose={() => setAsking(false)}

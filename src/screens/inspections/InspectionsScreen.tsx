@@ -69,7 +69,11 @@ export function InspectionsScreen(): ReactNode {
     fetchNextPage,
     isPlaceholderData,
   } = useInspectionList(search);
-  const start = (): void => navigation.navigate('TemplatePicker');
+  const start = (): void => {
+    // A search left standing would hide the new draft.
+    setSearch('');
+    navigation.navigate('TemplatePicker');
+  };
   const firstRun = search === '' && !isPlaceholderData && !rows?.length;
 
   const body = (): ReactNode => {

@@ -27,8 +27,9 @@ import { ToolTile } from './ToolTile';
 
 export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): ReactNode {
   const { inspectionId } = route.params;
-  const { vehicle, next, tools } = useReport((report) => ({
+  const { vehicle, createdAt, next, tools } = useReport((report) => ({
     vehicle: report.vehicle,
+    createdAt: report.createdAt,
     next: nextGap(report),
     tools: toolsOf(report),
   }));
@@ -127,7 +128,8 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
       </ScrollBody>
       {deleting && (
         <DeleteInspectionDialog
-          title={vehicle.title}
+          vehicle={vehicle}
+          createdAt={createdAt}
           signed={signedAt !== null}
           onClose={() => setDeleting(false)}
           onDelete={() => {

@@ -14,9 +14,10 @@ import { ItemList, type ItemListHandle } from './ItemList';
 import { ItemSheet } from './ItemSheet';
 import { SectionBar } from './SectionBar';
 import { SectionStrip } from './SectionStrip';
+import { useOnAnswer } from './useOnAnswer';
 
 export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): ReactNode {
-  const { sectionId, focus, sheet } = route.params;
+  const { sectionId, focus, sheet, answering } = route.params;
   const signedAt = useSignedAt();
   const saveFailure = useSaveFailure();
   const toast = useToast();
@@ -44,11 +45,16 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
     (id: string) => {
       // An Undo left over from the last section would lie on top of this one's controls.
       toast(null);
-      navigation.setParams({ sectionId: id, focus: undefined });
+      navigation.setParams({ sectionId: id, focus: undefined, answering: undefined });
     },
     [navigation, toast],
   );
   if (!section) throw new Error(`This inspection has no section ${sectionId}.`);
+
+  const noteAnswering = (subject: Subject | undefined): void => {
+    if (subject !== answering) navigation.setParams({ answering: subject, focus: undefined });
+  };
+  useOnAnswer(section.items, noteAnswering);
 
   const items = section.items.filter(isDraftItem);
   const sheetItem = items.find((item) => item.subject === sheet);
@@ -69,11 +75,11 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
       }
       strip={<SectionStrip sectionId={sectionId} onChoose={showSection} />}
       figures={items.filter((item) => item.kind === 'measure').flatMap(itemFigureFields)}
-      onFigureFocus={(fieldId) =>
-        list.current?.bringIntoView(
-          items.findIndex((item) => fieldId.startsWith(`${item.subject}/`)),
-        )
-      }
+      onFigureFocus={(fieldId) => {
+        const index = items.findIndex((item) => fieldId.startsWith(`${item.subject}/`));
+        list.current?.bringIntoView(index);
+        noteAnswering(items[index]?.subject);
+      }}
       footer={
         <SectionBar
           key={sectionId}
