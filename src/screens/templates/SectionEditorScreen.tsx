@@ -114,7 +114,7 @@ export function SectionEditorScreen({
             />
           )}
         />
-      </FormArea>{' '}
+      </FormArea>
     </Screen>
   );
 }

@@ -107,7 +107,7 @@ export function TemplateEditorScreen({
             />
           )}
         />
-      </FormArea>{' '}
+      </FormArea>
     </Screen>
   );
 }
