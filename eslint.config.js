@@ -117,6 +117,11 @@ module.exports = defineConfig([
         notInHermes({ selector: 'Literal[regex.flags=/v/]' }),
         {
           selector:
+            ':matches(JSXElement[openingElement.name.name!=/Text/], JSXFragment) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'On a phone, a space outside Text is an error.',
+        },
+        {
+          selector:
             'BinaryExpression[right.type="Literal"] > :matches([name="vehicleClass"], [property.name="vehicleClass"])',
           message: 'Add a trait to the table of vehicle classes instead.',
         },

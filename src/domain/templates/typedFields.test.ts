@@ -41,7 +41,8 @@ test.each([
   ['Body', null, 'body'],
   ['Body electrics', null, null],
   ['Brakes', null, null],
-  ['Tires', 'body', 'body'],
+  ['Tires', 'body', 'tires'],
+  ['Brakes', 'body', 'body'],
   ['Wheels', 'tires', 'tires'],
 ] as const)('with Brakes taken, the title %j turns the role %s into %s', (text, role, after) => {
   const others = [{ title: 'Stopping', role: 'brakes' } as const];

@@ -36,7 +36,7 @@ export function readName(text: string): Checked<string> {
 
 export type SectionName = Pick<TemplateSection, 'title' | 'role'>;
 
-/** The title Body, Tires or Brakes brings that role to a section with none, if it is free. */
+/** The title Body, Tires or Brakes brings that role, if it is free. */
 export function readSectionTitle(
   text: string,
   before: SectionName,
@@ -48,7 +48,7 @@ export function readSectionTitle(
     (role) =>
       role === title.value.toLowerCase() && otherSections.every((other) => other.role !== role),
   );
-  return { value: { title: title.value, role: before.role ?? named ?? null } };
+  return { value: { title: title.value, role: named ?? before.role } };
 }
 
 function numberUpTo(most: number, text: string): number | null {

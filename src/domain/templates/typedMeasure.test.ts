@@ -18,11 +18,13 @@ test('limits are read as people type them, and blank is no limit', () => {
   expect(read({ 'pass.min': '−2,5', 'pass.max': '3,500', 'failOutside.min': ' ' })).toMatchObject({
     value: { pass: { min: -2.5, max: 3500 }, failOutside: { min: null, max: null } },
   });
+  expect(read({ unit: 'mm', 'pass.max': '25 MM' }).value.pass.max).toBe(25);
 });
 
-test.each<[Partial<TypedLimits>, string, string]>([
+test.each<[Partial<TypedMeasure>, string, string]>([
   [{ 'pass.min': '12 V' }, 'notANumber', 'pass.min'],
   [{ 'pass.max': '12.4', decimals: 0 }, 'tooPrecise', 'pass.max'],
+  [{ 'pass.max': '1.250', decimals: 0 }, 'tooPrecise', 'pass.max'],
   [{ 'pass.min': '1', 'pass.max': '0' }, 'minAboveMax', 'pass.min'],
   [{ 'plausible.min': '0', 'plausible.max': '-1' }, 'minAboveMax', 'plausible.min'],
   [{ 'pass.max': '5', 'failOutside.min': '6' }, 'failInsidePass', 'failOutside.min'],

@@ -1,6 +1,6 @@
 import { type Band, isOpen, OPEN_BAND } from '../basics/bands';
-import { parseNumber, roundTo } from '../basics/text/numbers';
-import { MAX_DECIMALS, type TemplateItem } from './template';
+import { readFigure } from '../basics/text/typedFigure';
+import type { TemplateItem } from './template';
 import type { Checked } from './typedFields';
 
 const BANDS = ['pass', 'failOutside', 'plausible'] as const;
@@ -46,20 +46,18 @@ function checkOrder(limits: Limits): Checked<Limits> {
 
 /** An empty field leaves that end open. */
 function readLimits(typed: TypedMeasure): Checked<Limits> {
-  const { decimals } = typed;
+  const { unit, decimals } = typed;
   const limits = { pass: OPEN_BAND, failOutside: OPEN_BAND, plausible: OPEN_BAND };
   for (const band of BANDS) {
     for (const end of ENDS) {
       const field = `${band}.${end}` as const;
       if (typed[field].trim() === '') continue;
-      const value = parseNumber(typed[field], decimals);
-      const exact = parseNumber(typed[field], MAX_DECIMALS + 2);
-      if (value === null || exact === null) return { problem: { cause: 'notANumber', field } };
-      // Rounding 12.4 to 12 would quietly grade against a limit that nobody typed.
-      if (exact !== value && roundTo(exact, decimals) === value) {
-        return { problem: { cause: 'tooPrecise', most: decimals, field } };
+      const limit = readFigure(typed[field], { unit, decimals, mostDecimals: decimals });
+      if ('cause' in limit) {
+        const cause = limit.cause === 'tooPrecise' ? limit.cause : 'notANumber';
+        return { problem: { cause, most: decimals, field } };
       }
-      limits[band] = { ...limits[band], [end]: value };
+      limits[band] = { ...limits[band], [end]: limit.value };
     }
   }
   return checkOrder(limits);

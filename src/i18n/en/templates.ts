@@ -126,7 +126,7 @@ export const templates = {
     longLine: 'Each can have at most {{most}} characters.',
     manyLines: 'There can be at most {{most}}.',
     repeatedLine: 'Two of them are the same.',
-    notANumber: 'Type a number with no unit, or leave it empty.',
+    notANumber: 'Type a number in the item’s unit, or leave it empty.',
     tooPrecise: 'A limit has more decimals than the item’s {{most}}. Round it, or raise Decimals.',
     minAboveMax: 'The minimum is above the maximum.',
     failInsidePass: 'Min and Max must stay within the fail limits.',
