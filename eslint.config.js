@@ -122,6 +122,11 @@ module.exports = defineConfig([
         },
         {
           selector:
+            'Program:not(:has([imported.name="takeTap"])) ImportSpecifier[imported.name=/^(Pressable$|Touchable)/]',
+          message: 'Use Touch, or ask takeTap, so that a second touch does nothing.',
+        },
+        {
+          selector:
             'BinaryExpression[right.type="Literal"] > :matches([name="vehicleClass"], [property.name="vehicleClass"])',
           message: 'Add a trait to the table of vehicle classes instead.',
         },

@@ -2,17 +2,31 @@ import { launchKillable } from './support/killableBrowser';
 import { expect, test } from './support/test';
 
 const MOUNTS = 'Engine mounts';
+const LONGEST_DEBOUNCE_MS = 300;
 
 test('acceptance 12: a note survives the app being killed while it is typed', async ({
   appUrl,
 }, testInfo) => {
   const profile = testInfo.outputPath('profile');
   const { app, kill } = await launchKillable(profile, appUrl);
+  const { clock } = app.page;
+  await clock.install();
+  await app.page.reload();
   await app.start();
   await app.openSection('Engine bay');
   await app.openItem(MOUNTS);
+  await app.field('Note').click();
+
+  // The app's timers get exactly the pause, while a slow machine's disk takes as long as it needs.
+  await clock.pauseAt(Date.now() + 60_000);
   await app.field('Note').pressSequentially('Right mount split');
-  await app.page.waitForTimeout(1000);
+  await clock.runFor(LONGEST_DEBOUNCE_MS);
+  // Not `app.sql`, which would first write what is waiting.
+  const stored = () =>
+    app.page.evaluate(() =>
+      treadmark.storage.database.query('SELECT * FROM entries').then(JSON.stringify),
+    );
+  await expect.poll(stored).toContain('Right mount split');
   await app.field('Note').pressSequentially(' and leak');
   await kill();
 

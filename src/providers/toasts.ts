@@ -1,6 +1,6 @@
 import { requiredContext } from './requiredContext';
 
-/** A short notice above the bottom bar. A new one takes the place of the last. */
+/** A short notice with its own room above the bottom bar or the pad. A new one takes the place of the last. */
 export interface Toast {
   title: string;
   detail?: string;

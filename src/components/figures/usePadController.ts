@@ -5,7 +5,6 @@ import { useEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { useStorage } from '../../providers/services';
-import { useToast } from '../../providers/toasts';
 import type { FigureField } from './figureField';
 import { PadController, type PadHost } from './padController';
 
@@ -16,14 +15,12 @@ export function usePadController(
   const navigation = useStack();
   const { inspections } = useStorage();
   const { inspectionId } = useOpenInspection();
-  const toast = useToast();
   const host: PadHost = {
     fields,
     edit: useEdit(),
     onFocus(fieldId) {
-      // Either would cover the keys.
+      // It would cover the keys.
       if (Keyboard.isVisible()) Keyboard.dismiss();
-      toast(null);
       onFocus?.(fieldId);
     },
   };

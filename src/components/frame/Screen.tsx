@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useColors } from '../../providers/theme';
 import { layout } from '../../theme/layout';
 import { Header, type HeaderProps } from './Header';
+import { ScreenToastPlace } from './ToastPlace';
 import { UnsavedNotice } from './UnsavedNotice';
 
 export interface ScreenFrame extends HeaderProps {
@@ -27,6 +28,7 @@ export function Screen({ children, footer, sheet, ...header }: ScreenFrame): Rea
         <Header {...header} />
         <UnsavedNotice />
         <View style={layout.fill}>{children}</View>
+        <ScreenToastPlace atBottom={!footer} />
         {footer}
       </KeyboardAvoidingView>
       {sheet}

@@ -17,6 +17,7 @@ import { Text } from '../ui/Text';
 import { BottomBar } from './BottomBar';
 import { InSheet } from './inSheet';
 import { ScrollBody } from './ScrollBody';
+import { ScreenToastPlace } from './ToastPlace';
 import { UnsavedNotice } from './UnsavedNotice';
 
 interface Props {
@@ -129,6 +130,7 @@ export function Sheet({
               <ScrollBody key={subject} style={styles.body}>
                 {children}
               </ScrollBody>
+              <ScreenToastPlace layer="part" />
               <FigurePad
                 fields={figures}
                 whenClosed={

@@ -6,17 +6,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../providers/theme';
 import { darkColors } from '../../theme/colors';
 import { layout, SPACE } from '../../theme/layout';
+import { FAB_CLEARANCE } from '../ui/Fab';
 import { Text } from '../ui/Text';
+import { ScreenToastPlace } from './ToastPlace';
 import { UnsavedNotice } from './UnsavedNotice';
 
 interface Props {
   title: string;
   /** Under the title, such as a search field. */
   strip?: ReactNode;
+  fab?: ReactNode;
   children: ReactNode;
 }
 
-export function TabScreen({ title, strip, children }: Props): ReactNode {
+export function TabScreen({ title, strip, fab, children }: Props): ReactNode {
   const colors = useColors();
   const focused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top;
@@ -38,11 +41,14 @@ export function TabScreen({ title, strip, children }: Props): ReactNode {
       </View>
       <UnsavedNotice />
       {children}
+      <ScreenToastPlace style={!!fab && styles.aboveFab} />
+      {fab}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  aboveFab: { marginBottom: FAB_CLEARANCE - SPACE.gutter },
   header: { borderBottomWidth: 1 },
   title: { padding: SPACE.sheet, paddingBottom: SPACE.gutter, gap: SPACE.gutter },
 });

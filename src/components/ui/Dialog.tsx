@@ -3,8 +3,8 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { Modal, Portal } from 'react-native-paper';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
-import { useToast } from '../../providers/toasts';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { ToastPlace } from '../frame/ToastPlace';
 import { openDialogs } from '../frame/UnderDialogs';
 import { Button, type ButtonProps } from './Button';
 import { takeTap } from './secondTouch';
@@ -33,13 +33,11 @@ export function Dialog({
 }: Props): ReactNode {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const toast = useToast();
   useEffect(() => openDialogs.join(), []);
   useEffect(() => {
-    // An earlier notice or keyboard would cover the buttons.
-    toast(null);
+    // An earlier keyboard would cover the buttons.
     if (Keyboard.isVisible()) Keyboard.dismiss();
-  }, [toast]);
+  }, []);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -70,6 +68,7 @@ export function Dialog({
             </View>
           </Modal>
         </View>
+        <ToastPlace layer="dialog" atBottom style={{ backgroundColor: colors.scrim }} />
       </KeyboardAvoidingView>
     </Portal>
   );

@@ -1,17 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '../../theme/layout';
 import { Button } from './Button';
-import { createTally } from './tally';
 
 /** The padding that keeps a list's last row out from under the button. */
 export const FAB_CLEARANCE = TARGET.main + 2 * SPACE.sheet;
 
-export const fabsInSight = createTally();
-
 export function Fab({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
-  useFocusEffect(fabsInSight.join);
   return <Button icon="plus" label={label} onPress={onPress} style={styles.fab} />;
 }
 

@@ -21,7 +21,6 @@ import { useReport, useSignedAt } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useServices } from '../../providers/services';
-import { useToast } from '../../providers/toasts';
 import { layout } from '../../theme/layout';
 import { PinBoard } from './PinBoard';
 import { PinList } from './PinList';
@@ -37,7 +36,6 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
   const signedAt = useSignedAt();
   const edit = useEdit();
   const editWithUndo = useUndoableEdit();
-  const toast = useToast();
   const pins = useReport((report) => report.pins);
   const drawings = useReport((report) => report.drawings);
   const selected = pins.find((pin) => pin.subject === (sheet ?? focus));
@@ -51,8 +49,6 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
   const drawing = drawingOf(shown);
   const shownPins = pinsOn({ pins }, shown);
   const open = ({ subject }: { subject: Subject }): void => {
-    // It would cover the sheet's controls.
-    toast(null);
     navigation.setParams({ sheet: subject, focus: subject });
   };
   const add = (target: PinTarget): void => {

@@ -119,6 +119,7 @@ export function InspectionsScreen(): ReactNode {
 
   return (
     <TabScreen
+      fab={!firstRun && <Fab label={t('inspections.new')} onPress={start} />}
       title={t('common.tabs.Inspections')}
       strip={
         !firstRun && (
@@ -127,7 +128,6 @@ export function InspectionsScreen(): ReactNode {
       }
     >
       {body()}
-      {!firstRun && <Fab label={t('inspections.new')} onPress={start} />}
     </TabScreen>
   );
 }

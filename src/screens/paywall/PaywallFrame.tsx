@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '../../components/frame/BottomBar';
+import { ScreenToastPlace } from '../../components/frame/ToastPlace';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
@@ -93,6 +94,7 @@ export function PaywallFrame({ action, notice, footer, children }: Props): React
           />
         </View>
       </ScrollView>
+      <ScreenToastPlace />
       <View aria-live="polite">{!!notice && <View style={layout.page}>{notice}</View>}</View>
       {footer ?? (
         <BottomBar>

@@ -55,27 +55,48 @@ export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactN
         )
       }
       footer={
-        <BottomBar>
-          {!locked && !missing && (
-            <Button
-              look="tint"
-              grow={1}
-              icon="draw"
-              label={t('photos.markUp')}
-              onPress={() => navigation.navigate('Markup', route.params)}
+        <>
+          <View style={[layout.page, layout.row]}>
+            <IconButton
+              icon="chevron-left"
+              ground="fill"
+              label={t('photos.previous')}
+              disabled={!previous}
+              onPress={() => show(previous)}
             />
-          )}
-          {!locked && (
-            <Button
-              look="tint"
-              grow={1}
-              icon="image-move"
-              label={t('photos.move')}
-              onPress={() => navigation.navigate('MovePhoto', route.params)}
+            <Text variant="meta" color="muted" centered style={layout.fill}>
+              {t('photos.zoomHint')}
+            </Text>
+            <IconButton
+              icon="chevron-right"
+              ground="fill"
+              label={t('photos.next')}
+              disabled={!next}
+              onPress={() => show(next)}
             />
-          )}
-          <DoneButton grow={1} />
-        </BottomBar>
+          </View>
+          <BottomBar>
+            {!locked && !missing && (
+              <Button
+                look="tint"
+                grow={1}
+                icon="draw"
+                label={t('photos.markUp')}
+                onPress={() => navigation.navigate('Markup', route.params)}
+              />
+            )}
+            {!locked && (
+              <Button
+                look="tint"
+                grow={1}
+                icon="image-move"
+                label={t('photos.move')}
+                onPress={() => navigation.navigate('MovePhoto', route.params)}
+              />
+            )}
+            <DoneButton grow={1} />
+          </BottomBar>
+        </>
       }
     >
       {missing ? (
@@ -91,25 +112,6 @@ export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactN
           </Zoomable>
         </FittedBox>
       )}
-      <View style={[layout.page, layout.row]}>
-        <IconButton
-          icon="chevron-left"
-          ground="fill"
-          label={t('photos.previous')}
-          disabled={!previous}
-          onPress={() => show(previous)}
-        />
-        <Text variant="meta" color="muted" centered style={layout.fill}>
-          {t('photos.zoomHint')}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          ground="fill"
-          label={t('photos.next')}
-          disabled={!next}
-          onPress={() => show(next)}
-        />
-      </View>
     </DarkScreen>
   );
 }

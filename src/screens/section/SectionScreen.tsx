@@ -8,7 +8,6 @@ import { useReport, useSignedAt } from '../../hooks/useInspection';
 import { useSaveFailure } from '../../hooks/useSaveFailure';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
-import { useToast } from '../../providers/toasts';
 import { itemFigureFields } from './itemFigures';
 import { ItemList, type ItemListHandle } from './ItemList';
 import { ItemSheet } from './ItemSheet';
@@ -20,7 +19,6 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
   const { sectionId, focus, sheet, answering } = route.params;
   const signedAt = useSignedAt();
   const saveFailure = useSaveFailure();
-  const toast = useToast();
   const list = useRef<ItemListHandle>(null);
   const { section, nextId } = useReport(
     // A new function each time would compare the whole section twice for every tap.
@@ -42,12 +40,8 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
     [navigation],
   );
   const showSection = useCallback(
-    (id: string) => {
-      // An Undo left over from the last section would lie on top of this one's controls.
-      toast(null);
-      navigation.setParams({ sectionId: id, focus: undefined, answering: undefined });
-    },
-    [navigation, toast],
+    (id: string) => navigation.setParams({ sectionId: id, focus: undefined, answering: undefined }),
+    [navigation],
   );
   if (!section) throw new Error(`This inspection has no section ${sectionId}.`);
 

@@ -43,47 +43,37 @@ function TemplateList({ label, templates }: { label: string; templates: Template
 }
 
 function AllTemplates({ own }: { own: Template[] }): ReactNode {
-  const navigation = useStack();
-  const { hashes } = useServices();
-  const shelf = useTemplateShelf();
   const starting = useStartingTemplates();
-  const [creating, setCreating] = useState(false);
   return (
-    <>
-      <ScrollBody style={styles.page}>
-        <Heading title={t('inspections.ownTemplates')} />
-        <UnreadableTemplates />
-        {own.length > 0 ? (
-          <TemplateList label={t('inspections.ownTemplates')} templates={own} />
-        ) : (
-          <Notice
-            icon="file-document-edit-outline"
-            title={t('templates.noneYet')}
-            detail={t('templates.noneYetDetail')}
-          />
-        )}
-        <Heading title={t('inspections.startingTemplates')} />
-        <TemplateList label={t('inspections.startingTemplates')} templates={starting} />
-      </ScrollBody>
-      <Fab label={t('templates.new')} onPress={() => setCreating(true)} />
-      {creating && (
-        <NewTemplateDialog
-          onClose={() => setCreating(false)}
-          onCreate={(fields) => {
-            const id = hashes.newId();
-            shelf.save({ ...fields, id, sections: [] });
-            navigation.navigate('TemplateEditor', { templateId: id });
-          }}
+    <ScrollBody style={styles.page}>
+      <Heading title={t('inspections.ownTemplates')} />
+      <UnreadableTemplates />
+      {own.length > 0 ? (
+        <TemplateList label={t('inspections.ownTemplates')} templates={own} />
+      ) : (
+        <Notice
+          icon="file-document-edit-outline"
+          title={t('templates.noneYet')}
+          detail={t('templates.noneYetDetail')}
         />
       )}
-    </>
+      <Heading title={t('inspections.startingTemplates')} />
+      <TemplateList label={t('inspections.startingTemplates')} templates={starting} />
+    </ScrollBody>
   );
 }
 
 export function TemplatesScreen(): ReactNode {
+  const navigation = useStack();
+  const { hashes } = useServices();
+  const shelf = useTemplateShelf();
+  const [creating, setCreating] = useState(false);
   const { data: own, error, refetch } = useOwnTemplates();
   return (
-    <TabScreen title={t('common.tabs.Templates')}>
+    <TabScreen
+      fab={<Fab label={t('templates.new')} onPress={() => setCreating(true)} />}
+      title={t('common.tabs.Templates')}
+    >
       {own ? (
         <AllTemplates own={own.templates} />
       ) : error ? (
@@ -96,6 +86,16 @@ export function TemplatesScreen(): ReactNode {
         </EmptyState>
       ) : (
         <Busy />
+      )}
+      {creating && (
+        <NewTemplateDialog
+          onClose={() => setCreating(false)}
+          onCreate={(fields) => {
+            const id = hashes.newId();
+            shelf.save({ ...fields, id, sections: [] });
+            navigation.navigate('TemplateEditor', { templateId: id });
+          }}
+        />
       )}
     </TabScreen>
   );

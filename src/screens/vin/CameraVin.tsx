@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { ScrollBody } from '../../components/frame/ScrollBody';
 import { buzz } from '../../components/haptics';
+import { ScreenToastPlace } from '../../components/frame/ToastPlace';
 import { Button } from '../../components/ui/Button';
 import { Busy } from '../../components/ui/EmptyState';
 import { hasValidCheckDigit } from '../../domain/vin/checkDigit';
@@ -95,6 +96,7 @@ export function CameraVin({
             <VinCells vin={vin} />
             <VinCheck vin={vin} onCorrect={onChange} onNonStandard={onNonStandard} />
           </ScrollBody>
+          <ScreenToastPlace layer="part" />
           <BottomBar>
             <Button
               look="tint"

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { ScrollBody } from '../../components/frame/ScrollBody';
+import { ScreenToastPlace } from '../../components/frame/ToastPlace';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
@@ -50,6 +51,7 @@ export function NonStandardVin({ text, onChange, onConfirm }: Props): ReactNode 
           detail={t('vin.nonStandardDetail')}
         />
       </ScrollBody>
+      <ScreenToastPlace layer="part" />
       <BottomBar>
         <Button
           grow={1}

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { ScrollBody } from '../../components/frame/ScrollBody';
+import { ScreenToastPlace } from '../../components/frame/ToastPlace';
 import { Button } from '../../components/ui/Button';
 import { KeyCatcher } from '../../components/ui/KeyCatcher';
 import { hasValidCheckDigit, VIN_LENGTH } from '../../domain/vin/checkDigit';
@@ -111,6 +112,7 @@ export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: P
           )}
         </View>
       </ScrollBody>
+      <ScreenToastPlace layer="part" />
       {correcting ? (
         <BottomBar>
           <Button
