@@ -1,8 +1,10 @@
 import {
   answerReplace,
   backUp,
+  carryOn,
   chooseBackup,
   launchDamaged,
+  openDamaged,
   openSettings,
   restoreBackup,
   signWithPhotos,
@@ -100,9 +102,7 @@ test('damaged data launches the rescue screen, which saves, carries on and resto
   await app.tap(/^Try again/);
   await expect(app.text('Every inspection survives')).toBeVisible();
   const { bytes } = await app.receive('Save what survives');
-  await app.tap(/^Carry on with what survives/);
-  await app.tap('Carry on', app.dialog);
-  await expect(app.text('Your data is rebuilt')).toBeVisible();
+  await carryOn(app);
   expect(await storedData(app)).toMatchObject({ inspections, records, fileHashes });
 
   await app.page.evaluate(async () => {
@@ -116,4 +116,28 @@ test('damaged data launches the rescue screen, which saves, carries on and resto
   await answerReplace(app);
   await expect(app.text('Backup restored')).toBeVisible();
   expect(await storedData(app)).toMatchObject({ inspections, records, fileHashes });
+});
+
+test('damage that lets the app open, or passes for a newer release, leads to the rescue', async ({
+  app,
+}) => {
+  await app.start();
+  await app.back();
+  await openDamaged(app, ['frozen_templates']);
+  await app.tap('Rescue');
+  await carryOn(app);
+  await app.start();
+  await app.back();
+
+  await app.sql('PRAGMA user_version = 65');
+  await app.page.reload();
+  await app.tap('Rescue your data');
+  await carryOn(app);
+  await expect(app.button(/Honda/i)).toHaveCount(2);
+
+  await openSettings(app, 'Back up to a folder');
+  await app.tap('Delete damaged data');
+  await app.tap('Delete', app.dialog);
+  await expect(app.text('Damaged data deleted')).toBeVisible();
+  await expect(app.button('Delete damaged data')).toBeHidden();
 });

@@ -41,6 +41,7 @@ test('a lost answer is named, a withdrawn one stays out of the record, and an al
   expect(String(files['record.json'])).toContain(GASKET);
   expect(String(files['record.json'])).not.toMatch(/Seller was rude|"fail"|:4321\b/);
 
+  const [{ summary }] = await app.sql('SELECT quote(summary) AS summary FROM inspections');
   await damageRows(
     app,
     "UPDATE signed_records SET record = replace(record, 'Drives well', 'Drives hell')",
@@ -54,5 +55,9 @@ test('a lost answer is named, a withdrawn one stays out of the record, and an al
   }
   await app.back();
   await app.back();
+  await expect(app.button(/^2019 Honda/)).toContainText('Altered');
+
+  // With a sound summary, nothing else would make the list open the record.
+  await damageRows(app, `UPDATE inspections SET summary = ${summary}`);
   await expect(app.button(/^2019 Honda/)).toContainText('Altered');
 });

@@ -16,14 +16,15 @@ import { RootNavigator } from './navigation/RootNavigator';
 import {
   ReopenProvider,
   ServicesProvider,
+  StartRescueProvider,
   StorageProvider,
   useReopen,
+  useStartRescue,
   useStorage,
 } from './providers/services';
 import { type Toast, useToast } from './providers/toasts';
 import { RescueScreen } from './screens/rescue/RescueScreen';
 import type { Services } from './services';
-import { DamagedDataError } from './storage/damage';
 import { layout } from './theme/layout';
 import { FONT_FILES } from './theme/typography';
 
@@ -46,16 +47,18 @@ function OpenApp({ greeting }: { greeting?: Toast }): ReactNode {
   );
 }
 
+/** Damage can pass for a newer release or a failing disk, so the rescue is always on offer. */
 function Unopened({ failure }: { failure: unknown }): ReactNode {
   const reopen = useReopen();
-  if (failure instanceof DamagedDataError) return <RescueScreen folder={failure.folder} />;
+  const startRescue = useStartRescue();
   return (
     <EmptyState
       icon="database-alert-outline"
       title={t('common.openFailed')}
-      detail={describeError(failure)}
+      detail={`${describeError(failure)} ${t('backup.rescue.offer')}`}
     >
       <Button label={t('common.retry')} onPress={reopen} />
+      <Button compact look="plain" label={t('backup.rescue.title')} onPress={startRescue} />
     </EmptyState>
   );
 }
@@ -68,7 +71,7 @@ interface Props {
 
 export function App({ services, children }: Props): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [opened, reopen] = useSession(services);
+  const { session: opened, reopen, startRescue } = useSession(services);
   const session = fontsLoaded || fontError ? opened : null;
   return (
     <GestureHandlerRootView style={layout.fill}>
@@ -81,16 +84,22 @@ export function App({ services, children }: Props): ReactNode {
           <ServicesProvider value={services}>
             <QueryClientProvider client={session.client}>
               <ReopenProvider value={reopen}>
-                {session.state === 'open' ? (
-                  <StorageProvider value={session.storage}>
-                    <OpenApp greeting={session.greeting} />
-                    {children}
-                  </StorageProvider>
-                ) : (
-                  <Appearance appearance="system">
-                    <Unopened failure={session.failure} />
-                  </Appearance>
-                )}
+                <StartRescueProvider value={startRescue}>
+                  {session.state === 'open' ? (
+                    <StorageProvider value={session.storage}>
+                      <OpenApp greeting={session.greeting} />
+                      {children}
+                    </StorageProvider>
+                  ) : (
+                    <Appearance appearance="system">
+                      {session.state === 'rescuing' ? (
+                        <RescueScreen rescue={session.rescue} />
+                      ) : (
+                        <Unopened failure={session.failure} />
+                      )}
+                    </Appearance>
+                  )}
+                </StartRescueProvider>
               </ReopenProvider>
             </QueryClientProvider>
           </ServicesProvider>

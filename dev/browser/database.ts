@@ -30,11 +30,15 @@ function openIn(folder: string): Promise<SQLiteDatabase> {
   });
 }
 
+/** Opening a database again shares its connection, and closing that closes both. */
+const inUse = new Map<string, SQLiteDatabase>();
+
 /** In a browser, expo-sqlite keeps databases and journals in a pool of six files of its own. */
 export const browserDatabases: Databases = {
   async open(folder) {
     if (unopenable.get() === folder) throw new Error('database disk image is malformed');
     const database = await openIn(folder);
+    inUse.set(folder, database);
     const query = queryOn(database);
     return {
       async query(sql, params) {
@@ -42,7 +46,10 @@ export const browserDatabases: Databases = {
         return query(sql, params);
       },
       snapshot: async (path) => browserFiles.write(path, await database.serializeAsync()),
-      close: () => database.closeAsync(),
+      close() {
+        inUse.delete(folder);
+        return database.closeAsync();
+      },
     };
   },
   async adopt(path, folder) {
@@ -62,13 +69,13 @@ export const browserDatabases: Databases = {
   async filesOf(folder) {
     // The pool's files are out of reach, so a copy stands in.
     const copy = databaseFiles(CACHE_FOLDER);
-    const database = await openIn(folder);
+    const database = inUse.get(folder) ?? (await openIn(folder));
     try {
       const pages = await database.getFirstAsync<{ page_count: number }>('PRAGMA page_count');
       const bytes = pages?.page_count ? await database.serializeAsync() : new Uint8Array();
       await browserFiles.write(copy.main, bytes);
     } finally {
-      await database.closeAsync();
+      if (!inUse.has(folder)) await database.closeAsync();
     }
     return copy;
   },

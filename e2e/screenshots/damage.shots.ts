@@ -8,6 +8,10 @@ test('a damaged signed record', async ({ app }) => {
   await damageRows(app, "UPDATE signed_records SET record = replace(record, 'leak', 'leek')");
   await expect(app.text('This report was altered')).toBeVisible();
   await shoot(app, 'altered-overview');
+  await app.tap('Sign-off');
+  await app.text(/^Fingerprint at signing/).scrollIntoViewIfNeeded();
+  await shoot(app, 'altered-sign-off');
+  await app.back();
   await app.tap('Exports');
   await shoot(app, 'altered-exports');
   await app.back();
@@ -40,4 +44,18 @@ test('a damaged draft', async ({ app }) => {
   await app.tap('Take photo');
   await expect(app.text('1 photo not saved yet')).toBeVisible();
   await shoot(app, 'camera-set-aside');
+});
+
+test('a draft with many losses', async ({ app }) => {
+  await openSample(app, 'draft');
+  await damageRows(
+    app,
+    `UPDATE entries SET entry = '{'
+     WHERE key IN (SELECT key FROM entries WHERE key LIKE 'item:%' LIMIT 14)`,
+  );
+  await expect(app.text('14 things to check again')).toBeVisible();
+  await shoot(app, 'losses-many');
+  await app.tap('Show all 14');
+  await app.tap('I have checked them');
+  await expect(app.text('14 things to check again')).toBeHidden();
 });

@@ -1,4 +1,11 @@
-import { chooseBackup, launchDamaged, signWithPhotos } from '../support/backup';
+import {
+  carryOn,
+  chooseBackup,
+  launchDamaged,
+  openDamaged,
+  openSettings,
+  signWithPhotos,
+} from '../support/backup';
 import { expect, test } from '../support/test';
 import { shoot } from './shoot';
 
@@ -23,4 +30,34 @@ test('rescue', async ({ app }) => {
   await shoot(app, 'rescue-restore');
   await app.tap('Cancel');
   await expect(app.button('Save again')).toBeVisible();
+});
+
+test('damage in an app that opens', async ({ app }) => {
+  await signWithPhotos(app);
+  await app.start();
+  await app.back();
+  await openDamaged(app, ['frozen_templates', 'preferences']);
+  await expect(app.button('Rescue')).toBeVisible();
+  await shoot(app, 'rescue-offer');
+  await openSettings(app, 'Back up to a folder');
+  const { bytes } = await app.receive('Choose a folder');
+  await expect(app.heading('Backup saved')).toBeVisible();
+  await shoot(app, 'backup-losses');
+  await app.tap('Done');
+  await app.tap(/^Restore a backup/);
+  await chooseBackup(app, bytes);
+  await expect(app.button('Replace')).toBeVisible();
+  await shoot(app, 'restore-losses');
+  await app.tap('Rescue');
+  await carryOn(app);
+  await app.page.reload();
+  await openSettings(app, 'Back up to a folder');
+  await app.button('Delete damaged data').scrollIntoViewIfNeeded();
+  await shoot(app, 'damaged-copies');
+  await app.tap('Delete damaged data');
+  await shoot(app, 'damaged-copies-confirm');
+  await app.sql('PRAGMA user_version = 65');
+  await app.page.reload();
+  await expect(app.button('Rescue your data')).toBeVisible();
+  await shoot(app, 'newer-data');
 });

@@ -85,3 +85,17 @@ export async function launchDamaged(app: Inspector, tables: string[]) {
   await app.page.reload();
   await expect(app.page.getByRole('columnheader', { name: 'Survives' })).toBeVisible();
 }
+
+/** Zeroes a page of each table, and relaunches into the app, which still opens. */
+export async function openDamaged(app: Inspector, tables: string[]) {
+  await app.page.evaluate((names) => treadmark.damage(names), tables);
+  await app.turnKnob('unopenable', '');
+  await app.page.reload();
+}
+
+/** From the rescue screen to the list. */
+export async function carryOn(app: Inspector) {
+  await app.tap(/^Carry on with what survives/);
+  await app.tap('Carry on', app.dialog);
+  await expect(app.text('Your data is rebuilt')).toBeVisible();
+}

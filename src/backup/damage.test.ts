@@ -27,7 +27,7 @@ import { NewerDataError } from '../storage/migrate';
 import type { Storage } from '../storage/storage';
 import { readTemplates, writeTemplate } from '../storage/templates';
 import { describeLoss } from './losses';
-import { Rescue } from './rescue';
+import { openRescue } from './rescue';
 import { stageRestore } from './stageRestore';
 import { writeBackup } from './writeBackup';
 
@@ -91,7 +91,7 @@ async function saveAndRestore(services: NodeServices) {
   });
   const { losses } = await (storage
     ? writeBackup(storage, target, unwatched)
-    : new Rescue(services, 'data-1').save(target, unwatched));
+    : (await openRescue(services)).save(target, unwatched));
   const other = await testStorage();
   const staged = await stageRestore(other, memorySource(target.content()), unwatched);
   expect(staged.losses).toEqual(losses);
@@ -242,7 +242,7 @@ describe.each<[string, (path: string) => void]>([
     const photo = `photos/${signed}/${signedPhoto}.jpg`;
     return {
       services,
-      rescue: new Rescue(services, 'data-1'),
+      rescue: await openRescue(services),
       backup,
       sound,
       read,

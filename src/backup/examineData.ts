@@ -5,14 +5,13 @@ import { uncheckedLosses } from '../domain/inspection/losses';
 import type { SignedRecord } from '../domain/record/signedRecord';
 import { summarize, summarySchema } from '../domain/report/summary';
 import { settingsSchema } from '../domain/settings/settings';
-import { templateSchema } from '../domain/templates/template';
-import { addendumSchema } from '../domain/topics/recalls/recallsEntry';
 import type { StorageServices } from '../services';
 import type { Query } from '../services/database';
 import { isDamage } from '../storage/damage';
 import { type InspectionSource, readDraft } from '../storage/inspections/readDraft';
 import { migrate } from '../storage/migrate';
 import type { Progress } from '../storage/progress';
+import { readTemplates } from '../storage/templates';
 import type { Loss } from './losses';
 import { withScratchDatabase } from './scratchDatabase';
 import { storedRecord } from './storedRecord';
@@ -35,7 +34,6 @@ interface InspectionRow {
   createdAt: string;
   signedAt: string | null;
   summary: string | null;
-  addendum: string | null;
 }
 
 const DRAFT_LOSSES: Record<string, Loss['kind']> = { template: 'checklist', photo: 'photoDetails' };
@@ -82,7 +80,7 @@ async function examineInspection(
   row: InspectionRow,
   found: Examined,
 ): Promise<Fault | null> {
-  const { id, createdAt, signedAt, summary, addendum } = row;
+  const { id, createdAt, signedAt, summary } = row;
   const lose = (kind: Loss['kind']): unknown => found.losses.push({ kind, inspectionId: id });
   const stored = await storedRecord(source, id);
   if (stored.state === 'none') {
@@ -94,24 +92,25 @@ async function examineInspection(
   }
 
   if (signedAt === null) return 'unlocked';
-  if (!readJson(addendumSchema, addendum ?? '{}')) lose('lookups');
+  if (stored.signed?.addendumLost) lose('lookups');
   if (stored.state === 'sound') {
-    return (await agrees(source.database.query, row, stored.record)) ? null : 'signedChanged';
+    return (await agrees(source.database.query, row, stored.signed.record))
+      ? null
+      : 'signedChanged';
   }
   if (stored.state === 'newer') found.newerRecords++;
   else lose(stored.state);
   return null;
 }
 
-async function examineRest(query: Query): Promise<Loss[]> {
-  const rows = await query<{ kind: 'template' | 'settings'; json: string }>(
-    `SELECT 'template' AS kind, template AS json FROM templates
-     UNION ALL SELECT name, value FROM preferences WHERE name = 'settings'`,
+async function examineRest(source: InspectionSource): Promise<Loss[]> {
+  const { unreadableIds } = await readTemplates(source);
+  const losses = unreadableIds.map((): Loss => ({ kind: 'template' }));
+  const [settings] = await source.database.query<{ value: string }>(
+    "SELECT value FROM preferences WHERE name = 'settings'",
   );
-  const schemas = { template: templateSchema, settings: settingsSchema };
-  return rows
-    .filter(({ kind, json }) => !readJson<unknown>(schemas[kind], json))
-    .map(({ kind }) => ({ kind }));
+  if (settings && !readJson(settingsSchema, settings.value)) losses.push({ kind: 'settings' });
+  return losses;
 }
 
 /** Checks a migrated database, and changes nothing. */
@@ -126,14 +125,14 @@ export async function examineData(
     found.fault = await structureFault(query, schema);
     if (found.fault) return found;
     const rows = await query<InspectionRow>(
-      `SELECT id, created_at AS createdAt, signed_at AS signedAt, summary, addendum FROM inspections
-       LEFT JOIN addenda ON inspection_id = id`,
+      'SELECT id, created_at AS createdAt, signed_at AS signedAt, summary FROM inspections',
     );
     for (const [index, row] of rows.entries()) {
-      found.fault ??= await examineInspection(source, row, found);
+      found.fault = await examineInspection(source, row, found);
+      if (found.fault) return found;
       await progress((index + 1) / rows.length);
     }
-    found.losses.push(...(await examineRest(query)));
+    found.losses.push(...(await examineRest(source)));
   } catch (error) {
     if (!isDamage(error)) throw error;
     found.fault = 'damagedDatabase';

@@ -1,12 +1,14 @@
 import type { StorageServices } from '../services';
 import type { BackupSource, BackupTarget } from '../services/backupPickers';
 import { CACHE_FOLDER } from '../services/files';
-import { keepDamagedDatabase, markDamaged, SNAPSHOT_PATH } from '../storage/dataFolders';
+import { keepDamagedDatabase } from '../storage/damagedCopies';
+import { currentFolder, markDamaged, SNAPSHOT_PATH } from '../storage/dataFolders';
 import type { Progress } from '../storage/progress';
+import type { Storage } from '../storage/storage';
 import { countStored, type StoredCounts } from '../storage/storedCounts';
 import { createTaskQueue } from '../storage/taskQueue';
 import { type Loss, nameLosses } from './losses';
-import { type SoundData, withSalvagedData } from './salvage/salvageData';
+import { type DamagedData, type SoundData, withSalvagedData } from './salvage/salvageData';
 import { stageBeside, type StagedRestore } from './stageRestore';
 import { strayLosses, strayPhotos } from './storedPhotos';
 import type { WrittenBackup } from './writeArchive';
@@ -17,19 +19,17 @@ export interface Survivors {
   losses: Loss[];
 }
 
-/** What can be done with a data folder that does not open. None of it deletes the damaged data. */
+/** What can be done with a damaged data folder. None of it deletes the damaged data. */
 export class Rescue {
   private readonly enqueue = createTaskQueue();
 
-  constructor(
-    private readonly services: StorageServices,
-    private readonly folder: string,
-  ) {}
+  constructor(private readonly data: DamagedData) {}
 
   survey(progress: Progress): Promise<Survivors> {
+    const { services, folder } = this.data;
     return this.salvage(progress, async ({ source, losses }) => {
       const { query } = source.database;
-      const strays = await strayPhotos(query, this.services.files, this.folder);
+      const strays = await strayPhotos(query, services.files, folder, () => progress(1));
       const counts = await countStored(query);
       return {
         counts: { ...counts, photos: counts.photos + strays.length },
@@ -39,12 +39,12 @@ export class Rescue {
   }
 
   save(target: BackupTarget, progress: Progress): Promise<WrittenBackup> {
-    return this.enqueue(() => writeSalvagedBackup(this.services, this.folder, target, progress));
+    return this.enqueue(() => writeSalvagedBackup(this.data, target, progress));
   }
 
   /** Puts what survives in the damaged database's place. The photos stay where they are. */
   carryOn(progress: Progress): Promise<void> {
-    const { services, folder } = this;
+    const { services, folder } = this.data;
     return this.salvage(progress, async ({ source: { database } }) => {
       await database.query("DELETE FROM preferences WHERE name = 'openScreens'");
       await services.files.remove(SNAPSHOT_PATH);
@@ -55,7 +55,8 @@ export class Rescue {
   }
 
   async stageRestore(source: BackupSource, progress: Progress): Promise<StagedRestore> {
-    const { services, folder, enqueue } = this;
+    const { services, folder } = this.data;
+    const { enqueue } = this;
     const staged = await stageBeside({ services, folder, enqueue }, source, progress);
     return {
       ...staged,
@@ -76,6 +77,15 @@ export class Rescue {
     progress: Progress,
     work: (data: SoundData) => Promise<Result>,
   ): Promise<Result> {
-    return this.enqueue(() => withSalvagedData(this.services, this.folder, progress, work));
+    return this.enqueue(() => withSalvagedData(this.data, progress, work));
   }
+}
+
+/** Rescues the data in use. If that is open, it is closed once the work under way has ended. */
+export async function openRescue(services: StorageServices, open?: Storage): Promise<Rescue> {
+  await open?.photoFiles.saved();
+  // Damage can make closing fail too.
+  await open?.inspections.enqueue(open.close).catch(() => undefined);
+  const folder = await currentFolder(services.files);
+  return new Rescue({ services, folder, unsaved: open?.queue.unsaved() });
 }

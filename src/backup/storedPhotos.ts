@@ -1,6 +1,7 @@
 import type { Query } from '../services/database';
 import type { Files } from '../services/files';
 import { originalPath } from '../storage/photos/paths';
+import type { Progress } from '../storage/progress';
 import { isOriginalPhoto } from './format';
 import type { Loss } from './losses';
 
@@ -16,7 +17,12 @@ export function storedPhotos(query: Query): Promise<StoredPhoto[]> {
 }
 
 /** The names of the photo files that have no row, and that nobody deleted. */
-export async function strayPhotos(query: Query, files: Files, folder: string): Promise<string[]> {
+export async function strayPhotos(
+  query: Query,
+  files: Files,
+  folder: string,
+  progress: Progress,
+): Promise<string[]> {
   const rows = await query<StoredPhoto>('SELECT inspection_id AS inspectionId, id FROM photos');
   const trash = await query<{ path: string }>('SELECT path FROM trash');
   const known = new Set([
@@ -24,7 +30,9 @@ export async function strayPhotos(query: Query, files: Files, folder: string): P
     ...trash.map(({ path }) => path),
   ]);
   const strays: string[] = [];
-  for (const inspectionId of await files.list(`${folder}/photos`)) {
+  const owners = await files.list(`${folder}/photos`);
+  for (const [index, inspectionId] of owners.entries()) {
+    await progress(index / owners.length);
     const parent = `photos/${inspectionId}`;
     if (known.has(parent)) continue;
     const names = (await files.list(`${folder}/${parent}`)).map((name) => `${parent}/${name}`);

@@ -1,26 +1,22 @@
-import { NewerRecordError, readRecord, type SignedRecord } from '../domain/record/signedRecord';
+import type { SignedInspection } from '../domain/record/inspection';
+import { DamagedRecordError, NewerRecordError } from '../domain/record/signedRecord';
 import type { InspectionSource } from '../storage/inspections/readDraft';
+import { readSigned } from '../storage/inspections/readInspection';
 
 type StoredRecord =
-  | { state: 'sound'; record: SignedRecord }
-  | { state: 'none' | 'newer' | 'recordAltered' | 'recordUnreadable' };
+  | { state: 'sound' | 'recordAltered'; signed: SignedInspection }
+  | { state: 'none' | 'newer' | 'recordUnreadable'; signed?: undefined };
 
 /** Only a sound record can vouch for its inspection's other rows, or rebuild them. */
-export async function storedRecord(
-  { database: { query }, services: { hashes } }: InspectionSource,
-  id: string,
-): Promise<StoredRecord> {
-  const [row] = await query<{ record: string; fingerprint: string }>(
-    'SELECT record, fingerprint FROM signed_records WHERE inspection_id = ?',
-    [id],
-  );
-  if (!row) return { state: 'none' };
-  const matches = (await hashes.sha256(new TextEncoder().encode(row.record))) === row.fingerprint;
+export async function storedRecord(source: InspectionSource, id: string): Promise<StoredRecord> {
   try {
-    const record = readRecord(row.record);
-    const sound = matches && record.report.inspectionId === id;
-    return sound ? { state: 'sound', record } : { state: 'recordAltered' };
+    const signed = await readSigned(source, id);
+    if (!signed) return { state: 'none' };
+    const sound = !signed.altered && signed.record.report.inspectionId === id;
+    return { state: sound ? 'sound' : 'recordAltered', signed };
   } catch (error) {
-    return { state: matches && error instanceof NewerRecordError ? 'newer' : 'recordUnreadable' };
+    if (error instanceof NewerRecordError) return { state: 'newer' };
+    if (error instanceof DamagedRecordError) return { state: 'recordUnreadable' };
+    throw error;
   }
 }

@@ -55,7 +55,7 @@ async function repairFolder(
   folder: string,
   progress: Progress,
 ): Promise<Examined> {
-  const losses = await withSalvagedData(services, folder, partOf(progress, 0, 0.8), (data) =>
+  const losses = await withSalvagedData({ services, folder }, partOf(progress, 0, 0.8), (data) =>
     data.source.database.snapshot(SNAPSHOT_PATH).then(() => data.losses),
   );
   await services.databases.adopt(SNAPSHOT_PATH, folder);

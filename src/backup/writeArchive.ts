@@ -42,6 +42,7 @@ export async function takeSnapshot(
   { files }: StorageServices,
   folder: string,
   data: SoundData,
+  progress: Progress,
 ): Promise<Snapshot> {
   const { query, snapshot } = data.source.database;
   await files.remove(SNAPSHOT_PATH);
@@ -50,7 +51,7 @@ export async function takeSnapshot(
   const photos: Snapshot['photos'] = new Map(
     rows.map(({ inspectionId, id, sha256 }) => [originalPath(inspectionId, id), sha256]),
   );
-  for (const name of await strayPhotos(query, files, folder)) photos.set(name, null);
+  for (const name of await strayPhotos(query, files, folder, progress)) photos.set(name, null);
   return { ...data, folder, photos };
 }
 
@@ -65,7 +66,10 @@ export async function writeArchive(
   const databaseBytes = await files.size(SNAPSHOT_PATH);
   if (!databaseBytes) throw new UserError(t('backup.noSnapshot'));
   let total = databaseBytes;
-  for (const name of photos.keys()) total += (await files.size(`${folder}/${name}`)) ?? 0;
+  for (const name of photos.keys()) {
+    total += (await files.size(`${folder}/${name}`)) ?? 0;
+    await progress(0);
+  }
 
   let bytes = 0;
   const write = async (chunk: Uint8Array): Promise<void> => {

@@ -7,10 +7,10 @@ import { SNAPSHOT_PATH } from '../storage/dataFolders';
 import { partOf, type Progress } from '../storage/progress';
 import type { Storage } from '../storage/storage';
 import { examineData, expectedSchema } from './examineData';
-import { withSalvagedData } from './salvage/salvageData';
+import { type DamagedData, withSalvagedData } from './salvage/salvageData';
 import { type Snapshot, takeSnapshot, writeArchive, type WrittenBackup } from './writeArchive';
 
-const CHECKING_SHARE = 0.05;
+const CHECKING_SHARE = 0.15;
 const SALVAGING_SHARE = 0.3;
 
 export function backupName(now: Date): string {
@@ -37,9 +37,10 @@ async function orNoFile(
 async function snapshotIfSound(storage: Storage, progress: Progress): Promise<Snapshot | null> {
   const { services, folder } = storage;
   const schema = await expectedSchema(services);
-  const { fault, losses } = await examineData(storage, schema, progress);
+  const { fault, losses } = await examineData(storage, schema, partOf(progress, 0, 0.9));
   if (fault) return null;
-  return takeSnapshot(services, folder, { source: storage, losses }).catch((error: unknown) => {
+  const data = { source: storage, losses };
+  return takeSnapshot(services, folder, data, partOf(progress, 0.9, 1)).catch((error: unknown) => {
     if (isDamage(error)) return null;
     throw error;
   });
@@ -47,15 +48,16 @@ async function snapshotIfSound(storage: Storage, progress: Progress): Promise<Sn
 
 /** Backs up all that can be read in a data folder, whose database need not open. */
 export function writeSalvagedBackup(
-  services: StorageServices,
-  folder: string,
+  damaged: DamagedData,
   target: BackupTarget,
   progress: Progress,
 ): Promise<WrittenBackup> {
+  const { services, folder } = damaged;
+  const rest = partOf(progress, SALVAGING_SHARE, 1);
   return orNoFile(services, target, () =>
-    withSalvagedData(services, folder, partOf(progress, 0, SALVAGING_SHARE), async (data) => {
-      const snapshot = await takeSnapshot(services, folder, data);
-      return writeArchive(services, snapshot, target, partOf(progress, SALVAGING_SHARE, 1));
+    withSalvagedData(damaged, partOf(progress, 0, SALVAGING_SHARE), async (data) => {
+      const snapshot = await takeSnapshot(services, folder, data, () => rest(0));
+      return writeArchive(services, snapshot, target, rest);
     }),
   );
 }
@@ -76,8 +78,10 @@ export async function writeBackup(
       await storage.queue.flush().catch(ifDamaged(() => undefined));
       const snapshot = await snapshotIfSound(storage, partOf(progress, 0, CHECKING_SHARE));
       const rest = partOf(progress, CHECKING_SHARE, 1);
-      if (!snapshot) return writeSalvagedBackup(services, folder, target, rest);
-      return writeArchive(services, snapshot, target, rest);
+      if (snapshot) return writeArchive(services, snapshot, target, rest);
+      storage.database.damaged.setState(true);
+      const unsaved = storage.queue.unsaved();
+      return writeSalvagedBackup({ services, folder, unsaved }, target, rest);
     });
     storage.preferences.setState({ lastBackup: { at: written.createdAt, bytes: written.bytes } });
     return written;

@@ -5,6 +5,7 @@ import { type Inspection, isAltered, reportOf } from '../domain/record/inspectio
 import type { Report } from '../domain/report/report';
 import { requiredContext } from '../providers/requiredContext';
 import { useStorage } from '../providers/services';
+import { checkRecord } from '../storage/inspections/readInspection';
 import { inspectionKey } from './queryClient';
 import { useSettings } from './useSettings';
 
@@ -25,6 +26,18 @@ export function useLoadInspection(id: string, enabled = true): UseQueryResult<bo
     queryFn: async () => (await inspections.open(id)) !== null,
     enabled,
   });
+}
+
+/** Whether a signed record fails its fingerprint. It is checked once, after the first drawing. */
+export function useFailsFingerprint(id: string, enabled: boolean): boolean {
+  const storage = useStorage();
+  const { data } = useQuery({
+    queryKey: ['fails-fingerprint', id],
+    queryFn: async () => !!(await checkRecord(storage, id))?.altered,
+    placeholderData: false,
+    enabled,
+  });
+  return !!data;
 }
 
 /** Null until it is loaded, and once it is deleted. */

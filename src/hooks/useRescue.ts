@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { Rescue, type Survivors } from '../backup/rescue';
+import { useEffect, useEffectEvent } from 'react';
+import type { Rescue, Survivors } from '../backup/rescue';
 import type { StagedRestore } from '../backup/stageRestore';
 import { t } from '../i18n';
-import { useReopen, useServices } from '../providers/services';
+import { useReopen } from '../providers/services';
 import { type SavedBackup, useBackupJob, useRestoreJob } from './useBackup';
 import { type LongJob, useLongJob } from './useLongJob';
 
@@ -15,10 +15,8 @@ interface RescueJobs {
   retry(): void;
 }
 
-export function useRescue(folder: string): RescueJobs {
-  const services = useServices();
+export function useRescue(rescue: Rescue): RescueJobs {
   const reopen = useReopen();
-  const [rescue] = useState(() => new Rescue(services, folder));
   const survey = useLongJob((progress) => rescue.survey(progress));
   const startSurvey = useEffectEvent(survey.start);
   useEffect(() => startSurvey(), []);

@@ -12,3 +12,9 @@ export function useSetAside(): { name: string; dismiss(): void } {
   const first = useStore(queue.status, ({ setAside }) => setAside[0]);
   return { name: first?.name ?? '', dismiss: () => first && queue.dismiss(first.row) };
 }
+
+/** Whether the database has shown damage. Once dismissed, it waits for the next sign of it. */
+export function useDatabaseDamage(): { found: boolean; dismiss(): void } {
+  const { damaged } = useStorage().database;
+  return { found: useStore(damaged), dismiss: () => damaged.setState(false) };
+}

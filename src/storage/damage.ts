@@ -5,10 +5,7 @@ import type { Files } from '../services/files';
 
 /** The data folder does not open, and trying again is unlikely to help. */
 export class DamagedDataError extends Error {
-  constructor(
-    readonly folder: string,
-    cause: unknown,
-  ) {
+  constructor(cause: unknown) {
     super('The data is damaged.', { cause });
   }
 }

@@ -12,7 +12,6 @@ export const SCRATCH_FOLDER = `${CACHE_FOLDER}/scratch`;
 
 const PREFIX = 'data-';
 const DAMAGED = 'damaged';
-const COPY_BYTES = 4 * 1024 * 1024;
 
 function numberOf(folder: string): number {
   return Number(folder.slice(PREFIX.length));
@@ -63,35 +62,24 @@ export function markDamaged(files: Files, folder: string): Promise<void> {
   return files.write(`${folder}/${DAMAGED}`, new Uint8Array(1));
 }
 
-/** Copies a folder's database, byte for byte, to where nothing removes it. */
-export async function keepDamagedDatabase(
-  { files, databases }: StorageServices,
-  folder: string,
-): Promise<void> {
-  const kept = `${DAMAGED}/${(await files.list(DAMAGED)).length + 1}`;
-  const { main, log } = await databases.filesOf(folder);
-  for (const path of [main, log]) {
-    const size = await files.size(path);
-    if (!size) continue;
-    const copy = await files.openWriter(`${kept}/${path.split('/').at(-1)}`);
-    try {
-      for (let at = 0; at < size; at += COPY_BYTES) {
-        await copy.write(await files.readPart(path, at, COPY_BYTES));
-      }
-    } finally {
-      await copy.close();
-    }
+/** The data folders besides the current one that are marked as damaged, or that are not. */
+export async function otherFolders(
+  files: Files,
+  current: string,
+  kind: 'damaged' | 'leftover',
+): Promise<string[]> {
+  const found: string[] = [];
+  for (const folder of await newestFirst(files)) {
+    const marked = (await files.size(`${folder}/${DAMAGED}`)) !== null;
+    if (folder !== current && marked === (kind === 'damaged')) found.push(folder);
   }
+  return found;
 }
 
 /** Removes replaced data, the files exported from it, and what a killed backup or restore left. */
 export async function removeLeftovers(services: StorageServices, current: string): Promise<void> {
   const { files } = services;
-  const others: string[] = [];
-  for (const folder of await newestFirst(files)) {
-    const kept = folder === current || (await files.size(`${folder}/${DAMAGED}`)) !== null;
-    if (!kept) others.push(folder);
-  }
+  const others = await otherFolders(files, current, 'leftover');
   await files.remove(others.length > 0 ? CACHE_FOLDER : SNAPSHOT_PATH);
   await files.remove(SCRATCH_FOLDER);
   for (const folder of others) await removeFolder(services, folder);

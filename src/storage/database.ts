@@ -1,4 +1,6 @@
-import type { Connection, Query } from '../services/database';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { failureKind } from '../domain/basics/failures';
+import type { Connection, Query, SqlValue } from '../services/database';
 import { createTaskQueue } from './taskQueue';
 
 /** One connection behind one queue, since overlapping transactions corrupt each other. */
@@ -7,6 +9,8 @@ export interface Database {
   /** Inside, use only the query that is passed in: `database.query` would wait forever. */
   transaction<Result>(work: (query: Query) => Promise<Result>): Promise<Result>;
   snapshot: Connection['snapshot'];
+  /** Set whenever a statement meets a damaged page, which only a rescue can mend. */
+  damaged: StoreApi<boolean>;
   close(): Promise<void>;
 }
 
@@ -19,7 +23,12 @@ const PRAGMAS = [
 ];
 
 export async function queueDatabase(connection: Connection): Promise<Database> {
-  const { query } = connection;
+  const damaged = createStore<boolean>(() => false);
+  const query = <Row>(sql: string, params?: SqlValue[]): Promise<Row[]> =>
+    connection.query<Row>(sql, params).catch((error: unknown) => {
+      if (failureKind(error) === 'damagedData') damaged.setState(true);
+      throw error;
+    });
   for (const pragma of PRAGMAS) await query(`PRAGMA ${pragma}`);
   const enqueue = createTaskQueue();
   return {
@@ -38,6 +47,7 @@ export async function queueDatabase(connection: Connection): Promise<Database> {
         }
       }),
     snapshot: (path) => enqueue(() => connection.snapshot(path)),
+    damaged,
     close: () => enqueue(() => connection.close()),
   };
 }

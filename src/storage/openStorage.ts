@@ -77,6 +77,6 @@ export async function openStorage(
 ): Promise<Storage> {
   const folder = await currentFolder(services.files);
   return openFolder(services, folder, cache).catch((error: unknown) => {
-    throw isDamage(error) ? new DamagedDataError(folder, error) : error;
+    throw isDamage(error) ? new DamagedDataError(error) : error;
   });
 }

@@ -71,6 +71,12 @@ export class WriteQueue {
     if (others.length < setAside.length) this.status.setState({ setAside: others });
   }
 
+  /** The inspector's work that the database has not taken. */
+  unsaved(): Write[] {
+    const left = [...this.aside.values(), ...this.waiting.values()];
+    return left.filter(({ name }) => name).map(({ write }) => write);
+  }
+
   /** Tries everything that is waiting. It never rejects: see `status`. */
   drain(): Promise<void> {
     this.draining ??= this.writeWaiting();

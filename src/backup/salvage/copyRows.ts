@@ -1,5 +1,4 @@
 import type { Query, SqlValue } from '../../services/database';
-import type { Progress } from '../../storage/progress';
 import { freePages, type Pages } from './pages';
 import { tableOf } from './tableOf';
 import { readTreePage, type Row, walkTree } from './trees';
@@ -49,7 +48,7 @@ async function copierFor(query: Query, table: string): Promise<Copier> {
 }
 
 /** Copies every row that can be read into the empty tables, and tells which could not be. */
-export async function copyRows(pages: Pages, query: Query, progress: Progress): Promise<Copied> {
+export async function copyRows(pages: Pages, query: Query): Promise<Copied> {
   const taken = new Set<number>();
   const roots = new Map<unknown, number>();
   await walkTree(pages, { kind: 'table', root: 1, taken: new Set() }, (rows) =>
@@ -72,11 +71,7 @@ export async function copyRows(pages: Pages, query: Query, progress: Progress): 
     copiers.set(name, copier);
     const owns = (rows: Row[]): boolean => (tableOf(rows) ?? name) === name;
     const tree = { kind: 'table', root: roots.get(name) ?? 0, taken, owns } as const;
-    const whole = await walkTree(pages, tree, async (rows) => {
-      await copier.take(rows);
-      await progress((copiers.size - 1) / tables.length);
-    });
-    if (!whole) broken.set(name, copier);
+    if (!(await walkTree(pages, tree, copier.take))) broken.set(name, copier);
   }
 
   const free = await freePages(pages);
@@ -84,7 +79,6 @@ export async function copyRows(pages: Pages, query: Query, progress: Progress): 
     if (taken.has(page) || free.has(page)) continue;
     const rows = (await readTreePage(pages, page, 'table'))?.rows ?? [];
     await broken.get(tableOf(rows))?.take(rows);
-    await progress((tables.length - 1 + page / pages.count) / tables.length);
   }
 
   const lostRows: LostRow[] = [];

@@ -97,7 +97,7 @@ export async function mendInspection(
     .map((): Loss => ({ kind: 'lookups', inspectionId: id }));
   const stored = await storedRecord(source, id);
   if (stored.state === 'none') return [...lookups, ...(await mendDraft(source, id, lost))];
-  if (stored.state === 'sound') await rebuildFromRecord(query, stored.record);
+  if (stored.state === 'sound') await rebuildFromRecord(query, stored.signed.record);
   await query('UPDATE inspections SET signed_at = coalesce(signed_at, created_at) WHERE id = ?', [
     id,
   ]);

@@ -1,5 +1,6 @@
 import type { DatabaseFiles } from '../../services/database';
 import type { Files } from '../../services/files';
+import type { Progress } from '../../storage/progress';
 
 // SQLite reads nothing once its first page or a table's root is gone, though every row is still
 // there, and the phone's build has no recovery extension. So a damaged file is read directly, as
@@ -57,6 +58,16 @@ export async function openPages(files: Files, { main, log }: DatabaseFiles): Pro
       const at = logged.get(page);
       return at ? viewOf(files, log, at, size) : fromMain((page - 1) * size, size);
     },
+  };
+}
+
+/** Counts each page that is read as progress. Damage has about half of them read twice. */
+export function watched(pages: Pages, progress: Progress): Pages {
+  const expected = pages.count * 1.5;
+  let reads = 0;
+  return {
+    count: pages.count,
+    read: (page) => progress(Math.min(1, ++reads / expected)).then(() => pages.read(page)),
   };
 }
 

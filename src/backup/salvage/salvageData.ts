@@ -4,23 +4,32 @@ import { t } from '../../i18n';
 import { UserError } from '../../domain/basics/userError';
 import type { StorageServices } from '../../services';
 import type { Query } from '../../services/database';
+import { isDamage } from '../../storage/damage';
 import type { Database } from '../../storage/database';
 import type { InspectionSource } from '../../storage/inspections/readDraft';
 import { migrate } from '../../storage/migrate';
 import { MIGRATIONS } from '../../storage/migrations';
 import { partOf, type Progress } from '../../storage/progress';
+import type { Write } from '../../storage/writeQueue';
 import { examineData, schemaOf } from '../examineData';
 import type { Loss } from '../losses';
 import { withScratchDatabase } from '../scratchDatabase';
 import { sourceOf } from '../sourceOf';
 import { type Copied, copyRows, type LostRow } from './copyRows';
 import { mendInspection } from './mendInspection';
-import { openPages, schemaVersion } from './pages';
+import { openPages, schemaVersion, watched } from './pages';
 
 /** A database that a restore will take, and what is damaged in it or missing from it. */
 export interface SoundData {
   source: InspectionSource;
   losses: Loss[];
+}
+
+export interface DamagedData {
+  services: StorageServices;
+  folder: string;
+  /** Work that the damaged database refused, and that only memory holds. */
+  unsaved?: Write[];
 }
 
 /** Lifts the locks on signed inspections for one transaction. */
@@ -107,8 +116,7 @@ async function mend(
 
 /** Builds a sound database of all that survives in a data folder, which is only read. */
 export async function withSalvagedData<Result>(
-  services: StorageServices,
-  folder: string,
+  { services, folder, unsaved = [] }: DamagedData,
   progress: Progress,
   work: (data: SoundData) => Promise<Result>,
 ): Promise<Result> {
@@ -119,7 +127,7 @@ export async function withSalvagedData<Result>(
     await migrate(database, MIGRATIONS.slice(0, (await schemaVersion(pages)) || undefined));
     await database.query('PRAGMA foreign_keys = OFF');
     const { lostRows, unaccounted } = await unlocked(database, async (query) => {
-      const copied = await copyRows(pages, query, partOf(progress, 0, 0.6));
+      const copied = await copyRows(watched(pages, partOf(progress, 0, 0.6)), query);
       return { ...copied, lostRows: await restoreOwners(query, copied, clock.now()) };
     });
     await database.query('PRAGMA foreign_keys = ON');
@@ -129,6 +137,12 @@ export async function withSalvagedData<Result>(
       mend({ ...source, database: { ...database, query } }, lostRows, partOf(progress, 0.6, 0.8)),
     );
     if (unaccounted) lost.push({ kind: 'unknown' });
+    for (const write of unsaved) {
+      await database.transaction(write).catch((error: unknown) => {
+        // It was named when it was first refused.
+        if (!isDamage(error)) throw error;
+      });
+    }
 
     const schema = await schemaOf(database.query);
     const found = await examineData(source, schema, partOf(progress, 0.8, 1));

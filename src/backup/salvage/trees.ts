@@ -1,4 +1,5 @@
 import type { SqlValue } from '../../services/database';
+import { CancelledError } from '../../storage/progress';
 import type { Pages } from './pages';
 
 export type Row = SqlValue[];
@@ -103,7 +104,8 @@ export async function readTreePage(
       if (isBranch) page.children.push(view.getUint32(cell));
       if (isBranch && kind === 'table') continue;
       page.rows.push(await readRow(pages, view, isBranch ? cell + 4 : cell, kind));
-    } catch {
+    } catch (error) {
+      if (error instanceof CancelledError) throw error;
       page.whole = false;
     }
   }

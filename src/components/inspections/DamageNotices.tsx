@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { acceptLosses } from '../../domain/inspection/losses';
 import { useEdit } from '../../hooks/useEdit';
@@ -11,6 +11,9 @@ import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+
+/** One lost page can cost dozens of answers, which would bury the screen under them. */
+const SHOWN_AT_FIRST = 3;
 
 export function LossRow({ title, detail, open }: ShownLoss): ReactNode {
   if (open) return <ListRow title={title} detail={detail} onPress={open} />;
@@ -27,6 +30,7 @@ export function LossRow({ title, detail, open }: ShownLoss): ReactNode {
 function Losses(): ReactNode {
   const edit = useEdit();
   const losses = useLosses();
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const count = losses.length;
   if (count === 0) return null;
   const title = t('damage.lossesTitle', { count });
@@ -34,17 +38,27 @@ function Losses(): ReactNode {
     <>
       <Notice tone="advisory" icon="alert" title={title} detail={t('damage.lossesDetail')} />
       <RowCard role="group" aria-label={title}>
-        {losses.map((loss) => (
+        {losses.slice(0, shown).map((loss) => (
           <LossRow key={loss.row} {...loss} />
         ))}
         <View style={styles.row}>
-          <Button
-            compact
-            look="tint"
-            icon="check"
-            label={t('damage.accept', { count })}
-            onPress={() => edit(acceptLosses)}
-          />
+          {count > shown ? (
+            <Button
+              compact
+              look="plain"
+              trailingIcon="chevron-down"
+              label={t('backup.showAllLost', { count })}
+              onPress={() => setShown(Infinity)}
+            />
+          ) : (
+            <Button
+              compact
+              look="tint"
+              icon="check"
+              label={t('damage.accept', { count })}
+              onPress={() => edit(acceptLosses)}
+            />
+          )}
         </View>
       </RowCard>
     </>

@@ -52,6 +52,7 @@ export const backup = {
     pitch: 'Treadmark’s data is damaged',
     pitchDetail:
       'First save what survives to a folder. Then carry on with it, or restore a backup.',
+    offer: 'If that doesn’t help, the data may be damaged.',
     reading: 'Finding what survives',
     notRead: 'Treadmark could not tell what survives',
     lost: 'What the damage cost',
@@ -73,6 +74,17 @@ export const backup = {
     retryDetail: 'Opens the data as it is',
     kept: 'The damaged data is set aside on this phone, not deleted.',
     replaceWarning: 'Work done since this backup will not be shown',
+  },
+
+  copies: {
+    title: 'Damaged data takes up {{size}}',
+    detail: 'A rescue set it aside. Treadmark no longer uses it, and backups leave it out.',
+    delete: 'Delete damaged data',
+    confirmTitle: 'Delete the damaged data?',
+    confirmDetail:
+      'This frees {{size}} and leaves the inspections in your list as they are. Any inspection or photo that the rescue did not bring back is lost for good.',
+    deleted: 'Damaged data deleted',
+    notDeleted: 'The damaged data was not deleted',
   },
 
   onPhone: 'On this phone',

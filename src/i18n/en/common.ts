@@ -15,7 +15,7 @@ export const common = {
   tooLong: 'That would pass the limit of {{most}} characters.',
   diskFull: 'The phone’s storage is full. Free some space; what was already saved is safe.',
   failures: {
-    damagedData: 'Part of the saved data is damaged. Back up from Settings to keep the rest safe.',
+    damagedData: 'Part of the saved data is damaged. Rescue it to carry on with what survives.',
     refusedWrite: 'That change could not be stored.',
     failingDisk: 'The phone’s storage did not answer. If this goes on, restart the phone.',
     unknown: 'Something unexpected stopped it. Try again; what was already saved is safe.',

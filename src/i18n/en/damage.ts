@@ -21,6 +21,9 @@ export const damage = {
   signDetail: 'The report will be signed as it shows now.',
   signAnyway: 'Sign anyway',
   setAsideDetail: 'It may be gone once Treadmark closes. Everything else is saved.',
+  databaseTitle: 'Some saved data is damaged',
+  databaseDetail: 'Saving, signing and deleting may fail until you rescue it.',
+  rescue: 'Rescue',
   causes: {
     unreadable: '{{name}} could not be read',
     unsaved: '{{name}} could not be saved',

@@ -6,6 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { useBackUp, useLastBackup, useStoredCounts } from '../../hooks/useBackup';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { DamagedCopies } from './DamagedCopies';
 import { describeLastBackup } from './describeLastBackup';
 import { JobBar } from './JobBar';
 import { BackupNotice } from './JobNotices';
@@ -49,6 +50,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
           <Lead icon={ICON} title={t('backup.pitch')} detail={t('backup.pitchDetail')} />
         )}
         {counts && <StoredCountsTable onPhone={counts} />}
+        {state.status !== 'running' && <DamagedCopies />}
       </ScrollBody>
     </Screen>
   );

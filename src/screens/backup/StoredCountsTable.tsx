@@ -19,7 +19,7 @@ export function StoredCountsTable(counts: {
   const columns = COLUMNS.flatMap((name) => (counts[name] ? { name, ...counts[name] } : []));
   const cell = [styles.cell, columns.length === 1 && styles.wide];
   return (
-    <RowCard role="table">
+    <RowCard role="table" tabIndex={0}>
       <View role="row" style={[layout.row, styles.row]}>
         <View role="cell" style={layout.fill} />
         {columns.map(({ name }) => (

@@ -4,7 +4,11 @@ import { DeleteInspectionDialog } from '../../components/inspections/DeleteInspe
 import { Text } from '../../components/ui/Text';
 import { isAltered, reportOf } from '../../domain/record/inspection';
 import { summarize } from '../../domain/report/summary';
-import { useCachedInspection, useLoadInspection } from '../../hooks/useInspection';
+import {
+  useCachedInspection,
+  useFailsFingerprint,
+  useLoadInspection,
+} from '../../hooks/useInspection';
 import { useDeleteInspection } from '../../hooks/useInspections';
 import { useSettings } from '../../hooks/useSettings';
 import { useStack } from '../../hooks/useStack';
@@ -24,7 +28,7 @@ function Unread({ error }: { error: Error | null }): ReactNode {
   );
 }
 
-/** A stored summary spares opening the record, so damage to that shows once it has been opened. */
+/** A stored summary spares opening the record, unless that fails its fingerprint. */
 export const InspectionRow = memo(function InspectionRow({
   listed,
 }: {
@@ -32,7 +36,8 @@ export const InspectionRow = memo(function InspectionRow({
 }): ReactNode {
   const { id, createdAt } = listed;
   const settings = useSettings();
-  const { error } = useLoadInspection(id, !listed.summary);
+  const suspect = useFailsFingerprint(id, !!listed.summary);
+  const { error } = useLoadInspection(id, !listed.summary || suspect);
   const opened = useCachedInspection(id, (inspection) => ({
     summary: summarize(reportOf(inspection, settings)),
     signed: inspection.status === 'signed',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Loss } from '../../backup/losses';
+import type { Rescue } from '../../backup/rescue';
 import { Button } from '../../components/ui/Button';
 import { Heading } from '../../components/ui/Heading';
 import { Notice } from '../../components/ui/Notice';
@@ -39,11 +40,11 @@ function Cost({ losses }: { losses: Loss[] }): ReactNode {
   );
 }
 
-/** Launches in place of the app when its data folder is too damaged to open. */
-export function RescueScreen({ folder }: { folder: string }): ReactNode {
-  const rescue = useRescue(folder);
+/** Takes the app's place when its data is too damaged to open, or the inspector asks. */
+export function RescueScreen({ rescue }: { rescue: Rescue }): ReactNode {
+  const jobs = useRescue(rescue);
   for (const [name, icon, title] of JOBS) {
-    const { state, cancel } = rescue[name];
+    const { state, cancel } = jobs[name];
     if (state.status !== 'running') continue;
     return (
       <RescueFrame
@@ -55,7 +56,7 @@ export function RescueScreen({ folder }: { folder: string }): ReactNode {
     );
   }
 
-  const { survey, save, carryOn, restore, retry } = rescue;
+  const { survey, save, carryOn, restore, retry } = jobs;
   const survivors = survey.state.status === 'done' ? survey.state.result : undefined;
   const saved = save.state.status === 'done' ? save.state.result : undefined;
   if (restore.state.status === 'done') {

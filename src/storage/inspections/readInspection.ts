@@ -7,10 +7,12 @@ import {
   type SignedRecord,
 } from '../../domain/record/signedRecord';
 import { addendumSchema } from '../../domain/topics/recalls/recallsEntry';
+import type { StorageServices } from '../../services';
 import { readOwnRows } from '../damagedRows';
 import { readListedRow } from './listing';
 import { type InspectionSource, readDraft } from './readDraft';
 
+const KEY = 'inspection_id';
 type RecordRow = Record<'inspection_id' | 'record' | 'fingerprint', string>;
 type AddendumRow = Record<'inspection_id' | 'addendum', string>;
 
@@ -23,26 +25,37 @@ function openRecord(json: string, altered: boolean): SignedRecord {
   }
 }
 
-async function readSigned(
+export function fingerprintOf({ hashes }: StorageServices, recordJson: string): Promise<string> {
+  return hashes.sha256(new TextEncoder().encode(recordJson));
+}
+
+/** Checks a record against its fingerprint, without the cost of opening it. */
+export async function checkRecord(
   { database: { query }, services }: InspectionSource,
   id: string,
-): Promise<SignedInspection | null> {
-  const key = 'inspection_id';
-  const [row] = await readOwnRows<RecordRow, typeof key>(query, 'signed_records', key, id);
+): Promise<Pick<SignedInspection, 'recordJson' | 'fingerprint' | 'altered'> | null> {
+  const [row] = await readOwnRows<RecordRow, typeof KEY>(query, 'signed_records', KEY, id);
   if (!row) return null;
   const { record: recordJson = '', fingerprint = '' } = row;
-  const altered =
-    (await services.hashes.sha256(new TextEncoder().encode(recordJson))) !== fingerprint;
-  const record = openRecord(recordJson, altered);
-  const [later] = await readOwnRows<AddendumRow, typeof key>(query, 'addenda', key, id);
+  const altered = (await fingerprintOf(services, recordJson)) !== fingerprint;
+  return { recordJson, fingerprint, altered };
+}
+
+export async function readSigned(
+  source: InspectionSource,
+  id: string,
+): Promise<SignedInspection | null> {
+  const checked = await checkRecord(source, id);
+  if (!checked) return null;
+  const record = openRecord(checked.recordJson, checked.altered);
+  const { query } = source.database;
+  const [later] = await readOwnRows<AddendumRow, typeof KEY>(query, 'addenda', KEY, id);
   const addendum = later ? readJson(addendumSchema, later.addendum ?? '') : {};
   return {
     status: 'signed',
     id,
     record,
-    recordJson,
-    fingerprint,
-    altered,
+    ...checked,
     addendum: addendum ?? {},
     addendumLost: !addendum,
   };

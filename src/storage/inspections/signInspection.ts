@@ -9,6 +9,7 @@ import type { Settings } from '../../domain/settings/settings';
 import type { DamagedPhoto } from '../photos/photoFiles';
 import type { Storage } from '../storage';
 import { emptyTrash, trashDeletedPhotos } from '../trash';
+import { fingerprintOf } from './readInspection';
 
 export class DamagedPhotosError extends UserError {
   constructor(readonly damaged: DamagedPhoto[]) {
@@ -46,7 +47,7 @@ export async function signInspection(
     const recordJson = writeRecord(report, signedAt);
     // Reading it back proves that the record will open again, before it becomes the only truth.
     const record = readRecord(recordJson);
-    const fingerprint = await services.hashes.sha256(new TextEncoder().encode(recordJson));
+    const fingerprint = await fingerprintOf(services, recordJson);
     await database.transaction(async (query) => {
       await trashDeletedPhotos(query, id);
       await query(
