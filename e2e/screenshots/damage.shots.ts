@@ -55,6 +55,13 @@ test('a draft with many losses', async ({ app }) => {
   );
   await expect(app.text('14 things to check again')).toBeVisible();
   await shoot(app, 'losses-many');
+  await app.tap('Finish');
+  await app.prepareToSign();
+  await app.tap('Sign and lock');
+  await expect(app.button('Sign anyway')).toBeVisible();
+  await shoot(app, 'losses-signing');
+  await app.tap('Cancel', app.dialog);
+  await app.back();
   await app.tap('Show all 14');
   await app.tap('I have checked them');
   await expect(app.text('14 things to check again')).toBeHidden();

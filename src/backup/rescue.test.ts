@@ -36,7 +36,9 @@ test('a database that opens but refuses writes is rescued, with the work that it
   const elsewhere = await restore(await testStorage(), await backUp(storage));
   expect(await elsewhere.inspections.open(draft)).toMatchObject(typed);
 
-  await (await openRescue(storage.services, storage)).carryOn(unwatched);
+  const rescue = await openRescue(storage.services, storage);
+  expect(rescue.holdsUnsavedWork).toBe(true);
+  await rescue.carryOn(unwatched);
   const rescued = await testStorage(storage.services);
   expect(await rescued.inspections.open(draft)).toMatchObject(typed);
   rescued.inspections.edit(draft, acceptLosses);
@@ -53,6 +55,7 @@ test('a version number that damage raised costs nothing', async () => {
   await storage.close();
   await expect(testStorage(storage.services)).rejects.toThrow(NewerDataError);
   const rescue = await openRescue(storage.services);
+  expect(rescue.holdsUnsavedWork).toBe(false);
   expect((await rescue.survey(unwatched)).losses).toEqual([]);
   await rescue.carryOn(unwatched);
   const rescued = await everythingIn(await testStorage(storage.services));

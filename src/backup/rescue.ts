@@ -25,6 +25,11 @@ export class Rescue {
 
   constructor(private readonly data: DamagedData) {}
 
+  /** Whether it holds changes that the damaged data lacks, and that reopening that would drop. */
+  get holdsUnsavedWork(): boolean {
+    return !!this.data.unsaved?.length;
+  }
+
   survey(progress: Progress): Promise<Survivors> {
     const { services, folder } = this.data;
     return this.salvage(progress, async ({ source, losses }) => {

@@ -12,7 +12,7 @@ interface RescueJobs {
   save: LongJob<SavedBackup>;
   carryOn: LongJob<void>;
   restore: LongJob<StagedRestore>;
-  retry(): void;
+  retry?: () => void;
 }
 
 export function useRescue(rescue: Rescue): RescueJobs {
@@ -28,6 +28,6 @@ export function useRescue(rescue: Rescue): RescueJobs {
       reopen({ title: t('backup.rescue.rebuilt'), detail: t('backup.rescue.kept') });
     }),
     restore: useRestoreJob((source, progress) => rescue.stageRestore(source, progress)),
-    retry: () => void rescue.close().then(() => reopen()),
+    retry: rescue.holdsUnsavedWork ? undefined : () => void rescue.close().then(() => reopen()),
   };
 }

@@ -9,7 +9,7 @@ import { t } from '../../i18n';
 interface Props {
   onCarryOn: () => void;
   onRestore: () => void;
-  onRetry: () => void;
+  onRetry?: () => void;
 }
 
 export function WaysBack({ onCarryOn, onRestore, onRetry }: Props): ReactNode {
@@ -34,12 +34,14 @@ export function WaysBack({ onCarryOn, onRestore, onRetry }: Props): ReactNode {
           detail={t('backup.rescue.restoreDetail')}
           onPress={onRestore}
         />
-        <ListRow
-          leading={<Icon name="refresh" color="primary" />}
-          title={t('common.retry')}
-          detail={t('backup.rescue.retryDetail')}
-          onPress={onRetry}
-        />
+        {onRetry && (
+          <ListRow
+            leading={<Icon name="refresh" color="primary" />}
+            title={t('common.retry')}
+            detail={t('backup.rescue.retryDetail')}
+            onPress={onRetry}
+          />
+        )}
       </RowCard>
       {confirming && (
         <Dialog
