@@ -16,6 +16,8 @@ export const STATUS_TONES: Record<Outcome | Severity | Recommendation, StatusTon
   fail: { tone: 'fail' },
   na: { tone: 'neutral' },
   recorded: { tone: 'primary' },
+  reference: { tone: 'neutral' },
+  ungraded: { tone: 'primary' },
   notInspected: { tone: 'neutral' },
   minor: { tone: 'advisory' },
   moderate: { tone: 'fail' },

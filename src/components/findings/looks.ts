@@ -20,6 +20,8 @@ export const OUTCOME_LOOKS: Record<Outcome, Look> = {
   fail: { ...STATUS_TONES.fail, icon: 'close-thick' },
   na: { ...STATUS_TONES.na, icon: 'minus' },
   recorded: { ...STATUS_TONES.recorded, icon: 'pencil' },
+  reference: { ...STATUS_TONES.reference, icon: 'information-outline' },
+  ungraded: { ...STATUS_TONES.ungraded, icon: 'help-circle-outline' },
   notInspected: { ...STATUS_TONES.notInspected, icon: 'eye-off-outline' },
 };
 

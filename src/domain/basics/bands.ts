@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { roundTo } from './text/numbers';
 
 /** Both ends are inside the band; null leaves that end open. */
 export const bandSchema = z.object({ min: z.number().nullable(), max: z.number().nullable() });
@@ -11,4 +12,28 @@ export function isInside(value: number, { min, max }: Band): boolean {
 
 export function isOpen({ min, max }: Band): boolean {
   return min === null && max === null;
+}
+
+/** `outward` is the direction that leaves the band at that end. */
+export function mapBand(
+  { min, max }: Band,
+  change: (limit: number, outward: 1 | -1) => number,
+): Band {
+  return { min: min === null ? null : change(min, -1), max: max === null ? null : change(max, 1) };
+}
+
+/** Limits that print with these decimals, and admit exactly the same figures of that fineness. */
+export function snapBand(band: Band, decimals: number): Band {
+  const scale = 10 ** decimals;
+  return mapBand(
+    band,
+    (limit, outward) => (outward * Math.floor(roundTo(outward * limit * scale, 5))) / scale || 0,
+  );
+}
+
+/** What lies inside both. */
+export function overlap(one: Band, other: Band): Band {
+  const tighter = (a: number | null, b: number | null, pick: typeof Math.min): number | null =>
+    a === null || b === null ? (a ?? b) : pick(a, b);
+  return { min: tighter(one.min, other.min, Math.max), max: tighter(one.max, other.max, Math.min) };
 }

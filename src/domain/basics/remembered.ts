@@ -9,3 +9,16 @@ export function remembered<Key extends object, Value>(
     return value;
   };
 }
+
+/** Runs a pure function again only when an argument differs from last time. */
+export function rememberedLast<Inputs extends unknown[], Value>(
+  work: (...inputs: Inputs) => Value,
+): (...inputs: Inputs) => Value {
+  let last: { inputs: Inputs; value: Value } | undefined;
+  return (...inputs) => {
+    if (!last?.inputs.every((input, index) => input === inputs[index])) {
+      last = { inputs, value: work(...inputs) };
+    }
+    return last.value;
+  };
+}

@@ -19,3 +19,12 @@ export const ONE_WAY_PAIRS = [
   { us: 'in', metric: 'mm', factor: 25.4, offset: 0 },
   { us: 'inHg', metric: 'kPa', factor: 3.386389, offset: 0 },
 ];
+
+/** Unchanged when the two are no pair. */
+export function convertFigure(value: number, from: string, to: string): number {
+  for (const { us, metric, factor, offset } of [...UNIT_PAIRS, ...ONE_WAY_PAIRS]) {
+    if (from === us && to === metric) return (value - offset) * factor;
+    if (from === metric && to === us) return value / factor + offset;
+  }
+  return value;
+}

@@ -4,7 +4,7 @@ import type { Limits } from '../basics/limits';
 import { quickNotesIn, type Remarks, withoutQuickNotes } from '../basics/remarks';
 import { kindOf, SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import type { Settings } from '../settings/settings';
-import { isWorseGrade } from '../topics/items/grade';
+import { isVerdict, isWorseGrade } from '../topics/items/grade';
 import { type Draft, limitsOf } from './draft';
 import { applyChanges, type Change, type Edit, patchEntry, reversal } from './edits';
 import type { Entry, FindingSubject } from './entries';
@@ -38,7 +38,8 @@ interface Step {
 type Rule = (step: Step) => { patch: Partial<Entry<FindingSubject>>; lapse?: Lapse['what'] } | null;
 
 const milderCallLapses: Rule = ({ before: { result: before }, after: { result: after } }) => {
-  if (!('grade' in before && 'grade' in after && before.grade && after.grade)) return null;
+  if (!('grade' in before && 'grade' in after && isVerdict(before.grade) && isVerdict(after.grade)))
+    return null;
   const call = after.answer.result;
   if (!call || call === 'na' || call !== before.answer.result) return null;
   if (!isWorseGrade(after.grade, before.grade) || !isWorseGrade(after.grade, call)) return null;
@@ -79,8 +80,13 @@ const RULES = [
   quickNotesJoinTheirFinding,
 ];
 
+/** Measures are also judged by the odometer and the model year. */
+const BEARS_ON: Partial<Record<string, SubjectKind>> = { details: 'item', identity: 'item' };
+
 function stepsBetween(draft: Draft, edited: Draft, keys: string[], limits: Limits): Step[] {
-  const kinds = SUBJECT_KINDS.filter((kind) => keys.some((key) => kindOf(key) === kind));
+  const kinds = SUBJECT_KINDS.filter((kind) =>
+    keys.some((key) => (BEARS_ON[key] ?? kindOf(key)) === kind),
+  );
   const assess = (state: Draft): Assessed[] =>
     kinds.flatMap((kind) => assessKind(kind, state, limits)).flatMap(({ subjects }) => subjects);
   const earlier = new Map(assess(draft).map((before) => [before.subject, before]));

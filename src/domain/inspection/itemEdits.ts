@@ -1,8 +1,11 @@
+import { type Band, OPEN_BAND } from '../basics/bands';
 import type { Severity } from '../basics/severity';
 import type { TemplateItem } from '../templates/template';
-import { assessItem, type DraftItemResult, isWaiting } from '../topics/items/assessItem';
+import { type DraftItemResult, isWaiting } from '../topics/items/assessItem';
 import { type FluidState, gradeFluid } from '../topics/items/fluids';
 import type { ItemEntry, Result } from '../topics/items/itemEntry';
+import { itemAssessor } from './assessItems';
+import type { Draft } from './draft';
 import { type Edit, patchEntry, putEntry, removeSubject, together } from './edits';
 import { entriesOfKind } from './entries';
 
@@ -23,10 +26,9 @@ function withoutBaselessPass(item: TemplateItem, answer: ItemEntry): ItemEntry {
 }
 
 /** Agreeing with the grade is no call, so the item goes on grading itself. */
-function callFor(item: TemplateItem, answer: ItemEntry, result: Result | null): Result | null {
-  const agrees =
-    result !== answer.result && result === assessItem(item, answer, false).result.grade;
-  return agrees ? null : result;
+function callFor(item: TemplateItem, draft: Draft, result: Result | null): Result | null {
+  const { answer, grade } = itemAssessor(draft)(item).result;
+  return result !== answer.result && result === grade ? null : result;
 }
 
 /** Recording something takes back an N/A. */
@@ -35,11 +37,12 @@ function withoutNotApplicable(answer: ItemEntry): ItemEntry {
 }
 
 export function chooseResult(item: TemplateItem, result: Result | null): Edit {
-  return patchAnswer(item, (answer) =>
-    result === 'pass' && item.kind === 'fluid' && !canPass(item, answer)
-      ? { result: null, level: 'ok', condition: 'clean' }
-      : withoutBaselessPass(item, { ...answer, result: callFor(item, answer, result) }),
-  );
+  return (draft) =>
+    patchAnswer(item, (answer) =>
+      result === 'pass' && item.kind === 'fluid' && !canPass(item, answer)
+        ? { result: null, level: 'ok', condition: 'clean' }
+        : withoutBaselessPass(item, { ...answer, result: callFor(item, draft, result) }),
+    )(draft);
 }
 
 /** An advisory is always minor, so anything worse makes it a fail, and Minor makes it one again. */
@@ -48,23 +51,36 @@ export function chooseSeverity(
   severity: Severity,
 ): Edit {
   const advisory = severity === 'minor' && (outcome === 'advisory' || grade === 'advisory');
-  return patchAnswer(definition, (answer) => ({
-    result: callFor(definition, answer, advisory ? 'advisory' : 'fail'),
-    severity: advisory ? null : severity,
-  }));
+  return (draft) =>
+    patchAnswer(definition, {
+      result: callFor(definition, draft, advisory ? 'advisory' : 'fail'),
+      severity: advisory ? null : severity,
+    })(draft);
+}
+
+function withAt<Value>(list: Value[], index: number, value: Value, blank: Value): Value[] {
+  const length = Math.max(list.length, index + 1);
+  return Array.from({ length }, (_, at) => (at === index ? value : (list[at] ?? blank)));
 }
 
 export function recordFigure(item: TemplateItem, index: number, value: number | null): Edit {
   return patchAnswer(item, (answer) => {
-    const length = Math.max(answer.figures.length, index + 1);
-    const figures = Array.from({ length }, (_, at) =>
-      at === index ? value : (answer.figures[at] ?? null),
-    );
-    const recorded = { ...answer, figures };
+    const recorded = { ...answer, figures: withAt(answer.figures, index, value, null) };
     if (value === null) return withoutBaselessPass(item, recorded);
     // An optional figure answers nothing.
     return item.kind === 'measure' ? withoutNotApplicable(recorded) : recorded;
   });
+}
+
+export function recordMakersLimit(item: TemplateItem, index: number, ends: Partial<Band>): Edit {
+  return patchAnswer(item, ({ makersLimits }) => ({
+    makersLimits: withAt(
+      makersLimits,
+      index,
+      { ...OPEN_BAND, ...makersLimits[index], ...ends },
+      OPEN_BAND,
+    ),
+  }));
 }
 
 export function recordFluid(item: TemplateItem, state: Partial<FluidState>): Edit {

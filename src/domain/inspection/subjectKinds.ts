@@ -1,19 +1,19 @@
 import { type Assessment, type Coverage, coverageOf } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
-import { remembered } from '../basics/remembered';
 import type { SubjectKind } from '../basics/subject';
 import { wallClock } from '../basics/text/dates';
 import { type Panel, PANELS } from '../drawings/panels';
-import type { SectionRole, TemplateItem } from '../templates/template';
+import type { SectionRole } from '../templates/template';
 import { traitsOf } from '../templates/vehicleClasses';
 import { assessBrake, type BrakeResult } from '../topics/brakes/assessBrake';
 import { assessScan, type ScanResult } from '../topics/codes/assessScan';
 import { assessItem, type DraftItemResult, isUnanswered } from '../topics/items/assessItem';
-import type { ItemEntry } from '../topics/items/itemEntry';
+import { NO_OTHER_FIGURES } from '../topics/items/otherFigures';
 import { assessPanel, type PanelResult, summarizePaint } from '../topics/paint/assessPaint';
 import type { PanelEntry } from '../topics/paint/panelEntry';
 import { assessPins, type PinResult } from '../topics/pins/assessPins';
 import { assessTire, type TireResult } from '../topics/tires/assessTire';
+import { itemAssessor } from './assessItems';
 import type { Draft } from './draft';
 import { hasDualRear } from './dualRear';
 import { entriesOfKind, entryOrBlank } from './entries';
@@ -37,12 +37,6 @@ export interface SubjectResults {
   scan: ScanResult;
 }
 
-/** A tap changes one answer, so every other item keeps the assessment that it has. */
-const assessorOf = remembered((item: TemplateItem) => ({
-  subject: `item:${item.id}` as const,
-  assess: remembered((answer: ItemEntry) => assessItem(item, answer, false)),
-}));
-
 /** For each kind: which subjects a draft has, and its topic's rules applied to their entries. */
 const KINDS: {
   [Kind in SubjectKind]: (draft: Draft, limits: Limits) => SubjectGroup<SubjectResults[Kind]>[];
@@ -56,18 +50,20 @@ const KINDS: {
     return [{ under: { heading: 'Vehicle' }, subjects }];
   },
 
-  item({ template, entries }) {
+  item(draft) {
+    const { template, entries } = draft;
+    const assess = itemAssessor(draft);
     const oneOffs = entriesOfKind(entries, 'added')
       .map(([, added]) => added)
       .sort((a, b) => a.item.order - b.item.order);
     return template.sections.map(({ id, items }) => {
       const subjects = [
-        ...items
-          .map(assessorOf)
-          .map(({ subject, assess }) => assess(entryOrBlank(entries, subject))),
+        ...items.map(assess),
         ...oneOffs
           .filter(({ sectionId }) => sectionId === id)
-          .map(({ item }) => assessItem(item, entryOrBlank(entries, `item:${item.id}`), true)),
+          .map(({ item }) =>
+            assessItem(item, entryOrBlank(entries, `item:${item.id}`), NO_OTHER_FIGURES, true),
+          ),
       ];
       const counted = subjects.filter(({ result }) => result.outcome !== 'na');
       const coverage = coverageOf(counted.map(({ result }) => !isUnanswered(result)));

@@ -2,6 +2,7 @@ import { someButNotAll } from '../basics/assessment';
 import { type Flag, type Flagged, flaggedAt } from '../basics/flags';
 import type { Subject } from '../basics/subject';
 import { isChecked } from '../topics/items/fluids';
+import { gradeFigure, NO_BANDS } from '../topics/items/grade';
 import type { Format1 } from './formats/format1';
 import type { UnlinkedReport } from './linkReport';
 
@@ -38,7 +39,12 @@ function readItem({
 }: StoredItem): UnlinkedReport['sections'][number]['items'][number] {
   const { kind } = definition;
   const labels = kind === 'measure' && definition.readings.length > 0 ? definition.readings : [''];
-  const readings = labels.map((label, index) => ({ label, figure: answer.figures[index] ?? null }));
+  const { pass, failOutside } = kind === 'measure' ? definition : NO_BANDS;
+  const readings = labels.map((label, index) => {
+    const figure = answer.figures[index] ?? null;
+    const grade = kind === 'measure' && figure !== null ? gradeFigure(definition, figure) : null;
+    return { label, figure, grade, working: '', pass, failOutside };
+  });
   const taken = readings.map(({ figure }) => figure !== null);
   const checked = kind === 'fluid' ? [answer.level, answer.condition].map(isChecked) : [];
   // An optional figure follows the fluid's words, after a semicolon.
@@ -48,6 +54,10 @@ function readItem({
     ...item,
     kind,
     readings,
+    working: '',
+    whyUngraded: '',
+    makersLimit: null,
+    decimals: kind === 'measure' ? definition.decimals : 0,
     unit: kind === 'measure' ? definition.unit : ownUnit,
     words: kind === 'text' ? answer.text.trim() : fluidWords,
     partlyChecked: item.outcome !== 'na' && someButNotAll(kind === 'fluid' ? checked : taken),

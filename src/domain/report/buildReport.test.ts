@@ -121,7 +121,7 @@ it('follows the formula, accounts for every item and survives storing, for any a
         ...report,
         sections: report.sections.map((section) => ({
           ...section,
-          items: section.items.map(({ definition, answer, ...printed }) => printed),
+          items: section.items.map(({ definition, answer, grade, others, ...printed }) => printed),
         })),
       });
     }),

@@ -1,16 +1,26 @@
 import { readJson, soundFields } from '../basics/storedJson';
 import { UNIT_PAIRS, type UnitSystem } from '../basics/units';
 import { convertTemplate } from './convertTemplate';
-import { type Template, type TemplateItem, templateItemSchema, templateSchema } from './template';
+import {
+  itemsOf,
+  type Template,
+  type TemplateItem,
+  templateItemSchema,
+  templateSchema,
+} from './template';
 import { traitsOf } from './vehicleClasses';
 
-/** An object that holds only flat objects, as an item does. */
-const ITEM_TEXT = /\{(?:[^{}]|\{[^{}]*\})*\}/g;
+function objectPattern(depth: number): string {
+  return depth === 0 ? '\\{[^{}]*\\}' : `\\{(?:[^{}]|${objectPattern(depth - 1)})*\\}`;
+}
+
+/** Every object that nests no deeper than an item can, even inside another. */
+const OBJECT_TEXT = new RegExp(`(?=(${objectPattern(3)}))`, 'g');
 
 export function subjectsOfTemplate(template: Template): string[] {
   const { tires, brakes } = traitsOf(template);
   return [
-    ...template.sections.flatMap(({ items }) => items.map(({ id }) => `item:${id}`)),
+    ...itemsOf(template).map(({ id }) => `item:${id}`),
     ...tires.map((wheel) => `tire:${wheel}`),
     ...brakes.map((wheel) => `brake:${wheel}`),
   ];
@@ -40,8 +50,8 @@ export function rebuildTemplate(
     subjectsOfTemplate(source).filter((key) => answered.includes(key)).length /
       (answered.length + 1);
   const source = sources.reduce((best, other) => (fit(other) > fit(best) ? other : best));
-  const survivors = (damaged.match(ITEM_TEXT) ?? []).flatMap(
-    (text) => readJson(templateItemSchema, text) ?? [],
+  const survivors = [...damaged.matchAll(OBJECT_TEXT)].flatMap(
+    ([, text = '']) => readJson(templateItemSchema, text) ?? [],
   );
   const template = convertTemplate(source, unitsOf(survivors) ?? todaysUnits);
   return {

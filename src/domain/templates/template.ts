@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { bandSchema, OPEN_BAND } from '../basics/bands';
 import { DEFAULT_PENALTIES, penaltiesSchema, severitySchema } from '../basics/severity';
+import { comparisonSchema, conditionSchema, makersRuleSchema } from './measureRules';
 import { vehicleClassSchema } from './vehicleClasses';
 
 export const MAX_DECIMALS = 4;
@@ -25,6 +26,11 @@ export const templateItemSchema = z.object({
   failOutside: bandSchema,
   /** Labels of separate readings, such as one per tire. Empty for a single figure. */
   readings: z.array(z.string()),
+  /** A figure that others are judged by, or that only informs. It has no result. */
+  reference: z.boolean().default(false),
+  comparison: comparisonSchema.nullable().default(null),
+  validWhen: z.array(conditionSchema).default([]),
+  makersRule: makersRuleSchema.nullable().default(null),
 });
 export type TemplateItem = z.infer<typeof templateItemSchema>;
 
@@ -97,6 +103,10 @@ export function newItem(
     pass: OPEN_BAND,
     failOutside: OPEN_BAND,
     readings: [],
+    reference: false,
+    comparison: null,
+    validWhen: [],
+    makersRule: null,
     ...fields,
   };
 }
@@ -104,6 +114,10 @@ export function newItem(
 /** Sets each `order` to its place in the list. */
 export function inOrder<Ordered extends { order: number }>(list: Ordered[]): Ordered[] {
   return list.map((entry, order) => (entry.order === order ? entry : { ...entry, order }));
+}
+
+export function itemsOf({ sections }: Template): TemplateItem[] {
+  return sections.flatMap(({ items }) => items);
 }
 
 export function countItems(template: Template): number {

@@ -26,5 +26,12 @@ export const figures = {
   fix: 'Fix it',
   keep: 'Keep it',
   ownSeverity: 'Inspector’s call. The figures alone make it {{severity}}.',
-  grade: { pass: 'Within limit', advisory: 'Advisory', fail: 'Fail', recorded: 'Recorded' },
+  grade: {
+    pass: 'Within limit',
+    advisory: 'Advisory',
+    fail: 'Fail',
+    recorded: 'Recorded',
+    reference: 'For reference',
+    ungraded: 'Not graded',
+  },
 };

@@ -5,6 +5,8 @@ export const findings = {
     fail: 'Fail',
     na: 'N/A',
     recorded: 'Recorded',
+    reference: 'For reference',
+    ungraded: 'Not graded',
     notInspected: 'Not inspected',
   },
   wheelStatus: {

@@ -120,6 +120,8 @@ export const report = {
       advisory: '{{count}} advisory',
       fail: '{{count}} fail',
       recorded: '{{count}} recorded',
+      reference: '{{count}} for reference',
+      ungraded: '{{count}} not graded',
       na: '{{count}} N/A',
       notInspected: '{{count}} not inspected',
     },

@@ -11,7 +11,6 @@ import { entryOrBlank } from '../../domain/inspection/entries';
 import { canPass, chooseResult, recordFluid, recordText } from '../../domain/inspection/itemEdits';
 import type { DraftItem } from '../../domain/report/report';
 import { FLUID_CONDITIONS, FLUID_LEVELS, type FluidState } from '../../domain/topics/items/fluids';
-import { gradeFigure } from '../../domain/topics/items/grade';
 import { type Result, RESULTS } from '../../domain/topics/items/itemEntry';
 import { useEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
@@ -117,12 +116,11 @@ export function TextAnswer({ item }: Props): ReactNode {
 }
 
 export function ItemFigure({ item, index = 0, style }: Props & { index?: number }): ReactNode {
-  const { definition, answer } = item;
+  const { definition, readings } = item;
   const field = itemFigureFields(item)[index];
   if (!field) return null;
-  const value = answer.figures[index] ?? null;
   const isMeasure = definition.kind === 'measure';
-  const grade = isMeasure && value !== null ? gradeFigure(definition, value) : undefined;
+  const grade = readings[index]?.grade ?? undefined;
   return (
     <FigureBox
       fieldId={field.id}

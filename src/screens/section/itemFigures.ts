@@ -10,7 +10,7 @@ import { recordFigure } from '../../domain/inspection/itemEdits';
 import type { DraftItem } from '../../domain/report/report';
 import type { TemplateItem } from '../../domain/templates/template';
 import { figureText, limitText } from '../../domain/topics/items/figureWords';
-import { gradeFigure } from '../../domain/topics/items/grade';
+import { gradeMeasure } from '../../domain/topics/items/gradeMeasure';
 import { t } from '../../i18n';
 
 export function figureId({ subject }: DraftItem, index: number): string {
@@ -26,10 +26,16 @@ function figureLabel({ title }: DraftItem, reading: string): string {
   return reading ? `${title}, ${reading}` : title;
 }
 
-function judgeFigure(item: TemplateItem, index: number, value: number | null): FigureCheck {
+function judgeFigure(
+  { definition: item, answer, readings, others }: DraftItem,
+  index: number,
+  value: number | null,
+): FigureCheck {
   const edit = recordFigure(item, index, value);
   if (value === null || item.kind !== 'measure') return { edit };
-  const grade = gradeFigure(item, value);
+  const figures = readings.map(({ figure }, at) => (at === index ? value : figure));
+  const grade =
+    gradeMeasure(item, { ...answer, figures }, others).readings[index]?.grade ?? 'recorded';
   const question = isInside(value, item.plausible)
     ? undefined
     : t('figures.unusual', {
@@ -52,7 +58,7 @@ export const itemFigureFields = remembered((item: DraftItem): FigureField[] => {
       ...(definition.kind === 'measure'
         ? { unit: definition.unit, decimals: definition.decimals }
         : { unit: answer.figureUnit.trim() }),
-      judge: (value) => judgeFigure(definition, index, value),
+      judge: (value) => judgeFigure(item, index, value),
     }),
   );
 });

@@ -5,6 +5,7 @@ import { Notice } from '../../components/ui/Notice';
 import { dotted } from '../../domain/basics/text/phrases';
 import type { TemplateItem } from '../../domain/templates/template';
 import { limitText } from '../../domain/topics/items/figureWords';
+import { passingBand } from '../../domain/topics/items/grade';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { type Movable, MovableRow, useRowHeight } from './MovableRow';
@@ -21,7 +22,7 @@ interface Props {
 function summaryOf(item: TemplateItem): string {
   return dotted(
     t(`section.kinds.${item.kind}`),
-    item.kind === 'measure' && (limitText(item) || item.unit),
+    item.kind === 'measure' && (limitText(item, passingBand(item)) || item.unit),
   );
 }
 

@@ -70,7 +70,7 @@ export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
       <Disclosure
         title={t('templates.moreLimits')}
         summary={dotted(
-          failLimitText(item),
+          failLimitText(item, item),
           t('templates.decimalCount', { count: item.decimals }),
           item.readings.join(', '),
         )}

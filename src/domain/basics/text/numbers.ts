@@ -47,11 +47,15 @@ export function formatNumber(value: number, decimals?: number): string {
 /** The finest that a typed figure can be. */
 export const MOST_DECIMALS = 6;
 
+/** As many decimals as the figure has, and at least `fewest`. */
+export function decimalsOf(value: number | null, fewest: number): number {
+  const [, fraction = ''] = String(Number(value?.toFixed(MOST_DECIMALS))).split('.');
+  return Math.max(fewest, fraction.length);
+}
+
 /** A figure with every decimal that it has, and at least `decimals`. Empty for a blank. */
 export function formatFigure(value: number | null, decimals = 0): string {
-  if (value === null) return '';
-  const [, fraction = ''] = String(Number(value.toFixed(MOST_DECIMALS))).split('.');
-  return formatNumber(value, Math.max(decimals, fraction.length));
+  return value === null ? '' : formatNumber(value, decimalsOf(value, decimals));
 }
 
 export function withUnit(figure: string, unit: string): string {

@@ -6,3 +6,8 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
 export function countWords(text: string): number {
   return text.split(/\s+/).filter((token) => /[\p{L}\p{N}]/u.test(token)).length;
 }
+
+/** Drops the capital of an ordinary first word, and leaves those of "ABS" and "A/C". */
+export function midSentence(text: string): string {
+  return text.replace(/^(\p{Lu}(?=\p{Ll}+(?!\p{L}))|A(?= ))/u, (capital) => capital.toLowerCase());
+}

@@ -62,18 +62,33 @@ const vehicle = z.object({
   odometerUnit: z.enum(['mi', 'km']),
 });
 
+const band = z.object({ min: figure, max: figure });
+const grade = z.enum(['reference', 'recorded', 'pass', 'ungraded', 'advisory', 'fail']);
 const item = evidence.extend({
   kind: z.enum(['check', 'measure', 'text', 'fluid']),
-  readings: z.array(z.object({ label: text, figure })),
+  readings: z.array(
+    z.object({
+      label: text,
+      figure,
+      grade: grade.nullable(),
+      working: text,
+      pass: band,
+      failOutside: band,
+    }),
+  ),
+  working: text,
+  whyUngraded: text,
   unit: text,
+  decimals: number.int().min(0).max(6),
   words: text,
   partlyChecked: yesNo,
   skipReason: text,
-  outcome: z.enum(['pass', 'advisory', 'fail', 'na', 'recorded', 'notInspected']),
+  outcome: z.enum([...grade.options, 'na', 'notInspected']),
   inspectorsCall: yesNo,
   measured: text,
   limit: text,
   failLimit: text,
+  makersLimit: text.nullable(),
   oneOff: yesNo,
 });
 

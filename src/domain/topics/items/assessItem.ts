@@ -1,12 +1,21 @@
 import { type Assessment, type Fault, someButNotAll } from '../../basics/assessment';
 import { formatFigure, withUnit } from '../../basics/text/numbers';
 import type { TemplateItem } from '../../templates/template';
-import { failLimitText, limitText, overshootText, readingsText } from './figureWords';
+import {
+  byReading,
+  failLimitText,
+  labelled,
+  limitText,
+  overshootText,
+  readingsText,
+} from './figureWords';
 import { fluidText, gradeFluid, isChecked, isMarkedUnchecked } from './fluids';
-import { type Grade, worstReading } from './grade';
+import { type Grade, type GradedReading, isFault, isVerdict, NO_BANDS, passingBand } from './grade';
+import { gradeMeasure, makersLimitFor } from './gradeMeasure';
 import type { ItemEntry, Result } from './itemEntry';
+import type { Obstacle, OtherFigures } from './otherFigures';
 
-export type Outcome = Result | 'recorded' | 'notInspected';
+export type Outcome = Result | Grade | 'notInspected';
 
 /** What prints of an item. Nothing that the inspector withdrew is in it. */
 export interface ItemResult {
@@ -17,12 +26,19 @@ export interface ItemResult {
   /** The figures and words together, ready to print. */
   measured: string;
   /** A single figure has one, with no label. On any item but a measure it is optional. */
-  readings: { label: string; figure: number | null }[];
+  readings: GradedReading[];
+  /** That of the reading which decides: "LR: 63% of the 65 psi placard". */
+  working: string;
+  /** Why its rule could not be applied: "Needs the placard pressure". */
+  whyUngraded: string;
   unit: string;
+  decimals: number;
   /** A fluid's state, or the text that was typed. */
   words: string;
   limit: string;
   failLimit: string;
+  /** As typed by the inspector. Empty if it was not, and null if the item takes none. */
+  makersLimit: string | null;
   /** Some of its readings were taken and others not. */
   partlyChecked: boolean;
   /** Empty unless it was not inspected. */
@@ -36,31 +52,55 @@ export interface DraftItemResult extends ItemResult {
   answer: ItemEntry;
   /** What its figures or fluid state give by themselves. */
   grade: Grade | null;
+  /** What it was judged by, so that the pad can judge a figure that is not saved yet. */
+  others: OtherFigures;
+  needs: Obstacle['needs'];
 }
 
-interface Observation extends Pick<
-  ItemResult,
-  'measured' | 'readings' | 'unit' | 'words' | 'partlyChecked'
-> {
-  grade: Grade | null;
-  detail: string;
-}
+/** What the figures or words say, before the inspector's own call. */
+type Observation = Omit<
+  DraftItemResult,
+  | 'kind'
+  | 'outcome'
+  | 'inspectorsCall'
+  | 'skipReason'
+  | 'oneOff'
+  | 'definition'
+  | 'answer'
+  | 'others'
+> & { detail: string };
 
-function observeMeasure(item: TemplateItem, { figures }: ItemEntry): Observation {
-  const worst = worstReading(item, figures);
-  const labels = item.readings.length > 0 ? item.readings : [''];
-  const readings = labels.map((label, index) => ({ label, figure: figures[index] ?? null }));
+function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigures): Observation {
+  const { readings, worst, obstacle } = gradeMeasure(item, answer, others);
+  const unmet = answer.result === 'na' ? null : obstacle;
   return {
     grade: worst?.grade ?? null,
-    detail:
-      worst?.grade === 'advisory' || worst?.grade === 'fail' ? overshootText(item, worst) : '',
-    measured: readingsText(item, figures),
+    detail: worst && isFault(worst.grade) ? overshootText(item, worst) : '',
+    measured: readingsText(item, answer.figures),
     readings,
+    working: worst ? labelled(worst, worst.working) : '',
+    whyUngraded: unmet?.reason ?? '',
+    needs: unmet?.needs,
     unit: item.unit,
+    decimals: item.decimals,
     words: '',
+    limit: byReading(readings, (bands) => limitText(item, passingBand(bands))),
+    failLimit: byReading(readings, (bands) => failLimitText(item, bands)),
+    makersLimit:
+      item.makersRule &&
+      byReading(readings, (_, index) => limitText(item, makersLimitFor(item, answer, index))),
     partlyChecked: someButNotAll(readings.map(({ figure }) => figure !== null)),
   };
 }
+
+const NO_RULE = {
+  working: '',
+  whyUngraded: '',
+  needs: undefined,
+  limit: '',
+  failLimit: '',
+  makersLimit: null,
+};
 
 function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation {
   const fluidGrade = kind === 'fluid' ? gradeFluid(answer) : null;
@@ -69,13 +109,15 @@ function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation 
   const figure = answer.figures[0] ?? null;
   const unit = figure === null ? '' : answer.figureUnit.trim();
   return {
+    ...NO_RULE,
     grade: fluidGrade ?? (typed ? 'recorded' : null),
     detail: fluidGrade ? `${words}.` : '',
     measured: [words, figure !== null && withUnit(formatFigure(figure), unit)]
       .filter(Boolean)
       .join('; '),
-    readings: [{ label: '', figure }],
+    readings: [{ label: '', figure, grade: null, working: '', ...NO_BANDS }],
     unit,
+    decimals: 0,
     words,
     partlyChecked:
       kind === 'fluid' && someButNotAll([answer.level, answer.condition].map(isChecked)),
@@ -88,7 +130,7 @@ function faultOf(
   outcome: Outcome,
   detail: string,
 ): Fault | null {
-  if (outcome !== 'advisory' && outcome !== 'fail') return null;
+  if (!isFault(outcome)) return null;
   const advisory = outcome === 'advisory';
   const severity = advisory ? 'minor' : (answer.severity ?? item.failSeverity);
   return { severity, advisory, detail, penalties: item.penalty };
@@ -102,15 +144,13 @@ function skipReasonOf(answer: ItemEntry): string {
 export function assessItem(
   item: TemplateItem,
   answer: ItemEntry,
-  oneOff: boolean,
+  others: OtherFigures,
+  oneOff = false,
 ): Assessment<DraftItemResult> {
-  const isMeasure = item.kind === 'measure';
-  const { grade, detail, ...observed } = (isMeasure ? observeMeasure : observeInWords)(
-    item,
-    answer,
-  );
+  const observe = item.kind === 'measure' ? observeMeasure : observeInWords;
+  const { grade, detail, ...observed } = observe(item, answer, others);
   const outcome = answer.result ?? grade ?? 'notInspected';
-  const gradesItself = grade !== null && (grade !== 'recorded' || item.kind === 'fluid');
+  const gradesItself = item.kind === 'fluid' ? grade !== null : isVerdict(grade);
   return {
     subject: `item:${item.id}`,
     title: item.label,
@@ -122,14 +162,13 @@ export function assessItem(
       kind: item.kind,
       outcome,
       inspectorsCall: gradesItself && grade !== outcome,
-      limit: isMeasure ? limitText(item) : '',
-      failLimit: isMeasure ? failLimitText(item) : '',
       partlyChecked: observed.partlyChecked && outcome !== 'na',
       skipReason: outcome === 'notInspected' ? skipReasonOf(answer) : '',
       oneOff,
       definition: item,
       answer,
       grade,
+      others,
     },
   };
 }

@@ -1,29 +1,66 @@
-import { formatFigure, formatNumber, withUnit } from '../../basics/text/numbers';
+import { type Band, isOpen } from '../../basics/bands';
+import { formatFigure, formatNumber, roundTo, withUnit } from '../../basics/text/numbers';
 import type { TemplateItem } from '../../templates/template';
-import { type GradedReading, overshoot, passingBand } from './grade';
+import { type Bands, type GradedReading, overshoot } from './grade';
 
-export function figureText(item: TemplateItem, value: number): string {
-  return withUnit(formatFigure(value, item.decimals), item.unit);
+type Format = Pick<TemplateItem, 'unit' | 'decimals'>;
+
+export function figureText({ unit, decimals }: Format, value: number): string {
+  return withUnit(formatFigure(value, decimals), unit);
 }
 
-/** "Min 12.4 V", "Max 50 °F" or "13.5 to 14.9 V"; empty when there is no limit. */
-export function limitText(item: TemplateItem, band = passingBand(item)): string {
-  const { min, max } = band;
-  if (min === null) return max === null ? '' : withUnit(`Max ${formatNumber(max)}`, item.unit);
-  if (max === null) return withUnit(`Min ${formatNumber(min)}`, item.unit);
-  return withUnit(`${formatNumber(min)} to ${formatNumber(max)}`, item.unit);
+/** A minimum of 12.01 is there to shut out 12, and reads best that way. */
+function wholeJustUnder({ decimals }: Format, min: number | null): string {
+  const under = min === null || decimals === 0 ? NaN : roundTo(min - 10 ** -decimals, 6);
+  return Number.isInteger(under) ? formatNumber(under) : '';
 }
 
-export function failLimitText({ failOutside: { min, max }, unit }: TemplateItem): string {
-  if (min === null && max === null) return '';
+/** "Min 12.4 V", "Over 3 mm", "Max 50 °F" or "13.5 to 14.9 V"; empty when there is no limit. */
+export function limitText(format: Format, { min, max }: Band): string {
+  const { unit } = format;
+  if (min === null) return max === null ? '' : withUnit(`Max ${formatNumber(max)}`, unit);
+  if (min === max) return withUnit(formatNumber(min), unit);
+  if (max !== null) return withUnit(`${formatNumber(min)} to ${formatNumber(max)}`, unit);
+  const shutOut = wholeJustUnder(format, min);
+  return withUnit(shutOut ? `Over ${shutOut}` : `Min ${formatNumber(min)}`, unit);
+}
+
+/** What lies outside the band: "under 12.6 or over 15.5 V", or "at 12 V or less". */
+export function outsideText(format: Format, { min, max }: Band): string {
+  const shutOut = max === null && wholeJustUnder(format, min);
+  if (shutOut) return `at ${withUnit(shutOut, format.unit)} or less`;
   const ends = [
     min !== null && `under ${formatNumber(min)}`,
     max !== null && `over ${formatNumber(max)}`,
   ];
-  return withUnit(`Fails ${ends.filter(Boolean).join(' or ')}`, unit);
+  return withUnit(ends.filter(Boolean).join(' or '), format.unit);
 }
 
-/** A single figure, or every labelled reading followed by their spread. */
+export function failLimitText(format: Format, { failOutside }: Bands): string {
+  return isOpen(failOutside) ? '' : `Fails ${outsideText(format, failOutside)}`;
+}
+
+/** One text where the readings agree, or else "LF, RF: Min 28 psi; LR, RR: Min 55 psi". */
+export function byReading<Reading extends { label: string }>(
+  readings: Reading[],
+  textOf: (reading: Reading, index: number) => string,
+): string {
+  const texts = readings.map(textOf);
+  const distinct = [...new Set(texts)];
+  if (distinct.length <= 1) return distinct.join('');
+  const labels = (text: string): string =>
+    readings.flatMap(({ label }, index) => (texts[index] === text ? label : [])).join(', ');
+  return distinct.flatMap((text) => (text ? `${labels(text)}: ${text}` : [])).join('; ');
+}
+
+/** A spread means something among three or more like readings that are judged each by itself. */
+function spreadText(item: TemplateItem, taken: number[]): string {
+  const spread = Math.max(...taken) - Math.min(...taken);
+  const telling = taken.length > 2 && spread > 0 && !item.reference && !item.comparison;
+  return telling ? `; spread ${figureText(item, spread)}` : '';
+}
+
+/** A single figure, or every labelled reading. */
 export function readingsText(item: TemplateItem, figures: (number | null)[]): string {
   const single = figures[0] ?? null;
   if (item.readings.length === 0) return single === null ? '' : figureText(item, single);
@@ -34,14 +71,19 @@ export function readingsText(item: TemplateItem, figures: (number | null)[]): st
     const figure = figures[index] ?? null;
     return `${label}: ${figure === null ? 'not measured' : figureText(item, figure)}`;
   });
-  const spread = figureText(item, Math.max(...taken) - Math.min(...taken));
-  return readings.join(', ') + (taken.length > 1 ? `; spread ${spread}` : '');
+  return readings.join(', ') + spreadText(item, taken);
+}
+
+export function labelled({ label }: GradedReading, text: string): string {
+  return label && text ? `${label}: ${text}` : text;
 }
 
 /** "0.30 V below the limit."; empty for a figure inside it. */
-export function overshootText(item: TemplateItem, { index, value }: GradedReading): string {
-  const by = overshoot(item, value);
+export function overshootText(format: Format, reading: GradedReading): string {
+  const by = overshoot(reading);
   if (by === 0) return '';
-  const sentence = `${figureText(item, Math.abs(by))} ${by < 0 ? 'below' : 'above'} the limit.`;
-  return item.readings[index] ? `${item.readings[index]}: ${sentence}` : sentence;
+  return labelled(
+    reading,
+    `${figureText(format, Math.abs(by))} ${by < 0 ? 'below' : 'above'} the limit.`,
+  );
 }

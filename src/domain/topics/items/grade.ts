@@ -1,47 +1,58 @@
-import { type Band, isInside, isOpen } from '../../basics/bands';
-import type { TemplateItem } from '../../templates/template';
+import { type Band, isInside, isOpen, OPEN_BAND, overlap } from '../../basics/bands';
 
-/** From best to worst. A figure with no limit is only recorded. */
-const GRADES = ['recorded', 'pass', 'advisory', 'fail'] as const;
+/** From best to worst. A figure with no rule is only recorded; one whose rule cannot be applied is ungraded. */
+const GRADES = ['reference', 'recorded', 'pass', 'ungraded', 'advisory', 'fail'] as const;
 export type Grade = (typeof GRADES)[number];
 
 export function isWorseGrade(grade: Grade, than: Grade): boolean {
   return GRADES.indexOf(grade) > GRADES.indexOf(than);
 }
 
-/** The figures that pass: where the pass band leaves an end open, the fail limit closes it. */
-export function passingBand({ pass, failOutside }: TemplateItem): Band {
-  return { min: pass.min ?? failOutside.min, max: pass.max ?? failOutside.max };
+export function isFault(result: string | null): boolean {
+  return result === 'advisory' || result === 'fail';
 }
 
-export function gradeFigure(item: TemplateItem, value: number): Grade {
-  if (isOpen(item.pass) && isOpen(item.failOutside)) return 'recorded';
-  if (!isInside(value, item.failOutside)) return 'fail';
-  return isInside(value, item.pass) ? 'pass' : 'advisory';
+/** It says whether the figure is good. */
+export function isVerdict(grade: Grade | null): grade is 'pass' | 'advisory' | 'fail' {
+  return grade === 'pass' || isFault(grade);
+}
+
+/** A figure passes inside the first, fails outside the second, and is an advisory between them. */
+export type Bands = Record<'pass' | 'failOutside', Band>;
+export const NO_BANDS: Bands = { pass: OPEN_BAND, failOutside: OPEN_BAND };
+
+/** Grades every figure as the worse of the two would. */
+export function tightest(one: Bands, other = NO_BANDS): Bands {
+  return {
+    pass: overlap(one.pass, other.pass),
+    failOutside: overlap(one.failOutside, other.failOutside),
+  };
+}
+
+export function passingBand({ pass, failOutside }: Bands): Band {
+  return overlap(pass, failOutside);
+}
+
+export function gradeFigure({ pass, failOutside }: Bands, value: number): Grade {
+  if (isOpen(pass) && isOpen(failOutside)) return 'recorded';
+  if (!isInside(value, failOutside)) return 'fail';
+  return isInside(value, pass) ? 'pass' : 'advisory';
+}
+
+/** One figure with the limits that held for it, all in its own unit. */
+export interface GradedReading extends Bands {
+  label: string;
+  figure: number | null;
+  /** Null while it is blank, and on any item but a measure. */
+  grade: Grade | null;
+  /** "57% of the 750 A rating"; empty unless it was compared. */
+  working: string;
 }
 
 /** How far the figure lies outside the passing band: negative below it, positive above. */
-export function overshoot(item: TemplateItem, value: number): number {
-  const { min, max } = passingBand(item);
-  if (min !== null && value < min) return value - min;
-  return max !== null && value > max ? value - max : 0;
-}
-
-export interface GradedReading {
-  index: number;
-  value: number;
-  grade: Grade;
-}
-
-/** The reading that decides the item, or null while there is none. */
-export function worstReading(item: TemplateItem, figures: (number | null)[]): GradedReading | null {
-  return figures.reduce<GradedReading | null>((worst, value, index) => {
-    if (value === null) return worst;
-    const reading = { index, value, grade: gradeFigure(item, value) };
-    if (!worst) return reading;
-    const worseBy =
-      GRADES.indexOf(reading.grade) - GRADES.indexOf(worst.grade) ||
-      Math.abs(overshoot(item, value)) - Math.abs(overshoot(item, worst.value));
-    return worseBy > 0 ? reading : worst;
-  }, null);
+export function overshoot({ figure, ...bands }: GradedReading): number {
+  const { min, max } = passingBand(bands);
+  if (figure === null) return 0;
+  if (min !== null && figure < min) return figure - min;
+  return max !== null && figure > max ? figure - max : 0;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bandSchema } from '../../basics/bands';
 import { remarksSchema } from '../../basics/remarks';
 import { severitySchema } from '../../basics/severity';
 import { templateItemSchema } from '../../templates/template';
@@ -12,6 +13,8 @@ export const itemEntrySchema = remarksSchema.extend({
   result: z.enum(RESULTS).nullable().default(null),
   severity: severitySchema.nullable().default(null),
   figures: z.array(z.number().nullable()).default([]),
+  /** From this vehicle's label or manual: one, or one for each reading. */
+  makersLimits: z.array(bandSchema).default([]),
   /** The unit of an optional figure on an item that is no measure. */
   figureUnit: z.string().default(''),
   text: z.string().default(''),

@@ -13,7 +13,16 @@ import { findingCard, withRemarks } from '../parts/evidence';
 import { table } from '../parts/table';
 
 const ITEMS = table(['item', 34], ['measured', 26], ['limit', 25], ['result', 15, 'right']);
-const OUTCOMES: Outcome[] = ['pass', 'advisory', 'fail', 'recorded', 'na', 'notInspected'];
+const OUTCOMES: Outcome[] = [
+  'pass',
+  'advisory',
+  'fail',
+  'ungraded',
+  'recorded',
+  'reference',
+  'na',
+  'notInspected',
+];
 const LONGEST_IN_A_CELL = 160;
 
 /** Figures sit beside their limit. A typed answer too long for that goes on lines of its own. */

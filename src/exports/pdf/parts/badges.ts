@@ -24,6 +24,8 @@ const ICONS: Record<Status, IconName> = {
   fail: 'cross',
   na: 'minus',
   recorded: 'pencil',
+  reference: 'info',
+  ungraded: 'info',
   notInspected: 'ring',
   minor: 'alert',
   moderate: 'cross',

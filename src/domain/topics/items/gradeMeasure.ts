@@ -1,0 +1,137 @@
+import { type Band, isInside, isOpen, mapBand, OPEN_BAND, snapBand } from '../../basics/bands';
+import { decimalsOf } from '../../basics/text/numbers';
+import type { Requirement } from '../../templates/measureRules';
+import type { TemplateItem } from '../../templates/template';
+import { compareFigure } from './compareFigure';
+import {
+  type Bands,
+  type GradedReading,
+  gradeFigure,
+  isFault,
+  isWorseGrade,
+  NO_BANDS,
+  overshoot,
+  tightest,
+} from './grade';
+import type { ItemEntry } from './itemEntry';
+import { lookUp, type Obstacle, type OtherFigures } from './otherFigures';
+
+interface GradedMeasure {
+  readings: GradedReading[];
+  /** The reading that decides the item, or null while there is none. */
+  worst: GradedReading | null;
+  obstacle: Obstacle | null;
+}
+
+type Answer = Pick<ItemEntry, 'figures' | 'makersLimits'>;
+
+/** As the inspector typed it for this reading, and open until then. */
+export function makersLimitFor(
+  { makersRule: rule }: TemplateItem,
+  answer: Answer,
+  index: number,
+): Band {
+  return (rule && answer.makersLimits[rule.perReading ? index : 0]) ?? OPEN_BAND;
+}
+
+/** The maker's limit replaces the typical one at each end that was typed. */
+function fixedBands(item: TemplateItem, answer: Answer, index: number): Bands {
+  const { makersRule: rule } = item;
+  const typed = makersLimitFor(item, answer, index);
+  if (!rule || isOpen(typed)) return item;
+  const decimals = decimalsOf(answer.figures[index] ?? null, item.decimals);
+  const past = (margin: number | null): Band =>
+    margin === null
+      ? OPEN_BAND
+      : mapBand(
+          typed,
+          (limit, outward) =>
+            limit + outward * (rule.as === 'percent' ? (Math.abs(limit) * margin) / 100 : margin),
+        );
+  const replace = (typical: Band, margin: number | null): Band => {
+    const { min, max } = snapBand(past(margin), decimals);
+    return {
+      min: typed.min === null ? typical.min : min,
+      max: typed.max === null ? typical.max : max,
+    };
+  };
+  return {
+    pass: replace(item.pass, rule.advisoryPast),
+    failOutside: replace(item.failOutside, rule.failPast),
+  };
+}
+
+function brokenCondition(
+  item: TemplateItem,
+  figureOf: (source: Requirement['figure']) => number | null,
+): Obstacle | null {
+  const broken = item.validWhen.find(({ anyOf }) =>
+    anyOf.every(({ figure: source, range }) => {
+      const figure = figureOf(source);
+      return figure !== null && !isInside(figure, range);
+    }),
+  );
+  return broken ? { reason: broken.otherwise } : null;
+}
+
+function gradeReading(
+  item: TemplateItem,
+  answer: Answer,
+  others: OtherFigures,
+  index: number,
+): [GradedReading, Obstacle | null] {
+  const figure = answer.figures[index] ?? null;
+  const compared = compareFigure(item, answer.figures, index, others);
+  const bands = tightest(fixedBands(item, answer, index), compared?.bands);
+  const reading = {
+    label: item.readings[index] ?? '',
+    figure,
+    working: compared?.working ?? '',
+    ...bands,
+  };
+  if (figure === null) return [{ ...reading, grade: null }, null];
+  if (item.reference) return [{ ...reading, ...NO_BANDS, grade: 'reference' }, null];
+
+  const invalid = brokenCondition(item, (source) => {
+    if (source.kind === 'own') return figure;
+    if (source.kind === 'compared') return compared?.value ?? null;
+    return source.kind === 'modelYear'
+      ? (others.modelYear ?? null)
+      : (lookUp(source, index, others)?.figure ?? null);
+  });
+  if (invalid) return [{ ...reading, ...NO_BANDS, grade: 'ungraded' }, invalid];
+
+  const grade = gradeFigure(bands, figure);
+  const awaitsMaker = grade === 'recorded' && item.makersRule && !compared;
+  const obstacle: Obstacle | null = awaitsMaker
+    ? { reason: 'Needs the maker’s limit', needs: `item:${item.id}` }
+    : (compared?.obstacle ?? null);
+  // A fixed limit can fault a figure by itself, but only every test together can pass it.
+  if (obstacle) return [{ ...reading, grade: isFault(grade) ? grade : 'ungraded' }, obstacle];
+  return [{ ...reading, grade: compared && grade === 'recorded' ? 'pass' : grade }, null];
+}
+
+function worseReading(worst: GradedReading | null, reading: GradedReading): GradedReading | null {
+  if (!reading.grade) return worst;
+  if (!worst?.grade || isWorseGrade(reading.grade, worst.grade)) return reading;
+  const further =
+    reading.grade === worst.grade && Math.abs(overshoot(reading)) > Math.abs(overshoot(worst));
+  return further ? reading : worst;
+}
+
+/** Grades a measure by the rules in its template. Every test becomes limits, and the worse decides. */
+export function gradeMeasure(
+  item: TemplateItem,
+  answer: Answer,
+  others: OtherFigures,
+): GradedMeasure {
+  const graded = Array.from({ length: Math.max(1, item.readings.length) }, (_, index) =>
+    gradeReading(item, answer, others, index),
+  );
+  const readings = graded.map(([reading]) => reading);
+  return {
+    readings,
+    worst: readings.reduce(worseReading, null),
+    obstacle: graded.find(([, obstacle]) => obstacle)?.[1] ?? null,
+  };
+}
