@@ -13,6 +13,7 @@ import { applyChanges, patchEntry } from './edits';
 import { parseEntry } from './entries';
 import { chooseFlagSeverity, rewriteNote } from './findingEdits';
 import { chooseResult, chooseSeverity, recordFigure, recordFluid } from './itemEdits';
+import { addPin } from './pinEdits';
 
 /** An edit that a screen makes from what it shows of the subject. */
 const on = (subject, edit) => (draft) =>
@@ -198,4 +199,18 @@ describe('when a finding goes', () => {
       buildReport(draft, { ...settings, treadThreshold: tread(threshold, '32nds') }).tires[0].note;
     expect([noteAt(3), noteAt(4)]).toEqual(['', 'Plugged puncture.']);
   });
+});
+
+it('drops a pin’s quick notes with its type, keeps the typed note, and offers both back', () => {
+  const edits = [
+    addPin('a', 'sedan', { x: 0.5, y: 0.2 }),
+    patchEntry('pin:a', { type: 'rust', note: 'By the badge.' }),
+    tapNote('pin:a', 'Rusted through'),
+    patchEntry('pin:a', { type: 'dent' }),
+  ];
+  expect(after('pin:a', ...edits).note).toBe('By the badge.');
+  expect(lapsesOf('pin:a', edits)).toMatchObject([
+    ['notes'],
+    { type: 'rust', note: 'By the badge. Rusted through.' },
+  ]);
 });

@@ -12,7 +12,7 @@ import { assessKind, type SubjectResults } from './subjectKinds';
 
 /** Something of the inspector's that an edit took away. They are told, and can have it back. */
 export interface Lapse {
-  what: 'call' | 'severity' | 'remarks';
+  what: 'call' | 'severity' | 'remarks' | 'notes';
   title: string;
   undo: Edit;
 }
@@ -66,6 +66,13 @@ const remarksGoWithTheirFinding: Rule = ({ before, after, remarks, direct }) => 
   };
 };
 
+/** Rust that is corrected to a dent is no longer "Rusted through". */
+const quickNotesGoWithTheirType: Rule = ({ before, after, remarks }) => {
+  const withdrawn = before.quickNotes?.filter((phrase) => !after.quickNotes?.includes(phrase));
+  const note = withoutQuickNotes(remarks.note, withdrawn ?? []);
+  return note === remarks.note ? null : { patch: { note }, lapse: 'notes' };
+};
+
 /** A setting can end a finding with no edit at all, so its quick notes are marked beforehand. */
 const quickNotesJoinTheirFinding: Rule = ({ after, remarks }) => {
   if (!after.fault) return null;
@@ -77,6 +84,7 @@ const RULES = [
   milderCallLapses,
   loweredSeverityLapses,
   remarksGoWithTheirFinding,
+  quickNotesGoWithTheirType,
   quickNotesJoinTheirFinding,
 ];
 

@@ -20,13 +20,4 @@ export const diagram = {
   type: 'Type of damage',
   /** A motorcycle is drawn from one side only. */
   sides: ['Left side', 'Right side'],
-  quickNotes: {
-    dent: ['Paint not broken', 'Paint cracked', 'Creased', 'Hail damage'],
-    scratch: ['Clear coat only', 'Down to primer', 'Down to bare metal', 'Scuffed'],
-    rust: ['Surface only', 'Bubbling under paint', 'Flaking scale', 'Rusted through'],
-    crack: ['Hairline', 'Stone chip', 'Cracked through', 'Piece missing'],
-    leak: ['Damp, not dripping', 'Dripping', 'Oil', 'Coolant'],
-    repair: ['Repainted', 'Body filler', 'Part replaced', 'Non-factory welds'],
-    other: ['Missing', 'Loose', 'Bent', 'Faded'],
-  },
 };

@@ -26,6 +26,7 @@ export const findings = {
     call: 'Your result gave way to the worse reading',
     severity: 'Your severity gave way to the new reading',
     remarks: 'Quick notes and estimate went with the finding',
+    notes: 'Quick notes went with the old type',
   },
   note: 'Note',
   notePlaceholder: 'What did you see?',

@@ -13,7 +13,7 @@ import { drawingOf } from '../../domain/drawings/drawings';
 import { patchEntry, removeSubject } from '../../domain/inspection/edits';
 import { movePin } from '../../domain/inspection/pinEdits';
 import type { ReportPin } from '../../domain/report/report';
-import { PIN_TYPE_NAMES, PIN_TYPES } from '../../domain/topics/pins/pinEntry';
+import { PIN_NOTES, PIN_TYPE_NAMES, PIN_TYPES } from '../../domain/topics/pins/pinEntry';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
@@ -103,10 +103,7 @@ export function PinSheet({ pin, height, onClose }: Props): ReactNode {
         </View>
       )}
       <SeverityPicker evidence={pin} onChoose={(severity) => edit(patchEntry(key, { severity }))} />
-      <FindingEditor
-        evidence={pin}
-        quickNotes={[...sides, ...t(`diagram.quickNotes.${pin.type}`, { returnObjects: true })]}
-      />
+      <FindingEditor evidence={pin} quickNotes={[...sides, ...PIN_NOTES[pin.type]]} />
       {!locked && (
         <Button
           look="tint"

@@ -1,6 +1,6 @@
 import type { Assessment } from '../../basics/assessment';
 import { type DrawingId, drawingOf } from '../../drawings/drawings';
-import { PIN_TYPE_NAMES, type PinEntry, type PinType } from './pinEntry';
+import { PIN_NOTES, PIN_TYPE_NAMES, type PinEntry, type PinType } from './pinEntry';
 
 export interface PinResult {
   id: string;
@@ -30,6 +30,7 @@ export function assessPins(
           subject: `pin:${id}`,
           title: [TITLES[type], place.toLowerCase()].filter(Boolean).join(', '),
           remarks: pin,
+          quickNotes: PIN_NOTES[type],
           fault: { severity, detail: '' },
           result: { id, drawing, x, y, place, type },
         };

@@ -16,6 +16,16 @@ export const PIN_TYPE_NAMES: Record<PinType, string> = {
   other: 'Other',
 };
 
+export const PIN_NOTES: Record<PinType, string[]> = {
+  dent: ['Paint not broken', 'Paint cracked', 'Creased', 'Hail damage'],
+  scratch: ['Clear coat only', 'Down to primer', 'Down to bare metal', 'Scuffed'],
+  rust: ['Surface only', 'Bubbling under paint', 'Flaking scale', 'Rusted through'],
+  crack: ['Hairline', 'Stone chip', 'Cracked through', 'Piece missing'],
+  leak: ['Damp, not dripping', 'Dripping', 'Oil', 'Coolant'],
+  repair: ['Repainted', 'Body filler', 'Part replaced', 'Non-factory welds'],
+  other: ['Missing', 'Loose', 'Bent', 'Faded'],
+};
+
 export const pinEntrySchema = remarksSchema.extend({
   diagram: diagramSchema.default('body'),
   /** Fractions of the drawing's box. */
