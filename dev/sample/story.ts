@@ -50,7 +50,7 @@ export const ANSWERS: Record<string, Partial<ItemEntry>> = {
   'wheels.coldPressure': { figures: [30, 32, 32, 31] },
   'wheels.sparePressure': { figures: [56] },
   'wheels.brakeHeat': { figures: [14, 6] },
-  'wheels.padLining': { figures: [5] },
+  'wheels.padLining': { figures: [5, 7] },
   'wheels.brakeHoses': {
     result: 'fail',
     note: 'Left front hose is cracked through to the braid.',

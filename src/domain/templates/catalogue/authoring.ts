@@ -1,5 +1,6 @@
 import type { Band } from '../../basics/bands';
 import type { Severity } from '../../basics/severity';
+import type { Comparison, Condition, MakersRule, Relation, Requirement } from '../measureRules';
 import { newItem, type TemplateItem } from '../template';
 
 type Definition = Pick<TemplateItem, 'label' | 'kind'> & Partial<TemplateItem>;
@@ -11,18 +12,29 @@ interface Guidance {
   severity?: Severity;
 }
 
-interface MeasureOptions extends Guidance {
+interface Limits {
+  pass?: Ends;
+  failOutside?: Ends;
+}
+
+interface FigureOptions {
+  /** How to measure. It names no limit, since words do not convert to metric. */
   hint: string;
   decimals?: number;
   plausible: Ends;
-  pass?: Ends;
-  failOutside?: Ends;
   readings?: string[];
-  notes?: string[];
   fixedUnit?: boolean;
 }
 
-function band([min, max]: Ends = [null, null]): Band {
+interface MeasureOptions extends FigureOptions, Limits, Pick<Guidance, 'severity'> {
+  notes?: string[];
+  comparison?: Comparison;
+  validWhen?: Condition[];
+  /** Margins are in the item's unit unless `as` says otherwise. A result with none never comes. */
+  maker?: Pick<MakersRule, 'gives'> & Partial<MakersRule>;
+}
+
+export function band([min, max]: Ends = [null, null]): Band {
   return { min, max };
 }
 
@@ -51,7 +63,61 @@ export function measure(label: string, unit: string, options: MeasureOptions): D
     plausible: band(options.plausible),
     pass: band(options.pass),
     failOutside: band(options.failOutside),
+    comparison: options.comparison ?? null,
+    validWhen: options.validWhen ?? [],
+    makersRule: options.maker
+      ? {
+          perReading: false,
+          as: 'difference',
+          advisoryPast: null,
+          failPast: null,
+          ...options.maker,
+        }
+      : null,
   };
+}
+
+/** A figure that others are judged by, or that only informs. */
+export function reference(label: string, unit: string, options: FigureOptions): Definition {
+  return { ...measure(label, unit, options), reference: true };
+}
+
+/** Another item's figure. `readings` says which of its readings goes with each of this item's. */
+export function figureOf(
+  itemId: string,
+  readings: number[] = [],
+): Extract<Comparison['with'], { kind: 'item' }> {
+  return { kind: 'item', itemId, readings };
+}
+
+export const AIR = figureOf('papers.airTemperature');
+export const ODOMETER = { kind: 'odometer' } as const;
+export const MODEL_YEAR = { kind: 'modelYear' } as const;
+export const OWN_FIGURE = { kind: 'own' } as const;
+export const OWN_HIGHEST = { kind: 'highest' } as const;
+/** The percentage or difference that the item's comparison gives. */
+export const COMPARED = { kind: 'compared' } as const;
+
+function comparedAs(as: Relation) {
+  return (other: Comparison['with'], name: string, limits: Limits = {}): Comparison => ({
+    with: other,
+    as,
+    name,
+    pass: band(limits.pass),
+    failOutside: band(limits.failOutside),
+  });
+}
+
+export const percentOf = comparedAs('percent');
+export const differenceFrom = comparedAs('difference');
+
+export function outside(figure: Requirement['figure'], range: Ends): Requirement {
+  return { figure, range: band(range) };
+}
+
+/** The reason prints in place of a grade once every one of these figures is known to be outside. */
+export function ungraded(reason: string, ...when: Requirement[]): Condition {
+  return { anyOf: when, otherwise: reason };
 }
 
 /** Gives each item its id, which the CSV export shows: rename a key only with good cause. */

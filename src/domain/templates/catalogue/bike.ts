@@ -8,23 +8,20 @@ export const bike = catalogue('bike', {
     { severity: 'major', hint: 'Read the stamping on the neck, not only the label.' },
   ),
   engineNumber: text('Engine number', ['Differs from the papers', 'Ground off'], {
-    severity: 'major',
     hint: 'Copy it exactly and photograph it.',
   }),
-  masterKey: check('Master key and locks', [
-    'Master key or code missing',
-    'Tank takes another key',
-    'Steering lock broken',
-  ]),
+  masterKey: check(
+    'Master key and locks',
+    ['Master key or code missing', 'Tank takes another key', 'Steering lock broken'],
+    { severity: 'minor' },
+  ),
   leaks: check('Gaskets and seals dry', [
     'Cam cover weeps',
     'Base gasket weeps',
     'Output seal leaks',
   ]),
   cooling: check('Radiator, hoses or cooling fins', ['Radiator bent', 'Weeping', 'Fins broken']),
-  tank: check('Inside of the fuel tank', ['Rust', 'Liner peeling', 'Stale fuel'], {
-    severity: 'major',
-  }),
+  tank: check('Inside of the fuel tank', ['Rust', 'Liner peeling', 'Stale fuel']),
   fuelLines: check(
     'Fuel lines and intake boots',
     ['Fuel seeping', 'Line hardened', 'Boot cracked'],
@@ -51,8 +48,10 @@ export const bike = catalogue('bike', {
   }),
   clutchPlay: measure('Clutch lever free play', 'mm', {
     plausible: [0, 50],
+    pass: [2, 30],
+    maker: { gives: 'range', advisoryPast: 0 },
     severity: 'minor',
-    hint: 'At the lever’s tip. Compare with the maker’s figure. N/A with no cable.',
+    hint: 'At the lever’s tip, unless the maker measures at the pivot. N/A with no cable.',
     notes: ['No play', 'Cable frayed', 'No adjustment left'],
   }),
   throttle: check(
@@ -104,7 +103,10 @@ export const bike = catalogue('bike', {
   ),
   idleSpeed: measure('Idle speed, warm', 'rpm', {
     plausible: [200, 3500],
-    hint: 'In neutral, choke off. Compare with the maker’s figure.',
+    pass: [500, 2400],
+    maker: { gives: 'range', advisoryPast: 100 },
+    severity: 'minor',
+    hint: 'In neutral, choke off.',
     notes: ['Hunts', 'Hangs high', 'Stalls'],
   }),
   freshLeaks: check('No fresh leaks after the ride', ['Oil', 'Coolant', 'Fork oil', 'Fuel']),

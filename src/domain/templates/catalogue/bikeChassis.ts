@@ -1,4 +1,5 @@
-import { catalogue, check, measure } from './authoring';
+import { catalogue, check, differenceFrom, measure, OWN_HIGHEST, reference } from './authoring';
+import { againstPlacard } from './wheels';
 
 export const bikeChassis = catalogue('bikeChassis', {
   stops: check('Steering stops', ['Bent', 'Rewelded', 'Broken off'], {
@@ -35,8 +36,8 @@ export const bikeChassis = catalogue('bikeChassis', {
   pressure: measure('Cold tire pressure', 'psi', {
     plausible: [0, 70],
     readings: ['Front', 'Rear'],
-    severity: 'minor',
-    hint: 'Before the ride. Advise beyond 10% of the label; fail at 25% low.',
+    comparison: againstPlacard({ axles: [0, 1] }),
+    hint: 'With a gauge, before the ride.',
     notes: ['Low', 'Overinflated'],
   }),
   profile: check('Tire profile and fitment', [
@@ -57,25 +58,35 @@ export const bikeChassis = catalogue('bikeChassis', {
     decimals: 1,
     plausible: [0, 10],
     readings: ['Front', 'Rear'],
-    hint: 'Lining alone, in the worst caliper. Only recorded: the Brakes screen scores pad life.',
+    pass: [2, null],
+    failOutside: [1.1, null],
+    severity: 'safety',
+    hint: 'Lining alone, on the thinnest pad of each wheel. Leave a drum blank.',
+    notes: ['Wear grooves gone', 'Worn unevenly', 'Down to the metal'],
+  }),
+  rotorThickness: measure('Rotor thickness', 'mm', {
+    decimals: 2,
+    plausible: [1, 10],
+    readings: ['Front', 'Rear'],
+    maker: { gives: 'min', perReading: true, advisoryPast: -0.1, failPast: 0 },
+    severity: 'safety',
+    hint: 'Micrometer, at the thinnest swept spot. The maker’s minimum is stamped on the rotor.',
+    notes: ['Lipped', 'Scored', 'Blued by heat'],
   }),
   brakeFeel: check(
     'Brake lever and pedal hold firm',
     ['Lever reaches the grip', 'Spongy', 'Slow to release'],
     { severity: 'safety' },
   ),
-  forkSag: measure('Fork sag with rider', 'mm', {
+  forkSag: reference('Fork sag with rider', 'mm', {
     plausible: [0, 150],
-    hint: 'From fully extended, feet up. A quarter to a third of the travel is usual.',
-    notes: ['Springs soft', 'Fork sticks'],
+    hint: 'From fully extended, feet up.',
   }),
-  rearSag: measure('Rear sag with rider', 'mm', {
+  rearSag: reference('Rear sag with rider', 'mm', {
     plausible: [0, 160],
     hint: 'From fully extended, straight above the axle, feet up.',
-    notes: ['Spring soft', 'Lowering link fitted'],
   }),
   forkSeals: check('Fork seals', ['Oil ring on a tube', 'Dripping', 'Oil on the brake'], {
-    severity: 'major',
     hint: 'Pump the fork, then wipe each tube. Oil on a brake is a safety finding.',
   }),
   forkTubes: check(
@@ -94,6 +105,10 @@ export const bikeChassis = catalogue('bikeChassis', {
   chainSlack: measure('Chain slack', 'mm', {
     plausible: [0, 120],
     readings: ['Tightest', 'Loosest'],
+    pass: [10, 70],
+    failOutside: [5, 90],
+    comparison: differenceFrom(OWN_HIGHEST, 'loosest point', { pass: [-15, null] }),
+    maker: { gives: 'range', advisoryPast: 0, failPast: 20 },
     hint: 'Midway on the lower run, turning the wheel. Photograph the label. N/A with a belt or shaft.',
     notes: ['Too loose', 'Too tight', 'Tight spot'],
   }),

@@ -3,8 +3,8 @@ import { catalogue, check, measure } from './authoring';
 export const body = catalogue('body', {
   windshieldDamage: measure('Largest windshield chip or crack', 'mm', {
     plausible: [0, 2000],
-    pass: [null, 0],
-    failOutside: [null, 10],
+    pass: [null, 3],
+    failOutside: [null, 150],
     hint: 'Across its longest side. Enter 0 for none.',
     notes: ['In the driver’s view', 'Spreading', 'Repaired before'],
   }),

@@ -1,18 +1,25 @@
-import { catalogue, check, measure } from './authoring';
+import { AIR, catalogue, check, differenceFrom, measure, outside, ungraded } from './authoring';
+
+export const HEATER_WEATHER = [
+  ungraded('Too cold a day to judge the heater', outside(AIR, [10, null])),
+  ungraded('Too hot a day to judge the heater', outside(AIR, [null, 85])),
+];
 
 export const cabin = catalogue('cabin', {
   coldVent: measure('Vent temperature, full cold', '°F', {
     plausible: [20, 140],
-    pass: [null, 50],
-    failOutside: [null, 60],
-    hint: 'Center vent, recirculating, after five minutes. The limit is for a mild day.',
+    pass: [null, 70],
+    comparison: differenceFrom(AIR, 'air', { pass: [null, -15], failOutside: [null, -8] }),
+    validWhen: [ungraded('Too cold to test the A/C', outside(AIR, [65, null]))],
+    hint: 'Center vent, recirculating, after five minutes.',
     notes: ['Compressor does not engage', 'Slow to cool'],
   }),
   hotVent: measure('Vent temperature, full heat', '°F', {
     plausible: [0, 200],
-    pass: [120, null],
-    failOutside: [100, null],
-    hint: 'Center vent, with the engine fully warm.',
+    pass: [110, null],
+    failOutside: [90, null],
+    validWhen: HEATER_WEATHER,
+    hint: 'Center vent, after the drive, with the engine fully warm.',
     notes: ['Lukewarm', 'Smells of coolant'],
   }),
   steeringPlay: measure('Steering free play', 'in', {
@@ -24,6 +31,13 @@ export const cabin = catalogue('cabin', {
     hint: 'At the rim, with assistance on, before the road wheels move.',
     notes: ['Knocks', 'Wanders'],
   }),
+  cooling: check('Air conditioning, by hand', [
+    'Blows warm',
+    'Barely cool',
+    'One side warmer',
+    'Compressor noisy',
+  ]),
+  heating: check('Heater, by hand', ['Blows cold', 'Barely warm', 'One side colder']),
   belts: check('Seat belts', ['Frayed', 'Does not lock', 'Slow to retract'], {
     severity: 'safety',
   }),

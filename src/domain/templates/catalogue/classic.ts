@@ -1,4 +1,4 @@
-import { catalogue, check, measure, text } from './authoring';
+import { band, catalogue, check, measure, text } from './authoring';
 import { cabin } from './cabin';
 import { engine } from './engine';
 import { running } from './running';
@@ -15,25 +15,25 @@ export const classic = catalogue('classic', {
   engineCodes: text(
     'Engine casting and date codes',
     ['Dated after the car', 'Not the engine it is sold as'],
-    { severity: 'major', hint: 'Write the numbers that you read, not that they match.' },
+    { hint: 'Write the numbers that you read, not that they match.' },
   ),
-  disagreeing: measure('Stampings that disagree with the title', 'found', {
+  disagreeing: measure('Stampings that disagree with the title', '', {
     plausible: [0, 10],
     failOutside: [null, 0],
     severity: 'major',
     hint: 'Count only those that you read yourself, and name them in the note.',
-    notes: ['Door tag differs', 'Frame number differs', 'Hidden number not reached'],
+    notes: ['Door tag differs', 'Frame number differs', 'One number out of reach'],
   }),
   bodyTag: text(
     'Body, trim and paint codes',
     ['Color changed', 'Reproduction tag', 'Tag missing'],
-    { hint: 'Copy the tag exactly and photograph it with its rivets.' },
+    { severity: 'minor', hint: 'Copy the tag exactly and photograph it with its rivets.' },
   ),
-  soldAs: check(
-    'Codes agree with what it is sold as',
-    ['Tribute of a higher model', 'Transmission changed', 'Options added later'],
-    { severity: 'major' },
-  ),
+  soldAs: check('Codes agree with what it is sold as', [
+    'Tribute of a higher model',
+    'Transmission changed',
+    'Options added later',
+  ]),
   odometerStatus: check(
     'Five-digit odometer accounted for',
     ['Has likely rolled over', 'Reset at restoration', 'Title says exempt'],
@@ -128,7 +128,8 @@ export const classic = catalogue('classic', {
   sixVoltCharging: measure('Charging voltage, 6 V', 'V', {
     decimals: 1,
     plausible: [0, 10],
-    pass: [6.8, 7.6],
+    pass: [6.8, 7.8],
+    failOutside: [6.3, 8.3],
     hint: 'At a fast idle: a generator gives little at a slow one. N/A on 12 V.',
     notes: ['Undercharging', 'Overcharging', 'Regulator sticks'],
   }),
@@ -140,11 +141,14 @@ export const classic = catalogue('classic', {
   twelveVoltCranking: {
     ...running.crankingVoltage,
     label: 'Lowest voltage while cranking, 12 V',
-    hint: 'Meter on minimum hold, in mild weather. N/A on 6 V.',
+    hint: 'Meter on minimum hold, at the battery’s posts. N/A on 6 V.',
   },
   twelveVoltCharging: {
     ...running.chargingVoltage,
     label: 'Charging voltage, 12 V',
+    // A period regulator holds one voltage, where a modern one ranges by design.
+    pass: band([13.5, 14.9]),
+    failOutside: band([12.6, 15.5]),
     hint: 'At 2,000 rpm, with headlamps and blower on. N/A on 6 V.',
   },
   electrics: text(
@@ -193,7 +197,7 @@ export const classic = catalogue('classic', {
   ),
   coldVent: {
     ...cabin.coldVent,
-    hint: 'Center vent, after five minutes, on a mild day. N/A with no air conditioning.',
+    hint: 'Center vent, after five minutes. N/A with no air conditioning.',
   },
   heaterCore: check('Heater core and carpets dry', [
     'Coolant in a footwell',

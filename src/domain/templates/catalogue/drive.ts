@@ -1,12 +1,12 @@
-import { catalogue, check, measure } from './authoring';
+import { catalogue, check, reference } from './authoring';
 
 export const drive = catalogue('drive', {
-  distance: measure('Test distance', 'mi', {
+  distance: reference('Test distance', 'mi', {
     decimals: 1,
     plausible: [0, 200],
     hint: 'From the trip meter.',
   }),
-  topSpeed: measure('Highest speed reached', 'mph', {
+  topSpeed: reference('Highest speed reached', 'mph', {
     plausible: [0, 160],
     hint: 'It tells the buyer which speeds were not tried.',
   }),
@@ -18,9 +18,7 @@ export const drive = catalogue('drive', {
   }),
   braking: check('Braking from speed', ['Pulls', 'Pulsates', 'Grinds'], { severity: 'safety' }),
   tracking: check('Tracks straight', ['Pulls left', 'Pulls right', 'Wheel off center']),
-  bearings: check('Wheel bearing noise', ['Hum rises with speed', 'Changes in a bend'], {
-    severity: 'safety',
-  }),
+  bearings: check('Wheel bearing noise', ['Hum rises with speed', 'Changes in a bend']),
   shudder: check('CVT or dual-clutch takes up smoothly', ['Shudders', 'Whines', 'Revs flare'], {
     severity: 'major',
     hint: 'Warm, creeping uphill on a light throttle. N/A for other transmissions.',

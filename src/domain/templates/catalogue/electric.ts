@@ -1,43 +1,50 @@
-import { catalogue, check, fluid, measure } from './authoring';
+import { catalogue, check, fluid, measure, reference } from './authoring';
+import { HEATER_WEATHER } from './cabin';
 import { drive } from './drive';
 
 export const electric = catalogue('electric', {
-  warrantyMonths: measure('Battery warranty time left', 'months', {
+  warrantyMonths: reference('Battery warranty time left', 'months', {
     plausible: [0, 180],
     hint: 'Counted from the date of first sale. Enter 0 if it has ended.',
   }),
-  warrantyDistance: measure('Battery warranty distance left', 'mi', {
+  warrantyDistance: reference('Battery warranty distance left', 'mi', {
     plausible: [0, 300_000],
-    hint: 'The warranty’s limit less today’s odometer.',
+    hint: 'The distance at which it ends, less today’s odometer.',
   }),
-  warrantyTransfer: check(
-    'Warranty passes to the buyer',
-    ['Void with a branded title', 'First owner only', 'Seller’s word only'],
-    { severity: 'major' },
-  ),
+  warrantyTransfer: check('Warranty passes to the buyer', [
+    'Void with a branded title',
+    'First owner only',
+    'Seller’s word only',
+  ]),
   paidFeatures: check(
     'Paid features pass to the buyer',
     ['Subscription only', 'Tied to the seller', 'Restricted by the title'],
-    { hint: 'Read them on the car’s own screen, and photograph it.' },
+    { severity: 'minor', hint: 'Read them on the car’s own screen, and photograph it.' },
   ),
-  account: check('Seller can release the maker’s account', [
-    'In another name',
-    'Still leased',
-    'Phone keys still paired',
-  ]),
+  account: check(
+    'Seller can release the maker’s account',
+    ['In another name', 'Still leased', 'Phone keys still paired'],
+    { severity: 'minor' },
+  ),
   lowVoltage: measure('Low-voltage battery, car asleep', 'V', {
     decimals: 2,
     plausible: [0, 60],
+    pass: [12.2, null],
+    failOutside: [11.8, null],
+    maker: { gives: 'min', advisoryPast: 0, failPast: 0.5 },
     severity: 'minor',
-    hint: 'Note its chemistry. Advise under 12.4 V for lead-acid; lithium follows the maker’s figure.',
+    hint: 'At its posts, before the car wakes. Note its chemistry.',
     notes: ['Lead-acid', 'Lithium', 'Replacement alert shown'],
   }),
   converter: measure('DC-DC converter output', 'V', {
     decimals: 2,
     plausible: [0, 60],
+    pass: [12.5, null],
+    failOutside: [12, null],
+    maker: { gives: 'range', advisoryPast: 0, failPast: 0.5 },
     severity: 'major',
-    hint: 'At the low-voltage battery, with the car in Ready. Compare with the maker’s figure.',
-    notes: ['No rise in Ready', 'Unsteady'],
+    hint: 'At the low-voltage battery, with the car in Ready.',
+    notes: ['Not charging', 'Unsteady'],
   }),
   pumps: check('Coolant pumps, valves and hoses', [
     'Pump noisy',
@@ -77,7 +84,10 @@ export const electric = catalogue('electric', {
   }),
   heat: measure('Vent temperature, electric heat', '°F', {
     plausible: [0, 200],
-    hint: 'Center vent, full heat, after five minutes.',
+    pass: [90, null],
+    failOutside: [70, null],
+    validWhen: HEATER_WEATHER,
+    hint: 'Center vent, full heat, recirculating, after ten minutes.',
     notes: ['No heat', 'Heat pump loud', 'Slow to warm'],
   }),
   releases: check('Manual door releases', ['Does not open', 'Cable loose', 'Cover missing'], {
@@ -89,7 +99,7 @@ export const electric = catalogue('electric', {
     ['Update fails', 'Long out of date', 'Modem no longer supported'],
     { severity: 'minor' },
   ),
-  consumption: measure('Consumption on the drive', 'Wh/mi', {
+  consumption: reference('Consumption on the drive', 'Wh/mi', {
     plausible: [-500, 1500],
     hint: 'From the trip display, reset as you set off.',
   }),

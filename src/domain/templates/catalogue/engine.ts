@@ -1,9 +1,25 @@
-import { catalogue, check, measure } from './authoring';
+import {
+  AIR,
+  catalogue,
+  check,
+  COMPARED,
+  differenceFrom,
+  figureOf,
+  measure,
+  outside,
+  percentOf,
+  reference,
+  ungraded,
+} from './authoring';
 
 export const engine = catalogue('engine', {
   coldTemperature: measure('Engine temperature before starting', '°F', {
     plausible: [-40, 260],
-    hint: 'Infrared, on the block. Well above the air temperature means that it was warmed up before you came.',
+    comparison: differenceFrom(AIR, 'air'),
+    validWhen: [
+      ungraded('Already warm, so a cold start was not seen', outside(COMPARED, [null, 30])),
+    ],
+    hint: 'Infrared, on the block, before anyone starts it.',
     notes: ['Already warm on arrival', 'Seller had just driven it'],
   }),
   restingVoltage: measure('Battery voltage at rest', 'V', {
@@ -34,22 +50,37 @@ export const engine = catalogue('engine', {
     ['Fender bolts turned', 'Uneven sealer', 'Kinked or rewelded'],
     { severity: 'major' },
   ),
-  ratedAmps: measure('Rated cold cranking amps', 'A', {
+  ratedAmps: reference('Rated cold cranking amps', 'A', {
     plausible: [30, 1500],
     hint: 'From the battery’s label.',
-    notes: ['Too small for the engine', 'Label unreadable'],
   }),
   measuredAmps: measure('Measured cold cranking amps', 'A', {
     plausible: [0, 2000],
-    hint: 'Battery tester, engine off. Advise under 80% of the rating; fail under 65%.',
+    comparison: percentOf(figureOf('engine.ratedAmps'), 'rating', {
+      pass: [75, null],
+      failOutside: [60, null],
+    }),
+    validWhen: [
+      ungraded(
+        'Too discharged to test: charge and retest',
+        outside(figureOf('engine.restingVoltage'), [12.2, null]),
+      ),
+    ],
+    hint: 'Battery tester on the posts, engine off.',
     notes: ['Near the end of its life', 'Tester says replace'],
   }),
-  battery: check('Battery terminals and hold-down', [
-    'Corroded',
-    'Clamp loose',
-    'Not held down',
-    'Tray rusted',
-  ]),
+  batteryAge: measure('Battery age', 'months', {
+    plausible: [0, 240],
+    pass: [null, 60],
+    severity: 'minor',
+    hint: 'From the date sticker or the stamp on its case. N/A for lithium.',
+    notes: ['Original battery', 'Due for replacement'],
+  }),
+  battery: check(
+    'Battery terminals and hold-down',
+    ['Corroded', 'Clamp loose', 'Not held down', 'Tray rusted'],
+    { severity: 'minor' },
+  ),
   intake: check(
     'Air filter and intake ducts',
     ['Filter clogged', 'Duct split', 'Aftermarket intake'],

@@ -1,26 +1,33 @@
-import { catalogue, check, measure, text } from './authoring';
+import { catalogue, check, differenceFrom, measure, ODOMETER, reference, text } from './authoring';
 import { wheels } from './wheels';
+
+const AGAINST_ODOMETER = differenceFrom(ODOMETER, 'odometer', {
+  pass: [null, 200],
+  failOutside: [null, 1600],
+});
 
 export const imported = catalogue('import', {
   auctionOdometer: measure('Odometer on the auction sheet', 'km', {
     fixedUnit: true,
     plausible: [0, 999_999],
+    comparison: AGAINST_ODOMETER,
     severity: 'major',
-    hint: 'Fail it if above today’s reading in km. A mark beside it means that the auction doubted it.',
+    hint: 'As written. A mark beside it means that the auction doubted it.',
     notes: ['Higher than the odometer', 'Marked as doubtful'],
   }),
   exportOdometer: measure('Odometer on the export certificate', 'km', {
     fixedUnit: true,
     plausible: [0, 999_999],
+    comparison: AGAINST_ODOMETER,
     severity: 'major',
-    hint: 'The newest entry. Every dated reading must be above the one before it.',
+    hint: 'The highest of its dated readings.',
     notes: ['Higher than the odometer', 'Readings out of order'],
   }),
   entryAge: measure('Age at US entry', 'months', {
     plausible: [0, 1200],
     pass: [300, null],
     severity: 'major',
-    hint: 'From the build month. Under 25 years, ask for conformity or exemption papers. N/A outside the US.',
+    hint: 'From the build month to the date on the entry papers. N/A outside the US.',
     notes: ['No exemption papers', 'Build month not proven'],
   }),
   chassisNumber: check(
@@ -39,7 +46,7 @@ export const imported = catalogue('import', {
   entryPapers: text(
     'Entry papers seen',
     ['No HS-7', 'No EPA 3520-1', 'No customs entry summary', 'Copies only'],
-    { severity: 'major', hint: 'List them, such as HS-7 and EPA 3520-1. Give no legal opinion.' },
+    { hint: 'List them, such as HS-7 and EPA 3520-1. Give no legal opinion.' },
   ),
   auctionGrade: text(
     'Auction grade',
@@ -64,6 +71,9 @@ export const imported = catalogue('import', {
   ),
   beltAge: measure('Time since the timing belt was changed', 'months', {
     plausible: [0, 600],
+    pass: [null, 108],
+    failOutside: [null, 144],
+    maker: { gives: 'max', as: 'percent', advisoryPast: -10, failPast: 0 },
     severity: 'major',
     hint: 'From an invoice or the sticker on the cover, which may give a Japanese era year. N/A with no belt.',
     notes: ['Overdue', 'No proof of a change'],
@@ -76,10 +86,9 @@ export const imported = catalogue('import', {
   towers: check('Strut towers', ['Seams swollen with rust', 'Cracked', 'Filled and painted'], {
     severity: 'major',
   }),
-  clearance: measure('Lowest ground clearance', 'mm', {
+  clearance: reference('Lowest ground clearance', 'mm', {
     plausible: [20, 400],
     hint: 'Unladen, on level ground. Note which part is lowest.',
-    notes: ['Exhaust scraped', 'Lowered'],
   }),
   management: check('Engine management and boost control', [
     'Unknown tune',
@@ -107,7 +116,7 @@ export const imported = catalogue('import', {
   ),
   auctionMap: check(
     'Body agrees with the auction map',
-    ['New damage', 'Marked damage now hidden', 'Replaced panel not marked'],
+    ['New damage', 'Marked damage since repaired', 'Replaced panel not marked'],
     { hint: 'N/A with no auction sheet.' },
   ),
   beam: check(
@@ -127,7 +136,7 @@ export const imported = catalogue('import', {
   fitment: check(
     'Wheel fitment and spacers',
     ['Rubs the arch', 'Slip-on spacers', 'Too little thread'],
-    { severity: 'safety' },
+    { severity: 'major' },
   ),
   tireMarkings: check('Tire approval markings', [
     'No DOT mark',
@@ -152,6 +161,8 @@ export const imported = catalogue('import', {
   boost: measure('Peak boost', 'psi', {
     decimals: 1,
     plausible: [0, 70],
+    pass: [2, null],
+    maker: { gives: 'target', as: 'percent', advisoryPast: 30 },
     hint: 'Warm, full throttle, middle gear. Multiply bar by 14.5 for psi or by 100 for kPa. N/A with no turbo.',
     notes: ['Above stock', 'Spikes', 'Slow to build'],
   }),

@@ -1,4 +1,28 @@
-import { catalogue, check, measure } from './authoring';
+import type { Condition, Requirement } from '../measureRules';
+import {
+  catalogue,
+  check,
+  COMPARED,
+  differenceFrom,
+  measure,
+  MODEL_YEAR,
+  ODOMETER,
+  outside,
+  reference,
+  ungraded,
+} from './authoring';
+
+const INVOICE_ROUNDING = 100;
+
+/** Papers above a five-digit odometer prove nothing. */
+export function rolledOver(...alsoWhen: Requirement[]): Condition {
+  return ungraded(
+    'A five-digit odometer may have rolled over',
+    outside(COMPARED, [null, INVOICE_ROUNDING]),
+    outside(ODOMETER, [100_000, null]),
+    ...alsoWhen,
+  );
+}
 
 export const papers = catalogue('papers', {
   vinMatch: check(
@@ -7,32 +31,43 @@ export const papers = catalogue('papers', {
     { severity: 'major' },
   ),
   title: check(
-    'Title and registration',
-    ['Branded title', 'Lien shown', 'Not in the seller’s name', 'Copy only'],
+    'Title brand',
+    ['Salvage or rebuilt', 'Flood', 'Lemon buyback', 'Not actual mileage'],
     { severity: 'major' },
   ),
-  advert: check('Trim and options match the advert', [
-    'Lower trim than advertised',
-    'Option missing',
-    'Mileage differs',
+  ownership: check('Liens and ownership papers', [
+    'Lien shown',
+    'Title or registration missing',
+    'Not in the seller’s name',
+    'Copy only',
   ]),
+  advert: check(
+    'Trim and options match the advert',
+    ['Lower trim than advertised', 'Option missing', 'Mileage differs'],
+    { severity: 'minor' },
+  ),
   service: check('Service records', ['None offered', 'Long gaps', 'Major service overdue'], {
     severity: 'minor',
   }),
   documentedOdometer: measure('Latest documented odometer', 'mi', {
     plausible: [0, 1_999_999],
+    comparison: differenceFrom(ODOMETER, 'odometer', {
+      pass: [null, INVOICE_ROUNDING],
+      failOutside: [null, 1000],
+    }),
+    validWhen: [rolledOver(outside(MODEL_YEAR, [1995, null]))],
     severity: 'major',
-    hint: 'From the title or newest invoice. Fail it if above today’s reading, unless papers explain why.',
+    hint: 'From the title, the history report or the newest invoice.',
     notes: ['Higher than the odometer', 'Cluster replaced'],
   }),
-  keys: measure('Working keys or fobs', 'key(s)', {
+  keys: measure('Working keys or fobs', '', {
     plausible: [0, 10],
     pass: [2, null],
     failOutside: [1, null],
     hint: 'Count those that both unlock and start it.',
     notes: ['No spare key', 'Remote buttons dead'],
   }),
-  airTemperature: measure('Air temperature', '°F', {
+  airTemperature: reference('Air temperature', '°F', {
     plausible: [-40, 130],
     hint: 'In the shade beside the vehicle. It gives the other temperatures their context.',
   }),

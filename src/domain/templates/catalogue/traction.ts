@@ -1,22 +1,31 @@
-import { catalogue, check, measure, text } from './authoring';
+import {
+  catalogue,
+  check,
+  figureOf,
+  measure,
+  outside,
+  reference,
+  text,
+  ungraded,
+} from './authoring';
 
 /** High-voltage figures come from a display or a tool. No item has anyone touch an orange cable. */
 export const traction = catalogue('traction', {
-  charge: measure('State of charge', '%', {
+  charge: reference('State of charge', '%', {
     plausible: [0, 100],
     hint: 'From the dash, on arrival.',
   }),
-  range: measure('Displayed electric range', 'mi', {
+  range: reference('Displayed electric range', 'mi', {
     plausible: [0, 900],
     hint: 'At that charge, with the climate off. It follows recent driving and is no measure of health.',
   }),
-  ratedRange: measure('Rated electric range when new', 'mi', {
+  ratedRange: reference('Rated electric range when new', 'mi', {
     plausible: [5, 900],
     hint: 'The published figure for this trim and wheel size.',
   }),
   health: measure('Battery state of health', '%', {
     plausible: [0, 110],
-    pass: [85, null],
+    pass: [80, null],
     failOutside: [70, null],
     severity: 'major',
     hint: 'From the car’s own test or a scan tool. Photograph it. With no reading, skip it and say why.',
@@ -24,12 +33,20 @@ export const traction = catalogue('traction', {
   }),
   cellSpread: measure('Highest minus lowest cell', 'mV', {
     plausible: [0, 2000],
-    pass: [null, 30],
+    pass: [null, 40],
+    failOutside: [null, 100],
+    validWhen: [
+      ungraded(
+        'Too full or too empty to compare cells',
+        outside(figureOf('traction.charge'), [30, 90]),
+      ),
+    ],
     severity: 'major',
-    hint: 'From a diagnostic tool, at rest, between 30 and 80% charge.',
+    hint: 'From a diagnostic tool, at rest, at a middling charge.',
     notes: ['One weak cell group', 'Widens under load'],
   }),
   healthMethod: text('How battery health was read', ['Seller’s figure only', 'Recently reset'], {
+    severity: 'minor',
     hint: 'Name the tool, app or menu.',
   }),
   alerts: check(
@@ -42,11 +59,10 @@ export const traction = catalogue('traction', {
     ['Needs several tries', 'Contactors chatter', 'Low-voltage warning'],
     { severity: 'major' },
   ),
-  acPower: measure('AC charging power', 'kW', {
+  acPower: reference('AC charging power', 'kW', {
     decimals: 1,
     plausible: [0, 25],
     hint: 'From the car’s display, after five minutes. Put the supply’s rating in the note.',
-    notes: ['Well under the supply’s rating', 'Power keeps dropping'],
   }),
   portPins: check('Charge port pins', ['Heat marks', 'Corroded', 'Bent', 'Insulator cracked'], {
     severity: 'major',
@@ -73,9 +89,11 @@ export const traction = catalogue('traction', {
   ),
   dent: measure('Deepest dent in the pack case', 'mm', {
     plausible: [0, 100],
-    pass: [null, 0],
+    pass: [null, 2],
+    failOutside: [null, 10],
+    maker: { gives: 'max', failPast: 0 },
     severity: 'major',
-    hint: 'Against a straightedge. Enter 0 for none. Keep clear of a holed or leaking case.',
+    hint: 'Straightedge on the case, not its shield. Enter 0 for none. Keep clear of a holed or leaking case.',
     notes: ['Road strike', 'Jacked on the pack'],
   }),
   packCase: check(
@@ -83,11 +101,11 @@ export const traction = catalogue('traction', {
     ['Punctured', 'Leaking', 'Seam corroded', 'Silt or a tide line'],
     { severity: 'safety' },
   ),
-  liftPoints: check('Lift points and shields', [
-    'Lift point crushed',
-    'Shield torn',
-    'Shield missing',
-  ]),
+  liftPoints: check(
+    'Lift points and shields',
+    ['Lift point crushed', 'Shield torn', 'Shield missing'],
+    { severity: 'minor' },
+  ),
   fittings: check('Pack coolant fittings', ['Wet', 'Dried coolant', 'Cracked by a strike'], {
     severity: 'major',
   }),

@@ -1,29 +1,45 @@
-import { catalogue, check, measure } from './authoring';
+import {
+  catalogue,
+  check,
+  COMPARED,
+  figureOf,
+  measure,
+  outside,
+  OWN_FIGURE,
+  percentOf,
+  reference,
+  ungraded,
+} from './authoring';
 import { engine } from './engine';
-import { wheels } from './wheels';
+import { againstPlacard, wheels } from './wheels';
+
+const ENGINE_HOURS = figureOf('truck.engineHours');
 
 export const truck = catalogue('truck', {
-  weightRating: measure('Gross vehicle weight rating', 'lb', {
+  weightRating: reference('Gross vehicle weight rating', 'lb', {
     plausible: [3000, 26_000],
     hint: 'From the door label.',
   }),
-  engineHours: measure('Engine hours', 'h', {
+  engineHours: reference('Engine hours', 'h', {
     plausible: [0, 50_000],
     hint: 'From the cluster’s menu. N/A if it keeps none.',
-    notes: ['High for the odometer', 'Counter was reset'],
   }),
   idleHours: measure('Idle hours', 'h', {
     plausible: [0, 50_000],
+    comparison: percentOf(ENGINE_HOURS, 'total', { pass: [null, 40] }),
+    validWhen: [
+      ungraded('Too few engine hours to judge', outside(ENGINE_HOURS, [1000, null])),
+      ungraded('The two hour counters disagree', outside(COMPARED, [null, 100])),
+    ],
     severity: 'minor',
-    hint: 'From the cluster’s menu. Advise above 35% of the engine hours.',
+    hint: 'From the cluster’s menu. N/A if it keeps none.',
     notes: ['Long spells of idling', 'Counter was reset'],
   }),
-  workHistory: check('No undeclared fleet or plow use', [
-    'Plow mount or wiring',
-    'Outline of old lettering',
-    'Beacon holes',
-    'Salt spreader marks',
-  ]),
+  workHistory: check(
+    'No undeclared fleet or plow use',
+    ['Plow mount or wiring', 'Outline of old lettering', 'Beacon holes', 'Salt spreader marks'],
+    { severity: 'minor' },
+  ),
   secondBattery: {
     ...engine.restingVoltage,
     label: 'Second battery voltage at rest',
@@ -33,7 +49,7 @@ export const truck = catalogue('truck', {
   cabCorners: check('Cab corners, rockers and arches', [
     'Bubbling',
     'Rusted through',
-    'Hidden by flares or covers',
+    'Rust behind flares or covers',
   ]),
   roofSeams: check('Roof seams and high brake lamp', [
     'Sealer cracked',
@@ -54,13 +70,14 @@ export const truck = catalogue('truck', {
   upfit: check(
     'Racks, shelves and added wiring',
     ['Loose', 'Unfused feed', 'Wire through bare metal'],
-    { hint: 'N/A if nothing was added.' },
+    { severity: 'minor', hint: 'N/A if nothing was added.' },
   ),
   innerPressure: {
     ...wheels.coldPressure,
     label: 'Cold pressure, inner rear tires',
     readings: ['Left', 'Right'],
-    hint: 'Each should match the outer tire beside it. N/A with single rear wheels.',
+    comparison: againstPlacard({ axles: [1, 1], upTo: null }),
+    hint: 'With a gauge, before the drive. N/A with single rear wheels.',
     quickNotes: ['Lower than its outer tire', 'Valve out of reach'],
   },
   loadRange: check(
@@ -126,7 +143,7 @@ export const diesel = catalogue('diesel', {
     pass: [31.8, 33.2],
     failOutside: [30, 35],
     hint: 'Refractometer, on a sample from the tank. N/A if built without DEF.',
-    notes: ['Watered down', 'Crystals at the filler'],
+    notes: ['Diluted', 'Crystals at the filler'],
   }),
   emissions: check(
     'Particulate filter, EGR and DEF in place',
@@ -166,6 +183,12 @@ export const towing = catalogue('towing', {
     decimals: 1,
     plausible: [0, 16],
     pass: [12, null],
+    validWhen: [
+      ungraded(
+        'Some trucks power this pin only with a trailer attached',
+        outside(OWN_FIGURE, [1, null]),
+      ),
+    ],
     severity: 'minor',
     hint: 'Engine running. Some trucks feed it only when they sense a trailer.',
     notes: ['No power', 'Pins corroded'],

@@ -40,13 +40,13 @@ export const underside = catalogue('underside', {
     plausible: [0, 10],
     failOutside: [null, 2],
     severity: 'safety',
-    hint: 'With any assistance on. The limit is for a steering box: advise at half of it on a rack.',
+    hint: 'With any assistance on, before the road wheels move.',
     notes: ['Box worn', 'Coupling worn', 'Wanders'],
   }),
   steeringBox: check(
     'Steering gear and linkage',
     ['Leaking', 'Loose on the frame', 'Idler or pitman arm worn'],
-    { severity: 'safety' },
+    { severity: 'major' },
   ),
   driveshafts: check('Driveshafts and universal joints', [
     'Play in a joint',

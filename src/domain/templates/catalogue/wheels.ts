@@ -1,7 +1,23 @@
-import { catalogue, check, measure } from './authoring';
+import type { Comparison } from '../measureRules';
+import { catalogue, check, figureOf, measure, percentOf, reference } from './authoring';
+
+/** Which of the placard's Front and Rear goes with LF, RF, LR and RR. */
+const AXLE_OF_EACH_TIRE = [0, 0, 1, 1];
+
+/** A tire fails at a quarter low, where a pressure warning must light. A cold day takes less. */
+export function againstPlacard({
+  placard = 'wheels.placardPressure',
+  axles = AXLE_OF_EACH_TIRE,
+  upTo = 130,
+}: { placard?: string; axles?: number[]; upTo?: number | null } = {}): Comparison {
+  return percentOf(figureOf(placard, axles), 'placard', {
+    pass: [85, upTo],
+    failOutside: [75.01, null],
+  });
+}
 
 export const wheels = catalogue('wheels', {
-  placardPressure: measure('Placard pressure', 'psi', {
+  placardPressure: reference('Placard pressure', 'psi', {
     plausible: [10, 120],
     readings: ['Front', 'Rear'],
     hint: 'From the vehicle’s own label.',
@@ -9,8 +25,8 @@ export const wheels = catalogue('wheels', {
   coldPressure: measure('Cold tire pressure', 'psi', {
     plausible: [0, 130],
     readings: ['LF', 'RF', 'LR', 'RR'],
-    severity: 'minor',
-    hint: 'Before the drive. Advise beyond 10% of the placard; fail at 25% low.',
+    comparison: againstPlacard(),
+    hint: 'With a gauge, before the drive.',
     notes: ['One tire low', 'All low', 'Overinflated'],
   }),
   matching: check('Tires match in size and type', [
@@ -30,7 +46,12 @@ export const wheels = catalogue('wheels', {
   padLining: measure('Thinnest pad lining', 'mm', {
     decimals: 1,
     plausible: [0, 20],
-    hint: 'Lining alone. Only recorded: the Brakes screen scores pad life. N/A with drums all round.',
+    readings: ['Front', 'Rear'],
+    pass: [3.1, null],
+    failOutside: [2.1, null],
+    severity: 'safety',
+    hint: 'Lining alone, on the thinnest pad of each axle. Leave an axle with drums blank.',
+    notes: ['Inner pad thinner', 'Wear indicator touching', 'Down to the metal'],
   }),
   brakeHoses: check(
     'Brake hoses and calipers',
@@ -44,8 +65,11 @@ export const wheels = catalogue('wheels', {
   parkingBrake: check('Parking brake', ['Does not hold', 'Long travel', 'Does not release']),
   sparePressure: measure('Spare tire pressure', 'psi', {
     plausible: [0, 130],
+    pass: [24, null],
+    failOutside: [15, null],
+    maker: { gives: 'min', as: 'percent', advisoryPast: 20, failPast: 50 },
     severity: 'minor',
-    hint: 'Cold. Advise beyond 10% of the spare’s own label. N/A with no spare.',
+    hint: 'Cold. The maker’s figure is on the spare or the placard. N/A with no spare.',
     notes: ['Flat', 'Low'],
   }),
   jack: check(
@@ -55,8 +79,9 @@ export const wheels = catalogue('wheels', {
   ),
   brakeHeat: measure('Brake temperature, left against right', 'Δ°F', {
     plausible: [0, 700],
-    pass: [null, 50],
     readings: ['Front', 'Rear'],
+    pass: [null, 50],
+    failOutside: [null, 150],
     hint: 'Infrared, as soon as you stop. Enter the difference across each axle.',
     notes: ['One brake drags', 'One brake does no work'],
   }),

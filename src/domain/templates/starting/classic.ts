@@ -1,28 +1,31 @@
+import { band } from '../catalogue/authoring';
 import { body } from '../catalogue/body';
 import { cabin } from '../catalogue/cabin';
 import { classic as period } from '../catalogue/classic';
 import { drive } from '../catalogue/drive';
 import { engine } from '../catalogue/engine';
 import { fluids } from '../catalogue/fluids';
-import { papers } from '../catalogue/papers';
+import { papers, rolledOver } from '../catalogue/papers';
 import { running } from '../catalogue/running';
 import { underside } from '../catalogue/underside';
-import { wheels } from '../catalogue/wheels';
+import { againstPlacard, wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 
 export const classic = startingTemplate('classic', 'Classic', [
-  section('Provenance', 'papers', 1.25, [
+  section('Provenance', 'papers', 2, [
     period.stamping,
     period.bodyTag,
     period.engineCodes,
     period.soldAs,
     papers.title,
+    papers.ownership,
     period.odometerStatus,
     period.restoration,
     period.disagreeing,
-    papers.documentedOdometer,
+    { ...papers.documentedOdometer, validWhen: [rolledOver()] },
     papers.keys,
     papers.airTemperature,
+    cabin.flood,
   ]),
   section('Body', 'body', 1.25, [
     body.windshieldDamage,
@@ -75,7 +78,8 @@ export const classic = startingTemplate('classic', 'Classic', [
   section('Fluids', 'fluids', 0.75, Object.values(fluids)),
   section('Tires', 'tires', 1, [
     wheels.placardPressure,
-    wheels.coldPressure,
+    // Radials rightly run well above a placard that was written for bias-ply tires.
+    { ...wheels.coldPressure, comparison: againstPlacard({ upTo: null }) },
     wheels.sparePressure,
     period.agedTires,
     wheels.matching,
@@ -105,7 +109,8 @@ export const classic = startingTemplate('classic', 'Classic', [
     period.sixVoltCharging,
     underside.steeringBoxPlay,
     period.coldVent,
-    cabin.hotVent,
+    cabin.cooling,
+    cabin.heating,
   ]),
   section('Cabin and wiring', 'cabin', 0.75, [
     period.loom,
@@ -134,7 +139,9 @@ export const classic = startingTemplate('classic', 'Classic', [
     running.idleSpeed,
     running.vacuum,
     running.engagementDelay,
-    running.compression,
+    cabin.hotVent,
+    // A sound prewar engine makes far less than a modern one.
+    { ...running.compression, pass: band([40, null]) },
     running.freshLeaks,
     running.hotRestart,
   ]),

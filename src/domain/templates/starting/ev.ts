@@ -12,7 +12,7 @@ import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 
 export const ev = startingTemplate('ev', 'EV, PHEV', [
-  section('Documents', 'papers', 1, [
+  section('Documents and history', 'papers', 2, [
     papers.documentedOdometer,
     papers.keys,
     papers.airTemperature,
@@ -20,14 +20,17 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     electric.warrantyDistance,
     papers.vinMatch,
     papers.title,
+    papers.ownership,
     papers.history,
     electric.warrantyTransfer,
     electric.paidFeatures,
     electric.account,
+    cabin.flood,
   ]),
   section('Front compartment', 'tools', 1.25, [
     electric.lowVoltage,
     electric.converter,
+    { ...engine.batteryAge, label: 'Low-voltage battery age' },
     traction.orangeCables,
     electric.pumps,
     electric.radiators,
@@ -117,9 +120,10 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     cabin.coldVent,
     electric.heat,
     cabin.steeringPlay,
+    cabin.cooling,
+    cabin.heating,
     running.airbagLamp,
     cabin.belts,
-    cabin.flood,
     cabin.seats,
     cabin.windows,
     electric.releases,

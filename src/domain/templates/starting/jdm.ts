@@ -7,14 +7,15 @@ import { imported } from '../catalogue/imported';
 import { papers } from '../catalogue/papers';
 import { running } from '../catalogue/running';
 import { underside } from '../catalogue/underside';
-import { wheels } from '../catalogue/wheels';
+import { againstPlacard, wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 
 export const jdm = startingTemplate('import', 'Import, JDM', [
-  section('Import papers', 'papers', 1.5, [
+  section('Import papers and history', 'papers', 2, [
     imported.chassisNumber,
     imported.stamping,
     papers.title,
+    papers.ownership,
     imported.titleOdometer,
     imported.entryPapers,
     papers.service,
@@ -24,6 +25,7 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     imported.entryAge,
     papers.keys,
     papers.airTemperature,
+    cabin.flood,
   ]),
   section('Engine bay', 'engine', 1.5, [
     engine.coldTemperature,
@@ -70,7 +72,10 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
   ]),
   section('Tires', 'tires', 1, [
     imported.placardPressure,
-    wheels.coldPressure,
+    {
+      ...wheels.coldPressure,
+      comparison: againstPlacard({ placard: imported.placardPressure.id }),
+    },
     wheels.sparePressure,
     imported.tireMarkings,
     wheels.sidewalls,
@@ -98,12 +103,12 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
   ]),
   section('Cabin', 'cabin', 0.75, [
     cabin.coldVent,
-    cabin.hotVent,
     cabin.steeringPlay,
+    cabin.cooling,
+    cabin.heating,
     imported.cluster,
     cabin.wear,
     cabin.belts,
-    cabin.flood,
     cabin.windows,
   ]),
   section('Test drive', 'drive', 1.5, [
@@ -124,6 +129,7 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     running.idleSpeed,
     running.vacuum,
     running.engagementDelay,
+    cabin.hotVent,
     running.compression,
     running.freshLeaks,
     running.hotRestart,

@@ -11,19 +11,26 @@ import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 
 export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
-  section('Documents', 'papers', 1, [
+  section('Documents and history', 'papers', 2, [
     papers.documentedOdometer,
     papers.keys,
     papers.airTemperature,
     bike.frameNumber,
     bike.engineNumber,
     papers.title,
+    papers.ownership,
     papers.service,
     bike.masterKey,
+    {
+      ...cabin.flood,
+      hint: 'Look under the seat and inside the airbox and connectors.',
+      quickNotes: ['Silt in the airbox', 'Tide line', 'Connectors corroded'],
+    },
   ]),
   section('Engine, cold', 'engine', 1.5, [
     engine.coldTemperature,
     engine.restingVoltage,
+    engine.batteryAge,
     bike.leaks,
     bike.cooling,
     bike.tank,
@@ -62,6 +69,7 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
   ]),
   section('Brakes', 'brakes', 1.5, [
     bikeChassis.padLining,
+    bikeChassis.rotorThickness,
     wheels.brakeHoses,
     bikeChassis.brakeFeel,
   ]),

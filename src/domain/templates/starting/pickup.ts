@@ -11,7 +11,7 @@ import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 
 export const pickup = startingTemplate('pickup', 'Pickup, van', [
-  section('Documents', 'papers', 1, [
+  section('Documents and history', 'papers', 2, [
     papers.documentedOdometer,
     papers.keys,
     papers.airTemperature,
@@ -20,8 +20,10 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     truck.idleHours,
     papers.vinMatch,
     papers.title,
+    papers.ownership,
     papers.service,
     truck.workHistory,
+    cabin.flood,
   ]),
   section('Engine bay', 'engine', 1.5, [
     engine.coldTemperature,
@@ -29,6 +31,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     truck.secondBattery,
     engine.ratedAmps,
     engine.measuredAmps,
+    engine.batteryAge,
     engine.mounts,
     engine.valveCover,
     engine.belt,
@@ -113,9 +116,9 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
   ]),
   section('Cabin', 'cabin', 0.5, [
     cabin.coldVent,
-    cabin.hotVent,
+    cabin.cooling,
+    cabin.heating,
     cabin.belts,
-    cabin.flood,
     cabin.wear,
     cabin.seats,
     cabin.windows,
@@ -140,6 +143,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     running.coolantTemperature,
     running.fuelTrim,
     running.engagementDelay,
+    cabin.hotVent,
     truck.blowBy,
     running.freshLeaks,
     running.hotRestart,

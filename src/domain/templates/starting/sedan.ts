@@ -10,22 +10,25 @@ import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 
 export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
-  section('Documents', 'papers', 1, [
+  section('Documents and history', 'papers', 2, [
     papers.documentedOdometer,
     papers.keys,
     papers.airTemperature,
     papers.vinMatch,
     papers.title,
+    papers.ownership,
     papers.advert,
     papers.service,
     papers.history,
     papers.emissionsTest,
+    cabin.flood,
   ]),
   section('Engine bay', 'engine', 1.5, [
     engine.coldTemperature,
     engine.restingVoltage,
     engine.ratedAmps,
     engine.measuredAmps,
+    engine.batteryAge,
     engine.mounts,
     engine.valveCover,
     engine.belt,
@@ -95,11 +98,11 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
   ]),
   section('Cabin', 'cabin', 0.75, [
     cabin.coldVent,
-    cabin.hotVent,
     cabin.steeringPlay,
+    cabin.cooling,
+    cabin.heating,
     cabin.belts,
     cabin.airbags,
-    cabin.flood,
     cabin.wear,
     cabin.seats,
     cabin.windows,
@@ -128,6 +131,7 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
     running.coolantTemperature,
     running.fuelTrim,
     running.engagementDelay,
+    cabin.hotVent,
     running.fan,
     running.freshLeaks,
     running.hotRestart,
