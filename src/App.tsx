@@ -34,7 +34,7 @@ function Greeting({ toast }: { toast: Toast }): null {
   return null;
 }
 
-function OpenApp({ greeting }: { greeting?: Toast }): ReactNode {
+function OpenApp({ children }: { children: ReactNode }): ReactNode {
   const { preferences } = useStorage();
   usePlanChecks();
   return (
@@ -42,7 +42,7 @@ function OpenApp({ greeting }: { greeting?: Toast }): ReactNode {
       <ErrorBoundary onRestart={() => preferences.setState({ openScreens: [] })}>
         <RootNavigator />
       </ErrorBoundary>
-      {greeting && <Greeting toast={greeting} />}
+      {children}
     </Appearance>
   );
 }
@@ -87,8 +87,10 @@ export function App({ services, children }: Props): ReactNode {
                 <StartRescueProvider value={startRescue}>
                   {session.state === 'open' ? (
                     <StorageProvider value={session.storage}>
-                      <OpenApp greeting={session.greeting} />
-                      {children}
+                      <OpenApp>
+                        {session.greeting && <Greeting toast={session.greeting} />}
+                        {children}
+                      </OpenApp>
                     </StorageProvider>
                   ) : (
                     <Appearance appearance="system">

@@ -1,5 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
+import { crawl } from '../crawl/crawl';
+import { everyControl } from '../crawl/everyControl';
 import { PHONE } from '../support/browser';
 import type { Inspector } from '../support/inspector';
 
@@ -40,7 +42,7 @@ async function seriousViolations(page: Page) {
 }
 
 /** Captures the screen in each size and appearance (or those in VIEWS), and checks its access. */
-export async function shoot({ page }: Inspector, name: string) {
+async function capture({ page }: Inspector, name: string) {
   for (const view of (process.env.VIEWS ?? ALL_VIEWS).split(',')) {
     const [width, colorScheme] = view.split('-') as [string, 'light' | 'dark'];
     await page.setViewportSize(SIZES[width]);
@@ -52,4 +54,9 @@ export async function shoot({ page }: Inspector, name: string) {
   }
   await page.setViewportSize(PHONE.viewport);
   await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Names a state of the app: `npm run screenshots` captures it, and `npm run crawl` crawls it. */
+export function shoot(app: Inspector, name: string) {
+  return test.info().project.name === 'crawl' ? crawl(app, name, everyControl) : capture(app, name);
 }

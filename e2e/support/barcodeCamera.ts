@@ -2,6 +2,7 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
+import { rerunFixtures } from '../crawl/rerun';
 import { launchOptions } from './browser';
 import { test as base } from './test';
 
@@ -33,6 +34,7 @@ async function holdUpBarcode(format: Format, text: string) {
 export const test = base.extend<{ holdUpBarcode: typeof holdUpBarcode }>({
   launchOptions: launchOptions(`--use-file-for-fake-video-capture=${VIDEO}`),
   holdUpBarcode: async ({ browserName: _ }, provide) => {
+    rerunFixtures.holdUpBarcode = holdUpBarcode;
     await provide(holdUpBarcode);
     rmSync(VIDEO, { force: true });
   },

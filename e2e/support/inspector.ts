@@ -12,6 +12,9 @@ export function startsWith(text: string) {
 
 /** What an inspector does in the app, as steps. */
 export class Inspector {
+  /** Page and console errors that the test did not expect. Any left at its end fail it. */
+  readonly errors: string[] = [];
+
   constructor(readonly page: Page) {}
 
   /** Starts with a lifetime plan unless `knobs` says otherwise. */

@@ -1,9 +1,15 @@
 import { test as base, expect } from '@playwright/test';
 import { startHost } from '../../dev/host/server';
+import { installCrawler } from '../crawl/install';
 import { Inspector } from './inspector';
 
 export const test = base.extend<
-  { app: Inspector; knobs: Record<string, unknown>; expectedErrors: RegExp | null },
+  {
+    app: Inspector;
+    knobs: Record<string, unknown>;
+    expectedErrors: RegExp | null;
+    crawled: boolean;
+  },
   { appUrl: string }
 >({
   /** The exported preview, or the running `npm run dev` that APP_URL names. */
@@ -19,23 +25,26 @@ export const test = base.extend<
   knobs: [{}, { option: true }],
   /** Any other console error fails the test. */
   expectedErrors: [null, { option: true }],
+  /** Readies the page for `crawl`. */
+  crawled: [false, { option: true }],
 
-  app: async ({ page, appUrl, knobs, expectedErrors }, provide) => {
-    const errors: string[] = [];
-    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  app: async ({ page, appUrl, knobs, expectedErrors, crawled }, provide) => {
+    const app = new Inspector(page);
+    const note = (error: string) => {
+      // The browser itself logs NHTSA's way of saying "no results", which is HTTP 400.
+      if (!expectedErrors?.test(error) && !/status of 400.*\/nhtsa\//.test(error))
+        app.errors.push(error);
+    };
+    page.on('pageerror', (error) => note(error.stack ?? error.message));
     page.on(
       'console',
       (message) =>
-        message.type() === 'error' && errors.push(`${message.text()} ${message.location().url}`),
+        message.type() === 'error' && note(`${message.text()} ${message.location().url}`),
     );
-    const app = new Inspector(page);
+    if (crawled) await installCrawler(page);
     await app.launch(appUrl, knobs);
     await provide(app);
-    // The browser itself logs NHTSA's way of saying "no results", which is HTTP 400.
-    const unexpected = errors.filter(
-      (error) => !expectedErrors?.test(error) && !/status of 400.*\/nhtsa\//.test(error),
-    );
-    expect(unexpected).toEqual([]);
+    expect(app.errors).toEqual([]);
   },
 });
 
