@@ -9,6 +9,7 @@ import {
   storeTemplateRow,
 } from './support/templateSteps';
 import { expect, test } from './support/test';
+import { pickDepths } from './support/wheels';
 
 async function storedSection(app: Inspector, title: string) {
   const [template] = await storedTemplates(app);
@@ -146,12 +147,17 @@ test('a section titled Tires is the one Tires line of the score', async ({ app }
     await app.tap('Add section');
     await app.field('Section title').clear();
     await app.field('Section title').pressSequentially(title);
+    await app.field('Section weight').fill('2');
     await app.tap('Done');
   }
   await app.relaunch();
   await app.start('Quick look');
+  await app.openTool('Tires');
+  await app.figure('Left front, outer').click();
+  await pickDepths(app, 3, 3, 3);
+  await app.back();
   await app.tap('Finish');
-  await expect(app.group('Score breakdown').getByText('Tires', { exact: true })).toHaveCount(1);
+  await expect(app.group('Score breakdown').getByRole('button')).toHaveText([/^Tires5 × 2−10/]);
   expect(await storedSection(app, 'Tires')).toMatchObject({ role: 'tires' });
 });
 

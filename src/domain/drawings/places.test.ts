@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { DRAWING_IDS, drawingOf } from './drawings';
-import { fractionOf } from './paths';
+import { distance } from './outlines';
+import { fractionOf, scaled } from './paths';
 import { placeAt, placesOf, spotFor } from './places';
 
 test.each([
@@ -58,4 +59,13 @@ test('every name on a drawing, from its first letter to its last, pins the part 
       expect(placeAt(id, spot).toLowerCase()).toContain(text.toLowerCase());
     }
   }
+});
+
+test.each(['Front bumper', 'Rear bumper', 'Hood'])('three pins on the %s hide none', (name) => {
+  const place = placesOf('sedan').find((listed) => listed.name === name);
+  const pins = [];
+  while (pins.length < 3) pins.push(spotFor(place, 'sedan', pins));
+  expect(pins.map((pin) => placeAt('sedan', pin))).toEqual([name, name, name]);
+  const [a, b, c] = pins.map((pin) => scaled(pin, drawingOf('sedan')));
+  expect(Math.min(distance(a, b), distance(b, c), distance(a, c))).toBeGreaterThan(49);
 });

@@ -40,9 +40,10 @@ function freeSpotOn(place: Place, id: DrawingId, pins: Point[]): Point {
     Math.round(
       Math.min(PIN_CLEARANCE, ...pins.map((pin) => distance(point, scaled(pin, drawing)))),
     );
-  const candidates = SIDESTEPS.flatMap((dx) =>
-    SIDESTEPS.map((dy) => ({ x: middle.x + dx, y: middle.y + dy })),
+  const candidates = SIDESTEPS.flatMap((dy) =>
+    SIDESTEPS.map((dx) => ({ x: middle.x + dx, y: middle.y + dy })),
   )
+    .filter(({ x, y }) => x > 0 && y > 0 && x < drawing.width && y < drawing.height)
     .sort((a, b) => room(b) - room(a) || distance(a, middle) - distance(b, middle))
     .map((point) => fractionOf(point, drawing));
   return candidates.find((spot) => placeAt(id, spot) === place.name) ?? place;
