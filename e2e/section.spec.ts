@@ -123,7 +123,7 @@ test('Next item starts at the top of the sheet, and the list follows it', async 
   await app.page.setViewportSize({ width: 320, height: 568 });
   await app.openItem(BATTERY);
   await app.dialog.getByRole('checkbox', { name: 'No tool for it' }).click();
-  for (let step = 0; step < 4; step++) await app.tap('Next item');
+  for (let step = 0; step < 5; step++) await app.tap('Next item');
   await expect(app.option('Pass', app.dialog)).toBeInViewport();
   await app.tap('Done');
   await expect(app.group(GASKET)).toBeInViewport();

@@ -206,19 +206,24 @@ test('items, sections and templates are moved, duplicated and deleted with Undo'
   expect(await storedTemplates(app)).toHaveLength(2);
 });
 
-test('a starting template is cut to 25 items in a few taps', async ({ app }) => {
+test('a starting template is cut to 28 items in a few taps', async ({ app }) => {
   const taps = await app.countTaps(async () => {
     await openRows(app, 'Sedan', 'Shorten the list');
-    for (const name of ['All of Documents', 'All of Engine bay', 'Engine oil', 'Coolant']) {
+    for (const name of [
+      'All of Documents and history',
+      'All of Engine bay',
+      'Engine oil',
+      'Coolant',
+    ]) {
       await app.page.getByRole('checkbox', { name, exact: true }).click();
       // The list draws its later rows as it scrolls.
       await app.page.mouse.wheel(0, 300);
     }
-    await app.tap('Keep only 25');
+    await app.tap('Keep only 28');
   });
   expect(taps).toBe(7);
-  await expect(app.text('Sedan · 6 sections · 25 items')).toBeVisible();
-  expect((await storedTemplates(app)).map(countItems)).toEqual([25]);
+  await expect(app.text('Sedan · 6 sections · 28 items')).toBeVisible();
+  expect((await storedTemplates(app)).map(countItems)).toEqual([28]);
 });
 
 test('Back asks before it drops a selection', async ({ app }) => {

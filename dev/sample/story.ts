@@ -10,7 +10,7 @@ import type { ItemEntry } from '../../src/domain/topics/items/itemEntry';
 export const CIVIC = {
   vin: '2HGFC2F61KH541938',
   odometer: 68_420,
-  restingVolts: 12.14,
+  restingVolts: 12.24,
   wornTread: 3,
   fenderMicrons: 186,
 };
@@ -29,16 +29,15 @@ export const VEHICLE: Edit[] = [
 export const ANSWERS: Record<string, Partial<ItemEntry>> = {
   'papers.documentedOdometer': { figures: [66_905] },
   'papers.keys': { figures: [2] },
-  'papers.airTemperature': { figures: [58] },
   'papers.service': { result: 'pass', note: 'Dealer invoices up to 66,905 mi.' },
-  'engine.coldTemperature': { figures: [60] },
   'engine.restingVoltage': {
     figures: [CIVIC.restingVolts],
-    note: 'Original battery, measured before the first start of the day.',
+    note: 'Measured before the first start of the day.',
     estimate: 190,
   },
   'engine.ratedAmps': { figures: [500] },
   'engine.measuredAmps': { figures: [385] },
+  'engine.batteryAge': { figures: [52] },
   'engine.valveCover': { result: 'fail', note: 'Oil leaking at the front corner.', estimate: 280 },
   'fluids.oil': { level: 'ok', condition: 'dark', note: 'Due for a change.', estimate: 70 },
   'fluids.steering': { result: 'na', note: 'Electric steering.' },
@@ -46,8 +45,6 @@ export const ANSWERS: Record<string, Partial<ItemEntry>> = {
   'running.crankingVoltage': { figures: [10.1] },
   'running.idleSpeed': { figures: [720] },
   'running.fuelTrim': { figures: [2.3] },
-  'wheels.placardPressure': { figures: [32, 32] },
-  'wheels.coldPressure': { figures: [30, 32, 32, 31] },
   'wheels.sparePressure': { figures: [56] },
   'wheels.brakeHeat': { figures: [14, 6] },
   'wheels.padLining': { figures: [5, 7] },
@@ -57,8 +54,6 @@ export const ANSWERS: Record<string, Partial<ItemEntry>> = {
     estimate: 160,
   },
   'underside.floor': { skipReason: 'Hidden by the undertrays' },
-  'drive.distance': { figures: [8.5] },
-  'drive.topSpeed': { figures: [65] },
 };
 
 type Depths = [outer: number, center: number, inner: number];

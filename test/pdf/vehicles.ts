@@ -1,3 +1,4 @@
+import { soundFigures } from '../../dev/sample/passing';
 import { SEVERITIES } from '../../src/domain/basics/severity';
 import type { Subject } from '../../src/domain/basics/subject';
 import { tread, type TreadUnit } from '../../src/domain/basics/tread';
@@ -88,7 +89,7 @@ function allSound(template: Template): Edit[] {
         item,
         {
           check: { result: 'pass' as const },
-          measure: { figures: [item.pass.min ?? item.pass.max ?? 10] },
+          measure: { figures: soundFigures(item) },
           text: { text: 'As described' },
           fluid: { level: 'ok' as const, condition: 'clean' as const },
         }[item.kind],

@@ -59,7 +59,8 @@ export function formatFigure(value: number | null, decimals = 0): string {
 }
 
 export function withUnit(figure: string, unit: string): string {
-  return unit === '' || unit === '%' ? figure + unit : `${figure} ${unit}`;
+  if (unit === '' || unit === '%') return figure + unit;
+  return `${figure} ${figure === '1' ? unit.replace(/^(month|year)s$/, '$1') : unit}`;
 }
 
 /** Cents print only where there are some. */
