@@ -26,6 +26,8 @@ interface AtSubject extends InInspection {
   focus?: Subject;
   /** The subject whose sheet is up. As a parameter, it is up again after a restart. */
   sheet?: Subject;
+  /** The field that the number pad opens on, on arrival. */
+  figure?: string;
 }
 
 interface AtPhoto extends InInspection {

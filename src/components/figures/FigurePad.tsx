@@ -7,16 +7,14 @@ import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, SPACE } from '../../theme/layout';
 import { InSheet } from '../frame/inSheet';
-import { Badge } from '../ui/Badge';
 import { Dialog } from '../ui/Dialog';
-import { FieldProblem } from '../ui/FieldProblem';
 import { IconButton } from '../ui/IconButton';
 import { KeyCatcher } from '../ui/KeyCatcher';
-import { Text } from '../ui/Text';
 import { fieldBeside, type FigureField } from './figureField';
 import { GridKeys } from './GridKeys';
 import { KeyBed } from './Key';
 import { NumberKeys } from './NumberKeys';
+import { PadCaption } from './PadCaption';
 import { usePad } from './padController';
 
 interface Props {
@@ -41,7 +39,6 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
 
   const next = fieldBeside(fields, field, 1);
   const hasPrevious = fieldBeside(fields, field, -1) !== undefined;
-  const check = field.judge(typed ?? field.text);
 
   return (
     <View
@@ -61,20 +58,7 @@ export function FigurePad({ fields, whenClosed }: Props): ReactNode {
           }}
           onSubmitEditing={() => pad.step(1)}
         />
-        <View style={layout.fill}>
-          <View style={[layout.spread, styles.title]}>
-            <Text variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
-              {field.label}
-            </Text>
-            {!refusal && 'edit' in check && check.badge && <Badge {...check.badge} />}
-          </View>
-          <FieldProblem text={refusal} />
-          {!refusal && !!field.hint && (
-            <Text variant="meta" color="muted" numberOfLines={3}>
-              {field.hint}
-            </Text>
-          )}
-        </View>
+        <PadCaption field={field} text={typed ?? field.text} refusal={refusal} />
         <IconButton
           icon="keyboard-close-outline"
           label={t('figures.hide')}
@@ -115,5 +99,4 @@ const styles = StyleSheet.create({
     padding: SPACE.tight,
     paddingLeft: SPACE.sheet,
   },
-  title: { minHeight: 26 },
 });

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Band } from '../../domain/basics/bands';
 import { formatNumber } from '../../domain/basics/text/numbers';
-import type { TemplateItem } from '../../domain/templates/template';
-import { gradeFigure, passingBand } from '../../domain/topics/items/grade';
+import { type Bands, gradeFigure, passingBand } from '../../domain/topics/items/grade';
 import { useColors } from '../../providers/theme';
 import { TONES } from '../../theme/tones';
 import { OUTCOME_LOOKS } from '../findings/looks';
@@ -11,7 +10,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 interface Props {
-  item: TemplateItem;
+  bands: Bands;
   figures: number[];
 }
 
@@ -19,9 +18,9 @@ const MARKER = 32;
 const LABEL = 96;
 
 /** Where the figures lie against the pass band and the fail limits. The words beside it say the same. */
-export function LimitBar({ item, figures }: Props): ReactNode {
+export function LimitBar({ bands, figures }: Props): ReactNode {
   const colors = useColors();
-  const limits = [item.pass, item.failOutside]
+  const limits = [bands.pass, bands.failOutside]
     .flatMap(({ min, max }) => [min, max])
     .filter((limit) => limit !== null);
   if (limits.length === 0) return null;
@@ -38,10 +37,10 @@ export function LimitBar({ item, figures }: Props): ReactNode {
   return (
     <View aria-hidden style={styles.frame}>
       <View style={[styles.track, { backgroundColor: colors.fail }]}>
-        <View style={[styles.band, stretch(item.failOutside, colors.amber)]} />
-        <View style={[styles.band, stretch(passingBand(item), colors.pass)]} />
+        <View style={[styles.band, stretch(bands.failOutside, colors.amber)]} />
+        <View style={[styles.band, stretch(passingBand(bands), colors.pass)]} />
       </View>
-      {[...new Set(Object.values(passingBand(item)))].map(
+      {[...new Set(Object.values(passingBand(bands)))].map(
         (limit) =>
           limit !== null && (
             <Text
@@ -60,7 +59,7 @@ export function LimitBar({ item, figures }: Props): ReactNode {
           <Icon
             name="triangle-small-down"
             size={MARKER}
-            color={TONES[OUTCOME_LOOKS[gradeFigure(item, figure)].tone].ink}
+            color={TONES[OUTCOME_LOOKS[gradeFigure(bands, figure)].tone].ink}
           />
         </View>
       ))}

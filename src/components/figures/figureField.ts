@@ -13,6 +13,9 @@ export type FigureCheck =
       question?: string;
       /** Shown on the pad while typing. */
       badge?: BadgeProps;
+      /** How the badge came about. It takes the place of the hint. */
+      working?: string;
+      limits?: string;
     };
 
 /** Something that the number pad can type into. */
@@ -25,6 +28,8 @@ export interface FigureField {
   hint?: string;
   /** Next and Previous stay among the fields of one run, and the pad closes at its end. */
   run?: string;
+  /** Offered while it is blank. Fields that share one are skipped together. */
+  skip?: { label: string; edit: Edit };
   /** Pages of whole values that take the place of the number keys: one tap saves and moves on. */
   grid?: number[][];
   /** It can be negative, so +/− takes the place of Paste. */

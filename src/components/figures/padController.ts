@@ -114,6 +114,19 @@ export class PadController {
     else this.leave();
   }
 
+  /** Gives the field's reason for having no figure, and moves past all the fields that it covers. */
+  skip(): void {
+    let target = this.field();
+    const skip = target?.skip;
+    if (!skip) return;
+    while (target?.skip === skip) target = fieldBeside(this.host.fields, target, 1);
+    const nextId = target?.id;
+    this.leave(() => {
+      this.host.edit(skip.edit);
+      if (nextId) this.open(nextId);
+    });
+  }
+
   /** Saves the figure, closes and runs `then`. False if it was refused or needs an answer first. */
   leave(then?: () => void): boolean {
     const field = this.field();

@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { useStack } from '../../hooks/useStack';
 import type { FigureField } from '../figures/figureField';
 import { FigurePad } from '../figures/FigurePad';
 import { PadProvider } from '../figures/padController';
@@ -22,6 +24,13 @@ export function InspectionScreen({
 }: Props): ReactNode {
   const fields = frame.sheet ? [] : figures;
   const pad = usePadController(fields, onFigureFocus);
+  const navigation = useStack();
+  const { figure }: { figure?: string } = useRoute().params ?? {};
+  useEffect(() => {
+    if (!figure) return;
+    pad.open(figure);
+    navigation.setParams({ figure: undefined });
+  }, [figure, navigation, pad]);
   return (
     <PadProvider value={pad}>
       <Screen

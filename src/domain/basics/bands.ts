@@ -14,6 +14,10 @@ export function isOpen({ min, max }: Band): boolean {
   return min === null && max === null;
 }
 
+export function isBackwards(band: Band): band is Record<keyof Band, number> {
+  return band.min !== null && band.max !== null && band.min > band.max;
+}
+
 /** `outward` is the direction that leaves the band at that end. */
 export function mapBand(
   { min, max }: Band,

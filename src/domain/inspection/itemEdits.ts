@@ -3,7 +3,7 @@ import type { Severity } from '../basics/severity';
 import type { TemplateItem } from '../templates/template';
 import { type DraftItemResult, isWaiting } from '../topics/items/assessItem';
 import { type FluidState, gradeFluid } from '../topics/items/fluids';
-import type { ItemEntry, Result } from '../topics/items/itemEntry';
+import { type ItemEntry, type Result, RESULTS } from '../topics/items/itemEntry';
 import { itemAssessor } from './assessItems';
 import type { Draft } from './draft';
 import { type Edit, patchEntry, putEntry, removeSubject, together } from './edits';
@@ -13,6 +13,11 @@ type AnswerPatch = Partial<ItemEntry> | ((answer: ItemEntry) => Partial<ItemEntr
 
 export function patchAnswer(item: TemplateItem, patch: AnswerPatch): Edit {
   return patchEntry(`item:${item.id}`, patch);
+}
+
+/** A reference figure is neither good nor bad. */
+export function resultsFor(item: TemplateItem): readonly Result[] {
+  return item.reference ? ['na'] : RESULTS;
 }
 
 /** A measure with no figure, or a fluid that nobody looked at, has nothing to pass. */

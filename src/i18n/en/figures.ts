@@ -6,6 +6,7 @@ export const figures = {
   next: 'Next',
   last: 'Save and close',
   previous: 'Previous',
+  noTool: 'No tool',
   paste: 'Paste',
   nothingToPaste: 'Nothing was pasted. Copy the text first, and allow pasting if asked.',
   clear: 'Clear',

@@ -7,8 +7,10 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { dotted } from '../../domain/basics/text/phrases';
 import { gapsBySection } from '../../domain/report/gaps';
+import { type FigurePlace, neededFigures } from '../../domain/report/neededFigures';
 import type { Report } from '../../domain/report/report';
 import { coverPhoto } from '../../domain/report/subjects';
+import { useGoToFigure } from '../../hooks/useGoToFigure';
 import { useGoToSubject } from '../../hooks/useGoToSubject';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -50,10 +52,22 @@ function LinkGroup({
   );
 }
 
+function figureTitle(place: FigurePlace): string {
+  if (place.kind === 'odometer') return t('vehicle.odometer');
+  const { title } = place.item;
+  return place.kind === 'reading' ? title : t('finish.makersLimitOf', { title });
+}
+
 export function StillOpen({ report }: { report: Report }): ReactNode {
   const navigation = useStack();
   const goToSubject = useGoToSubject();
+  const goToFigure = useGoToFigure();
   const { inspectionId } = report;
+  const figures = neededFigures(report).map(({ place, neededBy }) => ({
+    title: figureTitle(place),
+    detail: t('finish.toGrade', { titles: dotted(...neededBy) }),
+    onPress: () => goToFigure(place),
+  }));
   const gaps = gapsBySection(report).flatMap((section) =>
     section.gaps.map((gap) => ({
       title: gap.title,
@@ -78,6 +92,14 @@ export function StillOpen({ report }: { report: Report }): ReactNode {
   );
 
   const rows = [
+    figures.length > 0 && (
+      <LinkGroup
+        key="figures"
+        icon="help-circle-outline"
+        title={t('finish.neededFigures', { count: figures.length })}
+        links={figures}
+      />
+    ),
     gaps.length > 0 && (
       <LinkGroup
         key="gaps"

@@ -8,7 +8,14 @@ import type { IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import { entryOrBlank } from '../../domain/inspection/entries';
-import { canPass, chooseResult, recordFluid, recordText } from '../../domain/inspection/itemEdits';
+import {
+  canPass,
+  chooseResult,
+  recordFluid,
+  recordText,
+  resultsFor,
+} from '../../domain/inspection/itemEdits';
+import { figureId } from '../../domain/report/figureIds';
 import type { DraftItem } from '../../domain/report/report';
 import { FLUID_CONDITIONS, FLUID_LEVELS, type FluidState } from '../../domain/topics/items/fluids';
 import { type Result, RESULTS } from '../../domain/topics/items/itemEntry';
@@ -16,7 +23,7 @@ import { useEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import type { Tone } from '../../theme/tones';
-import { figureId, itemFigureFields } from './itemFigures';
+import { itemFigureFields } from './itemFigures';
 
 interface Props {
   item: DraftItem;
@@ -51,7 +58,7 @@ export function ResultButtons({ item, style }: Props): ReactNode {
       chosen={RESULTS.find((result) => result === outcome) ?? null}
       onChoose={(result) => pad.leave(() => answer(result))}
       style={style}
-      choices={RESULTS.map((value) => ({
+      choices={resultsFor(definition).map((value) => ({
         value,
         label: t(`findings.outcome.${value}`),
         tone: OUTCOME_LOOKS[value].tone,

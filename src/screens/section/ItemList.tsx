@@ -16,11 +16,12 @@ import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
 import { ItemRow } from './ItemRow';
+import { Hairline } from './RowFrame';
 import { SectionEnd } from './SectionEnd';
 import { SectionTools } from './SectionTools';
 import { SignedItemRow } from './SignedItemRow';
 
-const SPACING = cardList();
+const SPACING = { ...cardList(), ItemSeparatorComponent: Hairline };
 
 export interface ItemListHandle {
   /** Scrolls to the row unless some of it is in sight already. */
@@ -53,10 +54,17 @@ export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
   const noteInSight = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
     inSight.current = viewableItems;
   }, []);
+  const lastIndex = section.items.length - 1;
   const renderItem = useCallback<ListRenderItem<ReportItem>>(
-    ({ item }) =>
-      isDraftItem(item) ? <ItemRow item={item} onOpen={onOpen} /> : <SignedItemRow item={item} />,
-    [onOpen],
+    ({ item, index }) => {
+      const place = { first: index === 0, last: index === lastIndex };
+      return isDraftItem(item) ? (
+        <ItemRow item={item} onOpen={onOpen} {...place} />
+      ) : (
+        <SignedItemRow item={item} {...place} />
+      );
+    },
+    [onOpen, lastIndex],
   );
 
   useImperativeHandle(ref, () => ({

@@ -7,18 +7,16 @@ import { outcomeBadge } from '../../components/findings/looks';
 import { QuickNotes } from '../../components/findings/QuickNotes';
 import { CameraButton } from '../../components/photos/CameraButton';
 import { Badge } from '../../components/ui/Badge';
-import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import type { Subject } from '../../domain/basics/subject';
-import { dotted } from '../../domain/basics/text/phrases';
 import { patchAnswer } from '../../domain/inspection/itemEdits';
-import type { DraftItem, ReportItem } from '../../domain/report/report';
+import type { DraftItem } from '../../domain/report/report';
 import { isUnanswered } from '../../domain/topics/items/assessItem';
 import { isMarkedUnchecked } from '../../domain/topics/items/fluids';
 import { useEdit } from '../../hooks/useEdit';
-import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
+import { TYPE } from '../../theme/typography';
 import {
   FluidButtons,
   ItemFigure,
@@ -26,27 +24,20 @@ import {
   ResultButtons,
   TextAnswer,
 } from './ItemControls';
+import { rowCaption } from './itemWords';
+import { NeededFigureLink, RowMakersLimit, Working } from './MeasureParts';
+import { RowFrame, type RowPlace } from './RowFrame';
 import { CommonReasons } from './SkipReasonField';
 
-interface Props {
+interface Props extends RowPlace {
   item: DraftItem;
   onOpen: (subject: Subject) => void;
 }
 
-export function skipNote({ skipReason: reason }: ReportItem): string {
-  return reason && t('section.skipped', { reason });
-}
-
-function underLabel({ definition, outcome, limit, measured }: DraftItem): string {
-  if (definition.kind === 'fluid') return t('section.fluidOrder');
-  if (outcome === 'recorded') return t('findings.outcome.recorded');
-  if (definition.kind === 'measure') return limit || t('section.noLimit');
-  return definition.kind === 'check' && measured ? measured : definition.hint;
-}
-
 /** A new finding renumbers all those after it, and a row does not show that number. */
 function looksSame(before: Props, after: Props): boolean {
-  if (before.onOpen !== after.onOpen) return false;
+  if (before.onOpen !== after.onOpen || before.first !== after.first || before.last !== after.last)
+    return false;
   return (
     before.item === after.item ||
     (shallow({ ...before.item, finding: null }, { ...after.item, finding: null }) &&
@@ -54,24 +45,29 @@ function looksSame(before: Props, after: Props): boolean {
   );
 }
 
-export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode {
+export const ItemRow = memo(function ItemRow({ item, onOpen, first, last }: Props): ReactNode {
   const pad = usePad();
   const edit = useEdit();
-  const { kind, readings, quickNotes } = item.definition;
+  const { kind, readings, quickNotes, reference, comparison, makersRule } = item.definition;
   const open = (): boolean => pad.leave(() => onOpen(item.subject));
   // Once offered, the quick notes stay, so that choosing one does not collapse the row.
   const [offersNotes, setOffersNotes] = useState(false);
   if (!offersNotes && item.finding && item.note === '') setOffersNotes(true);
-  const caption =
-    skipNote(item) || dotted(underLabel(item), item.inspectorsCall && t('section.inspectorsCall'));
+  const caption = rowCaption(item);
   return (
-    <Card role="group" aria-label={item.title}>
+    <RowFrame title={item.title} first={first} last={last} slim={reference}>
       <View style={[layout.row, styles.heading]}>
-        <Touch style={[layout.fill, styles.label]} onPress={open}>
+        <Touch style={[layout.fill, styles.label, !reference && styles.reach]} onPress={open}>
           <Text variant="item">{item.title}</Text>
-          {caption !== '' && (
-            <Text variant="meta" color="muted" numberOfLines={2}>
-              {caption}
+          {(caption !== '' || comparison) && (
+            <Text
+              variant="meta"
+              color="muted"
+              numberOfLines={kind === 'measure' && (item.grade || item.limit) ? undefined : 2}
+              style={comparison && styles.roomForWorking}
+            >
+              {item.working !== '' && <Working item={item} />}
+              {item.working && caption ? ` · ${caption}` : caption}
             </Text>
           )}
         </Touch>
@@ -85,14 +81,15 @@ export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode
       </View>
       {kind === 'measure' && readings.length > 0 && <LabelledReadings item={item} />}
       {kind === 'text' && <TextAnswer item={item} />}
-      {kind === 'fluid' ? (
-        <FluidButtons item={item} />
-      ) : (
+      {kind === 'fluid' && <FluidButtons item={item} />}
+      {kind !== 'fluid' && !reference && (
         <View style={styles.answers}>
           <ResultButtons item={item} style={styles.results} />
           <CameraButton evidence={item} />
         </View>
       )}
+      {makersRule && <RowMakersLimit item={item} />}
+      {item.needs && <NeededFigureLink item={item} />}
       {isUnanswered(item) && isMarkedUnchecked(item.answer) && (
         <CommonReasons
           reason={item.skipReason}
@@ -101,22 +98,23 @@ export const ItemRow = memo(function ItemRow({ item, onOpen }: Props): ReactNode
       )}
       <EvidenceStrip evidence={item} onPress={open} />
       {item.finding && offersNotes && <QuickNotes evidence={item} phrases={quickNotes} />}
-    </Card>
+    </RowFrame>
   );
 }, looksSame);
 
 const styles = StyleSheet.create({
   // A wide figure drops under the label rather than break its words.
   heading: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  // The target reaches into the card's padding, so a short label costs no height.
-  label: {
-    minWidth: 112,
-    justifyContent: 'center',
+  label: { minWidth: 112, justifyContent: 'center' },
+  // The target reaches into the row's padding, so a short label costs no height.
+  reach: {
     marginTop: -SPACE.gutter,
     paddingTop: SPACE.gutter,
     marginBottom: -SPACE.gap,
     paddingBottom: SPACE.gap,
   },
+  // Kept from the start, so that the buttons stay put when the working appears.
+  roomForWorking: { minHeight: 2 * TYPE.meta.lineHeight },
   figure: { maxWidth: '100%' },
   answers: { flexDirection: 'row', gap: SPACE.tight },
   results: { flex: 1, minWidth: 220 },

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LimitBar } from '../../components/figures/LimitBar';
 import { usePad } from '../../components/figures/padController';
 import { estimateFields, FindingEditor } from '../../components/findings/FindingEditor';
-import { OUTCOME_LOOKS } from '../../components/findings/looks';
 import { SeverityPicker } from '../../components/findings/SeverityPicker';
 import { Sheet } from '../../components/frame/Sheet';
 import { Button } from '../../components/ui/Button';
@@ -13,7 +11,6 @@ import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
 import type { Subject } from '../../domain/basics/subject';
-import { dotted } from '../../domain/basics/text/phrases';
 import {
   chooseResult,
   chooseSeverity,
@@ -25,41 +22,11 @@ import { isUnanswered } from '../../domain/topics/items/assessItem';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
-import { TONES } from '../../theme/tones';
-import {
-  FluidButtons,
-  ItemFigure,
-  LabelledReadings,
-  ResultButtons,
-  TextAnswer,
-} from './ItemControls';
+import { FluidButtons, ItemFigure, ResultButtons, TextAnswer } from './ItemControls';
 import { itemFigureFields } from './itemFigures';
+import { makersFields } from './makersFigures';
+import { Measurement } from './Measurement';
 import { SkipReasonField } from './SkipReasonField';
-
-function Measurement({ item }: { item: DraftItem }): ReactNode {
-  const { definition, answer, finding, limit, failLimit } = item;
-  const single = definition.readings.length === 0;
-  return (
-    <View style={layout.stack}>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <Heading flush title={t('section.figure')} />
-          {!!finding?.detail && (
-            <Text variant="bodyStrong" color={TONES[OUTCOME_LOOKS[item.outcome].tone].ink}>
-              {finding.detail}
-            </Text>
-          )}
-        </View>
-        {single && <ItemFigure item={item} />}
-      </View>
-      {!single && <LabelledReadings item={item} />}
-      <LimitBar item={definition} figures={answer.figures.filter((figure) => figure !== null)} />
-      <Text variant="meta" color="muted">
-        {limit ? dotted(`${t('section.typicalLimit')}: ${limit}`, failLimit) : t('section.noLimit')}
-      </Text>
-    </View>
-  );
-}
 
 function OptionalFigure({ item }: { item: DraftItem }): ReactNode {
   const edit = useEdit();
@@ -129,7 +96,7 @@ export function ItemSheet({ section, item, onShow }: Props): ReactNode {
         )
       }
       secondary={next && <NextItemButton onPress={() => onShow(next.subject)} />}
-      figures={[...itemFigureFields(item), ...estimateFields(item)]}
+      figures={[...itemFigureFields(item), ...makersFields(item), ...estimateFields(item)]}
       onClose={() => onShow()}
     >
       {definition.hint !== '' && (

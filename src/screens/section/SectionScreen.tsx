@@ -11,6 +11,7 @@ import { t } from '../../i18n';
 import { itemFigureFields } from './itemFigures';
 import { ItemList, type ItemListHandle } from './ItemList';
 import { ItemSheet } from './ItemSheet';
+import { makersFields } from './makersFigures';
 import { SectionBar } from './SectionBar';
 import { SectionStrip } from './SectionStrip';
 import { useOnAnswer } from './useOnAnswer';
@@ -68,7 +69,9 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
             )
       }
       strip={<SectionStrip sectionId={sectionId} onChoose={showSection} />}
-      figures={items.filter((item) => item.kind === 'measure').flatMap(itemFigureFields)}
+      figures={items
+        .filter((item) => item.kind === 'measure')
+        .flatMap((item) => [...itemFigureFields(item), ...makersFields(item)])}
       onFigureFocus={(fieldId) => {
         const index = items.findIndex((item) => fieldId.startsWith(`${item.subject}/`));
         list.current?.bringIntoView(index);

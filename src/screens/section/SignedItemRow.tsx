@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { findingBadge, findingCost, outcomeBadge } from '../../components/findings/looks';
 import { Thumbnail } from '../../components/photos/Thumbnail';
 import { Badge } from '../../components/ui/Badge';
-import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { dotted } from '../../domain/basics/text/phrases';
@@ -11,26 +10,30 @@ import type { ReportItem } from '../../domain/report/report';
 import { useLockedNotice } from '../../hooks/useEdit';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
-import { skipNote } from './ItemRow';
+import { makersNote, skipNote } from './itemWords';
+import { Working } from './MeasureParts';
+import { RowFrame, type RowPlace } from './RowFrame';
 
 export const SignedItemRow = memo(function SignedItemRow({
   item,
-}: {
-  item: ReportItem;
-}): ReactNode {
+  ...place
+}: RowPlace & { item: ReportItem }): ReactNode {
   const showLocked = useLockedNotice();
   const { finding, photos, note, measured } = item;
   const context = dotted(
+    item.whyUngraded,
     item.limit,
+    makersNote(item),
     item.inspectorsCall && t('section.inspectorsCall'),
     skipNote(item),
   );
   return (
-    <Card role="group" aria-label={item.title}>
+    <RowFrame title={item.title} {...place}>
       <Touch style={[layout.row, styles.summary]} onPress={showLocked}>
         <View style={layout.fill}>
           <Text variant="item">{item.title}</Text>
           {measured !== '' && <Text variant="metaStrong">{measured}</Text>}
+          {item.working !== '' && <Working item={item} />}
           {context !== '' && (
             <Text variant="meta" color="muted">
               {context}
@@ -52,7 +55,7 @@ export const SignedItemRow = memo(function SignedItemRow({
           {finding && <Text variant="metaStrong">{findingCost(finding)}</Text>}
         </View>
       )}
-    </Card>
+    </RowFrame>
   );
 });
 

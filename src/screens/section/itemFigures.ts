@@ -6,24 +6,28 @@ import {
 import { OUTCOME_LOOKS } from '../../components/findings/looks';
 import { isInside } from '../../domain/basics/bands';
 import { remembered } from '../../domain/basics/remembered';
-import { recordFigure } from '../../domain/inspection/itemEdits';
+import { patchAnswer, recordFigure } from '../../domain/inspection/itemEdits';
+import { figureId } from '../../domain/report/figureIds';
 import type { DraftItem } from '../../domain/report/report';
 import type { TemplateItem } from '../../domain/templates/template';
-import { figureText, limitText } from '../../domain/topics/items/figureWords';
+import { isUnanswered } from '../../domain/topics/items/assessItem';
+import { bandsText, figureText, limitText } from '../../domain/topics/items/figureWords';
 import { gradeMeasure } from '../../domain/topics/items/gradeMeasure';
 import { t } from '../../i18n';
 
-export function figureId({ subject }: DraftItem, index: number): string {
-  return `${subject}/${index}`;
-}
-
 /** One per figure of the item; a single figure has an empty one. */
-function readingNames({ kind, readings }: TemplateItem): string[] {
+export function readingNames({ kind, readings }: TemplateItem): string[] {
   return kind === 'measure' && readings.length > 0 ? readings : [''];
 }
 
-function figureLabel({ title }: DraftItem, reading: string): string {
-  return reading ? `${title}, ${reading}` : title;
+export function figureLabel(name: string, reading: string): string {
+  return reading ? `${name}, ${reading}` : name;
+}
+
+export function slipQuestion(item: TemplateItem, value: number | null): string | undefined {
+  if (value === null || isInside(value, item.plausible)) return undefined;
+  const range = limitText(item, item.plausible);
+  return t('figures.unusual', { figure: figureText(item, value), range });
 }
 
 function judgeFigure(
@@ -32,29 +36,41 @@ function judgeFigure(
   value: number | null,
 ): FigureCheck {
   const edit = recordFigure(item, index, value);
-  if (value === null || item.kind !== 'measure') return { edit };
+  if (item.kind !== 'measure') return { edit };
   const figures = readings.map(({ figure }, at) => (at === index ? value : figure));
-  const grade =
-    gradeMeasure(item, { ...answer, figures }, others).readings[index]?.grade ?? 'recorded';
-  const question = isInside(value, item.plausible)
-    ? undefined
-    : t('figures.unusual', {
-        figure: figureText(item, value),
-        range: limitText(item, item.plausible),
-      });
-  return { edit, question, badge: { ...OUTCOME_LOOKS[grade], label: t(`figures.grade.${grade}`) } };
+  const graded = gradeMeasure(item, { ...answer, figures }, others);
+  const reading = graded.readings[index];
+  const limits = reading && bandsText(item, reading);
+  if (!reading?.grade) return { edit, limits };
+  const { grade, working } = reading;
+  return {
+    edit,
+    limits,
+    working: grade === 'ungraded' ? graded.obstacle?.reason : working,
+    question: slipQuestion(item, value),
+    badge: { ...OUTCOME_LOOKS[grade], label: t(`figures.grade.${grade}`) },
+  };
+}
+
+/** Only a measure with no figure and no result can be skipped, so that nothing is ever erased. */
+function noToolSkip(item: DraftItem): FigureField['skip'] {
+  if (item.kind !== 'measure' || !isUnanswered(item)) return undefined;
+  const skipReason = t('section.skipReasons.noTool');
+  return { label: t('figures.noTool'), edit: patchAnswer(item.definition, { skipReason }) };
 }
 
 export const itemFigureFields = remembered((item: DraftItem): FigureField[] => {
   const { definition, answer } = item;
+  const skip = noToolSkip(item);
   return readingNames(definition).map((reading, index) =>
     numberField({
       id: figureId(item, index),
-      label: figureLabel(item, reading),
+      label: figureLabel(item.title, reading),
       shortLabel: index > 0 ? reading : item.title,
       hint: definition.hint,
       value: answer.figures[index] ?? null,
       signed: true,
+      skip,
       ...(definition.kind === 'measure'
         ? { unit: definition.unit, decimals: definition.decimals }
         : { unit: answer.figureUnit.trim() }),

@@ -14,6 +14,7 @@ import { IconDisc, ListRow } from '../../components/ui/ListRow';
 import { formatNumber } from '../../domain/basics/text/numbers';
 import { dotted } from '../../domain/basics/text/phrases';
 import { patchEntry } from '../../domain/inspection/edits';
+import { ODOMETER_ID } from '../../domain/report/figureIds';
 import { useEdit, useLockedNotice } from '../../hooks/useEdit';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
@@ -27,7 +28,7 @@ const ODOMETER_UNITS = (['mi', 'km'] as const).map((value) => ({ value, label: v
 
 function odometerField(value: number | null, unit: string): FigureField {
   return numberField({
-    id: 'odometer',
+    id: ODOMETER_ID,
     label: t('vehicle.odometer'),
     value,
     unit,

@@ -1,7 +1,8 @@
 import { type Band, isOpen } from '../../basics/bands';
 import { formatFigure, formatNumber, roundTo, withUnit } from '../../basics/text/numbers';
+import { dotted } from '../../basics/text/phrases';
 import type { TemplateItem } from '../../templates/template';
-import { type Bands, type GradedReading, overshoot } from './grade';
+import { type Bands, type GradedReading, overshoot, passingBand } from './grade';
 
 type Format = Pick<TemplateItem, 'unit' | 'decimals'>;
 
@@ -38,6 +39,18 @@ export function outsideText(format: Format, { min, max }: Band): string {
 
 export function failLimitText(format: Format, { failOutside }: Bands): string {
   return isOpen(failOutside) ? '' : `Fails ${outsideText(format, failOutside)}`;
+}
+
+/** "Advisory under 563 A · Fails under 450 A"; an end with no room for an advisory names none. */
+export function bandsText(format: Format, bands: Bands): string {
+  const passing = passingBand(bands);
+  const end = (name: keyof Band): number | null =>
+    passing[name] === bands.failOutside[name] ? null : passing[name];
+  const advisory = { min: end('min'), max: end('max') };
+  return dotted(
+    !isOpen(advisory) && `Advisory ${outsideText(format, advisory)}`,
+    failLimitText(format, bands),
+  );
 }
 
 /** One text where the readings agree, or else "LF, RF: Min 28 psi; LR, RR: Min 55 psi". */

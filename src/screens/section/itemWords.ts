@@ -1,0 +1,44 @@
+import { dotted, midSentence } from '../../domain/basics/text/phrases';
+import type { DraftItem, ReportItem } from '../../domain/report/report';
+import { isVerdict } from '../../domain/topics/items/grade';
+import { t } from '../../i18n';
+
+export function skipNote({ skipReason: reason }: ReportItem): string {
+  return reason && t('section.skipped', { reason });
+}
+
+/** A fixed limit can fault a figure whose comparison is still missing. */
+export function ungradedNote({ outcome, whyUngraded }: ReportItem): string {
+  return outcome === 'ungraded' && whyUngraded
+    ? t('section.ungraded', { reason: midSentence(whyUngraded) })
+    : whyUngraded;
+}
+
+/** Whose limit the grade rests on, where the maker has one. */
+export function makersNote({ makersLimit: limit, readings }: ReportItem): string {
+  if (limit) return t('section.makers.typed', { limit });
+  const onFallback = limit === '' && readings.some(({ grade }) => isVerdict(grade));
+  return onFallback ? t('section.makers.notEntered') : '';
+}
+
+function measureCaption(item: DraftItem): string {
+  const { definition, outcome, limit } = item;
+  if (definition.reference) return outcome === 'na' ? t('findings.outcome.na') : '';
+  if (outcome === 'recorded') return t('findings.outcome.recorded');
+  // What it needs is named by the link that leads there.
+  if (item.needs) return dotted(outcome === 'ungraded' && t('findings.outcome.ungraded'), limit);
+  const limitToCome = definition.comparison ?? definition.makersRule;
+  return (
+    dotted(ungradedNote(item), limit) || (limitToCome ? definition.hint : t('section.noLimit'))
+  );
+}
+
+/** What a draft's row says under its label, after the working. */
+export function rowCaption(item: DraftItem): string {
+  const { kind, hint } = item.definition;
+  const call = item.inspectorsCall && t('section.inspectorsCall');
+  if (item.skipReason) return skipNote(item);
+  if (kind === 'fluid') return dotted(t('section.fluidOrder'), call);
+  if (kind === 'measure') return dotted(measureCaption(item), call);
+  return dotted(kind === 'check' && item.measured, hint);
+}
