@@ -122,7 +122,7 @@ module.exports = defineConfig([
         },
         {
           selector:
-            'Program:not(:has([imported.name="takeTap"])) ImportSpecifier[imported.name=/^(Pressable$|Touchable)/]',
+            'Program:not(:has([imported.name=/^take(Tap|Press)$/])) ImportSpecifier[imported.name=/^(Pressable$|Touchable)/]',
           message: 'Use Touch, or ask takeTap, so that a second touch does nothing.',
         },
         {

@@ -55,7 +55,7 @@ test('on the pad only the same repeating key takes a second touch, and its neigh
   await app.start();
   await app.openTool('Tires');
   await app.figure('Left front, outer').click();
-  await doubleTap(key('7'));
+  await doubleTap(key('7'), 150);
   await expect(app.figure('Left front, center')).toHaveAccessibleName(/blank$/);
   await key('6').click();
   await key('6').click();
@@ -95,4 +95,40 @@ test('a second touch makes no second copy, closes no menu and erases no VIN', as
   await app.field('VIN').fill('2HGFC2F61KHS41938');
   await doubleTap(app.group('Corrections').getByRole('button').nth(1));
   await expect(app.text(/^17 of 17/)).toBeVisible();
+});
+
+test('at 90 and at 150 ms a toggle, a sheet, Undo and Back count once, and letters twice', async ({
+  app,
+}) => {
+  await app.start();
+  for (const apartMs of [90, 150]) {
+    await app.openSection('Engine bay');
+    await doubleTap(app.button('Pass remaining checks'), apartMs);
+    await expect(app.option('Pass', app.group(MOUNTS))).toBeChecked();
+    await doubleTap(app.button('Undo'), apartMs);
+    await expect(app.page.getByRole('radio', { checked: true })).toHaveCount(0);
+    await doubleTap(app.group(MOUNTS).getByRole('button').first(), apartMs);
+    await doubleTap(app.button('Done', app.dialog), apartMs);
+    await expect(app.heading('Engine bay')).toBeVisible();
+    await doubleTap(app.button('Back'), apartMs);
+    await expect(app.group('Tools')).toBeVisible();
+  }
+
+  await app.openSection('Engine bay');
+  await doubleTap(app.option('Fail', app.group(MOUNTS)), 150);
+  await app.openItem(MOUNTS);
+  const quickNote = app.dialog.getByRole('checkbox').first();
+  await doubleTap(quickNote, 90);
+  await expect(quickNote).toBeChecked();
+  await app.tap('Done', app.dialog);
+  await app.back();
+  await app.back();
+
+  await doubleTap(app.button('New'), 150);
+  await doubleTap(app.button(/^Sedan/), 90);
+  await expect(app.text(/^0 of 17/)).toBeVisible();
+  await doubleTap(app.button('H'), 90);
+  await expect(app.text(/^2 of 17/)).toBeVisible();
+  await doubleTap(app.button('Backspace'), 150);
+  await expect(app.text(/^0 of 17/)).toBeVisible();
 });

@@ -10,7 +10,7 @@ import {
 import { useColors } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
 import { TARGET } from '../../theme/layout';
-import { noteKeyGone, type Repeats, takeTap } from './secondTouch';
+import { noteKeyGone, type Repeats, takePress } from './secondTouch';
 
 interface Props extends Omit<PressableProps, 'style'> {
   ground?: ColorName;
@@ -37,10 +37,7 @@ export function Touch({ ground, edge, repeats, style, onPress, ...rest }: Props)
         style,
         pressed && styles.pressed,
       ]}
-      onPress={(event) => {
-        const liftedAt = event?.nativeEvent.timestamp;
-        if (takeTap({ key, repeats, control: event?.currentTarget, liftedAt })) onPress?.(event);
-      }}
+      onPress={(event) => takePress(event, { key, repeats }) && onPress?.(event)}
       {...rest}
     />
   );

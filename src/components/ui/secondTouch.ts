@@ -1,3 +1,4 @@
+import type { GestureResponderEvent } from 'react-native';
 import { createStore } from 'zustand';
 import { TARGET } from '../../theme/layout';
 
@@ -76,6 +77,12 @@ export function takeTap({ key, repeats, control, liftedAt }: Tap = {}): boolean 
   last = { key, spot, at: liftedAt ?? down.timestamp, heardAt: performance.now() };
   shield(spot, isOn(spot, down) ? ownWait : 0);
   return true;
+}
+
+/** `takeTap` for a control's `onPress`. The wait runs from when the finger lifted. */
+export function takePress(event: GestureResponderEvent | undefined, tap?: Tap): boolean {
+  const liftedAt = event?.nativeEvent.timestamp ?? event?.timeStamp;
+  return takeTap({ ...tap, control: event?.currentTarget, liftedAt });
 }
 
 /** Once a repeating key has gone, its spot is shielded like any other. */
