@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import { useColors } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
 
@@ -12,11 +13,10 @@ interface Props {
 
 /** Decorative: the count beside it says the same. Blue, because complete is not passed. */
 export function ProgressBar({ done, total, color = 'primary', style }: Props): ReactNode {
-  const colors = useColors();
-  const percent = total === 0 ? 100 : Math.min(100, (done * 100) / total);
+  const progress = total === 0 ? 1 : Math.min(1, done / total);
   return (
-    <View aria-hidden style={[styles.bar, { backgroundColor: colors.line }, style]}>
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    <View aria-hidden style={[styles.bar, style]}>
+      <PaperProgressBar progress={progress} color={useColors()[color]} style={styles.bar} />
     </View>
   );
 }
