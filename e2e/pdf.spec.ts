@@ -49,6 +49,9 @@ test('a signed report prints all that was recorded, with every photo', () =>
       ...[CAMPAIGN.component, CAMPAIGN.summary, CAMPAIGN.consequence, CAMPAIGN.remedy],
       'Inspector’s call',
       'DOT 4B 9X ABCD 2212',
+      'Dent, 2 in',
+      '21.6 mm, 0.4 mm below the 22.0 mm stamped minimum',
+      'Only recorded: stamped minimum not entered',
     ];
     expect(lacks(recorded)).toEqual([]);
     for (const { id, number } of report.photos) {

@@ -50,6 +50,9 @@ test('pins', async ({ app }) => {
   await tapAt(picture(app, 'Undercarriage drawing'), 0.385, 0.54);
   await chooseType(app, 'Rust');
   await shoot(app, 'diagram-sheet');
+  await app.enterFigure('Size', '2');
+  await expect(app.text(/· Rust, 2 in$/)).toBeVisible();
+  await shoot(app, 'diagram-size');
   await app.figure('Repair estimate').click();
   await expect(app.button('0')).toBeInViewport({ ratio: 1 });
   await app.page.keyboard.type('280');

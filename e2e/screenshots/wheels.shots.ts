@@ -45,6 +45,15 @@ test('brakes', async ({ app }) => {
   await app.option('10%').click();
   await app.option('Grooved').click();
   await shoot(app, 'brakes-flagged');
+  await app.figure('Right front rotor thickness').click();
+  await app.press('21.6');
+  await app.tap(/^Next/, app.group('Number pad'));
+  await expect(app.text('Only recorded: stamped minimum not entered')).toBeVisible();
+  await app.press('22');
+  await shoot(app, 'brakes-rotor-pad');
+  await app.tap('Hide the number pad');
+  await app.text(/0.4 mm below the 22.0 mm stamped minimum/).scrollIntoViewIfNeeded();
+  await shoot(app, 'brakes-rotor-thin');
   await app.tap('Next: Left rear');
   await app.option('Not visible').click();
   await app.option('Good').click();

@@ -13,6 +13,8 @@ export interface Limits {
   oldTireMonths: number;
   lowPadPct: number;
   wornOutPadPct: number;
+  /** A rotor this close to its stamped minimum is flagged. */
+  rotorMarginMm: number;
   fewestPaintReadings: number;
   /** Both are distances from the median. */
   nearPaintPct: number;
@@ -28,6 +30,7 @@ export const STANDARD_LIMITS: Omit<Limits, 'treadThreshold' | 'wornOutTreadMm'> 
   oldTireMonths: 120,
   lowPadPct: 25,
   wornOutPadPct: 10,
+  rotorMarginMm: 0.1,
   fewestPaintReadings: 3,
   nearPaintPct: 10,
   outlierPaintPct: 30,

@@ -12,3 +12,11 @@ export const WHEEL_NAMES: Record<Wheel, string> = {
   front: 'Front',
   rear: 'Rear',
 };
+
+export const AXLES = ['front', 'rear'] as const;
+export type Axle = (typeof AXLES)[number];
+
+export const AXLE_BRAKES: Record<Axle, Wheel[]> = {
+  front: ['lf', 'rf', 'front'],
+  rear: ['lr', 'rr', 'rear'],
+};

@@ -1,5 +1,6 @@
 import type { Wheel } from '../basics/wheels';
 import type { RotorState } from '../topics/brakes/brakeEntry';
+import type { RotorFigures } from '../topics/brakes/rotorThickness';
 import { type Edit, patchEntry } from './edits';
 
 /** A figure means that the pad was seen after all. */
@@ -17,4 +18,8 @@ export function setPadNotVisible(corner: Wheel, padNotVisible: boolean): Edit {
 
 export function setRotor(corner: Wheel, rotor: RotorState | null): Edit {
   return patchEntry(`brake:${corner}`, { rotor });
+}
+
+export function setRotorFigures(corner: Wheel, figures: Partial<RotorFigures>): Edit {
+  return patchEntry(`brake:${corner}`, figures);
 }

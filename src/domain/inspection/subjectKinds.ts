@@ -6,6 +6,7 @@ import { type Panel, PANELS } from '../drawings/panels';
 import type { SectionRole } from '../templates/template';
 import { traitsOf } from '../templates/vehicleClasses';
 import { assessBrake, type BrakeResult } from '../topics/brakes/assessBrake';
+import { countPadsOnce } from '../topics/brakes/countPadsOnce';
 import { assessScan, type ScanResult } from '../topics/codes/assessScan';
 import { assessItem, type DraftItemResult, isUnanswered } from '../topics/items/assessItem';
 import { NO_OTHER_FIGURES } from '../topics/items/otherFigures';
@@ -37,6 +38,12 @@ export interface SubjectResults {
   scan: ScanResult;
 }
 
+function assessBrakes({ template, entries }: Draft, limits: Limits): Assessment<BrakeResult>[] {
+  return traitsOf(template).brakes.map((corner) =>
+    assessBrake(corner, entryOrBlank(entries, `brake:${corner}`), limits),
+  );
+}
+
 /** For each kind: which subjects a draft has, and its topic's rules applied to their entries. */
 const KINDS: {
   [Kind in SubjectKind]: (draft: Draft, limits: Limits) => SubjectGroup<SubjectResults[Kind]>[];
@@ -50,15 +57,16 @@ const KINDS: {
     return [{ under: { heading: 'Vehicle' }, subjects }];
   },
 
-  item(draft) {
+  item(draft, limits) {
     const { template, entries } = draft;
     const assess = itemAssessor(draft);
+    const brakes = assessBrakes(draft, limits).map(({ result }) => result);
     const oneOffs = entriesOfKind(entries, 'added')
       .map(([, added]) => added)
       .sort((a, b) => a.item.order - b.item.order);
     return template.sections.map(({ id, items }) => {
       const subjects = [
-        ...items.map(assess),
+        ...items.map((item) => countPadsOnce(assess(item), brakes)),
         ...oneOffs
           .filter(({ sectionId }) => sectionId === id)
           .map(({ item }) =>
@@ -88,10 +96,8 @@ const KINDS: {
     return [{ under: { role: 'tires' }, subjects, coverage }];
   },
 
-  brake({ template, entries }, limits) {
-    const subjects = traitsOf(template).brakes.map((corner) =>
-      assessBrake(corner, entryOrBlank(entries, `brake:${corner}`), limits),
-    );
+  brake(draft, limits) {
+    const subjects = assessBrakes(draft, limits);
     const coverage = coverageOf(subjects.map(({ result }) => result.inspected));
     return [{ under: { role: 'brakes' }, subjects, coverage }];
   },

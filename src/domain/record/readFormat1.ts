@@ -1,4 +1,5 @@
 import { someButNotAll } from '../basics/assessment';
+import { OPEN_BAND } from '../basics/bands';
 import { type Flag, type Flagged, flaggedAt } from '../basics/flags';
 import type { Subject } from '../basics/subject';
 import { isChecked } from '../topics/items/fluids';
@@ -17,6 +18,8 @@ const LIMITS_OF_ITS_DAY = {
   oldTireMonths: 120,
   lowPadPct: 25,
   wornOutPadPct: 10,
+  // It took no rotor thickness.
+  rotorMarginMm: 0,
   fewestPaintReadings: 3,
   nearPaintPct: 10,
   outlierPaintPct: 30,
@@ -43,7 +46,7 @@ function readItem({
   const readings = labels.map((label, index) => {
     const figure = answer.figures[index] ?? null;
     const grade = kind === 'measure' && figure !== null ? gradeFigure(definition, figure) : null;
-    return { label, figure, grade, working: '', pass, failOutside };
+    return { label, figure, grade, working: '', makersLimit: OPEN_BAND, pass, failOutside };
   });
   const taken = readings.map(({ figure }) => figure !== null);
   const checked = kind === 'fluid' ? [answer.level, answer.condition].map(isChecked) : [];
@@ -87,10 +90,15 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
       items: section.items.map(readItem),
     })),
     tires: tires.tires.map(readFlags),
-    brakes: stored.brakes.map(readFlags),
+    brakes: stored.brakes.map((brake) => ({
+      ...readFlags(brake),
+      rotorMm: null,
+      rotorMinMm: null,
+    })),
     paint: paint && car && { ...paint, drawing: car.body, panels: paint.panels.map(readFlags) },
     pins: stored.pins.map(({ diagram, ...pin }) => ({
       ...pin,
+      size: null,
       drawing: car && diagram !== 'motorcycle' ? car[diagram] : 'motorcycle',
     })),
   };

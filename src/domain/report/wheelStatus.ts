@@ -7,11 +7,9 @@ export type ReportWheel = ReportTire | ReportBrake;
 export type WheelStatus = 'flagged' | 'noFlags' | 'partlyMeasured' | 'notInspected' | 'notFitted';
 
 export function isPartlyMeasured(wheel: ReportWheel): boolean {
-  return someButNotAll(
-    'points' in wheel
-      ? wheel.points.map(({ depth }) => depth !== null)
-      : [wheel.padPct !== null, wheel.rotor !== null],
-  );
+  if ('points' in wheel) return someButNotAll(wheel.points.map(({ depth }) => depth !== null));
+  const needed = [wheel.padPct, wheel.rotor];
+  return needed.includes(null) && [...needed, wheel.rotorMm].some((taken) => taken !== null);
 }
 
 export function wheelStatus(wheel: ReportWheel): WheelStatus {

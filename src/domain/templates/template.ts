@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { bandSchema, OPEN_BAND } from '../basics/bands';
 import { DEFAULT_PENALTIES, penaltiesSchema, severitySchema } from '../basics/severity';
+import { AXLES } from '../basics/wheels';
 import { comparisonSchema, conditionSchema, makersRuleSchema } from './measureRules';
 import { vehicleClassSchema } from './vehicleClasses';
 
@@ -31,6 +32,8 @@ export const templateItemSchema = z.object({
   comparison: comparisonSchema.nullable().default(null),
   validWhen: z.array(conditionSchema).default([]),
   makersRule: makersRuleSchema.nullable().default(null),
+  /** The readings, by label, that measure an axle's pads, which its brake corners score too. */
+  padAxles: z.array(z.object({ reading: z.string(), axle: z.enum(AXLES) })).default([]),
 });
 export type TemplateItem = z.infer<typeof templateItemSchema>;
 
@@ -107,6 +110,7 @@ export function newItem(
     comparison: null,
     validWhen: [],
     makersRule: null,
+    padAxles: [],
     ...fields,
   };
 }

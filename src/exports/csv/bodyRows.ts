@@ -37,6 +37,8 @@ export function pinRows(pin: ReportPin): Row[] {
     type: 'pin',
     reading: t(`files.csv.diagram.${drawingOf(pin.drawing).diagram}`),
     result: PIN_TYPE_NAMES[pin.type],
+    figure: pin.size?.value,
+    unit: pin.size?.unit,
     text: pin.place,
   });
 }

@@ -26,6 +26,9 @@ export const COLUMNS = [
   'remedy',
   'source',
   'fetched_at',
+  'makers_limit',
+  'working',
+  'grading_note',
 ] as const;
 export type Row = CsvRow<(typeof COLUMNS)[number]>;
 

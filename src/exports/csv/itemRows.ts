@@ -1,6 +1,22 @@
+import { dotted } from '../../domain/basics/text/phrases';
 import type { ReportItem } from '../../domain/report/report';
+import type { GradedReading } from '../../domain/topics/items/grade';
 import { t } from '../../i18n';
+import { limitWords, whyUngradedText } from '../measureWords';
 import { blankReading, type Row, sentences, subjectRows } from './columns';
+
+function readingCells(item: ReportItem, reading: GradedReading): Row {
+  const { typical, makers, passes, fails, noMakers } = limitWords(item, [reading]);
+  return {
+    reading: reading.label,
+    figure: reading.figure,
+    typical_limit: typical,
+    fail_limit: fails,
+    makers_limit: makers,
+    working: reading.working,
+    grading_note: dotted(whyUngradedText(item, [reading]), passes, noMakers),
+  };
+}
 
 export function itemRows(item: ReportItem): Row[] {
   const { kind, outcome, skipReason: reason } = item;
@@ -12,17 +28,14 @@ export function itemRows(item: ReportItem): Row[] {
       result: t(`findings.outcome.${outcome}`),
       unit: item.unit,
       text: item.words,
-      typical_limit: item.limit,
-      fail_limit: item.failLimit,
       detail: sentences(
         item.inspectorsCall && t('files.csv.inspectorsCall'),
         reason && t('files.csv.skipped', { reason }),
       ),
     },
-    item.readings.map(({ label, figure }) => ({
-      reading: label,
-      figure,
-      ...(needsFigures && figure === null && blankReading(item)),
+    item.readings.map((reading) => ({
+      ...readingCells(item, reading),
+      ...(needsFigures && reading.figure === null && blankReading(item)),
     })),
   );
 }

@@ -4,6 +4,12 @@ import { treadValue } from '../../domain/basics/tread';
 import type { ReportBrake, ReportTire } from '../../domain/report/report';
 import { type ReportWheel, wheelStatus } from '../../domain/report/wheelStatus';
 import { ROTOR_NAMES } from '../../domain/topics/brakes/brakeEntry';
+import {
+  ROTOR_FORMAT,
+  rotorMmText,
+  rotorWorking,
+  whyRotorUngraded,
+} from '../../domain/topics/brakes/rotorThickness';
 import { t } from '../../i18n';
 import { treadLimitText } from '../treadLimit';
 import { blankReading, type Row, subjectRows } from './columns';
@@ -41,6 +47,23 @@ export function tireRows(tire: ReportTire, { treadThreshold }: Limits): Row[] {
   );
 }
 
+/** It is optional, so leaving it out is no gap and makes no row. */
+function thicknessReadings(brake: ReportBrake): Row[] {
+  const minimum = rotorMmText(brake.rotorMinMm);
+  if (brake.rotorMm === null && !minimum) return [];
+  return [
+    {
+      reading: t('brakes.thickness.title'),
+      figure: brake.rotorMm,
+      unit: ROTOR_FORMAT.unit,
+      ...(brake.rotorMm === null && blankReading(brake)),
+      makers_limit: minimum && t('files.csv.rotorMinimum', { minimum }),
+      working: rotorWorking(brake),
+      grading_note: whyRotorUngraded(brake),
+    },
+  ];
+}
+
 export function brakeRows(brake: ReportBrake, { lowPadPct }: Limits): Row[] {
   const { padPct, padNotVisible, rotor } = brake;
   const whyNoPad = t(padNotVisible ? 'brakes.notVisible' : 'files.csv.notMeasured');
@@ -56,5 +79,6 @@ export function brakeRows(brake: ReportBrake, { lowPadPct }: Limits): Row[] {
       reading: t('files.csv.rotor'),
       ...(rotor ? { text: ROTOR_NAMES[rotor] } : blankReading(brake, t('brakes.notRated'))),
     },
+    ...thicknessReadings(brake),
   ]);
 }

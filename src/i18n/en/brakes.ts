@@ -20,6 +20,22 @@ export const brakes = {
   rotor: 'Rotor',
   rotorOrDrum: 'Rotor or drum',
   rotorSpoken: 'rotor {{rotor}}',
+  thickness: {
+    title: 'Rotor thickness',
+    optional: 'Optional',
+    rotorMm: {
+      name: 'Measured',
+      field: '{{name}} rotor thickness',
+      hint: 'At its thinnest, inside the lip',
+    },
+    rotorMinMm: {
+      name: 'Stamped minimum',
+      field: '{{name}} rotor minimum',
+      hint: 'Stamped MIN TH on the hub or the edge',
+    },
+    notPositive: 'A thickness is above 0. Leave it empty if you have none.',
+    unusual: '{{figure}} is unusual for a rotor. Is it right?',
+  },
   notRated: 'Not rated',
   rotorCleared: 'Rotor rating cleared',
 };

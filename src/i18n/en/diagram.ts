@@ -18,6 +18,10 @@ export const diagram = {
   deletedWithPhotos_one: 'Pin and its photo deleted',
   deletedWithPhotos_other: 'Pin and its {{count}} photos deleted',
   type: 'Type of damage',
+  size: 'Size',
+  sizeHint: 'Optional, at its longest',
+  sizeNotPositive: 'A size is above 0. Leave it empty if you have none.',
+  sizeUnusual: '{{size}} is longer than most vehicles. Is it right?',
   /** A motorcycle is drawn from one side only. */
   sides: ['Left side', 'Right side'],
 };

@@ -61,6 +61,7 @@ export const files = {
     pad: 'Pad life',
     padLimit: 'Min {{percent}}%',
     rotor: 'Rotor',
+    rotorMinimum: 'Min {{minimum}}',
     median: 'Paint median',
     diagram: { body: 'Body', under: 'Undercarriage', motorcycle: 'Motorcycle' },
     recallSearch: 'Recall search',

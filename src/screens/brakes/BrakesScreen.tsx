@@ -12,6 +12,8 @@ import { t } from '../../i18n';
 import { BrakeControls } from './BrakeControls';
 import { CornerMap } from './CornerMap';
 import { padField } from './padField';
+import { rotorFields } from './rotorFields';
+import { RotorThickness } from './RotorThickness';
 import { SignedBrake } from './SignedBrake';
 
 export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
@@ -23,12 +25,17 @@ export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
   const { open } = walk;
   const done = brakes.filter(({ inspected }) => inspected).length;
   const total = brakes.length;
+  // A motorcycle's rotors are in plain reach, so its checklist measures them.
+  const takesThickness = wheelLayout === 'corners';
   return (
     <WheelScreen
       title={t('brakes.title')}
       subtitle={t(`brakes.${wheelLayout}.recorded`, { done, total })}
       walk={walk}
-      figures={brakes.map((brake) => padField(brake, limits))}
+      figures={brakes.flatMap((brake) => [
+        padField(brake, limits),
+        ...(takesThickness ? rotorFields(brake, limits) : []),
+      ])}
       quickNotes={BRAKE_NOTES}
     >
       <ScrollBody>
@@ -38,6 +45,7 @@ export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
           caption={t(`brakes.${wheelLayout}.place`, { number: brakes.indexOf(open) + 1, total })}
         >
           {locked ? <SignedBrake brake={open} /> : <BrakeControls brake={open} />}
+          {takesThickness && <RotorThickness brake={open} />}
           <FlagNotices flags={open.flags} />
         </WheelCard>
       </ScrollBody>

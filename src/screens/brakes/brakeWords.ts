@@ -1,3 +1,6 @@
+import { SEVERITY_LOOKS } from '../../components/findings/looks';
+import type { BadgeProps } from '../../components/ui/Badge';
+import type { Flag } from '../../domain/basics/flags';
 import type { ReportBrake } from '../../domain/report/report';
 import { ROTOR_NAMES } from '../../domain/topics/brakes/brakeEntry';
 import { t } from '../../i18n';
@@ -13,4 +16,8 @@ export function rotorText({ rotor }: ReportBrake): string {
 
 export function rotorLabel({ padNotVisible }: ReportBrake): string {
   return t(padNotVisible ? 'brakes.rotorOrDrum' : 'brakes.rotor');
+}
+
+export function flagBadge(flag: Flag | null): BadgeProps | undefined {
+  return flag ? { ...SEVERITY_LOOKS[flag.severity], label: flag.title } : undefined;
 }

@@ -1,11 +1,11 @@
 import { type FigureField, numberField } from '../../components/figures/figureField';
-import { SEVERITY_LOOKS } from '../../components/findings/looks';
 import type { Limits } from '../../domain/basics/limits';
 import { setPad } from '../../domain/inspection/brakeEdits';
 import type { ReportBrake } from '../../domain/report/report';
 import { padFlag } from '../../domain/topics/brakes/assessBrake';
 import { isPadPercent } from '../../domain/topics/brakes/brakeEntry';
 import { t } from '../../i18n';
+import { flagBadge } from './brakeWords';
 
 export function padField(
   { subject, corner, name, padPct }: ReportBrake,
@@ -21,10 +21,9 @@ export function padField(
     unit: '%',
     judge(value) {
       if (value !== null && !isPadPercent(value)) return { refusal: t('brakes.padRange') };
-      const flag = padFlag(value, limits);
       return {
         edit: setPad(corner, value),
-        badge: flag ? { ...SEVERITY_LOOKS[flag.severity], label: flag.title } : undefined,
+        badge: flagBadge(padFlag(value, limits)),
       };
     },
   });

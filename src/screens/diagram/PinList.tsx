@@ -12,6 +12,7 @@ import { formatDollars, formatPoints } from '../../domain/basics/text/numbers';
 import { dotted } from '../../domain/basics/text/phrases';
 import type { ReportPin } from '../../domain/report/report';
 import { PIN_TYPE_NAMES } from '../../domain/topics/pins/pinEntry';
+import { withSize } from '../../domain/topics/pins/pinSize';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE, TARGET } from '../../theme/layout';
@@ -30,7 +31,7 @@ function PinRow({ pin, onPress }: { pin: ReportPin; onPress: () => void }): Reac
         <View style={layout.fill}>
           <View style={[layout.badges, styles.apart]}>
             <View style={layout.shrink}>
-              <Text variant="bodyStrong">{PIN_TYPE_NAMES[pin.type]}</Text>
+              <Text variant="bodyStrong">{withSize(PIN_TYPE_NAMES[pin.type], pin.size)}</Text>
               <Text variant="meta" color="muted">
                 {pin.place}
               </Text>

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { FigureBox } from '../../components/figures/FigureBox';
 import { usePad } from '../../components/figures/padController';
 import { estimateFields, FindingEditor } from '../../components/findings/FindingEditor';
 import { SeverityPicker } from '../../components/findings/SeverityPicker';
@@ -8,17 +9,21 @@ import { CameraButton } from '../../components/photos/CameraButton';
 import { Button } from '../../components/ui/Button';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { IconButton } from '../../components/ui/IconButton';
+import { Text } from '../../components/ui/Text';
 import { dotted } from '../../domain/basics/text/phrases';
 import { drawingOf } from '../../domain/drawings/drawings';
 import { patchEntry, removeSubject } from '../../domain/inspection/edits';
 import { movePin } from '../../domain/inspection/pinEdits';
 import type { ReportPin } from '../../domain/report/report';
 import { PIN_NOTES, PIN_TYPE_NAMES, PIN_TYPES } from '../../domain/topics/pins/pinEntry';
+import { PIN_SIZE_UNITS, withSize } from '../../domain/topics/pins/pinSize';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
+import { useSettings } from '../../hooks/useSettings';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { PlaceDialog } from './PlaceDialog';
+import { sizeField } from './sizeField';
 
 interface Props {
   pin: ReportPin;
@@ -68,16 +73,22 @@ export function PinSheet({ pin, height, onClose }: Props): ReactNode {
   const [padOpen, setPadOpen] = useState(false);
   const [moving, setMoving] = useState(false);
   const key = `pin:${pin.id}` as const;
+  const { units } = useSettings();
+  const sizeUnit = pin.size?.unit ?? PIN_SIZE_UNITS[units];
+  const size = sizeField(pin, sizeUnit);
   const sides = drawingOf(pin.drawing).fromOneSide
     ? t('diagram.sides', { returnObjects: true })
     : [];
   return (
     <Sheet
-      title={dotted(t('diagram.pin', { number: pin.finding.number }), PIN_TYPE_NAMES[pin.type])}
+      title={dotted(
+        t('diagram.pin', { number: pin.finding.number }),
+        withSize(PIN_TYPE_NAMES[pin.type], pin.size),
+      )}
       subtitle={pin.place}
       height={padOpen ? undefined : height}
       dimmed={false}
-      figures={estimateFields(pin)}
+      figures={[size, ...estimateFields(pin)]}
       action={!locked && <DeletePin pin={pin} onClose={onClose} />}
       secondary={
         !locked && (
@@ -103,6 +114,17 @@ export function PinSheet({ pin, height, onClose }: Props): ReactNode {
         </View>
       )}
       <SeverityPicker evidence={pin} onChoose={(severity) => edit(patchEntry(key, { severity }))} />
+      {!locked && (
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Text variant="bodyStrong">{size.label}</Text>
+            <Text variant="meta" color="muted">
+              {size.hint}
+            </Text>
+          </View>
+          <FigureBox fieldId={size.id} label={size.label} figure={size.text} unit={sizeUnit} />
+        </View>
+      )}
       <FindingEditor evidence={pin} quickNotes={[...sides, ...PIN_NOTES[pin.type]]} />
       {!locked && (
         <Button

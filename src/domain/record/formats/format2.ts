@@ -72,6 +72,7 @@ const item = evidence.extend({
       figure,
       grade: grade.nullable(),
       working: text,
+      makersLimit: band,
       pass: band,
       failOutside: band,
     }),
@@ -120,6 +121,8 @@ const brake = flagged.extend({
   padLow: yesNo,
   padNotVisible: yesNo,
   rotor: z.enum(['good', 'lightWear', 'grooved', 'lipped', 'replace']).nullable(),
+  rotorMm: figure,
+  rotorMinMm: figure,
 });
 
 const bodyDrawing = z.enum(['sedan', 'sedanAsPickup']);
@@ -142,6 +145,7 @@ const pin = evidence.extend({
   drawing,
   place: text,
   type: z.enum(['dent', 'scratch', 'rust', 'crack', 'leak', 'repair', 'other']),
+  size: z.object({ value: number, unit: z.enum(['in', 'mm']) }).nullable(),
 });
 
 const scan = evidence.extend({
@@ -247,6 +251,7 @@ const limits = z.object({
   oldTireMonths: number,
   lowPadPct: number,
   wornOutPadPct: number,
+  rotorMarginMm: number,
   fewestPaintReadings: number,
   nearPaintPct: number,
   outlierPaintPct: number,

@@ -1,10 +1,12 @@
 import type { Assessment } from '../../basics/assessment';
 import { faultFromFlags, type Flag, type Flagged, flaggedAt } from '../../basics/flags';
 import type { Limits } from '../../basics/limits';
+import { SEVERITIES } from '../../basics/severity';
 import { type Wheel, WHEEL_NAMES } from '../../basics/wheels';
 import type { BrakeEntry, RotorState } from './brakeEntry';
+import { type RotorFigures, rotorThicknessFlag } from './rotorThickness';
 
-export interface BrakeResult extends Flagged {
+export interface BrakeResult extends Flagged, RotorFigures {
   corner: Wheel;
   name: string;
   inspected: boolean;
@@ -49,10 +51,12 @@ export function assessBrake(
   entry: BrakeEntry,
   limits: Limits,
 ): Assessment<BrakeResult> {
-  const { padNotVisible, rotor } = entry;
+  const { padNotVisible, rotor, rotorMm, rotorMinMm } = entry;
   const padPct = padNotVisible ? null : entry.padPct;
   const pad = padFlag(padPct, limits);
-  const flags = [pad, rotorFlag(rotor, padNotVisible)].filter((flag) => flag !== null);
+  const flags = [pad, rotorFlag(rotor, padNotVisible), rotorThicknessFlag(entry, limits)]
+    .filter((flag) => flag !== null)
+    .sort((a, b) => SEVERITIES.indexOf(b.severity) - SEVERITIES.indexOf(a.severity));
   const fault = faultFromFlags(flags, entry);
   const name = WHEEL_NAMES[corner];
   return {
@@ -70,6 +74,8 @@ export function assessBrake(
       padLow: pad !== null,
       padNotVisible,
       rotor,
+      rotorMm,
+      rotorMinMm,
       ...flaggedAt(flags, fault?.severity),
     },
   };

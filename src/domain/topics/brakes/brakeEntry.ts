@@ -16,6 +16,9 @@ export const brakeEntrySchema = flaggedEntrySchema.extend({
   padPct: z.number().min(0).max(100).nullable().default(null),
   padNotVisible: z.boolean().default(false),
   rotor: z.enum(ROTOR_STATES).nullable().default(null),
+  rotorMm: z.number().positive().nullable().default(null),
+  /** As stamped on this rotor. */
+  rotorMinMm: z.number().positive().nullable().default(null),
 });
 export type BrakeEntry = z.infer<typeof brakeEntrySchema>;
 

@@ -1,4 +1,5 @@
 import { type Assessment, type Fault, someButNotAll } from '../../basics/assessment';
+import { OPEN_BAND } from '../../basics/bands';
 import { formatFigure, withUnit } from '../../basics/text/numbers';
 import type { TemplateItem } from '../../templates/template';
 import {
@@ -115,7 +116,9 @@ function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation 
     measured: [words, figure !== null && withUnit(formatFigure(figure), unit)]
       .filter(Boolean)
       .join('; '),
-    readings: [{ label: '', figure, grade: null, working: '', ...NO_BANDS }],
+    readings: [
+      { label: '', figure, grade: null, working: '', makersLimit: OPEN_BAND, ...NO_BANDS },
+    ],
     unit,
     decimals: 0,
     words,

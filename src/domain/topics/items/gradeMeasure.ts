@@ -87,6 +87,7 @@ function gradeReading(
     label: item.readings[index] ?? '',
     figure,
     working: compared?.working ?? '',
+    makersLimit: makersLimitFor(item, answer, index),
     ...bands,
   };
   if (figure === null) return [{ ...reading, grade: null }, null];

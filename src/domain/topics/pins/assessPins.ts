@@ -1,6 +1,7 @@
 import type { Assessment } from '../../basics/assessment';
 import { type DrawingId, drawingOf } from '../../drawings/drawings';
 import { PIN_NOTES, PIN_TYPE_NAMES, type PinEntry, type PinType } from './pinEntry';
+import { withSize } from './pinSize';
 
 export interface PinResult {
   id: string;
@@ -10,6 +11,7 @@ export interface PinResult {
   y: number;
   place: string;
   type: PinType;
+  size: PinEntry['size'];
 }
 
 const TITLES = { ...PIN_TYPE_NAMES, other: 'Other damage' };
@@ -25,14 +27,14 @@ export function assessPins(
       // Undoing a deletion can bring back a sequence number that was given out again.
       .sort(([idA, a], [idB, b]) => a.sequence - b.sequence || (idA < idB ? -1 : 1))
       .map(([id, pin]) => {
-        const { x, y, place, type, severity } = pin;
+        const { x, y, place, type, size, severity } = pin;
         return {
           subject: `pin:${id}`,
           title: [TITLES[type], place.toLowerCase()].filter(Boolean).join(', '),
           remarks: pin,
           quickNotes: PIN_NOTES[type],
-          fault: { severity, detail: '' },
-          result: { id, drawing, x, y, place, type },
+          fault: { severity, detail: size ? `${withSize(TITLES[type], size)}.` : '' },
+          result: { id, drawing, x, y, place, type, size },
         };
       })
   );

@@ -35,6 +35,11 @@ export const pinEntrySchema = remarksSchema.extend({
   place: z.string().default(''),
   type: z.enum(PIN_TYPES).default('other'),
   severity: severitySchema.default('minor'),
+  /** At its longest, in the unit that it was typed in. It has no bearing on the severity. */
+  size: z
+    .object({ value: z.number().positive(), unit: z.enum(['in', 'mm']) })
+    .nullable()
+    .default(null),
   sequence: z.number().default(0),
 });
 export type PinEntry = z.infer<typeof pinEntrySchema>;

@@ -1,17 +1,24 @@
 import type { Limits } from '../../../domain/basics/limits';
+import { formatFigure } from '../../../domain/basics/text/numbers';
+import { dotted } from '../../../domain/basics/text/phrases';
 import type { Report, ReportBrake } from '../../../domain/report/report';
 import { ROTOR_NAMES } from '../../../domain/topics/brakes/brakeEntry';
+import {
+  rotorMmText,
+  rotorThicknessText,
+  whyRotorUngraded,
+} from '../../../domain/topics/brakes/rotorThickness';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
 import type { Content } from '../content';
 import { html, type Part } from '../html';
 import { flagBadges } from '../parts/badges';
-import { type Blocks, chapter, DASH, heading, whole } from '../parts/blocks';
+import { type Blocks, chapter, DASH, heading, small, whole } from '../parts/blocks';
 import { flaggedCards } from '../parts/evidence';
 import { table } from '../parts/table';
 
-const BRAKES = table(['position', 18], ['pad', 26], ['rotor', 18], ['result', 38, 'right']);
-const BRIEF = table(['position', 29], ['pad', 46], ['rotor', 25, 'right']);
+const BRAKES = table(['position', 14], ['pad', 21], ['rotor', 32], ['result', 33, 'right']);
+const BRIEF = table(['position', 27], ['pad', 42], ['rotor', 31, 'right']);
 const BAR_WIDTH = 80;
 
 function padLife({ padPct, padLow, padNotVisible }: ReportBrake): Part {
@@ -26,13 +33,31 @@ function padLife({ padPct, padLow, padNotVisible }: ReportBrake): Part {
   </div>`;
 }
 
-function brakeCells(brake: ReportBrake): Part[] {
-  const rotor = brake.rotor ? ROTOR_NAMES[brake.rotor] : DASH;
-  const worn = brake.flags.some(({ code }) => code.startsWith('rotor'));
+function thicknessInFull(brake: ReportBrake): string {
+  const minimum = rotorMmText(brake.rotorMinMm);
+  if (brake.rotorMm === null) return minimum && t('report.brakes.onlyMinimum', { minimum });
+  return dotted(rotorThicknessText(brake), whyRotorUngraded(brake));
+}
+
+function thicknessInBrief({ rotorMm, rotorMinMm }: ReportBrake): string {
+  const thickness = rotorMmText(rotorMm);
+  const minimum = formatFigure(rotorMinMm);
+  return (
+    thickness && t(`report.brakes.${minimum ? 'withMinimum' : 'noMinimum'}`, { thickness, minimum })
+  );
+}
+
+function brakeCells(brake: ReportBrake, thickness: string): Part[] {
+  const rotor = brake.rotor ? ROTOR_NAMES[brake.rotor] : !thickness && DASH;
+  const worn = brake.flags.some(({ code }) => code === `rotor-${brake.rotor}`);
+  const thin = brake.flags.some(({ code }) => code.endsWith('minimum'));
   return [
     html`<b>${brake.name}</b>`,
     padLife(brake),
-    html`<span class="${worn && 'low'}">${rotor}</span>`,
+    [
+      html`<span class="${worn && 'low'}">${rotor}</span>`,
+      small(thickness && html`<span class="${thin && 'low'}">${thickness}</span>`),
+    ],
   ];
 }
 
@@ -41,15 +66,22 @@ function limitText({ lowPadPct }: Limits): string {
 }
 
 export function brakesInBrief({ brakes, limits }: Report): Part {
-  const rows = brakes.map((brake) => BRIEF.row(...brakeCells(brake)));
+  const rows = brakes.map((brake) => BRIEF.row(...brakeCells(brake, thicknessInBrief(brake))));
   return [heading(t('report.brakes.title'), limitText(limits)), BRIEF.of(rows)];
 }
 
 export function brakesChapter(content: Content): Blocks {
   const { brakes, limits } = content.report;
-  const rows = brakes.map((brake) => BRAKES.row(...brakeCells(brake), flagBadges(brake)));
+  const rows = brakes.map((brake) =>
+    BRAKES.row(...brakeCells(brake, thicknessInFull(brake)), flagBadges(brake)),
+  );
+  const rules = dotted(
+    limitText(limits),
+    brakes.some(({ rotorMm }) => rotorMm !== null) &&
+      t('report.brakes.rotorLimit', { margin: rotorMmText(limits.rotorMarginMm) }),
+  );
   return [
-    whole(chapter(t('report.brakes.chapter'), limitText(limits)), BRAKES.of(rows)),
+    whole(chapter(t('report.brakes.chapter'), rules), BRAKES.of(rows)),
     ...flaggedCards(brakes, content),
   ];
 }

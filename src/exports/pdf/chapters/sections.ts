@@ -5,6 +5,7 @@ import { dotted } from '../../../domain/basics/text/phrases';
 import type { Report, ReportItem, ReportSection } from '../../../domain/report/report';
 import { isUnanswered, type Outcome } from '../../../domain/topics/items/assessItem';
 import { t } from '../../../i18n';
+import { limitWords, measuredWithWorking, namedLimits, whyUngradedText } from '../../measureWords';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import { badge, outcomeBadge } from '../parts/badges';
@@ -12,7 +13,7 @@ import { type Blocks, chapter, fact, heading, small, under } from '../parts/bloc
 import { findingCard, withRemarks } from '../parts/evidence';
 import { table } from '../parts/table';
 
-const ITEMS = table(['item', 34], ['measured', 26], ['limit', 25], ['result', 15, 'right']);
+const ITEMS = table(['item', 30], ['measured', 25], ['limit', 29], ['result', 16, 'right']);
 const OUTCOMES: Outcome[] = [
   'pass',
   'advisory',
@@ -26,9 +27,17 @@ const OUTCOMES: Outcome[] = [
 const LONGEST_IN_A_CELL = 160;
 
 /** Figures sit beside their limit. A typed answer too long for that goes on lines of its own. */
-function splitMeasured({ kind, measured }: ReportItem): { figure: string; text: string } {
+function splitMeasured(item: ReportItem): { figure: string; text: string } {
+  const measured = measuredWithWorking(item);
   const long = measured.length > LONGEST_IN_A_CELL || measured.includes('\n');
-  return kind === 'text' && long ? { figure: '', text: measured } : { figure: measured, text: '' };
+  return item.kind === 'text' && long
+    ? { figure: '', text: measured }
+    : { figure: measured, text: '' };
+}
+
+function limitDetails(item: ReportItem): string {
+  const { passes, fails, noMakers } = limitWords(item);
+  return dotted(passes, fails, noMakers);
 }
 
 function itemCard(item: ReportItem, content: Content): Blocks {
@@ -41,8 +50,10 @@ function itemCard(item: ReportItem, content: Content): Blocks {
       item.oneOff && t('report.section.oneOff'),
     ),
     facts: [
-      figure && !repeated && fact(t('report.columns.measured'), figure),
-      item.limit && fact(t('report.columns.limit'), item.limit, item.failLimit),
+      figure && !repeated && fact(t('report.columns.measured'), figure, whyUngradedText(item)),
+      namedLimits(item).map(({ name, limit }, index) =>
+        fact(name, limit, index === 0 && limitDetails(item)),
+      ),
     ],
     text,
   });
@@ -53,8 +64,15 @@ function itemRow(item: ReportItem, content: Content): Blocks {
   const reason = item.skipReason;
   const row = ITEMS.row(
     [item.title, small(item.oneOff && t('report.section.oneOff'))],
-    [html`<b>${figure}</b>`, small(reason && t('report.section.reason', { reason }))],
-    [html`<span class="muted">${item.limit}</span>`, small(figure && item.failLimit)],
+    [
+      html`<b>${figure}</b>`,
+      small(whyUngradedText(item)),
+      small(reason && t('report.section.reason', { reason })),
+    ],
+    [
+      namedLimits(item).map(({ name, limit }) => html`<p class="muted">${name}: ${limit}</p>`),
+      small(figure && limitDetails(item)),
+    ],
     [outcomeBadge(item.outcome), small(item.inspectorsCall && t('section.inspectorsCall'))],
   );
   return withRemarks(row, item, content, text);

@@ -1,11 +1,12 @@
 import { SEVERITIES } from '../../../domain/basics/severity';
 import { formatDollars, formatPoints } from '../../../domain/basics/text/numbers';
-import { dotted } from '../../../domain/basics/text/phrases';
+import { dotted, midSentence } from '../../../domain/basics/text/phrases';
 import type { Finding } from '../../../domain/report/finding';
 import { worstFirst } from '../../../domain/report/ranking';
 import type { Report } from '../../../domain/report/report';
 import { sectionHolding } from '../../../domain/report/subjects';
 import { t } from '../../../i18n';
+import { measuredWithWorking, namedLimits } from '../../measureWords';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import { findingBadge, notice, numberDisc } from './badges';
@@ -28,9 +29,13 @@ const EXCERPT_LETTERS = { besideThumbnail: 53, alone: 66 };
 /** A line on what is wrong, with a single figure beside its limit. */
 function excerpt({ subject, detail, note }: Finding, report: Report, letters: number): string {
   const item = sectionHolding(report, subject)?.items.find((held) => held.subject === subject);
+  const [held] = item ? namedLimits(item) : [];
   const reading =
-    item?.measured && item.limit && item.readings[0]?.label === ''
-      ? t('report.findings.reading', { measured: item.measured, limit: item.limit })
+    item?.measured && held && item.readings[0]?.label === ''
+      ? t('report.findings.reading', {
+          measured: measuredWithWorking(item),
+          limit: `${midSentence(held.name)}: ${held.limit}`,
+        })
       : detail;
   // Without it, a fail beside a figure inside its limit reads as a mistake.
   const call = item?.inspectorsCall ? `${t('section.inspectorsCall')}.` : '';

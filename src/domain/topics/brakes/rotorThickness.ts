@@ -1,0 +1,51 @@
+import type { Band } from '../../basics/bands';
+import type { Flag } from '../../basics/flags';
+import type { Limits } from '../../basics/limits';
+import { MOST_DECIMALS, roundTo } from '../../basics/text/numbers';
+import { figureText } from '../items/figureWords';
+import type { BrakeEntry } from './brakeEntry';
+
+export type RotorFigures = Pick<BrakeEntry, 'rotorMm' | 'rotorMinMm'>;
+
+export const ROTOR_FORMAT = { unit: 'mm', decimals: 1 };
+/** Outside it lie a dropped point, inches and a drum's diameter. */
+export const PLAUSIBLE_ROTOR_MM: Band = { min: 5, max: 50 };
+
+function mmToSpare({ rotorMm, rotorMinMm }: RotorFigures): number | null {
+  if (rotorMm === null || rotorMinMm === null) return null;
+  return roundTo(rotorMm - rotorMinMm, MOST_DECIMALS);
+}
+
+/** Empty for a blank. */
+export function rotorMmText(mm: number | null): string {
+  return mm === null ? '' : figureText(ROTOR_FORMAT, mm);
+}
+
+/** "0.4 mm below the 22.0 mm stamped minimum"; empty without both figures. */
+export function rotorWorking(figures: RotorFigures): string {
+  const spare = mmToSpare(figures);
+  if (spare === null) return '';
+  const distance = `${rotorMmText(Math.abs(spare))} ${spare < 0 ? 'below' : 'above'}`;
+  return `${spare === 0 ? 'at' : distance} the ${rotorMmText(figures.rotorMinMm)} stamped minimum`;
+}
+
+/** Rotors differ too much for any typical limit to stand in. */
+export function whyRotorUngraded({ rotorMm, rotorMinMm }: RotorFigures): string {
+  return rotorMm !== null && rotorMinMm === null
+    ? 'Only recorded: stamped minimum not entered'
+    : '';
+}
+
+/** The thickness with its working; empty unless it was measured. */
+export function rotorThicknessText(figures: RotorFigures): string {
+  return [rotorMmText(figures.rotorMm), rotorWorking(figures)].filter(Boolean).join(', ');
+}
+
+export function rotorThicknessFlag(figures: RotorFigures, limits: Limits): Flag | null {
+  const spare = mmToSpare(figures);
+  if (spare === null || spare > limits.rotorMarginMm) return null;
+  const detail = `The rotor is ${rotorThicknessText(figures)}`;
+  return spare < 0
+    ? { code: 'rotor-under-minimum', title: 'Rotor under minimum', detail, severity: 'safety' }
+    : { code: 'rotor-near-minimum', title: 'Rotor near minimum', detail, severity: 'minor' };
+}
