@@ -30,6 +30,7 @@ interface MeasureOptions extends FigureOptions, Limits, Pick<Guidance, 'severity
   notes?: string[];
   comparison?: Comparison;
   validWhen?: Condition[];
+  padAxles?: TemplateItem['padAxles'];
   /** Margins are in the item's unit unless `as` says otherwise. A result with none never comes. */
   maker?: Pick<MakersRule, 'gives'> & Partial<MakersRule>;
 }
@@ -65,6 +66,7 @@ export function measure(label: string, unit: string, options: MeasureOptions): D
     failOutside: band(options.failOutside),
     comparison: options.comparison ?? null,
     validWhen: options.validWhen ?? [],
+    padAxles: options.padAxles ?? [],
     makersRule: options.maker
       ? {
           perReading: false,
@@ -89,6 +91,15 @@ export function figureOf(
 ): Extract<Comparison['with'], { kind: 'item' }> {
   return { kind: 'item', itemId, readings };
 }
+
+/** The readings of a pad lining, each tied to the brake corners of its axle. */
+export const PADS_BY_AXLE: Pick<TemplateItem, 'readings' | 'padAxles'> = {
+  readings: ['Front', 'Rear'],
+  padAxles: [
+    { reading: 'Front', axle: 'front' },
+    { reading: 'Rear', axle: 'rear' },
+  ],
+};
 
 export const AIR = figureOf('papers.airTemperature');
 export const ODOMETER = { kind: 'odometer' } as const;

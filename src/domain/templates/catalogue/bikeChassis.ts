@@ -1,4 +1,12 @@
-import { catalogue, check, differenceFrom, measure, OWN_HIGHEST, reference } from './authoring';
+import {
+  catalogue,
+  check,
+  differenceFrom,
+  measure,
+  OWN_HIGHEST,
+  PADS_BY_AXLE,
+  reference,
+} from './authoring';
 import { againstPlacard } from './wheels';
 
 export const bikeChassis = catalogue('bikeChassis', {
@@ -57,7 +65,7 @@ export const bikeChassis = catalogue('bikeChassis', {
   padLining: measure('Thinnest pad lining', 'mm', {
     decimals: 1,
     plausible: [0, 10],
-    readings: ['Front', 'Rear'],
+    ...PADS_BY_AXLE,
     pass: [2, null],
     failOutside: [1.1, null],
     severity: 'safety',

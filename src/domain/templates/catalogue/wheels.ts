@@ -1,5 +1,13 @@
 import type { Comparison } from '../measureRules';
-import { catalogue, check, figureOf, measure, percentOf, reference } from './authoring';
+import {
+  catalogue,
+  check,
+  figureOf,
+  measure,
+  PADS_BY_AXLE,
+  percentOf,
+  reference,
+} from './authoring';
 
 /** Which of the placard's Front and Rear goes with LF, RF, LR and RR. */
 const AXLE_OF_EACH_TIRE = [0, 0, 1, 1];
@@ -46,7 +54,7 @@ export const wheels = catalogue('wheels', {
   padLining: measure('Thinnest pad lining', 'mm', {
     decimals: 1,
     plausible: [0, 20],
-    readings: ['Front', 'Rear'],
+    ...PADS_BY_AXLE,
     pass: [3.1, null],
     failOutside: [2.1, null],
     severity: 'safety',

@@ -3,7 +3,7 @@ import { formatDollars, formatPoints } from '../../../domain/basics/text/numbers
 import { dotted, midSentence } from '../../../domain/basics/text/phrases';
 import type { Finding } from '../../../domain/report/finding';
 import { worstFirst } from '../../../domain/report/ranking';
-import type { Report } from '../../../domain/report/report';
+import type { Report, ReportItem } from '../../../domain/report/report';
 import { sectionHolding } from '../../../domain/report/subjects';
 import { t } from '../../../i18n';
 import { measuredWithWorking, namedLimits } from '../../measureWords';
@@ -26,17 +26,20 @@ const FINDINGS = table(
 const THUMBNAIL = { width: 56, height: 36 };
 const EXCERPT_LETTERS = { besideThumbnail: 53, alone: 66 };
 
+/** A limit that would be cut short gives way to the finding's own words. */
+function singleFigure(item: ReportItem, detail: string, letters: number): string {
+  const [held] = namedLimits(item);
+  if (!item.measured || !held || item.readings[0]?.label) return '';
+  const measured = measuredWithWorking(item);
+  const limit = `${midSentence(held.name)}: ${held.limit}`;
+  const withLimit = t('report.findings.reading', { measured, limit });
+  return shorten(withLimit, letters).cut ? `${measured}. ${detail}` : withLimit;
+}
+
 /** A line on what is wrong, with a single figure beside its limit. */
 function excerpt({ subject, detail, note }: Finding, report: Report, letters: number): string {
   const item = sectionHolding(report, subject)?.items.find((held) => held.subject === subject);
-  const [held] = item ? namedLimits(item) : [];
-  const reading =
-    item?.measured && held && item.readings[0]?.label === ''
-      ? t('report.findings.reading', {
-          measured: measuredWithWorking(item),
-          limit: `${midSentence(held.name)}: ${held.limit}`,
-        })
-      : detail;
+  const reading = (item && singleFigure(item, detail, letters)) || detail;
   // Without it, a fail beside a figure inside its limit reads as a mistake.
   const call = item?.inspectorsCall ? `${t('section.inspectorsCall')}.` : '';
   const { text } = shorten(`${call} ${reading} ${note}`, letters);
