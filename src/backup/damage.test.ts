@@ -26,7 +26,7 @@ import { signInspection } from '../storage/inspections/signInspection';
 import { NewerDataError } from '../storage/migrate';
 import type { Storage } from '../storage/storage';
 import { readTemplates, writeTemplate } from '../storage/templates';
-import { describeLoss } from './losses';
+import { describeLosses } from './losses';
 import { openRescue } from './rescue';
 import { stageRestore } from './stageRestore';
 import { writeBackup } from './writeBackup';
@@ -161,8 +161,8 @@ describe.each([
   const sql = `UPDATE signed_records SET record = ${change}`;
   const named = [
     {
-      title: expect.stringMatching(/Honda.* · Jun 15, 2025$/i),
-      detail: `The signed report ${words}`,
+      title: expect.stringMatching(/Honda.* · Jun 15, 2025, \d+:\d\d/i),
+      details: [`The signed report ${words}`],
     },
   ];
 
@@ -170,7 +170,7 @@ describe.each([
     const { storage } = await phoneInUse();
     runUnlocked(databaseOf(storage.services), sql);
     const { restored, losses } = await saveAndRestore(storage.services);
-    expect(losses.map(describeLoss)).toEqual(named);
+    expect(describeLosses(losses)).toMatchObject(named);
     expect(await everythingIn(restored)).toEqual(await everythingIn(storage));
   });
 
@@ -178,7 +178,7 @@ describe.each([
     const { storage } = await phoneInUse();
     const backup = await asRelease1(await withSql(await backUp(storage), sql));
     const { losses, counts } = await stageRestore(storage, memorySource(backup), unwatched);
-    expect([losses.map(describeLoss), counts.inspections]).toEqual([named, 2]);
+    expect([describeLosses(losses), counts.inspections]).toMatchObject([named, 2]);
   });
 });
 
@@ -258,7 +258,7 @@ describe.each<[string, (path: string) => void]>([
     expect((await saveAndRestore(services)).photos).toHaveLength(2);
     await rescue.carryOn(unwatched);
     const later = await saveAndRestore(services);
-    expect(later.counts.inspections).toBe(counts.inspections);
+    expect(later.counts).toEqual(counts);
     expect(later.photos).toContain(photo);
     expect(await read('damaged/1/treadmark.db')).toBe(damaged);
   });

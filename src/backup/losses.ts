@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readJson } from '../domain/basics/storedJson';
-import { formatDate } from '../domain/basics/text/dates';
+import { formatDateTime } from '../domain/basics/text/dates';
 import { dotted } from '../domain/basics/text/phrases';
 import { reportOf } from '../domain/record/inspection';
 import type { Report } from '../domain/report/report';
@@ -83,14 +83,22 @@ export async function nameLosses(source: InspectionSource, losses: Loss[]): Prom
   return [...named.values()].sort((a, b) => rank(a) - rank(b));
 }
 
-export function describeLoss(loss: Loss): { title: string; detail: string } {
-  const { kind, inspectionId, vehicle, date, photo, photoId, count = 1 } = loss;
-  const unnamed = t(inspectionId ? 'backup.unknownVehicle' : 'backup.otherData');
-  return {
-    title: dotted(vehicle ?? unnamed, date && formatDate(date)),
-    detail: dotted(
-      photo?.subjectTitle,
-      t(`backup.loss.${kind}`, { count, photo: photo?.number ?? photoId }),
-    ),
-  };
+interface LossGroup {
+  inspectionId: string;
+  title: string;
+  details: string[];
+}
+
+/** Tells the losses of each inspection together, in the order of their worst. */
+export function describeLosses(losses: Loss[]): LossGroup[] {
+  const groups = new Map<string, LossGroup>();
+  for (const { kind, inspectionId = '', vehicle, date, photo, photoId, count = 1 } of losses) {
+    const unnamed = t(inspectionId ? 'backup.unknownVehicle' : 'backup.otherData');
+    const title = dotted(vehicle ?? unnamed, date && formatDateTime(date));
+    const group = groups.get(inspectionId) ?? { inspectionId, title, details: [] };
+    const words = t(`backup.loss.${kind}`, { count, photo: photo?.number ?? photoId });
+    group.details.push(dotted(photo?.subjectTitle, words));
+    groups.set(inspectionId, group);
+  }
+  return [...groups.values()];
 }

@@ -5,7 +5,7 @@ import { keepDamagedDatabase } from '../storage/damagedCopies';
 import { currentFolder, markDamaged, SNAPSHOT_PATH } from '../storage/dataFolders';
 import type { Progress } from '../storage/progress';
 import type { Storage } from '../storage/storage';
-import { countStored, type StoredCounts } from '../storage/storedCounts';
+import { countInFolder, type StoredCounts } from '../storage/storedCounts';
 import { createTaskQueue } from '../storage/taskQueue';
 import { type Loss, nameLosses } from './losses';
 import { type DamagedData, type SoundData, withSalvagedData } from './salvage/salvageData';
@@ -35,9 +35,8 @@ export class Rescue {
     return this.salvage(progress, async ({ source, losses }) => {
       const { query } = source.database;
       const strays = await strayPhotos(query, services.files, folder, () => progress(1));
-      const counts = await countStored(query);
       return {
-        counts: { ...counts, photos: counts.photos + strays.length },
+        counts: await countInFolder(query, services.files, folder),
         losses: await nameLosses(source, [...losses, ...strayLosses(strays)]),
       };
     });

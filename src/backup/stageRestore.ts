@@ -6,7 +6,7 @@ import { markReady, nextFolder, removeFolder } from '../storage/dataFolders';
 import { openPreferences, type PreferenceValues } from '../storage/preferences';
 import { CancelledError, partOf, type Progress } from '../storage/progress';
 import type { Storage } from '../storage/storage';
-import { countStored, type StoredCounts } from '../storage/storedCounts';
+import { countInFolder, type StoredCounts } from '../storage/storedCounts';
 import type { TaskQueue } from '../storage/taskQueue';
 import { WriteQueue } from '../storage/writeQueue';
 import { RefusedBackupError } from './format';
@@ -62,7 +62,8 @@ async function fillFolder(
     const verified = await verifyData(services, folder, manifest, verifying);
     return await withDatabase(services, folder, async (database) => {
       await settlePreferences(database, { at: createdAt, bytes: source.size });
-      return { ...verified, createdAt, counts: await countStored(database.query) };
+      const counts = await countInFolder(database.query, services.files, folder);
+      return { ...verified, createdAt, counts };
     });
   } catch (error) {
     throw isDamage(error) ? new RefusedBackupError('damagedDatabase', error) : error;

@@ -18,7 +18,7 @@ import { deleteInspection } from '../storage/inspections/deleteInspection';
 import { CancelledError } from '../storage/progress';
 import { UnsavedError } from '../storage/writeQueue';
 import { PIECE_BYTES, pieceName } from './format';
-import { describeLoss } from './losses';
+import { describeLosses } from './losses';
 import { stageRestore } from './stageRestore';
 import { writeBackup } from './writeBackup';
 
@@ -60,7 +60,7 @@ test('missing and altered photos are named, and the rest can be restored', async
 
   const target = memoryTarget();
   const { losses } = await writeBackup(storage, target, unwatched);
-  expect(losses.map((loss) => describeLoss(loss).detail)).toEqual([
+  expect(describeLosses(losses).flatMap(({ details }) => details)).toEqual([
     expect.stringContaining('Gasket · Photo 1 is missing'),
     expect.stringContaining('Doors · Photo 1 is altered'),
   ]);

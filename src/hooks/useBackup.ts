@@ -10,7 +10,7 @@ import { useReopen, useServices, useStorage } from '../providers/services';
 import type { BackupSource, BackupTarget } from '../services/backupPickers';
 import type { PreferenceValues } from '../storage/preferences';
 import type { Progress } from '../storage/progress';
-import { countStored, type StoredCounts } from '../storage/storedCounts';
+import { countInFolder, type StoredCounts } from '../storage/storedCounts';
 import { useFailureToast } from './useFailureToast';
 import { type LongJob, useLongJob } from './useLongJob';
 
@@ -24,10 +24,10 @@ export function useLastBackup(): PreferenceValues['lastBackup'] {
 
 /** What is on the phone. Undefined until it has been counted. */
 export function useStoredCounts(): StoredCounts | undefined {
-  const { database, queue } = useStorage();
+  const { database, queue, services, folder } = useStorage();
   return useQuery({
     queryKey: ['stored-counts'],
-    queryFn: () => queue.drain().then(() => countStored(database.query)),
+    queryFn: () => queue.drain().then(() => countInFolder(database.query, services.files, folder)),
     staleTime: 0,
   }).data;
 }

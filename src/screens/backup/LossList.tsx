@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeLoss, type Loss, lossKey } from '../../backup/losses';
+import { describeLosses, type Loss } from '../../backup/losses';
 import { RowCard } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
@@ -8,7 +8,7 @@ import { Text } from '../../components/ui/Text';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
 
-const SHOWN_AT_FIRST = 5;
+const SHOWN_AT_FIRST = { inspections: 4, lossesEach: 3 };
 
 interface Props {
   losses: Loss[];
@@ -22,28 +22,31 @@ export function LossList({
   title = t('backup.lost'),
   detail = t('backup.lostDetail'),
 }: Props): ReactNode {
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const [showingAll, setShowingAll] = useState(false);
   if (losses.length === 0) return null;
+  const most = showingAll ? undefined : SHOWN_AT_FIRST;
+  const shown = describeLosses(losses)
+    .slice(0, most?.inspections)
+    .map((group) => ({ ...group, details: group.details.slice(0, most?.lossesEach) }));
   return (
     <>
       <Notice tone="advisory" icon="file-alert-outline" title={title} detail={detail} />
       <RowCard>
-        {losses.slice(0, shown).map((loss) => {
-          const words = describeLoss(loss);
-          return (
-            <View key={lossKey(loss)} accessible style={styles.row}>
-              <Text variant="bodyStrong">{words.title}</Text>
-              <Text variant="meta" color="muted">
-                {words.detail}
+        {shown.map(({ inspectionId, title: owner, details }) => (
+          <View key={inspectionId} accessible style={styles.row}>
+            <Text variant="bodyStrong">{owner}</Text>
+            {details.map((words, line) => (
+              <Text key={line} variant="meta" color="muted">
+                {words}
               </Text>
-            </View>
-          );
-        })}
-        {losses.length > shown && (
+            ))}
+          </View>
+        ))}
+        {shown.flatMap(({ details }) => details).length < losses.length && (
           <ListRow
             title={t('backup.showAllLost', { count: losses.length })}
             endIcon="chevron-down"
-            onPress={() => setShown(Infinity)}
+            onPress={() => setShowingAll(true)}
           />
         )}
       </RowCard>
@@ -51,4 +54,4 @@ export function LossList({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACE.gutter } });
+const styles = StyleSheet.create({ row: { paddingVertical: SPACE.gutter, gap: SPACE.tight } });

@@ -22,7 +22,7 @@ export function ReplaceQuestion({ staged, onPhone }: Props): ReactNode {
   const navigation = useStack();
   const replacing = useReplaceData(staged);
   const [confirming, setConfirming] = useState(false);
-  const erasesWork = !onPhone || onPhone.inspections + onPhone.templates > 0;
+  const erasesWork = !onPhone || Object.values(onPhone).some((count) => count > 0);
   const replace = (): void => {
     setConfirming(false);
     replacing.mutate();
