@@ -21,7 +21,11 @@ export interface ScoreLine extends Coverage {
   points: number;
 }
 
-const ROLE_TITLES: Record<SectionRole, string> = { body: 'Body', tires: 'Tires', brakes: 'Brakes' };
+const ROLE_TITLES: Record<SectionRole, [usual: string, ifTaken: string]> = {
+  body: ['Body', 'Paint and damage'],
+  tires: ['Tires', 'Tread and tire age'],
+  brakes: ['Brakes', 'Brake wear'],
+};
 
 export function weigh(penalty: number, weight: number): number {
   return roundTo(penalty * weight, 4);
@@ -79,12 +83,15 @@ export class ScoreSheet {
     if ('sectionId' in under)
       return this.lines.find(({ id }) => id === under.sectionId) as ScoreLine;
     const { role } = under;
-    let line = this.lines.find((held) => held.role === role);
-    // With no section in the role, it gets a line of its own at weight 1.
-    if (!line)
-      this.lines.push(
-        (line = blankLine({ id: `role-${role}`, title: ROLE_TITLES[role], role, weight: 1 })),
-      );
+    return this.lines.find((held) => held.role === role) ?? this.addLineFor(role);
+  }
+
+  /** With no section in the role, it gets a line of its own at weight 1. */
+  private addLineFor(role: SectionRole): ScoreLine {
+    const [usual, ifTaken] = ROLE_TITLES[role];
+    const taken = this.lines.some(({ title }) => title.toLowerCase() === role);
+    const line = blankLine({ id: `role-${role}`, title: taken ? ifTaken : usual, role, weight: 1 });
+    this.lines.push(line);
     return line;
   }
 
