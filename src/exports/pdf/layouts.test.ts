@@ -60,6 +60,7 @@ describe.each([fullReport, summary])('$title', ({ pages }) => {
 
     const { first, all } = soundCarWith(
       ...notApplicable.slice(1),
+      patchAnswer(labelled[0]!, { figures: [32] }),
       patchAnswer(fluid, { condition: 'notChecked' }),
       patchEntry('brake:lf', { rotor: null }),
     );
