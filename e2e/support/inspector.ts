@@ -132,6 +132,13 @@ export class Inspector {
     await this.tap(option, this.dialog);
   }
 
+  /** From any section. */
+  async findItem(item: string) {
+    await this.tap('Find an item');
+    await this.page.getByRole('searchbox').fill(item);
+    await this.tap(startsWith(item));
+  }
+
   answer(item: string, result: string) {
     return this.option(result, this.group(item)).click();
   }

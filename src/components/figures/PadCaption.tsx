@@ -17,6 +17,8 @@ interface Props {
   refusal: string;
 }
 
+const SPACE_BEFORE_UNIT = /(\d) /g;
+
 /** Above the keys: what is being typed, and what it would mean. */
 export function PadCaption({ field, text, refusal }: Props): ReactNode {
   const pad = usePad();
@@ -46,7 +48,7 @@ export function PadCaption({ field, text, refusal }: Props): ReactNode {
         )}
         {!!limits && (
           <Text variant="meta" color="muted">
-            {limits}
+            {limits.replace(SPACE_BEFORE_UNIT, '$1\u00a0')}
           </Text>
         )}
       </View>

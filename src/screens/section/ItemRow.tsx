@@ -67,7 +67,7 @@ export const ItemRow = memo(function ItemRow({ item, onOpen, first, last }: Prop
               style={comparison && styles.roomForWorking}
             >
               {item.working !== '' && <Working item={item} />}
-              {item.working && caption ? ` · ${caption}` : caption}
+              {item.working && caption ? `\n${caption}` : caption}
             </Text>
           )}
         </Touch>
