@@ -74,6 +74,54 @@ test('a template built from nothing survives a restart and grades an inspection'
   await expect(app.score).toHaveAccessibleName(/^Score 76\.0/);
 });
 
+test('a compared measure outlasts a retyped unit and an undone deletion, and grades', async ({
+  app,
+}) => {
+  await app.tap('New template');
+  await app.field('Template name').fill('Battery lane');
+  await openRows(app, 'Create', 'Add section', 'Add item');
+  await app.option('Measure').click();
+  await fillFields(app, { 'Item label': 'Rating', Unit: 'A' });
+  await openRows(app, 'More rules');
+  await app.page.getByRole('checkbox', { name: 'For reference only' }).click();
+  await expect(app.field('Min')).toBeHidden();
+
+  await app.tap('Add item');
+  await app.option('Measure').click();
+  await fillFields(app, { 'Item label': 'Cranking amps', Unit: 'A' });
+  await openRows(app, 'More rules', 'Compare with');
+  await expect(app.button(/^Odometer/, app.dialog)).toBeHidden();
+  await app.tap(/^Rating/, app.dialog);
+  await app.field('Min (%)').fill('75%');
+  await expect(app.text('This figure can never fail')).toBeVisible();
+  await app.field('Fails under (%)').fill('60');
+  await openRows(app, 'Valid only when', 'Model year');
+  await app.field('From').fill('1990');
+  const rule = app.text('percent of “Rating” passes at 75% or higher, fails under 60%');
+  const loss = app.text('“Cranking amps” lost a comparison or condition');
+  await expect(rule).toContainText('Valid only when the model year is 1990 or higher.');
+  await app.field('Unit').clear();
+  await expect(loss).toBeVisible();
+  await app.field('Unit').fill('A');
+  await expect(loss).toBeHidden();
+  await expect(rule).toBeVisible();
+
+  await app.tap(/^Rating/, app.group('Rating'));
+  await app.tap('Delete');
+  await expect(loss).toBeVisible();
+  expect((await storedSection(app, 'New section')).items).toMatchObject([{ comparison: null }]);
+  await app.tap('Undo');
+  await expect(app.group('Cranking amps')).toContainText('Against Rating');
+
+  await app.relaunch();
+  await app.start('Battery lane');
+  await app.openSection('New section');
+  await app.enterFigure('Rating', '750');
+  await app.enterFigure('Cranking amps', '430');
+  await app.back();
+  await expect(app.score).toHaveAccessibleName(/^Score 95\.0/);
+});
+
 test('an invalid value gets a message, and the value from before stays stored', async ({ app }) => {
   await openRows(app, 'Sedan', 'Engine bay');
   await app.field('Section weight').fill('4');

@@ -59,6 +59,50 @@ test('a new template', async ({ app }) => {
   await shoot(app, 'start-picker-own');
 });
 
+test('a measure’s rules', async ({ app }) => {
+  const shootAt = async (place, name) => {
+    await place.evaluate((node) => node.scrollIntoView());
+    await shoot(app, name);
+  };
+  await openTab(app, 'Templates');
+  await openRows(app, 'Sedan', 'Tires', 'Add item', 'Dismiss');
+  await app.option('Measure').click();
+  await app.field('Item label').fill('Pressure after the drive');
+  await app.field('Unit').fill('psi');
+  await openRows(app, 'Fail limits');
+  await app.field('Separate readings').fill('LF, RF, LR, RR');
+  await openRows(app, 'Fail limits', 'More rules');
+  await shootAt(app.field('Item label'), 'template-rules');
+  await openRows(app, 'Compare with');
+  await shoot(app, 'template-rule-figures');
+  await app
+    .button(/placard/i, app.dialog)
+    .first()
+    .click();
+  await app.field('Max (%)').fill('115');
+  await app.field('Fails over (%)').fill('130');
+  await shootAt(app.group('Compared with'), 'template-rule-comparison');
+  await openRows(app, 'Which reading');
+  await app.option(/^Rear/).first().click();
+  await shootAt(app.group('Compared with'), 'template-rule-pairs');
+  await openRows(app, 'Which reading', 'Maker’s limit');
+  await app.option('Target').click();
+  await app.option('Percent', app.group('Maker’s limit')).click();
+  await app.page.getByRole('checkbox', { name: 'One for each reading' }).click();
+  await app.field('Fail (%)').fill('25');
+  await shootAt(app.group('Maker’s limit'), 'template-rule-maker');
+  await openRows(app, 'Valid only when', 'Model year');
+  await app.field('From').fill('2008');
+  await openRows(app, 'Or when');
+  await app.tap(/^This figure/, app.dialog);
+  await app.field('Up to (psi)').fill('20');
+  await shootAt(app.group('Valid only when'), 'template-rule-condition');
+  await app.tap('Remove “Maker’s limit”');
+  await shootAt(app.button('Valid only when…'), 'template-rule-effect');
+  await app.field('Unit').fill('bar');
+  await shootAt(app.field('Item label'), 'template-rule-lost');
+});
+
 test('a full template, and one that cannot be read', async ({ app }) => {
   await storeLongList(app, 1999);
   await openTab(app, 'Templates');

@@ -13,7 +13,10 @@ interface Converter extends Pick<TemplateItem, 'unit' | 'fixedUnit'> {
 
 const unchanged = (value: number): number => value;
 
-function converterFor({ unit, fixedUnit, decimals }: TemplateItem, system: UnitSystem): Converter {
+export function converterFor(
+  { unit, fixedUnit, decimals }: TemplateItem,
+  system: UnitSystem,
+): Converter {
   const pairs = system === 'metric' ? [...UNIT_PAIRS, ...ONE_WAY_PAIRS] : UNIT_PAIRS;
   const pair = pairs.find((units) => units[system === 'us' ? 'metric' : 'us'] === unit);
   if (!pair || fixedUnit) return { unit, fixedUnit, figure: unchanged, margin: () => unchanged };

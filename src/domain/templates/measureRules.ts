@@ -63,3 +63,8 @@ export function sourcesOf(rules: {
   const conditions = rules.validWhen.flatMap(({ anyOf }) => anyOf.map(({ figure }) => figure));
   return rules.comparison ? [rules.comparison.with, ...conditions] : conditions;
 }
+
+/** A comparison with no limits still tests something where a condition bounds it. */
+export function boundsComparison(rules: Parameters<typeof sourcesOf>[0]): boolean {
+  return sourcesOf(rules).some(({ kind }) => kind === 'compared');
+}

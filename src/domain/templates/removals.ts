@@ -1,3 +1,4 @@
+import { restoreRules } from './mendRules';
 import { inOrder, type Template } from './template';
 import { editSections, type TemplateEdit } from './templateEdits';
 
@@ -41,7 +42,7 @@ function putBack<Entry extends { id: string }>(
 
 /** Puts back what went between `before` and `after`, and keeps every edit made since. */
 export function undoRemoval(before: Template, after: Template): TemplateEdit {
-  return editSections((sections) => {
+  const refill = editSections((sections) => {
     const refilled = sections.map((section) => {
       const [had, left] = [before, after].map((template) =>
         template.sections.find(({ id }) => id === section.id),
@@ -55,4 +56,5 @@ export function undoRemoval(before: Template, after: Template): TemplateEdit {
     );
     return putBack(returning, after.sections, refilled);
   });
+  return (template) => restoreRules(before, after, refill(template));
 }

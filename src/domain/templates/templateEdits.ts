@@ -1,4 +1,5 @@
 import { SIZE_LIMITS } from '../basics/sizeLimits';
+import { copyItems, mendRules } from './mendRules';
 import { inOrder, type Template, type TemplateItem, type TemplateSection } from './template';
 
 export type TemplateEdit = (template: Template) => Template;
@@ -10,7 +11,8 @@ interface Listed {
 export function editSections(
   change: (sections: TemplateSection[]) => TemplateSection[],
 ): TemplateEdit {
-  return (template) => ({ ...template, sections: inOrder(change(template.sections)) });
+  return (template) =>
+    mendRules(template, { ...template, sections: inOrder(change(template.sections)) });
 }
 
 function editItems(
@@ -82,7 +84,7 @@ export function duplicateSection(section: TemplateSection, newId: () => string):
       section.title,
       sections.map((other) => other.title),
     );
-    const items = section.items.map((item) => ({ ...item, id: newId() }));
+    const items = copyItems(section.items, newId);
     return inserted(sections, { ...section, id: newId(), title, role: null, items }, section.id);
   });
 }

@@ -12,6 +12,9 @@ export interface Problem {
     | 'repeatedLine'
     | 'notANumber'
     | 'tooPrecise'
+    | 'ruleNumber'
+    | 'failBeforeAdvisory'
+    | 'noMargin'
     | 'minAboveMax'
     | 'failInsidePass';
   /** The limit that was passed. */

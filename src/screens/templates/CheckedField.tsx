@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 import { FieldProblem } from '../../components/ui/FieldProblem';
 import { TextField } from '../../components/ui/TextField';
+import { dotted } from '../../domain/basics/text/phrases';
 import type { Problem } from '../../domain/templates/typedFields';
 import { t } from '../../i18n';
 import { type CheckedSource, useChecked } from './useChecked';
@@ -20,6 +21,8 @@ interface Props<Value>
     CheckedSource<Value, string>,
     Pick<TextInputProps, 'autoFocus' | 'multiline' | 'numberOfLines' | 'placeholder'> {
   hideLabel?: boolean;
+  /** Names the group that it is in, where several fields share its label. */
+  within?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,9 +32,10 @@ export function CheckedField<Value>({
   show,
   read,
   onSave,
+  within,
   ...field
 }: Props<Value>): ReactNode {
-  const input = useChecked({ label: field.label, saved, show, read, onSave });
+  const input = useChecked({ label: dotted(within, field.label), saved, show, read, onSave });
   return (
     <TextField
       {...field}

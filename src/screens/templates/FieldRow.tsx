@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TemplateItem } from '../../domain/templates/template';
+import type { Template, TemplateItem } from '../../domain/templates/template';
 import type { ItemPatch } from '../../domain/templates/templateEdits';
 import type { Problem } from '../../domain/templates/typedFields';
 import { SPACE } from '../../theme/layout';
@@ -9,6 +9,10 @@ import { ProblemLine } from './CheckedField';
 export interface ItemFieldsProps {
   item: TemplateItem;
   onPatch: (patch: ItemPatch) => void;
+}
+
+export interface MeasureProps extends ItemFieldsProps {
+  template: Template;
 }
 
 /** An item's fields side by side, with what is wrong with them underneath. */

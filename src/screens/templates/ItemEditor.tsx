@@ -6,10 +6,16 @@ import { Card } from '../../components/ui/Card';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Heading } from '../../components/ui/Heading';
 import { IconButton } from '../../components/ui/IconButton';
+import { Notice } from '../../components/ui/Notice';
 import { TextField } from '../../components/ui/TextField';
 import { SEVERITIES } from '../../domain/basics/severity';
 import { dotted } from '../../domain/basics/text/phrases';
-import { templateItemSchema } from '../../domain/templates/template';
+import {
+  type Template,
+  type TemplateItem,
+  templateItemSchema,
+} from '../../domain/templates/template';
+import type { TemplateEdit } from '../../domain/templates/templateEdits';
 import { readName, readQuickNotes } from '../../domain/templates/typedFields';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
@@ -20,6 +26,8 @@ import { FieldRow, type ItemFieldsProps } from './FieldRow';
 import { MeasureFields } from './MeasureFields';
 import { type Movable, MoveHandles } from './MovableRow';
 import { PenaltyFields } from './PenaltyFields';
+import { useItemEdits } from './useItemEdits';
+import { lostRulesText } from './useTemplateEditor';
 
 function GuidanceFields({ item, onPatch }: ItemFieldsProps): ReactNode {
   return (
@@ -63,7 +71,11 @@ function GuidanceFields({ item, onPatch }: ItemFieldsProps): ReactNode {
   );
 }
 
-interface Props extends ItemFieldsProps {
+interface Props {
+  item: TemplateItem;
+  sectionId: string;
+  template: Template;
+  onEdit: (change: TemplateEdit) => void;
   movable: Movable;
   onDuplicate: () => void;
   onDelete: () => void;
@@ -75,12 +87,15 @@ const EDGE = 2;
 
 export function ItemEditor({
   item,
+  sectionId,
+  template,
   movable,
-  onPatch,
+  onEdit,
   onDuplicate,
   onDelete,
   onClose,
 }: Props): ReactNode {
+  const { patch: onPatch, bereft } = useItemEdits(sectionId, item.id, onEdit);
   return (
     <Card
       role="group"
@@ -106,7 +121,17 @@ export function ItemEditor({
         chosen={item.kind}
         onChoose={(kind) => onPatch({ kind })}
       />
-      {item.kind === 'measure' && <MeasureFields item={item} onPatch={onPatch} />}
+      {bereft.length > 0 && (
+        <Notice
+          tone="advisory"
+          icon="alert"
+          title={lostRulesText(bereft)}
+          detail={t('templates.lostRulesDetail')}
+        />
+      )}
+      {item.kind === 'measure' && (
+        <MeasureFields item={item} template={template} onPatch={onPatch} />
+      )}
       <PenaltyFields item={item} onPatch={onPatch} />
       <GuidanceFields item={item} onPatch={onPatch} />
       <View style={layout.badges}>

@@ -4,14 +4,15 @@ import { RevealArea } from '../../components/frame/reveal';
 import { Notice } from '../../components/ui/Notice';
 import { dotted } from '../../domain/basics/text/phrases';
 import type { TemplateItem } from '../../domain/templates/template';
-import { limitText } from '../../domain/topics/items/figureWords';
-import { passingBand } from '../../domain/topics/items/grade';
+import { measureSummary } from '../../domain/topics/items/ruleWords';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { type Movable, MovableRow, useRowHeight } from './MovableRow';
 
 interface Props {
   items: TemplateItem[];
+  /** Those of every section, which a measure may be judged by. */
+  allItems: TemplateItem[];
   header: ReactNode;
   openId: string | null;
   renderOpen: (item: TemplateItem, movable: Movable) => ReactNode;
@@ -19,16 +20,17 @@ interface Props {
   onMove: Movable['onMove'];
 }
 
-function summaryOf(item: TemplateItem): string {
+function summaryOf(item: TemplateItem, all: TemplateItem[]): string {
   return dotted(
     t(`section.kinds.${item.kind}`),
-    item.kind === 'measure' && (limitText(item, passingBand(item)) || item.unit),
+    item.kind === 'measure' && measureSummary(item, all),
   );
 }
 
 /** A section's items, one of them opened in place and brought to the top. */
 export function ItemEditorList({
   items,
+  allItems,
   header,
   openId,
   renderOpen,
@@ -67,7 +69,7 @@ export function ItemEditorList({
       </View>
     ) : (
       <View style={styles.row}>
-        <MovableRow {...movable} detail={summaryOf(item)} onOpen={onOpen} />
+        <MovableRow {...movable} detail={summaryOf(item, allItems)} onOpen={onOpen} />
       </View>
     );
   };

@@ -1,12 +1,13 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { Notice } from '../../components/ui/Notice';
 import { Stepper } from '../../components/ui/Stepper';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
 import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
 import { dotted } from '../../domain/basics/text/phrases';
-import { MAX_DECIMALS } from '../../domain/templates/template';
+import { FOR_REFERENCE, gradingOf } from '../../domain/templates/ruleChoices';
+import { itemsOf, MAX_DECIMALS, type TemplateItem } from '../../domain/templates/template';
 import { readReadingLabels } from '../../domain/templates/typedFields';
 import {
   type LimitField,
@@ -14,27 +15,44 @@ import {
   mixesUnits,
   readMeasure,
   showMeasure,
+  type TypedMeasure,
   whereNeverFails,
 } from '../../domain/templates/typedMeasure';
 import { failLimitText } from '../../domain/topics/items/figureWords';
+import { ruleLines, ruleTags } from '../../domain/topics/items/ruleWords';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
 import { CheckedField, ProblemLine } from './CheckedField';
 import { Disclosure } from './Disclosure';
-import { FieldRow, type ItemFieldsProps } from './FieldRow';
+import { FieldRow, type MeasureProps } from './FieldRow';
+import { LimitInput } from './LimitFields';
+import { ComparisonFields } from './rules/ComparisonFields';
+import { ConditionFields } from './rules/ConditionFields';
+import { MakersFields } from './rules/MakersFields';
+import { Tick } from './TickRow';
 import { useChecked } from './useChecked';
+import { useOpenForm } from './useEditorForm';
 
-// A limit can be negative, and the number pads of iOS have no minus.
-const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-
-export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
-  const { before, typed, problem, isUnsaved, type, enter, leave } = useChecked({
+export function MeasureFields(props: MeasureProps): ReactNode {
+  const { item, template, onPatch } = props;
+  const all = itemsOf(template);
+  const form = useOpenForm();
+  const [setAside, keepAside] = useState(gradingOf(item));
+  const setReference = (on: boolean): void =>
+    form.leave(() => {
+      if (on) keepAside(gradingOf(item));
+      onPatch(on ? FOR_REFERENCE : setAside);
+    });
+  const { before, typed, problem, isUnsaved, type, enter, leave } = useChecked<
+    TemplateItem,
+    TypedMeasure
+  >({
     label: t('templates.measure'),
-    saved: measureOf(item),
+    saved: item,
     show: showMeasure,
     read: readMeasure,
     isHalfDone: mixesUnits,
-    onSave: onPatch,
+    onSave: (saved) => onPatch(measureOf(saved)),
   });
   const neverFails = !problem && whereNeverFails(item);
   const problemIn = (band: string): typeof problem =>
@@ -47,12 +65,7 @@ export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
     style: layout.fill,
   });
   const limit = (field: LimitField): ReactNode => (
-    <TextField
-      label={t(`templates.limits.${field}`)}
-      placeholder={t('templates.noLimit')}
-      keyboardType={SIGNED_KEYBOARD}
-      {...bound(field)}
-    />
+    <LimitInput label={t(`templates.limits.${field}`)} {...bound(field)} />
   );
   return (
     <>
@@ -64,11 +77,11 @@ export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
           autoCorrect={false}
           {...bound('unit')}
         />
-        {limit('pass.min')}
-        {limit('pass.max')}
+        {!item.reference && limit('pass.min')}
+        {!item.reference && limit('pass.max')}
       </FieldRow>
       <Disclosure
-        title={t('templates.moreLimits')}
+        title={t(item.reference ? 'templates.moreOfReference' : 'templates.moreLimits')}
         summary={dotted(
           failLimitText(item, item),
           t('templates.decimalCount', { count: item.decimals }),
@@ -76,10 +89,12 @@ export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
         )}
         whileClosed={!problemIn('pass') && <ProblemLine problem={problem} />}
       >
-        <FieldRow problem={problemIn('failOutside')}>
-          {limit('failOutside.min')}
-          {limit('failOutside.max')}
-        </FieldRow>
+        {!item.reference && (
+          <FieldRow problem={problemIn('failOutside')}>
+            {limit('failOutside.min')}
+            {limit('failOutside.max')}
+          </FieldRow>
+        )}
         <FieldRow problem={problemIn('plausible')}>
           {limit('plausible.min')}
           {limit('plausible.max')}
@@ -107,6 +122,25 @@ export function MeasureFields({ item, onPatch }: ItemFieldsProps): ReactNode {
           onSave={(readings) => onPatch({ readings })}
         />
       </Disclosure>
+      <Disclosure
+        title={t('templates.rules')}
+        summary={ruleTags(item, all) || t('templates.noRules')}
+      >
+        <Tick label={t('templates.reference')} on={item.reference} onChange={setReference} />
+        {!item.reference && (
+          <>
+            <ComparisonFields {...props} />
+            <MakersFields {...props} />
+            <ConditionFields {...props} />
+          </>
+        )}
+      </Disclosure>
+      <Notice
+        tone="neutral"
+        icon="scale-balance"
+        title={t('templates.ruleEffect')}
+        detail={ruleLines(item, all).join('\n')}
+      />
       {mixesUnits(item, before) && (
         <Notice
           tone="advisory"

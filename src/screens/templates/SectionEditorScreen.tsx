@@ -4,13 +4,12 @@ import { type MenuOption, OverflowMenu } from '../../components/ui/OverflowMenu'
 import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
 import { dotted } from '../../domain/basics/text/phrases';
 import { removeItems, removeSection } from '../../domain/templates/removals';
-import { countItems, newItem } from '../../domain/templates/template';
+import { countItems, itemsOf, newItem } from '../../domain/templates/template';
 import {
   addItem,
   duplicateItem,
   duplicateSection,
   moveItem,
-  patchItem,
   patchSection,
   type TemplateEdit,
 } from '../../domain/templates/templateEdits';
@@ -87,6 +86,7 @@ export function SectionEditorScreen({
       <FormArea form={form}>
         <ItemEditorList
           items={section.items}
+          allItems={itemsOf(template)}
           openId={openId}
           onOpen={open}
           onMove={move}
@@ -101,7 +101,9 @@ export function SectionEditorScreen({
             <ItemEditor
               item={item}
               movable={movable}
-              onPatch={(patch) => edit(patchItem(sectionId, item.id, patch))}
+              sectionId={sectionId}
+              template={template}
+              onEdit={edit}
               onDuplicate={() => addAndOpen((id) => duplicateItem(sectionId, item, id))}
               onDelete={() => {
                 form.discard();

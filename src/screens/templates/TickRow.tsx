@@ -57,6 +57,18 @@ export const TickRow = memo(function TickRow({
   );
 });
 
+interface TickProps {
+  label: string;
+  on: boolean;
+  onChange: (on: boolean) => void;
+}
+
+/** A box that stands alone. */
+export function Tick({ label, on, onChange }: TickProps): ReactNode {
+  const row = { key: label, label, isSection: false, itemIds: [label] };
+  return <TickRow row={row} tickedCount={Number(on)} onTick={(_, ticked) => onChange(ticked)} />;
+}
+
 const styles = StyleSheet.create({
   row: {
     gap: SPACE.gutter,

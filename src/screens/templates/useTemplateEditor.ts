@@ -2,8 +2,10 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
 import { formatNumber } from '../../domain/basics/text/numbers';
+import { dotted } from '../../domain/basics/text/phrases';
+import { withLostRules } from '../../domain/templates/mendRules';
 import { undoRemoval } from '../../domain/templates/removals';
-import { countItems, type Template } from '../../domain/templates/template';
+import { countItems, type Template, type TemplateItem } from '../../domain/templates/template';
 import type { TemplateEdit } from '../../domain/templates/templateEdits';
 import type { StackParams } from '../../hooks/useStack';
 import { useOwnTemplates, useStartingTemplates, useTemplateShelf } from '../../hooks/useTemplates';
@@ -21,6 +23,18 @@ interface TemplateEditor {
 
 export function templateFullText(): string {
   return t('templates.full', { most: formatNumber(SIZE_LIMITS.templateItems) });
+}
+
+const MOST_NAMED = 3;
+
+export function lostRulesText(items: TemplateItem[]): string {
+  const named = items
+    .slice(0, MOST_NAMED)
+    .map(({ label }) => `“${label}”`)
+    .join(', ');
+  const more = items.length - MOST_NAMED;
+  const names = more > 0 ? t('templates.andMore', { named, more }) : named;
+  return t('templates.lostRules', { count: items.length, names });
 }
 
 /** The one way for a screen to change a template. A starting one is copied by its first change. */
@@ -57,12 +71,17 @@ export function useTemplateEditor({
 
   const remove: TemplateEditor['remove'] = (title, removal) => {
     let undo: TemplateEdit;
+    let bereft: TemplateItem[] = [];
     const removed = edit((before) => {
       const after = removal(before);
       undo = undoRemoval(before, after);
+      bereft = withLostRules(before, after);
       return after;
     });
-    const detail = own ? undefined : t('templates.copySaved');
+    const detail = dotted(
+      bereft.length > 0 && lostRulesText(bereft),
+      !own && t('templates.copySaved'),
+    );
     if (removed) toast({ title, detail, undo: () => edit(undo) });
   };
 

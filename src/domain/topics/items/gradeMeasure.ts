@@ -1,6 +1,6 @@
 import { type Band, isInside, isOpen, mapBand, OPEN_BAND, snapBand } from '../../basics/bands';
 import { decimalsOf } from '../../basics/text/numbers';
-import type { Requirement } from '../../templates/measureRules';
+import { boundsComparison, type Requirement } from '../../templates/measureRules';
 import type { TemplateItem } from '../../templates/template';
 import { compareFigure } from './compareFigure';
 import {
@@ -109,7 +109,8 @@ function gradeReading(
     : (compared?.obstacle ?? null);
   // A fixed limit can fault a figure by itself, but only every test together can pass it.
   if (obstacle) return [{ ...reading, grade: isFault(grade) ? grade : 'ungraded' }, obstacle];
-  return [{ ...reading, grade: compared && grade === 'recorded' ? 'pass' : grade }, null];
+  const withinCondition = compared && grade === 'recorded' && boundsComparison(item);
+  return [{ ...reading, grade: withinCondition ? 'pass' : grade }, null];
 }
 
 function worseReading(worst: GradedReading | null, reading: GradedReading): GradedReading | null {

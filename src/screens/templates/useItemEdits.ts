@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { restoreRules, withLostRules } from '../../domain/templates/mendRules';
+import type { Template, TemplateItem } from '../../domain/templates/template';
+import { type ItemPatch, patchItem, type TemplateEdit } from '../../domain/templates/templateEdits';
+
+interface ItemEdits {
+  patch(fields: ItemPatch): void;
+  /** The measures that these edits have left a rule short. */
+  bereft: TemplateItem[];
+}
+
+/**
+ * Each keystroke is saved, and the "ps" on the way to "psi" compares with nothing. So while an item
+ * is open, the rules that its edits took away return as soon as they fit again.
+ */
+export function useItemEdits(
+  sectionId: string,
+  itemId: string,
+  edit: (change: TemplateEdit) => void,
+): ItemEdits {
+  const [losses, setLosses] = useState<{ before: Template; after: Template }[]>([]);
+  const [bereft, setBereft] = useState<TemplateItem[]>([]);
+  const patch = (fields: ItemPatch): void =>
+    edit((before) => {
+      const after = patchItem(sectionId, itemId, fields)(before);
+      const byHand = 'comparison' in fields || 'validWhen' in fields;
+      const earlier = byHand ? [] : losses;
+      const now = earlier.reduce((sum, loss) => restoreRules(loss.before, loss.after, sum), after);
+      const lasting = (byHand ? [] : [{ before, after }, ...earlier]).filter(
+        (loss) => withLostRules(loss.before, now).length > 0,
+      );
+      setLosses(lasting);
+      setBereft([...new Set(lasting.flatMap((loss) => withLostRules(loss.before, now)))]);
+      return now;
+    });
+  return { patch, bereft };
+}
