@@ -11,7 +11,7 @@ test('papers above the odometer are a finding, until the odometer is corrected',
   app,
 }) => {
   await app.start();
-  await app.openSection('Documents');
+  await app.openSection('History');
   await app.enterFigure(PAPERS, '148000');
   await expect(app.group(PAPERS)).toContainText('Not graded');
   await app.tap(/^Needs the odometer/);
@@ -25,7 +25,7 @@ test('papers above the odometer are a finding, until the odometer is corrected',
   await app.openFromMenu('Vehicle details');
   await app.enterFigure('Odometer', '162000');
   await app.back();
-  await app.openSection('Documents');
+  await app.openSection('History');
   await expect(chosen(app, PAPERS)).toContainText('Pass');
   await expect(app.score).toHaveAccessibleName(/Score 100/);
 });

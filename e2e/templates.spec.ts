@@ -257,12 +257,7 @@ test('items, sections and templates are moved, duplicated and deleted with Undo'
 test('a starting template is cut to 28 items in a few taps', async ({ app }) => {
   const taps = await app.countTaps(async () => {
     await openRows(app, 'Sedan', 'Shorten the list');
-    for (const name of [
-      'All of Documents and history',
-      'All of Engine bay',
-      'Engine oil',
-      'Coolant',
-    ]) {
+    for (const name of ['All of History', 'All of Engine bay', 'Engine oil', 'Coolant']) {
       await app.page.getByRole('checkbox', { name, exact: true }).click();
       // The list draws its later rows as it scrolls.
       await app.page.mouse.wheel(0, 300);

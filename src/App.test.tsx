@@ -25,7 +25,7 @@ const LANDMARKS = {
   TemplatePicker: 'Starting templates',
   TemplateEditor: 'Engine bay',
   SectionEditor: 'Section weight',
-  TrimTemplate: 'Documents and history',
+  TrimTemplate: 'History',
   Inspector: 'Name',
   About: /ML Kit/,
   Backup: 'Choose a folder',

@@ -12,6 +12,7 @@ const SOUND_FIGURES: Record<string, number[]> = {
   'engine.ratedAmps': [500],
   'engine.measuredAmps': [480],
   'running.compression': [150, 160],
+  'body.windshieldDamage': [0],
   'wheels.placardPressure': [32, 32],
   'wheels.coldPressure': [30, 32, 32, 31],
   'wheels.padLining': [7, 8],

@@ -12,7 +12,7 @@ import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 
 export const ev = startingTemplate('ev', 'EV, PHEV', [
-  section('Documents and history', 'papers', 2, [
+  section('History', 'papers', 2, [
     papers.documentedOdometer,
     papers.keys,
     papers.airTemperature,

@@ -11,7 +11,7 @@ import { againstPlacard, wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 
 export const jdm = startingTemplate('import', 'Import, JDM', [
-  section('Import papers and history', 'papers', 2, [
+  section('Import history', 'papers', 2, [
     imported.chassisNumber,
     imported.stamping,
     papers.title,

@@ -11,7 +11,7 @@ import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 
 export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
-  section('Documents and history', 'papers', 2, [
+  section('History', 'papers', 2, [
     papers.documentedOdometer,
     papers.keys,
     papers.airTemperature,

@@ -10,7 +10,7 @@ import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 
 export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
-  section('Documents and history', 'papers', 2, [
+  section('History', 'papers', 2, [
     papers.documentedOdometer,
     papers.keys,
     papers.airTemperature,
