@@ -65,6 +65,9 @@ export const overflowing: Scenario = {
     ...PANELS.map((place, index) =>
       patchEntry(`pin:${place}`, { place, x: index / 13, y: index / 13 }),
     ),
+    ...(['lf', 'rf', 'lr', 'rr'] as const).map((corner) =>
+      patchEntry(`brake:${corner}`, { rotor: 'lightWear', rotorMm: 23.45 }),
+    ),
     troubledScan,
     patchEntry('recalls', RECALLS),
     patchEntry('signoff', { reason: longestNote('WHY').join(' ') }),

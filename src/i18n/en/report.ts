@@ -151,8 +151,6 @@ export const report = {
     limit: 'Pads are flagged below {{percent}}%',
     rotorLimit:
       'Rotors are flagged within {{margin}} of the stamped minimum that the inspector typed',
-    withMinimum: '{{thickness}}, min {{minimum}}',
-    noMinimum: '{{thickness}}, ungraded',
     onlyMinimum: 'Thickness not measured; stamped minimum {{minimum}}',
     notVisible: 'Not visible',
   },

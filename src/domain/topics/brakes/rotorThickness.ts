@@ -1,8 +1,7 @@
 import type { Band } from '../../basics/bands';
 import type { Flag } from '../../basics/flags';
 import type { Limits } from '../../basics/limits';
-import { MOST_DECIMALS, roundTo } from '../../basics/text/numbers';
-import { figureText } from '../items/figureWords';
+import { formatFigure, MOST_DECIMALS, roundTo, withUnit } from '../../basics/text/numbers';
 import type { BrakeEntry } from './brakeEntry';
 
 export type RotorFigures = Pick<BrakeEntry, 'rotorMm' | 'rotorMinMm'>;
@@ -18,7 +17,7 @@ function mmToSpare({ rotorMm, rotorMinMm }: RotorFigures): number | null {
 
 /** Empty for a blank. */
 export function rotorMmText(mm: number | null): string {
-  return mm === null ? '' : figureText(ROTOR_FORMAT, mm);
+  return mm === null ? '' : withUnit(formatFigure(mm, ROTOR_FORMAT.decimals), ROTOR_FORMAT.unit);
 }
 
 /** "0.4 mm below the 22.0 mm stamped minimum"; empty without both figures. */

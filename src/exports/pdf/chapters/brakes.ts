@@ -1,5 +1,4 @@
 import type { Limits } from '../../../domain/basics/limits';
-import { formatFigure } from '../../../domain/basics/text/numbers';
 import { dotted } from '../../../domain/basics/text/phrases';
 import type { Report, ReportBrake } from '../../../domain/report/report';
 import { ROTOR_NAMES } from '../../../domain/topics/brakes/brakeEntry';
@@ -13,13 +12,13 @@ import { printColors } from '../../../theme/print';
 import type { Content } from '../content';
 import { html, type Part } from '../html';
 import { flagBadges } from '../parts/badges';
-import { type Blocks, chapter, DASH, heading, small, whole } from '../parts/blocks';
+import { type Blocks, chapter, DASH, heading, whole } from '../parts/blocks';
 import { flaggedCards } from '../parts/evidence';
 import { table } from '../parts/table';
 
-const BRAKES = table(['position', 14], ['pad', 21], ['rotor', 32], ['result', 33, 'right']);
-const BRIEF = table(['position', 27], ['pad', 42], ['rotor', 31, 'right']);
-const BAR_WIDTH = 80;
+const BRAKES = table(['position', 14], ['pad', 16], ['rotor', 37], ['result', 33, 'right']);
+const BRIEF = table(['position', 25], ['pad', 28], ['rotor', 47, 'right']);
+const BAR_WIDTH = 44;
 
 function padLife({ padPct, padLow, padNotVisible }: ReportBrake): Part {
   if (padPct === null) return padNotVisible ? t('report.brakes.notVisible') : DASH;
@@ -39,14 +38,6 @@ function thicknessInFull(brake: ReportBrake): string {
   return dotted(rotorThicknessText(brake), whyRotorUngraded(brake));
 }
 
-function thicknessInBrief({ rotorMm, rotorMinMm }: ReportBrake): string {
-  const thickness = rotorMmText(rotorMm);
-  const minimum = formatFigure(rotorMinMm);
-  return (
-    thickness && t(`report.brakes.${minimum ? 'withMinimum' : 'noMinimum'}`, { thickness, minimum })
-  );
-}
-
 function brakeCells(brake: ReportBrake, thickness: string): Part[] {
   const rotor = brake.rotor ? ROTOR_NAMES[brake.rotor] : !thickness && DASH;
   const worn = brake.flags.some(({ code }) => code === `rotor-${brake.rotor}`);
@@ -56,7 +47,8 @@ function brakeCells(brake: ReportBrake, thickness: string): Part[] {
     padLife(brake),
     [
       html`<span class="${worn && 'low'}">${rotor}</span>`,
-      small(thickness && html`<span class="${thin && 'low'}">${thickness}</span>`),
+      rotor && thickness && ' · ',
+      html`<span class="${thin && 'low'}">${thickness}</span>`,
     ],
   ];
 }
@@ -66,7 +58,7 @@ function limitText({ lowPadPct }: Limits): string {
 }
 
 export function brakesInBrief({ brakes, limits }: Report): Part {
-  const rows = brakes.map((brake) => BRIEF.row(...brakeCells(brake, thicknessInBrief(brake))));
+  const rows = brakes.map((brake) => BRIEF.row(...brakeCells(brake, rotorMmText(brake.rotorMm))));
   return [heading(t('report.brakes.title'), limitText(limits)), BRIEF.of(rows)];
 }
 

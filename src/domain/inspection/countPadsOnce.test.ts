@@ -1,9 +1,9 @@
-import { reportWith } from '../../../../test/drafts';
-import { setPad, setRotorFigures } from '../../inspection/brakeEdits';
-import { patchEntry } from '../../inspection/edits';
-import { chooseFlagSeverity } from '../../inspection/findingEdits';
-import { motorcycle } from '../../templates/starting/motorcycle';
-import { sedan } from '../../templates/starting/sedan';
+import { reportWith } from '../../../test/drafts';
+import { setPad, setRotorFigures } from './brakeEdits';
+import { patchEntry } from './edits';
+import { chooseFlagSeverity } from './findingEdits';
+import { motorcycle } from '../templates/starting/motorcycle';
+import { sedan } from '../templates/starting/sedan';
 
 function lining(figures, edits, [template, id] = [sedan, 'wheels.padLining']) {
   const { findings } = reportWith([patchEntry(`item:${id}`, { figures }), ...edits], template);

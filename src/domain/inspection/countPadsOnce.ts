@@ -1,9 +1,9 @@
-import type { Assessment } from '../../basics/assessment';
-import { isWorse, type Severity, worstOf } from '../../basics/severity';
-import { type Axle, AXLE_BRAKES } from '../../basics/wheels';
-import type { DraftItemResult } from '../items/assessItem';
-import { isFault } from '../items/grade';
-import type { BrakeResult } from './assessBrake';
+import type { Assessment } from '../basics/assessment';
+import { isWorse, type Severity, worstOf } from '../basics/severity';
+import { type Axle, AXLE_BRAKES } from '../basics/wheels';
+import type { DraftItemResult } from '../topics/items/assessItem';
+import { isFault } from '../topics/items/grade';
+import type { BrakeResult } from '../topics/brakes/assessBrake';
 
 function hasPadFlag(brakes: BrakeResult[], axle: Axle, atLeast: Severity): boolean {
   return brakes
