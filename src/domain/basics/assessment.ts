@@ -7,8 +7,15 @@ export interface Fault {
   severity: Severity;
   /** What the figures show, in sentences. */
   detail: string;
-  /** Follows the subject's name in the finding's title. */
+  /** The same in a few words, for the headline: "tread worn to 3/32". */
   problem?: string;
+  /** What the headline calls the subject, where its title will not do. */
+  name?: string;
+  /** The title may name the good state, as "No leaks" does. */
+  titleMayReassure?: boolean;
+  /** The inspector judged it worse than its figures do. */
+  raised?: boolean;
+  /** Only an item is answered Advisory or Fail. */
   advisory?: boolean;
   penalties?: Penalties;
 }

@@ -11,6 +11,11 @@ export interface Flag {
   severity: Severity;
 }
 
+export interface FoundFlag extends Flag {
+  /** For the finding's headline. */
+  problem: string;
+}
+
 export interface Flagged {
   /** The worst comes first and has the finding's severity, so that none contradicts the inspector. */
   flags: Flag[];
@@ -46,11 +51,11 @@ export type FlaggedEntry = z.infer<typeof flaggedEntrySchema>;
 export function flaggedAt(graded: Flag[], severity: Severity | undefined): Flagged {
   const worst = worstOf(graded);
   return {
-    flags: graded.map((flag) =>
-      severity && (flag === worst || isWorse(flag.severity, severity))
-        ? { ...flag, severity }
-        : flag,
-    ),
+    flags: graded.map((flag) => {
+      const { code, title, detail } = flag;
+      const follows = severity && (flag === worst || isWorse(flag.severity, severity));
+      return { code, title, detail, severity: follows ? severity : flag.severity };
+    }),
     gradedSeverity: worst?.severity ?? null,
   };
 }
@@ -71,12 +76,13 @@ export function hasLapsed({ severityChoice: choice }: FlaggedEntry, [worst]: Fla
 }
 
 /** However many flags a subject has, it is one finding, at the worst of them. */
-export function faultFromFlags(flags: Flag[], entry: FlaggedEntry): Fault | null {
+export function faultFromFlags(flags: FoundFlag[], entry: FlaggedEntry): Fault | null {
   const choice = hasLapsed(entry, flags) ? null : entry.severityChoice;
   const deciding = choice?.raised ? worstOf([choice, ...flags]) : (choice ?? flags[0]);
   if (!deciding) return null;
   return {
-    problem: flags[0]?.title,
+    problem: flags[0]?.problem,
+    raised: choice?.raised,
     detail: flags.map((flag) => `${flag.detail}.`).join(' '),
     severity: deciding.severity,
   };

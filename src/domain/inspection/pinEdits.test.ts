@@ -14,8 +14,8 @@ test('a pin is a finding under the Body weight', () => {
     patchEntry('pin:b', { type: 'dent', severity: 'major', estimate: 350 }),
   ]);
   expect(report.findings).toMatchObject([
-    { number: 1, title: 'Other damage, hood', severity: 'minor', points: 4 },
-    { number: 2, title: 'Dent, roof', points: 20, estimate: 350 },
+    { number: 1, title: 'Roof: dent', points: 20, estimate: 350 },
+    { number: 2, title: 'Hood: damage', severity: 'minor', points: 4 },
   ]);
   expect(report.score).toBe(76);
 });

@@ -2,8 +2,10 @@ import { someButNotAll } from '../basics/assessment';
 import { OPEN_BAND } from '../basics/bands';
 import { type Flag, type Flagged, flaggedAt } from '../basics/flags';
 import type { Subject } from '../basics/subject';
+import { byRank } from '../report/ranking';
 import { isChecked } from '../topics/items/fluids';
-import { gradeFigure, NO_BANDS } from '../topics/items/grade';
+import { type GradedReading, gradeFigure, NO_BANDS } from '../topics/items/grade';
+import { format1Headlines } from './format1Headlines';
 import type { Format1 } from './formats/format1';
 import type { UnlinkedReport } from './linkReport';
 
@@ -35,19 +37,21 @@ const DRAWINGS_OF_ITS_DAY = {
   motorcycle: null,
 } as const;
 
-function readItem({
-  definition,
-  answer,
-  ...item
-}: StoredItem): UnlinkedReport['sections'][number]['items'][number] {
+function readingsOf({ definition, answer }: StoredItem): GradedReading[] {
   const { kind } = definition;
   const labels = kind === 'measure' && definition.readings.length > 0 ? definition.readings : [''];
   const { pass, failOutside } = kind === 'measure' ? definition : NO_BANDS;
-  const readings = labels.map((label, index) => {
+  return labels.map((label, index) => {
     const figure = answer.figures[index] ?? null;
     const grade = kind === 'measure' && figure !== null ? gradeFigure(definition, figure) : null;
     return { label, figure, grade, working: '', makersLimit: OPEN_BAND, pass, failOutside };
   });
+}
+
+function readItem(stored: StoredItem): UnlinkedReport['sections'][number]['items'][number] {
+  const { definition, answer, ...item } = stored;
+  const { kind } = definition;
+  const readings = readingsOf(stored);
   const taken = readings.map(({ figure }) => figure !== null);
   const checked = kind === 'fluid' ? [answer.level, answer.condition].map(isChecked) : [];
   // An optional figure follows the fluid's words, after a semicolon.
@@ -77,8 +81,18 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
     ...part,
     ...flaggedAt(part.flags, severities.get(part.subject)),
   });
+  const headlines = format1Headlines(
+    stored.sections.flatMap(({ items }) =>
+      items.map((item) => ({ ...item, readings: readingsOf(item) })),
+    ),
+    stored.pins,
+  );
   return {
     ...stored,
+    // Their numbers stay as they were signed.
+    findings: stored.findings
+      .map((finding) => ({ ...finding, title: headlines.get(finding.subject) ?? finding.title }))
+      .sort(byRank),
     limits: {
       ...LIMITS_OF_ITS_DAY,
       treadThreshold: tires.threshold,

@@ -72,7 +72,7 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     pins: filed.pin.flat() as ReportPin[],
     scan: filed.scan.flat()[0] as ReportScan,
     recalls: reportRecalls(entryOrBlank(entries, 'recalls')),
-    findings: sheet.findings,
+    findings: sheet.rankedFindings(),
     photos: sheet.photos,
     breakdown: sheet.lines,
     ...totals(sheet),

@@ -10,8 +10,10 @@ export interface ReportPhoto extends Omit<Photo, 'sequence' | 'deleted'> {
 }
 
 export interface Finding {
+  /** Its rank, from 1. */
   number: number;
   subject: Subject;
+  /** The headline, which says what is wrong. */
   title: string;
   detail: string;
   note: string;

@@ -1,11 +1,9 @@
 import { SEVERITIES } from '../basics/severity';
 import type { Finding } from './finding';
 
-/** Safety findings lead whatever they cost, since a section's weight can bring their points to 0. */
-export function worstFirst(findings: Finding[]): Finding[] {
-  const danger = ({ severity }: Finding): number => Number(severity === 'safety');
-  const rank = ({ severity }: Finding): number => SEVERITIES.indexOf(severity);
-  return [...findings].sort(
-    (a, b) => danger(b) - danger(a) || b.points - a.points || rank(b) - rank(a),
-  );
+type Ranked = Pick<Finding, 'severity' | 'points'>;
+
+/** Worst first. Severity leads, since a section's weight can make a small fault cost more. */
+export function byRank(a: Ranked, b: Ranked): number {
+  return SEVERITIES.indexOf(b.severity) - SEVERITIES.indexOf(a.severity) || b.points - a.points;
 }

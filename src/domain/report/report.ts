@@ -55,6 +55,7 @@ export interface Report {
   pins: ReportPin[];
   scan: ReportScan;
   recalls: ReportRecalls;
+  /** Worst first. */
   findings: Finding[];
   photos: ReportPhoto[];
   breakdown: ScoreLine[];

@@ -8,6 +8,8 @@ import type { SubjectGroup } from '../inspection/subjectKinds';
 import type { SectionRole } from '../templates/template';
 import { type Album, albumOf } from './album';
 import type { Evidence, Finding, ReportPhoto } from './finding';
+import { headline } from './headline';
+import { byRank } from './ranking';
 
 /** One line of the score's breakdown. */
 export interface ScoreLine extends Coverage {
@@ -41,7 +43,7 @@ function blankLine({
   return { id, title, role, weight, worst: null, ...totals };
 }
 
-/** Numbers findings and photos and keeps the totals, as subjects are filed in report order. */
+/** Numbers photos, charges findings and keeps the totals, as subjects are filed in report order. */
 export class ScoreSheet {
   readonly lines: ScoreLine[];
   readonly findings: Finding[] = [];
@@ -60,7 +62,8 @@ export class ScoreSheet {
     const line = this.lineFor(under);
     line.inspected += coverage?.inspected ?? 0;
     line.total += coverage?.total ?? 0;
-    return subjects.map(({ subject, title, result, remarks, fault }) => {
+    return subjects.map((assessment) => {
+      const { subject, title, result, remarks, fault } = assessment;
       const photos = this.album.numbered(subject, this.photos.length + 1, title, line.title);
       if (photos.length > 0) this.photos.push(...photos);
       const note = remarks ? printedNote(remarks, !!fault) : '';
@@ -72,9 +75,18 @@ export class ScoreSheet {
         photos,
         finding: null,
       };
-      if (fault) evidence.finding = this.charge(evidence, line, fault, remarks?.estimate ?? null);
+      if (fault) {
+        const headed = { ...evidence, title: headline(assessment, fault, note) };
+        evidence.finding = this.charge(headed, line, fault, remarks?.estimate ?? null);
+      }
       return Object.assign(evidence, result);
     });
+  }
+
+  /** Numbers the findings, once all are filed. */
+  rankedFindings(): Finding[] {
+    this.findings.sort(byRank).forEach((finding, index) => (finding.number = index + 1));
+    return this.findings;
   }
 
   lineFor(under: SubjectGroup<unknown>['under']): ScoreLine {
@@ -98,7 +110,7 @@ export class ScoreSheet {
   private charge(
     { subject, title, note, photos }: Evidence,
     line: ScoreLine,
-    { severity, detail, problem, advisory = false, penalties = this.limits.penalties }: Fault,
+    { severity, detail, advisory = false, penalties = this.limits.penalties }: Fault,
     estimate: number | null,
   ): Finding {
     const penalty = penalties[severity];
@@ -107,9 +119,9 @@ export class ScoreSheet {
     line.points = weigh(line.penalties, line.weight);
     if (!line.worst || isWorse(severity, line.worst)) line.worst = severity;
     const finding = {
-      number: this.findings.length + 1,
+      number: 0,
       subject,
-      title: problem ? `${title}: ${problem.toLowerCase()}` : title,
+      title,
       detail,
       note,
       sectionId: line.id,

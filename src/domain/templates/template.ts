@@ -10,6 +10,8 @@ export const MAX_DECIMALS = 4;
 export const templateItemSchema = z.object({
   id: z.string(),
   label: z.string(),
+  /** The label is known to name the thing, and not its good state. */
+  namesThing: z.boolean().default(false),
   kind: z.enum(['check', 'measure', 'text', 'fluid']),
   order: z.number(),
   penalty: penaltiesSchema,
@@ -94,6 +96,7 @@ export function newItem(
   fields: Pick<TemplateItem, 'id' | 'label' | 'kind'> & Partial<TemplateItem>,
 ): TemplateItem {
   return {
+    namesThing: false,
     order: 0,
     penalty: DEFAULT_PENALTIES,
     hint: '',

@@ -100,8 +100,13 @@ export function addItem(
 export type ItemPatch = Partial<Omit<TemplateItem, 'id' | 'order'>>;
 
 export function patchItem(sectionId: string, itemId: string, patch: ItemPatch): TemplateEdit {
+  const patched = (item: TemplateItem): TemplateItem => ({
+    ...item,
+    ...patch,
+    namesThing: item.namesThing && (patch.label ?? item.label) === item.label,
+  });
   return editItems(sectionId, (items) =>
-    items.map((item) => (item.id === itemId ? { ...item, ...patch } : item)),
+    items.map((item) => (item.id === itemId ? patched(item) : item)),
   );
 }
 

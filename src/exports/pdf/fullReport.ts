@@ -1,5 +1,4 @@
 import { SUBJECT_KINDS, type SubjectKind } from '../../domain/basics/subject';
-import { worstFirst } from '../../domain/report/ranking';
 import { coverPhoto } from '../../domain/report/subjects';
 import { t } from '../../i18n';
 import { brakesChapter } from './chapters/brakes';
@@ -33,7 +32,7 @@ export const fullReport: PdfLayout = {
   photos: (report) =>
     [
       coverPhoto(report) ?? [],
-      ...worstFirst(report.findings).map(({ photos }) => photos),
+      ...report.findings.map(({ photos }) => photos),
       report.photos,
     ].flat(),
 

@@ -1,5 +1,4 @@
 import { dotted } from '../../domain/basics/text/phrases';
-import { worstFirst } from '../../domain/report/ranking';
 import type { Report, ReportPaint } from '../../domain/report/report';
 import type { ScoreLine } from '../../domain/report/scoreSheet';
 import { coverPhoto } from '../../domain/report/subjects';
@@ -135,9 +134,7 @@ export const summary: PdfLayout = {
   photos: (report) =>
     [
       coverPhoto(report) ?? [],
-      ...worstFirst(report.findings)
-        .slice(0, MOST_FINDINGS)
-        .map(({ photos }) => photos.slice(0, 1)),
+      ...report.findings.slice(0, MOST_FINDINGS).map(({ photos }) => photos.slice(0, 1)),
     ].flat(),
   pages: (content) => [firstPage(content), secondPage(content)],
 };

@@ -138,7 +138,7 @@ export function catalogue<Key extends string>(
 ): Record<Key, TemplateItem> {
   const items = Object.entries<Definition>(definitions).map(([key, definition]) => [
     key,
-    newItem({ ...definition, id: `${group}.${key}` }),
+    newItem({ ...definition, id: `${group}.${key}`, namesThing: true }),
   ]);
   return Object.fromEntries(items) as Record<Key, TemplateItem>;
 }

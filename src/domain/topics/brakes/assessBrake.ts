@@ -1,5 +1,5 @@
 import type { Assessment } from '../../basics/assessment';
-import { faultFromFlags, type Flag, type Flagged, flaggedAt } from '../../basics/flags';
+import { faultFromFlags, type Flagged, flaggedAt, type FoundFlag } from '../../basics/flags';
 import type { Limits } from '../../basics/limits';
 import { SEVERITIES } from '../../basics/severity';
 import { type Wheel, WHEEL_NAMES } from '../../basics/wheels';
@@ -24,25 +24,38 @@ export const BRAKE_NOTES = [
   'Leaking fluid',
 ];
 
-export function padFlag(padPct: number | null, limits: Limits): Flag | null {
+export function padFlag(padPct: number | null, limits: Limits): FoundFlag | null {
   if (padPct === null || padPct >= limits.lowPadPct) return null;
   const detail = `${padPct}% of the pad is left`;
+  const problem = `pad worn to ${padPct}%`;
   return padPct <= limits.wornOutPadPct
-    ? { code: 'pad-worn-out', title: 'Pad worn out', detail, severity: 'safety' }
-    : { code: 'pad-low', title: 'Low pad', detail, severity: 'moderate' };
+    ? { code: 'pad-worn-out', title: 'Pad worn out', problem, detail, severity: 'safety' }
+    : { code: 'pad-low', title: 'Low pad', problem, detail, severity: 'moderate' };
 }
 
 /** Behind a hidden pad there may be a drum, so the finding must not insist on a rotor. */
-function rotorFlag(rotor: RotorState | null, padNotVisible: boolean): Flag | null {
+function rotorFlag(rotor: RotorState | null, padNotVisible: boolean): FoundFlag | null {
   const code = `rotor-${rotor}`;
   const name = padNotVisible ? 'Rotor or drum' : 'Rotor';
   const part = name.toLowerCase();
   if (rotor === 'replace') {
     const detail = `The ${part} needs replacing`;
-    return { code, title: `Replace ${part}`, detail, severity: 'moderate' };
+    return {
+      code,
+      title: `Replace ${part}`,
+      problem: `${part} needs replacing`,
+      detail,
+      severity: 'moderate',
+    };
   }
   return rotor === 'grooved' || rotor === 'lipped'
-    ? { code, title: `${name} wear`, detail: `The ${part} is ${rotor}`, severity: 'minor' }
+    ? {
+        code,
+        title: `${name} wear`,
+        problem: `${part} ${rotor}`,
+        detail: `The ${part} is ${rotor}`,
+        severity: 'minor',
+      }
     : null;
 }
 

@@ -1,5 +1,5 @@
 import type { Band } from '../../basics/bands';
-import type { Flag } from '../../basics/flags';
+import type { FoundFlag } from '../../basics/flags';
 import type { Limits } from '../../basics/limits';
 import { formatFigure, MOST_DECIMALS, roundTo, withUnit } from '../../basics/text/numbers';
 import type { BrakeEntry } from './brakeEntry';
@@ -40,11 +40,24 @@ export function rotorThicknessText(figures: RotorFigures): string {
   return [rotorMmText(figures.rotorMm), rotorWorking(figures)].filter(Boolean).join(', ');
 }
 
-export function rotorThicknessFlag(figures: RotorFigures, limits: Limits): Flag | null {
+export function rotorThicknessFlag(figures: RotorFigures, limits: Limits): FoundFlag | null {
   const spare = mmToSpare(figures);
   if (spare === null || spare > limits.rotorMarginMm) return null;
   const detail = `The rotor is ${rotorThicknessText(figures)}`;
+  const problem = `rotor ${rotorWorking(figures)}`;
   return spare < 0
-    ? { code: 'rotor-under-minimum', title: 'Rotor under minimum', detail, severity: 'safety' }
-    : { code: 'rotor-near-minimum', title: 'Rotor near minimum', detail, severity: 'minor' };
+    ? {
+        code: 'rotor-under-minimum',
+        title: 'Rotor under minimum',
+        problem,
+        detail,
+        severity: 'safety',
+      }
+    : {
+        code: 'rotor-near-minimum',
+        title: 'Rotor near minimum',
+        problem,
+        detail,
+        severity: 'minor',
+      };
 }

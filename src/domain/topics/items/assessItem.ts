@@ -8,11 +8,21 @@ import {
   labelled,
   limitText,
   overshootText,
+  problemText,
   readingsText,
 } from './figureWords';
-import { fluidText, gradeFluid, isChecked, isMarkedUnchecked } from './fluids';
-import { type Grade, type GradedReading, isFault, isVerdict, NO_BANDS, passingBand } from './grade';
-import { gradeMeasure, makersLimitFor } from './gradeMeasure';
+import { fluidProblem, fluidText, gradeFluid, isChecked, isMarkedUnchecked } from './fluids';
+import {
+  type Bands,
+  type Grade,
+  type GradedReading,
+  isFault,
+  isVerdict,
+  NO_BANDS,
+  overshoot,
+  passingBand,
+} from './grade';
+import { fixedBands, gradeMeasure, makersLimitFor } from './gradeMeasure';
 import type { ItemEntry, Result } from './itemEntry';
 import type { Obstacle, OtherFigures } from './otherFigures';
 
@@ -69,14 +79,32 @@ type Observation = Omit<
   | 'definition'
   | 'answer'
   | 'others'
-> & { detail: string };
+> & { shown: Shown };
+
+/** What is wrong with a figure or a fluid. */
+type Shown = Pick<Fault, 'detail' | 'problem'>;
+
+function shownByFigure(item: TemplateItem, worst: GradedReading | null, fixed: Bands): Shown {
+  if (!worst || !isFault(worst.grade)) return { detail: '' };
+  // A working that shows nothing wrong would make a puzzling headline.
+  const fixedDecides =
+    overshoot({ ...worst, pass: fixed.pass, failOutside: fixed.failOutside }) === overshoot(worst);
+  return {
+    detail: overshootText(item, worst),
+    problem: problemText(item, worst, fixedDecides ? '' : worst.working),
+  };
+}
 
 function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigures): Observation {
   const { readings, worst, obstacle } = gradeMeasure(item, answer, others);
   const unmet = answer.result === 'na' ? null : obstacle;
   return {
     grade: worst?.grade ?? null,
-    detail: worst && isFault(worst.grade) ? overshootText(item, worst) : '',
+    shown: shownByFigure(
+      item,
+      worst,
+      fixedBands(item, answer, worst ? readings.indexOf(worst) : 0),
+    ),
     measured: readingsText(item, answer.figures),
     readings,
     working: worst ? labelled(worst, worst.working) : '',
@@ -112,7 +140,7 @@ function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation 
   return {
     ...NO_RULE,
     grade: fluidGrade ?? (typed ? 'recorded' : null),
-    detail: fluidGrade ? `${words}.` : '',
+    shown: fluidGrade ? { detail: `${words}.`, problem: fluidProblem(answer) } : { detail: '' },
     measured: [words, figure !== null && withUnit(formatFigure(figure), unit)]
       .filter(Boolean)
       .join('; '),
@@ -131,12 +159,18 @@ function faultOf(
   item: TemplateItem,
   answer: ItemEntry,
   outcome: Outcome,
-  detail: string,
+  shown: Shown,
 ): Fault | null {
   if (!isFault(outcome)) return null;
   const advisory = outcome === 'advisory';
   const severity = advisory ? 'minor' : (answer.severity ?? item.failSeverity);
-  return { severity, advisory, detail, penalties: item.penalty };
+  return {
+    ...shown,
+    severity,
+    advisory,
+    penalties: item.penalty,
+    titleMayReassure: !item.namesThing,
+  };
 }
 
 /** A fluid marked as not checked has been dealt with, even before a better reason is given. */
@@ -151,7 +185,7 @@ export function assessItem(
   oneOff = false,
 ): Assessment<DraftItemResult> {
   const observe = item.kind === 'measure' ? observeMeasure : observeInWords;
-  const { grade, detail, ...observed } = observe(item, answer, others);
+  const { grade, shown, ...observed } = observe(item, answer, others);
   const outcome = answer.result ?? grade ?? 'notInspected';
   const gradesItself = item.kind === 'fluid' ? grade !== null : isVerdict(grade);
   return {
@@ -159,7 +193,7 @@ export function assessItem(
     title: item.label,
     remarks: answer,
     quickNotes: item.quickNotes,
-    fault: faultOf(item, answer, outcome, detail),
+    fault: faultOf(item, answer, outcome, shown),
     result: {
       ...observed,
       kind: item.kind,

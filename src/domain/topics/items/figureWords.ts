@@ -1,6 +1,6 @@
 import { type Band, isOpen } from '../../basics/bands';
 import { formatFigure, formatNumber, roundTo, withUnit } from '../../basics/text/numbers';
-import { dotted } from '../../basics/text/phrases';
+import { dotted, midSentence } from '../../basics/text/phrases';
 import type { TemplateItem } from '../../templates/template';
 import { type Bands, type GradedReading, overshoot, passingBand } from './grade';
 
@@ -99,4 +99,15 @@ export function overshootText(format: Format, reading: GradedReading): string {
     reading,
     `${figureText(format, Math.abs(by))} ${by < 0 ? 'below' : 'above'} the limit.`,
   );
+}
+
+/** "LR 41 psi, 63% of the 65 psi placard", or with no working "11.6 V, under the 12.4 V limit". */
+export function problemText(format: Format, reading: GradedReading, working: string): string {
+  const { min, max } = passingBand(reading);
+  const low = overshoot(reading) < 0;
+  const shutOut = low && wholeJustUnder(format, min);
+  const side = shutOut ? 'at or under' : low ? 'under' : 'over';
+  const limit = withUnit(shutOut || formatFigure(low ? min : max), format.unit);
+  const figure = figureText(format, reading.figure ?? 0);
+  return `${midSentence(reading.label)} ${figure}, ${working || `${side} the ${limit} limit`}`.trim();
 }

@@ -32,3 +32,10 @@ function inWords(state: FluidState[keyof FluidState]): string {
 export function fluidText({ level, condition }: FluidState): string {
   return `Level ${inWords(level)}, condition ${inWords(condition)}`;
 }
+
+/** "low and dark"; empty for a sound fluid. */
+export function fluidProblem({ level, condition }: FluidState): string {
+  const wrongLevel = level === 'high' ? 'overfilled' : level === 'low' && level;
+  const wrongCondition = (condition === 'dark' || condition === 'contaminated') && condition;
+  return [wrongLevel, wrongCondition].filter(Boolean).join(' and ');
+}

@@ -35,7 +35,7 @@ export function makersLimitFor(
 }
 
 /** The maker's limit replaces the typical one at each end that was typed. */
-function fixedBands(item: TemplateItem, answer: Answer, index: number): Bands {
+export function fixedBands(item: TemplateItem, answer: Answer, index: number): Bands {
   const { makersRule: rule } = item;
   const typed = makersLimitFor(item, answer, index);
   if (!rule || isOpen(typed)) return item;
@@ -113,7 +113,10 @@ function gradeReading(
   return [{ ...reading, grade: withinCondition ? 'pass' : grade }, null];
 }
 
-function worseReading(worst: GradedReading | null, reading: GradedReading): GradedReading | null {
+export function worseReading(
+  worst: GradedReading | null,
+  reading: GradedReading,
+): GradedReading | null {
   if (!reading.grade) return worst;
   if (!worst?.grade || isWorseGrade(reading.grade, worst.grade)) return reading;
   const further =

@@ -1,5 +1,5 @@
 import type { Assessment } from '../../basics/assessment';
-import { faultFromFlags, type Flagged, flaggedAt } from '../../basics/flags';
+import { faultFromFlags, type Flagged, flaggedAt, type FoundFlag } from '../../basics/flags';
 import type { Limits } from '../../basics/limits';
 import { formatNumber, roundTo } from '../../basics/text/numbers';
 import { BODY_DRAWINGS, type BodyDrawingId } from '../../drawings/drawings';
@@ -51,7 +51,7 @@ function compare(
   microns: number | null,
   median: number | null,
   { outlierPaintPct }: Limits,
-): Comparison {
+): { percentOff: number | null; flags: FoundFlag[] } {
   if (microns === null || median === null) return { percentOff: null, flags: [] };
   // Rounding drops the floating-point error that would tip exactly 30% over the limit.
   const exact = roundTo(((microns - median) * 100) / median, 8);
@@ -64,7 +64,15 @@ function compare(
   const detail = `${formatNumber(microns)} µm, ${size}% ${code} than the median of ${formatNumber(median)} µm`;
   return {
     percentOff: Math.sign(exact) * size,
-    flags: [{ code, title: `${way} than the rest`, detail, severity: 'minor' }],
+    flags: [
+      {
+        code,
+        title: `${way} than the rest`,
+        problem: `${size}% ${code} than the rest`,
+        detail,
+        severity: 'minor',
+      },
+    ],
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Assessment } from '../../basics/assessment';
+import type { Assessment, Fault } from '../../basics/assessment';
 import { type DrawingId, drawingOf } from '../../drawings/drawings';
 import { PIN_NOTES, PIN_TYPE_NAMES, type PinEntry, type PinType } from './pinEntry';
 import { withSize } from './pinSize';
@@ -15,6 +15,16 @@ export interface PinResult {
 }
 
 const TITLES = { ...PIN_TYPE_NAMES, other: 'Other damage' };
+
+/** "Right rear door: dent, 2 in". */
+export function pinCause({
+  place,
+  type,
+  size,
+}: Pick<PinResult, 'place' | 'type' | 'size'>): Pick<Fault, 'name' | 'problem'> {
+  const damage = type === 'other' ? 'damage' : TITLES[type].toLowerCase();
+  return { name: place || 'Diagram', problem: withSize(damage, size) };
+}
 
 /** The pins on one drawing, in the order of pinning. Each is a finding. */
 export function assessPins(
@@ -33,7 +43,11 @@ export function assessPins(
           title: [TITLES[type], place.toLowerCase()].filter(Boolean).join(', '),
           remarks: pin,
           quickNotes: PIN_NOTES[type],
-          fault: { severity, detail: size ? `${withSize(TITLES[type], size)}.` : '' },
+          fault: {
+            ...pinCause(pin),
+            severity,
+            detail: size ? `${withSize(TITLES[type], size)}.` : '',
+          },
           result: { id, drawing, x, y, place, type, size },
         };
       })

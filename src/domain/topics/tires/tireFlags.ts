@@ -1,4 +1,4 @@
-import type { Flag } from '../../basics/flags';
+import type { FoundFlag } from '../../basics/flags';
 import type { Limits } from '../../basics/limits';
 import { exactMm, type Tread, TREAD_POINTS, type TreadPoint, treadText } from '../../basics/tread';
 import type { DotReading } from './dot';
@@ -12,7 +12,7 @@ export function isLow(depth: Tread, { treadThreshold, wornOutTreadMm }: Limits):
   return depth.mm < treadThreshold.mm || depth.mm <= wornOutTreadMm;
 }
 
-function depthFlag(tire: TireEntry, rules: TireRules): Flag | null {
+function depthFlag(tire: TireEntry, rules: TireRules): FoundFlag | null {
   const [lowest] = TREAD_POINTS.flatMap((point) => {
     const depth = tire[point];
     return depth ? [{ point, depth }] : [];
@@ -20,15 +20,16 @@ function depthFlag(tire: TireEntry, rules: TireRules): Flag | null {
   if (!lowest || !isLow(lowest.depth, rules)) return null;
 
   const detail = `${rules.pointNames[lowest.point]} is ${treadText(lowest.depth)}`;
+  const problem = `tread worn to ${treadText(lowest.depth)}`;
   return lowest.depth.mm <= rules.wornOutTreadMm
-    ? { code: 'worn-out', title: 'Low tread, worn out', detail, severity: 'safety' }
-    : { code: 'low-tread', title: 'Low tread', detail, severity: 'moderate' };
+    ? { code: 'worn-out', title: 'Low tread, worn out', problem, detail, severity: 'safety' }
+    : { code: 'low-tread', title: 'Low tread', problem, detail, severity: 'moderate' };
 }
 
 function shoulderFlag(
   { outer, inner }: TireEntry,
   { pointNames, shoulderGapMm }: TireRules,
-): Flag | null {
+): FoundFlag | null {
   if (!outer || !inner) return null;
   const mm = exactMm(Math.abs(outer.mm - inner.mm));
   if (mm < shoulderGapMm) return null;
@@ -37,18 +38,21 @@ function shoulderFlag(
   const worn = outer.mm < inner.mm ? pointNames.outer : pointNames.inner;
   const other = outer.mm < inner.mm ? pointNames.inner : pointNames.outer;
   const detail = `${worn} is ${gap} below ${other.toLowerCase()}`;
-  return { code: 'shoulder', title: 'Shoulder wear', detail, severity: 'minor' };
+  const problem = `${worn.toLowerCase()} shoulder worn`;
+  return { code: 'shoulder', title: 'Shoulder wear', problem, detail, severity: 'minor' };
 }
 
-function ageFlag(date: DotReading, { oldTireMonths }: Limits): Flag | null {
+function ageFlag(date: DotReading, { oldTireMonths }: Limits): FoundFlag | null {
   const flag = { code: 'old', title: 'Over age', severity: 'moderate' } as const;
-  if (date.status === 'pre-2000') return { ...flag, detail: 'Made before 2000' };
+  if (date.status === 'pre-2000')
+    return { ...flag, problem: 'made before 2000', detail: 'Made before 2000' };
   if (date.status !== 'ok' || date.ageMonths < oldTireMonths) return null;
-  return { ...flag, detail: `${Math.floor(date.ageMonths / 12)} years old` };
+  const age = `${Math.floor(date.ageMonths / 12)} years old`;
+  return { ...flag, problem: age, detail: age };
 }
 
 /** The most serious first, which still names the finding on a spare, where all are minor. */
-export function tireFlags(tire: TireEntry, date: DotReading, rules: TireRules): Flag[] {
+export function tireFlags(tire: TireEntry, date: DotReading, rules: TireRules): FoundFlag[] {
   return [depthFlag(tire, rules), ageFlag(date, rules), shoulderFlag(tire, rules)].filter(
     (flag) => flag !== null,
   );

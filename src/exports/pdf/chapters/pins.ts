@@ -1,7 +1,7 @@
+import { kindOf } from '../../../domain/basics/subject';
 import { dotted } from '../../../domain/basics/text/phrases';
 import { drawingOf } from '../../../domain/drawings/drawings';
 import type { Finding } from '../../../domain/report/finding';
-import { worstFirst } from '../../../domain/report/ranking';
 import type { Report } from '../../../domain/report/report';
 import { pinsOn } from '../../../domain/report/subjects';
 import { sizeText } from '../../../domain/topics/pins/pinSize';
@@ -15,8 +15,8 @@ import { findingCard } from '../parts/evidence';
 
 const MOST_PINS_LISTED = 5;
 
-function pinFindings({ pins }: Report): Finding[] {
-  return pins.map(({ finding }) => finding);
+function pinFindings({ findings }: Report): Finding[] {
+  return findings.filter(({ subject }) => kindOf(subject) === 'pin');
 }
 
 function orientation({ drawings, pins }: Report): string {
@@ -54,7 +54,7 @@ function pinList(findings: Finding[], { pins }: Report): Html {
 
 /** For a `sheet`: the drawings take whatever height the page has left. */
 export function pinsInBrief(report: Report): Part {
-  const findings = worstFirst(pinFindings(report));
+  const findings = pinFindings(report);
   // Two drawings side by side are small, so their pins are enlarged to stay readable.
   const pinScale = report.drawings.length > 1 ? 1.4 : 1;
   return [

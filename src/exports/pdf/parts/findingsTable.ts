@@ -2,7 +2,6 @@ import { SEVERITIES } from '../../../domain/basics/severity';
 import { formatDollars, formatPoints } from '../../../domain/basics/text/numbers';
 import { dotted, midSentence } from '../../../domain/basics/text/phrases';
 import type { Finding } from '../../../domain/report/finding';
-import { worstFirst } from '../../../domain/report/ranking';
 import type { Report, ReportItem } from '../../../domain/report/report';
 import { sectionHolding } from '../../../domain/report/subjects';
 import { t } from '../../../i18n';
@@ -73,7 +72,7 @@ export function totalRow(report: Report): Html {
 
 /** Counts, by severity, the findings after the worst `most`. */
 export function restRow({ findings }: Report, most: number): Part {
-  const rest = worstFirst(findings).slice(most);
+  const rest = findings.slice(most);
   const counts = [...SEVERITIES].reverse().map((severity) => {
     const { length } = rest.filter((finding) => finding.severity === severity);
     return length > 0 && `${length} ${t(`findings.severity.${severity}`).toLowerCase()}`;
@@ -90,7 +89,7 @@ export function topFindings({ report, pictures }: Content, most: number): Part {
       ? notice('notInspected', t('finish.nothingRecorded'))
       : notice('pass', t('report.findings.none'));
   }
-  const shown = worstFirst(findings).slice(0, most);
+  const shown = findings.slice(0, most);
   const anyPhoto = shown.some(({ photos }) => photos.length > 0);
   const rows = shown.map((finding) => {
     const [photo] = finding.photos;
@@ -111,7 +110,7 @@ export function topFindings({ report, pictures }: Content, most: number): Part {
 }
 
 export function allFindings(report: Report): Blocks {
-  const rows = worstFirst(report.findings).map((finding) => findingRow(finding, report));
+  const rows = report.findings.map((finding) => findingRow(finding, report));
   return under(
     chapter(t('report.findings.all'), t('report.findings.order')),
     FINDINGS.of([...rows, totalRow(report)]),
