@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { keepUnitsWithFigures } from '../../domain/basics/text/phrases';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { TONES } from '../../theme/tones';
 import { Badge } from '../ui/Badge';
@@ -16,8 +17,6 @@ interface Props {
   text: string;
   refusal: string;
 }
-
-const SPACE_BEFORE_UNIT = /(\d) /g;
 
 /** Above the keys: what is being typed, and what it would mean. */
 export function PadCaption({ field, text, refusal }: Props): ReactNode {
@@ -48,7 +47,7 @@ export function PadCaption({ field, text, refusal }: Props): ReactNode {
         )}
         {!!limits && (
           <Text variant="meta" color="muted">
-            {limits.replace(SPACE_BEFORE_UNIT, '$1\u00a0')}
+            {keepUnitsWithFigures(limits)}
           </Text>
         )}
       </View>

@@ -4,6 +4,7 @@ import { LimitBar } from '../../components/figures/LimitBar';
 import { OUTCOME_LOOKS } from '../../components/findings/looks';
 import { Heading } from '../../components/ui/Heading';
 import { Text } from '../../components/ui/Text';
+import { keepUnitsWithFigures } from '../../domain/basics/text/phrases';
 import type { DraftItem } from '../../domain/report/report';
 import { bandsText } from '../../domain/topics/items/figureWords';
 import { t } from '../../i18n';
@@ -27,7 +28,9 @@ function Limits({ item }: { item: DraftItem }): ReactNode {
     return (
       <View key={index} style={layout.stack}>
         <LimitBar bands={bands} figures={sharing.flatMap(({ figure }) => figure ?? [])} />
-        <Text variant="meta" color="muted">{`${whose}: ${limits}`}</Text>
+        <Text variant="meta" color="muted">
+          {keepUnitsWithFigures(`${whose}: ${limits}`)}
+        </Text>
       </View>
     );
   });
