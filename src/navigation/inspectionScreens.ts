@@ -52,6 +52,7 @@ declare global {
     Codes: AtSubject;
     Recalls: AtSubject;
     Camera: InInspection & { subject: Subject };
+    PhotoWalk: InInspection & { through: 'views' | 'findings' };
     Photo: AtPhoto;
     Markup: AtPhoto;
     MovePhoto: AtPhoto;

@@ -7,7 +7,7 @@ type OpenScreens = PreferenceValues['openScreens'];
 type Route = NavigationState['routes'][number];
 
 /** Nobody wants to launch into the camera, or into a photo that has since been purged. */
-const PASSING_SCREENS = ['Camera', 'Photo', 'Markup', 'MovePhoto', 'FindItem'];
+const PASSING_SCREENS = ['Camera', 'PhotoWalk', 'Photo', 'Markup', 'MovePhoto', 'FindItem'];
 
 function isResumable({ name }: { name: string }): boolean {
   return name in inspectionScreens && !PASSING_SCREENS.includes(name);
