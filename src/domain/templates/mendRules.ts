@@ -147,8 +147,15 @@ export function restoreRules(before: Template, after: Template, now: Template): 
       change,
     );
     if (!left) return back;
-    const untouched = same([item.comparison, item.validWhen], [left.comparison, left.validWhen]);
-    return untouched && countRules(back) > countRules(item) ? back : item;
+    // What the user has changed by hand since then stays theirs.
+    if (!same(item.comparison, left.comparison)) return item;
+    const takesConditions =
+      same(item.validWhen, left.validWhen) && back.validWhen.length > item.validWhen.length;
+    return {
+      ...item,
+      comparison: item.comparison ?? back.comparison,
+      validWhen: takesConditions ? back.validWhen : item.validWhen,
+    };
   });
 }
 

@@ -96,6 +96,14 @@ export function ItemEditor({
   onClose,
 }: Props): ReactNode {
   const { patch: onPatch, bereft } = useItemEdits(sectionId, item.id, onEdit);
+  const warning = bereft.length > 0 && (
+    <Notice
+      tone="advisory"
+      icon="alert"
+      title={lostRulesText(bereft)}
+      detail={t('templates.lostRulesDetail')}
+    />
+  );
   return (
     <Card
       role="group"
@@ -121,16 +129,10 @@ export function ItemEditor({
         chosen={item.kind}
         onChoose={(kind) => onPatch({ kind })}
       />
-      {bereft.length > 0 && (
-        <Notice
-          tone="advisory"
-          icon="alert"
-          title={lostRulesText(bereft)}
-          detail={t('templates.lostRulesDetail')}
-        />
-      )}
-      {item.kind === 'measure' && (
-        <MeasureFields item={item} template={template} onPatch={onPatch} />
+      {item.kind === 'measure' ? (
+        <MeasureFields item={item} template={template} warning={warning} onPatch={onPatch} />
+      ) : (
+        warning
       )}
       <PenaltyFields item={item} onPatch={onPatch} />
       <GuidanceFields item={item} onPatch={onPatch} />

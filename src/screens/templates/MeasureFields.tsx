@@ -33,7 +33,12 @@ import { Tick } from './TickRow';
 import { useChecked } from './useChecked';
 import { useOpenForm } from './useEditorForm';
 
-export function MeasureFields(props: MeasureProps): ReactNode {
+interface Props extends MeasureProps {
+  /** Goes under the unit and readings, so that neither moves while it is typed in. */
+  warning: ReactNode;
+}
+
+export function MeasureFields({ warning, ...props }: Props): ReactNode {
   const { item, template, onPatch } = props;
   const all = itemsOf(template);
   const form = useOpenForm();
@@ -122,6 +127,7 @@ export function MeasureFields(props: MeasureProps): ReactNode {
           onSave={(readings) => onPatch({ readings })}
         />
       </Disclosure>
+      {warning}
       <Disclosure
         title={t('templates.rules')}
         summary={ruleTags(item, all) || t('templates.noRules')}
@@ -135,12 +141,15 @@ export function MeasureFields(props: MeasureProps): ReactNode {
           </>
         )}
       </Disclosure>
-      <Notice
-        tone="neutral"
-        icon="scale-balance"
-        title={t('templates.ruleEffect')}
-        detail={ruleLines(item, all).join('\n')}
-      />
+      <Notice tone="neutral" icon="scale-balance" title={t('templates.ruleEffect')}>
+        <View style={layout.stack}>
+          {ruleLines(item, all).map((line, index) => (
+            <Text key={index} variant="meta">
+              {line}
+            </Text>
+          ))}
+        </View>
+      </Notice>
       {mixesUnits(item, before) && (
         <Notice
           tone="advisory"

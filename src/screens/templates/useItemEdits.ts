@@ -22,13 +22,15 @@ export function useItemEdits(
   const [bereft, setBereft] = useState<TemplateItem[]>([]);
   const patch = (fields: ItemPatch): void =>
     edit((before) => {
-      const after = patchItem(sectionId, itemId, fields)(before);
-      const byHand = 'comparison' in fields || 'validWhen' in fields;
-      const earlier = byHand ? [] : losses;
-      const now = earlier.reduce((sum, loss) => restoreRules(loss.before, loss.after, sum), after);
-      const lasting = (byHand ? [] : [{ before, after }, ...earlier]).filter(
-        (loss) => withLostRules(loss.before, now).length > 0,
-      );
+      const apply = patchItem(sectionId, itemId, fields);
+      const after = apply(before);
+      // A rule that is removed by hand is no loss, so it leaves the past as well.
+      const known =
+        'comparison' in fields || 'validWhen' in fields
+          ? losses.map((loss) => ({ before: apply(loss.before), after: apply(loss.after) }))
+          : [{ before, after }, ...losses];
+      const now = known.reduce((sum, loss) => restoreRules(loss.before, loss.after, sum), after);
+      const lasting = known.filter((loss) => withLostRules(loss.before, now).length > 0);
       setLosses(lasting);
       setBereft([...new Set(lasting.flatMap((loss) => withLostRules(loss.before, now)))]);
       return now;

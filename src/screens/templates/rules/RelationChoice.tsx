@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ChoiceRow } from '../../../components/ui/ChoiceRow';
+import { Heading } from '../../../components/ui/Heading';
 import type { Relation } from '../../../domain/templates/measureRules';
 import { relationsFor } from '../../../domain/templates/ruleChoices';
 import type { TemplateItem } from '../../../domain/templates/template';
@@ -17,11 +18,14 @@ export function RelationChoice({ item, chosen, onChoose }: Props): ReactNode {
   const relations = [...new Set([...relationsFor(item), chosen])];
   if (relations.length < 2) return null;
   return (
-    <ChoiceRow
-      label={t('templates.relation')}
-      choices={relations.map((value) => ({ value, label: t(`templates.relations.${value}`) }))}
-      chosen={chosen}
-      onChoose={(as) => as !== chosen && form.leave(() => onChoose(as))}
-    />
+    <>
+      <Heading flush title={t('templates.relation')} />
+      <ChoiceRow
+        label={t('templates.relation')}
+        choices={relations.map((value) => ({ value, label: t(`templates.relations.${value}`) }))}
+        chosen={chosen}
+        onChoose={(as) => as !== chosen && form.leave(() => onChoose(as))}
+      />
+    </>
   );
 }

@@ -38,7 +38,7 @@ export function RulePart({ title, onRemove, children }: Props): ReactNode {
 /** Ties the fields of one rule together with a line down their side. */
 export function RuleFrame({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View style={[layout.stack, styles.frame, { borderColor: useColors().primary }]}>
+    <View style={[layout.stack, styles.frame, { borderColor: useColors().outline }]}>
       {children}
     </View>
   );
@@ -49,5 +49,5 @@ export function AddRule({ label, onPress }: { label: string; onPress: () => void
 }
 
 const styles = StyleSheet.create({
-  frame: { borderLeftWidth: 2, paddingLeft: SPACE.gap, marginVertical: SPACE.tight },
+  frame: { borderLeftWidth: 1, paddingLeft: SPACE.gap, marginVertical: SPACE.tight },
 });
