@@ -131,6 +131,7 @@ test('an invalid value gets a message, and the value from before stays stored', 
   await app.field('Section weight').pressSequentially('25');
 
   await openRows(app, 'Battery voltage at rest');
+  await app.tap('Discard', app.dialog);
   for (const text of ['B', ' ']) await app.field('Item label').fill(text);
   await expect(app.text('This can’t be empty.')).toBeVisible();
   await app.field('Item label').fill('x'.repeat(201));
@@ -355,7 +356,7 @@ test('acceptance 10: a signed inspection is locked, and its template no longer r
   await app.field('Section weight').fill('3');
   await openRows(app, 'Engine mounts');
   await fillFields(app, { 'Item label': 'Motor mounts', Moderate: '9' });
-  expect((await storedSection(app, 'Engine bay')).items[4]!.label).toBe('Motor mounts');
+  expect((await storedSection(app, 'Engine bay')).items[5]!.label).toBe('Motor mounts');
   await app.tap('Done');
   await app.tap('Done');
 
