@@ -221,13 +221,9 @@ test('items, sections and templates are moved, duplicated and deleted with Undo'
   await openRows(app, 'Parking brake');
   await app.tap('Duplicate');
   await app.tap('Delete');
-  expect(await labels()).toEqual(['Parking brake', 'Brake pedal holds firm']);
+  expect(await labels()).toEqual(['Parking brake', 'Brake pedal']);
   await app.tap('Undo');
-  expect(await labels()).toEqual([
-    'Parking brake',
-    'Parking brake (copy)',
-    'Brake pedal holds firm',
-  ]);
+  expect(await labels()).toEqual(['Parking brake', 'Parking brake (copy)', 'Brake pedal']);
 
   await app.openFromMenu('Duplicate section');
   await app.tap('Move Brakes (copy) up');

@@ -28,7 +28,7 @@ test('editing a starting template', async ({ app }) => {
   await shoot(app, 'template-item-notes');
   await app.tap('Done');
   await app.tap('Shorten the list');
-  for (const name of ['Working keys', 'VIN matches', 'Title brand']) {
+  for (const name of ['Working keys', 'VIN on dash', 'Title brand']) {
     await app.page.getByRole('checkbox', { name }).click();
   }
   await shoot(app, 'template-trim');

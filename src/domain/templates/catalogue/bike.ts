@@ -2,11 +2,10 @@ import { catalogue, check, fluid, measure, text } from './authoring';
 import { fluids } from './fluids';
 
 export const bike = catalogue('bike', {
-  frameNumber: check(
-    'Frame number matches the title',
-    ['Numbers differ', 'Restamped', 'Label missing'],
-    { severity: 'major', hint: 'Read the stamping on the neck, not only the label.' },
-  ),
+  frameNumber: check('Frame number and title', ['Numbers differ', 'Restamped', 'Label missing'], {
+    severity: 'major',
+    hint: 'Read the stamping on the neck, not only the label.',
+  }),
   engineNumber: text('Engine number', ['Differs from the papers', 'Ground off'], {
     hint: 'Copy it exactly and photograph it.',
   }),
@@ -15,8 +14,8 @@ export const bike = catalogue('bike', {
     ['Master key or code missing', 'Tank takes another key', 'Steering lock broken'],
     { severity: 'minor' },
   ),
-  leaks: check('Gaskets and seals dry', [
-    'Cam cover weeps',
+  leaks: check('Gaskets and seals', [
+    'Valve cover weeps',
     'Base gasket weeps',
     'Output seal leaks',
   ]),
@@ -27,11 +26,16 @@ export const bike = catalogue('bike', {
     ['Fuel seeping', 'Line hardened', 'Boot cracked'],
     { severity: 'safety' },
   ),
-  exhaust: check('Headers and muffler', ['Scraped', 'Blowing', 'Baffle removed', 'Stud broken']),
+  exhaust: check('Headers and muffler', [
+    'Scraped',
+    'Exhaust leak',
+    'Baffle removed',
+    'Stud broken',
+  ]),
   coolant: fluid('Coolant', ['Rusty', 'Oily film', 'Tank empty'], {
     hint: 'Cold and upright. N/A if cooled by air or oil.',
   }),
-  gearOil: fluid('Gearbox or final drive oil', ['Milky', 'Metal flakes', 'Change overdue'], {
+  gearOil: fluid('Transmission or final drive oil', ['Milky', 'Metal flakes', 'Change overdue'], {
     hint: 'N/A where the engine’s oil serves the gearbox and there is no shaft.',
   }),
   brakeMoisture: {
@@ -44,7 +48,7 @@ export const bike = catalogue('bike', {
     pass: [2, 6],
     severity: 'minor',
     hint: 'At the grip’s flange, engine off. N/A with no cable.',
-    notes: ['Slack', 'Changes with the steering'],
+    notes: ['Too much slack', 'Changes with the steering'],
   }),
   clutchPlay: measure('Clutch lever free play', 'mm', {
     plausible: [0, 50],
@@ -55,7 +59,7 @@ export const bike = catalogue('bike', {
     notes: ['No play', 'Cable frayed', 'No adjustment left'],
   }),
   throttle: check(
-    'Throttle snaps shut at both locks',
+    'Throttle at both steering locks',
     ['Sticks', 'Slow to return', 'Cable pulls at full lock'],
     { severity: 'safety' },
   ),
@@ -64,16 +68,16 @@ export const bike = catalogue('bike', {
     ['Kill switch dead', 'Stand switch bypassed', 'Starts in gear'],
     { severity: 'safety' },
   ),
-  lamps: check('Brake lamp and turn signals', [
-    'No lamp from the lever',
-    'No lamp from the pedal',
+  lamps: check('Brake light and turn signals', [
+    'No light from the lever',
+    'No light from the pedal',
     'Signal out',
     'Signals removed',
   ]),
   wiring: check('Wiring and accessories', [
     'Unfused accessory',
     'Chafed at the neck',
-    'Regulator plug burnt',
+    'Regulator plug burned',
   ]),
   charging: measure('Charging voltage', 'V', {
     decimals: 2,
@@ -84,12 +88,17 @@ export const bike = catalogue('bike', {
     notes: ['Undercharging', 'Overcharging', 'Falls as revs rise'],
   }),
   warningLamps: check(
-    'Warning lamps light, then go out',
-    ['Engine lamp stays on', 'Oil lamp stays on', 'ABS lamp stays on', 'One never lights'],
+    'Warning lights',
+    [
+      'Check-engine light stays on',
+      'Oil light stays on',
+      'ABS light stays on',
+      'One never comes on',
+    ],
     { severity: 'major', hint: 'The ABS lamp goes out only once the wheels turn.' },
   ),
   gears: check(
-    'Holds every gear under load',
+    'Gears under load',
     ['Jumps out of second', 'False neutrals', 'Neutral hard to find'],
     { severity: 'major' },
   ),
@@ -97,7 +106,7 @@ export const bike = catalogue('bike', {
     hint: 'If the seller refuses a ride, skip this section with that reason.',
   }),
   stability: check(
-    'Runs straight and steady',
+    'Straight-line stability',
     ['Pulls to one side', 'Bars shake when slowing', 'Weaves'],
     { severity: 'safety' },
   ),
@@ -107,7 +116,12 @@ export const bike = catalogue('bike', {
     maker: { gives: 'range', advisoryPast: 100 },
     severity: 'minor',
     hint: 'In neutral, choke off.',
-    notes: ['Hunts', 'Hangs high', 'Stalls'],
+    notes: ['Surges', 'Hangs high', 'Stalls'],
   }),
-  freshLeaks: check('No fresh leaks after the ride', ['Oil', 'Coolant', 'Fork oil', 'Fuel']),
+  freshLeaks: check('Leaks after the ride', [
+    'Oil dripping',
+    'Coolant dripping',
+    'Fork oil seeping',
+    'Fuel dripping',
+  ]),
 });

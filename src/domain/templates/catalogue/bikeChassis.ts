@@ -17,22 +17,22 @@ export const bikeChassis = catalogue('bikeChassis', {
   neck: check('Frame neck and welds', ['Paint cracked', 'Rippled', 'Rewelded', 'Dented'], {
     severity: 'safety',
   }),
-  subframe: check('Rear subframe straight', ['Tail sits crooked', 'Cracked', 'Cut short'], {
+  subframe: check('Rear subframe', ['Tail sits crooked', 'Cracked', 'Cut short'], {
     severity: 'major',
   }),
   scrapes: check(
-    'Bar ends, levers and pegs unmarked',
+    'Bar ends, levers and pegs',
     ['Scraped on the left', 'Scraped on the right', 'Lever bent', 'New on one side only'],
     { severity: 'minor' },
   ),
-  cases: check('Engine cases unmarked', ['Ground down', 'Cracked', 'Filled or repainted']),
+  cases: check('Engine cases', ['Ground down', 'Cracked', 'Filled or repainted']),
   fairings: check('Fairings, tank and fenders', [
     'New panels on an old bike',
     'Tabs broken',
     'Tank dented',
     'Colors differ',
   ]),
-  trackUse: check('No signs of track use', [
+  trackUse: check('Track use', [
     'Bolts drilled for safety wire',
     'Tire edges balled',
     'Race bodywork',
@@ -46,12 +46,12 @@ export const bikeChassis = catalogue('bikeChassis', {
     readings: ['Front', 'Rear'],
     comparison: againstPlacard({ axles: [0, 1] }),
     hint: 'With a gauge, before the ride.',
-    notes: ['Low', 'Overinflated'],
+    notes: ['Underinflated', 'Overinflated'],
   }),
   profile: check('Tire profile and fitment', [
     'Squared off',
     'Cupped',
-    'Mounted backwards',
+    'Mounted backward',
     'Plugged',
   ]),
   rims: check('Rims and spokes', ['Rim dented', 'Cracked', 'Spokes loose', 'Runs out of true'], {
@@ -82,7 +82,7 @@ export const bikeChassis = catalogue('bikeChassis', {
     notes: ['Lipped', 'Scored', 'Blued by heat'],
   }),
   brakeFeel: check(
-    'Brake lever and pedal hold firm',
+    'Brake lever and pedal',
     ['Lever reaches the grip', 'Spongy', 'Slow to release'],
     { severity: 'safety' },
   ),
@@ -97,11 +97,9 @@ export const bikeChassis = catalogue('bikeChassis', {
   forkSeals: check('Fork seals', ['Oil ring on a tube', 'Dripping', 'Oil on the brake'], {
     hint: 'Pump the fork, then wipe each tube. Oil on a brake is a safety finding.',
   }),
-  forkTubes: check(
-    'Fork tubes straight and smooth',
-    ['Pitted', 'Twisted in the clamps', 'Bent or creased'],
-    { severity: 'safety' },
-  ),
+  forkTubes: check('Fork tubes', ['Pitted', 'Twisted in the clamps', 'Bent or creased'], {
+    severity: 'safety',
+  }),
   headBearings: check('Steering head bearings', ['Notched at center', 'Knock', 'Too tight'], {
     severity: 'safety',
     hint: 'Front wheel off the ground, lock to lock.',

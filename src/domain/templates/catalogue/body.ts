@@ -10,29 +10,23 @@ export const body = catalogue('body', {
   }),
   gaps: check('Panel gaps and alignment', [
     'Uneven side to side',
-    'Panel sits proud',
+    'Panel sticks out',
     'Edges rubbing',
   ]),
-  finish: check(
-    'Paint finish and color match',
-    ['Overspray', 'Color mismatch', 'Clear coat peeling'],
-    { severity: 'minor' },
-  ),
-  rust: check('Arches and door bottoms free of rust', [
-    'Bubbling',
-    'Surface rust',
-    'Rusted through',
-  ]),
-  doors: check('Doors, hinges and latches', ['Door drops', 'Hinge bolts turned', 'Latch sticks']),
+  finish: check('Paint finish and color', ['Overspray', 'Color mismatch', 'Clear coat peeling'], {
+    severity: 'minor',
+  }),
+  rust: check('Fender lips and door bottoms', ['Paint bubbling', 'Surface rust', 'Rusted through']),
+  doors: check('Doors, hinges and latches', ['Door sags', 'Hinge bolts turned', 'Latch sticks']),
   hood: check('Hood and safety catch', ['Catch sticks', 'Struts weak', 'Hinge bolts turned']),
   glassDates: check(
-    'Glass and lamp dates match',
-    ['One lamp is newer', 'Side glass replaced', 'Aftermarket part'],
+    'Glass and light date codes',
+    ['One light is newer', 'Side glass replaced', 'Aftermarket part'],
     { severity: 'minor', hint: 'A newer part on one corner points to crash repair.' },
   ),
-  headlamps: check('Headlamps, low and high beam', ['One out', 'Lens cloudy', 'Water inside']),
-  signalLamps: check('Brake, tail and turn lamps', ['Bulb out', 'Lens cracked', 'Flashes fast']),
-  wipers: check('Wipers and washers', ['Blades streak', 'No spray', 'Do not park'], {
+  headlamps: check('Headlights, low and high beam', ['One out', 'Lens cloudy', 'Water inside']),
+  signalLamps: check('Brake, tail and signal lights', ['Bulb out', 'Lens cracked', 'Flashes fast']),
+  wipers: check('Wipers and washers', ['Blades streak', 'No spray', 'Wipers do not park'], {
     severity: 'minor',
   }),
   mirrors: check('Mirrors', ['Glass cracked', 'Does not adjust', 'Loose'], { severity: 'minor' }),

@@ -42,16 +42,16 @@ export const cabin = catalogue('cabin', {
     severity: 'safety',
   }),
   flood: check(
-    'No signs of flooding',
-    ['Silt under the carpet', 'Rusty seat rails', 'Tide line on a belt', 'Musty smell'],
+    'Flood damage',
+    ['Silt under the carpet', 'Rusty seat rails', 'Water line on a belt', 'Musty smell'],
     {
       severity: 'major',
       hint: 'Draw each belt right out. Look under the carpet and in any spare well.',
     },
   ),
   wear: check(
-    'Wear matches the odometer',
-    ['Pedals worn through', 'Wheel worn shiny', 'Seat bolster collapsed'],
+    'Wear for the mileage',
+    ['Pedals worn through', 'Steering wheel worn shiny', 'Seat bolster collapsed'],
     { severity: 'major' },
   ),
   seats: check('Seats and adjusters', ['Torn', 'Stained', 'Does not adjust'], {
@@ -60,11 +60,10 @@ export const cabin = catalogue('cabin', {
   windows: check('Windows and locks', ['Window slow', 'Window dead', 'Lock dead'], {
     severity: 'minor',
   }),
-  airbags: check(
-    'Airbag covers undisturbed',
-    ['Cover reglued', 'Color differs', 'Seat seam resewn'],
-    { severity: 'safety', hint: 'Wheel, dash, pillars and seat sides. N/A if none was fitted.' },
-  ),
+  airbags: check('Airbag covers', ['Cover reglued', 'Color differs', 'Seat seam resewn'], {
+    severity: 'safety',
+    hint: 'Wheel, dash, pillars and seat sides. N/A if none was fitted.',
+  }),
   gauges: check('Gauges, horn and switches', [
     'Gauge dead',
     'Horn dead',

@@ -17,7 +17,7 @@ export const classic = catalogue('classic', {
     ['Dated after the car', 'Not the engine it is sold as'],
     { hint: 'Write the numbers that you read, not that they match.' },
   ),
-  disagreeing: measure('Stampings that disagree with the title', '', {
+  disagreeing: measure('Stampings that differ from the title', '', {
     plausible: [0, 10],
     failOutside: [null, 0],
     severity: 'major',
@@ -29,13 +29,13 @@ export const classic = catalogue('classic', {
     ['Color changed', 'Reproduction tag', 'Tag missing'],
     { severity: 'minor', hint: 'Copy the tag exactly and photograph it with its rivets.' },
   ),
-  soldAs: check('Codes agree with what it is sold as', [
+  soldAs: check('Advertised model against its codes', [
     'Tribute of a higher model',
     'Transmission changed',
     'Options added later',
   ]),
   odometerStatus: check(
-    'Five-digit odometer accounted for',
+    'Five-digit odometer',
     ['Has likely rolled over', 'Reset at restoration', 'Title says exempt'],
     {
       severity: 'minor',
@@ -54,13 +54,11 @@ export const classic = catalogue('classic', {
     hint: 'Front doors, just ajar, against the body line.',
     notes: ['Hinge pins worn', 'Hinge post flexes'],
   }),
-  sightLines: check(
-    'Sides straight along their length',
-    ['Ripples', 'Body line lost', 'Arches differ'],
-    { hint: 'Crouch at each corner and sight along a reflection.' },
-  ),
+  sightLines: check('Body sides', ['Ripples', 'Body line lost', 'Wheel wells differ'], {
+    hint: 'Crouch at each corner and sight along a reflection.',
+  }),
   filler: check(
-    'Rockers and arches free of filler',
+    'Rocker panels and fender lips',
     ['Magnet does not hold', 'Filler cracking', 'Lip feels thick'],
     { severity: 'major', hint: 'Use a wrapped magnet. N/A on fiberglass or aluminum.' },
   ),
@@ -70,7 +68,7 @@ export const classic = catalogue('classic', {
     { severity: 'minor' },
   ),
   seals: check('Glass channels and weatherstrips', [
-    'Perished',
+    'Dry-rotted',
     'Rust under the trim',
     'Glass delaminating',
   ]),
@@ -78,7 +76,7 @@ export const classic = catalogue('classic', {
     hint: 'N/A with a painted roof.',
   }),
   cowl: check(
-    'Cowl and firewall watertight',
+    'Cowl and firewall',
     ['Leaks into a footwell', 'Rusted through', 'Smeared with sealer'],
     {
       severity: 'major',
@@ -100,21 +98,20 @@ export const classic = catalogue('classic', {
     ['Pinholes', 'Patched', 'Rusted at the tank flange'],
     { severity: 'major' },
   ),
-  patches: check(
-    'Patch panels properly welded',
-    ['Lapped over rust', 'Riveted or glued', 'Only tacked'],
-    { severity: 'major', hint: 'N/A if you found none.' },
-  ),
+  patches: check('Patch panels', ['Lapped over rust', 'Riveted or glued', 'Only tacked'], {
+    severity: 'major',
+    hint: 'N/A if you found none.',
+  }),
   fuelHoses: check(
-    'Fuel hoses, pump and carburetor dry',
+    'Fuel hoses, pump and carburetor',
     ['Fuel seeping', 'Hose hard or cracked', 'Line near the exhaust'],
     { severity: 'safety', hint: 'Before any start. Do not start an engine that leaks fuel.' },
   ),
   tank: check('Fuel tank and filler', ['Stale fuel', 'Rust inside', 'Seeping', 'Straps corroded']),
-  ignition: check('Distributor, coil and leads', [
+  ignition: check('Distributor, coil and plug wires', [
     'Shaft has play',
-    'Leads cracked',
-    'Points burnt',
+    'Wires cracked',
+    'Points burned',
   ]),
   sixVoltResting: measure('Battery voltage at rest, 6 V', 'V', {
     decimals: 2,
@@ -153,7 +150,7 @@ export const classic = catalogue('classic', {
   },
   electrics: text(
     'System voltage and ground',
-    ['Converted to 12 V', 'Polarity changed', 'Alternator fitted'],
+    ['Converted to 12 V', 'Polarity changed', 'Converted to an alternator'],
     {
       severity: 'minor',
       hint: 'Such as “6 V, positive ground”. Find out before you connect anything.',
@@ -178,7 +175,7 @@ export const classic = catalogue('classic', {
     hint: 'N/A with discs all round.',
   }),
   agedTires: check(
-    'Tires free of storage damage',
+    'Tire aging',
     ['Flat-spotted', 'Hard despite deep tread', 'Cracks between the treads'],
     {
       severity: 'safety',
@@ -199,16 +196,15 @@ export const classic = catalogue('classic', {
     ...cabin.coldVent,
     hint: 'Center vent, after five minutes. N/A with no air conditioning.',
   },
-  heaterCore: check('Heater core and carpets dry', [
+  heaterCore: check('Heater core and carpets', [
     'Coolant in a footwell',
     'Heater bypassed',
-    'Damp underlay',
+    'Damp carpet padding',
   ]),
-  belts: check(
-    'Seat belts and anchors, where fitted',
-    ['Frayed', 'Anchored to thin metal', 'Removed'],
-    { severity: 'safety', hint: 'Equipment that was never fitted is N/A, not a fault.' },
-  ),
+  belts: check('Seat belts and anchors', ['Frayed', 'Anchored to thin metal', 'Removed'], {
+    severity: 'safety',
+    hint: 'Equipment that was never fitted is N/A, not a fault.',
+  }),
   walkingStop: check('Brakes at walking pace', ['Pulls hard', 'Grabs', 'Needs pumping'], {
     severity: 'safety',
     hint: 'Before you join the road. Go no further if it fails.',

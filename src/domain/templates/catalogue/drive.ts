@@ -13,22 +13,26 @@ export const drive = catalogue('drive', {
   power: check('Acceleration under load', ['Hesitates', 'Misfires', 'Down on power'], {
     severity: 'major',
   }),
-  shifting: check('Shifting and clutch', ['Slips', 'Harsh shift', 'Shudders from rest', 'Grinds'], {
-    severity: 'major',
-  }),
+  shifting: check(
+    'Shifting and clutch',
+    ['Slips', 'Harsh shift', 'Shudders from a stop', 'Grinds'],
+    {
+      severity: 'major',
+    },
+  ),
   braking: check('Braking from speed', ['Pulls', 'Pulsates', 'Grinds'], { severity: 'safety' }),
-  tracking: check('Tracks straight', ['Pulls left', 'Pulls right', 'Wheel off center']),
-  bearings: check('Wheel bearing noise', ['Hum rises with speed', 'Changes in a bend']),
-  shudder: check('CVT or dual-clutch takes up smoothly', ['Shudders', 'Whines', 'Revs flare'], {
+  tracking: check('Straight-line tracking', ['Pulls left', 'Pulls right', 'Wheel off center']),
+  bearings: check('Wheel bearing noise', ['Hum rises with speed', 'Growls in a turn']),
+  shudder: check('CVT or dual-clutch engagement', ['Shudders', 'Whines', 'Revs flare'], {
     severity: 'major',
     hint: 'Warm, creeping uphill on a light throttle. N/A for other transmissions.',
   }),
-  vibration: check('No vibration at speed', [
-    'In the steering wheel',
-    'Through the seat',
-    'Only under load',
+  vibration: check('Ride at speed', [
+    'Steering wheel shakes',
+    'Vibrates through the seat',
+    'Vibrates under load',
   ]),
-  bumps: check('Suspension quiet over bumps', ['Front knock', 'Rear knock', 'Keeps bouncing']),
+  bumps: check('Suspension over bumps', ['Front knock', 'Rear knock', 'Keeps bouncing']),
   fullLock: check('Steering at full lock', ['Joint clicks', 'Groans', 'Tire rubs', 'Binds'], {
     hint: 'Drive a slow circle each way.',
   }),
@@ -37,9 +41,9 @@ export const drive = catalogue('drive', {
     ['Cruise does not set', 'Lane keeping unavailable', 'Sensor fault shown'],
     { hint: 'Try only what can be tried safely.' },
   ),
-  axleNoise: check('Axle and driveline quiet', [
+  axleNoise: check('Axle and driveline', [
     'Whines under load',
     'Whines coasting',
-    'Clunks on take-up',
+    'Clunks on engagement',
   ]),
 });

@@ -11,18 +11,18 @@ export const electric = catalogue('electric', {
     plausible: [0, 300_000],
     hint: 'The distance at which it ends, less today’s odometer.',
   }),
-  warrantyTransfer: check('Warranty passes to the buyer', [
+  warrantyTransfer: check('Warranty transfer', [
     'Void with a branded title',
     'First owner only',
     'Seller’s word only',
   ]),
   paidFeatures: check(
-    'Paid features pass to the buyer',
+    'Transfer of paid features',
     ['Subscription only', 'Tied to the seller', 'Restricted by the title'],
     { severity: 'minor', hint: 'Read them on the car’s own screen, and photograph it.' },
   ),
   account: check(
-    'Seller can release the maker’s account',
+    'Owner’s app account',
     ['In another name', 'Still leased', 'Phone keys still paired'],
     { severity: 'minor' },
   ),
@@ -34,7 +34,7 @@ export const electric = catalogue('electric', {
     maker: { gives: 'min', advisoryPast: 0, failPast: 0.5 },
     severity: 'minor',
     hint: 'At its posts, before the car wakes. Note its chemistry.',
-    notes: ['Lead-acid', 'Lithium', 'Replacement alert shown'],
+    notes: ['Needed a jump start', 'Swollen case', 'Replacement alert shown'],
   }),
   converter: measure('DC-DC converter output', 'V', {
     decimals: 2,
@@ -65,17 +65,17 @@ export const electric = catalogue('electric', {
     hint: 'N/A with a metal roof.',
   }),
   handles: check('Door handles and powered lids', [
-    'Handle does not present',
+    'Handle does not extend',
     'Lid stalls',
     'Window does not drop',
   ]),
-  tireRating: check('Tires rated for the car’s weight', [
+  tireRating: check('Tire size and load rating', [
     'Load index too low',
     'Mixed types',
     'Wrong size',
   ]),
   discRust: check(
-    'Friction brakes in regular use',
+    'Friction brakes',
     ['Rust on the swept face', 'Slide pins seized', 'Pads stuck'],
     { hint: 'Regeneration leaves them idle. Look at the inner faces.' },
   ),
@@ -103,33 +103,37 @@ export const electric = catalogue('electric', {
     plausible: [-500, 1500],
     hint: 'From the trip display, reset as you set off.',
   }),
-  power: check('Full electric power', ['Power limited', 'Shudders', 'Cuts out'], {
+  power: check('Electric acceleration', ['Power limited', 'Shudders', 'Cuts out'], {
     severity: 'major',
   }),
-  regeneration: check('Regenerative braking', ['Weak', 'None', 'Jerks as the brakes take over'], {
-    hint: 'A full or cold battery limits it by design.',
-  }),
+  regeneration: check(
+    'Regenerative braking',
+    ['Weak', 'Does not work', 'Jerks as the brakes take over'],
+    {
+      hint: 'A full or cold battery limits it by design.',
+    },
+  ),
   frictionBraking: {
     ...drive.braking,
     label: 'Friction braking from speed',
     hint: 'Brake hard: a gentle stop may use regeneration alone.',
   },
-  driveNoise: check('Drive unit noise', ['Loud whine', 'Milling sound', 'Clunks on take-up'], {
+  driveNoise: check('Drive unit noise', ['Loud whine', 'Milling sound', 'Clunks on engagement'], {
     severity: 'major',
   }),
   pedestrianSound: check('Pedestrian warning sound', ['Silent', 'Speaker unplugged'], {
     hint: 'At walking pace, window down. N/A if built without one.',
   }),
   newAlerts: check(
-    'No new alerts after the drive',
-    ['Battery alert', 'Cooling alert', 'Driver aid alert'],
+    'Dash after the drive',
+    ['New battery alert', 'New cooling alert', 'New driver aid alert'],
     { severity: 'major' },
   ),
-  freshLeaks: check('Dry underneath after the drive', ['Coolant', 'Gear oil'], {
+  freshLeaks: check('Underside after the drive', ['Coolant dripping', 'Gear oil dripping'], {
     hint: 'Clear water from the air conditioning is normal.',
   }),
   engineRuns: check(
-    'Engine starts on demand',
+    'Engine start',
     ['Does not start', 'Shakes when cold', 'Stale fuel warning', 'Already warm on arrival'],
     { severity: 'major', hint: 'Unplug, then force it on with the hold or maintenance mode.' },
   ),

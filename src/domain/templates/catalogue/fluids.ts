@@ -8,12 +8,10 @@ export const fluids = catalogue('fluids', {
     hint: 'Open the system only when it is cold.',
   }),
   brake: fluid('Brake fluid', ['Change overdue', 'Sediment', 'Wet around the reservoir']),
-  transmission: fluid(
-    'Transmission fluid',
-    ['Smells burnt', 'Sealed, no dipstick', 'Metal flakes'],
-    { severity: 'major' },
-  ),
-  steering: fluid('Power steering fluid', ['Foamy', 'Smells burnt', 'Wet around the pump'], {
+  transmission: fluid('Transmission fluid', ['Smells burned', 'Change overdue', 'Metal flakes'], {
+    severity: 'major',
+  }),
+  steering: fluid('Power steering fluid', ['Foamy', 'Smells burned', 'Wet around the pump'], {
     hint: 'N/A with electric or manual steering.',
   }),
   brakeMoisture: measure('Brake fluid moisture', '%', {
@@ -29,6 +27,6 @@ export const fluids = catalogue('fluids', {
     pass: [null, -25],
     failOutside: [null, 5],
     hint: 'Refractometer, on a cold sample. Leave a sealed cap shut. N/A with no coolant.',
-    notes: ['Topped up with water', 'Change due'],
+    notes: ['Topped off with water', 'Change due'],
   }),
 });

@@ -31,7 +31,7 @@ export const imported = catalogue('import', {
     notes: ['No exemption papers', 'Build month not proven'],
   }),
   chassisNumber: check(
-    'Chassis number agrees everywhere',
+    'Chassis number',
     ['Plate differs', 'Export certificate differs', 'Title differs'],
     {
       severity: 'major',
@@ -39,12 +39,12 @@ export const imported = catalogue('import', {
     },
   ),
   stamping: check(
-    'Firewall stamping and plate undisturbed',
-    ['Welds around the stamping', 'Repainted there', 'Plate rivets changed'],
+    'Firewall stamping and plate',
+    ['Welds around the stamping', 'Stamping repainted', 'Plate rivets changed'],
     { severity: 'major' },
   ),
   entryPapers: text(
-    'Entry papers seen',
+    'Entry papers',
     ['No HS-7', 'No EPA 3520-1', 'No customs entry summary', 'Copies only'],
     { hint: 'List them, such as HS-7 and EPA 3520-1. Give no legal opinion.' },
   ),
@@ -61,14 +61,10 @@ export const imported = catalogue('import', {
       hint: 'As printed, with its unit. It must follow on from the Japanese readings.',
     },
   ),
-  engineCode: check(
-    'Engine code matches the build plate',
-    ['Engine swapped', 'Number unreadable'],
-    {
-      severity: 'major',
-      hint: 'A swap can cost the emissions exemption for age. Record what you see.',
-    },
-  ),
+  engineCode: check('Engine code and build plate', ['Engine swapped', 'Number unreadable'], {
+    severity: 'major',
+    hint: 'A swap can cost the emissions exemption for age. Record what you see.',
+  }),
   beltAge: measure('Time since the timing belt was changed', 'months', {
     plausible: [0, 600],
     pass: [null, 108],
@@ -92,11 +88,11 @@ export const imported = catalogue('import', {
   }),
   management: check('Engine management and boost control', [
     'Unknown tune',
-    'Piggyback unit',
+    'Piggyback tuner installed',
     'Boost raised on stock fueling',
   ]),
   suspension: check('Suspension changes', ['Coilovers seized', 'Springs cut', 'Extreme camber']),
-  cage: check('No signs of track or drift use', [
+  cage: check('Track or drift use', [
     'Roll cage holes',
     'Differential welded',
     'Hydraulic handbrake',
@@ -109,18 +105,18 @@ export const imported = catalogue('import', {
   ]),
   selfDiagnosis: text(
     'Maker’s self-diagnosis',
-    ['Fault code stored', 'Lamp removed', 'Does not enter the test'],
+    ['Fault code stored', 'Warning light removed', 'Does not enter the test'],
     {
       hint: 'Many have no OBD-II. Write the method and the codes that it flashed.',
     },
   ),
   auctionMap: check(
-    'Body agrees with the auction map',
+    'Body against the auction map',
     ['New damage', 'Marked damage since repaired', 'Replaced panel not marked'],
     { hint: 'N/A with no auction sheet.' },
   ),
   beam: check(
-    'Beam pattern suits this side of the road',
+    'Headlight beam pattern',
     ['Kicks up toward oncoming traffic', 'Masked with tape', 'No clear cutoff'],
     { hint: 'Low beam, against a wall.' },
   ),
@@ -135,7 +131,7 @@ export const imported = catalogue('import', {
   },
   fitment: check(
     'Wheel fitment and spacers',
-    ['Rubs the arch', 'Slip-on spacers', 'Too little thread'],
+    ['Rubs the fender', 'Slip-on spacers', 'Too little thread'],
     { severity: 'major' },
   ),
   tireMarkings: check('Tire approval markings', [
@@ -144,12 +140,12 @@ export const imported = catalogue('import', {
     'Stretched on the rim',
   ]),
   sills: check(
-    'Sills, jacking points and rear arches',
-    ['Sill crushed', 'Rusted through', 'Filler'],
+    'Rockers, jack points and wheel wells',
+    ['Rocker crushed', 'Rusted through', 'Body filler'],
     { severity: 'major' },
   ),
   cluster: check(
-    'Cluster original, and its unit clear',
+    'Instrument cluster',
     [
       'Aftermarket cluster',
       'Converted to miles',
@@ -167,16 +163,16 @@ export const imported = catalogue('import', {
     notes: ['Above stock', 'Spikes', 'Slow to build'],
   }),
   allWheelDrive: check(
-    'All-wheel drive works',
-    ['Warning lamp on', 'No drive to one axle', 'Removed but not declared'],
+    'All-wheel drive',
+    ['Warning light on', 'No drive to one axle', 'Removed but not declared'],
     {
       severity: 'major',
       hint: 'On a GT-R, watch the front torque gauge. N/A with two-wheel drive.',
     },
   ),
   rearSteering: check(
-    'Rear steering works, or is declared removed',
-    ['Warning lamp on', 'Rear wanders', 'Lock bar not declared'],
+    'Rear steering',
+    ['Warning light on', 'Rear wanders', 'Lock bar not declared'],
     { severity: 'major', hint: 'N/A if it was never fitted.' },
   ),
 });

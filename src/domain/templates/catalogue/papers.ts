@@ -26,23 +26,23 @@ export function rolledOver(...alsoWhen: Requirement[]): Condition {
 
 export const papers = catalogue('papers', {
   vinMatch: check(
-    'VIN matches on dash, door and title',
-    ['Numbers differ', 'Door label missing', 'Plate disturbed'],
+    'VIN on dash, door and title',
+    ['Numbers differ', 'Door label missing', 'Plate tampered with'],
     { severity: 'major' },
   ),
   title: check(
     'Title brand',
-    ['Salvage or rebuilt', 'Flood', 'Lemon buyback', 'Not actual mileage'],
+    ['Salvage or rebuilt', 'Flood title', 'Lemon buyback', 'Not actual mileage'],
     { severity: 'major' },
   ),
   ownership: check('Liens and ownership papers', [
-    'Lien shown',
+    'Lien not released',
     'Title or registration missing',
     'Not in the seller’s name',
     'Copy only',
   ]),
   advert: check(
-    'Trim and options match the advert',
+    'Advertised trim and options',
     ['Lower trim than advertised', 'Option missing', 'Mileage differs'],
     { severity: 'minor' },
   ),
@@ -72,7 +72,7 @@ export const papers = catalogue('papers', {
     hint: 'In the shade beside the vehicle. It gives the other temperatures their context.',
   }),
   history: check(
-    'History report agrees with the seller',
+    'History report',
     ['Accident recorded', 'Total loss recorded', 'More owners than stated', 'Rental or fleet use'],
     { hint: 'Leave it not inspected if no report was seen.' },
   ),

@@ -27,22 +27,22 @@ export const running = catalogue('running', {
     hint: '12 V system at 2,000 rpm, with headlamps and blower on.',
     notes: ['Undercharging', 'Overcharging', 'Alternator noisy'],
   }),
-  engineLamp: check('Engine lamp lights, then goes out', ['Stays on', 'Never lights', 'Flashing'], {
+  engineLamp: check('Check-engine light', ['Stays on', 'Never comes on', 'Flashing'], {
     hint: 'Key on, then start. A lamp that never lights is a finding.',
   }),
-  airbagLamp: check(
-    'Airbag lamp lights, then goes out',
-    ['Stays on', 'Never lights', 'Goes out with another lamp'],
-    { severity: 'safety' },
-  ),
-  absLamp: check(
-    'ABS lamp lights, then goes out',
-    ['Stays on', 'Never lights', 'Stability lamp on'],
-    { severity: 'major' },
-  ),
+  airbagLamp: check('Airbag light', ['Stays on', 'Never comes on', 'Goes out with another light'], {
+    severity: 'safety',
+  }),
+  absLamp: check('ABS light', ['Stays on', 'Never comes on', 'Stability light on'], {
+    severity: 'major',
+  }),
   coldStart: check('Cold start', ['Long crank', 'Stalls', 'Rough at first']),
   noise: check('Engine noise', ['Chain rattle', 'Ticking', 'Deep knock'], { severity: 'major' }),
-  smoke: check('Exhaust smoke', ['Blue', 'White and sweet', 'Black'], { severity: 'major' }),
+  smoke: check(
+    'Exhaust smoke',
+    ['Blue, burning oil', 'White and sweet-smelling', 'Black and sooty'],
+    { severity: 'major' },
+  ),
   engagementDelay: measure('Delay engaging Drive or Reverse', 's', {
     decimals: 1,
     plausible: [0, 15],
@@ -58,7 +58,7 @@ export const running = catalogue('running', {
     maker: { gives: 'range', advisoryPast: 100 },
     severity: 'minor',
     hint: 'In Park or neutral, with all loads off.',
-    notes: ['Hunts', 'Rough', 'High'],
+    notes: ['Surges', 'Runs rough', 'Idles high'],
   }),
   coolantTemperature: measure('Coolant temperature after the drive', '°F', {
     plausible: [32, 300],
@@ -66,7 +66,7 @@ export const running = catalogue('running', {
     failOutside: [null, 250],
     severity: 'major',
     hint: 'From a scan tool or the dash, at idle.',
-    notes: ['Runs hot', 'Never warms up', 'Fan does not cut in'],
+    notes: ['Runs hot', 'Never warms up', 'Fan does not come on'],
   }),
   fuelTrim: measure('Long-term fuel trim', '%', {
     decimals: 1,
@@ -76,18 +76,25 @@ export const running = catalogue('running', {
     hint: 'At warm idle, from a scan tool. Enter the bank furthest from zero. N/A for a diesel.',
     notes: ['Running lean', 'Running rich', 'Banks differ'],
   }),
-  freshLeaks: check('No fresh leaks after the drive', ['Oil', 'Coolant', 'Transmission fluid']),
+  freshLeaks: check('Leaks after the drive', [
+    'Oil dripping',
+    'Coolant dripping',
+    'Transmission fluid dripping',
+  ]),
   hotRestart: check('Hot restart', ['Long crank', 'Stalls', 'Puff of smoke']),
-  newLamps: check('No new warnings after the drive', ['Engine lamp came on', 'New pending code']),
+  newLamps: check('Warning lights after the drive', [
+    'Check-engine light came on',
+    'New pending code',
+  ]),
   otherLamps: check(
-    'Oil, charge and brake lamps go out',
-    ['Oil lamp slow to go out', 'Charge lamp on', 'Brake lamp on', 'One never lights'],
+    'Oil, battery and brake warnings',
+    ['Oil light slow to go out', 'Battery light on', 'Brake light on', 'One never comes on'],
     {
       severity: 'major',
       hint: 'Each must light at key-on. Release the parking brake before judging.',
     },
   ),
-  fan: check('Cooling fan cuts in', ['Never runs', 'Runs all the time', 'Noisy'], {
+  fan: check('Cooling fan', ['Never runs', 'Runs all the time', 'Noisy'], {
     hint: 'Let it idle hot. N/A if air-cooled.',
   }),
   vacuum: measure('Manifold vacuum at idle', 'inHg', {
@@ -106,7 +113,7 @@ export const running = catalogue('running', {
     maker: { gives: 'min', failPast: 0 },
     severity: 'major',
     hint: 'From the gauge, straight after the drive. N/A if the gauge has no numbers.',
-    notes: ['Low when hot', 'Lamp flickers', 'Gauge dead'],
+    notes: ['Low when hot', 'Light flickers', 'Gauge dead'],
   }),
   gaugeTemperature: measure('Coolant temperature, hot idle', '°F', {
     plausible: [32, 300],
@@ -127,6 +134,6 @@ export const running = catalogue('running', {
     maker: { gives: 'min', failPast: 0 },
     severity: 'major',
     hint: 'Last, with consent: warm, throttle open. Put each cylinder in the note.',
-    notes: ['One cylinder low', 'Two neighbors low', 'All low'],
+    notes: ['One cylinder low', 'Two adjacent cylinders low', 'All cylinders low'],
   }),
 });

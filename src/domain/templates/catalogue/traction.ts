@@ -50,15 +50,13 @@ export const traction = catalogue('traction', {
     hint: 'Name the tool, app or menu.',
   }),
   alerts: check(
-    'No battery or drive alerts',
+    'Battery and drive status',
     ['Isolation fault', 'Power reduced', 'Charge level limited', 'Alert in the history'],
     { severity: 'major', hint: 'Read the alert list before anything is used.' },
   ),
-  ready: check(
-    'Powers up to Ready',
-    ['Needs several tries', 'Contactors chatter', 'Low-voltage warning'],
-    { severity: 'major' },
-  ),
+  ready: check('Power-up', ['Needs several tries', 'Contactors chatter', 'Low-voltage warning'], {
+    severity: 'major',
+  }),
   acPower: reference('AC charging power', 'kW', {
     decimals: 1,
     plausible: [0, 25],
@@ -73,7 +71,7 @@ export const traction = catalogue('traction', {
     'Plug does not lock',
     'Plug does not release',
   ]),
-  acCharge: check('Holds an AC charge', ['Does not start', 'Stops early', 'Plug gets hot'], {
+  acCharge: check('AC charging', ['Does not start', 'Stops early', 'Plug gets hot'], {
     severity: 'major',
     hint: 'Start a real charge now, and leave it running while you walk round.',
   }),
@@ -83,7 +81,7 @@ export const traction = catalogue('traction', {
   }),
   cables: check('Charging cable and adapters', ['Missing', 'Sheath cut', 'Plug scorched']),
   orangeCables: check(
-    'Orange cables, by eye only',
+    'High-voltage cables, by eye only',
     ['Chafed', 'Rodent damage', 'Taped repair', 'Clip broken'],
     { severity: 'safety', hint: 'Never touch, probe or unplug them.' },
   ),
@@ -97,8 +95,8 @@ export const traction = catalogue('traction', {
     notes: ['Road strike', 'Jacked on the pack'],
   }),
   packCase: check(
-    'Pack case sealed and sound',
-    ['Punctured', 'Leaking', 'Seam corroded', 'Silt or a tide line'],
+    'Battery pack case',
+    ['Punctured', 'Leaking', 'Seam corroded', 'Silt or a water line'],
     { severity: 'safety' },
   ),
   liftPoints: check(
@@ -106,7 +104,7 @@ export const traction = catalogue('traction', {
     ['Lift point crushed', 'Shield torn', 'Shield missing'],
     { severity: 'minor' },
   ),
-  fittings: check('Pack coolant fittings', ['Wet', 'Dried coolant', 'Cracked by a strike'], {
+  fittings: check('Pack coolant fittings', ['Leaking', 'Dried coolant', 'Cracked by a strike'], {
     severity: 'major',
   }),
 });

@@ -26,18 +26,18 @@ export const truck = catalogue('truck', {
   }),
   idleHours: measure('Idle hours', 'h', {
     plausible: [0, 50_000],
-    comparison: percentOf(ENGINE_HOURS, 'total', { pass: [null, 40] }),
+    comparison: percentOf(ENGINE_HOURS, 'engine hours', { pass: [null, 40] }),
     validWhen: [
       ungraded('Too few engine hours to judge', outside(ENGINE_HOURS, [1000, null])),
       ungraded('The two hour counters disagree', outside(COMPARED, [null, 100])),
     ],
     severity: 'minor',
     hint: 'From the cluster’s menu. N/A if it keeps none.',
-    notes: ['Long spells of idling', 'Counter was reset'],
+    notes: ['Long periods of idling', 'Counter was reset'],
   }),
   workHistory: check(
-    'No undeclared fleet or plow use',
-    ['Plow mount or wiring', 'Outline of old lettering', 'Beacon holes', 'Salt spreader marks'],
+    'Undisclosed fleet or plow use',
+    ['Plow mount or wiring', 'Outline of old lettering', 'Light bar holes', 'Salt spreader marks'],
     { severity: 'minor' },
   ),
   secondBattery: {
@@ -46,12 +46,12 @@ export const truck = catalogue('truck', {
     hint: 'Separated from the first, before starting. N/A with one battery.',
     quickNotes: ['Weaker than the first', 'Different ages'],
   },
-  cabCorners: check('Cab corners, rockers and arches', [
-    'Bubbling',
+  cabCorners: check('Cab corners, rockers and fender lips', [
+    'Paint bubbling',
     'Rusted through',
     'Rust behind flares or covers',
   ]),
-  roofSeams: check('Roof seams and high brake lamp', [
+  roofSeams: check('Roof seams and third brake light', [
     'Sealer cracked',
     'Rack holes unsealed',
     'Leaks into the cab',
@@ -81,7 +81,7 @@ export const truck = catalogue('truck', {
     quickNotes: ['Lower than its outer tire', 'Valve out of reach'],
   },
   loadRange: check(
-    'Tire size and load range meet the label',
+    'Tire size and load range',
     ['Load range too low', 'Passenger tires', 'Oversize', 'Mixed on one axle'],
     { severity: 'safety' },
   ),
@@ -105,14 +105,14 @@ export const truck = catalogue('truck', {
   ),
   cabMounts: check(
     'Cab mounts and bed crossmembers',
-    ['Mount rusted out', 'Bushing collapsed', 'Crossmember holed'],
+    ['Mount rusted out', 'Bushing collapsed', 'Crossmember rusted through'],
     { severity: 'major' },
   ),
-  leafSprings: check('Springs, shackles and dampers', [
+  leafSprings: check('Springs, shackles and shocks', [
     'Leaf broken',
     'Sags at the rear',
-    'Damper leaking',
-    'Lift blocks fitted',
+    'Shock leaking',
+    'Lift blocks installed',
   ]),
   transferCase: check(
     'Transfer case and axle oil',
@@ -120,7 +120,7 @@ export const truck = catalogue('truck', {
     { hint: 'At the fill plugs, on level ground.' },
   ),
   shimmy: check(
-    'No shimmy after a bump',
+    'Steering after a bump',
     ['Brief shimmy', 'Violent wobble', 'Kicks through the wheel'],
     { severity: 'safety' },
   ),
@@ -146,13 +146,13 @@ export const diesel = catalogue('diesel', {
     notes: ['Diluted', 'Crystals at the filler'],
   }),
   emissions: check(
-    'Particulate filter, EGR and DEF in place',
-    ['Filter removed', 'EGR blanked', 'DEF unplugged', 'Soot in the tailpipe'],
+    'Particulate filter, EGR and DEF',
+    ['Filter removed', 'EGR blocked off', 'DEF unplugged', 'Soot in the tailpipe'],
     { severity: 'major', hint: 'See each part that the emissions label lists.' },
   ),
   tuner: check(
-    'No signs of a tuner',
-    ['Tuner fitted', 'Mount or cable left behind', 'Monitors show as unsupported'],
+    'Engine tuning',
+    ['Tuner installed', 'Tuner mount or cable left behind', 'Monitors show as unsupported'],
     {
       severity: 'major',
       hint: 'Compare the monitors on the Codes screen with the equipment fitted.',
@@ -163,7 +163,7 @@ export const diesel = catalogue('diesel', {
     ['Metal glitter', 'Water in the bowl', 'Change overdue'],
     { severity: 'major', hint: 'Engine off. Drain a little into a clear jar.' },
   ),
-  oilDilution: check('No fuel in the oil', ['Level above full', 'Smells of diesel', 'Runs thin'], {
+  oilDilution: check('Oil dilution', ['Level above full', 'Smells of diesel', 'Runs thin'], {
     severity: 'major',
   }),
   turbo: check(
@@ -173,13 +173,13 @@ export const diesel = catalogue('diesel', {
   ),
   preheat: check(
     'Glow plugs or intake heater',
-    ['Wait lamp never lights', 'Glow plug code stored', 'Block heater was plugged in'],
+    ['Wait light never lights', 'Glow plug code stored', 'Block heater was plugged in'],
     { hint: 'Key on, engine cold: watch the wait lamp. Do not start it yet.' },
   ),
 });
 
 export const towing = catalogue('towing', {
-  socketVoltage: measure('Trailer socket power pin', 'V', {
+  socketVoltage: measure('Trailer connector power pin', 'V', {
     decimals: 1,
     plausible: [0, 16],
     pass: [12, null],
@@ -194,8 +194,8 @@ export const towing = catalogue('towing', {
     notes: ['No power', 'Pins corroded'],
   }),
   socketLamps: check(
-    'Trailer lamp circuits',
-    ['Turn signal dead', 'Running lamps dead', 'Spliced wiring'],
+    'Trailer light circuits',
+    ['Turn signal dead', 'Running lights dead', 'Spliced wiring'],
     { severity: 'minor' },
   ),
   hitch: check(
@@ -204,8 +204,8 @@ export const towing = catalogue('towing', {
     { severity: 'safety' },
   ),
   bedHitch: check(
-    'No undeclared fifth wheel or gooseneck',
-    ['Holes in the bed', 'Rails fitted', 'Brackets on the frame'],
+    'Undisclosed fifth wheel or gooseneck',
+    ['Holes in the bed', 'Rails installed', 'Brackets on the frame'],
     { severity: 'minor', hint: 'Either one points to heavy towing.' },
   ),
   controller: check('Trailer brake controller', ['Shows a fault', 'No output', 'Poorly wired']),

@@ -9,12 +9,18 @@ export const underside = catalogue('underside', {
     ['Clamp marks', 'Crushed by a jack', 'Rusted through'],
     { severity: 'major' },
   ),
-  floor: check('Floor pans', ['Surface rust', 'Holed', 'Patched'], { severity: 'major' }),
-  joints: check('Ball joints and tie rods', ['Play', 'Boot torn', 'Bent'], { severity: 'safety' }),
-  dampers: check('Springs and dampers', ['Leaking', 'Spring broken', 'Sits low on one side']),
-  lines: check('Brake and fuel lines', ['Corroded', 'Wet', 'Chafing'], { severity: 'safety' }),
-  exhaust: check('Exhaust and hangers', ['Blowing', 'Hanger broken', 'Heavy rust']),
-  converter: check('Catalytic converter present', ['Removed', 'Rattles', 'Aftermarket'], {
+  floor: check('Floor pans', ['Surface rust', 'Rusted through', 'Patched'], { severity: 'major' }),
+  joints: check('Ball joints and tie rods', ['Excess play', 'Boot torn', 'Bent'], {
+    severity: 'safety',
+  }),
+  dampers: check('Springs, shocks and struts', [
+    'Leaking',
+    'Spring broken',
+    'Sits low on one side',
+  ]),
+  lines: check('Brake and fuel lines', ['Corroded', 'Leaking', 'Chafing'], { severity: 'safety' }),
+  exhaust: check('Exhaust and hangers', ['Exhaust leak', 'Hanger broken', 'Heavy rust']),
+  converter: check('Catalytic converter', ['Missing', 'Rattles', 'Aftermarket part'], {
     severity: 'major',
   }),
   subframes: check(
@@ -24,15 +30,15 @@ export const underside = catalogue('underside', {
   ),
   bushings: check('Control arms, bushings and links', ['Bushing split', 'Link loose', 'Arm bent']),
   boots: check('Axle and steering rack boots', ['Boot split', 'Throwing grease', 'Rack leaking']),
-  leaks: check('Engine and transmission dry underneath', [
-    'Oil pan wet',
-    'Rear main seal',
-    'Transmission wet',
+  leaks: check('Engine and transmission seals', [
+    'Oil pan leaking',
+    'Rear main leaking',
+    'Transmission leaking',
     'Freshly washed',
   ]),
   coating: check(
-    'No fresh coating over rust',
-    ['Fresh undercoating', 'Soft under the coating', 'Scale painted over'],
+    'Undercoating',
+    ['Fresh coat over rust', 'Soft metal underneath', 'Scale painted over'],
     { severity: 'major', hint: 'Press and tap wherever it looks newer than the rest.' },
   ),
   steeringBoxPlay: measure('Steering free play at the rim', 'in', {
@@ -41,7 +47,7 @@ export const underside = catalogue('underside', {
     failOutside: [null, 2],
     severity: 'safety',
     hint: 'With any assistance on, before the road wheels move.',
-    notes: ['Box worn', 'Coupling worn', 'Wanders'],
+    notes: ['Steering box worn', 'Coupling worn', 'Wanders'],
   }),
   steeringBox: check(
     'Steering gear and linkage',

@@ -35,13 +35,9 @@ export const wheels = catalogue('wheels', {
     readings: ['LF', 'RF', 'LR', 'RR'],
     comparison: againstPlacard(),
     hint: 'With a gauge, before the drive.',
-    notes: ['One tire low', 'All low', 'Overinflated'],
+    notes: ['One tire low', 'All tires low', 'Overinflated'],
   }),
-  matching: check('Tires match in size and type', [
-    'Mixed brands',
-    'Wrong size',
-    'Load rating too low',
-  ]),
+  matching: check('Tire sizes and types', ['Mixed brands', 'Wrong size', 'Load rating too low']),
   sidewalls: check('Sidewalls', ['Bulge', 'Cut to the cords', 'Dry cracking'], {
     severity: 'safety',
   }),
@@ -66,7 +62,7 @@ export const wheels = catalogue('wheels', {
     ['Hose cracked', 'Fluid leaking', 'Caliper seized'],
     { severity: 'safety' },
   ),
-  pedal: check('Brake pedal holds firm', ['Sinks', 'Spongy', 'No assistance'], {
+  pedal: check('Brake pedal', ['Sinks', 'Spongy', 'No power assist'], {
     severity: 'safety',
     hint: 'Press hard for ten seconds.',
   }),
@@ -78,7 +74,7 @@ export const wheels = catalogue('wheels', {
     maker: { gives: 'min', as: 'percent', advisoryPast: 20, failPast: 50 },
     severity: 'minor',
     hint: 'Cold. The maker’s figure is on the spare or the placard. N/A with no spare.',
-    notes: ['Flat', 'Low'],
+    notes: ['Flat', 'Underinflated'],
   }),
   jack: check(
     'Jack and tools, or repair kit',

@@ -24,7 +24,7 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
     {
       ...cabin.flood,
       hint: 'Look under the seat and inside the airbox and connectors.',
-      quickNotes: ['Silt in the airbox', 'Tide line', 'Connectors corroded'],
+      quickNotes: ['Silt in the airbox', 'Water line', 'Connectors corroded'],
     },
   ]),
   section('Engine, cold', 'engine', 1.5, [
