@@ -96,11 +96,12 @@ test('Proceed over a safety finding asks once, and a missing photo blocks signin
   await app.prepareToSign('Proceed');
   await app.page.evaluate(() => treadmark.storage.photoFiles.remove('photos'));
   await app.tap('Sign and lock');
+  await expect(app.dialog).toContainText('Proceed despite a safety finding');
   await app.tap('Sign anyway');
 
   await app.tap(/File missing/, app.dialog);
   await expect(app.heading('This photo’s file is missing')).toBeVisible();
   await app.tap('Delete photo');
-  await app.tap('Sign and lock');
+  await app.signAndLock();
   await expect(app.heading('Exports')).toBeVisible();
 });

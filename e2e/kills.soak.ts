@@ -92,10 +92,11 @@ async function signing(app: Inspector): Promise<Activity> {
   await app.back();
   await app.tap('Finish');
   await app.prepareToSign();
+  await app.tap('Sign and lock');
   const before = await storedData(app);
   return {
     lastsMs: 250,
-    run: () => app.tap('Sign and lock'),
+    run: () => app.tap(/^Sign (now|anyway)$/),
     check(after) {
       expect([after.entries, after.photos]).toEqual([before.entries, before.photos]);
       return own(after.records).length > 0 ? 'signed' : 'still a draft';

@@ -184,7 +184,7 @@ export class Inspector {
     await this.page.mouse.up();
   }
 
-  /** On Finish: all but the last tap. */
+  /** On Finish: all that signing needs. */
   async prepareToSign(recommendation = 'Negotiate') {
     await this.option(recommendation).click();
     await this.field('Reason').fill(TWENTY_WORDS);
@@ -194,11 +194,17 @@ export class Inspector {
     await this.drag(this.group('Signature pad'), [0.1, 0.7], [0.25, 0.2], [0.4, 0.7], [0.8, 0.4]);
   }
 
+  /** On Finish: answers the question that signing asks, whatever it warns of. */
+  async signAndLock() {
+    await this.tap('Sign and lock');
+    await this.tap(/^Sign (now|anyway)$/, this.dialog);
+  }
+
   /** From the overview to Exports. */
   async sign() {
     await this.tap('Finish');
     await this.prepareToSign();
-    await this.tap('Sign and lock');
+    await this.signAndLock();
     await expect(this.heading('Exports')).toBeVisible();
   }
 

@@ -19,7 +19,6 @@ export const damage = {
   accept_one: 'I have checked it',
   accept_other: 'I have checked them',
   signDetail: 'The report will be signed as it shows now.',
-  signAnyway: 'Sign anyway',
   setAsideDetail: 'It may be gone once Treadmark closes. Everything else is saved.',
   databaseTitle: 'Some saved data is damaged',
   databaseDetail: 'Saving, signing and deleting may fail until you rescue it.',

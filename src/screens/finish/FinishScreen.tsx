@@ -32,7 +32,7 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
     <Screen
       title={t(signedAt ? 'overview.signoff' : 'finish.title')}
       subtitle={report.vehicle.title}
-      footer={<SignBar report={report} onceSigned={exportsBar} />}
+      footer={<SignBar onceSigned={exportsBar} />}
     >
       <ScrollBody>
         <DamageNotices />

@@ -50,34 +50,31 @@ export function SignatureCard({ report: { signoff, inspector } }: { report: Repo
     );
   }
   return (
-    <>
-      <Card>
-        <TextField
-          label={t('finish.inspectorName')}
-          autoCapitalize="words"
-          value={inspector.name}
-          onChangeText={(inspectorName) => changeSettings({ inspectorName })}
+    <Card>
+      <TextField
+        label={t('finish.inspectorName')}
+        autoCapitalize="words"
+        value={inspector.name}
+        onChangeText={(inspectorName) => changeSettings({ inspectorName })}
+      />
+      <View style={layout.spread}>
+        <Heading flush title={t('finish.signature')} />
+        <Button
+          compact
+          look="plain"
+          label={t('finish.clear')}
+          disabled={signoff.signature === ''}
+          onPress={() => edit(patchEntry('signoff', { signature: '' }))}
         />
-        <View style={layout.spread}>
-          <Heading flush title={t('finish.signature')} />
-          <Button
-            compact
-            look="plain"
-            label={t('finish.clear')}
-            disabled={signoff.signature === ''}
-            onPress={() => edit(patchEntry('signoff', { signature: '' }))}
-          />
-        </View>
-        <SignaturePad
-          signature={signoff.signature}
-          onStroke={(path) =>
-            edit(patchEntry('signoff', ({ signature }) => ({ signature: signature + path })))
-          }
-        />
-        <Signer {...inspector} />
-      </Card>
-      <Notice icon="lock-outline" title={t('finish.lockTitle')} detail={t('finish.lockDetail')} />
-    </>
+      </View>
+      <SignaturePad
+        signature={signoff.signature}
+        onStroke={(path) =>
+          edit(patchEntry('signoff', ({ signature }) => ({ signature: signature + path })))
+        }
+      />
+      <Signer {...inspector} />
+    </Card>
   );
 }
 

@@ -25,6 +25,8 @@ export interface Vehicle extends Identity {
   odometerUnit: 'mi' | 'km';
 }
 
+const UNNAMED = 'Unnamed vehicle';
+
 export function describeVehicle(
   { identity, details, decode }: { identity: Identity; details: Details; decode: Decode },
   inspectedOn: Date,
@@ -51,7 +53,7 @@ export function describeVehicle(
 
   return {
     ...identity,
-    title: name.join(' ') || 'Unnamed vehicle',
+    title: name.join(' ') || UNNAMED,
     fromVin,
     fields,
     decode: reportDecode(decode),
@@ -60,6 +62,10 @@ export function describeVehicle(
     odometer: details.odometer,
     odometerUnit: details.odometerUnit,
   };
+}
+
+export function isUnnamed({ title }: Vehicle): boolean {
+  return title === UNNAMED;
 }
 
 export function odometerText({ odometer, odometerUnit }: Vehicle): string {
