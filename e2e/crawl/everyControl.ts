@@ -12,8 +12,8 @@ function claim(control: string) {
   return !!mkdirSync(join(test.info().project.outputDir, 'pressed', name), { recursive: true });
 }
 
-/** A control that recurs in several states is pressed in the first. */
+/** A control that recurs in several states is pressed in the first, or with EVERYWHERE in each. */
 export const everyControl: Choice = {
-  once: (controls) => controls.filter(claim),
+  once: (controls) => (process.env.EVERYWHERE ? controls : controls.filter(claim)),
   twice: (control) => lotOf(control) < SHARE_PRESSED_TWICE,
 };

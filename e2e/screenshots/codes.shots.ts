@@ -1,15 +1,17 @@
 import { readAdapter, searchFor, typeCodes } from '../support/codes';
+import type { Inspector } from '../support/inspector';
 import { expect, test } from '../support/test';
 import { shoot } from './shoot';
 
 test.use({ knobs: { adapterSpeed: 'instant' } });
 
-test.beforeEach(async ({ app }) => {
+async function openCodes(app: Inspector) {
   await app.start();
   await app.openTool('Codes');
-});
+}
 
 test('connecting', async ({ app }) => {
+  await openCodes(app);
   await shoot(app, 'codes-empty');
   await searchFor(app, 'denied');
   await shoot(app, 'codes-denied');
@@ -26,6 +28,7 @@ test('connecting', async ({ app }) => {
 });
 
 test('results', async ({ app }) => {
+  await openCodes(app);
   await readAdapter(app, 'droppedLink');
   await shoot(app, 'codes-dropped');
   await readAdapter(app, 'healthy');
@@ -49,6 +52,7 @@ test('results', async ({ app }) => {
 });
 
 test('without an adapter', async ({ app }) => {
+  await openCodes(app);
   await typeCodes(app, 'p0420, p042');
   await shoot(app, 'codes-type');
   await app.field('Codes').fill('p0420 b1342 P0128');
