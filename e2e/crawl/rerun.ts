@@ -25,7 +25,7 @@ export async function rerunTo(app: Inspector, state: string) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
   await devTools.detach();
-  await app.launch(origin);
+  await app.open(origin);
   goal = state;
   try {
     await test

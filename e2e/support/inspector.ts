@@ -21,6 +21,7 @@ export class Inspector {
   async launch(url: string, knobs: Record<string, unknown> = {}) {
     await this.page.addInitScript(
       (initial) => {
+        if (location.href === 'about:blank') return;
         for (const [name, value] of Object.entries(initial))
           localStorage[`knob:${name}`] ??= JSON.stringify(value);
         addEventListener(
@@ -31,6 +32,10 @@ export class Inspector {
       },
       { plan: 'lifetime', ...knobs },
     );
+    await this.open(url);
+  }
+
+  async open(url: string) {
     await this.page.goto(url);
     await this.page.getByRole('heading').first().waitFor({ timeout: 90_000 });
   }
