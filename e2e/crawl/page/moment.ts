@@ -95,13 +95,16 @@ async function reopen() {
   await stillFor();
 }
 
-export async function rewind(moment: Moment, { remount = false } = {}) {
+/** What is started anew, to be rid of what it holds itself, such as a file that was made. */
+export type Renewed = 'nothing' | 'screen' | 'app';
+
+export async function rewind(moment: Moment, renewed: Renewed = 'nothing') {
   const { app } = moment;
   restoreKnobs(moment);
   if (!app) return;
   const { key, name } = app.stack.routes.at(-1)!;
-  if (remount) newKeys.set(key, `${name}-${++mounts}`);
-  if (!appIsOpen() || !(await restoreScreens(app))) {
+  if (renewed === 'screen') newKeys.set(key, `${name}-${++mounts}`);
+  if (renewed === 'app' || !appIsOpen() || !(await restoreScreens(app))) {
     await reopen();
     if (appIsOpen()) await restoreScreens(app);
   }

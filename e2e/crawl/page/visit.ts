@@ -1,5 +1,5 @@
 import { journal, replay, UNCOVER_MS } from './journal';
-import { appIsOpen, captureMoment, restoreData, rewind } from './moment';
+import { appIsOpen, captureMoment, type Renewed, restoreData, rewind } from './moment';
 import { storedResult } from './rows';
 import { described, inWindow, marks, nameOf, screenName, scrollBack, shown } from './screen';
 import { survey } from './survey';
@@ -14,7 +14,20 @@ const AT_REST_MS = 350;
 /** A way back to the state: rewind to before a step of the journal, and replay from there. */
 interface Way {
   from: number;
-  remount: boolean;
+  renewed: Renewed;
+}
+
+function waysBack(steps: number): Way[] {
+  const replays = [...Array(steps).keys()].reverse().map((from): Way[] => [
+    { from, renewed: 'nothing' },
+    { from, renewed: 'screen' },
+  ]);
+  return [
+    { from: steps, renewed: 'screen' },
+    ...replays.slice(0, 2).flat(),
+    { from: steps, renewed: 'app' },
+    ...replays.slice(2).flat(),
+  ];
 }
 
 /** The crawl of one state, which is the one on screen when this is made. */
@@ -28,12 +41,7 @@ export class Visit {
   private required = [...marks(inWindow)];
   private controls = new Map<string, number[]>();
   /** The shortest first, and then the one that last worked. */
-  private ways: Way[] = [
-    { from: this.steps.length, remount: true },
-    ...[...this.steps.keys()]
-      .reverse()
-      .flatMap((from) => [false, true].map((remount) => ({ from, remount }))),
-  ];
+  private ways = waysBack(this.steps.length);
 
   /** `lasting` is given when the test has been run to this state again, which is left untouched. */
   async begin(lasting?: string[]) {
@@ -117,9 +125,9 @@ export class Visit {
     await rewind(this.moment);
   }
 
-  private async take({ from, remount }: Way, control?: string) {
+  private async take({ from, renewed }: Way, control?: string) {
     const steps = this.steps.slice(from);
-    await rewind(steps[0]?.before ?? this.moment, { remount });
+    await rewind(steps[0]?.before ?? this.moment, renewed);
     await stillFor();
     // Each step gets as long as it took in the test.
     let previous = steps[0]?.at ?? this.arrivedAt;
