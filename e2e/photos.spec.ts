@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { extractText } from 'unpdf';
 import { expect, test } from './support/test';
 
 const MOUNTS = 'Engine mounts';
@@ -51,6 +52,35 @@ test('a photo is deleted with Undo and moved to another item', async ({ app }) =
   await expect(app.button(/^Photo \d/)).toHaveAccessibleName('Photo 1 of Valve cover gasket');
 });
 
+test('a failed item with a quick note and a photo takes 4 taps, and its caption prints', async ({
+  app,
+}) => {
+  const caption = 'Split <b>through</b> & weeping';
+  const taps = await app.countTaps(async () => {
+    await app.answer(MOUNTS, 'Fail');
+    await app.group(MOUNTS).getByRole('checkbox').first().click();
+    await app.tap(`Photograph ${MOUNTS}`);
+    await app.tap('Take and return');
+    await expect(app.button(`Photo 1 of ${MOUNTS}`, app.group(MOUNTS))).toBeVisible();
+  });
+  expect(taps).toBe(4);
+
+  await app.tap(`Photo 1 of ${MOUNTS}`);
+  await app.field('Caption').pressSequentially('Split at');
+  await app.tap('Move');
+  await app.page.getByRole('searchbox').fill('valve cover');
+  await app.tap(/^Valve cover gasket/);
+  await expect(app.field('Caption')).toHaveValue('Split at');
+  await app.field('Caption').fill(caption);
+  await app.tap('Undo');
+  await app.relaunch();
+  await app.back();
+  await app.openFromMenu('Export a draft');
+  const pdf = await app.receive(/^Full report/);
+  const { text } = await extractText(new Uint8Array(pdf.bytes), { mergePages: true });
+  expect(text.replace(/\s+/g, ' ')).toContain(`${caption} Photo 1`);
+});
+
 test('a double tap on Delete takes one photo, not two', async ({ app }) => {
   await app.photograph(MOUNTS, 2);
   await app.tap(`Photo 1 of ${MOUNTS}`);
@@ -58,7 +88,7 @@ test('a double tap on Delete takes one photo, not two', async ({ app }) => {
   await expect(app.text('Photo 1 of 1')).toBeVisible();
 });
 
-test('a library photo loses its metadata, lies on white and is labelled, and a bad file is named', async ({
+test('a library photo loses its metadata, lies on white and is labelled, and bad files are counted', async ({
   app,
 }) => {
   const jpeg = await app.page.screenshot({ type: 'jpeg' });
@@ -74,6 +104,7 @@ test('a library photo loses its metadata, lies on white and is labelled, and a b
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Library')]);
   await chooser.setFiles([
     { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') },
+    { name: 'cut.jpg', mimeType: 'image/jpeg', buffer: jpeg.subarray(0, 9) },
     { name: 'mount.jpg', mimeType: 'image/jpeg', buffer: tagged },
     {
       name: 'clear.png',
@@ -81,7 +112,8 @@ test('a library photo loses its metadata, lies on white and is labelled, and a b
       buffer: Buffer.from(clear.split(',')[1], 'base64'),
     },
   ]);
-  await expect(app.text('could not be read as a picture')).toBeVisible();
+  await expect(app.text('2 files could not be read')).toBeVisible();
+  await expect(app.text('2 photos were added.')).toBeVisible();
   await app.tap('Dismiss');
   await app.tap(`Photo 1 of ${MOUNTS}`);
   await expect(app.text('Photo 1 of 2 · Imported')).toBeVisible();

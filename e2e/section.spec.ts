@@ -116,6 +116,8 @@ test('the second half of a double tap passes nothing and skips no section', asyn
   await doubleTap('Next section', 60);
   await expect(app.heading('Fluids')).toBeVisible();
   await app.back();
+  await app.tap('Continue: Photos');
+  await app.tap('Close');
   await doubleTap(/^Continue/, 30);
 });
 

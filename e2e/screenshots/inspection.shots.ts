@@ -166,8 +166,7 @@ test('finishing', async ({ app }) => {
 test('a whole job, as a draft and signed', async ({ app }) => {
   await openSample(app, 'draft');
   await shoot(app, 'overview');
-  await app.openFromMenu('Vehicle details');
-  await app.button('Photograph Cabin').scrollIntoViewIfNeeded();
+  await app.tap(/^Vehicle photos/);
   await shoot(app, 'vehicle-photos');
   await app.back();
   await app.back();

@@ -11,9 +11,8 @@ const SCREEN_OF_KIND = {
   brake: 'Brakes',
   panel: 'Paint',
   pin: 'Diagram',
-  view: 'VehicleDetails',
   scan: 'Codes',
-} as const satisfies Record<Exclude<SubjectKind, 'item'>, keyof StackParams>;
+} as const satisfies Record<Exclude<SubjectKind, 'item' | 'view'>, keyof StackParams>;
 
 /** Opens the screen where a subject is answered, at that subject. */
 export function useGoToSubject(
@@ -26,6 +25,7 @@ export function useGoToSubject(
   return async (focus) => {
     const kind = kindOf(focus);
     const go: typeof navigation.push = navigation[how];
+    if (kind === 'view') return go('PhotoWalk', { inspectionId, through: 'views', focus });
     if (kind !== 'item') return go(SCREEN_OF_KIND[kind], { inspectionId, focus });
     const inspection = await inspections.open(inspectionId);
     const section = inspection && sectionHolding(reportOf(inspection, settings), focus);

@@ -4,13 +4,15 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Subject } from '../domain/basics/subject';
 import { UserError } from '../domain/basics/userError';
 import { t } from '../i18n';
+import { describeImport } from '../i18n/describeImport';
 import { useServices, useStorage } from '../providers/services';
-import { importPicked } from '../storage/photos/importPicked';
+import { useToast } from '../providers/toasts';
+import { type ImportOutcome, importPicked } from '../storage/photos/importPicked';
 import type { CopySize } from '../storage/photos/paths';
 import { useFailureToast } from './useFailureToast';
 import { useOpenInspection } from './useInspection';
@@ -38,12 +40,24 @@ export function useUnsavedCount(photos: { id: string }[]): number {
   return photos.filter((photo) => unsaved.some(({ id }) => id === photo.id)).length;
 }
 
-/** One bad file among those picked is reported, and the others are still filed. */
+function useImportToast(): (outcome: ImportOutcome) => void {
+  const toast = useToast();
+  return useCallback(
+    (outcome) => {
+      const words = describeImport(outcome);
+      if (words) toast({ icon: 'alert-circle', ...words });
+    },
+    [toast],
+  );
+}
+
+/** Bad files among those picked are counted, and the others are still filed. */
 export function useLibraryImport(subject: Subject): UseMutationResult<void, unknown, void> {
   const storage = useStorage();
   const { photoLibrary } = useServices();
   const { inspectionId } = useOpenInspection();
   const showFailure = useFailureToast(t('photos.failed'));
+  const showOutcome = useImportToast();
   return useMutation({
     async mutationFn() {
       const target = { inspectionId, subject };
@@ -51,7 +65,7 @@ export function useLibraryImport(subject: Subject): UseMutationResult<void, unkn
       const picked = await photoLibrary
         .pick()
         .finally(() => storage.preferences.setState({ pickingFor: null }));
-      await importPicked(storage, photoLibrary, target, picked);
+      showOutcome(await importPicked(storage, photoLibrary, target, picked));
     },
     onError: showFailure,
   });
@@ -62,6 +76,7 @@ export function useRecoverPickedPhotos(): void {
   const storage = useStorage();
   const { photoLibrary } = useServices();
   const showFailure = useFailureToast(t('photos.failed'));
+  const showOutcome = useImportToast();
   useEffect(() => {
     const target = storage.preferences.getState().pickingFor;
     if (!target) return;
@@ -72,6 +87,7 @@ export function useRecoverPickedPhotos(): void {
         if (picked.length === 0) throw new UserError(t('photos.pickAgain'));
         return importPicked(storage, photoLibrary, target, picked);
       })
+      .then(showOutcome)
       .catch(showFailure);
-  }, [storage, photoLibrary, showFailure]);
+  }, [storage, photoLibrary, showFailure, showOutcome]);
 }

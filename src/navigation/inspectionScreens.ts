@@ -10,6 +10,7 @@ import { PaintScreen } from '../screens/paint/PaintScreen';
 import { CameraScreen } from '../screens/photos/CameraScreen';
 import { MovePhotoScreen } from '../screens/photos/MovePhotoScreen';
 import { PhotoScreen } from '../screens/photos/PhotoScreen';
+import { PhotoWalkScreen } from '../screens/photos/PhotoWalkScreen';
 import { RecallsScreen } from '../screens/recalls/RecallsScreen';
 import { FindItemScreen } from '../screens/section/FindItemScreen';
 import { SectionScreen } from '../screens/section/SectionScreen';
@@ -51,9 +52,20 @@ declare global {
     Diagram: AtSubject;
     Codes: AtSubject;
     Recalls: AtSubject;
-    Camera: InInspection & { subject: Subject };
-    PhotoWalk: InInspection & { through: 'views' | 'findings' };
-    Photo: AtPhoto;
+    Camera: InInspection & {
+      subject: Subject;
+      /** The photo to retake. */
+      replacing?: string;
+    };
+    PhotoWalk: InInspection & {
+      through: 'views' | 'findings';
+      /** Opens the list of photos at this subject, in place of the camera. */
+      focus?: Subject;
+    };
+    Photo: AtPhoto & {
+      /** The photo that this one is a retake of. */
+      replaced?: string;
+    };
     Markup: AtPhoto;
     MovePhoto: AtPhoto;
     Finish: InInspection;
@@ -75,6 +87,7 @@ export const inspectionScreens = {
   Recalls: RecallsScreen,
   Markup: MarkupScreen,
   Camera: CameraScreen,
+  PhotoWalk: PhotoWalkScreen,
   Photo: PhotoScreen,
   MovePhoto: MovePhotoScreen,
   Finish: FinishScreen,

@@ -10,6 +10,8 @@ import { Touch } from './Touch';
 interface Props {
   title: string;
   detail?: string;
+  /** Beside the title. */
+  badge?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** A chevron unless given; null for none. */
@@ -21,6 +23,7 @@ interface Props {
 export function ListRow({
   title,
   detail,
+  badge,
   leading,
   trailing,
   endIcon = 'chevron-right',
@@ -31,7 +34,12 @@ export function ListRow({
     <Touch onPress={() => onPress()} aria-expanded={expanded} style={styles.row}>
       {leading}
       <View style={layout.fill}>
-        <Text variant="bodyStrong">{title}</Text>
+        <View style={styles.title}>
+          <Text variant="bodyStrong" style={layout.shrink}>
+            {title}
+          </Text>
+          {badge}
+        </View>
         {!!detail && (
           <Text variant="meta" color="muted" numberOfLines={2}>
             {detail}
@@ -63,5 +71,6 @@ const styles = StyleSheet.create({
     minHeight: TARGET.result,
     paddingVertical: 10,
   },
+  title: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: SPACE.gap },
   disc: { width: 44, height: 44, borderRadius: 22 },
 });

@@ -20,6 +20,7 @@ const photo: Photo = {
   height: 3,
   imported: false,
   marks: [],
+  caption: '',
   deleted: false,
 };
 const recorded: Edit[] = [

@@ -59,9 +59,22 @@ function patchPhotos(matches: (photo: Photo) => boolean, patch: Partial<Photo>):
 
 export function patchPhoto(
   photoId: string,
-  patch: Partial<Pick<Photo, 'subject' | 'marks' | 'deleted'>>,
+  patch: Partial<Pick<Photo, 'subject' | 'marks' | 'caption' | 'deleted'>>,
 ): Edit {
   return patchPhotos(({ id }) => id === photoId, patch);
+}
+
+/** The replacement takes the old photo's place in the order, and its caption. */
+export function replacePhoto(oldId: string, newId: string): Edit {
+  return ({ photos }) => {
+    const [old, fresh] = [oldId, newId].map((id) => photos.find((photo) => photo.id === id));
+    if (!old || !fresh) return [];
+    const { sequence, caption } = old;
+    return [
+      { kind: 'photo', photo: { ...fresh, sequence, caption, deleted: false } },
+      { kind: 'photo', photo: { ...old, sequence: fresh.sequence, deleted: true } },
+    ];
+  };
 }
 
 /** Removes a pin or a one-off item's answer, and its photos with it. */

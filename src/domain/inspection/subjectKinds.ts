@@ -49,7 +49,7 @@ const KINDS: {
   [Kind in SubjectKind]: (draft: Draft, limits: Limits) => SubjectGroup<SubjectResults[Kind]>[];
 } = {
   view({ template }) {
-    const subjects = Object.entries(traitsOf(template).views).map(([id, title]) => ({
+    const subjects = Object.entries(traitsOf(template).views).map(([id, { title }]) => ({
       subject: `view:${id}` as const,
       title,
       result: {},

@@ -93,6 +93,7 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
     findings: stored.findings
       .map((finding) => ({ ...finding, title: headlines.get(finding.subject) ?? finding.title }))
       .sort(byRank),
+    photos: stored.photos.map((photo) => ({ ...photo, caption: '' })),
     limits: {
       ...LIMITS_OF_ITS_DAY,
       treadThreshold: tires.threshold,

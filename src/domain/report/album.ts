@@ -47,6 +47,7 @@ function createAlbum(photos: Photo[]): Album {
           height: photo.height,
           imported: photo.imported,
           marks: photo.marks,
+          caption: photo.caption.trim(),
         }));
       }
       return shelf.numbered;

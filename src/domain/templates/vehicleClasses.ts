@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import type { TreadPoint, TreadUnit } from '../basics/tread';
 import type { Wheel } from '../basics/wheels';
+import type { Drawing } from '../drawings/drawing';
 import type { BodyDrawingId, DrawingId } from '../drawings/drawings';
+import { CAR_PLAN, MOTORCYCLE_PLAN } from '../drawings/plans';
 import type { ThresholdName } from '../settings/thresholds';
+import { CAR_VIEWS, MOTORCYCLE_VIEWS, type VehicleView } from './views';
 
 export const VEHICLE_CLASSES = [
   'sedan',
@@ -22,7 +25,9 @@ export interface ClassTraits {
   /** Null where there is no paint survey. */
   paintDrawing: BodyDrawingId | null;
   /** The suggested vehicle photos by id. The first one taken in this order is the cover. */
-  views: Record<string, string>;
+  views: Record<string, VehicleView>;
+  /** What the views' guides are drawn on. */
+  plan: Drawing;
   wheelLayout: 'corners' | 'inLine';
   brakes: Wheel[];
   tires: Wheel[];
@@ -43,17 +48,8 @@ export interface ClassTraits {
 const CAR: ClassTraits = {
   drawings: ['sedan', 'underside'],
   paintDrawing: 'sedan',
-  views: {
-    'front-left': 'Left front',
-    'front-right': 'Right front',
-    'rear-right': 'Right rear',
-    'rear-left': 'Left rear',
-    odometer: 'Odometer',
-    'vin-plate': 'VIN plate',
-    engine: 'Engine bay',
-    cabin: 'Cabin',
-    other: 'Other views',
-  },
+  views: CAR_VIEWS,
+  plan: CAR_PLAN,
   wheelLayout: 'corners',
   brakes: ['lf', 'rf', 'lr', 'rr'],
   tires: ['lf', 'rf', 'lr', 'rr', 'spare'],
@@ -75,13 +71,14 @@ const TRAITS: Record<VehicleClass, ClassTraits> = {
   ev: {
     ...CAR,
     drawings: ['sedan', 'electricUnderside'],
-    views: { ...CAR.views, engine: 'Under the hood' },
+    views: { ...CAR_VIEWS, engine: { ...CAR_VIEWS.engine, title: 'Under the hood' } },
   },
   classic: CAR,
   motorcycle: {
     drawings: ['motorcycle'],
     paintDrawing: null,
-    views: { ...CAR.views, engine: 'Engine', cabin: 'Controls' },
+    views: MOTORCYCLE_VIEWS,
+    plan: MOTORCYCLE_PLAN,
     wheelLayout: 'inLine',
     brakes: ['front', 'rear'],
     tires: ['front', 'rear'],

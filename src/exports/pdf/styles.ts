@@ -86,6 +86,7 @@ h3 { font-size: 14px; line-height: 20px }
 figure { display: inline-block; vertical-align: top; white-space: normal }
 figure + figure { margin-left: 8px }
 figcaption { padding-top: 3px }
+.caption { font-size: 12px; line-height: 16px }
 .picture { position: relative; overflow: hidden; border-radius: 6px; background: ${color.fill} }
 .picture > * { position: absolute; top: 0; left: 0; width: 100%; height: 100% }
 .blank { display: flex; flex-direction: column; align-items: center; justify-content: center; gap: 4px; text-align: center }

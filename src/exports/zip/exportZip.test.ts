@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { backUp, restore } from '../../../test/backups';
 import { exporting, HOSTILE_TEXTS } from '../../../test/exporting';
 import { readZip, sha256 } from '../../../test/readExports';
-import { takePhoto } from '../../../test/testStorage';
+import { takePhoto, testStorage } from '../../../test/testStorage';
 import { patchEntry, patchPhoto } from '../../domain/inspection/edits';
 import { section, startingTemplate } from '../../domain/templates/starting/assemble';
 import { newItem } from '../../domain/templates/template';
@@ -31,6 +32,22 @@ test('originals are filed by section under their numbers in the report', async (
     finding: '1',
     origin: 'camera',
   });
+});
+
+test('a caption follows its photo into the manifest’s last column, the record and a backup', async () => {
+  const { storage, id, sign, bytesOf } = await exporting();
+  const photo = await takePhoto(storage, id, 'item:gasket');
+  const caption = 'Split, 2" from the <bolt>';
+  storage.inspections.edit(id, patchPhoto(photo, { caption: ` ${caption} ` }));
+  storage.inspections.edit(id, patchPhoto(photo, { subject: 'item:mounts' }));
+  const restored = await restore(await testStorage(), await backUp(storage));
+  expect(await restored.inspections.open(id)).toMatchObject({
+    photos: [{ caption: ` ${caption} ` }],
+  });
+  await sign();
+  const { files, manifest } = await readZip(await bytesOf('photos'));
+  expect(Object.entries(manifest[0]).at(-1)).toEqual(['caption', caption]);
+  expect(JSON.parse(String(files['record.json'])).report.photos).toMatchObject([{ caption }]);
 });
 
 test('record.json hashes to the fingerprint, even with no photos', async () => {

@@ -19,6 +19,7 @@ const COLUMNS = [
   'origin',
   'recorded_at',
   'recorded_sha256',
+  'caption',
 ] as const;
 type Row = CsvRow<(typeof COLUMNS)[number]>;
 
@@ -50,6 +51,7 @@ export function manifest(
     origin: photo.imported ? 'imported' : 'camera',
     recorded_at: photo.takenAt,
     recorded_sha256: photo.sha256,
+    caption: photo.caption,
   }));
   if (record && inspection.status === 'signed') {
     rows.push({

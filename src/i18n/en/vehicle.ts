@@ -2,8 +2,6 @@ export const vehicle = {
   details: 'Vehicle details',
   heading: 'Vehicle',
   job: 'Job',
-  photos: 'Vehicle photos',
-  firstIsCover: 'The first is the cover',
   fields: { year: 'Year', make: 'Make', model: 'Model', body: 'Body', engine: 'Engine' },
   maker: 'Maker',
   region: 'Region',

@@ -11,15 +11,18 @@ import { Notice } from '../../components/ui/Notice';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { formatDateTime } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
+import { entryOrBlank } from '../../domain/inspection/entries';
 import { nextGap } from '../../domain/report/gaps';
+import { photosComeNext } from '../../domain/report/photoWalk';
 import { odometerText } from '../../domain/topics/vehicle/describeVehicle';
 import { useGoToSubject } from '../../hooks/useGoToSubject';
-import { useAltered, useReport, useSignedAt } from '../../hooks/useInspection';
+import { useAltered, useInspection, useReport, useSignedAt } from '../../hooks/useInspection';
 import { useDeleteInspection } from '../../hooks/useInspections';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
 import { CodesTile } from './CodesTile';
+import { PhotosCard } from './PhotosCard';
 import { RecallsTile } from './RecallsTile';
 import { ScoreCard } from './ScoreCard';
 import { SectionList } from './SectionList';
@@ -33,6 +36,11 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
     next: nextGap(report),
     tools: toolsOf(report),
   }));
+  const photosSkipped = useInspection(
+    (inspection) =>
+      inspection.status !== 'draft' || entryOrBlank(inspection.entries, 'details').photosSkipped,
+  );
+  const photosNext = useReport((report) => photosComeNext(report, photosSkipped));
   const signedAt = useSignedAt();
   const altered = useAltered();
   const goToSubject = useGoToSubject();
@@ -40,6 +48,8 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
   const [deleting, setDeleting] = useState(false);
   const opens = (screen: 'FindItem' | 'VehicleDetails' | 'Exports' | 'Finish') => (): void =>
     navigation.navigate(screen, { inspectionId });
+  const openPhotos = (): void =>
+    navigation.navigate('PhotoWalk', { inspectionId, through: 'views' });
 
   const actions = signedAt ? (
     <>
@@ -70,8 +80,10 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
         <Button
           grow={4}
           trailingIcon="arrow-right"
-          label={t('overview.continueTo', { section: next.sectionTitle })}
-          onPress={() => goToSubject(next.subject)}
+          label={t('overview.continueTo', {
+            section: photosNext ? t('photos.heading') : next.sectionTitle,
+          })}
+          onPress={photosNext ? openPhotos : () => goToSubject(next.subject)}
         />
       )}
     </>
@@ -117,6 +129,7 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
           />
         )}
         <ScoreCard />
+        <PhotosCard onPress={openPhotos} />
         <View role="group" aria-label={t('overview.toolsLabel')} style={styles.tiles}>
           {tools.map((tool) => (
             <ToolTile key={tool.screen} {...tool} />

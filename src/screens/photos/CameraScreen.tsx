@@ -1,111 +1,108 @@
-import { useIsFocused } from '@react-navigation/native';
-import { CameraView } from 'expo-camera';
-import { type ReactNode, useRef, useState } from 'react';
+import { CommonActions, type NavigationAction, StackActions } from '@react-navigation/native';
+import type { CameraView } from 'expo-camera';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { findingBadge } from '../../components/findings/looks';
-import { DarkScreen } from '../../components/frame/DarkScreen';
-import { FittedBox } from '../../components/photos/FittedBox';
-import { TorchButton } from '../../components/photos/TorchButton';
+import { Thumbnail } from '../../components/photos/Thumbnail';
 import { Button } from '../../components/ui/Button';
-import { Busy, EmptyState } from '../../components/ui/EmptyState';
+import { Text } from '../../components/ui/Text';
 import { dotted } from '../../domain/basics/text/phrases';
+import { replacePhoto } from '../../domain/inspection/edits';
 import { findSubject } from '../../domain/report/subjects';
-import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { useUndoableEdit } from '../../hooks/useEdit';
 import { useReport } from '../../hooks/useInspection';
-import { useLibraryImport, useUnsavedCount } from '../../hooks/usePhotos';
+import { useUnsavedCount } from '../../hooks/usePhotos';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
-import { useServices } from '../../providers/services';
-import { layout } from '../../theme/layout';
-import { CameraControls } from './CameraControls';
-import { useShutter } from './useShutter';
+import { layout, TARGET } from '../../theme/layout';
+import { CameraFrame } from './CameraFrame';
+import { ShutterRow } from './ShutterRow';
+import { useCamera } from './useCamera';
 
-/** iOS crops the photo to the preview's shape, so the preview has the sensor's. */
-const SENSOR_ASPECT = 3 / 4;
+const LATEST_SHOWN = 2;
 
 export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): ReactNode {
-  const { systemSettings } = useServices();
-  const evidence = useReport((report) => findSubject(report, route.params.subject));
-  const access = useCameraAccess();
-  const focused = useIsFocused();
-  const camera = useRef<CameraView>(null);
-  const { shoot, busy, takenCount } = useShutter(camera, route.params);
-  const library = useLibraryImport(route.params.subject);
-  const [torch, setTorch] = useState(false);
-  const [preview, setPreview] = useState<'starting' | 'ready' | 'broken'>('starting');
-  // Only one preview may run at a time, so this one stops under the viewer and starts afresh.
-  if (!focused && preview === 'ready') setPreview('starting');
-
-  const viewfinder = (): ReactNode => {
-    if (access === 'denied') {
-      return (
-        <EmptyState
-          icon="camera-off-outline"
-          title={t('photos.deniedTitle')}
-          detail={t('photos.deniedDetail')}
-        >
-          <Button label={t('common.openSettings')} onPress={systemSettings.open} />
-        </EmptyState>
-      );
-    }
-    if (preview === 'broken') {
-      return (
-        <EmptyState
-          icon="camera-off-outline"
-          title={t('photos.brokenTitle')}
-          detail={t('photos.brokenDetail')}
-        >
-          <Button label={t('common.retry')} onPress={() => setPreview('starting')} />
-        </EmptyState>
-      );
-    }
-    if (access === 'asking' || !focused) return <Busy />;
-    return (
-      <FittedBox aspect={SENSOR_ASPECT}>
-        <CameraView
-          ref={camera}
-          style={layout.fill}
-          facing="back"
-          ratio="4:3"
-          enableTorch={torch && preview === 'ready'}
-          responsiveOrientationWhenOrientationLocked
-          onCameraReady={() => setPreview((state) => (state === 'broken' ? state : 'ready'))}
-          onMountError={() => setPreview('broken')}
-        />
-      </FittedBox>
-    );
-  };
+  const { inspectionId, subject, replacing } = route.params;
+  const evidence = useReport((report) => findSubject(report, subject));
+  const editWithUndo = useUndoableEdit();
+  const view = useRef<CameraView>(null);
+  const { shoot, pickFromLibrary, saving, takenCount } = useCamera(view, { inspectionId, subject });
 
   const photos = evidence?.photos ?? [];
   const count = photos.length;
-  const saving = busy || library.isPending;
   const unsaved = useUnsavedCount(photos);
   const status = (): string => {
     if (saving) return t('photos.saving');
+    if (replacing) return t('photos.retakeHint');
     if (unsaved > 0) return t('photos.unsaved', { count: unsaved });
     return t(takenCount > 0 && count > 0 ? 'photos.savedHere' : 'photos.count', { count });
   };
+  const replace = (oldId: string, photoId: string): NavigationAction => {
+    editWithUndo(t('photos.replaced'), replacePhoto(oldId, photoId), replacePhoto(photoId, oldId));
+    return StackActions.popTo('Photo', { inspectionId, photoId, replaced: oldId });
+  };
+
   return (
-    <DarkScreen
+    <CameraFrame
+      view={view}
       title={evidence?.title ?? t('photos.camera')}
       subtitle={dotted(
         evidence?.sectionTitle,
         evidence?.finding && findingBadge(evidence.finding).label,
       )}
-      backIcon="close"
-      action={preview === 'ready' && <TorchButton on={torch} onChange={setTorch} />}
-      footer={
-        <CameraControls
-          photos={photos}
-          status={status()}
-          ready={access === 'granted' && preview === 'ready'}
-          busy={saving}
-          onShoot={shoot}
-          onLibrary={library.mutate}
-          onDone={navigation.goBack}
-        />
-      }
     >
-      {viewfinder()}
-    </DarkScreen>
+      {({ ready }) =>
+        replacing ? (
+          <>
+            <Text aria-live="polite" color="muted" centered>
+              {status()}
+            </Text>
+            <ShutterRow
+              ready={ready}
+              saving={saving}
+              onShoot={() => shoot((photoId) => replace(replacing, photoId))}
+            />
+          </>
+        ) : (
+          <>
+            <View style={layout.row}>
+              {photos.slice(-LATEST_SHOWN).map((photo) => (
+                <Thumbnail key={photo.id} photo={photo} disabled={saving} />
+              ))}
+              <Text aria-live="polite" color="muted" style={layout.fill}>
+                {status()}
+              </Text>
+              <Button
+                compact
+                look="tint"
+                label={t('common.done')}
+                onPress={navigation.goBack}
+                style={styles.done}
+              />
+            </View>
+            <ShutterRow
+              ready={ready}
+              saving={saving}
+              repeats="atOnce"
+              onShoot={shoot}
+              onLibrary={pickFromLibrary}
+            >
+              <Button
+                compact
+                label={t('photos.takeAndReturn')}
+                disabled={!ready}
+                onPress={() => shoot(CommonActions.goBack)}
+                style={styles.takeAndReturn}
+              />
+            </ShutterRow>
+          </>
+        )
+      }
+    </CameraFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  done: { minWidth: 64 },
+  takeAndReturn: { flex: 1, maxWidth: 116, minHeight: TARGET.main },
+});

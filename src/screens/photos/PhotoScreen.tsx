@@ -9,11 +9,12 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
+import { TextField } from '../../components/ui/TextField';
 import { formatDateTime } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
 import { patchPhoto } from '../../domain/inspection/edits';
 import type { ReportPhoto } from '../../domain/report/finding';
-import { useUndoableEdit } from '../../hooks/useEdit';
+import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { usePhotoUri } from '../../hooks/usePhotos';
 import type { ScreenProps } from '../../hooks/useStack';
@@ -22,8 +23,13 @@ import { layout } from '../../theme/layout';
 import { Zoomable } from './Zoomable';
 
 export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactNode {
-  const { photoId } = route.params;
+  const { inspectionId, photoId: askedFor, replaced } = route.params;
+  // Undoing a retake brings the old photo back into view.
+  const photoId = useReport(({ photos }) =>
+    photos.some(({ id }) => id === askedFor) ? askedFor : (replaced ?? askedFor),
+  );
   const { locked } = useOpenInspection();
+  const edit = useEdit();
   const editWithUndo = useUndoableEdit();
   const missing = usePhotoUri(photoId, 'original').isError;
   const photos = useReport((report) => {
@@ -56,24 +62,51 @@ export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactN
       }
       footer={
         <>
-          <View style={[layout.page, layout.row]}>
-            <IconButton
-              icon="chevron-left"
-              ground="fill"
-              label={t('photos.previous')}
-              disabled={!previous}
-              onPress={() => show(previous)}
-            />
-            <Text variant="meta" color="muted" centered style={layout.fill}>
-              {t('photos.zoomHint')}
-            </Text>
-            <IconButton
-              icon="chevron-right"
-              ground="fill"
-              label={t('photos.next')}
-              disabled={!next}
-              onPress={() => show(next)}
-            />
+          <View style={layout.page}>
+            {locked ? (
+              !!photo.caption && <Text centered>{photo.caption}</Text>
+            ) : (
+              <TextField
+                key={photoId}
+                hideLabel
+                label={t('photos.caption')}
+                placeholder={t('photos.captionHint')}
+                returnKeyType="done"
+                value={photo.caption}
+                onChangeText={(caption) => edit(patchPhoto(photoId, { caption }))}
+              />
+            )}
+            <View style={layout.spread}>
+              <IconButton
+                icon="chevron-left"
+                ground="fill"
+                label={t('photos.previous')}
+                disabled={!previous}
+                onPress={() => show(previous)}
+              />
+              {!locked && (
+                <Button
+                  compact
+                  look="tint"
+                  icon="camera-retake-outline"
+                  label={t('photos.retake')}
+                  onPress={() =>
+                    navigation.push('Camera', {
+                      inspectionId,
+                      subject: photo.subject,
+                      replacing: photoId,
+                    })
+                  }
+                />
+              )}
+              <IconButton
+                icon="chevron-right"
+                ground="fill"
+                label={t('photos.next')}
+                disabled={!next}
+                onPress={() => show(next)}
+              />
+            </View>
           </View>
           <BottomBar>
             {!locked && !missing && (
@@ -82,7 +115,7 @@ export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactN
                 grow={1}
                 icon="draw"
                 label={t('photos.markUp')}
-                onPress={() => navigation.navigate('Markup', route.params)}
+                onPress={() => navigation.navigate('Markup', { inspectionId, photoId })}
               />
             )}
             {!locked && (
@@ -91,7 +124,7 @@ export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactN
                 grow={1}
                 icon="image-move"
                 label={t('photos.move')}
-                onPress={() => navigation.navigate('MovePhoto', route.params)}
+                onPress={() => navigation.navigate('MovePhoto', { inspectionId, photoId })}
               />
             )}
             <DoneButton grow={1} />

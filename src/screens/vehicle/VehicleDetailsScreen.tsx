@@ -21,7 +21,6 @@ import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
 import { VehicleFields } from './VehicleFields';
-import { VehiclePhotos } from './VehiclePhotos';
 
 const HIGHEST_ODOMETER = 1_999_999;
 const ODOMETER_UNITS = (['mi', 'km'] as const).map((value) => ({ value, label: value }));
@@ -40,10 +39,7 @@ function odometerField(value: number | null, unit: string): FigureField {
   });
 }
 
-export function VehicleDetailsScreen({
-  navigation,
-  route,
-}: ScreenProps<'VehicleDetails'>): ReactNode {
+export function VehicleDetailsScreen({ navigation }: ScreenProps<'VehicleDetails'>): ReactNode {
   const { inspectionId, locked } = useOpenInspection();
   const vehicle = useReport((report) => report.vehicle);
   const edit = useEdit();
@@ -113,7 +109,6 @@ export function VehicleDetailsScreen({
           />
         </RowCard>
         <VehicleFields />
-        <VehiclePhotos focused={route.params.focus !== undefined} />
       </ScrollBody>
     </InspectionScreen>
   );

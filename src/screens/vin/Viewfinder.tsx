@@ -3,6 +3,7 @@ import { type BarcodeSettings, CameraView } from 'expo-camera';
 import { type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TorchButton } from '../../components/photos/TorchButton';
+import { cameraZoom, type ZoomLevel, ZoomToggle } from '../../components/photos/Zoom';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { ColorsProvider } from '../../providers/theme';
@@ -30,7 +31,7 @@ const CORNERS: ViewStyle[] = [
   { bottom: 0, right: 0, borderBottomWidth: STROKE, borderRightWidth: STROKE },
 ];
 
-/** The camera with an aiming mark, a line of guidance and the torch. */
+/** The camera with an aiming mark, a line of guidance, the zoom and the torch. */
 export function Viewfinder({
   camera,
   ready,
@@ -43,6 +44,7 @@ export function Viewfinder({
   onBroken,
 }: Props): ReactNode {
   const [torch, setTorch] = useState(false);
+  const [zoom, setZoom] = useState<ZoomLevel>(1);
   const focused = useIsFocused();
   const borderColor = darkColors[found ? 'pass' : 'text'];
   return (
@@ -54,6 +56,7 @@ export function Viewfinder({
               ref={camera}
               style={StyleSheet.absoluteFill}
               facing="back"
+              zoom={cameraZoom(ready ? zoom : 1)}
               enableTorch={torch && ready}
               responsiveOrientationWhenOrientationLocked
               barcodeScannerSettings={VIN_BARCODES}
@@ -70,9 +73,10 @@ export function Viewfinder({
         </View>
         <View style={[layout.row, styles.bar]}>
           <Icon name={icon} size={20} />
-          <Text aria-live="polite" variant="bodyStrong" style={layout.fill}>
+          <Text aria-live="polite" variant="metaStrong" style={layout.fill}>
             {status}
           </Text>
+          <ZoomToggle zoom={zoom} onChange={setZoom} />
           <TorchButton on={torch} onChange={setTorch} />
         </View>
       </View>

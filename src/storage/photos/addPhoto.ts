@@ -14,6 +14,8 @@ export interface PhotoTarget {
   subject: Subject;
 }
 
+export class UnreadablePicture extends UserError {}
+
 const IMPORT_QUALITY = 0.9;
 const NOT_A_DRAFT = 'This inspection is signed or deleted, so it takes no more photos.';
 
@@ -38,7 +40,10 @@ export async function recordPhoto(
   const content = await services.files.read(photoFiles.original(inspectionId, noted.id));
   const file = { sha256: await services.hashes.sha256(content), bytes: content.length };
   const recorded = inspections.edit(inspectionId, (draft) => [
-    { kind: 'photo', photo: { ...noted, ...file, sequence: nextSequence(draft), marks: [] } },
+    {
+      kind: 'photo',
+      photo: { ...noted, ...file, sequence: nextSequence(draft), marks: [], caption: '' },
+    },
   ]);
   if (!recorded) throw new UserError(NOT_A_DRAFT);
 }
@@ -105,7 +110,7 @@ export async function importPhoto(
     const picture = await storage.services.images
       .encode(picked.uri, { quality: IMPORT_QUALITY })
       .catch((cause: unknown) => {
-        throw new UserError('That file could not be read as a picture.', { cause });
+        throw new UnreadablePicture('That file could not be read as a picture.', { cause });
       });
     return fileAndRecord(storage, target, picture, true);
   });

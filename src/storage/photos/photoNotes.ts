@@ -7,7 +7,7 @@ import type { Files } from '../../services/files';
 import { createTaskQueue } from '../taskQueue';
 
 const noteSchema = photoSchema
-  .omit({ sha256: true, bytes: true, marks: true })
+  .omit({ sha256: true, bytes: true, marks: true, caption: true })
   .extend({ inspectionId: idSchema });
 export type PhotoNote = z.infer<typeof noteSchema>;
 

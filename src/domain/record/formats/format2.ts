@@ -220,6 +220,7 @@ const photo = z.object({
   width: number,
   height: number,
   imported: yesNo,
+  caption: text,
   marks: z.array(
     z.object({
       shape: z.enum(['arrow', 'circle']),

@@ -18,6 +18,7 @@ export const photoSchema = z.object({
   height: z.number(),
   imported: z.boolean(),
   marks: z.array(markSchema),
+  caption: z.string().default(''),
   /** Marked for deletion, and kept until signing or the next launch so that Undo works. */
   deleted: z.boolean(),
 });

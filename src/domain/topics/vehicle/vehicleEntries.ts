@@ -22,5 +22,7 @@ export const detailsSchema = z.object({
   odometerUnit: z.enum(['mi', 'km']).default('mi'),
   treadUnit: treadUnitSchema.default('32nds'),
   dualRear: z.boolean().default(false),
+  /** Continue no longer leads to the vehicle photos. */
+  photosSkipped: z.boolean().default(false),
 });
 export type Details = z.infer<typeof detailsSchema>;

@@ -8,7 +8,8 @@ import { pinnedDrawing } from '../parts/drawings';
 import { topFindings } from '../parts/findingsTable';
 import { banner, identity } from '../parts/identity';
 import { keyFigures } from '../parts/keyFigures';
-import { photoCaption, pictureLayers } from '../parts/photos';
+import { photoStamp, pictureLayers } from '../parts/photos';
+import { shorten } from '../parts/shorten';
 import { frontPageWarnings, latestRecalls } from '../parts/warnings';
 import { gapsInBrief } from './gaps';
 import { scanCaution } from './scan';
@@ -22,6 +23,9 @@ export function findingsOnCover(content: Content): number {
   return MOST_FINDINGS - frontPageWarnings(content).length;
 }
 
+/** The whole caption prints under Vehicle. */
+const CAPTION_LETTERS = 40;
+
 function coverPicture(content: Content): Html {
   const { report, pictures } = content;
   const photo = coverPhoto(report);
@@ -31,8 +35,9 @@ function coverPicture(content: Content): Html {
   }
   // Cropping an upright photo to this wide box would cut off most of the vehicle.
   const fit = photo.width > photo.height ? 'cover' : 'contain';
+  const name = shorten(photo.caption, CAPTION_LETTERS).text || photo.subjectTitle;
   return html`<div class="picture">${pictureLayers(photo, pictures, fit)}</div>
-    ${small(dotted(photo.subjectTitle, photoCaption(photo, content)))}`;
+    ${small(dotted(name, photoStamp(photo, content)))}`;
 }
 
 /** Long names are cut short here, and print in full under Vehicle. */

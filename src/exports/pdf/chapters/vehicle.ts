@@ -59,6 +59,6 @@ export function vehicleChapter(content: Content): Blocks {
       ),
       inThirds(vehicleFacts(content)),
     ),
-    ...(rows.length > 0 ? under(heading(t('vehicle.photos')), rows) : []),
+    ...(rows.length > 0 ? under(heading(t('photos.walk.views')), rows) : []),
   ];
 }

@@ -48,7 +48,7 @@ export function pictureBox({ width, height }: Size, layers: Part): Html {
 }
 
 /** "Photo 14 · 9:38 AM", with the date too if it is not the inspection's. */
-export function photoCaption(photo: ReportPhoto, { report, pictures }: Content): string {
+export function photoStamp(photo: ReportPhoto, { report, pictures }: Content): string {
   const sameDay = formatDate(photo.takenAt) === formatDate(report.createdAt);
   const time = (sameDay ? formatTime : formatDateTime)(photo.takenAt);
   const damage = pictures.damaged.find((damaged) => damaged.photo.id === photo.id)?.damage;
@@ -85,7 +85,8 @@ export function photoRows(photos: ReportPhoto[], content: Content, named = false
       ${pictureBox(size, pictureLayers(photo, content.pictures, 'contain'))}
       <figcaption>
         ${named && html`<p class="small one-line"><b>${photo.subjectTitle}</b></p>`}
-        ${small(photoCaption(photo, content))}
+        ${photo.caption && html`<p class="caption">${photo.caption}</p>`}
+        ${small(photoStamp(photo, content))}
       </figcaption>
     </figure>`;
   };

@@ -3,22 +3,24 @@ import type { CameraView } from 'expo-camera';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import { buzz } from '../../components/haptics';
 import { useFailureToast } from '../../hooks/useFailureToast';
+import { useLibraryImport } from '../../hooks/usePhotos';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { useStorage } from '../../providers/services';
 import { addPhoto, type PhotoTarget } from '../../storage/photos/addPhoto';
 import { createTaskQueue } from '../../storage/taskQueue';
 
-interface ShutterControl {
-  shoot: () => Promise<void>;
-  busy: boolean;
+export interface Camera {
+  /** With `leave` this is the last shot: once it is saved, the screen goes where that says. */
+  shoot: (leave?: (photoId: string) => NavigationAction) => Promise<void>;
+  pickFromLibrary: () => void;
+  saving: boolean;
   takenCount: number;
 }
 
-export function useShutter(
-  camera: RefObject<CameraView | null>,
-  target: PhotoTarget,
-): ShutterControl {
+/** Files shots and library photos against the target of the moment they were asked for. */
+export function useCamera(view: RefObject<CameraView | null>, target: PhotoTarget): Camera {
+  const library = useLibraryImport(target.subject);
   const navigation = useStack();
   const storage = useStorage();
   const showFailure = useFailureToast(t('photos.failed'));
@@ -34,20 +36,29 @@ export function useShutter(
     if (!busy && exit.current) navigation.dispatch(exit.current);
   }, [busy, navigation]);
 
-  const shoot = async (): Promise<void> => {
-    const shutter = camera.current;
-    if (!shutter || exit.current) return;
+  const lastShot = useRef(false);
+  const shoot: Camera['shoot'] = async (leave) => {
+    const shutter = view.current;
+    if (!shutter || exit.current || lastShot.current) return;
+    lastShot.current = !!leave;
     buzz();
     setInFlight((count) => count + 1);
     try {
       const picture = await enqueue(() => storage.services.images.capture(shutter));
-      await addPhoto(storage, target, picture);
+      const photoId = await addPhoto(storage, target, picture);
+      if (leave) exit.current = leave(photoId);
       setTakenCount((count) => count + 1);
     } catch (error) {
       showFailure(error);
     } finally {
+      if (leave) lastShot.current = false;
       setInFlight((count) => count - 1);
     }
   };
-  return { shoot, busy, takenCount };
+  return {
+    shoot,
+    pickFromLibrary: () => library.mutate(),
+    saving: busy || library.isPending,
+    takenCount,
+  };
 }
