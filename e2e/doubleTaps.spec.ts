@@ -36,11 +36,7 @@ test('a second touch signs nothing, moves no photo and still zooms', async ({ ap
   await app.prepareToSign();
   await app.back();
   await doubleTap(app.button('Finish'));
-  await app.tap(/no photo/i);
-  await app
-    .button(/^Valve cover gasket/)
-    .first()
-    .click();
+  await app.tap(/^Photograph Valve cover gasket/);
   await doubleTap(app.button('Done'));
   await expect(app.button('Sign and lock')).toBeEnabled();
   await expect(app.dialog).toBeHidden();

@@ -1,4 +1,6 @@
-import { TWENTY_WORDS } from './support/inspector';
+import { BLOCK, finishWithContradictions } from './support/finish';
+import { startsWith, TWENTY_WORDS } from './support/inspector';
+import { markNonStandard } from './support/lookups';
 import { expect, test } from './support/test';
 
 const GASKET = 'Valve cover gasket';
@@ -16,16 +18,16 @@ test('acceptance 8: one major fail at weight 1.5 scores 85.0, listed as −15', 
   await failGasket(app, 'Major');
   await app.back();
   await app.tap('Finish');
-  await expect(app.score).toHaveAccessibleName('Score 85.0');
+  await expect(app.score.last()).toHaveAccessibleName('Score 85.0');
   await expect(app.button(/^Engine bay/, app.group('Score breakdown'))).toContainText(
     /10 × 1\.5.*−15/,
   );
 
-  await app.tap('1 finding with no photo');
-  await app.tap(/^Valve cover gasket/);
+  await app.tap(/^1 finding has no photo/);
   await app.tap('Take photo');
   await app.tap('Done');
-  await expect(app.group('Still open')).not.toContainText('with no photo');
+  await expect(app.button(/^Photo 1/, app.group('Findings'))).toBeVisible();
+  await expect(app.group('Check before signing')).not.toContainText('has no photo');
 });
 
 test('acceptance 9: nineteen words keep the signature pad shut, and twenty open it', async ({
@@ -104,4 +106,84 @@ test('Proceed over a safety finding asks once, and a missing photo blocks signin
   await app.tap('Delete photo');
   await app.signAndLock();
   await expect(app.heading('Exports')).toBeVisible();
+});
+
+test('the review ranks the findings, prices them, and stays once signed', async ({ app }) => {
+  await app.start();
+  await app.openSection('Cold start');
+  for (const item of [
+    'Check-engine light',
+    'Airbag light',
+    'Cold start',
+    'Engine noise',
+    'Exhaust smoke',
+  ])
+    await app.answer(item, 'Fail');
+  await app.back();
+  await app.tap('Finish');
+  const findings = app.group('Findings');
+  await expect(findings).toContainText(/^\W*Airbag light.*Safety.*0 of 5 priced$/);
+  await expect(app.button(/Not priced$/, findings)).toHaveCount(4);
+  await app.tap(/^Show 1 more/);
+  await expect(app.button(/Not priced$/, findings)).toHaveCount(5);
+
+  await app.tap(/^Cold start/, findings);
+  await app.enterFigure('Repair estimate', '1340');
+  await app.tap('Done');
+  await app.back();
+  await expect(findings).toContainText('1 of 5 priced$1,340');
+
+  await app.prepareToSign();
+  await app.tap('Sign and lock');
+  await app.tap('Cancel', app.dialog);
+  expect(await app.sql('SELECT 1 FROM signed_records')).toEqual([]);
+  await app.tap('Sign and lock');
+  await app.tap('Sign now');
+  await expect(app.heading('Exports')).toBeVisible();
+  await app.back();
+  await app.tap('Sign-off');
+  await expect(findings).toContainText('1 of 5 priced$1,340');
+  await expect(app.group('Check before signing')).toBeHidden();
+  await app.tap(/^Airbag light/, findings);
+  await expect(app.group('Airbag light')).toBeInViewport();
+});
+
+test('a contradiction links to both sides, and a warm start can be withdrawn', async ({ app }) => {
+  await finishWithContradictions(app);
+  const checks = app.group('Check before signing');
+  await app.tap(/^Is the check-engine light out/);
+  await app.tap(/^Code scan/, checks);
+  await expect(app.button('Type code')).toBeVisible();
+  await app.back();
+  await app.tap(/^Check-engine light/, checks);
+  await app.answer('Check-engine light', 'Fail');
+  await app.back();
+  await expect(checks).not.toContainText('the scan read it on');
+
+  const warm = app.button(/^Was it really a cold start/);
+  await warm.click();
+  await app.tap(startsWith(BLOCK), checks);
+  await expect(app.group(BLOCK)).toBeInViewport();
+  await app.back();
+  await app.tap('Mark not inspected: already warm');
+  await expect(warm).toBeHidden();
+  await app.tap('Undo');
+  await expect(warm).toBeVisible();
+});
+
+test('an unnamed vehicle is raised on Finish and in the question', async ({ app }) => {
+  await app.chooseTemplate('Sedan');
+  await markNonStandard(app);
+  await app.field('VIN or chassis number').fill('7R01C123456');
+  await app.tap('Confirm VIN');
+  await app.openSection('Engine bay');
+  await app.answer(GASKET, 'Pass');
+  await app.back();
+  await app.tap('Finish');
+  await app.prepareToSign();
+  await app.tap('Sign and lock');
+  await expect(app.dialog).toContainText('It will be locked as “Unnamed vehicle”');
+  await app.tap('Cancel', app.dialog);
+  await app.tap('The vehicle has no year, make or model');
+  await expect(app.heading('Vehicle details')).toBeVisible();
 });

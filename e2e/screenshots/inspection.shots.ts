@@ -147,8 +147,7 @@ test('finishing', async ({ app }) => {
   await app.photograph(MOUNTS);
   await app.back();
   await app.tap('Finish');
-  await app.tap('1 finding with no photo');
-  await shoot(app, 'finish-still-open');
+  await shoot(app, 'finish-checks');
   await app.field('Reason').fill(TWENTY_WORDS.replace(' repairs', ''));
   await shoot(app, 'finish');
   await app.prepareToSign('Proceed');

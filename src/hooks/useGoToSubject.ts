@@ -17,18 +17,19 @@ const SCREEN_OF_KIND = {
 /** Opens the screen where a subject is answered, at that subject. */
 export function useGoToSubject(
   how: 'push' | 'popTo' = 'push',
-): (subject: Subject) => Promise<void> {
+): (subject: Subject, options?: { withSheet: boolean }) => Promise<void> {
   const navigation = useStack();
   const { inspections } = useStorage();
   const { inspectionId } = useOpenInspection();
   const settings = useSettings();
-  return async (focus) => {
+  return async (focus, options) => {
+    const params = { inspectionId, focus, ...(options?.withSheet && { sheet: focus }) };
     const kind = kindOf(focus);
     const go: typeof navigation.push = navigation[how];
     if (kind === 'view') return go('PhotoWalk', { inspectionId, through: 'views', focus });
-    if (kind !== 'item') return go(SCREEN_OF_KIND[kind], { inspectionId, focus });
+    if (kind !== 'item') return go(SCREEN_OF_KIND[kind], params);
     const inspection = await inspections.open(inspectionId);
     const section = inspection && sectionHolding(reportOf(inspection, settings), focus);
-    if (section) go('Section', { inspectionId, sectionId: section.id, focus });
+    if (section) go('Section', { ...params, sectionId: section.id });
   };
 }

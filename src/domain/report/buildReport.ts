@@ -1,5 +1,5 @@
 import { SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
-import { roundTo } from '../basics/text/numbers';
+import { roundTo, sum } from '../basics/text/numbers';
 import { type Draft, limitsOf, vehicleOf } from '../inspection/draft';
 import { entryOrBlank } from '../inspection/entries';
 import { assessKind, type SubjectResults } from '../inspection/subjectKinds';
@@ -7,32 +7,24 @@ import type { Settings } from '../settings/settings';
 import { traitsOf } from '../templates/vehicleClasses';
 import { summarizePaint } from '../topics/paint/assessPaint';
 import { reportRecalls } from '../topics/recalls/reportRecalls';
-import type { Evidence } from './finding';
+import { estimateOf, type Evidence } from './finding';
 import type { Report, ReportPin, ReportScan } from './report';
 import { ScoreSheet } from './scoreSheet';
 
 type FiledGroups = { [Kind in SubjectKind]: (SubjectResults[Kind] & Evidence)[][] };
-
-function sum(values: number[]): number {
-  return roundTo(
-    values.reduce((total, value) => total + value, 0),
-    4,
-  );
-}
 
 type Totals = Pick<Report, 'coverage' | 'pointsOff' | 'score' | 'safetyCount' | 'estimate'>;
 
 function totals({ lines, findings }: ScoreSheet): Totals {
   const inspected = sum(lines.map((line) => line.inspected));
   const pointsOff = sum(lines.map((line) => line.points));
-  const estimates = findings.map(({ estimate }) => estimate).filter((price) => price !== null);
   const anythingRecorded = inspected > 0 || findings.length > 0;
   return {
     coverage: { inspected, total: sum(lines.map((line) => line.total)) },
     pointsOff,
     score: anythingRecorded ? roundTo(Math.max(0, sum([100, -pointsOff])), 1) : null,
     safetyCount: findings.filter((finding) => finding.severity === 'safety').length,
-    estimate: { total: sum(estimates), pricedCount: estimates.length },
+    estimate: estimateOf(findings),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Flagged } from '../basics/flags';
 import type { Severity } from '../basics/severity';
 import type { Subject } from '../basics/subject';
+import { sum } from '../basics/text/numbers';
 import type { Photo } from '../topics/photos/photo';
 
 export interface ReportPhoto extends Omit<Photo, 'sequence' | 'deleted'> {
@@ -42,4 +43,9 @@ export interface Evidence {
 /** The inspector gave a tire, brake or panel a severity other than that of its figures. */
 export function hasOwnSeverity({ finding, gradedSeverity }: Evidence & Partial<Flagged>): boolean {
   return !!finding && gradedSeverity !== undefined && finding.severity !== gradedSeverity;
+}
+
+export function estimateOf(findings: Finding[]): { total: number; pricedCount: number } {
+  const prices = findings.map(({ estimate }) => estimate).filter((price) => price !== null);
+  return { total: sum(prices), pricedCount: prices.length };
 }

@@ -163,11 +163,12 @@ export function restoreRules(before: Template, after: Template, now: Template): 
 export function copyItems(items: TemplateItem[], newId: () => string): TemplateItem[] {
   const ids = new Map(items.map(({ id }) => [id, newId()]));
   const idOf = (id: string): string => ids.get(id) ?? id;
-  const repoint = <Source extends object>(source: Source | ItemSource): Source | ItemSource =>
-    'itemId' in source ? { ...source, itemId: idOf(source.itemId) } : source;
-  return items.map(({ comparison, validWhen, ...item }) => ({
+  const repoint = <Source extends { kind: string; itemId?: string }>(source: Source): Source =>
+    source.itemId ? { ...source, itemId: idOf(source.itemId) } : source;
+  return items.map(({ comparison, validWhen, contradictedBy, ...item }) => ({
     ...item,
     id: idOf(item.id),
+    contradictedBy: contradictedBy && repoint(contradictedBy),
     comparison: comparison && { ...comparison, with: repoint(comparison.with) },
     validWhen: validWhen.map((condition) => ({
       ...condition,

@@ -36,6 +36,14 @@ export const templateItemSchema = z.object({
   makersRule: makersRuleSchema.nullable().default(null),
   /** The readings, by label, that measure an axle's pads, which its brake corners score too. */
   padAxles: z.array(z.object({ reading: z.string(), axle: z.enum(AXLES) })).default([]),
+  /** What can put a Pass in doubt: the code scan, or a temperature that breaks its condition. */
+  contradictedBy: z
+    .union([
+      z.object({ kind: z.literal('scan') }),
+      z.object({ kind: z.literal('warmth'), itemId: z.string() }),
+    ])
+    .nullable()
+    .default(null),
 });
 export type TemplateItem = z.infer<typeof templateItemSchema>;
 
@@ -114,6 +122,7 @@ export function newItem(
     validWhen: [],
     makersRule: null,
     padAxles: [],
+    contradictedBy: null,
     ...fields,
   };
 }

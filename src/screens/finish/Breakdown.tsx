@@ -8,6 +8,7 @@ import { Text } from '../../components/ui/Text';
 import { formatNumber, formatPoints, formatScore } from '../../domain/basics/text/numbers';
 import type { Report } from '../../domain/report/report';
 import { useGoToSubject } from '../../hooks/useGoToSubject';
+import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 
@@ -19,29 +20,38 @@ function sumText({ score, pointsOff }: Report): string {
   });
 }
 
-export function Breakdown({ report }: { report: Report }): ReactNode {
+export function Breakdown(): ReactNode {
   const goToSubject = useGoToSubject();
-  const lines = [...report.breakdown].sort((a, b) => b.points - a.points);
+  const { score, sum, coverage, lines } = useReport((report) => ({
+    score: report.score,
+    sum: sumText(report),
+    coverage: report.coverage,
+    lines: report.breakdown
+      .map((line) => ({
+        ...line,
+        first: report.findings.find(({ sectionId }) => sectionId === line.id)?.subject,
+      }))
+      .sort((a, b) => b.points - a.points),
+  }));
   return (
     <RowCard role="group" aria-label={t('finish.breakdown')}>
       <View style={[layout.row, styles.total]}>
-        <ScoreRing large score={report.score} />
+        <ScoreRing large score={score} />
         <View style={[layout.fill, styles.sum]}>
-          <Text variant="item">{sumText(report)}</Text>
+          <Text variant="item">{sum}</Text>
           <Text variant="meta" color="muted">
-            {t('findings.inspectedOf', report.coverage)}
+            {t('findings.inspectedOf', coverage)}
           </Text>
           <FindingCounts />
         </View>
       </View>
-      {lines.map(({ id, title, penalties, weight, points }) => {
-        const first = report.findings.find((finding) => finding.sectionId === id);
-        return (
+      {lines.map(
+        ({ id, title, penalties, weight, points, first }) =>
           first && (
             <ListRow
               key={id}
               title={title}
-              onPress={() => goToSubject(first.subject)}
+              onPress={() => goToSubject(first)}
               trailing={
                 <>
                   <Text variant="meta" color="muted" tabular>
@@ -53,9 +63,8 @@ export function Breakdown({ report }: { report: Report }): ReactNode {
                 </>
               }
             />
-          )
-        );
-      })}
+          ),
+      )}
     </RowCard>
   );
 }

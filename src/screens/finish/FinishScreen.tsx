@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
+import { ScorePill } from '../../components/findings/ScorePill';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
@@ -8,13 +9,15 @@ import { useReport, useSignedAt } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { Breakdown } from './Breakdown';
+import { FindingsReview } from './FindingsReview';
 import { RecommendationCard } from './RecommendationCard';
 import { SignatureCard, SignedCard } from './SignatureCard';
 import { SignBar } from './SignBar';
-import { StillOpen } from './StillOpen';
+import { SigningChecks } from './SigningChecks';
 
+/** Each part selects its own share of the Report, so typing the reason redraws no list. */
 export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): ReactNode {
-  const report = useReport((whole) => whole);
+  const vehicle = useReport((report) => report.vehicle.title);
   const signedAt = useSignedAt();
   // A signature that starts at the left edge must not become the iOS back swipe.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
@@ -31,19 +34,17 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
   return (
     <Screen
       title={t(signedAt ? 'overview.signoff' : 'finish.title')}
-      subtitle={report.vehicle.title}
+      subtitle={vehicle}
+      action={<ScorePill />}
       footer={<SignBar onceSigned={exportsBar} />}
     >
       <ScrollBody>
         <DamageNotices />
-        <Breakdown report={report} />
-        {!signedAt && <StillOpen report={report} />}
-        <RecommendationCard {...report.signoff} />
-        {signedAt ? (
-          <SignedCard report={report} signedAt={signedAt} />
-        ) : (
-          <SignatureCard report={report} />
-        )}
+        <SigningChecks />
+        <FindingsReview />
+        <Breakdown />
+        <RecommendationCard />
+        {signedAt ? <SignedCard signedAt={signedAt} /> : <SignatureCard />}
       </ScrollBody>
     </Screen>
   );

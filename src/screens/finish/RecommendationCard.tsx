@@ -11,10 +11,9 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
 import { countWords } from '../../domain/basics/text/phrases';
 import { patchEntry } from '../../domain/inspection/edits';
-import type { Report } from '../../domain/report/report';
 import { FEWEST_REASON_WORDS, RECOMMENDATIONS } from '../../domain/topics/signoff/signoff';
 import { useEdit } from '../../hooks/useEdit';
-import { useOpenInspection } from '../../hooks/useInspection';
+import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
 
@@ -35,7 +34,8 @@ function WordCount({ count }: { count: number }): ReactNode {
 }
 
 /** The recommendation and its reason. */
-export function RecommendationCard({ recommendation, reason }: Report['signoff']): ReactNode {
+export function RecommendationCard(): ReactNode {
+  const { recommendation, reason } = useReport(({ signoff }) => signoff);
   const edit = useEdit();
   const { locked } = useOpenInspection();
   return (

@@ -13,7 +13,7 @@ import { patchEntry } from '../../domain/inspection/edits';
 import type { Report } from '../../domain/report/report';
 import { FEWEST_REASON_WORDS } from '../../domain/topics/signoff/signoff';
 import { useEdit } from '../../hooks/useEdit';
-import { useAltered, useInspection } from '../../hooks/useInspection';
+import { useAltered, useInspection, useReport } from '../../hooks/useInspection';
 import { useChangeSettings } from '../../hooks/useSettings';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
@@ -28,7 +28,9 @@ function Signer({ name, credentials }: Report['inspector']): ReactNode {
   );
 }
 
-export function SignatureCard({ report: { signoff, inspector } }: { report: Report }): ReactNode {
+export function SignatureCard(): ReactNode {
+  const signoff = useReport((report) => report.signoff);
+  const inspector = useReport((report) => report.inspector);
   const colors = useColors();
   const edit = useEdit();
   const changeSettings = useChangeSettings();
@@ -78,7 +80,9 @@ export function SignatureCard({ report: { signoff, inspector } }: { report: Repo
   );
 }
 
-export function SignedCard({ report, signedAt }: { report: Report; signedAt: string }): ReactNode {
+export function SignedCard({ signedAt }: { signedAt: string }): ReactNode {
+  const signoff = useReport((report) => report.signoff);
+  const inspector = useReport((report) => report.inspector);
   const fingerprint = useInspection(
     (inspection) => inspection.status === 'signed' && inspection.fingerprint,
   );
@@ -91,8 +95,8 @@ export function SignedCard({ report, signedAt }: { report: Report; signedAt: str
     <>
       <Card>
         <Heading flush title={t('finish.signature')} />
-        <SignaturePad signature={report.signoff.signature} />
-        <Signer {...report.inspector} />
+        <SignaturePad signature={signoff.signature} />
+        <Signer {...inspector} />
       </Card>
       <Notice {...seal} detail={altered ? t('common.signedOn', { date }) : date}>
         <Text variant="metaStrong">

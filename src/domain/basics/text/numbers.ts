@@ -80,3 +80,11 @@ export function formatPoints(points: number): string {
 export function formatScore(score: number | null): string {
   return score === null ? '–' : score.toFixed(1);
 }
+
+/** Without the dust that adding decimal fractions leaves. */
+export function sum(values: number[]): number {
+  return roundTo(
+    values.reduce((total, value) => total + value, 0),
+    4,
+  );
+}

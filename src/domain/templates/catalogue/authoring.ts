@@ -10,6 +10,7 @@ interface Guidance {
   hint?: string;
   /** Where Fail starts. Moderate unless given. */
   severity?: Severity;
+  contradictedBy?: TemplateItem['contradictedBy'];
 }
 
 interface Limits {
@@ -40,8 +41,8 @@ export function band([min, max]: Ends = [null, null]): Band {
 }
 
 export function check(label: string, quickNotes: string[], guidance: Guidance = {}): Definition {
-  const { hint = '', severity = 'moderate' } = guidance;
-  return { kind: 'check', label, quickNotes, hint, failSeverity: severity };
+  const { hint = '', severity = 'moderate', contradictedBy = null } = guidance;
+  return { kind: 'check', label, quickNotes, hint, failSeverity: severity, contradictedBy };
 }
 
 export function fluid(label: string, quickNotes: string[], guidance: Guidance = {}): Definition {

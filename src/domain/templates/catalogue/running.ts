@@ -29,6 +29,7 @@ export const running = catalogue('running', {
   }),
   engineLamp: check('Check-engine light', ['Stays on', 'Never comes on', 'Flashing'], {
     hint: 'Key on, then start. A lamp that never lights is a finding.',
+    contradictedBy: { kind: 'scan' },
   }),
   airbagLamp: check('Airbag light', ['Stays on', 'Never comes on', 'Goes out with another light'], {
     severity: 'safety',
@@ -36,7 +37,9 @@ export const running = catalogue('running', {
   absLamp: check('ABS light', ['Stays on', 'Never comes on', 'Stability light on'], {
     severity: 'major',
   }),
-  coldStart: check('Cold start', ['Long crank', 'Stalls', 'Rough at first']),
+  coldStart: check('Cold start', ['Long crank', 'Stalls', 'Rough at first'], {
+    contradictedBy: { kind: 'warmth', itemId: 'engine.coldTemperature' },
+  }),
   noise: check('Engine noise', ['Chain rattle', 'Ticking', 'Deep knock'], { severity: 'major' }),
   smoke: check(
     'Exhaust smoke',
@@ -82,10 +85,11 @@ export const running = catalogue('running', {
     'Transmission fluid dripping',
   ]),
   hotRestart: check('Hot restart', ['Long crank', 'Stalls', 'Puff of smoke']),
-  newLamps: check('Warning lights after the drive', [
-    'Check-engine light came on',
-    'New pending code',
-  ]),
+  newLamps: check(
+    'Warning lights after the drive',
+    ['Check-engine light came on', 'New pending code'],
+    { contradictedBy: { kind: 'scan' } },
+  ),
   otherLamps: check(
     'Oil, battery and brake warnings',
     ['Oil light slow to go out', 'Battery light on', 'Brake light on', 'One never comes on'],

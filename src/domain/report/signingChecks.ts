@@ -1,0 +1,52 @@
+import type { Draft } from '../inspection/draft';
+import { isUnnamed } from '../topics/vehicle/describeVehicle';
+import { type Contradiction, findContradictions } from './contradictions';
+import { gapsBySection, type SectionGaps } from './gaps';
+import { type NeededFigure, neededFigures } from './neededFigures';
+import { unphotographedFindings } from './photoWalk';
+import { hasDoNotDriveRecall } from './readiness';
+import type { Report } from './report';
+import { coverPhoto } from './subjects';
+
+/** A check that says all there is to say by its name. */
+export type PlainCheck =
+  | 'doNotDrive'
+  | 'similarDoNotDrive'
+  | 'unnamed'
+  | 'decodePending'
+  | 'recallsPending'
+  | 'recallsFailed'
+  | 'noScan'
+  | 'noOdometer'
+  | 'noCover';
+
+export type SigningCheck =
+  | { kind: PlainCheck }
+  | Contradiction
+  | { kind: 'neededFigures'; figures: NeededFigure[] }
+  | { kind: 'noPhoto'; count: number }
+  | { kind: 'notInspected'; sections: SectionGaps[] };
+
+/** What deserves another look before the lock, gravest first. None of it blocks signing. */
+export function signingChecks(report: Report, draft: Draft): SigningCheck[] {
+  const { vehicle, recalls, scan } = report;
+  const figures = neededFigures(report);
+  const sections = gapsBySection(report);
+  const count = unphotographedFindings(report).length;
+  const forThisModel = recalls.campaigns.some(({ doNotDrive }) => doNotDrive);
+  const checks: (SigningCheck | false)[] = [
+    hasDoNotDriveRecall(report) && { kind: forThisModel ? 'doNotDrive' : 'similarDoNotDrive' },
+    ...findContradictions(report, draft),
+    isUnnamed(vehicle) && { kind: 'unnamed' },
+    vehicle.decode.state === 'queued' && { kind: 'decodePending' },
+    recalls.state === 'queued' && { kind: 'recallsPending' },
+    recalls.state === 'failed' && { kind: 'recallsFailed' },
+    figures.length > 0 && { kind: 'neededFigures', figures },
+    count > 0 && { kind: 'noPhoto', count },
+    sections.length > 0 && { kind: 'notInspected', sections },
+    scan.state === 'notRecorded' && { kind: 'noScan' },
+    vehicle.odometer === null && { kind: 'noOdometer' },
+    !coverPhoto(report) && { kind: 'noCover' },
+  ];
+  return checks.filter((check) => check !== false);
+}

@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { RowCard } from '../../components/ui/Card';
+import { Heading } from '../../components/ui/Heading';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { dotted } from '../../domain/basics/text/phrases';
+import { reportOf } from '../../domain/record/inspection';
+import type { FigurePlace } from '../../domain/report/neededFigures';
+import {
+  type PlainCheck,
+  type SigningCheck,
+  signingChecks,
+} from '../../domain/report/signingChecks';
+import { useGoToFigure } from '../../hooks/useGoToFigure';
+import { useGoToSubject } from '../../hooks/useGoToSubject';
+import { useInspection, useOpenInspection } from '../../hooks/useInspection';
+import { useSettings } from '../../hooks/useSettings';
+import { useStack } from '../../hooks/useStack';
+import { t } from '../../i18n';
+import { gapReason } from '../../i18n/describeGap';
+import { ContradictionRow } from './ContradictionRow';
+import { LinkGroup } from './LinkGroup';
+
+interface PlainLink {
+  icon: IconName;
+  color?: 'fail' | 'advisory';
+  screen: 'Recalls' | 'VehicleDetails' | 'Codes' | 'PhotoWalk';
+}
+
+const PLAIN_LINKS: Record<PlainCheck, PlainLink> = {
+  doNotDrive: { icon: 'alert-octagon', color: 'fail', screen: 'Recalls' },
+  similarDoNotDrive: { icon: 'alert-octagon', color: 'fail', screen: 'Recalls' },
+  unnamed: { icon: 'alert', color: 'advisory', screen: 'VehicleDetails' },
+  decodePending: { icon: 'clock-outline', screen: 'VehicleDetails' },
+  recallsPending: { icon: 'clock-outline', screen: 'Recalls' },
+  recallsFailed: { icon: 'alert-circle', screen: 'Recalls' },
+  noScan: { icon: 'engine-outline', screen: 'Codes' },
+  noOdometer: { icon: 'counter', screen: 'VehicleDetails' },
+  noCover: { icon: 'image-outline', screen: 'PhotoWalk' },
+};
+
+function figureTitle(place: FigurePlace): string {
+  if (place.kind === 'odometer') return t('vehicle.odometer');
+  const { title } = place.item;
+  return place.kind === 'reading' ? title : t('finish.makersLimitOf', { title });
+}
+
+function CheckRow({ check }: { check: SigningCheck }): ReactNode {
+  const navigation = useStack();
+  const goToSubject = useGoToSubject();
+  const goToFigure = useGoToFigure();
+  const { inspectionId } = useOpenInspection();
+
+  if ('passed' in check) return <ContradictionRow {...check} />;
+  if (check.kind === 'neededFigures') {
+    return (
+      <LinkGroup
+        leading={<Icon name="help-circle-outline" color="muted" />}
+        title={t('finish.neededFigures', { count: check.figures.length })}
+        links={check.figures.map(({ place, neededBy }) => ({
+          title: figureTitle(place),
+          detail: t('finish.toGrade', { titles: dotted(...neededBy) }),
+          onPress: () => goToFigure(place),
+        }))}
+      />
+    );
+  }
+  if (check.kind === 'notInspected') {
+    const links = check.sections.flatMap(({ sectionTitle, gaps }) =>
+      gaps.map((gap) => ({
+        title: gap.title,
+        detail: dotted(sectionTitle, gapReason(gap)),
+        onPress: () => goToSubject(gap.subject),
+      })),
+    );
+    return (
+      <LinkGroup
+        leading={<Icon name="eye-off-outline" color="muted" />}
+        title={t('finish.notInspected', { count: links.length })}
+        links={links}
+      />
+    );
+  }
+  if (check.kind === 'noPhoto') {
+    return (
+      <ListRow
+        leading={<Icon name="camera-outline" color="muted" />}
+        title={t('finish.noPhoto', { count: check.count })}
+        detail={t('finish.photographThem', { count: check.count })}
+        onPress={() => navigation.navigate('PhotoWalk', { inspectionId, through: 'findings' })}
+      />
+    );
+  }
+  const { icon, color = 'muted', screen } = PLAIN_LINKS[check.kind];
+  return (
+    <ListRow
+      leading={<Icon name={icon} color={color} />}
+      title={t(`finish.checks.${check.kind}`)}
+      onPress={() =>
+        screen === 'PhotoWalk'
+          ? navigation.navigate(screen, { inspectionId, through: 'views' })
+          : navigation.push(screen, { inspectionId })
+      }
+    />
+  );
+}
+
+export function SigningChecks(): ReactNode {
+  const settings = useSettings();
+  const checks = useInspection(
+    (inspection) =>
+      inspection.status === 'draft' && signingChecks(reportOf(inspection, settings), inspection),
+  );
+  if (!checks) return null;
+  if (checks.length === 0) return <Notice icon="check-all" title={t('finish.nothingToCheck')} />;
+  return (
+    <>
+      <Heading title={t('finish.checkFirst')} aside={t('finish.notBlocking')} />
+      <RowCard role="group" aria-label={t('finish.checkFirst')}>
+        {checks.map((check) => (
+          <CheckRow key={'against' in check ? check.against.subject : check.kind} check={check} />
+        ))}
+      </RowCard>
+    </>
+  );
+}
