@@ -12,6 +12,7 @@ const SCREEN_OF_KIND = {
   panel: 'Paint',
   pin: 'Diagram',
   scan: 'Codes',
+  code: 'Codes',
 } as const satisfies Record<Exclude<SubjectKind, 'item' | 'view'>, keyof StackParams>;
 
 /** Opens the screen where a subject is answered, at that subject. */

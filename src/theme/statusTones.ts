@@ -32,6 +32,7 @@ export const STATUS_TONES: Record<Outcome | Severity | Recommendation, StatusTon
 export const WHEEL_OUTCOMES: Record<WheelStatus, Outcome> = {
   flagged: 'fail',
   noFlags: 'pass',
+  noted: 'recorded',
   partlyMeasured: 'notInspected',
   notInspected: 'notInspected',
   notFitted: 'na',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Evidence } from '../../domain/report/finding';
+import { type Evidence, hasWork } from '../../domain/report/finding';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
@@ -25,7 +25,7 @@ export function EvidenceStrip({ evidence, onPress }: Props): ReactNode {
   const { subject, title, finding, note, photos } = evidence;
   const openCamera = useOpenCamera(subject);
   const { locked } = useOpenInspection();
-  if (!finding && !note && photos.length === 0) return null;
+  if (!hasWork(evidence)) return null;
   return (
     <View style={styles.strip}>
       {photos.slice(0, MOST_THUMBNAILS).map((photo) => (

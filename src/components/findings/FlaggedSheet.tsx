@@ -49,7 +49,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** The sheet of a tire, a brake corner or a paint panel. */
+/** The sheet of a tire, a brake corner, a paint panel or a trouble code. */
 export function FlaggedSheet({ flagged, quickNotes, onClose }: Props): ReactNode {
   const edit = useEdit();
   const { locked } = useOpenInspection();

@@ -3,6 +3,7 @@ import type { Evidence } from '../../domain/report/finding';
 import type { Report } from '../../domain/report/report';
 import type { ReportWheel } from '../../domain/report/wheelStatus';
 import type { SectionRole } from '../../domain/templates/template';
+import { outlierFlag } from '../../domain/topics/paint/assessPaint';
 import { t } from '../../i18n';
 import { SEVERITY_LOOKS } from '../findings/looks';
 import type { BadgeProps } from '../ui/Badge';
@@ -20,14 +21,21 @@ function progressBadge(done: number, total: number): BadgeProps {
   return { tone: done > 0 ? 'primary' : 'neutral', label: t('common.countOf', { done, total }) };
 }
 
-function findingsBadge(subjects: Evidence[], label: (count: number) => string): BadgeProps | null {
+export function findingsBadge(
+  subjects: Evidence[],
+  label: (count: number) => string,
+): BadgeProps | null {
   const findings = subjects.flatMap(({ finding }) => finding ?? []);
   const worst = worstOf(findings);
   return worst && { ...SEVERITY_LOOKS[worst.severity], label: label(findings.length) };
 }
 
 function wheelsBadge(wheels: ReportWheel[]): BadgeProps {
-  const count = wheels.flatMap(({ flags }) => flags).length;
+  // The inspector's own severity on an unflagged wheel counts as one.
+  const count = wheels.reduce(
+    (sum, { flags, finding }) => sum + (flags.length || (finding ? 1 : 0)),
+    0,
+  );
   return (
     findingsBadge(wheels, () => t('overview.flags', { count })) ??
     progressBadge(wheels.filter(({ inspected }) => inspected).length, wheels.length)
@@ -36,6 +44,7 @@ function wheelsBadge(wheels: ReportWheel[]): BadgeProps {
 
 export function toolsOf({ tires, brakes, paint, pins }: Report): Tool[] {
   const fitted = tires.filter(({ notFitted }) => !notFitted);
+  const onlyOutliers = paint?.panels.every((panel) => !panel.finding || outlierFlag(panel));
   const pinLabel = (count: number): string => t('overview.pins', { count });
   const tools: (Tool | null)[] = [
     { screen: 'Tires', role: 'tires', icon: 'tire', badge: wheelsBadge(fitted) },
@@ -45,8 +54,9 @@ export function toolsOf({ tires, brakes, paint, pins }: Report): Tool[] {
       role: 'body',
       icon: 'format-paint',
       badge:
-        findingsBadge(paint.panels, (count) => t('overview.outliers', { count })) ??
-        progressBadge(paint.measuredCount, paint.panels.length),
+        findingsBadge(paint.panels, (count) =>
+          t(onlyOutliers ? 'overview.outliers' : 'overview.flags', { count }),
+        ) ?? progressBadge(paint.measuredCount, paint.panels.length),
     },
     {
       screen: 'Diagram',

@@ -9,6 +9,8 @@ export interface Fault {
   detail: string;
   /** The same in a few words, for the headline: "tread worn to 3/32". */
   problem?: string;
+  /** The defects tapped on a tire, corner or panel, worst first. */
+  defects?: string[];
   /** What the headline calls the subject, where its title will not do. */
   name?: string;
   /** The title may name the good state, as "No leaks" does. */

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { Fault } from './assessment';
+import { DEFECT_SEVERITIES } from './defects';
 import { remarksSchema } from './remarks';
-import { isWorse, type Severity, severitySchema, worstOf } from './severity';
+import { isWorse, SEVERITIES, type Severity, severitySchema, worstOf } from './severity';
 
-/** Something that a tire's, brake corner's or panel's own figures show. */
+/** Something that a tire's, brake corner's or panel's own figures show, or a defect tapped on it. */
 export interface Flag {
   code: string;
   title: string;
@@ -19,7 +20,7 @@ export interface FoundFlag extends Flag {
 export interface Flagged {
   /** The worst comes first and has the finding's severity, so that none contradicts the inspector. */
   flags: Flag[];
-  /** What the figures alone give. */
+  /** What the flags alone give. */
   gradedSeverity: Severity | null;
 }
 
@@ -44,8 +45,29 @@ const severityChoiceSchema = z
 
 export const flaggedEntrySchema = remarksSchema.extend({
   severityChoice: severityChoiceSchema.nullable().default(null),
+  /** Quick notes that were tapped as defects. The note's text never grades, so it is free to reword. */
+  defects: z.array(z.string()).default([]),
 });
 export type FlaggedEntry = z.infer<typeof flaggedEntrySchema>;
+
+const DEFECT_PREFIX = 'defect:';
+
+export function isDefect({ code }: Flag): boolean {
+  return code.startsWith(DEFECT_PREFIX);
+}
+
+/** The flags of the figures and of the tapped defects, worst first. */
+export function withDefects(measured: FoundFlag[], { defects }: FlaggedEntry): FoundFlag[] {
+  const tapped = defects.flatMap((title) => {
+    const severity = DEFECT_SEVERITIES[title];
+    return severity
+      ? { code: DEFECT_PREFIX + title, title, detail: '', problem: '', severity }
+      : [];
+  });
+  return [...tapped, ...measured].sort(
+    (a, b) => SEVERITIES.indexOf(b.severity) - SEVERITIES.indexOf(a.severity),
+  );
+}
 
 /** The flags as they show on a finding of this severity. */
 export function flaggedAt(graded: Flag[], severity: Severity | undefined): Flagged {
@@ -80,10 +102,12 @@ export function faultFromFlags(flags: FoundFlag[], entry: FlaggedEntry): Fault |
   const choice = hasLapsed(entry, flags) ? null : entry.severityChoice;
   const deciding = choice?.raised ? worstOf([choice, ...flags]) : (choice ?? flags[0]);
   if (!deciding) return null;
+  const measured = flags.filter((flag) => !isDefect(flag));
   return {
-    problem: flags[0]?.problem,
+    problem: measured[0]?.problem,
+    defects: flags.filter(isDefect).map(({ title }) => title),
     raised: choice?.raised,
-    detail: flags.map((flag) => `${flag.detail}.`).join(' '),
+    detail: measured.map((flag) => `${flag.detail}.`).join(' '),
     severity: deciding.severity,
   };
 }

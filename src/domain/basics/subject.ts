@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
 /** In report order. The compiler names every table that a new kind must join. */
-export const SUBJECT_KINDS = ['view', 'item', 'tire', 'brake', 'panel', 'pin', 'scan'] as const;
+export const SUBJECT_KINDS = [
+  'view',
+  'item',
+  'tire',
+  'brake',
+  'panel',
+  'pin',
+  'scan',
+  'code',
+] as const;
 export type SubjectKind = (typeof SUBJECT_KINDS)[number];
 
 /** The key of anything that can be answered or photographed. There is only one scan. */

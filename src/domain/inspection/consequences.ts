@@ -1,7 +1,9 @@
 import type { Assessment } from '../basics/assessment';
+import { DEFECT_SEVERITIES } from '../basics/defects';
 import { type FlaggedEntry, hasLapsed } from '../basics/flags';
 import type { Limits } from '../basics/limits';
 import { quickNotesIn, type Remarks, withoutQuickNotes } from '../basics/remarks';
+import { isWorse } from '../basics/severity';
 import { kindOf, SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import type { Settings } from '../settings/settings';
 import { isVerdict, isWorseGrade } from '../topics/items/grade';
@@ -46,11 +48,24 @@ const milderCallLapses: Rule = ({ before: { result: before }, after: { result: a
   return { patch: { result: null }, lapse: call === before.grade ? undefined : 'call' };
 };
 
+function addsWorseDefect(
+  before: FlaggedEntry,
+  { defects, severityChoice: choice }: FlaggedEntry,
+): boolean {
+  if (!choice || choice.raised || !before.severityChoice) return false;
+  return defects
+    .filter((phrase) => !before.defects.includes(phrase))
+    .some((phrase) => isWorse(DEFECT_SEVERITIES[phrase] ?? 'minor', choice.severity));
+}
+
 /** It is forgotten, so that it cannot come back with its flag. */
-const loweredSeverityLapses: Rule = ({ after: { result, fault }, remarks }) =>
-  'flags' in result && hasLapsed(remarks as FlaggedEntry, result.flags)
+const loweredSeverityLapses: Rule = ({ before, after: { result, fault }, remarks }) => {
+  if (!('flags' in result)) return null;
+  const entry = remarks as FlaggedEntry;
+  return hasLapsed(entry, result.flags) || addsWorseDefect(before.remarks as FlaggedEntry, entry)
     ? { patch: { severityChoice: null }, lapse: fault ? 'severity' : undefined }
     : null;
+};
 
 const remarksGoWithTheirFinding: Rule = ({ before, after, remarks, direct }) => {
   if (!direct || !before.fault || after.fault) return null;
@@ -61,6 +76,7 @@ const remarksGoWithTheirFinding: Rule = ({ before, after, remarks, direct }) => 
       findingNotes: [],
       estimate: null,
       ...('grade' in after.result && { severity: null }),
+      ...('flags' in after.result && { defects: [] }),
     },
     lapse: note !== remarks.note || remarks.estimate !== null ? 'remarks' : undefined,
   };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { FlaggedEntry } from '../basics/flags';
+import { type FlaggedEntry, flaggedEntrySchema } from '../basics/flags';
 import type { Remarks } from '../basics/remarks';
 import { idOf, type KindOf, kindOf, type Subject, type SubjectKind } from '../basics/subject';
 import { brakeEntrySchema } from '../topics/brakes/brakeEntry';
@@ -20,6 +20,7 @@ const SUBJECT_ENTRIES = {
   panel: panelEntrySchema,
   pin: pinEntrySchema,
   scan: scanSchema,
+  code: flaggedEntrySchema,
   // A view has only its photos.
 } satisfies Record<Exclude<SubjectKind, 'view'>, z.ZodType>;
 

@@ -5,6 +5,7 @@ import { type Edit, patchEntry, putEntry } from './edits';
 export function recordReading(latest: Reading): Edit {
   return patchEntry('scan', ({ reading }) => ({
     reading: combineReadings(reading, latest),
+    cleanElsewhere: false,
     noScanReason: '',
   }));
 }
@@ -15,6 +16,7 @@ export function addTypedCodes(codes: string[], kind: CodeKind): Edit {
       ...typed.filter((known) => known.kind !== kind || !codes.includes(known.code)),
       ...codes.map((code) => ({ code, kind })),
     ],
+    cleanElsewhere: false,
     noScanReason: '',
   }));
 }
@@ -25,7 +27,16 @@ export function removeTypedCode(mistyped: TroubleCode): Edit {
   }));
 }
 
+export function recordCleanElsewhere(cleanElsewhere: boolean): Edit {
+  return patchEntry('scan', { cleanElsewhere, noScanReason: '' });
+}
+
 /** A report cannot both list codes and say that no scan was done, so this drops them. */
 export function recordNoScan(reason: string): Edit {
-  return putEntry('scan', { reading: null, typed: [], noScanReason: reason.trim() });
+  return putEntry('scan', {
+    reading: null,
+    typed: [],
+    cleanElsewhere: false,
+    noScanReason: reason.trim(),
+  });
 }

@@ -1,12 +1,13 @@
 import { type Assessment, type Coverage, coverageOf } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
-import type { SubjectKind } from '../basics/subject';
+import { idOf, kindOf, type SubjectKind } from '../basics/subject';
 import { wallClock } from '../basics/text/dates';
 import { type Panel, PANELS } from '../drawings/panels';
 import type { SectionRole } from '../templates/template';
 import { traitsOf } from '../templates/vehicleClasses';
 import { assessBrake, type BrakeResult } from '../topics/brakes/assessBrake';
-import { assessScan, type ScanResult } from '../topics/codes/assessScan';
+import { assessCode, type CodeResult } from '../topics/codes/assessCode';
+import { assessScan, reportCodes, type ScanResult } from '../topics/codes/assessScan';
 import { assessItem, type DraftItemResult, isUnanswered } from '../topics/items/assessItem';
 import { NO_OTHER_FIGURES } from '../topics/items/otherFigures';
 import { assessPanel, type PanelResult, summarizePaint } from '../topics/paint/assessPaint';
@@ -21,7 +22,7 @@ import { entriesOfKind, entryOrBlank } from './entries';
 
 /** Subjects of one kind that print and count together. */
 export interface SubjectGroup<Result> {
-  /** A section, the section that holds a role, or a heading that is not scored. */
+  /** A section, the section that holds a role, or a heading, which is scored once it has a finding. */
   under: { sectionId: string } | { role: SectionRole } | { heading: string };
   subjects: Assessment<Result>[];
   coverage?: Coverage;
@@ -36,6 +37,7 @@ export interface SubjectResults {
   panel: PanelResult;
   pin: PinResult;
   scan: ScanResult;
+  code: CodeResult;
 }
 
 function assessBrakes({ template, entries }: Draft, limits: Limits): Assessment<BrakeResult>[] {
@@ -124,6 +126,24 @@ const KINDS: {
     const { odometerUnit } = entryOrBlank(entries, 'details');
     const hasPhotos = photos.some(({ subject, deleted }) => subject === 'scan' && !deleted);
     const subjects = [assessScan(entryOrBlank(entries, 'scan'), odometerUnit, hasPhotos)];
+    return [{ under: { heading: 'Codes' }, subjects }];
+  },
+
+  code({ entries, photos }) {
+    const scanned = reportCodes(entryOrBlank(entries, 'scan'));
+    // A code that the inspector worked on outlives the read that found it.
+    const codes = new Set([
+      ...scanned.map(({ code }) => code),
+      ...entriesOfKind(entries, 'code').flatMap(([code, { note, severityChoice }]) =>
+        note.trim() || severityChoice ? code : [],
+      ),
+      ...photos.flatMap(({ subject, deleted }) =>
+        !deleted && kindOf(subject) === 'code' ? idOf(subject) : [],
+      ),
+    ]);
+    const subjects = [...codes].map((code) =>
+      assessCode(code, entryOrBlank(entries, `code:${code}`), scanned),
+    );
     return [{ under: { heading: 'Codes' }, subjects }];
   },
 };

@@ -1,6 +1,7 @@
 import type { Subject } from '../basics/subject';
 import type { Evidence, Finding, ReportPhoto } from '../report/finding';
 import type {
+  CodeEvidence,
   Report,
   ReportBrake,
   ReportItem,
@@ -23,6 +24,7 @@ interface StoredSubjects {
   paint: (Omit<ReportPaint, 'panels'> & { panels: Unlinked<ReportPanel>[] }) | null;
   pins: Unlinked<ReportPin>[];
   scan: Unlinked<ReportScan>;
+  codes: Unlinked<CodeEvidence>[];
   findings: Unlinked<Finding>[];
 }
 
@@ -60,5 +62,6 @@ export function linkReport(stored: UnlinkedReport): Report {
     paint: stored.paint && { ...stored.paint, panels: stored.paint.panels.map(link) },
     pins: stored.pins.map(link).filter((pin): pin is ReportPin => pin.finding !== null),
     scan: link(stored.scan),
+    codes: stored.codes.map(link),
   };
 }

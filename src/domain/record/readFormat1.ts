@@ -1,6 +1,7 @@
 import { someButNotAll } from '../basics/assessment';
 import { OPEN_BAND } from '../basics/bands';
 import { type Flag, type Flagged, flaggedAt } from '../basics/flags';
+import type { Severity } from '../basics/severity';
 import type { Subject } from '../basics/subject';
 import { byRank } from '../report/ranking';
 import { isChecked } from '../topics/items/fluids';
@@ -74,7 +75,9 @@ function readItem(stored: StoredItem): UnlinkedReport['sections'][number]['items
 
 export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport {
   const car = DRAWINGS_OF_ITS_DAY[stored.vehicleClass];
-  const severities = new Map(stored.findings.map(({ subject, severity }) => [subject, severity]));
+  const severities = new Map<Subject, Severity>(
+    stored.findings.map(({ subject, severity }) => [subject, severity]),
+  );
   const readFlags = <Part extends { subject: Subject; flags: Flag[] }>(
     part: Part,
   ): Part & Flagged => ({
@@ -104,6 +107,8 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
       ...section,
       items: section.items.map(readItem),
     })),
+    // Its scan lists the codes, which took no note, photo or severity.
+    codes: [],
     tires: tires.tires.map(readFlags),
     brakes: stored.brakes.map((brake) => ({
       ...readFlags(brake),

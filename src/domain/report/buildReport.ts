@@ -63,6 +63,7 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     paint: paintDrawing && { drawing: paintDrawing, ...summarizePaint(panels, limits), panels },
     pins: filed.pin.flat() as ReportPin[],
     scan: filed.scan.flat()[0] as ReportScan,
+    codes: filed.code.flat(),
     recalls: reportRecalls(entryOrBlank(entries, 'recalls')),
     findings: sheet.rankedFindings(),
     photos: sheet.photos,

@@ -49,3 +49,7 @@ export function estimateOf(findings: Finding[]): { total: number; pricedCount: n
   const prices = findings.map(({ estimate }) => estimate).filter((price) => price !== null);
   return { total: sum(prices), pricedCount: prices.length };
 }
+
+export function hasWork({ finding, note, photos }: Evidence): boolean {
+  return !!finding || note !== '' || photos.length > 0;
+}

@@ -1,5 +1,6 @@
 import type { Assessment, Fault } from '../basics/assessment';
-import { quickNotesIn } from '../basics/remarks';
+import { DEFECT_SEVERITIES } from '../basics/defects';
+import { quickNotesIn, withoutQuickNotes } from '../basics/remarks';
 import { midSentence } from '../basics/text/phrases';
 
 type Cause = Omit<Fault, 'severity' | 'detail'>;
@@ -17,13 +18,17 @@ function excerpt(note: string): string {
     .replace(/[,;:]?\s+\S*$/, '')}…`;
 }
 
-function whatIsWrong(fault: Cause, note: string, offered: string[]): string {
-  const tapped = quickNotesIn(note, offered).slice(0, 2).map(midSentence).join(', ');
+function whatIsWrong(fault: Cause, wholeNote: string, offered: string[]): string {
+  // "Inner pad not seen" is worth a note, but it is not what is wrong.
+  const asides = fault.defects ? offered.filter((phrase) => !DEFECT_SEVERITIES[phrase]) : [];
+  const note = withoutQuickNotes(wholeNote, asides);
+  const defects = fault.defects?.length ? fault.defects : null;
+  const tapped = (defects ?? quickNotesIn(note, offered)).slice(0, 2).map(midSentence).join(', ');
   const said = tapped || midSentence(excerpt(note));
   const join = (parts: string[], separator: string): string =>
     parts.filter(Boolean).join(separator);
   if (fault.problem)
-    return join(fault.raised ? [said, fault.problem] : [fault.problem, tapped], '; ');
+    return join(defects || fault.raised ? [said, fault.problem] : [fault.problem, tapped], '; ');
   if (tapped && !fault.titleMayReassure) return tapped;
   // A typed note can say anything, so it never stands in for the result.
   const failed = fault.advisory === false;

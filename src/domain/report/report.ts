@@ -4,6 +4,7 @@ import type { BodyDrawingId, DrawingId } from '../drawings/drawings';
 import type { SectionIcon } from '../templates/template';
 import type { VehicleClass } from '../templates/vehicleClasses';
 import type { BrakeResult } from '../topics/brakes/assessBrake';
+import type { CodeResult } from '../topics/codes/assessCode';
 import type { ScanResult } from '../topics/codes/assessScan';
 import type { DraftItemResult, ItemResult } from '../topics/items/assessItem';
 import type { PaintSummary, PanelResult } from '../topics/paint/assessPaint';
@@ -21,6 +22,7 @@ export type ReportTire = TireResult & Evidence;
 export type ReportBrake = BrakeResult & Evidence;
 export type ReportPanel = PanelResult & Evidence;
 export type ReportScan = ScanResult & Evidence;
+export type CodeEvidence = CodeResult & Evidence;
 /** A pin is always a finding, and shows its number. */
 export type ReportPin = PinResult & Evidence & { finding: Finding };
 
@@ -54,6 +56,7 @@ export interface Report {
   paint: ReportPaint | null;
   pins: ReportPin[];
   scan: ReportScan;
+  codes: CodeEvidence[];
   recalls: ReportRecalls;
   /** Worst first. */
   findings: Finding[];

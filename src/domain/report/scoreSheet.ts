@@ -60,6 +60,7 @@ export class ScoreSheet {
 
   file<Result>({ under, subjects, coverage }: SubjectGroup<Result>): (Result & Evidence)[] {
     const line = this.lineFor(under);
+    if ('heading' in under && subjects.some(({ fault }) => fault)) this.lines.push(line);
     line.inspected += coverage?.inspected ?? 0;
     line.total += coverage?.total ?? 0;
     return subjects.map((assessment) => {

@@ -1,5 +1,6 @@
 import { type Subject, SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import type { DrawingId } from '../drawings/drawings';
+import type { SectionRole } from '../templates/template';
 import type { Evidence, ReportPhoto } from './finding';
 import type { Report, ReportPin, ReportSection } from './report';
 
@@ -11,6 +12,7 @@ const SUBJECTS: Record<SubjectKind, (report: Report) => Evidence[]> = {
   panel: ({ paint }) => paint?.panels ?? [],
   pin: ({ pins }) => pins,
   scan: ({ scan }) => [scan],
+  code: ({ codes }) => codes,
 };
 
 /** Every subject, in report order. */
@@ -39,4 +41,12 @@ export function weightOf({ breakdown }: Report, { finding, sectionTitle }: Evide
   return (
     (finding ?? breakdown.find(({ role, title }) => role && title === sectionTitle))?.weight ?? 1
   );
+}
+
+/** The safety findings of the section that holds the role. */
+export function safetyCountUnder({ breakdown, findings }: Report, role: SectionRole): number {
+  const line = breakdown.find((held) => held.role === role);
+  return findings.filter(
+    ({ severity, sectionId }) => severity === 'safety' && sectionId === line?.id,
+  ).length;
 }

@@ -3,8 +3,9 @@ import type { ReportBrake, ReportTire } from './report';
 
 export type ReportWheel = ReportTire | ReportBrake;
 
-/** Figures within their limits are "no flags", which claims less than a pass. */
-export type WheelStatus = 'flagged' | 'noFlags' | 'partlyMeasured' | 'notInspected' | 'notFitted';
+/** Figures within their limits are "no flags", which claims less than a pass. A note can say anything. */
+export type WheelStatus =
+  'flagged' | 'noFlags' | 'noted' | 'partlyMeasured' | 'notInspected' | 'notFitted';
 
 export function isPartlyMeasured(wheel: ReportWheel): boolean {
   if ('points' in wheel) return someButNotAll(wheel.points.map(({ depth }) => depth !== null));
@@ -15,7 +16,7 @@ export function isPartlyMeasured(wheel: ReportWheel): boolean {
 export function wheelStatus(wheel: ReportWheel): WheelStatus {
   if (wheel.finding) return 'flagged';
   if ('notFitted' in wheel && wheel.notFitted) return 'notFitted';
-  if (wheel.inspected) return 'noFlags';
+  if (wheel.inspected) return wheel.note ? 'noted' : 'noFlags';
   return isPartlyMeasured(wheel) ? 'partlyMeasured' : 'notInspected';
 }
 

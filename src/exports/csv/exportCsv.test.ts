@@ -22,7 +22,7 @@ test('a whole inspection has every subject, and its columns add up to the report
   const sum = (column: string) => rows.reduce((total, row) => total + Number(row[column]), 0);
 
   const subjects = allSubjects(report).filter(({ subject }) => !subject.startsWith('view:'));
-  expect(subjects.filter(({ title }) => named(title).length === 0)).toEqual([]);
+  expect(subjects.filter(({ title, code }) => named(code ?? title).length === 0)).toEqual([]);
   expect(sum('points_off')).toBe(report.pointsOff);
   expect(sum('estimate_usd')).toBe(report.estimate.total);
   expect(named('Left front tire')).toMatchObject([

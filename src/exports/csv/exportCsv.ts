@@ -16,7 +16,9 @@ const ROWS: Record<SubjectKind, (report: Report) => Row[]> = {
   brake: ({ brakes, limits }) => brakes.flatMap((brake) => brakeRows(brake, limits)),
   panel: ({ paint }) => (paint ? paintRows(paint) : []),
   pin: ({ pins }) => pins.flatMap(pinRows),
-  scan: ({ scan }) => scanRows(scan),
+  scan: scanRows,
+  // They are among the scan's rows.
+  code: () => [],
 };
 
 function allRows({ inspection, report }: ExportJob): Row[] {

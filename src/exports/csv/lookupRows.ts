@@ -1,6 +1,7 @@
 import { dotted } from '../../domain/basics/text/phrases';
-import type { ReportScan } from '../../domain/report/report';
+import type { Report } from '../../domain/report/report';
 import { reportAddendum } from '../../domain/report/reportAddendum';
+import { NO_LONGER_LISTED } from '../../domain/topics/codes/assessCode';
 import type { Addendum } from '../../domain/topics/recalls/recallsEntry';
 import {
   type ReportCampaign,
@@ -11,23 +12,39 @@ import { t } from '../../i18n';
 import { type Row, sentences, subjectRows } from './columns';
 
 /** The first row says what was read, so that a lack of code rows is never taken for "no codes". */
-export function scanRows(scan: ReportScan): Row[] {
+export function scanRows(report: Report): Row[] {
+  const { scan } = report;
   const detail = sentences(...scan.statements, scan.clearedNotice);
   const readings: Row[] = [
     ...scan.facts.map(({ label, value }) => ({ type: 'scan', text: `${label}: ${value}` })),
-    ...scan.codes.map(({ code, label, title, origin }) => ({
-      type: 'code',
-      name: code,
-      result: label,
-      text: title,
-      source: origin,
-    })),
+    ...codeRows(report),
     ...scan.monitors.map(({ name, label }) => ({ type: 'monitor', name, result: label })),
   ];
   return [
     ...subjectRows(scan, { type: 'scan', result: scan.headline, text: scan.clearedTitle, detail }),
     ...readings.map((row) => ({ section: scan.sectionTitle, name: scan.title, ...row })),
   ];
+}
+
+/** A code that is both stored and pending has two rows, and its points on the first. */
+function codeRows({ scan, codes }: Report): Row[] {
+  const listed = scan.codes.map(({ code, label, title, origin }) => ({
+    type: 'code',
+    section: scan.sectionTitle,
+    name: code,
+    result: label,
+    text: title,
+    source: origin,
+  }));
+  // In format 1, a code was no subject of its own.
+  if (codes.length === 0) return listed;
+  return codes.flatMap((subject) => {
+    const { code, name: text } = subject;
+    const readings = subject.listed
+      ? listed.filter(({ name }) => name === code)
+      : [{ name: code, result: t('codes.earlier'), text, source: NO_LONGER_LISTED }];
+    return subjectRows(subject, { type: 'code' }, readings);
+  });
 }
 
 function campaignRow(recall: ReportCampaign, caveat = ''): Row {

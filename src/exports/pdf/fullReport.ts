@@ -7,7 +7,7 @@ import { gapsChapter } from './chapters/gaps';
 import { paintChapter } from './chapters/paint';
 import { pinsChapter } from './chapters/pins';
 import { addendumChapter, recallsChapter } from './chapters/recalls';
-import { scanChapter } from './chapters/scan';
+import { codeCards, scanChapter } from './chapters/scan';
 import { scoreChapter } from './chapters/score';
 import { sectionChapters } from './chapters/sections';
 import { tiresChapter } from './chapters/tires';
@@ -24,6 +24,7 @@ const CHAPTERS: Record<SubjectKind, (content: Content) => Blocks> = {
   panel: paintChapter,
   pin: pinsChapter,
   scan: scanChapter,
+  code: codeCards,
 };
 
 export const fullReport: PdfLayout = {

@@ -78,6 +78,15 @@ describe.each([fullReport, summary])('$title', ({ pages }) => {
     expect(all).toContain('No flags');
   });
 
+  it('names codes and unrated notes on the first page, and claims nothing clean', () => {
+    const prius = soundCarWith(patchEntry('scan', { typed: [{ code: 'P0A80', kind: 'stored' }] }));
+    expect(prius.first).toContain('P0A80: Hybrid or EV battery needs replacing');
+    expect(prius.all).not.toContain('No findings');
+    const { first } = soundCarWith(patchEntry('tire:lf', { note: 'Cords showing' }));
+    expect(first).toContain('Left front tire: Cords showing');
+    expect(first).not.toContain('No findings in what was inspected');
+  });
+
   it('gives the tread limits in the unit of the readings too', () => {
     expect(soundCarWith().all).toContain('below 4/32 and worn out at 2/32');
     expect(soundCarWith(patchEntry('tire:lf', depths(5, 5, 5, 'mm'))).all).toContain(

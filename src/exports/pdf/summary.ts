@@ -2,6 +2,8 @@ import { dotted } from '../../domain/basics/text/phrases';
 import type { Report, ReportPaint } from '../../domain/report/report';
 import type { ScoreLine } from '../../domain/report/scoreSheet';
 import { coverPhoto } from '../../domain/report/subjects';
+import { mayLookClean } from '../../domain/report/unrated';
+import { outlierFlag } from '../../domain/topics/paint/assessPaint';
 import { t } from '../../i18n';
 import { brakesInBrief } from './chapters/brakes';
 import { gapsInBrief } from './chapters/gaps';
@@ -45,19 +47,23 @@ function masthead({ report, pictures }: Content): Html {
   </div>`;
 }
 
-function sectionStatus({ worst, findingCount, inspected, total }: ScoreLine): Html {
+function sectionStatus({ worst, findingCount, inspected, total }: ScoreLine, clean: boolean): Html {
   if (worst) return badge(worst, t('findings.count', { count: findingCount }));
+  if (inspected > 0 && !clean) return badge('na', t('report.summary.noPoints'));
   if (inspected > 0)
     return badge(inspected < total ? 'na' : 'pass', t('report.summary.noFindings'));
   return outcomeBadge(total > 0 ? 'notInspected' : 'na');
 }
 
 /** What was looked at, where few findings leave `spareRows` of the page for it. */
-function sectionsInBrief({ breakdown }: Report, spareRows: number): Part {
-  const tiles = breakdown.map((line) => {
+function sectionsInBrief(report: Report, spareRows: number): Part {
+  const tiles = report.breakdown.map((line) => {
     const { title, inspected, total } = line;
-    const count = small(t('findings.inspectedOf', { inspected, total }));
-    return tile([html`<p class="one-line"><b>${title}</b></p>`, count], sectionStatus(line));
+    const count = total > 0 && small(t('findings.inspectedOf', { inspected, total }));
+    return tile(
+      [html`<p class="one-line"><b>${title}</b></p>`, count],
+      sectionStatus(line, mayLookClean(report, title)),
+    );
   });
   const rows = inThirds(tiles);
   return rows.length < spareRows && [heading(t('report.summary.sections')), rows];
@@ -90,7 +96,7 @@ function checkRow(name: string, result: string, ...details: string[]): Html {
 }
 
 function paintRow(paint: ReportPaint): Html {
-  const { length: count } = paint.panels.filter(({ flags }) => flags.length > 0);
+  const { length: count } = paint.panels.filter(outlierFlag);
   const outliers = paint.median !== null && t('overview.outliers', { count });
   return checkRow(t('report.paint.title'), dotted(paintHeadline(paint), outliers), paint.notice);
 }

@@ -24,6 +24,17 @@ export const codes = {
   inReport: 'In the report',
   remove: 'Remove {{code}}',
   removed: '{{code}} removed',
+  removedWithWork: '{{code}} removed, with all that you recorded on it',
+  rate: 'Severity and note',
+  earlier: 'Earlier',
+  cleanElsewhere: 'No codes on another scan tool',
+  cleanElsewhereDetail: 'Recorded by the inspector, not read by this app.',
+  otherTool: {
+    record: 'Another tool found no codes',
+    recordDone: 'Recorded as no codes',
+    withdraw: 'Remove this result',
+    withdrawDone: 'Result removed',
+  },
   choose: {
     adapters: 'Choose your adapter',
     others: 'Other devices nearby',

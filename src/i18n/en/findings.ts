@@ -12,6 +12,7 @@ export const findings = {
   wheelStatus: {
     flagged: 'Flagged',
     noFlags: 'No flags',
+    noted: 'See note',
     partlyMeasured: 'Partly measured',
     notInspected: 'Not inspected',
     notFitted: 'Not fitted',
@@ -24,13 +25,14 @@ export const findings = {
   clearSeverity: 'Not a finding',
   lapsed: {
     call: 'Your result gave way to the worse reading',
-    severity: 'Your severity gave way to the new reading',
+    severity: 'Your severity gave way to the new flag',
     remarks: 'Quick notes and estimate went with the finding',
     notes: 'Quick notes went with the old type',
   },
   note: 'Note',
   notePlaceholder: 'What did you see?',
   quickNotes: 'Quick notes',
+  defectRemoved: '“{{phrase}}” taken back',
   noNote: 'No note yet',
   estimate: 'Repair estimate',
   estimateHint: 'Optional, prints in the report',

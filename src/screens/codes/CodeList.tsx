@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Badge, type BadgeProps } from '../../components/ui/Badge';
+import type { BadgeProps } from '../../components/ui/Badge';
 import { Heading } from '../../components/ui/Heading';
-import { IconButton } from '../../components/ui/IconButton';
-import { Text } from '../../components/ui/Text';
+import { type Edit, removeSubject, together } from '../../domain/inspection/edits';
 import { addTypedCodes, removeTypedCode } from '../../domain/inspection/scanEdits';
+import { hasWork } from '../../domain/report/finding';
 import type { ReportScan } from '../../domain/report/report';
-import type { ReportCode } from '../../domain/topics/codes/assessScan';
-import type { CodeKind } from '../../domain/topics/codes/scan';
+import { NO_LONGER_LISTED } from '../../domain/topics/codes/assessCode';
+import type { CodeKind, TroubleCode } from '../../domain/topics/codes/scan';
 import { useUndoableEdit } from '../../hooks/useEdit';
-import { useOpenInspection } from '../../hooks/useInspection';
+import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
-import { layout, SPACE } from '../../theme/layout';
+import { CodeCard } from './CodeCard';
 import { DiscLine } from './DiscLine';
 import { ResultCard } from './ResultCard';
 
@@ -20,40 +19,10 @@ const KIND_LOOKS: Record<CodeKind, Omit<BadgeProps, 'label'>> = {
   pending: { tone: 'advisory', icon: 'clock-outline' },
 };
 
-type CardProps = ReportCode & { onRemove: () => void };
-
-function CodeCard({ code, kind, source, title, label, origin, onRemove }: CardProps): ReactNode {
-  const { locked } = useOpenInspection();
-  return (
-    <ResultCard role="group" aria-label={`${code} ${label}`}>
-      <View style={layout.spread}>
-        <Text variant="title" tabular>
-          {code}
-        </Text>
-        <Badge {...KIND_LOOKS[kind]} label={label} />
-      </View>
-      <View style={layout.row}>
-        <View style={[layout.fill, styles.tight]}>
-          <Text>{title}</Text>
-          <Text variant="meta" color="muted">
-            {origin}
-          </Text>
-        </View>
-        {source === 'manual' && !locked && (
-          <IconButton
-            icon="trash-can-outline"
-            color="muted"
-            label={t('codes.remove', { code })}
-            onPress={onRemove}
-          />
-        )}
-      </View>
-    </ResultCard>
-  );
-}
-
-function NothingListed({ confirmed }: { confirmed: boolean }): ReactNode {
-  const words = confirmed ? 'noCodes' : 'unconfirmed';
+function NothingListed({ scan: { state, noCodes } }: { scan: ReportScan }): ReactNode {
+  const byAdapter = noCodes ? 'noCodes' : 'unconfirmed';
+  const words = state === 'cleanElsewhere' ? state : byAdapter;
+  const confirmed = words !== 'unconfirmed';
   return (
     <ResultCard>
       <DiscLine
@@ -66,24 +35,61 @@ function NothingListed({ confirmed }: { confirmed: boolean }): ReactNode {
   );
 }
 
-export function CodeList({ scan: { codes, headline, noCodes } }: { scan: ReportScan }): ReactNode {
+function useRemoveWithWork(): (code: string, ...edits: Edit[]) => void {
   const editWithUndo = useUndoableEdit();
-  const remove = ({ code, kind }: ReportCode): void => {
+  return (code, ...edits) =>
     editWithUndo(
-      t('codes.removed', { code }),
-      removeTypedCode({ code, kind }),
-      addTypedCodes([code], kind),
+      t('codes.removedWithWork', { code }),
+      together([...edits, removeSubject(`code:${code}`)]),
     );
+}
+
+export function CodeList({ scan }: { scan: ReportScan }): ReactNode {
+  const subjects = useReport(({ codes }) => codes);
+  const editWithUndo = useUndoableEdit();
+  const removeWithWork = useRemoveWithWork();
+  const remove = ({ code, kind }: TroubleCode): void => {
+    const removal = removeTypedCode({ code, kind });
+    const staysListed = scan.codes.some((other) => other.code === code && other.kind !== kind);
+    const workedOn = subjects.some((subject) => subject.code === code && hasWork(subject));
+    if (workedOn && !staysListed) removeWithWork(code, removal);
+    else editWithUndo(t('codes.removed', { code }), removal, addTypedCodes([code], kind));
   };
   return (
     <>
-      <Heading title={t('codes.troubleCodes')} aside={headline} />
-      {codes.map((code) => (
-        <CodeCard key={code.kind + code.code} {...code} onRemove={() => remove(code)} />
+      <Heading
+        title={t('codes.troubleCodes')}
+        aside={scan.state === 'cleanElsewhere' ? undefined : scan.headline}
+      />
+      {scan.codes.map(({ code, kind, title, origin, label, source }) => (
+        <CodeCard
+          key={kind + code}
+          code={code}
+          meaning={title}
+          origin={origin}
+          badge={{ ...KIND_LOOKS[kind], label }}
+          evidence={subjects.find((subject) => subject.code === code)}
+          onRemove={source === 'manual' ? () => remove({ code, kind }) : undefined}
+        />
       ))}
-      {codes.length === 0 && <NothingListed confirmed={noCodes} />}
+      {scan.codes.length === 0 && <NothingListed scan={scan} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ tight: { gap: SPACE.tight } });
+/** Codes that the scan has dropped, kept for the inspector's work on them. */
+export function EarlierCodes(): ReactNode {
+  const earlier = useReport(({ codes }) => codes.filter(({ listed }) => !listed));
+  const removeWithWork = useRemoveWithWork();
+  return earlier.map((evidence) => (
+    <CodeCard
+      key={evidence.code}
+      code={evidence.code}
+      meaning={evidence.name}
+      origin={NO_LONGER_LISTED}
+      badge={{ icon: 'history', label: t('codes.earlier') }}
+      evidence={evidence}
+      onRemove={() => removeWithWork(evidence.code)}
+    />
+  ));
+}

@@ -19,7 +19,7 @@ export function NoScanDialog({ open, scan, onRecord, onClose }: Props): ReactNod
   const [reason, setReason] = useState(scan.noScanReason);
   const [tried, setTried] = useState(false);
   const missing = countWords(reason) === 0;
-  const replaces = scan.adapter !== null || scan.codes.length > 0;
+  const replaces = scan.state !== 'notRecorded' && scan.state !== 'noScan';
   const record = (): void => {
     setTried(missing);
     if (missing) return;

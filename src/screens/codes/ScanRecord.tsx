@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoShelf } from '../../components/photos/PhotoShelf';
+import { Button } from '../../components/ui/Button';
 import { Card, Divider } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
+import { recordCleanElsewhere } from '../../domain/inspection/scanEdits';
 import type { ReportScan } from '../../domain/report/report';
+import { useUndoableEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
+import { EarlierCodes } from './CodeList';
 import { DiscLine } from './DiscLine';
 import { ScanResults } from './ScanResults';
 
@@ -40,16 +44,41 @@ function Instructions(): ReactNode {
 
 function Outcome({ scan, locked }: { scan: ReportScan; locked: boolean }): ReactNode {
   if (scan.state !== 'notRecorded' && scan.state !== 'noScan') return <ScanResults scan={scan} />;
-  if (scan.state === 'notRecorded' && !locked) return <Instructions />;
   return (
-    <Card>
-      <DiscLine
-        icon="engine-off-outline"
-        tone="neutral"
-        title={scan.headline}
-        detail={scan.noScanReason}
-      />
-    </Card>
+    <>
+      {scan.state === 'notRecorded' && !locked ? (
+        <Instructions />
+      ) : (
+        <Card>
+          <DiscLine
+            icon="engine-off-outline"
+            tone="neutral"
+            title={scan.headline}
+            detail={scan.noScanReason}
+          />
+        </Card>
+      )}
+      <EarlierCodes />
+    </>
+  );
+}
+
+/** Offered only while nothing that was read or typed could contradict it. */
+function CleanElsewhereButton({ scan }: { scan: ReportScan }): ReactNode {
+  const editWithUndo = useUndoableEdit();
+  if (scan.adapter || scan.codes.length > 0) return null;
+  const recorded = scan.state === 'cleanElsewhere';
+  const step = recorded ? 'withdraw' : 'record';
+  return (
+    <Button
+      compact
+      look="tint"
+      icon={recorded ? 'eraser' : 'check'}
+      label={t(`codes.otherTool.${step}`)}
+      onPress={() =>
+        editWithUndo(t(`codes.otherTool.${step}Done`), recordCleanElsewhere(!recorded))
+      }
+    />
   );
 }
 
@@ -67,6 +96,7 @@ export function ScanRecord({ scan }: { scan: ReportScan }): ReactNode {
               {t('codes.photoHint')}
             </Text>
           )}
+          {!locked && <CleanElsewhereButton scan={scan} />}
         </Card>
       )}
     </>

@@ -9,7 +9,7 @@ import type { ReportScan } from '../../domain/report/report';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
 import { AdapterCard } from './AdapterCard';
-import { CodeList } from './CodeList';
+import { CodeList, EarlierCodes } from './CodeList';
 import { MonitorGrid } from './MonitorGrid';
 
 function extentBadge({ state }: ReportScan): BadgeProps {
@@ -29,6 +29,7 @@ export function ScanResults({ scan }: { scan: ReportScan }): ReactNode {
         <Notice tone="advisory" icon="alert" title={clearedTitle} detail={clearedNotice} />
       )}
       <CodeList scan={scan} />
+      <EarlierCodes />
       <MonitorGrid scan={scan} />
       {facts.length > 0 && (
         <>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { findingsBadge } from '../../components/inspections/tools';
 import type { BadgeProps } from '../../components/ui/Badge';
 import type { ReportScan } from '../../domain/report/report';
 import { useReport } from '../../hooks/useInspection';
@@ -13,6 +14,7 @@ function warning(label: string): BadgeProps {
 function scanBadge({ state, codes, lampOn, clearedNotice, noCodes }: ReportScan): BadgeProps {
   if (state === 'notRecorded') return { label: t('codes.tile.notRecorded') };
   if (state === 'noScan') return { icon: 'minus', label: t('codes.tile.noScan') };
+  if (state === 'cleanElsewhere') return { tone: 'primary', label: t('codes.tile.none') };
   if (state === 'partial') return warning(t('codes.tile.partial'));
   const count = t('codes.tile.codes', { count: codes.length });
   if (codes.some(({ kind }) => kind === 'stored')) {
@@ -25,6 +27,9 @@ function scanBadge({ state, codes, lampOn, clearedNotice, noCodes }: ReportScan)
 }
 
 export function CodesTile(): ReactNode {
-  const badge = useReport(({ scan }) => scanBadge(scan));
+  const badge = useReport(
+    ({ scan, codes }) =>
+      findingsBadge(codes, () => t('codes.tile.codes', { count: codes.length })) ?? scanBadge(scan),
+  );
   return <ToolTile screen="Codes" icon="engine-outline" badge={badge} />;
 }

@@ -1,22 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { safetyBadge } from '../../components/findings/looks';
 import type { Tool } from '../../components/inspections/tools';
 import { Badge } from '../../components/ui/Badge';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { useOpenInspection } from '../../hooks/useInspection';
+import { safetyCountUnder } from '../../domain/report/subjects';
+import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 
 interface Props extends Pick<Tool, 'icon' | 'badge'> {
   screen: Tool['screen'] | 'Codes' | 'Recalls';
+  role?: Tool['role'];
 }
 
-export function ToolTile({ screen, icon, badge }: Props): ReactNode {
+export function ToolTile({ screen, icon, badge, role }: Props): ReactNode {
   const navigation = useStack();
   const { inspectionId } = useOpenInspection();
+  const safety = useReport((report) => (role ? safetyCountUnder(report, role) : 0));
+  // Four good pads must not reassure while a brake hose is split.
+  const hidesSafety = safety > 0 && badge.tone !== 'safety';
   return (
     <Touch
       ground="surface"
@@ -27,7 +33,16 @@ export function ToolTile({ screen, icon, badge }: Props): ReactNode {
         <Icon name={icon} size={22} color="primary" />
         <Text variant="bodyStrong">{t(`overview.tools.${screen}`)}</Text>
       </View>
-      <Badge {...badge} />
+      {hidesSafety ? (
+        <View>
+          <Badge {...safetyBadge(safety)} />
+          <Text variant="meta" color="muted">
+            {t('overview.inSection')}
+          </Text>
+        </View>
+      ) : (
+        <Badge {...badge} />
+      )}
     </Touch>
   );
 }

@@ -8,6 +8,7 @@ import { formatNumber } from '../../domain/basics/text/numbers';
 import { nearestPanel } from '../../domain/drawings/nearestShape';
 import type { Panel } from '../../domain/drawings/panels';
 import type { ReportPaint } from '../../domain/report/report';
+import { outlierFlag } from '../../domain/topics/paint/assessPaint';
 import { heatMap } from '../../domain/topics/paint/heatMap';
 import { useLimits, useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
@@ -53,7 +54,7 @@ export function MedianLine({ paint }: { paint: ReportPaint }): ReactNode {
       </View>
     );
   }
-  const count = panels.filter(({ finding }) => finding).length;
+  const count = panels.filter(outlierFlag).length;
   return (
     <View style={styles.line}>
       <Text color="muted">

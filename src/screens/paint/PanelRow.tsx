@@ -16,7 +16,7 @@ import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE, TARGET } from '../../theme/layout';
 import { TONES } from '../../theme/tones';
-import { panelFieldId, readingBadge } from './panelFigures';
+import { panelBadge, panelFieldId } from './panelFigures';
 
 interface Props {
   panel: ReportPanel;
@@ -35,9 +35,7 @@ export const PanelRow = memo(function PanelRow({ panel, sought, onOpen }: Props)
   const { width, fontScale } = useWindowDimensions();
   const open = (): boolean => pad.leave(() => onOpen(panel.subject));
   const figure = formatFigure(panel.microns);
-  const { icon, tone, label } = figure
-    ? readingBadge(panel)
-    : ({ icon: 'circle-outline', tone: 'neutral', label: t('paint.notMeasured') } as const);
+  const { icon, tone, label } = panelBadge(panel);
   return (
     <View
       ref={useKeptInView(sought)}

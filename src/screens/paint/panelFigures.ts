@@ -3,14 +3,18 @@ import {
   type FigureField,
   numberField,
 } from '../../components/figures/figureField';
-import { OUTCOME_LOOKS } from '../../components/findings/looks';
+import { OUTCOME_LOOKS, SEVERITY_LOOKS } from '../../components/findings/looks';
 import type { BadgeProps } from '../../components/ui/Badge';
 import type { Limits } from '../../domain/basics/limits';
 import { formatNumber } from '../../domain/basics/text/numbers';
 import type { Panel } from '../../domain/drawings/panels';
 import { patchEntry } from '../../domain/inspection/edits';
 import type { ReportPanel } from '../../domain/report/report';
-import { type Comparison, previewReading } from '../../domain/topics/paint/assessPaint';
+import {
+  type Comparison,
+  outlierFlag,
+  previewReading,
+} from '../../domain/topics/paint/assessPaint';
 import {
   isUsuallyPlastic,
   MOST_MICRONS,
@@ -24,19 +28,26 @@ export function panelFieldId(panel: Panel): string {
 }
 
 /** How a reading stands against the median. */
-export function readingBadge({
-  percentOff,
-  flags,
-}: Comparison): Required<Omit<BadgeProps, 'solid'>> {
+function readingBadge({ percentOff, flags }: Comparison): Required<Omit<BadgeProps, 'solid'>> {
   if (percentOff === null) return { ...OUTCOME_LOOKS.recorded, label: t('paint.recorded') };
   const percent = formatNumber(Math.abs(percentOff));
   const label =
     percentOff === 0
       ? t('paint.atMedian')
       : t(percentOff > 0 ? 'paint.overMedian' : 'paint.underMedian', { percent });
-  return flags.length > 0
+  return outlierFlag({ percentOff, flags })
     ? { ...OUTCOME_LOOKS.advisory, label }
     : { tone: 'pass', icon: 'check-circle', label };
+}
+
+/** A good reading does not make a panel with a finding or a note look clean. */
+export function panelBadge(panel: ReportPanel): Required<Omit<BadgeProps, 'solid'>> {
+  const reading =
+    panel.microns === null
+      ? ({ icon: 'circle-outline', tone: 'neutral', label: t('paint.notMeasured') } as const)
+      : readingBadge(panel);
+  if (panel.finding) return { ...reading, ...SEVERITY_LOOKS[panel.finding.severity] };
+  return panel.note ? { ...reading, ...OUTCOME_LOOKS.recorded } : reading;
 }
 
 function judgeReading(

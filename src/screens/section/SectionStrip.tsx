@@ -3,9 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePad } from '../../components/figures/padController';
 import { HeaderTabs } from '../../components/frame/HeaderTabs';
 import { IconButton } from '../../components/ui/IconButton';
+import { sectionProgress } from '../../domain/report/sectionProgress';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { describeProgress } from '../../i18n/describeProgress';
 import { RADIUS, SPACE } from '../../theme/layout';
 
 interface Props {
@@ -21,10 +23,10 @@ export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
   const pad = usePad();
   const { inspectionId } = useOpenInspection();
   const tabs = useReport(({ sections }) =>
-    sections.map(({ id, title, inspected, total }) => ({
-      value: id,
-      label: title,
-      count: total === 0 ? t('findings.outcome.na') : `${inspected}/${total}`,
+    sections.map((section) => ({
+      value: section.id,
+      label: section.title,
+      count: describeProgress(sectionProgress(section)),
     })),
   );
   const choose = useCallback((id: string) => pad.leave(() => onChoose(id)), [pad, onChoose]);

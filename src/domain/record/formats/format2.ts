@@ -14,7 +14,7 @@ const id = text.regex(/^[\w-]+$/);
 const severity = z.enum(['minor', 'moderate', 'major', 'safety']);
 const subject = z.union([
   z.literal('scan'),
-  z.templateLiteral([z.enum(['item', 'tire', 'brake', 'panel', 'pin', 'view']), ':', text]),
+  z.templateLiteral([z.enum(['item', 'tire', 'brake', 'panel', 'pin', 'view', 'code']), ':', text]),
 ]);
 /** Its photos and finding are in the report's own lists, under the same subject. */
 const evidence = z.object({ subject, title: text, sectionTitle: text, note: text });
@@ -149,7 +149,7 @@ const pin = evidence.extend({
 });
 
 const scan = evidence.extend({
-  state: z.enum(['notRecorded', 'noScan', 'typed', 'partial', 'complete']),
+  state: z.enum(['notRecorded', 'noScan', 'typed', 'cleanElsewhere', 'partial', 'complete']),
   headline: text,
   statements: texts,
   facts: z.array(z.object({ label: text, value: text })),
@@ -286,6 +286,7 @@ export const format2Schema = z.object({
       .nullable(),
     pins: z.array(pin),
     scan,
+    codes: z.array(flagged.extend({ code: text, listed: yesNo })),
     recalls,
     findings: z.array(finding),
     photos: z.array(photo),

@@ -1,7 +1,12 @@
 import type { Assessment } from '../../basics/assessment';
-import { faultFromFlags, type Flagged, flaggedAt, type FoundFlag } from '../../basics/flags';
+import {
+  faultFromFlags,
+  type Flagged,
+  flaggedAt,
+  type FoundFlag,
+  withDefects,
+} from '../../basics/flags';
 import type { Limits } from '../../basics/limits';
-import { SEVERITIES } from '../../basics/severity';
 import { type Wheel, WHEEL_NAMES } from '../../basics/wheels';
 import type { BrakeEntry, RotorState } from './brakeEntry';
 import { type RotorFigures, rotorThicknessFlag } from './rotorThickness';
@@ -67,9 +72,10 @@ export function assessBrake(
   const { padNotVisible, rotor, rotorMm, rotorMinMm } = entry;
   const padPct = padNotVisible ? null : entry.padPct;
   const pad = padFlag(padPct, limits);
-  const flags = [pad, rotorFlag(rotor, padNotVisible), rotorThicknessFlag(entry, limits)]
-    .filter((flag) => flag !== null)
-    .sort((a, b) => SEVERITIES.indexOf(b.severity) - SEVERITIES.indexOf(a.severity));
+  const measured = [pad, rotorFlag(rotor, padNotVisible), rotorThicknessFlag(entry, limits)].filter(
+    (flag) => flag !== null,
+  );
+  const flags = withDefects(measured, entry);
   const fault = faultFromFlags(flags, entry);
   const name = WHEEL_NAMES[corner];
   return {

@@ -25,7 +25,7 @@ export interface ReportMonitor {
 }
 
 export interface ScanResult {
-  state: 'notRecorded' | 'noScan' | 'typed' | 'partial' | 'complete';
+  state: 'notRecorded' | 'noScan' | 'typed' | 'cleanElsewhere' | 'partial' | 'complete';
   /** A few words for a tile or the cover, such as "0 stored, 1 pending". */
   headline: string;
   /** How the scan was made and what it does not cover, in sentences. */
@@ -57,7 +57,7 @@ const MONITOR_STATES = [
   { read: 'n/a', status: 'na', label: 'N/A' },
 ] as const;
 
-function reportCodes({ reading, typed }: Scan): ReportCode[] {
+export function reportCodes({ reading, typed }: Scan): ReportCode[] {
   return CODE_KINDS.flatMap((kind) => {
     const read = reading?.[kind]?.codes ?? [];
     const byHand = typed.filter((entry) => entry.kind === kind).map(({ code }) => code);
@@ -85,7 +85,7 @@ function reportMonitors({ reading }: Scan): Pick<ScanResult, 'monitors' | 'monit
 type Summary = Pick<ScanResult, 'state' | 'headline' | 'statements'>;
 
 function summarizeScan(
-  { reading, noScanReason }: Scan,
+  { reading, cleanElsewhere, noScanReason }: Scan,
   codes: ReportCode[],
   hasPhotos: boolean,
 ): Summary {
@@ -108,6 +108,12 @@ function summarizeScan(
       'The inspector typed these codes. This app did not read the vehicle, so there may be others.',
     ];
     return { state: 'typed', headline: `${total} typed`, statements };
+  }
+  if (cleanElsewhere) {
+    const statements = [
+      'The inspector found no codes with another scan tool. This app did not read the vehicle, and does not know which modules that tool covered.',
+    ];
+    return { state: 'cleanElsewhere', headline: 'No codes on another scan tool', statements };
   }
   if (noScanReason) {
     const statements = [`No code scan was done. Reason: ${noScanReason}`];

@@ -11,6 +11,8 @@ export const scanSchema = z.object({
   reading: readingSchema.nullable().default(null),
   /** Kept apart from the reading, so that reading again leaves them alone. */
   typed: z.array(troubleCodeSchema).default([]),
+  /** Another scan tool showed no codes. */
+  cleanElsewhere: z.boolean().default(false),
   noScanReason: z.string().default(''),
 });
 export type Scan = z.infer<typeof scanSchema>;

@@ -1,5 +1,13 @@
 import type { Assessment } from '../../basics/assessment';
-import { faultFromFlags, type Flagged, flaggedAt, type FoundFlag } from '../../basics/flags';
+import {
+  faultFromFlags,
+  type Flag,
+  type Flagged,
+  flaggedAt,
+  type FoundFlag,
+  isDefect,
+  withDefects,
+} from '../../basics/flags';
 import type { Limits } from '../../basics/limits';
 import { formatNumber, roundTo } from '../../basics/text/numbers';
 import { BODY_DRAWINGS, type BodyDrawingId } from '../../drawings/drawings';
@@ -44,8 +52,11 @@ export function summarizePaint(panels: { microns: number | null }[], limits: Lim
   return { median, measuredCount: readings.length, notice };
 }
 
-/** An outlier has one flag; any other panel has none. */
 export type Comparison = Pick<PanelResult, 'percentOff' | 'flags'>;
+
+export function outlierFlag({ flags }: Comparison): Flag | undefined {
+  return flags.find((flag) => !isDefect(flag));
+}
 
 function compare(
   microns: number | null,
@@ -93,7 +104,8 @@ export function assessPanel(
   { drawing, median, limits }: { drawing: BodyDrawingId; median: number | null; limits: Limits },
 ): Assessment<PanelResult> {
   const { microns } = entry;
-  const { percentOff, flags } = compare(microns, median, limits);
+  const { percentOff, flags: measured } = compare(microns, median, limits);
+  const flags = withDefects(measured, entry);
   const fault = faultFromFlags(flags, entry);
   const name = BODY_DRAWINGS[drawing].panelNames[panel];
   return {

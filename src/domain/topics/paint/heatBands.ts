@@ -1,6 +1,6 @@
 import type { Limits } from '../../basics/limits';
 import type { HeatBand } from '../../drawings/drawing';
-import type { PanelResult } from './assessPaint';
+import { outlierFlag, type PanelResult } from './assessPaint';
 
 /** Null for a panel with no reading. It follows the percentage as printed, so the two agree. */
 export function heatBand(
@@ -9,6 +9,6 @@ export function heatBand(
 ): HeatBand | null {
   if (microns === null) return null;
   if (percentOff === null) return 'measured';
-  if (flags.length > 0) return 'outlier';
+  if (outlierFlag({ percentOff, flags })) return 'outlier';
   return Math.abs(percentOff) <= nearPaintPct ? 'near' : 'apart';
 }

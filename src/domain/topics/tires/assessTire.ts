@@ -1,5 +1,11 @@
 import type { Assessment } from '../../basics/assessment';
-import { faultFromFlags, type Flagged, flaggedAt, type FoundFlag } from '../../basics/flags';
+import {
+  faultFromFlags,
+  type Flagged,
+  flaggedAt,
+  type FoundFlag,
+  withDefects,
+} from '../../basics/flags';
 import { type Tread, TREAD_POINTS, type TreadPoint } from '../../basics/tread';
 import { type Wheel, WHEEL_NAMES } from '../../basics/wheels';
 import { dotDateDigits, readDotCode } from './dot';
@@ -43,7 +49,7 @@ export function assessTire(
 ): Assessment<TireResult> {
   const measured = entry.notFitted ? tireEntrySchema.parse({}) : entry;
   const date = readDotCode(measured.dot, rules.inspectedOn);
-  const flags = tireFlags(measured, date, rules).map((flag): FoundFlag =>
+  const flags = withDefects(tireFlags(measured, date, rules), measured).map((flag): FoundFlag =>
     position === 'spare' ? { ...flag, severity: 'minor' } : flag,
   );
   const fault = faultFromFlags(flags, measured);

@@ -1,6 +1,7 @@
 import type { Limits } from '../../../domain/basics/limits';
 import { formatNumber } from '../../../domain/basics/text/numbers';
 import type { ReportPaint, ReportPanel } from '../../../domain/report/report';
+import { outlierFlag } from '../../../domain/topics/paint/assessPaint';
 import { heatMap } from '../../../domain/topics/paint/heatMap';
 import { t } from '../../../i18n';
 import { HEAT_FILLS } from '../../../theme/drawing';
@@ -29,7 +30,7 @@ function panelRow({ name, microns, percentOff, flags }: ReportPanel): Html {
   ];
   const outlier = (cell: string): Html =>
     html`<b style="color: ${printColors.advisory}">${cell}</b>`;
-  return PANELS.row(...(flags.length > 0 ? cells.map(outlier) : cells));
+  return PANELS.row(...(outlierFlag({ percentOff, flags }) ? cells.map(outlier) : cells));
 }
 
 function legend({ nearPaintPct: near, outlierPaintPct: far }: Limits): Html {

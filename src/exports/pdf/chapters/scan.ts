@@ -18,6 +18,7 @@ import {
   under,
   whole,
 } from '../parts/blocks';
+import { flaggedCards } from '../parts/evidence';
 import { gallery } from '../parts/photos';
 import { table } from '../parts/table';
 
@@ -61,4 +62,8 @@ export function scanChapter(content: Content): Blocks {
     ),
     ...gallery(scan.photos, content),
   ];
+}
+
+export function codeCards(content: Content): Blocks {
+  return flaggedCards(content.report.codes, content);
 }

@@ -63,7 +63,7 @@ function formula(report: Report): Html {
 }
 
 function countOf({ inspected, total }: Report['coverage']): string {
-  return t('common.countOf', { done: inspected, total });
+  return total > 0 ? t('common.countOf', { done: inspected, total }) : t('findings.outcome.na');
 }
 
 function lineRow(line: ScoreLine): Html {

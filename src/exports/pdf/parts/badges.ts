@@ -9,6 +9,9 @@ import { STATUS_TONES, type StatusTone, WHEEL_OUTCOMES } from '../../../theme/st
 import { toneColors } from '../../../theme/tones';
 import { type Html, html, type Part } from '../html';
 import { icon, type IconName } from './icons';
+import { shorten } from './shorten';
+
+const LETTERS_OF_NOTE = 20;
 
 type Status = keyof typeof STATUS_TONES | 'info' | 'signed';
 
@@ -80,8 +83,10 @@ export function recommendationBadge(recommendation: Recommendation | null): Html
 }
 
 export function flagBadges(wheel: ReportWheel): Html {
-  const { flags } = wheel;
+  const { flags, finding, note } = wheel;
+  if (finding && flags.length === 0) return findingBadge(finding);
   const status = wheelStatus(wheel);
+  if (status === 'noted') return badge(WHEEL_OUTCOMES.noted, shorten(note, LETTERS_OF_NOTE).text);
   if (status !== 'flagged')
     return badge(WHEEL_OUTCOMES[status], t(`findings.wheelStatus.${status}`));
   return html`<span class="flags">${flags.map((flag) => badge(flag.severity, flag.title))}</span>`;

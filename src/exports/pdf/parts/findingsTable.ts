@@ -4,6 +4,7 @@ import { dotted, midSentence } from '../../../domain/basics/text/phrases';
 import type { Finding } from '../../../domain/report/finding';
 import type { Report, ReportItem } from '../../../domain/report/report';
 import { sectionHolding } from '../../../domain/report/subjects';
+import { mayLookClean, unratedNotes } from '../../../domain/report/unrated';
 import { t } from '../../../i18n';
 import { measuredWithWorking, namedLimits } from '../../measureWords';
 import type { Content } from '../content';
@@ -12,7 +13,7 @@ import { findingBadge, notice, numberDisc } from './badges';
 import { type Blocks, chapter, heading, under } from './blocks';
 import { estimateText } from './keyFigures';
 import { pictureBox, pictureLayers } from './photos';
-import { shorten } from './shorten';
+import { shorten, shortList } from './shorten';
 import { table } from './table';
 
 const FINDINGS = table(
@@ -23,6 +24,7 @@ const FINDINGS = table(
   ['estimate', 13, 'right'],
 );
 const THUMBNAIL = { width: 56, height: 36 };
+const LETTERS_OF_NOTES = 90;
 const EXCERPT_LETTERS = { besideThumbnail: 53, alone: 66 };
 
 /** A limit that would be cut short gives way to the finding's own words. */
@@ -81,14 +83,20 @@ export function restRow({ findings }: Report, most: number): Part {
   return rest.length > 0 && html`<p class="row"><b>${title}:</b> ${dotted(...counts)}</p>`;
 }
 
+function noFindingsNotice(report: Report): Html {
+  if (!mayLookClean(report)) {
+    const notes = unratedNotes(report).map(({ title, note }) => `${title}: ${note}`);
+    return notice('na', t('report.findings.noneRated'), shortList(notes, LETTERS_OF_NOTES));
+  }
+  return report.score === null
+    ? notice('notInspected', t('finish.nothingRecorded'))
+    : notice('pass', t('report.findings.none'));
+}
+
 /** The worst findings, each with its first photo, in rows of one height. */
 export function topFindings({ report, pictures }: Content, most: number): Part {
-  const { findings, score } = report;
-  if (findings.length === 0) {
-    return score === null
-      ? notice('notInspected', t('finish.nothingRecorded'))
-      : notice('pass', t('report.findings.none'));
-  }
+  const { findings } = report;
+  if (findings.length === 0) return noFindingsNotice(report);
   const shown = findings.slice(0, most);
   const anyPhoto = shown.some(({ photos }) => photos.length > 0);
   const rows = shown.map((finding) => {

@@ -1,5 +1,6 @@
 import { formatDollars, formatScore } from '../../../domain/basics/text/numbers';
 import { coveragePercent, type Report } from '../../../domain/report/report';
+import { mayLookClean } from '../../../domain/report/unrated';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
 import { type Html, html, type Part } from '../html';
@@ -38,11 +39,15 @@ function figure(label: string, value: Part, detail: string): Html {
   </div>`;
 }
 
-function safetyFigure({ score, safetyCount, findings }: Report): Html {
+function safetyFigure(report: Report): Html {
+  const { score, safetyCount, findings } = report;
   const label = t('report.keyFigures.safety');
   if (score === null) return figure(label, DASH, t('report.notRecorded'));
   const sign = html`<span style="color: ${printColors.safety}">${icon('octagon', 20)}</span>`;
-  const detail = t('report.keyFigures.ofFindings', { count: findings.length });
+  const detail =
+    findings.length > 0 || mayLookClean(report)
+      ? t('report.keyFigures.ofFindings', { count: findings.length })
+      : t('report.keyFigures.noneRated');
   return figure(label, [safetyCount > 0 && sign, safetyCount], detail);
 }
 

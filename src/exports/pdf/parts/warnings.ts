@@ -1,4 +1,5 @@
 import { dotted } from '../../../domain/basics/text/phrases';
+import { scanShowsTrouble } from '../../../domain/report/unrated';
 import {
   type ReportCampaign,
   type ReportRecalls,
@@ -8,6 +9,7 @@ import { t } from '../../../i18n';
 import type { Content } from '../content';
 import type { Part } from '../html';
 import { notice } from './badges';
+import { small } from './blocks';
 import { shortList } from './shorten';
 
 const ONE_LINE = 90;
@@ -45,8 +47,22 @@ function photoWarning({ pictures: { damaged } }: Content): Part {
   return damaged.length > 0 && notice('advisory', t('report.photos.damaged', { photos }));
 }
 
+/** They may cost no points, so the findings alone would not name them. */
+function codesWarning({ report }: Content): Part {
+  if (!scanShowsTrouble(report)) return '';
+  const { codes, lampOn } = report.scan;
+  const named = [...new Set(codes.map(({ code, title }) => `${code}: ${title}`))];
+  const title = dotted(
+    named.length > 0 && t('report.scan.count', { count: named.length }),
+    lampOn && t('report.scan.lampOn'),
+  );
+  return notice('advisory', title, small(shortList(named, 2 * ONE_LINE)));
+}
+
 /** What a reader of the first page alone must not miss, in a line each. */
 export function frontPageWarnings(content: Content): Part[] {
   const altered = content.signed?.altered && notice('safety', t('damage.alteredWarning'));
-  return [altered, recallWarning(content), photoWarning(content)].filter(Boolean);
+  return [altered, recallWarning(content), codesWarning(content), photoWarning(content)].filter(
+    Boolean,
+  );
 }
