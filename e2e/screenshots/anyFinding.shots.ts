@@ -31,6 +31,7 @@ test('the overview after cords, a bad hose and a refused drive', async ({ app })
   await app.openSection('Brakes');
   await app.answer('Brake hoses and calipers', 'Fail');
   await app.back();
+  await app.text(/% covered/).scrollIntoViewIfNeeded();
   await shoot(app, 'overview-section-safety');
   await app.openSection('Test drive');
   await app.tap('Skip the rest');

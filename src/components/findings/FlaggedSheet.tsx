@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Flag, Flagged } from '../../domain/basics/flags';
+import { type Flag, type Flagged, isDefect } from '../../domain/basics/flags';
 import type { Severity } from '../../domain/basics/severity';
 import { chooseFlagSeverity } from '../../domain/inspection/findingEdits';
 import { type Evidence, hasOwnSeverity } from '../../domain/report/finding';
@@ -45,12 +45,13 @@ export function FlagNotices({ flags }: { flags: Flag[] }): ReactNode {
 
 interface Props {
   flagged: Evidence & Flagged;
+  subtitle?: string;
   quickNotes: string[];
   onClose: () => void;
 }
 
 /** The sheet of a tire, a brake corner, a paint panel or a trouble code. */
-export function FlaggedSheet({ flagged, quickNotes, onClose }: Props): ReactNode {
+export function FlaggedSheet({ flagged, subtitle, quickNotes, onClose }: Props): ReactNode {
   const edit = useEdit();
   const { locked } = useOpenInspection();
   const { gradedSeverity } = flagged;
@@ -59,11 +60,12 @@ export function FlaggedSheet({ flagged, quickNotes, onClose }: Props): ReactNode
   return (
     <Sheet
       title={flagged.title}
-      subtitle={flagged.sectionTitle}
+      subtitle={subtitle ?? flagged.sectionTitle}
       figures={estimateFields(flagged)}
       onClose={onClose}
     >
-      <FlagNotices flags={flagged.flags} />
+      {/* A notice for a tapped defect would push the quick notes from under the thumb. */}
+      <FlagNotices flags={flagged.flags.filter((flag) => locked || !isDefect(flag))} />
       <SeverityPicker evidence={flagged} onChoose={choose} />
       {!locked &&
         !gradedSeverity &&

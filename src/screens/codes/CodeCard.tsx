@@ -28,6 +28,8 @@ export function CodeCard({ code, meaning, origin, badge, evidence, onRemove }: P
   const navigation = useStack();
   const { locked } = useOpenInspection();
   const openSheet = (): void => navigation.setParams({ sheet: evidence?.subject });
+  // The card already says what the finding's detail would.
+  const finding = evidence?.finding ? { ...evidence.finding, detail: '' } : null;
   const Frame = evidence && hasWork(evidence) ? Card : ResultCard;
   return (
     <Frame role="group" aria-label={`${code} ${badge.label}`}>
@@ -53,7 +55,7 @@ export function CodeCard({ code, meaning, origin, badge, evidence, onRemove }: P
           />
         )}
       </View>
-      {evidence && <EvidenceStrip evidence={evidence} onPress={openSheet} />}
+      {evidence && <EvidenceStrip evidence={{ ...evidence, finding }} onPress={openSheet} />}
       {evidence && !hasWork(evidence) && !locked && (
         <View style={layout.row}>
           <Button

@@ -27,7 +27,16 @@ export function CodesScreen({ navigation, route }: ScreenProps<'Codes'>): ReactN
       subtitle={
         scan.adapter ? t('codes.readAt', { time: formatTime(scan.adapter.readAt) }) : scan.headline
       }
-      sheet={inSheet && <FlaggedSheet flagged={inSheet} quickNotes={[]} onClose={closeSheet} />}
+      sheet={
+        inSheet && (
+          <FlaggedSheet
+            flagged={inSheet}
+            subtitle={inSheet.name}
+            quickNotes={[]}
+            onClose={closeSheet}
+          />
+        )
+      }
       footer={<CodesBar scan={scan} adapter={adapter} />}
     >
       {/* The key starts each phase at the top, where its news is. */}

@@ -108,7 +108,10 @@ describe('a tire’s finding', () => {
     const { findings, score } = reportWith([low]);
     expect(score).toBe(95);
     expect(findings).toMatchObject([
-      { title: 'Left front tire: low tread', detail: 'Outer is 3/32. Outer is 3/32 below inner.' },
+      {
+        title: 'Left front tire: tread worn to 3/32',
+        detail: 'Outer is 3/32. Outer is 3/32 below inner.',
+      },
     ]);
   });
 
@@ -132,7 +135,7 @@ describe('the spare', () => {
     const old = patchEntry('tire:spare', { dot: '1005' });
     expect(reportWith([measure([0, 1, 4], '32nds', 'spare'), old]).score).toBe(98);
     expect(reportWith([measure([5, 6, 8], '32nds', 'spare'), old]).findings).toMatchObject([
-      { title: 'Spare tire: over age', severity: 'minor' },
+      { title: 'Spare tire: 20 years old', severity: 'minor' },
     ]);
   });
 

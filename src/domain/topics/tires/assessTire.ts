@@ -29,12 +29,12 @@ export interface TireResult extends Flagged {
 }
 
 export const TIRE_NOTES = [
-  'Sidewall cracks',
+  'Cords showing',
   'Sidewall bulge',
+  'Sidewall cracks',
   'Cupped tread',
   'Plugged puncture',
   'Mismatched tire',
-  'Cords showing',
 ];
 
 function tireName(position: Wheel, dualRear: boolean): string {
