@@ -73,9 +73,11 @@ export function CameraFrame({ view, children, ...header }: Props): ReactNode {
           onCameraReady={() => setPreview((state) => (state === 'broken' ? state : 'ready'))}
           onMountError={() => setPreview('broken')}
         />
-        <View style={styles.zoom}>
-          <ZoomChoice zoom={zoom} onChange={setZoom} />
-        </View>
+        {preview === 'ready' && (
+          <View style={styles.zoom}>
+            <ZoomChoice zoom={zoom} onChange={setZoom} />
+          </View>
+        )}
       </FittedBox>
     );
   };

@@ -1,6 +1,6 @@
 import type { CameraView } from 'expo-camera';
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Thumbnail } from '../../components/photos/Thumbnail';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
@@ -14,6 +14,9 @@ import { CameraFrame } from './CameraFrame';
 import { ShutterRow } from './ShutterRow';
 import { StandMap } from './StandMap';
 import { useCamera } from './useCamera';
+
+/** Below this, the count beside the name would cut it short. */
+const ROOM_FOR_COUNT = 380;
 
 interface AtStop {
   stops: WalkStop[];
@@ -70,11 +73,16 @@ export function WalkCamera({ stops, stop, next, onSkip }: Props): ReactNode {
     subject: stop.subject,
   });
   const position = t('common.countOf', { done: stops.indexOf(stop) + 1, total: stops.length });
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOM_FOR_COUNT;
   return (
     <CameraFrame
       view={view}
-      title={dotted(position, stop.guide ? stop.title : stop.sectionTitle)}
-      subtitle={next ? t('photos.walk.next', { title: next.title }) : t('photos.walk.last')}
+      title={dotted(roomy && position, stop.guide ? stop.title : stop.sectionTitle)}
+      subtitle={dotted(
+        !roomy && position,
+        next ? t('photos.walk.next', { title: next.title }) : t('photos.walk.last'),
+      )}
       strip={<Steps stops={stops} stop={stop} />}
     >
       {({ ready, unusable }) => (
