@@ -1,5 +1,5 @@
 import { t } from '.';
-import type { ImportOutcome } from '../storage/photos/importPicked';
+import type { ImportOutcome } from '../domain/topics/photos/photo';
 import { describeError } from './describeError';
 
 /** How many picked files were left out, and why. Null if all were added. */

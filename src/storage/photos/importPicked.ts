@@ -1,14 +1,8 @@
 import { failureKind } from '../../domain/basics/failures';
+import type { ImportOutcome } from '../../domain/topics/photos/photo';
 import type { PhotoLibrary, PickedPhoto } from '../../services/images';
 import type { Storage } from '../storage';
 import { importPhoto, type PhotoTarget, UnreadablePicture } from './addPhoto';
-
-export interface ImportOutcome {
-  added: number;
-  unreadable: number;
-  /** Why each of the rest was not added. */
-  failures: unknown[];
-}
 
 /** Files all that can be filed, and lets go of every copy. */
 export async function importPicked(

@@ -23,3 +23,11 @@ export const photoSchema = z.object({
   deleted: z.boolean(),
 });
 export type Photo = z.infer<typeof photoSchema>;
+
+/** What became of the files picked from the library. */
+export interface ImportOutcome {
+  added: number;
+  unreadable: number;
+  /** Why each of the rest was not added. */
+  failures: unknown[];
+}
