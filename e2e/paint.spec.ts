@@ -13,7 +13,7 @@ test('acceptance 7: of 100, 105, 98, 140 and 102 µm, only the 140 is called out
   await expect(app.text('Median 102 µm')).toBeInViewport();
   await expect(app.text('1 outlier')).toBeVisible();
   await expect(picture(app, 'Paint thickness map').getByText(/%$/)).toHaveText(['+37%']);
-  await expect(app.group('Left front door')).toContainText('140 µm, 37% thicker');
+  await expect(app.group('Left front door')).toContainText('37% thicker than the rest');
   await expect(app.text('Minor')).toHaveCount(1);
 });
 

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import type { SignedInspection } from '../src/domain/record/inspection';
+import { beyondHeadline } from '../src/domain/report/headline';
 import { AFTER_SIGNING } from '../src/domain/report/reportAddendum';
 import { allSubjects } from '../src/domain/report/subjects';
 import { exportFullPdf, exportSummaryPdf } from '../src/exports/pdf/exportPdf';
@@ -36,8 +37,13 @@ test('a signed report prints all that was recorded, with every photo', () =>
     const items = report.sections.flatMap((section) => section.items);
     const recorded = [
       ...items.flatMap(({ title, measured, limit }) => [title, measured, limit]),
-      ...allSubjects(report).map(({ note }) => note),
-      ...report.findings.flatMap(({ title, detail }) => [title, detail]),
+      ...allSubjects(report).map(({ note, finding }) =>
+        finding ? beyondHeadline(finding, note) : note,
+      ),
+      ...report.findings.flatMap((finding) => [
+        finding.title,
+        beyondHeadline(finding, finding.detail),
+      ]),
       ...report.photos.map(
         ({ number, imported }) => `Photo ${number} · ${imported ? 'Imported' : '10:30'}`,
       ),
@@ -49,7 +55,7 @@ test('a signed report prints all that was recorded, with every photo', () =>
       ...[CAMPAIGN.component, CAMPAIGN.summary, CAMPAIGN.consequence, CAMPAIGN.remedy],
       'Inspector’s call',
       'DOT 4B 9X ABCD 2212',
-      'Dent, 2 in',
+      'dent, 2 in',
       '21.6 mm, 0.4 mm below the 22.0 mm stamped minimum',
       'Only recorded: stamped minimum not entered',
     ];
@@ -92,7 +98,7 @@ test('with everything at its limit, the summary has two pages and the report los
     const summary = await readPdf(job, exportSummaryPdf);
     expect(summary.pages).toHaveLength(2);
     expect(
-      summary.lacks([`${findings.length - 9} more findings`, 'items not inspected'], 0),
+      summary.lacks([`${findings.length - 13} more findings`, 'items not inspected'], 0),
     ).toEqual([]);
     const { fingerprint } = job.inspection as SignedInspection;
     expect(summary.lacks(['and 9 more', 'WHY1000', 'Shortened', fingerprint], 1)).toEqual([]);

@@ -45,7 +45,7 @@ test('digits count only on leaving the field, survive a restart, and a slip is q
   await app.relaunch();
   await app.press('.2');
   await app.answer(MOUNTS, 'Pass');
-  await expect(app.group(BATTERY)).toContainText('0.20 V below the limit.');
+  await expect(app.group(BATTERY)).toContainText('12.20 V, under the 12.4 V limit.');
 
   await app.enterFigure(BATTERY, '126');
   await expect(app.dialog).toContainText('126.00 V is outside');

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Evidence, hasWork } from '../../domain/report/finding';
+import { wordsUnderName } from '../../domain/report/headline';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
@@ -14,6 +15,8 @@ import { findingBadge, findingCost } from './looks';
 
 interface Props {
   evidence: Evidence;
+  /** Where flags beside the strip already say what is wrong. */
+  noteOnly?: boolean;
   /** Opens the subject's sheet. */
   onPress: () => void;
 }
@@ -21,7 +24,7 @@ interface Props {
 const MOST_THUMBNAILS = 2;
 
 /** A subject's finding, note and first photos in one line. With none of them it draws nothing. */
-export function EvidenceStrip({ evidence, onPress }: Props): ReactNode {
+export function EvidenceStrip({ evidence, noteOnly, onPress }: Props): ReactNode {
   const { subject, title, finding, note, photos } = evidence;
   const openCamera = useOpenCamera(subject);
   const { locked } = useOpenInspection();
@@ -51,7 +54,7 @@ export function EvidenceStrip({ evidence, onPress }: Props): ReactNode {
             </View>
           )}
           <Text variant="meta" color="muted" numberOfLines={2}>
-            {`${finding?.detail ?? ''} ${note}`.trim() || t('findings.noNote')}
+            {(noteOnly ? note : wordsUnderName(evidence)) || t('findings.noNote')}
           </Text>
         </View>
         <Icon name="chevron-right" color="muted" />

@@ -25,9 +25,6 @@ export function WheelCard({ walk: { open, showSheet }, caption, children }: Prop
   const pad = usePad();
   const { locked } = useOpenInspection();
   const openSheet = (): boolean => pad.leave(() => showSheet(open.subject));
-  // The flags above already say what the detail would, so the strip shows the note or asks for one.
-  const keepsDetail = locked && open.note === '';
-  const finding = open.finding && !keepsDetail ? { ...open.finding, detail: '' } : open.finding;
   return (
     <Card role="group" aria-label={open.title}>
       <View style={layout.row}>
@@ -56,7 +53,7 @@ export function WheelCard({ walk: { open, showSheet }, caption, children }: Prop
         )}
       </View>
       {children}
-      <EvidenceStrip evidence={{ ...open, finding }} onPress={openSheet} />
+      <EvidenceStrip evidence={open} noteOnly={!locked || open.note !== ''} onPress={openSheet} />
     </Card>
   );
 }

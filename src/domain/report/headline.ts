@@ -2,6 +2,7 @@ import type { Assessment, Fault } from '../basics/assessment';
 import { DEFECT_SEVERITIES } from '../basics/defects';
 import { quickNotesIn, withoutQuickNotes } from '../basics/remarks';
 import { midSentence } from '../basics/text/phrases';
+import type { Evidence, Finding } from './finding';
 
 type Cause = Omit<Fault, 'severity' | 'detail'>;
 
@@ -35,12 +36,48 @@ function whatIsWrong(fault: Cause, wholeNote: string, offered: string[]): string
   return join([failed ? 'failed' : 'needs attention', said], ', ');
 }
 
+function lead(name: string): string {
+  return `${name.replace(/[\s:.?!]+$/, '')}: `;
+}
+
 /** Says what is wrong, whatever the label: "Flood damage: silt under the carpet". */
 export function headline(
   { title, quickNotes = [] }: Pick<Assessment<unknown>, 'title' | 'quickNotes'>,
   fault: Cause,
   note: string,
 ): string {
-  const name = (fault.name ?? title).replace(/[\s:.]+$/, '');
-  return `${name}: ${whatIsWrong(fault, note, quickNotes)}`;
+  return lead(fault.name ?? title) + whatIsWrong(fault, note, quickNotes);
+}
+
+/** What a headline drops: the full stop, and the field names of "Level low, condition dark." */
+const UNSAID = /\.$|\b(?:level|condition) /g;
+
+/** Only whole clauses match, so that "Paint not broken" never swallows "Broken". */
+function asClauses(text: string): string {
+  return `|${text
+    .trim()
+    .toLowerCase()
+    .replace(UNSAID, '')
+    .replace(/[:;,] | and /g, '|')}|`;
+}
+
+/** A finding's detail or note, less each sentence that its headline has said in full. */
+export function beyondHeadline({ title }: Pick<Finding, 'title'>, text: string): string {
+  const said = asClauses(title);
+  return text
+    .replace(/\S.*?(?:[.!?](?=\s)|$)\s*/gm, (sentence) =>
+      said.includes(asClauses(sentence)) ? '' : sentence,
+    )
+    .trim();
+}
+
+/** The headline and the rest of the note, for a place where the subject is already named. */
+export function wordsUnderName({ title, note, finding }: Evidence): string {
+  if (!finding) return note;
+  const wrong = finding.title
+    .replace(lead(title), '')
+    .replace(/^./u, (first) => first.toUpperCase());
+  const rest = beyondHeadline(finding, note);
+  // A headline that cut the note short would only repeat its start.
+  return wrong.endsWith('…') ? note : `${wrong}. ${rest}`.trim();
 }

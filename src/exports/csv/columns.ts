@@ -29,6 +29,7 @@ export const COLUMNS = [
   'makers_limit',
   'working',
   'grading_note',
+  'headline',
 ] as const;
 export type Row = CsvRow<(typeof COLUMNS)[number]>;
 
@@ -56,6 +57,7 @@ export function subjectRows(
   const { title, sectionTitle, note, photos, finding } = subject;
   const numbers = photos.map(({ number }) => number);
   const once: Row = {
+    headline: finding?.title,
     points_off: finding?.points,
     estimate_usd: finding?.estimate,
     detail: sentences(

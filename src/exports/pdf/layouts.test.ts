@@ -42,7 +42,9 @@ describe.each([fullReport, summary])('$title', ({ pages }) => {
   });
 
   it('shows a finding’s figure beside its limit on the first page', () => {
-    expect(pages(draft)[0]!.text).toContain('12.1 V (typical limit: Min 12.4 V)');
+    expect(pages(draft)[0]!.text).toMatch(
+      /12\.1 V, under the 12\.4 V limit.*Typical limit: Min 12\.4 V/s,
+    );
   });
 
   it('says when a finding on a good figure is the inspector’s call', () => {

@@ -16,7 +16,7 @@ import type { Content, PdfLayout } from './content';
 import { type Html, html, type Part } from './html';
 import { badge, outcomeBadge } from './parts/badges';
 import { heading, inThirds, sheet, small, tile } from './parts/blocks';
-import { restRow, topFindings, totalRow } from './parts/findingsTable';
+import { topFindings, totalRow } from './parts/findingsTable';
 import { banner, identity } from './parts/identity';
 import { keyFigures } from './parts/keyFigures';
 import { pictureBox, pictureLayers } from './parts/photos';
@@ -80,8 +80,7 @@ function firstPage(content: Content): Html {
     keyFigures(report),
     warnings,
     html`<div class="dense">
-      ${topFindings(content, most)}${restRow(report, most)}
-      ${report.findings.length > 0 && totalRow(report)}
+      ${topFindings(content, most)} ${report.findings.length > 0 && totalRow(report)}
       ${sectionsInBrief(report, most - report.findings.length)}
     </div>`,
     gapsInBrief(report),

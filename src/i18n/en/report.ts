@@ -79,7 +79,7 @@ export const report = {
     top: 'Top findings',
     title: 'Findings',
     all: 'All findings',
-    order: 'Safety first, then by points',
+    order: 'By severity, then by points',
     shown: '{{shown}} of {{total}}',
     none: 'No findings in what was inspected',
     noneRated: 'The inspector rated nothing as a finding, but see the codes or notes',
@@ -87,8 +87,6 @@ export const report = {
     rest_one: '{{count}} more finding in the full report',
     rest_other: '{{count}} more findings in the full report',
     total: 'Total',
-    reading: '{{measured}} ({{limit}}).',
-    failed: 'Failed this check.',
     pointsOff: 'Points off',
   },
   photos: {
@@ -114,6 +112,7 @@ export const report = {
   section: {
     weight: 'weight ×{{weight}}',
     points: '{{points}} points',
+    passMeans: 'Pass means that no fault was found.',
     otherItems: 'Other items',
     oneOff: 'Added for this vehicle',
     reason: 'Reason: {{reason}}',

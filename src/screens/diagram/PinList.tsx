@@ -10,9 +10,8 @@ import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { formatDollars, formatPoints } from '../../domain/basics/text/numbers';
 import { dotted } from '../../domain/basics/text/phrases';
+import { beyondHeadline } from '../../domain/report/headline';
 import type { ReportPin } from '../../domain/report/report';
-import { PIN_TYPE_NAMES } from '../../domain/topics/pins/pinEntry';
-import { withSize } from '../../domain/topics/pins/pinSize';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE, TARGET } from '../../theme/layout';
@@ -23,7 +22,10 @@ function PinRow({ pin, onPress }: { pin: ReportPin; onPress: () => void }): Reac
   const { finding } = pin;
   const [photo] = pin.photos;
   const badge = findingBadge(finding);
-  const remarks = dotted(finding.estimate !== null && formatDollars(finding.estimate), pin.note);
+  const remarks = dotted(
+    finding.estimate !== null && formatDollars(finding.estimate),
+    beyondHeadline(finding, pin.note),
+  );
   return (
     <View style={layout.row}>
       <Touch style={[layout.fill, layout.row, styles.summary]} onPress={onPress}>
@@ -31,10 +33,7 @@ function PinRow({ pin, onPress }: { pin: ReportPin; onPress: () => void }): Reac
         <View style={layout.fill}>
           <View style={[layout.badges, styles.apart]}>
             <View style={layout.shrink}>
-              <Text variant="bodyStrong">{withSize(PIN_TYPE_NAMES[pin.type], pin.size)}</Text>
-              <Text variant="meta" color="muted">
-                {pin.place}
-              </Text>
+              <Text variant="bodyStrong">{finding.title}</Text>
             </View>
             <Badge {...badge} label={`${badge.label} ${formatPoints(finding.points)}`} />
           </View>
@@ -59,7 +58,7 @@ interface Props {
   onOpen: (pin: ReportPin) => void;
 }
 
-/** The pins of one drawing, in words. */
+/** The pins of one drawing, in words, worst first. */
 export function PinList({ pins, onOpen }: Props): ReactNode {
   const { locked } = useOpenInspection();
   if (pins.length === 0) {
@@ -71,10 +70,11 @@ export function PinList({ pins, onOpen }: Props): ReactNode {
       />
     );
   }
+  const ranked = [...pins].sort((a, b) => a.finding.number - b.finding.number);
   return (
     <>
       <RowCard role="group" aria-label={t('diagram.pins')}>
-        {pins.map((pin) => (
+        {ranked.map((pin) => (
           <PinRow key={pin.id} pin={pin} onPress={() => onOpen(pin)} />
         ))}
       </RowCard>

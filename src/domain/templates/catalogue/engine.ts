@@ -41,7 +41,7 @@ export const engine = catalogue('engine', {
   ]),
   radiator: check('Radiator and fans', ['Seeping at a tank', 'Fins crushed', 'Fan damaged']),
   oilCoolantMix: check(
-    'Head gasket',
+    'Oil and coolant mixing',
     ['Milky filler cap', 'Oil in the coolant', 'Sealer in the coolant'],
     { severity: 'major', hint: 'Look under both caps, with the engine cold.' },
   ),

@@ -26,7 +26,7 @@ export const truck = catalogue('truck', {
   }),
   idleHours: measure('Idle hours', 'h', {
     plausible: [0, 50_000],
-    comparison: percentOf(ENGINE_HOURS, 'engine hours', { pass: [null, 40] }),
+    comparison: percentOf(ENGINE_HOURS, 'total', { pass: [null, 40] }),
     validWhen: [
       ungraded('Too few engine hours to judge', outside(ENGINE_HOURS, [1000, null])),
       ungraded('The two hour counters disagree', outside(COMPARED, [null, 100])),

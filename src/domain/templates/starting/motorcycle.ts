@@ -88,7 +88,7 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
     bikeChassis.sprockets,
     bikeChassis.alignment,
   ]),
-  section('Controls and lamps', 'lamps', 1, [
+  section('Controls and lights', 'lamps', 1, [
     bike.throttlePlay,
     bike.clutchPlay,
     bike.throttle,

@@ -68,6 +68,12 @@ describe.each(startingTemplates)('$name', (template) => {
     expect(recheck.slice(1)).not.toContain('wheels.brakeHeat');
   });
 
+  test('names the thing in each label, never its good state', () => {
+    const goodState =
+      /^No |\b(free of|match(es)?|agrees?|present|works|holds|dry|quiet|undisturbed|unmarked|in place)\b/i;
+    expect(labels(items).filter((label) => goodState.test(label))).toEqual([]);
+  });
+
   test('gives every check two to four quick notes', () => {
     const odd = ofKind(items, 'check').filter(
       ({ quickNotes: { length } }) => length < 2 || length > 4,

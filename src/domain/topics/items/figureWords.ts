@@ -101,13 +101,21 @@ export function overshootText(format: Format, reading: GradedReading): string {
   );
 }
 
-/** "LR 41 psi, 63% of the 65 psi placard", or with no working "11.6 V, under the 12.4 V limit". */
-export function problemText(format: Format, reading: GradedReading, working: string): string {
-  const { min, max } = passingBand(reading);
-  const low = overshoot(reading) < 0;
+/** "under the 12.4 V limit". A count, or a unit that is a word, reads "over the limit of 9 years". */
+function pastLimitText(format: Format, { min, max }: Band, low: boolean): string {
   const shutOut = low && wholeJustUnder(format, min);
   const side = shutOut ? 'at or under' : low ? 'under' : 'over';
   const limit = withUnit(shutOut || formatFigure(low ? min : max), format.unit);
-  const figure = figureText(format, reading.figure ?? 0);
-  return `${midSentence(reading.label)} ${figure}, ${working || `${side} the ${limit} limit`}`.trim();
+  return /^$|[\p{Ll}(]{4}/u.test(format.unit)
+    ? `${side} the limit of ${limit}`
+    : `${side} the ${limit} limit`;
+}
+
+/** "LR 41 psi, 63% of the 65 psi placard", or with no working "11.6 V, under the 12.4 V limit". */
+export function problemText(format: Format, reading: GradedReading, working: string): string {
+  const low = overshoot(reading) < 0;
+  // A vent "9 °F below the air" would read as good news.
+  const only = working.includes(low ? ' above ' : ' below ') ? 'only ' : '';
+  const why = working ? only + working : pastLimitText(format, passingBand(reading), low);
+  return `${midSentence(reading.label)} ${figureText(format, reading.figure ?? 0)}, ${why}`.trim();
 }

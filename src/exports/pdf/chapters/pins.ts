@@ -4,7 +4,6 @@ import { drawingOf } from '../../../domain/drawings/drawings';
 import type { Finding } from '../../../domain/report/finding';
 import type { Report } from '../../../domain/report/report';
 import { pinsOn } from '../../../domain/report/subjects';
-import { sizeText } from '../../../domain/topics/pins/pinSize';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
@@ -36,14 +35,13 @@ function diagrams(report: Report, pinScale = 1): Html[] {
   });
 }
 
-function pinList(findings: Finding[], { pins }: Report): Html {
-  const sizes = new Map(pins.map(({ subject, size }) => [subject, size && sizeText(size)]));
+function pinList(findings: Finding[]): Html {
   const lines = findings.slice(0, MOST_PINS_LISTED).map(
     (finding) =>
       html`<div class="line">
         ${numberDisc(finding)}
-        <b class="grow one-line">${finding.title}</b
-        >${small(dotted(sizes.get(finding.subject), t(`findings.severity.${finding.severity}`)))}
+        <b class="grow two-lines">${finding.title}</b
+        >${small(t(`findings.severity.${finding.severity}`))}
       </div>`,
   );
   const count = findings.length - lines.length;
@@ -60,7 +58,7 @@ export function pinsInBrief(report: Report): Part {
   return [
     heading(t('report.damage.title'), orientation(report)),
     html`<div class="beside elastic" style="max-height: 290px; gap: 0">
-      ${diagrams(report, pinScale)}${findings.length > 0 && pinList(findings, report)}
+      ${diagrams(report, pinScale)}${findings.length > 0 && pinList(findings)}
     </div>`,
   ];
 }

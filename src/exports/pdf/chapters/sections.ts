@@ -106,6 +106,12 @@ function roleNote({ role }: ReportSection, { paint }: Report): Part {
   return counted && small(t(`report.section.alsoCounts.${counted}`));
 }
 
+/** A label may name a defect, and a tick beside "Flood damage" must not read as having it. */
+function passNote({ items }: ReportSection): Part {
+  const passes = items.some(({ kind, outcome }) => kind === 'check' && outcome === 'pass');
+  return passes && small(t('report.section.passMeans'));
+}
+
 function itemBlocks({ items }: ReportSection, content: Content): Blocks {
   if (items.length === 0) return [];
   const untouched = (item: ReportItem): boolean =>
@@ -127,7 +133,7 @@ export function sectionChapters(content: Content): Blocks {
       t('report.section.weight', { weight: formatNumber(weight) }),
       points > 0 && t('report.section.points', { points: formatPoints(points) }),
     );
-    const subtitle = [totals, roleNote(section, content.report)];
+    const subtitle = [totals, roleNote(section, content.report), passNote(section)];
     const head = chapter(
       `${index + 1}. ${section.title}`,
       subtitle,

@@ -1,4 +1,3 @@
-import { kindOf } from '../../../domain/basics/subject';
 import type { Finding } from '../../../domain/report/finding';
 import { type ReportWheel, wheelStatus } from '../../../domain/report/wheelStatus';
 import type { Outcome } from '../../../domain/topics/items/assessItem';
@@ -66,14 +65,6 @@ export function outcomeBadge(outcome: Outcome): Html {
 
 export function findingBadge({ advisory, severity }: Finding): Html {
   return advisory ? outcomeBadge('advisory') : badge(severity, t(`findings.severity.${severity}`));
-}
-
-/** An item's label may name the good state, such as "No warning lamps", so its badge says Fail. */
-export function resultBadge(finding: Finding): Html {
-  const { subject, advisory, severity } = finding;
-  if (advisory || kindOf(subject) !== 'item') return findingBadge(finding);
-  const grade = t(`findings.severity.${severity}`).toLowerCase();
-  return badge(severity, `${t('findings.outcome.fail')}, ${grade}`);
 }
 
 export function recommendationBadge(recommendation: Recommendation | null): Html {

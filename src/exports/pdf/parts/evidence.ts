@@ -6,10 +6,11 @@ import {
   hasOwnSeverity,
   type ReportPhoto,
 } from '../../../domain/report/finding';
+import { beyondHeadline } from '../../../domain/report/headline';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
-import { numberDisc, resultBadge } from './badges';
+import { findingBadge, numberDisc } from './badges';
 import {
   type Blocks,
   card,
@@ -90,11 +91,13 @@ export function findingCard(
 ): Blocks {
   const { number, title, detail, note, photos } = finding;
   const head = html`<div class="line" id="finding-${number}">
-      ${numberDisc(finding)}${resultBadge(finding)}
+      ${numberDisc(finding)}${findingBadge(finding)}
       <div class="grow">${small(aside)}</div>
     </div>
     <h3 style="padding: 6px 0 2px">${title}</h3>`;
-  const words = [detail, text, note].filter(Boolean).join('\n');
+  const words = [beyondHeadline(finding, detail), text, beyondHeadline(finding, note)]
+    .filter(Boolean)
+    .join('\n');
   return evidenceCard({ head, words, facts: [facts, costFacts(finding)], photos }, content);
 }
 
