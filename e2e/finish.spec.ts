@@ -1,6 +1,7 @@
 import { BLOCK, finishWithContradictions } from './support/finish';
 import { startsWith, TWENTY_WORDS } from './support/inspector';
 import { markNonStandard } from './support/lookups';
+import { openSample } from './support/sample';
 import { expect, test } from './support/test';
 
 const GASKET = 'Valve cover gasket';
@@ -186,4 +187,21 @@ test('an unnamed vehicle is raised on Finish and in the question', async ({ app 
   await app.tap('Cancel', app.dialog);
   await app.tap('The vehicle has no year, make or model');
   await expect(app.heading('Vehicle details')).toBeVisible();
+});
+
+test('every kind of finding opens at its estimate, and Back returns to the review', async ({
+  app,
+}) => {
+  await openSample(app, 'draft');
+  await app.tap('Finish');
+  await app.tap(/^Show \d+ more/);
+  const rows = app.button(/(Safety|Major|Moderate|Minor|Advisory) /, app.group('Findings'));
+  await expect(rows.nth(9)).toBeVisible();
+  for (const row of await rows.all()) {
+    await row.click();
+    await expect(app.figure('Repair estimate')).toBeVisible();
+    await app.tap('Done', app.dialog);
+    await app.back();
+    await expect(app.heading('Finish')).toBeVisible();
+  }
 });

@@ -5,7 +5,7 @@ export const finish = {
   nothingRecorded: 'Nothing recorded yet',
   breakdown: 'Score breakdown',
   checkFirst: 'Check before signing',
-  notBlocking: 'None of it blocks signing',
+  notBlocking: 'None blocks signing',
   nothingToCheck: 'Nothing to check before signing',
   notInspected_one: '{{count}} item not inspected',
   notInspected_other: '{{count}} items not inspected',
@@ -65,7 +65,7 @@ export const finish = {
   lockDetail: 'Nothing in it can be changed afterwards.',
   sign: 'Sign and lock',
   signing: 'Checking photos and locking…',
-  ready: 'Your recommendation: {{recommendation}}. Ready to sign.',
+  ready: 'You recommend {{recommendation}}. Ready to sign.',
   needs: {
     vin: 'Enter the VIN before signing.',
     results: 'Record at least one item before signing.',
