@@ -36,7 +36,8 @@ test('a second touch signs nothing, moves no photo and still zooms', async ({ ap
   await app.prepareToSign();
   await app.back();
   await doubleTap(app.button('Finish'));
-  await app.tap(/^Photograph Valve cover gasket/);
+  await app.tap(/Photograph it$/);
+  await app.tap('Skip');
   await doubleTap(app.button('Done'));
   await expect(app.button('Sign and lock')).toBeEnabled();
   await expect(app.dialog).toBeHidden();

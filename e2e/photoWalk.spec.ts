@@ -69,3 +69,20 @@ test('the walk survives a bounce and a failed shot, retakes, resumes and skips',
   await app.tap(/^Vehicle photos/);
   await expect(app.heading('2 of 8 · Right front')).toBeVisible();
 });
+
+test('from Finish, the walk goes through the findings that have no photo', async ({ app }) => {
+  await app.start();
+  await app.openSection('Engine bay');
+  await app.answer('Engine mounts', 'Advisory');
+  await app.answer('Valve cover gasket', 'Fail');
+  await app.back();
+  await app.tap('Finish');
+  await app.tap(/Photograph them$/);
+  await app.tap('Take photo');
+  await expect(app.button('Photo 1 of Valve cover gasket')).toBeEnabled();
+  await app.tap('Take photo');
+  await expect(app.text('2 of 2 taken')).toBeVisible();
+  await app.tap('Done');
+  await expect(app.heading('Finish')).toBeVisible();
+  await expect(app.button(/Photograph (it|them)$/)).toBeHidden();
+});

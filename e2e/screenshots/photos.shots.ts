@@ -28,6 +28,17 @@ test('the walk around a motorcycle', async ({ app }) => {
   await shoot(app, 'walk-motorcycle');
 });
 
+test('the walk through the findings', async ({ app }) => {
+  await app.start();
+  await app.openSection('Engine bay');
+  await app.answer('Engine mounts', 'Fail');
+  await app.back();
+  await app.tap('Finish');
+  await app.tap(/Photograph it$/);
+  await expect(app.button('Take photo')).toBeEnabled();
+  await shoot(app, 'walk-findings');
+});
+
 test.describe('with the camera denied', () => {
   test.use({ permissions: [] });
 
