@@ -12,11 +12,16 @@ test('papers above the odometer are a finding, until the odometer is corrected',
 }) => {
   await app.start();
   await app.openSection('History');
+  const rowHeight = async () => (await app.group(PAPERS).boundingBox())?.height;
+  const blankHeight = await rowHeight();
   await app.enterFigure(PAPERS, '148000');
-  await expect(app.group(PAPERS)).toContainText('Not graded');
+  await expect(app.group(PAPERS)).toContainText('Not graded: needs the odometer');
+  expect(await rowHeight()).toBe(blankHeight);
+  await app.openItem(PAPERS);
   await app.tap(/^Needs the odometer/);
   await app.press('62000');
   await app.back();
+  await app.tap('Done', app.dialog);
   await expect(app.group(PAPERS)).toContainText('86,000 mi above the 62,000 mi');
   await expect(chosen(app, PAPERS)).toContainText('Fail');
   await expect(app.score).not.toHaveAccessibleName(/Score 100/);

@@ -104,6 +104,8 @@ it('exports a pin’s size, and a rotor’s thickness only where it was taken', 
     patchEntry('brake:rf', { rotorMm: 23.4 }),
   );
   for (const text of [full, brief]) expect(text).toContain(': dent, 2 in');
+  expect(brief.match(/23\.4 mm\*?/g)).toEqual(['23.4 mm', '23.4 mm*']);
+  expect(brief).toContain('* Not graded: stamped minimum not entered');
   expect(pinRows(report.pins[0])).toMatchObject([{ figure: 2, unit: 'in', severity: 'Minor' }]);
   const rows = report.brakes.flatMap((brake) => brakeRows(brake, report.limits));
   expect(rows.filter(({ reading }) => reading === 'Rotor thickness')).toMatchObject([

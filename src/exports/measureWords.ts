@@ -1,7 +1,7 @@
 import { isOpen } from '../domain/basics/bands';
 import { midSentence } from '../domain/basics/text/phrases';
 import type { ReportItem } from '../domain/report/report';
-import { byReading, failLimitText, limitText } from '../domain/topics/items/figureWords';
+import { byReading, failLimitText, limitText, rangeText } from '../domain/topics/items/figureWords';
 import { type GradedReading, isFault, passingBand } from '../domain/topics/items/grade';
 import { t } from '../i18n';
 
@@ -25,7 +25,7 @@ function hasMakersLimit({ makersLimit }: GradedReading): boolean {
 export function limitWords(item: ReportItem, readings = item.readings): LimitWords {
   const passing = (reading: GradedReading): string => limitText(item, passingBand(reading));
   const failing = (reading: GradedReading): string => failLimitText(item, reading);
-  const typed = (reading: GradedReading): string => limitText(item, reading.makersLimit);
+  const typed = (reading: GradedReading): string => rangeText(item, reading.makersLimit);
   // A limit that all readings share keeps the words that it was signed with.
   const shared = (textOf: typeof passing, words: string): typeof passing =>
     new Set(item.readings.map(textOf)).size === 1 ? () => words : textOf;

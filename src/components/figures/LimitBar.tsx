@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Band } from '../../domain/basics/bands';
 import { formatNumber } from '../../domain/basics/text/numbers';
+import { type Format, namedEnds } from '../../domain/topics/items/figureWords';
 import { type Bands, gradeFigure, passingBand } from '../../domain/topics/items/grade';
 import { useColors } from '../../providers/theme';
 import { TONES } from '../../theme/tones';
@@ -10,6 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 interface Props {
+  format: Format;
   bands: Bands;
   figures: number[];
 }
@@ -18,7 +20,7 @@ const MARKER = 32;
 const LABEL = 96;
 
 /** Where the figures lie against the pass band and the fail limits. The words beside it say the same. */
-export function LimitBar({ bands, figures }: Props): ReactNode {
+export function LimitBar({ format, bands, figures }: Props): ReactNode {
   const colors = useColors();
   const limits = [bands.pass, bands.failOutside]
     .flatMap(({ min, max }) => [min, max])
@@ -40,7 +42,7 @@ export function LimitBar({ bands, figures }: Props): ReactNode {
         <View style={[styles.band, stretch(bands.failOutside, colors.amber)]} />
         <View style={[styles.band, stretch(passingBand(bands), colors.pass)]} />
       </View>
-      {[...new Set(Object.values(passingBand(bands)))].map(
+      {[...new Set(Object.values(namedEnds(format, bands)))].map(
         (limit) =>
           limit !== null && (
             <Text

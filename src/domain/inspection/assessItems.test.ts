@@ -1,8 +1,9 @@
 import fc from 'fast-check';
-import { onceSigned, reportWith } from '../../../test/drafts';
+import { draftWith, onceSigned, reportWith } from '../../../test/drafts';
 import { convertTemplate } from '../templates/convertTemplate';
 import { section, startingTemplate } from '../templates/starting/assemble';
 import { newItem } from '../templates/template';
+import { itemAssessor } from './assessItems';
 import { patchEntry } from './edits';
 import { chooseResult, recordFigure, recordMakersLimit } from './itemEdits';
 
@@ -167,4 +168,12 @@ it('gives the same results in any order of entry', () => {
     fc.property(orders, ([one, another]) => expect(itemsAfter(another)).toEqual(itemsAfter(one))),
     { numRuns: 30 },
   );
+});
+
+it('assesses again only the measures that a changed figure judges', () => {
+  const assessed = (edits) =>
+    template.sections[0].items.map(itemAssessor({ ...draftWith(edits, template), template }));
+  const before = assessed([]);
+  const changed = assessed(type(rating, 750)).filter((each, index) => each !== before[index]);
+  expect(changed.map(({ title }) => title)).toEqual(['Rating', 'Amps']);
 });

@@ -4,54 +4,86 @@ import { sourcesOf } from '../templates/measureRules';
 import { itemsOf, type Template, type TemplateItem } from '../templates/template';
 import { assessItem, type DraftItemResult } from '../topics/items/assessItem';
 import type { ItemEntry } from '../topics/items/itemEntry';
-import { NO_OTHER_FIGURES, otherFigureOf, type OtherFigures } from '../topics/items/otherFigures';
+import {
+  NO_OTHER_FIGURES,
+  type OtherFigure,
+  otherFigureOf,
+  type OtherFigures,
+} from '../topics/items/otherFigures';
 import { type Draft, vehicleOf } from './draft';
 import { entryOrBlank } from './entries';
 
-/** Gives the same object until a figure that some measure is judged by has changed. */
+const odometerFigure = rememberedLast((figure: number | null, unit: string): OtherFigure => ({
+  place: 'details',
+  label: 'Odometer',
+  unit,
+  readings: [],
+  figures: [figure],
+}));
+
+function sourceIds(item: TemplateItem): string[] {
+  return sourcesOf(item).flatMap((source) => (source.kind === 'item' ? source.itemId : []));
+}
+
+/** Every figure that some measure is judged by. Each stays the same object until it changes. */
 const figureGathererOf = remembered((template: Template) => {
   const items = itemsOf(template);
-  const ids = new Set(
-    items.flatMap(sourcesOf).map((source) => 'itemId' in source && source.itemId),
-  );
+  const ids = new Set(items.flatMap(sourceIds));
   const sources = items
     .filter(({ id }) => ids.has(id))
     .map((item) => ({
       id: item.id,
-      read: remembered((answer: ItemEntry) => [item.id, otherFigureOf(item, answer)] as const),
+      read: remembered((answer: ItemEntry) => otherFigureOf(item, answer)),
     }));
-  const gather = rememberedLast(
-    (
-      odometer: number | null,
-      unit: string,
-      year: string,
-      ...read: ReturnType<(typeof sources)[number]['read']>[]
-    ): OtherFigures => ({
-      items: Object.fromEntries(read),
-      odometer: { place: 'details', label: 'Odometer', unit, readings: [], figures: [odometer] },
-      modelYear: Number(year) || undefined,
-    }),
-  );
   return (draft: Draft): OtherFigures => {
     const { odometer, odometerUnit, fields } = vehicleOf(draft);
-    const figures = sources.map(({ id, read }) => read(entryOrBlank(draft.entries, `item:${id}`)));
-    return gather(odometer, odometerUnit, fields.year.value, ...figures);
+    return {
+      items: Object.fromEntries(
+        sources.map(({ id, read }) => [id, read(entryOrBlank(draft.entries, `item:${id}`))]),
+      ),
+      odometer: odometerFigure(odometer, odometerUnit),
+      modelYear: Number(fields.year.value) || undefined,
+    };
   };
 });
+
+/** Picks the figures that judge one item, as the same object until one of them changes. */
+function figurePicker(item: TemplateItem): (all: OtherFigures) => OtherFigures {
+  const kinds = new Set(sourcesOf(item).map(({ kind }) => kind));
+  if (kinds.size === 0) return () => NO_OTHER_FIGURES;
+  const ids = sourceIds(item);
+  const gather = rememberedLast(
+    (
+      odometer: OtherFigures['odometer'],
+      modelYear: OtherFigures['modelYear'],
+      ...figures: (OtherFigure | undefined)[]
+    ): OtherFigures => ({
+      items: Object.fromEntries(ids.map((id, index) => [id, figures[index]])),
+      odometer,
+      modelYear,
+    }),
+  );
+  return ({ items, odometer, modelYear }) =>
+    gather(
+      kinds.has('odometer') ? odometer : undefined,
+      kinds.has('modelYear') ? modelYear : undefined,
+      ...ids.map((id) => items[id]),
+    );
+}
 
 /** A tap changes one answer, so every item that it does not bear on keeps its assessment. */
 const assessorOf = remembered((item: TemplateItem) => ({
   subject: `item:${item.id}` as const,
-  standsAlone: sourcesOf(item).length === 0,
+  pick: figurePicker(item),
   assess: remembered((others: OtherFigures) =>
     remembered((answer: ItemEntry) => assessItem(item, answer, others)),
   ),
 }));
 
 export function itemAssessor(draft: Draft): (item: TemplateItem) => Assessment<DraftItemResult> {
-  const others = figureGathererOf(draft.template)(draft);
+  const all = figureGathererOf(draft.template)(draft);
   return (item) => {
-    const { subject, standsAlone, assess } = assessorOf(item);
-    return assess(standsAlone ? NO_OTHER_FIGURES : others)(entryOrBlank(draft.entries, subject));
+    const { subject, pick, assess } = assessorOf(item);
+    return assess(pick(all))(entryOrBlank(draft.entries, subject));
   };
 }

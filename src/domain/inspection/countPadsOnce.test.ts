@@ -38,3 +38,15 @@ it('still costs what the unflagged axle would', () => {
   expect(lining([1.5, 1.5], [setPad('lf', 10)]).penalty).toBe(20);
   expect(lining([1.5, 2.5], [setPad('lf', 10)]).penalty).toBe(2);
 });
+
+it('offers each severity at what it would really cost', () => {
+  const offered = (padPct) =>
+    reportWith(
+      [patchEntry('item:wheels.padLining', { figures: [1.5, 8] }), setPad('lf', padPct)],
+      sedan,
+    )
+      .sections.flatMap(({ items }) => items)
+      .find(({ subject }) => subject === 'item:wheels.padLining').penalties;
+  expect(offered(10)).toEqual({ minor: 0, moderate: 0, major: 0, safety: 0 });
+  expect(offered(20)).toMatchObject({ minor: 0, safety: 20 });
+});

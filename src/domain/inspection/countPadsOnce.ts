@@ -1,5 +1,5 @@
 import type { Assessment } from '../basics/assessment';
-import { isWorse, type Severity, worstOf } from '../basics/severity';
+import { isWorse, type Penalties, SEVERITIES, type Severity, worstOf } from '../basics/severity';
 import { type Axle, AXLE_BRAKES } from '../basics/wheels';
 import type { DraftItemResult } from '../topics/items/assessItem';
 import { isFault } from '../topics/items/grade';
@@ -12,6 +12,24 @@ function hasPadFlag(brakes: BrakeResult[], axle: Axle, atLeast: Severity): boole
     .some(({ code, severity }) => code.startsWith('pad') && !isWorse(atLeast, severity));
 }
 
+/** At this severity: the axles that a brake finding counts, and what the others cost. */
+function waiver(
+  { readings, definition, grade: worst }: DraftItemResult,
+  brakes: BrakeResult[],
+  chosen: Severity,
+): { axles: string; whole: boolean; penalty: number } {
+  const thin = readings
+    .filter(({ grade }) => isFault(grade))
+    .map(({ label, grade }) => {
+      const severity = grade === worst ? chosen : 'minor';
+      const axle = definition.padAxles.find(({ reading }) => reading === label)?.axle;
+      return { severity, axle, counted: !!axle && hasPadFlag(brakes, axle, severity) };
+    });
+  const axles = thin.flatMap(({ axle, counted }) => (counted ? axle : [])).join(' and ');
+  const rest = axles ? worstOf(thin.filter(({ counted }) => !counted))?.severity : chosen;
+  return { axles, whole: !rest, penalty: rest ? definition.penalty[rest] : 0 };
+}
+
 /**
  * A thin lining and a low pad on one axle are one fault. The lining stays a finding, and costs only
  * what its readings on other axles would cost by themselves.
@@ -21,26 +39,16 @@ export function countPadsOnce(
   brakes: BrakeResult[],
 ): Assessment<DraftItemResult> {
   const { fault, result } = item;
-  if (!fault) return item;
-  const thin = result.readings
-    .filter(({ grade }) => isFault(grade))
-    .map(({ label, grade }) => {
-      const severity = grade === result.grade ? fault.severity : 'minor';
-      const axle = result.definition.padAxles.find(({ reading }) => reading === label)?.axle;
-      return { severity, axle, counted: !!axle && hasPadFlag(brakes, axle, severity) };
-    });
-  const axles = thin.flatMap(({ axle, counted }) => (counted ? axle : [])).join(' and ');
-  if (!axles) return item;
-
-  const rest = worstOf(thin.filter(({ counted }) => !counted));
-  const { penalty } = result.definition;
-  const waived = rest ? `No points for the ${axles} lining` : 'No points';
+  if (!fault || result.definition.padAxles.length === 0) return item;
+  const penalties = Object.fromEntries(
+    SEVERITIES.map((severity) => [severity, waiver(result, brakes, severity).penalty]),
+  ) as Penalties;
+  const { axles, whole } = waiver(result, brakes, fault.severity);
+  const waived = whole ? 'No points' : `No points for the ${axles} lining`;
+  const why = axles && ` ${waived}: the ${axles} pads already count in a brake finding.`;
   return {
     ...item,
-    fault: {
-      ...fault,
-      detail: `${fault.detail} ${waived}: the ${axles} pads already count in a brake finding.`,
-      penalties: { ...penalty, [fault.severity]: rest ? penalty[rest.severity] : 0 },
-    },
+    result: { ...result, penalties },
+    fault: { ...fault, detail: fault.detail + why, penalties },
   };
 }

@@ -1,6 +1,6 @@
 import type { Subject } from '../basics/subject';
 import { headline } from '../report/headline';
-import { problemText } from '../topics/items/figureWords';
+import { figureFault } from '../topics/items/figureFault';
 import { fluidProblem } from '../topics/items/fluids';
 import { type GradedReading, isFault } from '../topics/items/grade';
 import { worseReading } from '../topics/items/gradeMeasure';
@@ -13,7 +13,9 @@ type GradedItem = Stored['sections'][number]['items'][number] & { readings: Grad
 function itemHeadline({ title, note, outcome, definition, answer, readings }: GradedItem): string {
   const worst = readings.reduce(worseReading, null);
   const problem =
-    worst && isFault(worst.grade) ? problemText(definition, worst, '') : fluidProblem(answer);
+    worst && isFault(worst.grade)
+      ? figureFault(definition, worst, worst).problem
+      : fluidProblem(answer);
   const cause = { problem, advisory: outcome === 'advisory', titleMayReassure: true };
   return headline({ title, quickNotes: definition.quickNotes }, cause, note);
 }

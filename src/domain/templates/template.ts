@@ -31,6 +31,8 @@ export const templateItemSchema = z.object({
   readings: z.array(z.string()),
   /** A figure that others are judged by, or that only informs. It has no result. */
   reference: z.boolean().default(false),
+  /** It sizes a fault, so 0 prints as "None". */
+  zeroIsNone: z.boolean().default(false),
   comparison: comparisonSchema.nullable().default(null),
   validWhen: z.array(conditionSchema).default([]),
   makersRule: makersRuleSchema.nullable().default(null),
@@ -123,6 +125,7 @@ export function newItem(
     makersRule: null,
     padAxles: [],
     contradictedBy: null,
+    zeroIsNone: false,
     ...fields,
   };
 }

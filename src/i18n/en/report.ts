@@ -152,6 +152,7 @@ export const report = {
     limit: 'Pads are flagged below {{percent}}%',
     rotorLimit:
       'Rotors are flagged within {{margin}} of the stamped minimum that the inspector typed',
+    ungraded: '* Not graded: stamped minimum not entered',
     onlyMinimum: 'Thickness not measured; stamped minimum {{minimum}}',
     notVisible: 'Not visible',
   },

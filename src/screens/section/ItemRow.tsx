@@ -9,11 +9,13 @@ import { CameraButton } from '../../components/photos/CameraButton';
 import { Badge } from '../../components/ui/Badge';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
+import { isOpen } from '../../domain/basics/bands';
 import type { Subject } from '../../domain/basics/subject';
 import { patchAnswer } from '../../domain/inspection/itemEdits';
 import type { DraftItem } from '../../domain/report/report';
 import { isUnanswered } from '../../domain/topics/items/assessItem';
 import { isMarkedUnchecked } from '../../domain/topics/items/fluids';
+import { passingBand } from '../../domain/topics/items/grade';
 import { useEdit } from '../../hooks/useEdit';
 import { layout, SPACE } from '../../theme/layout';
 import { TYPE } from '../../theme/typography';
@@ -25,7 +27,7 @@ import {
   TextAnswer,
 } from './ItemControls';
 import { rowCaption } from './itemWords';
-import { NeededFigureLink, RowMakersLimit, Working } from './MeasureParts';
+import { RowMakersLimit, Working } from './MeasureParts';
 import { RowFrame, type RowPlace } from './RowFrame';
 import { CommonReasons } from './SkipReasonField';
 
@@ -54,17 +56,19 @@ export const ItemRow = memo(function ItemRow({ item, onOpen, first, last }: Prop
   const [offersNotes, setOffersNotes] = useState(false);
   if (!offersNotes && item.finding && item.note === '') setOffersNotes(true);
   const caption = rowCaption(item);
+  const mayWait =
+    comparison !== null || (makersRule !== null && isOpen(passingBand(item.definition)));
   return (
     <RowFrame title={item.title} first={first} last={last} slim={reference}>
       <View style={[layout.row, styles.heading]}>
         <Touch style={[layout.fill, styles.label, !reference && styles.reach]} onPress={open}>
           <Text variant="item">{item.title}</Text>
-          {(caption !== '' || comparison) && (
+          {(caption !== '' || mayWait) && (
             <Text
               variant="meta"
               color="muted"
               numberOfLines={kind === 'measure' && (item.grade || item.limit) ? undefined : 2}
-              style={comparison && styles.roomForWorking}
+              style={mayWait && styles.roomForWorking}
             >
               {item.working !== '' && <Working item={item} />}
               {item.working && caption ? `\n${caption}` : caption}
@@ -89,7 +93,6 @@ export const ItemRow = memo(function ItemRow({ item, onOpen, first, last }: Prop
         </View>
       )}
       {makersRule && <RowMakersLimit item={item} />}
-      {item.needs && <NeededFigureLink item={item} />}
       {isUnanswered(item) && isMarkedUnchecked(item.answer) && (
         <CommonReasons
           reason={item.skipReason}

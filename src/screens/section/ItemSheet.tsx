@@ -110,7 +110,7 @@ export function ItemSheet({ section, item, onShow }: Props): ReactNode {
       {finding && (
         <SeverityPicker
           evidence={item}
-          penalties={definition.penalty}
+          penalties={item.penalties}
           onChoose={(severity) => edit(chooseSeverity(item, severity))}
         />
       )}

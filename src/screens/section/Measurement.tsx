@@ -6,7 +6,7 @@ import { Heading } from '../../components/ui/Heading';
 import { Text } from '../../components/ui/Text';
 import { keepUnitsWithFigures } from '../../domain/basics/text/phrases';
 import type { DraftItem } from '../../domain/report/report';
-import { bandsText } from '../../domain/topics/items/figureWords';
+import { asFineAs, bandsText } from '../../domain/topics/items/figureWords';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
 import { TONES } from '../../theme/tones';
@@ -16,7 +16,8 @@ import { MakersFigures, NeededFigureLink, Working } from './MeasureParts';
 
 /** Readings that are held to the same limits share a bar. */
 function Limits({ item }: { item: DraftItem }): ReactNode {
-  const texts = item.readings.map((reading) => bandsText(item, reading));
+  const format = asFineAs(item, item.answer.figures);
+  const texts = item.readings.map((reading) => bandsText(format, reading));
   return item.readings.map((bands, index) => {
     const limits = texts[index];
     if (!limits || texts.indexOf(limits) < index) return null;
@@ -27,7 +28,11 @@ function Limits({ item }: { item: DraftItem }): ReactNode {
         : t(item.makersLimit ? 'section.makers.gradedBy' : 'section.typicalLimit');
     return (
       <View key={index} style={layout.stack}>
-        <LimitBar bands={bands} figures={sharing.flatMap(({ figure }) => figure ?? [])} />
+        <LimitBar
+          format={format}
+          bands={bands}
+          figures={sharing.flatMap(({ figure }) => figure ?? [])}
+        />
         <Text variant="meta" color="muted">
           {keepUnitsWithFigures(`${whose}: ${limits}`)}
         </Text>

@@ -11,7 +11,7 @@ import { figureId } from '../../domain/report/figureIds';
 import type { DraftItem } from '../../domain/report/report';
 import type { TemplateItem } from '../../domain/templates/template';
 import { isUnanswered } from '../../domain/topics/items/assessItem';
-import { bandsText, figureText, limitText } from '../../domain/topics/items/figureWords';
+import { asFineAs, bandsText, figureText, rangeText } from '../../domain/topics/items/figureWords';
 import { gradeMeasure } from '../../domain/topics/items/gradeMeasure';
 import { t } from '../../i18n';
 
@@ -26,7 +26,7 @@ export function figureLabel(name: string, reading: string): string {
 
 export function slipQuestion(item: TemplateItem, value: number | null): string | undefined {
   if (value === null || isInside(value, item.plausible)) return undefined;
-  const range = limitText(item, item.plausible);
+  const range = rangeText(item, item.plausible);
   return t('figures.unusual', { figure: figureText(item, value), range });
 }
 
@@ -40,7 +40,7 @@ function judgeFigure(
   const figures = readings.map(({ figure }, at) => (at === index ? value : figure));
   const graded = gradeMeasure(item, { ...answer, figures }, others);
   const reading = graded.readings[index];
-  const limits = reading && bandsText(item, reading);
+  const limits = reading && bandsText(asFineAs(item, [value]), reading);
   if (!reading?.grade) return { edit, limits };
   const { grade, working } = reading;
   return {

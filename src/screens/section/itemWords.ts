@@ -25,8 +25,8 @@ function measureCaption(item: DraftItem): string {
   const { definition, outcome, limit } = item;
   if (definition.reference) return outcome === 'na' ? t('findings.outcome.na') : '';
   if (outcome === 'recorded') return t('findings.outcome.recorded');
-  // What it needs is named by the link that leads there.
-  if (item.needs) return dotted(outcome === 'ungraded' && t('findings.outcome.ungraded'), limit);
+  // Alone it fits the room kept for the working, so no row moves.
+  if (outcome === 'ungraded') return ungradedNote(item);
   const limitToCome = definition.comparison ?? definition.makersRule;
   return (
     dotted(ungradedNote(item), limit) || (limitToCome ? definition.hint : t('section.noLimit'))

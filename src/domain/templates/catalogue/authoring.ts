@@ -31,6 +31,7 @@ interface MeasureOptions extends FigureOptions, Limits, Pick<Guidance, 'severity
   notes?: string[];
   comparison?: Comparison;
   validWhen?: Condition[];
+  zeroIsNone?: boolean;
   padAxles?: TemplateItem['padAxles'];
   /** Margins are in the item's unit unless `as` says otherwise. A result with none never comes. */
   maker?: Pick<MakersRule, 'gives'> & Partial<MakersRule>;
@@ -67,6 +68,7 @@ export function measure(label: string, unit: string, options: MeasureOptions): D
     failOutside: band(options.failOutside),
     comparison: options.comparison ?? null,
     validWhen: options.validWhen ?? [],
+    zeroIsNone: options.zeroIsNone ?? false,
     padAxles: options.padAxles ?? [],
     makersRule: options.maker
       ? {

@@ -76,7 +76,7 @@ export const bikeChassis = catalogue('bikeChassis', {
     decimals: 2,
     plausible: [1, 10],
     readings: ['Front', 'Rear'],
-    maker: { gives: 'min', perReading: true, advisoryPast: -0.1, failPast: 0 },
+    maker: { gives: 'min', perReading: true, advisoryPast: -0.11, failPast: 0 },
     severity: 'safety',
     hint: 'Micrometer, at the thinnest swept spot. The maker’s minimum is stamped on the rotor.',
     notes: ['Lipped', 'Scored', 'Blued by heat'],

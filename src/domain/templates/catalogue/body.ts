@@ -5,6 +5,7 @@ export const body = catalogue('body', {
     plausible: [0, 2000],
     pass: [null, 3],
     failOutside: [null, 150],
+    zeroIsNone: true,
     hint: 'Across its longest side. Enter 0 for none.',
     notes: ['In the driver’s view', 'Spreading', 'Repaired before'],
   }),

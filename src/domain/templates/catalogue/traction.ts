@@ -90,6 +90,7 @@ export const traction = catalogue('traction', {
     pass: [null, 2],
     failOutside: [null, 10],
     maker: { gives: 'max', failPast: 0 },
+    zeroIsNone: true,
     severity: 'major',
     hint: 'Straightedge on the case, not its shield. Enter 0 for none. Keep clear of a holed or leaking case.',
     notes: ['Road strike', 'Jacked on the pack'],

@@ -1,14 +1,16 @@
 import { type Assessment, type Fault, someButNotAll } from '../../basics/assessment';
 import { OPEN_BAND } from '../../basics/bands';
+import type { Penalties } from '../../basics/severity';
 import { formatFigure, withUnit } from '../../basics/text/numbers';
 import type { TemplateItem } from '../../templates/template';
+import { figureFault } from './figureFault';
 import {
+  asFineAs,
   byReading,
   failLimitText,
   labelled,
   limitText,
-  overshootText,
-  problemText,
+  rangeText,
   readingsText,
 } from './figureWords';
 import { fluidProblem, fluidText, gradeFluid, isChecked, isMarkedUnchecked } from './fluids';
@@ -19,7 +21,6 @@ import {
   isFault,
   isVerdict,
   NO_BANDS,
-  overshoot,
   passingBand,
 } from './grade';
 import { fixedBands, gradeMeasure, makersLimitFor } from './gradeMeasure';
@@ -66,6 +67,8 @@ export interface DraftItemResult extends ItemResult {
   /** What it was judged by, so that the pad can judge a figure that is not saved yet. */
   others: OtherFigures;
   needs: Obstacle['needs'];
+  /** What each severity would cost, less anything that another finding already counts. */
+  penalties: Penalties;
 }
 
 /** What the figures or words say, before the inspector's own call. */
@@ -79,25 +82,20 @@ type Observation = Omit<
   | 'definition'
   | 'answer'
   | 'others'
+  | 'penalties'
 > & { shown: Shown };
 
 /** What is wrong with a figure or a fluid. */
 type Shown = Pick<Fault, 'detail' | 'problem'>;
 
 function shownByFigure(item: TemplateItem, worst: GradedReading | null, fixed: Bands): Shown {
-  if (!worst || !isFault(worst.grade)) return { detail: '' };
-  // A working that shows nothing wrong would make a puzzling headline.
-  const fixedDecides =
-    overshoot({ ...worst, pass: fixed.pass, failOutside: fixed.failOutside }) === overshoot(worst);
-  return {
-    detail: overshootText(item, worst),
-    problem: problemText(item, worst, fixedDecides ? '' : worst.working),
-  };
+  return worst && isFault(worst.grade) ? figureFault(item, worst, fixed) : { detail: '' };
 }
 
 function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigures): Observation {
   const { readings, worst, obstacle } = gradeMeasure(item, answer, others);
   const unmet = answer.result === 'na' ? null : obstacle;
+  const format = asFineAs(item, answer.figures);
   return {
     grade: worst?.grade ?? null,
     shown: shownByFigure(
@@ -113,11 +111,11 @@ function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigu
     unit: item.unit,
     decimals: item.decimals,
     words: '',
-    limit: byReading(readings, (bands) => limitText(item, passingBand(bands))),
-    failLimit: byReading(readings, (bands) => failLimitText(item, bands)),
+    limit: byReading(readings, (bands) => limitText(format, passingBand(bands))),
+    failLimit: byReading(readings, (bands) => failLimitText(format, bands)),
     makersLimit:
       item.makersRule &&
-      byReading(readings, (_, index) => limitText(item, makersLimitFor(item, answer, index))),
+      byReading(readings, (_, index) => rangeText(item, makersLimitFor(item, answer, index))),
     partlyChecked: someButNotAll(readings.map(({ figure }) => figure !== null)),
   };
 }
@@ -206,6 +204,7 @@ export function assessItem(
       answer,
       grade,
       others,
+      penalties: item.penalty,
     },
   };
 }

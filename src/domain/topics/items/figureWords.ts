@@ -1,40 +1,67 @@
-import { type Band, isOpen } from '../../basics/bands';
-import { formatFigure, formatNumber, roundTo, withUnit } from '../../basics/text/numbers';
-import { dotted, midSentence } from '../../basics/text/phrases';
+import { type Band, isOpen, mapBand } from '../../basics/bands';
+import {
+  decimalsOf,
+  formatFigure,
+  formatNumber,
+  roundTo,
+  withUnit,
+} from '../../basics/text/numbers';
+import { dotted } from '../../basics/text/phrases';
 import type { TemplateItem } from '../../templates/template';
-import { type Bands, type GradedReading, overshoot, passingBand } from './grade';
+import { type Bands, type GradedReading, passingBand } from './grade';
 
-type Format = Pick<TemplateItem, 'unit' | 'decimals'>;
+export type Format = Pick<TemplateItem, 'unit' | 'decimals'>;
 
 export function figureText({ unit, decimals }: Format, value: number): string {
   return withUnit(formatFigure(value, decimals), unit);
 }
 
-/** A minimum of 12.01 is there to shut out 12, and reads best that way. */
-function wholeJustUnder({ decimals }: Format, min: number | null): string {
-  const under = min === null || decimals === 0 ? NaN : roundTo(min - 10 ** -decimals, 6);
-  return Number.isInteger(under) ? formatNumber(under) : '';
+/** A minimum of 12.01 is there to shut out 12, and reads best that way. Null for any other band. */
+function wholesShutOut({ decimals }: Format, band: Band): Band | null {
+  if (decimals === 0 || isOpen(band)) return null;
+  const wholes = mapBand(band, (limit, outward) => roundTo(limit + outward * 10 ** -decimals, 6));
+  return [wholes.min, wholes.max].every((end) => Number.isInteger(end ?? 0)) ? wholes : null;
 }
 
-/** "Min 12.4 V", "Over 3 mm", "Max 50 °F" or "13.5 to 14.9 V"; empty when there is no limit. */
-export function limitText(format: Format, { min, max }: Band): string {
-  const { unit } = format;
-  if (min === null) return max === null ? '' : withUnit(`Max ${formatNumber(max)}`, unit);
-  if (min === max) return withUnit(formatNumber(min), unit);
-  if (max !== null) return withUnit(`${formatNumber(min)} to ${formatNumber(max)}`, unit);
-  const shutOut = wholeJustUnder(format, min);
-  return withUnit(shutOut ? `Over ${shutOut}` : `Min ${formatNumber(min)}`, unit);
+/** "Over 3 mm" would be untrue of a minimum of 3.1 beside a figure of 3.05. */
+export function asFineAs({ unit, decimals }: Format, figures: (number | null)[]): Format {
+  return {
+    unit,
+    decimals: Math.max(decimals, ...figures.map((each) => decimalsOf(each, decimals))),
+  };
+}
+
+function endsText({ min, max }: Band, low: string, high: string, joiner: string): string {
+  const ends = [
+    min !== null && `${low} ${formatNumber(min)}`,
+    max !== null && `${high} ${formatNumber(max)}`,
+  ];
+  return ends.filter(Boolean).join(joiner);
+}
+
+/** The ends as they were typed: "Min 12.4 V", "Max 50 °F" or "13.5 to 14.9 V"; empty with none. */
+export function rangeText({ unit }: Format, band: Band): string {
+  const { min, max } = band;
+  if (isOpen(band)) return '';
+  if (min === null || max === null) return withUnit(endsText(band, 'Min', 'Max', ''), unit);
+  return withUnit([...new Set([min, max])].map((end) => formatNumber(end)).join(' to '), unit);
+}
+
+/** The band's range, or "Over 3 mm" or "Under 2%" where that reads better. */
+export function limitText(format: Format, band: Band): string {
+  const wholes = wholesShutOut(format, band);
+  if (!wholes) return rangeText(format, band);
+  const under = wholes.min === null ? 'Under' : 'under';
+  return withUnit(endsText(wholes, 'Over', under, ' and '), format.unit);
 }
 
 /** What lies outside the band: "under 12.6 or over 15.5 V", or "at 12 V or less". */
-export function outsideText(format: Format, { min, max }: Band): string {
-  const shutOut = max === null && wholeJustUnder(format, min);
-  if (shutOut) return `at ${withUnit(shutOut, format.unit)} or less`;
-  const ends = [
-    min !== null && `under ${formatNumber(min)}`,
-    max !== null && `over ${formatNumber(max)}`,
-  ];
-  return withUnit(ends.filter(Boolean).join(' or '), format.unit);
+function outsideText(format: Format, band: Band): string {
+  const wholes = wholesShutOut(format, band);
+  if (!wholes) return withUnit(endsText(band, 'under', 'over', ' or '), format.unit);
+  const from = (end: number | null, onward: string): string[] =>
+    end === null ? [] : [`${withUnit(formatNumber(end), format.unit)} or ${onward}`];
+  return `at ${[...from(wholes.min, 'less'), ...from(wholes.max, 'more')].join(', or ')}`;
 }
 
 export function failLimitText(format: Format, { failOutside }: Bands): string {
@@ -76,13 +103,15 @@ function spreadText(item: TemplateItem, taken: number[]): string {
 /** A single figure, or every labelled reading. */
 export function readingsText(item: TemplateItem, figures: (number | null)[]): string {
   const single = figures[0] ?? null;
-  if (item.readings.length === 0) return single === null ? '' : figureText(item, single);
+  const said = (figure: number): string =>
+    figure === 0 && item.zeroIsNone ? 'None' : figureText(item, figure);
+  if (item.readings.length === 0) return single === null ? '' : said(single);
   const taken = figures.filter((figure) => figure !== null);
   if (taken.length === 0) return '';
 
   const readings = item.readings.map((label, index) => {
     const figure = figures[index] ?? null;
-    return `${label}: ${figure === null ? 'not measured' : figureText(item, figure)}`;
+    return `${label}: ${figure === null ? 'not measured' : said(figure)}`;
   });
   return readings.join(', ') + spreadText(item, taken);
 }
@@ -91,31 +120,8 @@ export function labelled({ label }: GradedReading, text: string): string {
   return label && text ? `${label}: ${text}` : text;
 }
 
-/** "0.30 V below the limit."; empty for a figure inside it. */
-export function overshootText(format: Format, reading: GradedReading): string {
-  const by = overshoot(reading);
-  if (by === 0) return '';
-  return labelled(
-    reading,
-    `${figureText(format, Math.abs(by))} ${by < 0 ? 'below' : 'above'} the limit.`,
-  );
-}
-
-/** "under the 12.4 V limit". A count, or a unit that is a word, reads "over the limit of 9 years". */
-function pastLimitText(format: Format, { min, max }: Band, low: boolean): string {
-  const shutOut = low && wholeJustUnder(format, min);
-  const side = shutOut ? 'at or under' : low ? 'under' : 'over';
-  const limit = withUnit(shutOut || formatFigure(low ? min : max), format.unit);
-  return /^$|[\p{Ll}(]{4}/u.test(format.unit)
-    ? `${side} the limit of ${limit}`
-    : `${side} the ${limit} limit`;
-}
-
-/** "LR 41 psi, 63% of the 65 psi placard", or with no working "11.6 V, under the 12.4 V limit". */
-export function problemText(format: Format, reading: GradedReading, working: string): string {
-  const low = overshoot(reading) < 0;
-  // A vent "9 °F below the air" would read as good news.
-  const only = working.includes(low ? ' above ' : ' below ') ? 'only ' : '';
-  const why = working ? only + working : pastLimitText(format, passingBand(reading), low);
-  return `${midSentence(reading.label)} ${figureText(format, reading.figure ?? 0)}, ${why}`.trim();
+/** The ends of the passing band, as the words name them. */
+export function namedEnds(format: Format, bands: Bands): Band {
+  const band = passingBand(bands);
+  return wholesShutOut(format, band) ?? band;
 }

@@ -12,7 +12,7 @@ import { printColors } from '../../../theme/print';
 import type { Content } from '../content';
 import { html, type Part } from '../html';
 import { flagBadges } from '../parts/badges';
-import { type Blocks, chapter, DASH, heading, whole } from '../parts/blocks';
+import { type Blocks, chapter, DASH, heading, small, whole } from '../parts/blocks';
 import { flaggedCards } from '../parts/evidence';
 import { table } from '../parts/table';
 
@@ -38,6 +38,11 @@ function thicknessInFull(brake: ReportBrake): string {
   return dotted(rotorThicknessText(brake), whyRotorUngraded(brake));
 }
 
+function thicknessInBrief(brake: ReportBrake): string {
+  const thickness = rotorMmText(brake.rotorMm);
+  return whyRotorUngraded(brake) ? `${thickness}*` : thickness;
+}
+
 function brakeCells(brake: ReportBrake, thickness: string): Part[] {
   const rotor = brake.rotor ? ROTOR_NAMES[brake.rotor] : !thickness && DASH;
   const worn = brake.flags.some(({ code }) => code === `rotor-${brake.rotor}`);
@@ -58,8 +63,10 @@ function limitText({ lowPadPct }: Limits): string {
 }
 
 export function brakesInBrief({ brakes, limits }: Report): Part {
-  const rows = brakes.map((brake) => BRIEF.row(...brakeCells(brake, rotorMmText(brake.rotorMm))));
-  return [heading(t('report.brakes.title'), limitText(limits)), BRIEF.of(rows)];
+  const rows = brakes.map((brake) => BRIEF.row(...brakeCells(brake, thicknessInBrief(brake))));
+  // A footnote, since four wrapped rows would cost more of the page.
+  const footnote = small(brakes.some(whyRotorUngraded) && t('report.brakes.ungraded'));
+  return [heading(t('report.brakes.title'), limitText(limits)), BRIEF.of(rows), footnote];
 }
 
 export function brakesChapter(content: Content): Blocks {
