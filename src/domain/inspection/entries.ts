@@ -11,7 +11,7 @@ import { recallsSchema } from '../topics/recalls/recallsEntry';
 import { signoffSchema } from '../topics/signoff/signoff';
 import { tireEntrySchema } from '../topics/tires/tireEntry';
 import { decodeSchema } from '../topics/vehicle/decodeEntry';
-import { detailsSchema, identitySchema } from '../topics/vehicle/vehicleEntries';
+import { chosenFactsSchema, detailsSchema, identitySchema } from '../topics/vehicle/vehicleEntries';
 
 const SUBJECT_ENTRIES = {
   item: itemEntrySchema,
@@ -28,6 +28,7 @@ const ENTRY_SCHEMAS = {
   ...SUBJECT_ENTRIES,
   identity: identitySchema,
   details: detailsSchema,
+  facts: chosenFactsSchema,
   decode: decodeSchema,
   recalls: recallsSchema,
   signoff: signoffSchema,
@@ -57,6 +58,7 @@ export type EntryKey =
   | `${'added' | 'pending' | 'lost'}:${string}`
   | 'identity'
   | 'details'
+  | 'facts'
   | 'decode'
   | 'recalls'
   | 'signoff';

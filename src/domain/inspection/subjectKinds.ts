@@ -19,6 +19,7 @@ import { countPadsOnce } from './countPadsOnce';
 import type { Draft } from './draft';
 import { hasDualRear } from './dualRear';
 import { entriesOfKind, entryOrBlank } from './entries';
+import { listedTest } from './vehicleFacts';
 
 /** Subjects of one kind that print and count together. */
 export interface SubjectGroup<Result> {
@@ -26,6 +27,8 @@ export interface SubjectGroup<Result> {
   under: { sectionId: string } | { role: SectionRole } | { heading: string };
   subjects: Assessment<Result>[];
   coverage?: Coverage;
+  /** Those that this vehicle does not have. */
+  leftOut?: Pick<Assessment<Result>, 'subject' | 'title'>[];
 }
 
 /** What each kind of subject says of itself in the Report. */
@@ -62,6 +65,7 @@ const KINDS: {
   item(draft, limits) {
     const { template, entries } = draft;
     const assess = itemAssessor(draft);
+    const isListed = listedTest(draft);
     const brakes = assessBrakes(draft, limits).map(({ result }) => result);
     const oneOffs = entriesOfKind(entries, 'added')
       .map(([, added]) => added)
@@ -77,7 +81,10 @@ const KINDS: {
       ];
       const counted = subjects.filter(({ result }) => result.outcome !== 'na');
       const coverage = coverageOf(counted.map(({ result }) => !isUnanswered(result)));
-      return { under: { sectionId: id }, subjects, coverage };
+      const leftOut = items
+        .filter((item) => !isListed(item))
+        .map((item) => ({ subject: `item:${item.id}` as const, title: item.label }));
+      return { under: { sectionId: id }, subjects, coverage, leftOut };
     });
   },
 

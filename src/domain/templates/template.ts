@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { bandSchema, OPEN_BAND } from '../basics/bands';
+import { appliesToSchema } from '../basics/facts';
 import { DEFAULT_PENALTIES, penaltiesSchema, severitySchema } from '../basics/severity';
 import { AXLES } from '../basics/wheels';
 import { comparisonSchema, conditionSchema, makersRuleSchema } from './measureRules';
@@ -18,6 +19,7 @@ export const templateItemSchema = z.object({
   hint: z.string(),
   failSeverity: severitySchema,
   quickNotes: z.array(z.string()),
+  appliesTo: appliesToSchema.default({}),
   unit: z.string(),
   /** Never converted, as for kilometres copied from an auction sheet. */
   fixedUnit: z.boolean(),
@@ -112,6 +114,7 @@ export function newItem(
     hint: '',
     failSeverity: 'moderate',
     quickNotes: [],
+    appliesTo: {},
     unit: '',
     fixedUnit: false,
     decimals: 2,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Facts } from '../basics/facts';
 import type { TreadPoint, TreadUnit } from '../basics/tread';
 import type { Wheel } from '../basics/wheels';
 import type { Drawing } from '../drawings/drawing';
@@ -20,6 +21,8 @@ export type VehicleClass = z.infer<typeof vehicleClassSchema>;
 
 /** What a class of vehicle has. Code asks this table, and never compares the class itself. */
 export interface ClassTraits {
+  /** The facts that are asked, each with what is assumed until it is known. */
+  usual: Facts;
   /** In the order they are shown. */
   drawings: [DrawingId, ...DrawingId[]];
   /** Null where there is no paint survey. */
@@ -46,6 +49,7 @@ export interface ClassTraits {
 }
 
 const CAR: ClassTraits = {
+  usual: { body: 'sedan', power: 'gas', transmission: 'automatic', drive: 'front', roof: 'fixed' },
   drawings: ['sedan', 'underside'],
   paintDrawing: 'sedan',
   views: CAR_VIEWS,
@@ -63,6 +67,7 @@ const TRAITS: Record<VehicleClass, ClassTraits> = {
   sedan: CAR,
   pickup: {
     ...CAR,
+    usual: { ...CAR.usual, body: 'pickup', drive: '4wd' },
     drawings: ['sedanAsPickup', 'underside'],
     paintDrawing: 'sedanAsPickup',
     dualTires: ['lf', 'rf', 'lr', 'lr-inner', 'rr', 'rr-inner', 'spare'],
@@ -70,11 +75,13 @@ const TRAITS: Record<VehicleClass, ClassTraits> = {
   },
   ev: {
     ...CAR,
+    usual: { ...CAR.usual, power: 'electric' },
     drawings: ['sedan', 'electricUnderside'],
     views: { ...CAR_VIEWS, engine: { ...CAR_VIEWS.engine, title: 'Under the hood' } },
   },
-  classic: CAR,
+  classic: { ...CAR, usual: { ...CAR.usual, drive: 'rear', voltage: 'twelveVolt' } },
   motorcycle: {
+    usual: { transmission: 'manual', finalDrive: 'chain' },
     drawings: ['motorcycle'],
     paintDrawing: null,
     views: MOTORCYCLE_VIEWS,
@@ -88,7 +95,12 @@ const TRAITS: Record<VehicleClass, ClassTraits> = {
     newTreadMm: 11,
     treadUnit: 'mm',
   },
-  import: { ...CAR, odometerUnit: 'km', foreignVin: true },
+  import: {
+    ...CAR,
+    usual: { ...CAR.usual, transmission: 'manual' },
+    odometerUnit: 'km',
+    foreignVin: true,
+  },
 };
 
 /** Takes a template or a Report. */

@@ -20,10 +20,27 @@ export const itemEntrySchema = remarksSchema.extend({
   text: z.string().default(''),
   level: z.enum(FLUID_LEVELS).nullable().default(null),
   condition: z.enum(FLUID_CONDITIONS).nullable().default(null),
+  /** The facts rule it out, and the inspector wants it all the same. */
+  broughtBack: z.boolean().default(false),
   /** Why it was not inspected. */
   skipReason: z.string().default(''),
 });
 export type ItemEntry = z.infer<typeof itemEntrySchema>;
+
+export function holdsAnything({
+  result,
+  level,
+  condition,
+  text,
+  note,
+  figures,
+  broughtBack,
+}: ItemEntry): boolean {
+  return (
+    [broughtBack, result, level, condition, text.trim(), note.trim()].some(Boolean) ||
+    figures.some((figure) => figure !== null)
+  );
+}
 
 /** A one-off item, kept apart from the frozen template. */
 export const addedItemSchema = z.object({ sectionId: z.string(), item: templateItemSchema });

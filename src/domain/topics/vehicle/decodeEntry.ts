@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { factsSchema } from '../../basics/facts';
 import { vehicleFieldsSchema } from './vehicleEntries';
 
 /** An earlier answer stays while a newer request is queued or has failed. */
@@ -12,10 +13,12 @@ export type LookupState = z.infer<typeof lookupSchema>['state'];
 
 export const decodeSchema = lookupSchema.extend({
   fields: vehicleFieldsSchema.default({}),
+  /** Only those that the source is sure of. */
+  facts: factsSchema.optional(),
   /** Such as "1500". Some recalls are filed under model and series together. */
   series: z.string().default(''),
   /** The source itself doubts the model year. */
   yearInDoubt: z.boolean().default(false),
 });
 export type Decode = z.infer<typeof decodeSchema>;
-export type DecodeAnswer = Pick<Decode, 'source' | 'fields' | 'series' | 'yearInDoubt'>;
+export type DecodeAnswer = Pick<Decode, 'source' | 'fields' | 'facts' | 'series' | 'yearInDoubt'>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { factsSchema } from '../../basics/facts';
 import { treadUnitSchema } from '../../basics/tread';
 
 export const VEHICLE_FIELDS = ['year', 'make', 'model', 'body', 'engine'] as const;
@@ -26,3 +27,8 @@ export const detailsSchema = z.object({
   photosSkipped: z.boolean().default(false),
 });
 export type Details = z.infer<typeof detailsSchema>;
+
+export const chosenFactsSchema = z.object({
+  chosen: factsSchema.default({}),
+  drumAxles: z.array(z.enum(['front', 'rear'])).default([]),
+});

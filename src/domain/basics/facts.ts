@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+/** Asked on "About this vehicle". */
+const ASKED = {
+  body: ['sedan', 'twoDoor', 'suv', 'pickup', 'twoDoorPickup', 'van'],
+  power: ['gas', 'diesel', 'hybrid', 'plugIn', 'electric'],
+  /** A dual-clutch counts as `cvt`. */
+  transmission: ['automatic', 'cvt', 'manual'],
+  drive: ['front', 'rear', 'awd', '4wd'],
+  roof: ['fixed', 'convertible'],
+  voltage: ['twelveVolt', 'sixVolt'],
+  finalDrive: ['chain', 'belt', 'shaft'],
+} as const;
+
+/** All that decides whether an item applies. The last four follow from other screens. */
+export const FACT_VALUES = {
+  ...ASKED,
+  spare: ['spare', 'noSpare'],
+  rearTires: ['single', 'dual'],
+  brakes: ['discs', 'discsAndDrums', 'drums'],
+  modelYear: ['before2008', 'from2008'],
+} as const;
+
+export type Fact = keyof typeof FACT_VALUES;
+export type AskedFact = keyof typeof ASKED;
+export type FactValue<Name extends Fact = Fact> = (typeof FACT_VALUES)[Name][number];
+export const FACTS = Object.keys(FACT_VALUES) as Fact[];
+export const ASKED_FACTS = Object.keys(ASKED) as AskedFact[];
+
+export type Facts = { [Name in Fact]?: FactValue<Name> };
+/** For each fact that is named, the vehicle must have one of the values. */
+export type AppliesTo = { [Name in Fact]?: FactValue<Name>[] };
+
+function objectOfFacts<Value>(field: (values: z.ZodEnum) => z.ZodType): z.ZodType<Value> {
+  const shape = FACTS.map((fact) => [fact, field(z.enum(FACT_VALUES[fact])).optional()]);
+  return z.object(Object.fromEntries(shape)) as z.ZodType<Value>;
+}
+
+export const factsSchema = objectOfFacts<Facts>((value) => value);
+export const appliesToSchema = objectOfFacts<AppliesTo>(z.array);
+
+/** A fact that this class of vehicle does not have rules nothing out. */
+export function applies(appliesTo: AppliesTo, facts: Facts): boolean {
+  return Object.entries<FactValue[]>(appliesTo).every(([fact, values]) => {
+    const value = facts[fact as Fact];
+    return !value || values.includes(value);
+  });
+}
