@@ -72,7 +72,7 @@ const KINDS: {
       .sort((a, b) => a.item.order - b.item.order);
     return template.sections.map(({ id, items }) => {
       const subjects = [
-        ...items.map((item) => countPadsOnce(assess(item), brakes)),
+        ...items.filter(isListed).map((item) => countPadsOnce(assess(item), brakes)),
         ...oneOffs
           .filter(({ sectionId }) => sectionId === id)
           .map(({ item }) =>

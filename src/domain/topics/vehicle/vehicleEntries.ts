@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { factsSchema } from '../../basics/facts';
 import { treadUnitSchema } from '../../basics/tread';
+import { AXLES } from '../../basics/wheels';
 
 export const VEHICLE_FIELDS = ['year', 'make', 'model', 'body', 'engine'] as const;
 export type VehicleField = (typeof VEHICLE_FIELDS)[number];
@@ -30,5 +31,5 @@ export type Details = z.infer<typeof detailsSchema>;
 
 export const chosenFactsSchema = z.object({
   chosen: factsSchema.default({}),
-  drumAxles: z.array(z.enum(['front', 'rear'])).default([]),
+  drumAxles: z.array(z.enum(AXLES)).default([]),
 });
