@@ -4,6 +4,7 @@ import { codes } from './codes';
 import { common } from './common';
 import { damage } from './damage';
 import { diagram } from './diagram';
+import { facts } from './facts';
 import { figures } from './figures';
 import { files } from './files';
 import { findings } from './findings';
@@ -30,6 +31,7 @@ export const en = {
   common,
   damage,
   diagram,
+  facts,
   figures,
   files,
   findings,
