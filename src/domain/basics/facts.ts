@@ -18,7 +18,8 @@ export const FACT_VALUES = {
   spare: ['spare', 'noSpare'],
   rearTires: ['single', 'dual'],
   brakes: ['discs', 'discsAndDrums', 'drums'],
-  modelYear: ['before2008', 'from2008'],
+  /** `before2008` is from 1975, when converters came in. Tire pressure lights came in 2008. */
+  modelYear: ['before1975', 'before2008', 'from2008'],
 } as const;
 
 export type Fact = keyof typeof FACT_VALUES;

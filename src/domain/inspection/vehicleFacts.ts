@@ -15,6 +15,11 @@ export function knownFactsOf({ entries, template }: Draft): KnownFact[] {
   });
 }
 
+function eraOf(year: number): Facts['modelYear'] {
+  if (year < 1975) return 'before1975';
+  return year < 2008 ? 'before2008' : 'from2008';
+}
+
 export function factsOf(draft: Draft): Facts {
   const { entries } = draft;
   const { length: drumAxles } = entryOrBlank(entries, 'facts').drumAxles;
@@ -23,8 +28,7 @@ export function factsOf(draft: Draft): Facts {
     spare: entryOrBlank(entries, 'tire:spare').notFitted ? 'noSpare' : 'spare',
     rearTires: hasDualRear(draft) ? 'dual' : 'single',
     brakes: (['discs', 'discsAndDrums', 'drums'] as const)[drumAxles],
-    modelYear:
-      parseFloat(vehicleOf(draft).fields.year.value.slice(-4)) < 2008 ? 'before2008' : 'from2008',
+    modelYear: eraOf(parseFloat(vehicleOf(draft).fields.year.value.slice(-4))),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Band } from '../../basics/bands';
+import type { AppliesTo } from '../../basics/facts';
 import type { Severity } from '../../basics/severity';
 import type { Comparison, Condition, MakersRule, Relation, Requirement } from '../measureRules';
 import { newItem, type TemplateItem } from '../template';
@@ -6,7 +7,12 @@ import { newItem, type TemplateItem } from '../template';
 type Definition = Pick<TemplateItem, 'label' | 'kind'> & Partial<TemplateItem>;
 type Ends = [min: number | null, max: number | null];
 
-interface Guidance {
+interface Common {
+  /** What a vehicle must have to be asked this, from `has`. No two may name the same fact. */
+  only?: AppliesTo[];
+}
+
+interface Guidance extends Common {
   hint?: string;
   /** Where Fail starts. Moderate unless given. */
   severity?: Severity;
@@ -18,7 +24,7 @@ interface Limits {
   failOutside?: Ends;
 }
 
-interface FigureOptions {
+interface FigureOptions extends Common {
   /** How to measure. It names no limit, since words do not convert to metric. */
   hint: string;
   decimals?: number;
@@ -43,7 +49,16 @@ export function band([min, max]: Ends = [null, null]): Band {
 
 export function check(label: string, quickNotes: string[], guidance: Guidance = {}): Definition {
   const { hint = '', severity = 'moderate', contradictedBy = null } = guidance;
-  return { kind: 'check', label, quickNotes, hint, failSeverity: severity, contradictedBy };
+  const appliesTo = (guidance.only ?? []).reduce((all, one) => ({ ...all, ...one }), {});
+  return {
+    kind: 'check',
+    label,
+    quickNotes,
+    hint,
+    appliesTo,
+    failSeverity: severity,
+    contradictedBy,
+  };
 }
 
 export function fluid(label: string, quickNotes: string[], guidance: Guidance = {}): Definition {

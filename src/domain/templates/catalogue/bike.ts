@@ -1,5 +1,6 @@
 import { catalogue, check, fluid, measure, text } from './authoring';
 import { fluids } from './fluids';
+import { has } from './has';
 
 export const bike = catalogue('bike', {
   frameNumber: check('Frame number and title', ['Numbers differ', 'Restamped', 'Label missing'], {
@@ -57,6 +58,7 @@ export const bike = catalogue('bike', {
     severity: 'minor',
     hint: 'At the lever’s tip, unless the maker measures at the pivot. N/A with no cable.',
     notes: ['No play', 'Cable frayed', 'No adjustment left'],
+    only: [has.manual],
   }),
   throttle: check(
     'Throttle at both steering locks',
@@ -100,10 +102,11 @@ export const bike = catalogue('bike', {
   gears: check(
     'Gears under load',
     ['Jumps out of second', 'False neutrals', 'Neutral hard to find'],
-    { severity: 'major' },
+    { severity: 'major', only: [has.steppedGears] },
   ),
   clutch: check('Clutch', ['Slips in top gear', 'Drags', 'Grabs'], {
     hint: 'If the seller refuses a ride, skip this section with that reason.',
+    only: [has.manual],
   }),
   stability: check(
     'Straight-line stability',

@@ -7,6 +7,7 @@ import {
   PADS_BY_AXLE,
   reference,
 } from './authoring';
+import { has } from './has';
 import { againstPlacard } from './wheels';
 
 export const bikeChassis = catalogue('bikeChassis', {
@@ -71,6 +72,7 @@ export const bikeChassis = catalogue('bikeChassis', {
     severity: 'safety',
     hint: 'Lining alone, on the thinnest pad of each wheel. Leave a drum blank.',
     notes: ['Wear grooves gone', 'Worn unevenly', 'Down to the metal'],
+    only: [has.discs],
   }),
   rotorThickness: measure('Rotor thickness', 'mm', {
     decimals: 2,
@@ -80,7 +82,13 @@ export const bikeChassis = catalogue('bikeChassis', {
     severity: 'safety',
     hint: 'Micrometer, at the thinnest swept spot. The maker’s minimum is stamped on the rotor.',
     notes: ['Lipped', 'Scored', 'Blued by heat'],
+    only: [has.discs],
   }),
+  drumWear: check(
+    'Drum wear indicator',
+    ['At the limit mark', 'No adjustment left', 'Pointer missing'],
+    { severity: 'safety', hint: 'Brake held.', only: [has.drums] },
+  ),
   brakeFeel: check(
     'Brake lever and pedal',
     ['Lever reaches the grip', 'Spongy', 'Slow to release'],
@@ -117,6 +125,7 @@ export const bikeChassis = catalogue('bikeChassis', {
     maker: { gives: 'range', advisoryPast: 0, failPast: 20 },
     hint: 'Midway on the lower run, turning the wheel. Photograph the label. N/A with a belt or shaft.',
     notes: ['Too loose', 'Too tight', 'Tight spot'],
+    only: [has.chain],
   }),
   finalDrive: check('Chain, belt or shaft', [
     'Stiff or rusty links',
@@ -125,10 +134,11 @@ export const bikeChassis = catalogue('bikeChassis', {
   ]),
   sprockets: check('Sprockets or pulleys', ['Teeth hooked', 'Teeth missing', 'Worn on one side'], {
     hint: 'N/A with a shaft.',
+    only: [has.chainOrBelt],
   }),
-  alignment: check('Rear wheel alignment', [
-    'Adjusters uneven',
-    'No adjustment left',
-    'Wheels out of line',
-  ]),
+  alignment: check(
+    'Rear wheel alignment',
+    ['Adjusters uneven', 'No adjustment left', 'Wheels out of line'],
+    { only: [has.chainOrBelt] },
+  ),
 });

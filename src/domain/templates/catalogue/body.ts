@@ -1,4 +1,5 @@
 import { catalogue, check, measure } from './authoring';
+import { has } from './has';
 
 export const body = catalogue('body', {
   windshieldDamage: measure('Largest windshield chip or crack', 'mm', {
@@ -37,6 +38,16 @@ export const body = catalogue('body', {
   trunk: check(
     'Trunk or tailgate, and its floor',
     ['Floor rippled', 'Sealer not factory', 'Water in the well', 'Does not stay up'],
-    { hint: 'Lift the carpet: a rear impact shows in the floor and its seams.' },
+    { hint: 'Lift the carpet: a rear impact shows in the floor and its seams.', only: [has.trunk] },
+  ),
+  topOperation: check(
+    'Top operation and latches',
+    ['Stalls partway', 'Does not latch', 'Frame binds', 'Leaks fluid'],
+    { hint: 'Open and close it fully.', only: [has.foldingTop] },
+  ),
+  topFabric: check(
+    'Top fabric, seals and drains',
+    ['Torn', 'Rear window coming loose', 'Seal leaks', 'Drain blocked'],
+    { hint: 'Look along the folds.', only: [has.foldingTop] },
   ),
 });

@@ -1,4 +1,5 @@
 import { AIR, catalogue, check, differenceFrom, measure, outside, ungraded } from './authoring';
+import { has } from './has';
 
 export const HEATER_WEATHER = [
   ungraded('Too cold a day to judge the heater', outside(AIR, [10, null])),
@@ -21,6 +22,7 @@ export const cabin = catalogue('cabin', {
     validWhen: HEATER_WEATHER,
     hint: 'Center vent, after the drive, with the engine fully warm.',
     notes: ['Lukewarm', 'Smells of coolant'],
+    only: [has.engine],
   }),
   steeringPlay: measure('Steering free play', 'in', {
     decimals: 1,
@@ -54,15 +56,21 @@ export const cabin = catalogue('cabin', {
     ['Pedals worn through', 'Steering wheel worn shiny', 'Seat bolster collapsed'],
     { severity: 'major' },
   ),
-  seats: check('Seats and adjusters', ['Torn', 'Stained', 'Does not adjust'], {
+  seats: check('Seats and adjusters', ['Torn', 'Stained', 'Does not adjust', 'Does not heat'], {
     severity: 'minor',
   }),
+  rearCompartment: check(
+    'Rear compartment and its anchors',
+    ['Anchor loose', 'Latch does not lock', 'Trim broken', 'No air to the rear'],
+    { hint: 'Tug each anchor.', only: [has.vanBody] },
+  ),
   windows: check('Windows and locks', ['Window slow', 'Window dead', 'Lock dead'], {
     severity: 'minor',
   }),
   airbags: check('Airbag covers', ['Cover reglued', 'Color differs', 'Seat seam resewn'], {
     severity: 'safety',
     hint: 'Wheel, dash, pillars and seat sides. N/A if none was fitted.',
+    only: [has.modernEquipment],
   }),
   gauges: check('Gauges, horn and switches', [
     'Gauge dead',
@@ -78,11 +86,11 @@ export const cabin = catalogue('cabin', {
   screens: check(
     'Screen, audio and cameras',
     ['Touch dead in places', 'Speaker dead', 'Camera blank', 'Restarts by itself'],
-    { severity: 'minor' },
+    { severity: 'minor', only: [has.modernEquipment] },
   ),
   headliner: check(
-    'Headliner and sunroof',
-    ['Water stains', 'Sagging', 'Sunroof sticks', 'Smells of smoke'],
-    { severity: 'minor' },
+    'Headliner and roof openings',
+    ['Water stains', 'Sagging', 'Roof panel sticks', 'Smells of smoke'],
+    { severity: 'minor', only: [has.fixedRoof] },
   ),
 });

@@ -1,6 +1,7 @@
 import { band, catalogue, check, measure, text } from './authoring';
 import { cabin } from './cabin';
 import { engine } from './engine';
+import { has } from './has';
 import { running } from './running';
 
 export const classic = catalogue('classic', {
@@ -15,7 +16,7 @@ export const classic = catalogue('classic', {
   engineCodes: text(
     'Engine casting and date codes',
     ['Dated after the car', 'Not the engine it is sold as'],
-    { hint: 'Write the numbers that you read, not that they match.' },
+    { hint: 'Write the numbers that you read, not that they match.', only: [has.engine] },
   ),
   disagreeing: measure('Stampings that differ from the title', '', {
     plausible: [0, 10],
@@ -96,7 +97,7 @@ export const classic = catalogue('classic', {
   trunkDrops: check(
     'Trunk floor and drop-offs',
     ['Pinholes', 'Patched', 'Rusted at the tank flange'],
-    { severity: 'major' },
+    { severity: 'major', only: [has.trunk] },
   ),
   patches: check('Patch panels', ['Lapped over rust', 'Riveted or glued', 'Only tacked'], {
     severity: 'major',
@@ -105,14 +106,20 @@ export const classic = catalogue('classic', {
   fuelHoses: check(
     'Fuel hoses, pump and carburetor',
     ['Fuel seeping', 'Hose hard or cracked', 'Line near the exhaust'],
-    { severity: 'safety', hint: 'Before any start. Do not start an engine that leaks fuel.' },
+    {
+      severity: 'safety',
+      hint: 'Before any start. Do not start an engine that leaks fuel.',
+      only: [has.engine],
+    },
   ),
-  tank: check('Fuel tank and filler', ['Stale fuel', 'Rust inside', 'Seeping', 'Straps corroded']),
-  ignition: check('Distributor, coil and plug wires', [
-    'Shaft has play',
-    'Wires cracked',
-    'Points burned',
-  ]),
+  tank: check('Fuel tank and filler', ['Stale fuel', 'Rust inside', 'Seeping', 'Straps corroded'], {
+    only: [has.engine],
+  }),
+  ignition: check(
+    'Distributor, coil and plug wires',
+    ['Shaft has play', 'Wires cracked', 'Points burned'],
+    { only: [has.sparkPlugs] },
+  ),
   sixVoltResting: measure('Battery voltage at rest, 6 V', 'V', {
     decimals: 2,
     plausible: [0, 9],
@@ -121,6 +128,7 @@ export const classic = catalogue('classic', {
     severity: 'minor',
     hint: 'Switched off for an hour or more. Leave out any minus sign. N/A on 12 V.',
     notes: ['Slow crank', 'Corroded posts'],
+    only: [has.sixVolts],
   }),
   sixVoltCharging: measure('Charging voltage, 6 V', 'V', {
     decimals: 1,
@@ -129,16 +137,19 @@ export const classic = catalogue('classic', {
     failOutside: [6.3, 8.3],
     hint: 'At a fast idle: a generator gives little at a slow one. N/A on 12 V.',
     notes: ['Undercharging', 'Overcharging', 'Regulator sticks'],
+    only: [has.sixVolts],
   }),
   twelveVoltResting: {
     ...engine.restingVoltage,
     label: 'Battery voltage at rest, 12 V',
     hint: 'Switched off for an hour or more. Leave out any minus sign. N/A on 6 V.',
+    appliesTo: has.twelveVolts,
   },
   twelveVoltCranking: {
     ...running.crankingVoltage,
     label: 'Lowest voltage while cranking, 12 V',
     hint: 'Meter on minimum hold, at the battery’s posts. N/A on 6 V.',
+    appliesTo: has.twelveVolts,
   },
   twelveVoltCharging: {
     ...running.chargingVoltage,
@@ -147,6 +158,7 @@ export const classic = catalogue('classic', {
     pass: band([13.5, 14.9]),
     failOutside: band([12.6, 15.5]),
     hint: 'At 2,000 rpm, with headlamps and blower on. N/A on 6 V.',
+    appliesTo: has.twelveVolts,
   },
   electrics: text(
     'System voltage and ground',
@@ -173,6 +185,7 @@ export const classic = catalogue('classic', {
   drums: check('Drums and wheel cylinders', ['Backing plate wet', 'Drags', 'Out of adjustment'], {
     severity: 'safety',
     hint: 'N/A with discs all round.',
+    only: [has.drums],
   }),
   agedTires: check(
     'Tire aging',
@@ -182,11 +195,11 @@ export const classic = catalogue('classic', {
       hint: 'Deep tread says nothing of age. Enter each date on the Tires screen.',
     },
   ),
-  choke: check('Choke and throttle linkage', [
-    'Choke sticks',
-    'Throttle slow to return',
-    'Stumbles off idle',
-  ]),
+  choke: check(
+    'Choke and throttle linkage',
+    ['Choke sticks', 'Throttle slow to return', 'Stumbles off idle'],
+    { only: [has.sparkPlugs] },
+  ),
   loom: check(
     'Wiring and fuses',
     ['Unfused circuit', 'Insulation crumbling', 'Twisted splices', 'Fuse bypassed'],
@@ -196,11 +209,11 @@ export const classic = catalogue('classic', {
     ...cabin.coldVent,
     hint: 'Center vent, after five minutes. N/A with no air conditioning.',
   },
-  heaterCore: check('Heater core and carpets', [
-    'Coolant in a footwell',
-    'Heater bypassed',
-    'Damp carpet padding',
-  ]),
+  heaterCore: check(
+    'Heater core and carpets',
+    ['Coolant in a footwell', 'Heater bypassed', 'Damp carpet padding'],
+    { only: [has.engine] },
+  ),
   belts: check('Seat belts and anchors', ['Frayed', 'Anchored to thin metal', 'Removed'], {
     severity: 'safety',
     hint: 'Equipment that was never fitted is N/A, not a fault.',

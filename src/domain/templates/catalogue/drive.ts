@@ -1,4 +1,5 @@
 import { catalogue, check, reference } from './authoring';
+import { has } from './has';
 
 export const drive = catalogue('drive', {
   distance: reference('Test distance', 'mi', {
@@ -12,12 +13,23 @@ export const drive = catalogue('drive', {
   }),
   power: check('Acceleration under load', ['Hesitates', 'Misfires', 'Down on power'], {
     severity: 'major',
+    only: [has.engine],
   }),
   shifting: check(
-    'Shifting and clutch',
+    'Transmission on the road',
     ['Slips', 'Harsh shift', 'Shudders from a stop', 'Grinds'],
     {
       severity: 'major',
+      only: [has.engine],
+    },
+  ),
+  clutch: check(
+    'Clutch slip and engagement',
+    ['Slips', 'Engages very high', 'Chatters', 'Bearing noisy'],
+    {
+      severity: 'major',
+      hint: 'High gear, low revs, firm throttle.',
+      only: [has.engine, has.manual],
     },
   ),
   braking: check('Braking from speed', ['Pulls', 'Pulsates', 'Grinds'], { severity: 'safety' }),
@@ -26,6 +38,7 @@ export const drive = catalogue('drive', {
   shudder: check('CVT or dual-clutch engagement', ['Shudders', 'Whines', 'Revs flare'], {
     severity: 'major',
     hint: 'Warm, creeping uphill on a light throttle. N/A for other transmissions.',
+    only: [has.engine, has.cvt],
   }),
   vibration: check('Ride at speed', [
     'Steering wheel shakes',
@@ -39,11 +52,11 @@ export const drive = catalogue('drive', {
   aids: check(
     'Cruise control and driver aids',
     ['Cruise does not set', 'Lane keeping unavailable', 'Sensor fault shown'],
-    { hint: 'Try only what can be tried safely.' },
+    { hint: 'Try only what can be tried safely.', only: [has.modernEquipment] },
   ),
-  axleNoise: check('Axle and driveline', [
-    'Whines under load',
-    'Whines coasting',
-    'Clunks on engagement',
-  ]),
+  axleNoise: check(
+    'Axle and driveline',
+    ['Whines under load', 'Whines coasting', 'Clunks on engagement'],
+    { only: [has.engine, has.drivenRear] },
+  ),
 });

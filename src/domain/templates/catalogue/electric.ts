@@ -1,25 +1,32 @@
 import { catalogue, check, fluid, measure, reference } from './authoring';
 import { HEATER_WEATHER } from './cabin';
 import { drive } from './drive';
+import { has } from './has';
 
 export const electric = catalogue('electric', {
   warrantyMonths: reference('Battery warranty time left', 'months', {
     plausible: [0, 180],
     hint: 'Counted from the date of first sale. Enter 0 if it has ended.',
+    only: [has.highVoltage],
   }),
   warrantyDistance: reference('Battery warranty distance left', 'mi', {
     plausible: [0, 300_000],
     hint: 'The distance at which it ends, less today’s odometer.',
+    only: [has.highVoltage],
   }),
-  warrantyTransfer: check('Warranty transfer', [
-    'Void with a branded title',
-    'First owner only',
-    'Seller’s word only',
-  ]),
+  warrantyTransfer: check(
+    'Warranty transfer',
+    ['Void with a branded title', 'First owner only', 'Seller’s word only'],
+    { only: [has.highVoltage] },
+  ),
   paidFeatures: check(
     'Transfer of paid features',
     ['Subscription only', 'Tied to the seller', 'Restricted by the title'],
-    { severity: 'minor', hint: 'Read them on the car’s own screen, and photograph it.' },
+    {
+      severity: 'minor',
+      hint: 'Read them on the car’s own screen, and photograph it.',
+      only: [has.noEngine],
+    },
   ),
   account: check(
     'Owner’s app account',
@@ -45,6 +52,7 @@ export const electric = catalogue('electric', {
     severity: 'major',
     hint: 'At the low-voltage battery, with the car in Ready.',
     notes: ['Not charging', 'Unsteady'],
+    only: [has.highVoltage],
   }),
   pumps: check('Coolant pumps, valves and hoses', [
     'Pump noisy',
@@ -56,19 +64,21 @@ export const electric = catalogue('electric', {
     'Shutter stuck',
     'Fins crushed',
   ]),
-  coolant: fluid('Battery and drive coolant', ['Wrong type', 'Cloudy', 'One loop low'], {
+  coolant: fluid('Electric drive coolant', ['Wrong type', 'Cloudy', 'One loop low'], {
     severity: 'major',
     hint: 'Every loop, through the side of its tank. Leave sealed caps shut.',
+    only: [has.highVoltage],
   }),
   sensors: check('Cameras and sensors', ['Lens fogged', 'Sensor pushed in', 'Painted over']),
   glassRoof: check('Roof glass and seals', ['Cracked', 'Chipped', 'Seal lifting'], {
     hint: 'N/A with a metal roof.',
+    only: [has.fixedRoof],
   }),
-  handles: check('Door handles and powered lids', [
-    'Handle does not extend',
-    'Lid stalls',
-    'Window does not drop',
-  ]),
+  handles: check(
+    'Door handles and powered lids',
+    ['Handle does not extend', 'Lid stalls', 'Window does not drop'],
+    { only: [has.noEngine] },
+  ),
   tireRating: check('Tire size and load rating', [
     'Load index too low',
     'Mixed types',
@@ -77,10 +87,11 @@ export const electric = catalogue('electric', {
   discRust: check(
     'Friction brakes',
     ['Rust on the swept face', 'Slide pins seized', 'Pads stuck'],
-    { hint: 'Regeneration leaves them idle. Look at the inner faces.' },
+    { hint: 'Regeneration leaves them idle. Look at the inner faces.', only: [has.discs] },
   ),
   driveUnits: check('Drive units and mounts', ['Oil leaking', 'Coolant at a seal', 'Mount split'], {
     severity: 'major',
+    only: [has.noEngine],
   }),
   heat: measure('Vent temperature, electric heat', '°F', {
     plausible: [0, 200],
@@ -89,10 +100,12 @@ export const electric = catalogue('electric', {
     validWhen: HEATER_WEATHER,
     hint: 'Center vent, full heat, recirculating, after ten minutes.',
     notes: ['No heat', 'Heat pump loud', 'Slow to warm'],
+    only: [has.chargePort],
   }),
   releases: check('Manual door releases', ['Does not open', 'Cable loose', 'Cover missing'], {
     severity: 'safety',
     hint: 'N/A with mechanical latches.',
+    only: [has.noEngine],
   }),
   software: check(
     'Software and connection',
@@ -102,15 +115,18 @@ export const electric = catalogue('electric', {
   consumption: reference('Consumption on the drive', 'Wh/mi', {
     plausible: [-500, 1500],
     hint: 'From the trip display, reset as you set off.',
+    only: [has.noEngine],
   }),
   power: check('Electric acceleration', ['Power limited', 'Shudders', 'Cuts out'], {
     severity: 'major',
+    only: [has.chargePort],
   }),
   regeneration: check(
     'Regenerative braking',
     ['Weak', 'Does not work', 'Jerks as the brakes take over'],
     {
       hint: 'A full or cold battery limits it by design.',
+      only: [has.highVoltage],
     },
   ),
   frictionBraking: {
@@ -120,14 +136,16 @@ export const electric = catalogue('electric', {
   },
   driveNoise: check('Drive unit noise', ['Loud whine', 'Milling sound', 'Clunks on engagement'], {
     severity: 'major',
+    only: [has.highVoltage],
   }),
   pedestrianSound: check('Pedestrian warning sound', ['Silent', 'Speaker unplugged'], {
     hint: 'At walking pace, window down. N/A if built without one.',
+    only: [has.highVoltage],
   }),
   newAlerts: check(
     'Dash after the drive',
     ['New battery alert', 'New cooling alert', 'New driver aid alert'],
-    { severity: 'major' },
+    { severity: 'major', only: [has.highVoltage] },
   ),
   freshLeaks: check('Underside after the drive', ['Coolant dripping', 'Gear oil dripping'], {
     hint: 'Clear water from the air conditioning is normal.',
@@ -135,6 +153,24 @@ export const electric = catalogue('electric', {
   engineRuns: check(
     'Engine start',
     ['Does not start', 'Shakes when cold', 'Stale fuel warning', 'Already warm on arrival'],
-    { severity: 'major', hint: 'Unplug, then force it on with the hold or maintenance mode.' },
+    {
+      severity: 'major',
+      hint: 'Unplug, then force it on with the hold or maintenance mode.',
+      only: [has.hybridDrive],
+    },
+  ),
+  batteryFan: check('Hybrid battery fan and vent', ['Vent blocked', 'Filter clogged', 'Fan loud'], {
+    hint: 'By the rear seat.',
+    only: [has.hybridDrive],
+  }),
+  chargeSwing: check(
+    'Hybrid charge gauge on the drive',
+    ['Swings fast', 'Stays low', 'Never fills'],
+    { severity: 'major', hint: 'Fast swings point to a weak pack.', only: [has.hybridDrive] },
+  ),
+  handover: check(
+    'Engine start and stop on the move',
+    ['Shakes as it starts', 'Clunks', 'Never shuts off'],
+    { hint: 'Feel for a shake.', only: [has.hybridDrive] },
   ),
 });

@@ -11,6 +11,7 @@ import {
   reference,
   ungraded,
 } from './authoring';
+import { has } from './has';
 
 export const engine = catalogue('engine', {
   coldTemperature: measure('Engine temperature before starting', '°F', {
@@ -21,6 +22,7 @@ export const engine = catalogue('engine', {
     ],
     hint: 'Infrared, on the block, before anyone starts it.',
     notes: ['Already warm on arrival', 'Seller had just driven it'],
+    only: [has.engine],
   }),
   restingVoltage: measure('Battery voltage at rest', 'V', {
     decimals: 2,
@@ -31,19 +33,27 @@ export const engine = catalogue('engine', {
     hint: '12 V lead-acid, switched off for an hour or more. It shows charge, not health.',
     notes: ['Slow crank', 'Corroded posts', 'Swollen case'],
   }),
-  mounts: check('Engine mounts', ['Rubber split', 'Collapsed', 'Fluid leaking']),
-  valveCover: check('Valve cover gasket', ['Seeping', 'Oil dripping', 'Oil on the exhaust']),
-  belt: check('Drive belt and tensioner', ['Cracked', 'Glazed', 'Frayed edge', 'Tensioner weak']),
-  hoses: check('Coolant hoses and clamps', [
-    'Soft or swollen',
-    'Dried coolant at a joint',
-    'Chafed',
-  ]),
-  radiator: check('Radiator and fans', ['Seeping at a tank', 'Fins crushed', 'Fan damaged']),
+  mounts: check('Engine mounts', ['Rubber split', 'Collapsed', 'Fluid leaking'], {
+    only: [has.engine],
+  }),
+  valveCover: check('Valve cover gasket', ['Seeping', 'Oil dripping', 'Oil on the exhaust'], {
+    only: [has.engine],
+  }),
+  belt: check('Drive belt and tensioner', ['Cracked', 'Glazed', 'Frayed edge', 'Tensioner weak'], {
+    only: [has.engineAlone],
+  }),
+  hoses: check(
+    'Coolant hoses and clamps',
+    ['Soft or swollen', 'Dried coolant at a joint', 'Chafed'],
+    { only: [has.engine] },
+  ),
+  radiator: check('Radiator and fans', ['Seeping at a tank', 'Fins crushed', 'Fan damaged'], {
+    only: [has.engine],
+  }),
   oilCoolantMix: check(
     'Oil and coolant mixing',
     ['Milky filler cap', 'Oil in the coolant', 'Sealer in the coolant'],
-    { severity: 'major', hint: 'Look under both caps, with the engine cold.' },
+    { severity: 'major', hint: 'Look under both caps, with the engine cold.', only: [has.engine] },
   ),
   aprons: check(
     'Aprons and radiator support',
@@ -53,6 +63,7 @@ export const engine = catalogue('engine', {
   ratedAmps: reference('Rated cold cranking amps', 'A', {
     plausible: [30, 1500],
     hint: 'From the battery’s label.',
+    only: [has.engineAlone],
   }),
   measuredAmps: measure('Measured cold cranking amps', 'A', {
     plausible: [0, 2000],
@@ -68,6 +79,7 @@ export const engine = catalogue('engine', {
     ],
     hint: 'Battery tester on the posts, engine off.',
     notes: ['Near the end of its life', 'Tester says replace'],
+    only: [has.engineAlone],
   }),
   batteryAge: measure('Battery age', 'months', {
     plausible: [0, 240],
@@ -84,7 +96,7 @@ export const engine = catalogue('engine', {
   intake: check(
     'Air filter and intake ducts',
     ['Filter clogged', 'Duct split', 'Aftermarket intake'],
-    { severity: 'minor' },
+    { severity: 'minor', only: [has.engine] },
   ),
   wiring: check('Wiring under the hood', ['Rodent damage', 'Taped splices', 'Connector broken']),
 });

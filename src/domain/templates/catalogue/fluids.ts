@@ -1,18 +1,23 @@
 import { catalogue, fluid, measure } from './authoring';
+import { has } from './has';
 
 export const fluids = catalogue('fluids', {
   oil: fluid('Engine oil', ['Change overdue', 'Smells of fuel', 'Milky', 'Metal flakes'], {
     severity: 'major',
+    only: [has.engine],
   }),
   coolant: fluid('Coolant', ['Rusty', 'Oily film', 'Mixed types'], {
     hint: 'Open the system only when it is cold.',
+    only: [has.engine],
   }),
   brake: fluid('Brake fluid', ['Change overdue', 'Sediment', 'Wet around the reservoir']),
   transmission: fluid('Transmission fluid', ['Smells burned', 'Change overdue', 'Metal flakes'], {
     severity: 'major',
+    only: [has.engine],
   }),
   steering: fluid('Power steering fluid', ['Foamy', 'Smells burned', 'Wet around the pump'], {
     hint: 'N/A with electric or manual steering.',
+    only: [has.engineAlone],
   }),
   brakeMoisture: measure('Brake fluid moisture', '%', {
     decimals: 1,

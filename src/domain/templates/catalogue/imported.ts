@@ -1,4 +1,5 @@
 import { catalogue, check, differenceFrom, measure, ODOMETER, reference, text } from './authoring';
+import { has } from './has';
 import { wheels } from './wheels';
 
 const AGAINST_ODOMETER = differenceFrom(ODOMETER, 'odometer', {
@@ -64,6 +65,7 @@ export const imported = catalogue('import', {
   engineCode: check('Engine code and build plate', ['Engine swapped', 'Number unreadable'], {
     severity: 'major',
     hint: 'A swap can cost the emissions exemption for age. Record what you see.',
+    only: [has.engine],
   }),
   beltAge: measure('Time since the timing belt was changed', 'months', {
     plausible: [0, 600],
@@ -73,11 +75,12 @@ export const imported = catalogue('import', {
     severity: 'major',
     hint: 'From an invoice or the sticker on the cover, which may give a Japanese era year. N/A with no belt.',
     notes: ['Overdue', 'No proof of a change'],
+    only: [has.engineAlone, has.modernEquipment],
   }),
   turbo: check(
     'Turbo, oil feed and boost pipes',
     ['Oil in the pipes', 'Shaft has play', 'Vacuum hoses brittle'],
-    { severity: 'major', hint: 'Cold. N/A with no turbo.' },
+    { severity: 'major', hint: 'Cold. N/A with no turbo.', only: [has.engine] },
   ),
   towers: check('Strut towers', ['Seams swollen with rust', 'Cracked', 'Filled and painted'], {
     severity: 'major',
@@ -86,11 +89,11 @@ export const imported = catalogue('import', {
     plausible: [20, 400],
     hint: 'Unladen, on level ground. Note which part is lowest.',
   }),
-  management: check('Engine management and boost control', [
-    'Unknown tune',
-    'Piggyback tuner installed',
-    'Boost raised on stock fueling',
-  ]),
+  management: check(
+    'Engine management and boost control',
+    ['Unknown tune', 'Piggyback tuner installed', 'Boost raised on stock fueling'],
+    { only: [has.engine] },
+  ),
   suspension: check('Suspension changes', ['Coilovers seized', 'Springs cut', 'Extreme camber']),
   cage: check('Track or drift use', [
     'Roll cage holes',
@@ -161,6 +164,7 @@ export const imported = catalogue('import', {
     maker: { gives: 'target', as: 'percent', advisoryPast: 30 },
     hint: 'Warm, full throttle, middle gear. Multiply bar by 14.5 for psi or by 100 for kPa. N/A with no turbo.',
     notes: ['Above stock', 'Spikes', 'Slow to build'],
+    only: [has.engine],
   }),
   allWheelDrive: check(
     'All-wheel drive',
@@ -168,6 +172,7 @@ export const imported = catalogue('import', {
     {
       severity: 'major',
       hint: 'On a GT-R, watch the front torque gauge. N/A with two-wheel drive.',
+      only: [has.allWheelDrive],
     },
   ),
   rearSteering: check(

@@ -11,6 +11,7 @@ import {
   reference,
   ungraded,
 } from './authoring';
+import { has } from './has';
 
 const INVOICE_ROUNDING = 100;
 
@@ -79,6 +80,6 @@ export const papers = catalogue('papers', {
   emissionsTest: check(
     'Emissions or safety certificate',
     ['Expired', 'Failed its last test', 'None offered'],
-    { severity: 'minor', hint: 'N/A where none is required.' },
+    { severity: 'minor', hint: 'N/A where none is required.', only: [has.engine] },
   ),
 });

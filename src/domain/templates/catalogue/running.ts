@@ -8,6 +8,7 @@ import {
   percentOf,
   ungraded,
 } from './authoring';
+import { has } from './has';
 
 export const running = catalogue('running', {
   crankingVoltage: measure('Lowest voltage while cranking', 'V', {
@@ -18,6 +19,7 @@ export const running = catalogue('running', {
     validWhen: [ungraded('Too cold to judge the cranking voltage', outside(AIR, [40, null]))],
     hint: 'Meter on minimum hold, at the posts of a 12 V battery.',
     notes: ['Slow crank', 'Needed a jump start'],
+    only: [has.engineAlone],
   }),
   chargingVoltage: measure('Charging voltage', 'V', {
     decimals: 2,
@@ -26,25 +28,42 @@ export const running = catalogue('running', {
     failOutside: [12.4, 16],
     hint: '12 V system at 2,000 rpm, with headlamps and blower on.',
     notes: ['Undercharging', 'Overcharging', 'Alternator noisy'],
+    only: [has.engineAlone],
   }),
   engineLamp: check('Check-engine light', ['Stays on', 'Never comes on', 'Flashing'], {
     hint: 'Key on, then start. A lamp that never lights is a finding.',
     contradictedBy: { kind: 'scan' },
+    only: [has.engine, has.modernEquipment],
   }),
   airbagLamp: check('Airbag light', ['Stays on', 'Never comes on', 'Goes out with another light'], {
     severity: 'safety',
+    only: [has.modernEquipment],
   }),
   absLamp: check('ABS light', ['Stays on', 'Never comes on', 'Stability light on'], {
     severity: 'major',
+    only: [has.modernEquipment],
   }),
+  pressureLamp: check(
+    'Tire pressure (TPMS) light',
+    ['Stays on', 'Flashes, sensor fault', 'Never comes on'],
+    {
+      severity: 'minor',
+      hint: 'Flashing means a sensor fault.',
+      only: [has.pressureLight, has.singleRears],
+    },
+  ),
   coldStart: check('Cold start', ['Long crank', 'Stalls', 'Rough at first'], {
     contradictedBy: { kind: 'warmth', itemId: 'engine.coldTemperature' },
+    only: [has.engine],
   }),
-  noise: check('Engine noise', ['Chain rattle', 'Ticking', 'Deep knock'], { severity: 'major' }),
+  noise: check('Engine noise', ['Chain rattle', 'Ticking', 'Deep knock'], {
+    severity: 'major',
+    only: [has.engine],
+  }),
   smoke: check(
     'Exhaust smoke',
     ['Blue, burning oil', 'White and sweet-smelling', 'Black and sooty'],
-    { severity: 'major' },
+    { severity: 'major', only: [has.engine] },
   ),
   engagementDelay: measure('Delay engaging Drive or Reverse', 's', {
     decimals: 1,
@@ -54,6 +73,7 @@ export const running = catalogue('running', {
     severity: 'major',
     hint: 'The slower of the two, warm, foot on the brake. N/A for a manual.',
     notes: ['Slow into Reverse', 'Engages with a bang'],
+    only: [has.engineAlone, has.selfShifting],
   }),
   idleSpeed: measure('Idle speed, warm', 'rpm', {
     plausible: [200, 3500],
@@ -62,6 +82,7 @@ export const running = catalogue('running', {
     severity: 'minor',
     hint: 'In Park or neutral, with all loads off.',
     notes: ['Surges', 'Runs rough', 'Idles high'],
+    only: [has.engineAlone],
   }),
   coolantTemperature: measure('Coolant temperature after the drive', '°F', {
     plausible: [32, 300],
@@ -70,6 +91,7 @@ export const running = catalogue('running', {
     severity: 'major',
     hint: 'From a scan tool or the dash, at idle.',
     notes: ['Runs hot', 'Never warms up', 'Fan does not come on'],
+    only: [has.engine],
   }),
   fuelTrim: measure('Long-term fuel trim', '%', {
     decimals: 1,
@@ -78,17 +100,20 @@ export const running = catalogue('running', {
     failOutside: [-24.9, 24.9],
     hint: 'At warm idle, from a scan tool. Enter the bank furthest from zero. N/A for a diesel.',
     notes: ['Running lean', 'Running rich', 'Banks differ'],
+    only: [has.sparkPlugs, has.modernEquipment],
   }),
-  freshLeaks: check('Leaks after the drive', [
-    'Oil dripping',
-    'Coolant dripping',
-    'Transmission fluid dripping',
-  ]),
-  hotRestart: check('Hot restart', ['Long crank', 'Stalls', 'Puff of smoke']),
+  freshLeaks: check(
+    'Leaks after the drive',
+    ['Oil dripping', 'Coolant dripping', 'Transmission fluid dripping'],
+    { only: [has.engine] },
+  ),
+  hotRestart: check('Hot restart', ['Long crank', 'Stalls', 'Puff of smoke'], {
+    only: [has.engine],
+  }),
   newLamps: check(
     'Warning lights after the drive',
     ['Check-engine light came on', 'New pending code'],
-    { contradictedBy: { kind: 'scan' } },
+    { contradictedBy: { kind: 'scan' }, only: [has.engine, has.modernEquipment] },
   ),
   otherLamps: check(
     'Oil, battery and brake warnings',
@@ -96,10 +121,12 @@ export const running = catalogue('running', {
     {
       severity: 'major',
       hint: 'Each must light at key-on. Release the parking brake before judging.',
+      only: [has.engine],
     },
   ),
   fan: check('Cooling fan', ['Never runs', 'Runs all the time', 'Noisy'], {
     hint: 'Let it idle hot. N/A if air-cooled.',
+    only: [has.engine],
   }),
   vacuum: measure('Manifold vacuum at idle', 'inHg', {
     decimals: 1,
@@ -109,6 +136,7 @@ export const running = catalogue('running', {
     maker: { gives: 'min', as: 'percent', advisoryPast: 0, failPast: 75 },
     hint: 'Warm gasoline engine. It reads lower at altitude and with a big camshaft.',
     notes: ['Needle flickers', 'Low and steady', 'Drifts slowly'],
+    only: [has.sparkPlugs],
   }),
   oilPressure: measure('Oil pressure, hot idle', 'psi', {
     plausible: [0, 150],
@@ -118,6 +146,7 @@ export const running = catalogue('running', {
     severity: 'major',
     hint: 'From the gauge, straight after the drive. N/A if the gauge has no numbers.',
     notes: ['Low when hot', 'Light flickers', 'Gauge dead'],
+    only: [has.engine],
   }),
   gaugeTemperature: measure('Coolant temperature, hot idle', '°F', {
     plausible: [32, 300],
@@ -126,6 +155,7 @@ export const running = catalogue('running', {
     severity: 'major',
     hint: 'Infrared, on the thermostat housing, after five minutes at idle. N/A if air-cooled.',
     notes: ['Climbs at idle', 'Boils over', 'Never warms up'],
+    only: [has.engine],
   }),
   compression: measure('Compression', 'psi', {
     plausible: [0, 350],
@@ -139,5 +169,6 @@ export const running = catalogue('running', {
     severity: 'major',
     hint: 'Last, with consent: warm, throttle open. Put each cylinder in the note.',
     notes: ['One cylinder low', 'Two adjacent cylinders low', 'All cylinders low'],
+    only: [has.sparkPlugs],
   }),
 });

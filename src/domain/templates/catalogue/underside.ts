@@ -1,4 +1,5 @@
 import { catalogue, check, measure } from './authoring';
+import { has } from './has';
 
 export const underside = catalogue('underside', {
   rails: check('Frame rails', ['Kinked', 'Rewelded', 'Rusted through', 'Fresh undercoating'], {
@@ -18,10 +19,20 @@ export const underside = catalogue('underside', {
     'Spring broken',
     'Sits low on one side',
   ]),
-  lines: check('Brake and fuel lines', ['Corroded', 'Leaking', 'Chafing'], { severity: 'safety' }),
-  exhaust: check('Exhaust and hangers', ['Exhaust leak', 'Hanger broken', 'Heavy rust']),
+  lines: check('Brake and fuel lines', ['Corroded', 'Leaking', 'Chafing'], {
+    severity: 'safety',
+    only: [has.engine],
+  }),
+  brakeLines: check('Brake lines', ['Corroded', 'Leaking', 'Chafing'], {
+    severity: 'safety',
+    only: [has.noEngine],
+  }),
+  exhaust: check('Exhaust and hangers', ['Exhaust leak', 'Hanger broken', 'Heavy rust'], {
+    only: [has.engine],
+  }),
   converter: check('Catalytic converter', ['Missing', 'Rattles', 'Aftermarket part'], {
     severity: 'major',
+    only: [has.engine, has.modernEquipment],
   }),
   subframes: check(
     'Subframes and their mounts',
@@ -29,13 +40,12 @@ export const underside = catalogue('underside', {
     { severity: 'major' },
   ),
   bushings: check('Control arms, bushings and links', ['Bushing split', 'Link loose', 'Arm bent']),
-  boots: check('Axle and steering rack boots', ['Boot split', 'Throwing grease', 'Rack leaking']),
-  leaks: check('Engine and transmission seals', [
-    'Oil pan leaking',
-    'Rear main leaking',
-    'Transmission leaking',
-    'Freshly washed',
-  ]),
+  boots: check('Axle and steering boots', ['Boot split', 'Throwing grease', 'Fluid in a boot']),
+  leaks: check(
+    'Engine and transmission seals',
+    ['Oil pan leaking', 'Rear main leaking', 'Transmission leaking', 'Freshly washed'],
+    { only: [has.engine] },
+  ),
   coating: check(
     'Undercoating',
     ['Fresh coat over rust', 'Soft metal underneath', 'Scale painted over'],
@@ -54,14 +64,14 @@ export const underside = catalogue('underside', {
     ['Leaking', 'Loose on the frame', 'Idler or pitman arm worn'],
     { severity: 'major' },
   ),
-  driveshafts: check('Driveshafts and universal joints', [
-    'Play in a joint',
-    'Rust at a bearing cap',
-    'Center bearing split',
-  ]),
-  axles: check('Differentials and axle seals', [
-    'Pinion seal wet',
-    'Oil on a backing plate',
-    'Heavy backlash',
-  ]),
+  driveshafts: check(
+    'Driveshafts and universal joints',
+    ['Play in a joint', 'Rust at a bearing cap', 'Center bearing split'],
+    { only: [has.engine, has.drivenRear] },
+  ),
+  axles: check(
+    'Differentials and axle seals',
+    ['Pinion seal wet', 'Oil on a backing plate', 'Heavy backlash'],
+    { only: [has.engine, has.drivenRear] },
+  ),
 });

@@ -8,6 +8,7 @@ import {
   percentOf,
   reference,
 } from './authoring';
+import { has } from './has';
 
 /** Which of the placard's Front and Rear goes with LF, RF, LR and RR. */
 const AXLE_OF_EACH_TIRE = [0, 0, 1, 1];
@@ -56,12 +57,18 @@ export const wheels = catalogue('wheels', {
     severity: 'safety',
     hint: 'Lining alone, on the thinnest pad of each axle. Leave an axle with drums blank.',
     notes: ['Inner pad thinner', 'Wear indicator touching', 'Down to the metal'],
+    only: [has.discs],
   }),
   brakeHoses: check(
     'Brake hoses and calipers',
     ['Hose cracked', 'Fluid leaking', 'Caliper seized'],
-    { severity: 'safety' },
+    { severity: 'safety', only: [has.discs] },
   ),
+  drumHoses: check('Brake hoses', ['Hose cracked', 'Hose bulges', 'Fluid leaking'], {
+    severity: 'safety',
+    hint: 'Behind each wheel.',
+    only: [has.noDiscs],
+  }),
   pedal: check('Brake pedal', ['Sinks', 'Spongy', 'No power assist'], {
     severity: 'safety',
     hint: 'Press hard for ten seconds.',
@@ -75,6 +82,7 @@ export const wheels = catalogue('wheels', {
     severity: 'minor',
     hint: 'Cold. The maker’s figure is on the spare or the placard. N/A with no spare.',
     notes: ['Flat', 'Underinflated'],
+    only: [has.spare],
   }),
   jack: check(
     'Jack and tools, or repair kit',

@@ -7,6 +7,7 @@ import { engine } from '../catalogue/engine';
 import { fluids } from '../catalogue/fluids';
 import { papers, rolledOver } from '../catalogue/papers';
 import { running } from '../catalogue/running';
+import { truck } from '../catalogue/truck';
 import { underside } from '../catalogue/underside';
 import { againstPlacard, wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
@@ -39,7 +40,12 @@ export const classic = startingTemplate('classic', 'Classic', [
     body.hood,
     period.chrome,
     period.seals,
+    body.mirrors,
+    truck.cargoFloor,
+    truck.tailgate,
+    truck.cargoDoors,
     period.top,
+    body.topOperation,
   ]),
   section('Structure', 'underside', 2, [
     underside.rails,
@@ -55,6 +61,7 @@ export const classic = startingTemplate('classic', 'Classic', [
     underside.driveshafts,
     underside.axles,
     underside.lines,
+    underside.brakeLines,
     underside.exhaust,
   ]),
   section('Engine bay', 'engine', 1.5, [
@@ -90,6 +97,7 @@ export const classic = startingTemplate('classic', 'Classic', [
     period.hoseAge,
     period.masterCylinder,
     wheels.brakeHoses,
+    wheels.drumHoses,
     period.drums,
     wheels.pedal,
     wheels.parkingBrake,
@@ -121,14 +129,18 @@ export const classic = startingTemplate('classic', 'Classic', [
     period.heaterCore,
     period.belts,
     cabin.seats,
+    cabin.windows,
   ]),
   section('Test drive', 'drive', 1.25, [
     period.walkingStop,
     drive.power,
     drive.shifting,
+    drive.clutch,
     drive.braking,
     drive.tracking,
     drive.axleNoise,
+    drive.bearings,
+    truck.fourWheelDrive,
     drive.distance,
     drive.topSpeed,
   ]),

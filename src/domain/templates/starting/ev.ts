@@ -1,15 +1,19 @@
 import { body } from '../catalogue/body';
 import { cabin } from '../catalogue/cabin';
+import { classic } from '../catalogue/classic';
 import { drive } from '../catalogue/drive';
 import { electric } from '../catalogue/electric';
 import { engine } from '../catalogue/engine';
 import { fluids } from '../catalogue/fluids';
+import { imported } from '../catalogue/imported';
 import { papers } from '../catalogue/papers';
 import { running } from '../catalogue/running';
 import { traction } from '../catalogue/traction';
+import { truck } from '../catalogue/truck';
 import { underside } from '../catalogue/underside';
 import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
+import { charging, tractionBattery } from './highVoltage';
 
 export const ev = startingTemplate('ev', 'EV, PHEV', [
   section('History', 'papers', 2, [
@@ -21,6 +25,7 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     papers.vinMatch,
     papers.title,
     papers.ownership,
+    papers.service,
     papers.history,
     electric.warrantyTransfer,
     electric.paidFeatures,
@@ -37,16 +42,7 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     engine.wiring,
     engine.aprons,
   ]),
-  section('Traction battery', 'battery', 2, [
-    traction.ready,
-    traction.alerts,
-    traction.charge,
-    traction.range,
-    traction.ratedRange,
-    traction.health,
-    traction.cellSpread,
-    traction.healthMethod,
-  ]),
+  tractionBattery,
   section('Fluids', 'fluids', 1, [
     electric.coolant,
     fluids.brake,
@@ -59,6 +55,9 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     fluids.transmission,
     engine.oilCoolantMix,
     engine.valveCover,
+    engine.hoses,
+    underside.leaks,
+    underside.exhaust,
     underside.converter,
     electric.engineRuns,
     running.engineLamp,
@@ -66,28 +65,28 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     running.smoke,
     running.fuelTrim,
   ]),
-  section('Charging', 'charging', 1.5, [
-    traction.cables,
-    traction.portPins,
-    traction.portLatch,
-    traction.acCharge,
-    traction.acPower,
-    traction.dcCharge,
-  ]),
+  charging,
   section('Body', 'body', 1, [
     body.windshieldDamage,
     body.gaps,
     body.finish,
+    body.rust,
     body.bumpers,
     body.doors,
     electric.handles,
     electric.sensors,
     electric.glassRoof,
     body.trunk,
+    truck.cargoFloor,
+    truck.tailgate,
+    truck.cargoDoors,
+    body.topOperation,
+    body.topFabric,
     body.glassDates,
     body.headlamps,
     body.signalLamps,
     body.wipers,
+    body.mirrors,
   ]),
   section('Tires', 'tires', 1, [
     wheels.placardPressure,
@@ -101,6 +100,8 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     wheels.padLining,
     electric.discRust,
     wheels.brakeHoses,
+    wheels.drumHoses,
+    classic.drums,
     wheels.pedal,
     wheels.parkingBrake,
   ]),
@@ -110,11 +111,14 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     traction.liftPoints,
     traction.fittings,
     electric.driveUnits,
+    underside.rails,
     underside.subframes,
     underside.joints,
     underside.bushings,
     underside.boots,
     underside.dampers,
+    underside.lines,
+    underside.brakeLines,
   ]),
   section('Cabin', 'cabin', 0.75, [
     cabin.coldVent,
@@ -123,21 +127,32 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     cabin.cooling,
     cabin.heating,
     running.airbagLamp,
+    running.absLamp,
+    running.pressureLamp,
     cabin.belts,
+    cabin.airbags,
     cabin.seats,
+    cabin.rearCompartment,
     cabin.windows,
     electric.releases,
+    cabin.gauges,
+    cabin.blower,
     cabin.screens,
     electric.software,
   ]),
   section('Test drive', 'drive', 1.5, [
     electric.pedestrianSound,
     electric.power,
+    electric.handover,
+    drive.clutch,
     electric.regeneration,
     electric.frictionBraking,
     electric.driveNoise,
     drive.tracking,
+    drive.vibration,
     drive.bumps,
+    drive.bearings,
+    imported.allWheelDrive,
     drive.aids,
     drive.distance,
     drive.topSpeed,

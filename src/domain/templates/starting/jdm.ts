@@ -1,11 +1,13 @@
 import { body } from '../catalogue/body';
 import { cabin } from '../catalogue/cabin';
+import { classic } from '../catalogue/classic';
 import { drive } from '../catalogue/drive';
 import { engine } from '../catalogue/engine';
 import { fluids } from '../catalogue/fluids';
 import { imported } from '../catalogue/imported';
 import { papers } from '../catalogue/papers';
 import { running } from '../catalogue/running';
+import { diesel, truck } from '../catalogue/truck';
 import { underside } from '../catalogue/underside';
 import { againstPlacard, wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
@@ -33,12 +35,15 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     imported.beltAge,
     imported.engineCode,
     engine.valveCover,
+    engine.belt,
     engine.hoses,
     engine.radiator,
     engine.oilCoolantMix,
     imported.turbo,
     imported.towers,
     engine.aprons,
+    diesel.emissions,
+    diesel.preheat,
   ]),
   section('Fluids', 'fluids', 1, Object.values(fluids)),
   section('Modifications', 'tools', 1, [
@@ -53,6 +58,9 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     running.crankingVoltage,
     running.chargingVoltage,
     running.engineLamp,
+    running.airbagLamp,
+    running.absLamp,
+    running.otherLamps,
     running.coldStart,
     running.noise,
     running.smoke,
@@ -64,11 +72,18 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     body.gaps,
     body.finish,
     body.rust,
+    body.doors,
     body.trunk,
+    truck.cargoFloor,
+    truck.tailgate,
+    truck.cargoDoors,
+    body.topOperation,
+    body.topFabric,
     imported.aero,
     imported.beam,
     body.headlamps,
     body.signalLamps,
+    body.wipers,
   ]),
   section('Tires', 'tires', 1, [
     imported.placardPressure,
@@ -84,6 +99,8 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
   section('Brakes', 'brakes', 1.25, [
     wheels.padLining,
     wheels.brakeHoses,
+    wheels.drumHoses,
+    classic.drums,
     wheels.pedal,
     wheels.parkingBrake,
   ]),
@@ -97,8 +114,10 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     underside.joints,
     underside.dampers,
     underside.boots,
+    underside.driveshafts,
     underside.axles,
     underside.lines,
+    underside.brakeLines,
     underside.exhaust,
   ]),
   section('Cabin', 'cabin', 0.75, [
@@ -109,14 +128,19 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     imported.cluster,
     cabin.wear,
     cabin.belts,
+    cabin.seats,
     cabin.windows,
+    cabin.gauges,
   ]),
   section('Test drive', 'drive', 1.5, [
     drive.power,
     drive.shifting,
+    drive.clutch,
     drive.braking,
     drive.tracking,
+    drive.bearings,
     imported.allWheelDrive,
+    truck.fourWheelDrive,
     imported.rearSteering,
     imported.boost,
     drive.distance,
@@ -131,6 +155,7 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     running.engagementDelay,
     cabin.hotVent,
     running.compression,
+    truck.blowBy,
     running.freshLeaks,
     running.hotRestart,
   ]),

@@ -20,6 +20,7 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
     papers.title,
     papers.ownership,
     papers.service,
+    papers.history,
     bike.masterKey,
     {
       ...cabin.flood,
@@ -31,6 +32,7 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
     engine.coldTemperature,
     engine.restingVoltage,
     engine.batteryAge,
+    engine.battery,
     bike.leaks,
     bike.cooling,
     bike.tank,
@@ -71,6 +73,7 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
     bikeChassis.padLining,
     bikeChassis.rotorThickness,
     wheels.brakeHoses,
+    bikeChassis.drumWear,
     bikeChassis.brakeFeel,
   ]),
   section('Suspension', 'tools', 1.25, [

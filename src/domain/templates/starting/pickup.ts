@@ -1,14 +1,20 @@
 import { body } from '../catalogue/body';
 import { cabin } from '../catalogue/cabin';
+import { classic } from '../catalogue/classic';
 import { drive } from '../catalogue/drive';
+import { electric } from '../catalogue/electric';
 import { engine } from '../catalogue/engine';
 import { fluids } from '../catalogue/fluids';
+import { has } from '../catalogue/has';
+import { imported } from '../catalogue/imported';
 import { papers } from '../catalogue/papers';
 import { running } from '../catalogue/running';
+import { traction } from '../catalogue/traction';
 import { diesel, towing, truck } from '../catalogue/truck';
 import { underside } from '../catalogue/underside';
 import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
+import { charging, tractionBattery } from './highVoltage';
 
 export const pickup = startingTemplate('pickup', 'Pickup, van', [
   section('History', 'papers', 2, [
@@ -22,6 +28,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     papers.title,
     papers.ownership,
     papers.service,
+    papers.history,
     truck.workHistory,
     cabin.flood,
   ]),
@@ -38,8 +45,9 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     engine.hoses,
     engine.radiator,
     engine.oilCoolantMix,
+    traction.orangeCables,
   ]),
-  section('Fluids', 'fluids', 1, Object.values(fluids)),
+  section('Fluids', 'fluids', 1, [electric.coolant, ...Object.values(fluids)]),
   section('Diesel', 'fuel', 1.5, [
     diesel.urea,
     diesel.oilDilution,
@@ -52,22 +60,33 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
   section('Cold start', 'start', 1.25, [
     running.crankingVoltage,
     running.chargingVoltage,
+    electric.converter,
     running.engineLamp,
     running.airbagLamp,
     running.absLamp,
+    running.pressureLamp,
     running.otherLamps,
     running.coldStart,
     running.noise,
     running.smoke,
   ]),
+  tractionBattery,
+  charging,
   section('Body and bed', 'body', 0.75, [
     body.windshieldDamage,
     body.gaps,
+    body.bumpers,
+    body.hood,
     body.doors,
     truck.cabCorners,
+    { ...body.rust, appliesTo: has.noBed },
     truck.roofSeams,
     truck.cargoFloor,
+    truck.tailgate,
     truck.cargoDoors,
+    body.trunk,
+    body.topOperation,
+    body.topFabric,
     truck.upfit,
     body.headlamps,
     body.signalLamps,
@@ -88,6 +107,8 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
   section('Brakes', 'brakes', 1.25, [
     wheels.padLining,
     wheels.brakeHoses,
+    wheels.drumHoses,
+    classic.drums,
     wheels.pedal,
     wheels.parkingBrake,
   ]),
@@ -96,16 +117,22 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     underside.rails,
     truck.framePoints,
     truck.cabMounts,
+    underside.floor,
     underside.steeringBox,
     underside.joints,
+    underside.bushings,
+    underside.boots,
     truck.leafSprings,
     underside.leaks,
     underside.driveshafts,
     underside.axles,
     truck.transferCase,
     underside.lines,
+    underside.brakeLines,
     underside.exhaust,
     underside.converter,
+    traction.packCase,
+    electric.driveUnits,
   ]),
   section('Towing', 'towing', 0.75, [
     towing.socketVoltage,
@@ -116,24 +143,36 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
   ]),
   section('Cabin', 'cabin', 0.5, [
     cabin.coldVent,
+    electric.heat,
     cabin.cooling,
     cabin.heating,
     cabin.belts,
+    cabin.airbags,
     cabin.wear,
     cabin.seats,
+    cabin.rearCompartment,
+    electric.batteryFan,
     cabin.windows,
     cabin.gauges,
+    cabin.blower,
     cabin.screens,
   ]),
   section('Test drive', 'drive', 1.5, [
     drive.power,
+    electric.power,
     drive.shifting,
+    drive.clutch,
+    electric.handover,
+    electric.chargeSwing,
+    electric.regeneration,
     drive.braking,
     drive.tracking,
+    drive.vibration,
     truck.shimmy,
     drive.axleNoise,
     drive.bearings,
     truck.fourWheelDrive,
+    imported.allWheelDrive,
     drive.distance,
     drive.topSpeed,
   ]),
@@ -148,5 +187,6 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     running.freshLeaks,
     running.hotRestart,
     running.newLamps,
+    electric.newAlerts,
   ]),
 ]);

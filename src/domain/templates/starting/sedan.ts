@@ -1,13 +1,19 @@
 import { body } from '../catalogue/body';
 import { cabin } from '../catalogue/cabin';
+import { classic } from '../catalogue/classic';
 import { drive } from '../catalogue/drive';
+import { electric } from '../catalogue/electric';
 import { engine } from '../catalogue/engine';
 import { fluids } from '../catalogue/fluids';
+import { imported } from '../catalogue/imported';
 import { papers } from '../catalogue/papers';
 import { running } from '../catalogue/running';
+import { traction } from '../catalogue/traction';
+import { diesel, truck } from '../catalogue/truck';
 import { underside } from '../catalogue/underside';
 import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
+import { charging, tractionBattery } from './highVoltage';
 
 export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
   section('History', 'papers', 2, [
@@ -29,6 +35,7 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
     engine.ratedAmps,
     engine.measuredAmps,
     engine.batteryAge,
+    imported.beltAge,
     engine.mounts,
     engine.valveCover,
     engine.belt,
@@ -38,20 +45,27 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
     engine.battery,
     engine.intake,
     engine.wiring,
+    traction.orangeCables,
     engine.aprons,
+    diesel.emissions,
+    diesel.preheat,
   ]),
-  section('Fluids', 'fluids', 1, Object.values(fluids)),
+  section('Fluids', 'fluids', 1, [electric.coolant, ...Object.values(fluids)]),
   section('Cold start', 'start', 1.25, [
     running.crankingVoltage,
     running.chargingVoltage,
+    electric.converter,
     running.engineLamp,
     running.airbagLamp,
     running.absLamp,
+    running.pressureLamp,
     running.otherLamps,
     running.coldStart,
     running.noise,
     running.smoke,
   ]),
+  tractionBattery,
+  charging,
   section('Body', 'body', 1, [
     body.windshieldDamage,
     body.gaps,
@@ -61,6 +75,11 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
     body.hood,
     body.doors,
     body.trunk,
+    truck.cargoFloor,
+    truck.tailgate,
+    truck.cargoDoors,
+    body.topOperation,
+    body.topFabric,
     body.glassDates,
     body.headlamps,
     body.signalLamps,
@@ -79,6 +98,8 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
   section('Brakes', 'brakes', 1.25, [
     wheels.padLining,
     wheels.brakeHoses,
+    wheels.drumHoses,
+    classic.drums,
     wheels.pedal,
     wheels.parkingBrake,
   ]),
@@ -91,13 +112,19 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
     underside.joints,
     underside.bushings,
     underside.boots,
+    underside.driveshafts,
+    underside.axles,
     underside.dampers,
     underside.lines,
+    underside.brakeLines,
     underside.exhaust,
     underside.converter,
+    traction.packCase,
+    electric.driveUnits,
   ]),
   section('Cabin', 'cabin', 0.75, [
     cabin.coldVent,
+    electric.heat,
     cabin.steeringPlay,
     cabin.cooling,
     cabin.heating,
@@ -105,6 +132,8 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
     cabin.airbags,
     cabin.wear,
     cabin.seats,
+    cabin.rearCompartment,
+    electric.batteryFan,
     cabin.windows,
     cabin.gauges,
     cabin.blower,
@@ -115,12 +144,20 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
     drive.fullLock,
     drive.shudder,
     drive.power,
+    electric.power,
     drive.shifting,
+    drive.clutch,
+    electric.handover,
+    electric.chargeSwing,
+    electric.regeneration,
     drive.braking,
     drive.tracking,
     drive.vibration,
     drive.bumps,
     drive.bearings,
+    drive.axleNoise,
+    imported.allWheelDrive,
+    truck.fourWheelDrive,
     drive.aids,
     drive.distance,
     drive.topSpeed,
@@ -133,8 +170,10 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
     running.engagementDelay,
     cabin.hotVent,
     running.fan,
+    truck.blowBy,
     running.freshLeaks,
     running.hotRestart,
     running.newLamps,
+    electric.newAlerts,
   ]),
 ]);

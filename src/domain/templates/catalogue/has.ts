@@ -1,0 +1,43 @@
+import type { AppliesTo } from '../../basics/facts';
+
+/** The vehicles that have each thing. An item's `only` lists all that it needs. */
+export const has = {
+  engine: { power: ['gas', 'diesel', 'hybrid', 'plugIn'] },
+  /** So a starter, an alternator and belt-driven pumps. */
+  engineAlone: { power: ['gas', 'diesel'] },
+  sparkPlugs: { power: ['gas', 'hybrid', 'plugIn'] },
+  diesel: { power: ['diesel'] },
+  hybridDrive: { power: ['hybrid', 'plugIn'] },
+  highVoltage: { power: ['hybrid', 'plugIn', 'electric'] },
+  chargePort: { power: ['plugIn', 'electric'] },
+  noEngine: { power: ['electric'] },
+  manual: { transmission: ['manual'] },
+  selfShifting: { transmission: ['automatic', 'cvt'] },
+  cvt: { transmission: ['cvt'] },
+  steppedGears: { transmission: ['automatic', 'manual'] },
+  drivenRear: { drive: ['rear', 'awd', '4wd'] },
+  rearDrive: { drive: ['rear'] },
+  twoDrivenAxles: { drive: ['awd', '4wd'] },
+  allWheelDrive: { drive: ['awd'] },
+  fourWheelDrive: { drive: ['4wd'] },
+  trunk: { body: ['sedan', 'twoDoor', 'suv'] },
+  bed: { body: ['pickup', 'twoDoorPickup'] },
+  noBed: { body: ['sedan', 'twoDoor', 'suv', 'van'] },
+  cargoFloor: { body: ['pickup', 'twoDoorPickup', 'van'] },
+  vanBody: { body: ['van'] },
+  fixedRoof: { roof: ['fixed'] },
+  foldingTop: { roof: ['convertible'] },
+  spare: { spare: ['spare'] },
+  singleRears: { rearTires: ['single'] },
+  dualRears: { rearTires: ['dual'] },
+  discs: { brakes: ['discs', 'discsAndDrums'] },
+  drums: { brakes: ['discsAndDrums', 'drums'] },
+  noDiscs: { brakes: ['drums'] },
+  sixVolts: { voltage: ['sixVolt'] },
+  twelveVolts: { voltage: ['twelveVolt'] },
+  chain: { finalDrive: ['chain'] },
+  chainOrBelt: { finalDrive: ['chain', 'belt'] },
+  /** A converter, computers or airbags. */
+  modernEquipment: { modelYear: ['before2008', 'from2008'] },
+  pressureLight: { modelYear: ['from2008'] },
+} satisfies Record<string, AppliesTo>;
