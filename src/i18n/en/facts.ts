@@ -48,7 +48,8 @@ export const facts = {
     discs: 'All discs',
     discsAndDrums: 'Discs and drums',
     drums: 'All drums',
-    before2008: 'Before 2008',
+    before1975: 'Before 1975',
+    before2008: '1975 to 2007',
     from2008: '2008 or later',
   } satisfies Record<FactValue, string>,
   /** For those that say too little without the name of their fact. */
