@@ -262,7 +262,7 @@ test('a starting template is cut to 28 items in a few taps', async ({ app }) => 
     await app.tap('Keep only 28');
   });
   expect(taps).toBe(7);
-  await expect(app.text('Sedan · 6 sections · 28 items')).toBeVisible();
+  await expect(app.text('Sedan · 4 sections · 28 items')).toBeVisible();
   expect((await storedTemplates(app)).map(countItems)).toEqual([28]);
 });
 

@@ -113,3 +113,25 @@ test('a full template, and one that cannot be read', async ({ app }) => {
   await expect(app.text('1 template could not be read')).toBeVisible();
   await shoot(app, 'templates-unreadable');
 });
+
+test('surveys, and when an item applies', async ({ app }) => {
+  const tick = (name: string) => app.page.getByRole('checkbox', { name, exact: true }).click();
+  await openTab(app, 'Templates');
+  await openRows(app, 'Sedan', 'Surveys');
+  await app.field('Template name').fill('Trade-in');
+  await tick('Brake survey');
+  await shoot(app, 'template-surveys');
+  await openRows(app, 'Engine bay', 'Engine mounts', 'When it applies');
+  for (const name of ['Manual', 'AWD', '4WD']) await tick(name);
+  await shoot(app, 'template-applies');
+  await app.tap('Close this item');
+  await expect(app.group('Engine mounts')).toContainText('manual; AWD or 4WD');
+  await shoot(app, 'template-applies-list');
+  await app.back();
+  await app.back();
+  await openTab(app, 'Inspections');
+  await app.start('Trade-in');
+  await expect(app.group('Tools')).toContainText('Tires');
+  await expect(app.group('Tools')).not.toContainText('Brakes');
+  await shoot(app, 'overview-fewer-tools');
+});

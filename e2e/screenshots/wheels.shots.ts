@@ -101,3 +101,19 @@ test('a motorcycle', async ({ app }) => {
   await app.option('100%').click();
   await shoot(app, 'brakes-motorcycle');
 });
+
+test('rear drums', async ({ app }) => {
+  await app.start();
+  await app.openTool('Brakes');
+  await app.option('75%').click();
+  await wheel(app, 'Right rear').click();
+  await app.option('Drum').click();
+  await app.option('Not removed').click();
+  await wheel(app, 'Left rear').click();
+  await app.option('10%').click();
+  await app.option('Grooved').click();
+  await expect(app.group('Left rear brake')).toContainText(/Shoe worn out.*Drum wear/);
+  await expect(app.group('Left rear brake')).not.toContainText(/pad|rotor/i);
+  await app.text('Drum wear').scrollIntoViewIfNeeded();
+  await shoot(app, 'brakes-drums');
+});

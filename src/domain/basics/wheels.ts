@@ -20,3 +20,7 @@ export const AXLE_BRAKES: Record<Axle, Wheel[]> = {
   front: ['lf', 'rf', 'front'],
   rear: ['lr', 'rr', 'rear'],
 };
+
+export function axleOf(corner: Wheel): Axle {
+  return AXLE_BRAKES.front.includes(corner) ? 'front' : 'rear';
+}

@@ -43,6 +43,7 @@ const figureGathererOf = remembered((template: Template) => {
       ),
       odometer: odometerFigure(odometer, odometerUnit),
       modelYear: Number(fields.year.value) || undefined,
+      drumAxles: entryOrBlank(draft.entries, 'facts').drumAxles,
     };
   };
 });
@@ -50,23 +51,27 @@ const figureGathererOf = remembered((template: Template) => {
 /** Picks the figures that judge one item, as the same object until one of them changes. */
 function figurePicker(item: TemplateItem): (all: OtherFigures) => OtherFigures {
   const kinds = new Set(sourcesOf(item).map(({ kind }) => kind));
-  if (kinds.size === 0) return () => NO_OTHER_FIGURES;
+  const byAxle = item.padAxles.length + item.rotorAxles.length > 0;
+  if (kinds.size === 0 && !byAxle) return () => NO_OTHER_FIGURES;
   const ids = sourceIds(item);
   const gather = rememberedLast(
     (
       odometer: OtherFigures['odometer'],
       modelYear: OtherFigures['modelYear'],
+      drumAxles: OtherFigures['drumAxles'],
       ...figures: (OtherFigure | undefined)[]
     ): OtherFigures => ({
       items: Object.fromEntries(ids.map((id, index) => [id, figures[index]])),
       odometer,
       modelYear,
+      drumAxles,
     }),
   );
-  return ({ items, odometer, modelYear }) =>
+  return ({ items, odometer, modelYear, drumAxles }) =>
     gather(
       kinds.has('odometer') ? odometer : undefined,
       kinds.has('modelYear') ? modelYear : undefined,
+      byAxle ? drumAxles : undefined,
       ...ids.map((id) => items[id]),
     );
 }

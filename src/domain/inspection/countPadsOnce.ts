@@ -45,7 +45,8 @@ export function countPadsOnce(
   ) as Penalties;
   const { axles, whole } = waiver(result, brakes, fault.severity);
   const waived = whole ? 'No points' : `No points for the ${axles} lining`;
-  const why = axles && ` ${waived}: the ${axles} pads already count in a brake finding.`;
+  const parts = brakes.some(({ type }) => type === 'drum') ? 'linings' : 'pads';
+  const why = axles && ` ${waived}: the ${axles} ${parts} already count in a brake finding.`;
   return {
     ...item,
     result: { ...result, penalties },

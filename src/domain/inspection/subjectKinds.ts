@@ -2,7 +2,9 @@ import { type Assessment, type Coverage, coverageOf } from '../basics/assessment
 import type { Limits } from '../basics/limits';
 import { idOf, kindOf, type SubjectKind } from '../basics/subject';
 import { wallClock } from '../basics/text/dates';
+import { axleOf } from '../basics/wheels';
 import { type Panel, PANELS } from '../drawings/panels';
+import { leavesOut } from '../templates/surveys';
 import type { SectionRole } from '../templates/template';
 import { traitsOf } from '../templates/vehicleClasses';
 import { assessBrake, type BrakeResult } from '../topics/brakes/assessBrake';
@@ -17,6 +19,7 @@ import { assessTire, type TireResult } from '../topics/tires/assessTire';
 import { itemAssessor } from './assessItems';
 import { countPadsOnce } from './countPadsOnce';
 import type { Draft } from './draft';
+import { brakeTypeOf } from './drumAxles';
 import { hasDualRear } from './dualRear';
 import { entriesOfKind, entryOrBlank } from './entries';
 import { listedTest } from './vehicleFacts';
@@ -43,9 +46,15 @@ export interface SubjectResults {
   code: CodeResult;
 }
 
-function assessBrakes({ template, entries }: Draft, limits: Limits): Assessment<BrakeResult>[] {
+function assessBrakes(draft: Draft, limits: Limits): Assessment<BrakeResult>[] {
+  const { template, entries } = draft;
   return traitsOf(template).brakes.map((corner) =>
-    assessBrake(corner, entryOrBlank(entries, `brake:${corner}`), limits),
+    assessBrake(
+      corner,
+      brakeTypeOf(draft, axleOf(corner)),
+      entryOrBlank(entries, `brake:${corner}`),
+      limits,
+    ),
   );
 }
 
@@ -160,5 +169,5 @@ export function assessKind<Kind extends SubjectKind>(
   draft: Draft,
   limits: Limits,
 ): SubjectGroup<SubjectResults[Kind]>[] {
-  return KINDS[kind](draft, limits);
+  return leavesOut(draft.template, kind) ? [] : KINDS[kind](draft, limits);
 }

@@ -68,6 +68,7 @@ function readItem(stored: StoredItem): UnlinkedReport['sections'][number]['items
     decimals: kind === 'measure' ? definition.decimals : 0,
     unit: kind === 'measure' ? definition.unit : ownUnit,
     words: kind === 'text' ? answer.text.trim() : fluidWords,
+    absentReadings: [],
     partlyChecked: item.outcome !== 'na' && someButNotAll(kind === 'fluid' ? checked : taken),
     skipReason: item.outcome === 'notInspected' ? answer.skipReason.trim() : '',
   };
@@ -112,6 +113,7 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
     tires: tires.tires.map(readFlags),
     brakes: stored.brakes.map((brake) => ({
       ...readFlags(brake),
+      type: 'disc',
       rotorMm: null,
       rotorMinMm: null,
     })),

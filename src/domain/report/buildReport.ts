@@ -60,7 +60,10 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     })),
     tires: filed.tire.flat(),
     brakes: filed.brake.flat(),
-    paint: paintDrawing && { drawing: paintDrawing, ...summarizePaint(panels, limits), panels },
+    paint:
+      paintDrawing && panels.length > 0
+        ? { drawing: paintDrawing, ...summarizePaint(panels, limits), panels }
+        : null,
     pins: filed.pin.flat() as ReportPin[],
     scan: filed.scan.flat()[0] as ReportScan,
     codes: filed.code.flat(),

@@ -1,5 +1,6 @@
 import type { Subject } from '../basics/subject';
 import type { SectionRole } from '../templates/template';
+import { whyUnseen } from '../topics/brakes/assessBrake';
 import { isUnanswered, isWaiting } from '../topics/items/assessItem';
 import type { Evidence } from './finding';
 import type { Report } from './report';
@@ -24,7 +25,7 @@ function wheelGaps(wheels: ReportWheel[]): Gap[] {
   return wheels.filter(isStillToMeasure).map((wheel) => ({
     subject: wheel.subject,
     title: wheel.title,
-    reason: 'padNotVisible' in wheel && wheel.padNotVisible ? 'Pad not visible' : '',
+    reason: 'corner' in wheel ? whyUnseen(wheel) : '',
     partlyMeasured: isPartlyMeasured(wheel),
   }));
 }

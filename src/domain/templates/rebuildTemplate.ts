@@ -1,8 +1,11 @@
 import { readJson, soundFields } from '../basics/storedJson';
+import { kindOf } from '../basics/subject';
 import { UNIT_PAIRS, type UnitSystem } from '../basics/units';
 import { convertTemplate } from './convertTemplate';
+import { SURVEYED } from './surveys';
 import {
   itemsOf,
+  SURVEYS,
   type Template,
   type TemplateItem,
   templateItemSchema,
@@ -56,6 +59,12 @@ export function rebuildTemplate(
   const template = convertTemplate(source, unitsOf(survivors) ?? todaysUnits);
   return {
     ...template,
+    // The source may have dropped a survey since this draft took readings in it.
+    surveys: SURVEYS.filter(
+      (survey) =>
+        template.surveys.includes(survey) ||
+        answered.some((key) => kindOf(key) === SURVEYED[survey]),
+    ),
     sections: template.sections.map((section) => ({
       ...section,
       items: section.items.map((item) => survivors.find((old) => old.id === item.id) ?? item),

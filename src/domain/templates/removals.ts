@@ -1,4 +1,5 @@
 import { restoreRules } from './mendRules';
+import { addSurveys } from './surveys';
 import { inOrder, type Template } from './template';
 import { editSections, type TemplateEdit } from './templateEdits';
 
@@ -56,5 +57,6 @@ export function undoRemoval(before: Template, after: Template): TemplateEdit {
     );
     return putBack(returning, after.sections, refilled);
   });
-  return (template) => restoreRules(before, after, refill(template));
+  const resume = addSurveys(before.surveys.filter((survey) => !after.surveys.includes(survey)));
+  return (template) => resume(restoreRules(before, after, refill(template)));
 }

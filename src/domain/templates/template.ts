@@ -8,6 +8,10 @@ import { vehicleClassSchema } from './vehicleClasses';
 
 export const MAX_DECIMALS = 4;
 
+const axleReadingsSchema = z
+  .array(z.object({ reading: z.string(), axle: z.enum(AXLES) }))
+  .default([]);
+
 export const templateItemSchema = z.object({
   id: z.string(),
   label: z.string(),
@@ -39,7 +43,9 @@ export const templateItemSchema = z.object({
   validWhen: z.array(conditionSchema).default([]),
   makersRule: makersRuleSchema.nullable().default(null),
   /** The readings, by label, that measure an axle's pads, which its brake corners score too. */
-  padAxles: z.array(z.object({ reading: z.string(), axle: z.enum(AXLES) })).default([]),
+  padAxles: axleReadingsSchema,
+  /** Those that measure its rotor. An axle with drums has neither. */
+  rotorAxles: axleReadingsSchema,
   /** What can put a Pass in doubt: the code scan, or a temperature that breaks its condition. */
   contradictedBy: z
     .union([
@@ -94,12 +100,17 @@ const templateSectionSchema = z.object({
 });
 export type TemplateSection = z.infer<typeof templateSectionSchema>;
 
+/** The measuring screens that a template can do without. */
+export const SURVEYS = ['tires', 'brakes', 'paint'] as const;
+export type Survey = (typeof SURVEYS)[number];
+
 export const templateSchema = z.object({
   id: z.string(),
   name: z.string(),
   builtIn: z.boolean(),
   vehicleClass: vehicleClassSchema,
   sections: z.array(templateSectionSchema),
+  surveys: z.array(z.enum(SURVEYS)).default([...SURVEYS]),
   updatedAt: z.string(),
 });
 export type Template = z.infer<typeof templateSchema>;
@@ -127,6 +138,7 @@ export function newItem(
     validWhen: [],
     makersRule: null,
     padAxles: [],
+    rotorAxles: [],
     contradictedBy: null,
     zeroIsNone: false,
     ...fields,

@@ -154,7 +154,21 @@ test('a severity that the inspector changed is marked, as in the PDF', async () 
   ]);
   expect(named('Left front brake')[0]).toMatchObject({
     severity: 'Minor',
-    detail: '5% of the pad is left. The severity is the inspector’s call.',
+    detail:
+      '5% of the pad is left; 10% or less counts as worn out. The severity is the inspector’s call.',
   });
-  expect(named('Right front brake')[0].detail).toBe('5% of the pad is left.');
+  expect(named('Right front brake')[0].detail).toBe(
+    '5% of the pad is left; 10% or less counts as worn out.',
+  );
+});
+
+it('names the shoe and the drum of an axle with drums', async () => {
+  const { named } = await rowsWith([
+    patchEntry('facts', { drumAxles: ['rear'] }),
+    patchEntry('brake:lr', { padNotVisible: true }),
+  ]);
+  expect(named('Left rear brake')).toMatchObject([
+    { reading: 'Shoe life', text: 'Drum not removed' },
+    { reading: 'Drum' },
+  ]);
 });

@@ -1,5 +1,6 @@
 import { dotted } from '../../domain/basics/text/phrases';
 import type { ReportItem } from '../../domain/report/report';
+import { presentReadings } from '../../domain/topics/items/assessItem';
 import type { GradedReading } from '../../domain/topics/items/grade';
 import { t } from '../../i18n';
 import { limitWords, whyUngradedText } from '../measureWords';
@@ -33,7 +34,7 @@ export function itemRows(item: ReportItem): Row[] {
         reason && t('files.csv.skipped', { reason }),
       ),
     },
-    item.readings.map((reading) => ({
+    presentReadings(item).map((reading) => ({
       ...readingCells(item, reading),
       ...(needsFigures && reading.figure === null && blankReading(item)),
     })),

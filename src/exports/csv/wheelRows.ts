@@ -65,18 +65,18 @@ function thicknessReadings(brake: ReportBrake): Row[] {
 }
 
 export function brakeRows(brake: ReportBrake, { lowPadPct }: Limits): Row[] {
-  const { padPct, padNotVisible, rotor } = brake;
-  const whyNoPad = t(padNotVisible ? 'brakes.notVisible' : 'files.csv.notMeasured');
+  const { type, padPct, padNotVisible, rotor } = brake;
+  const whyNoPad = t(padNotVisible ? `brakes.${type}.unseen` : 'files.csv.notMeasured');
   return subjectRows(brake, { type: 'brake', result: resultOf(brake) }, [
     {
-      reading: t('files.csv.pad'),
+      reading: t(`brakes.${type}.padLife`),
       figure: padPct,
       unit: '%',
       ...(padPct === null && blankReading(brake, whyNoPad)),
       typical_limit: t('files.csv.padLimit', { percent: lowPadPct }),
     },
     {
-      reading: t('files.csv.rotor'),
+      reading: t(`brakes.${type}.rotor`),
       ...(rotor ? { text: ROTOR_NAMES[rotor] } : blankReading(brake, t('brakes.notRated'))),
     },
     ...thicknessReadings(brake),

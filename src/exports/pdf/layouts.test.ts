@@ -1,4 +1,4 @@
-import { readyToSign, reportWith, voltage } from '../../../test/drafts';
+import { readyToSign, reportWith, smallTemplate, voltage } from '../../../test/drafts';
 import { cleanCar, depths, itemsOf, RECALLS } from '../../../test/pdf/vehicles';
 import { type Edit, patchEntry } from '../../domain/inspection/edits';
 import { patchAnswer, recordFigure } from '../../domain/inspection/itemEdits';
@@ -33,6 +33,27 @@ describe.each([fullReport, summary])('$title', ({ pages }) => {
     const printed = pages({ ...draft, report });
     return { first: printed[0]!.text, all: html`${printed}`.text };
   }
+
+  it('names no pad or rotor on a vehicle with drums', () => {
+    const report = reportWith([
+      patchEntry('facts', { drumAxles: ['front', 'rear'] }),
+      patchEntry('brake:lf', { padPct: 20, rotor: 'replace', rotorMm: 8, rotorMinMm: 9 }),
+      patchEntry('brake:rf', { padNotVisible: true }),
+    ]);
+    const { text } = html`${pages({ ...draft, report })}`;
+    expect(text).toMatch(/shoe worn to 20%.*Shoe life.*Not removed/s);
+    expect(text).not.toMatch(/\b(pad|rotor)s?\b/i);
+  });
+
+  it('prints nothing of a survey that the template leaves out', () => {
+    const report = reportWith([], {
+      ...smallTemplate,
+      sections: smallTemplate.sections.slice(0, 1),
+      surveys: [],
+    });
+    const { text } = html`${pages({ ...draft, report })}`;
+    expect(text.match(/.{0,40}\b(tires?|tread|brakes?|pads?|paint)\b.{0,40}/gi)).toBeNull();
+  });
 
   it('prints a drawn signature only once the record is locked', () => {
     expect(html`${pages(draft)}`.text).not.toContain(report.signoff.signature);

@@ -121,10 +121,11 @@ function otherChecks(content: Content): Part {
 
 function secondPage(content: Content): Html {
   const { report } = content;
+  const brakes = brakesInBrief(report);
   return sheet(
     html`<div class="dense">${tiresInBrief(report)}</div>
       <div class="beside">
-        <div style="width: 290px">${brakesInBrief(report)}</div>
+        ${brakes && html`<div style="width: 290px">${brakes}</div>`}
         <div class="grow dense">${otherChecks(content)}</div>
       </div>`,
     pinsInBrief(report),

@@ -22,7 +22,7 @@ export const overview = {
   },
   toolPurpose: {
     Tires: 'Tread and dates',
-    Brakes: 'Pads and rotors',
+    Brakes: 'Brake wear',
     Paint: 'Paint thickness',
     Diagram: 'Damage diagram',
   },

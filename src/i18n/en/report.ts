@@ -30,8 +30,6 @@ export const report = {
     profile: 'Profile',
     made: 'Made',
     age: 'Age',
-    pad: 'Pad life',
-    rotor: 'Rotor',
     panel: 'Panel',
     thickness: 'Reading',
     offMedian: 'Off median',
@@ -149,12 +147,18 @@ export const report = {
   brakes: {
     title: 'Brakes',
     chapter: 'Brake measurements',
-    limit: 'Pads are flagged below {{percent}}%',
+    disc: { pad: 'Pad life', rotor: 'Rotor', limit: 'Pads are flagged below {{percent}}%' },
+    drum: { pad: 'Shoe life', rotor: 'Drum', limit: 'Shoes are flagged below {{percent}}%' },
+    both: {
+      pad: 'Pad or shoe',
+      rotor: 'Rotor or drum',
+      limit: 'Pads and shoes flagged below {{percent}}%',
+    },
+    drumAt: '{{name}} drum',
     rotorLimit:
       'Rotors are flagged within {{margin}} of the stamped minimum that the inspector typed',
     ungraded: '* Not graded: stamped minimum not entered',
     onlyMinimum: 'Thickness not measured; stamped minimum {{minimum}}',
-    notVisible: 'Not visible',
   },
   paint: {
     title: 'Paint',

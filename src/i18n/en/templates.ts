@@ -35,6 +35,17 @@ export const templates = {
   moveUp: 'Move {{title}} up',
   moveDown: 'Move {{title}} down',
 
+  surveys: {
+    title: 'Surveys',
+    tires: 'Tire survey',
+    brakes: 'Brake survey',
+    paint: 'Paint survey',
+    short: { tires: 'Tires', brakes: 'Brakes', paint: 'Paint' },
+    none: 'None',
+    detail: 'One that you leave out has no screen, does not count and does not print.',
+    leftOut: '{{name}} left out',
+  },
+
   noSections: 'No sections yet',
   noSectionsDetail: 'Add one for each stop on your walk round the vehicle.',
   addSection: 'Add section',
@@ -67,6 +78,15 @@ export const templates = {
   label: 'Item label',
   penalties: 'Points off',
   penaltiesDetail: 'Times the section weight',
+  applies: {
+    title: 'When it applies',
+    always: 'On every vehicle',
+    only: 'If {{facts}}',
+    or: ' or ',
+    not: 'not {{value}}',
+    any: 'Any',
+    detail: 'Choose what a vehicle must have for this item to be on its list.',
+  },
   guidance: 'Severity, hint and notes',
   failSeverity: 'Fail starts at',
   hint: 'Hint',

@@ -8,6 +8,7 @@ import { Text } from '../../components/ui/Text';
 import { setPad, setPadNotVisible, setRotor } from '../../domain/inspection/brakeEdits';
 import type { ReportBrake } from '../../domain/report/report';
 import { ROTOR_NAMES, ROTOR_STATES, type RotorState } from '../../domain/topics/brakes/brakeEntry';
+import type { BrakeType } from '../../domain/topics/brakes/brakeTypes';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { useLimits } from '../../hooks/useInspection';
 import { t } from '../../i18n';
@@ -23,11 +24,13 @@ const PAD_PRESETS = [10, 25, 50, 75, 100];
 /** From this width up, "Light wear" fits on one line and the five drawings line up. */
 const WIDTH_FOR_ONE_LINE = 360;
 
-function rotorChoices(oneLine: boolean): Choice<RotorState>[] {
+function rotorChoices(type: BrakeType, oneLine: boolean): Choice<RotorState>[] {
   return ROTOR_STATES.map((value) => ({
     value,
     label: oneLine ? ROTOR_NAMES[value].replace(' ', '\u00a0') : ROTOR_NAMES[value],
-    icon: (ink) => <RotorDrawing state={value} ink={ink} size={36} style={styles.rotor} />,
+    icon: (ink) => (
+      <RotorDrawing type={type} state={value} ink={ink} size={36} style={styles.rotor} />
+    ),
   }));
 }
 
@@ -36,7 +39,7 @@ export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
   const edit = useEdit();
   const editWithUndo = useUndoableEdit();
   const { width, fontScale } = useWindowDimensions();
-  const { corner, padPct, padNotVisible, rotor } = brake;
+  const { corner, type, padPct, padNotVisible, rotor } = brake;
   const { id, label, text } = padField(brake, useLimits());
   const preset = PAD_PRESETS.find((value) => value === padPct) ?? null;
 
@@ -47,16 +50,16 @@ export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
     );
   };
   const chooseRotor = (state: RotorState): void => {
-    if (state === rotor) editWithUndo(t('brakes.rotorCleared'), setRotor(corner, null));
+    if (state === rotor) editWithUndo(t(`brakes.${type}.rotorCleared`), setRotor(corner, null));
     else edit(setRotor(corner, state));
   };
   return (
     <>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <Text variant="bodyStrong">{t('brakes.pad')}</Text>
+          <Text variant="bodyStrong">{t(`brakes.${type}.pad`)}</Text>
           <Text variant="meta" color="muted">
-            {t(padNotVisible ? 'brakes.notVisibleHint' : 'brakes.padHint')}
+            {t(padNotVisible ? `brakes.${type}.notVisibleHint` : 'brakes.padHint')}
           </Text>
         </View>
         <FigureBox
@@ -69,10 +72,10 @@ export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
         />
       </View>
       <ChoiceRow<PadChoice>
-        label={t('brakes.pad')}
+        label={t(`brakes.${type}.pad`)}
         choices={[
           ...PAD_PRESETS.map((value) => ({ value, label: `${value}%` })),
-          { value: 'notVisible', label: t('brakes.notVisible'), tone: 'neutral' },
+          { value: 'notVisible', label: t(`brakes.${type}.notVisible`), tone: 'neutral' },
         ]}
         chosen={padNotVisible ? 'notVisible' : preset}
         onChoose={(choice) => numberPad.leave(() => choosePad(choice))}
@@ -80,7 +83,7 @@ export function BrakeControls({ brake }: { brake: ReportBrake }): ReactNode {
       <Heading flush title={rotorLabel(brake)} />
       <ChoiceRow
         label={rotorLabel(brake)}
-        choices={rotorChoices(width / fontScale >= WIDTH_FOR_ONE_LINE)}
+        choices={rotorChoices(type, width / fontScale >= WIDTH_FOR_ONE_LINE)}
         chosen={rotor}
         onChoose={(state) => numberPad.leave(() => chooseRotor(state))}
       />

@@ -4,11 +4,13 @@ import { ScrollBody } from '../../components/frame/ScrollBody';
 import { useWheelWalk } from '../../components/wheels/useWheelWalk';
 import { WheelCard } from '../../components/wheels/WheelCard';
 import { WheelScreen } from '../../components/wheels/WheelScreen';
+import type { ReportBrake } from '../../domain/report/report';
 import { traitsOf } from '../../domain/templates/vehicleClasses';
-import { BRAKE_NOTES } from '../../domain/topics/brakes/assessBrake';
+import { BRAKE_NOTES } from '../../domain/topics/brakes/brakeTypes';
 import { useLimits, useOpenInspection, useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { AxleType } from './AxleType';
 import { BrakeControls } from './BrakeControls';
 import { CornerMap } from './CornerMap';
 import { padField } from './padField';
@@ -26,7 +28,8 @@ export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
   const done = brakes.filter(({ inspected }) => inspected).length;
   const total = brakes.length;
   // A motorcycle's rotors are in plain reach, so its checklist measures them.
-  const takesThickness = wheelLayout === 'corners';
+  const takesThickness = ({ type }: ReportBrake): boolean =>
+    type === 'disc' && wheelLayout === 'corners';
   return (
     <WheelScreen
       title={t('brakes.title')}
@@ -34,9 +37,9 @@ export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
       walk={walk}
       figures={brakes.flatMap((brake) => [
         padField(brake, limits),
-        ...(takesThickness ? rotorFields(brake, limits) : []),
+        ...(takesThickness(brake) ? rotorFields(brake, limits) : []),
       ])}
-      quickNotes={BRAKE_NOTES}
+      quickNotes={BRAKE_NOTES[open.type]}
     >
       <ScrollBody>
         <CornerMap walk={walk} wheelLayout={wheelLayout} />
@@ -44,8 +47,9 @@ export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
           walk={walk}
           caption={t(`brakes.${wheelLayout}.place`, { number: brakes.indexOf(open) + 1, total })}
         >
+          {!locked && <AxleType brake={open} />}
           {locked ? <SignedBrake brake={open} /> : <BrakeControls brake={open} />}
-          {takesThickness && <RotorThickness brake={open} />}
+          {takesThickness(open) && <RotorThickness brake={open} />}
           <FlagNotices flags={open.flags} />
         </WheelCard>
       </ScrollBody>

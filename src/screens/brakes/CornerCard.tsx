@@ -24,14 +24,14 @@ interface Props {
 
 export const CornerCard = memo(function CornerCard({ brake, open, onOpen }: Props): ReactNode {
   const numberPad = usePad();
-  const { name, padPct, padLow, rotor, finding } = brake;
+  const { name, type, padPct, padLow, rotor, finding } = brake;
   const look = finding && SEVERITY_LOOKS[finding.severity];
   return (
     <Touch
       aria-label={dotted(
         name,
-        t('brakes.padSpoken', { pad: padText(brake).toLowerCase() }),
-        t('brakes.rotorSpoken', { rotor: rotorText(brake).toLowerCase() }),
+        t(`brakes.${type}.padSpoken`, { pad: padText(brake).toLowerCase() }),
+        t(`brakes.${type}.rotorSpoken`, { rotor: rotorText(brake).toLowerCase() }),
         wheelBadge(brake).label,
       )}
       aria-expanded={open}
@@ -58,7 +58,7 @@ export const CornerCard = memo(function CornerCard({ brake, open, onOpen }: Prop
       </View>
       <ProgressBar done={padPct ?? 0} total={100} color={padLow ? 'fail' : 'primary'} />
       <View style={styles.rotor}>
-        {rotor && <RotorDrawing state={rotor} ink="text" size={18} />}
+        {rotor && <RotorDrawing type={type} state={rotor} ink="text" size={18} />}
         <Text variant="meta" color={rotor ? 'text' : 'muted'} style={layout.shrink}>
           {rotorText(brake)}
         </Text>

@@ -13,7 +13,7 @@ export function SignedBrake({ brake }: { brake: ReportBrake }): ReactNode {
   return (
     <View>
       <ListRow
-        title={t('brakes.pad')}
+        title={t(`brakes.${brake.type}.pad`)}
         trailing={<Badge label={padText(brake)} tone={brake.padLow ? 'fail' : 'neutral'} />}
         endIcon={null}
         onPress={showLocked}

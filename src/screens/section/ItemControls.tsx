@@ -124,7 +124,7 @@ export function TextAnswer({ item }: Props): ReactNode {
 
 export function ItemFigure({ item, index = 0, style }: Props & { index?: number }): ReactNode {
   const { definition, readings } = item;
-  const field = itemFigureFields(item)[index];
+  const field = itemFigureFields(item).find(({ id }) => id === figureId(item, index));
   if (!field) return null;
   const isMeasure = definition.kind === 'measure';
   const grade = readings[index]?.grade ?? undefined;
@@ -143,14 +143,17 @@ export function ItemFigure({ item, index = 0, style }: Props & { index?: number 
 export function LabelledReadings({ item }: Props): ReactNode {
   return (
     <View style={layout.wrap}>
-      {item.definition.readings.map((reading, index) => (
-        <View key={index} style={styles.reading}>
-          <Text variant="metaStrong" color="muted" numberOfLines={1}>
-            {reading}
-          </Text>
-          <ItemFigure item={item} index={index} />
-        </View>
-      ))}
+      {item.definition.readings.map(
+        (reading, index) =>
+          !item.absentReadings.includes(reading) && (
+            <View key={index} style={styles.reading}>
+              <Text variant="metaStrong" color="muted" numberOfLines={1}>
+                {reading}
+              </Text>
+              <ItemFigure item={item} index={index} />
+            </View>
+          ),
+      )}
     </View>
   );
 }

@@ -88,11 +88,12 @@ export function RowMakersLimit({ item }: { item: DraftItem }): ReactNode {
   const [unfolded, setUnfolded] = useState(false);
   if (typing && !unfolded) setUnfolded(true);
   if (unfolded) return <MakersFigures item={item} />;
+  const [first] = makersFields(item);
   return (
     <FigureLink
       label={makersNote(item) || t('section.makers.enter')}
       icon="pencil"
-      onPress={() => pad.open(makersFigureId(item, 0))}
+      onPress={() => first && pad.open(first.id)}
     />
   );
 }

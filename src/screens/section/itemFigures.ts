@@ -62,19 +62,21 @@ function noToolSkip(item: DraftItem): FigureField['skip'] {
 export const itemFigureFields = remembered((item: DraftItem): FigureField[] => {
   const { definition, answer } = item;
   const skip = noToolSkip(item);
-  return readingNames(definition).map((reading, index) =>
-    numberField({
-      id: figureId(item, index),
-      label: figureLabel(item.title, reading),
-      shortLabel: index > 0 ? reading : item.title,
-      hint: definition.hint,
-      value: answer.figures[index] ?? null,
-      signed: true,
-      skip,
-      ...(definition.kind === 'measure'
-        ? { unit: definition.unit, decimals: definition.decimals }
-        : { unit: answer.figureUnit.trim() }),
-      judge: (value) => judgeFigure(item, index, value),
-    }),
+  return readingNames(definition).flatMap((reading, index) =>
+    item.absentReadings.includes(reading)
+      ? []
+      : numberField({
+          id: figureId(item, index),
+          label: figureLabel(item.title, reading),
+          shortLabel: index > 0 ? reading : item.title,
+          hint: definition.hint,
+          value: answer.figures[index] ?? null,
+          signed: true,
+          skip,
+          ...(definition.kind === 'measure'
+            ? { unit: definition.unit, decimals: definition.decimals }
+            : { unit: answer.figureUnit.trim() }),
+          judge: (value) => judgeFigure(item, index, value),
+        }),
   );
 });

@@ -50,8 +50,10 @@ export const makersFields = remembered((item: DraftItem): FigureField[] => {
   if (!rule) return [];
   const parts: Part[] = rule.gives === 'range' ? ['min', 'max'] : [rule.gives];
   return (rule.perReading ? readingNames(item.definition) : ['']).flatMap((reading, index) =>
-    parts.map((part, at) =>
-      makersField(item, index, part, makersFigureId(item, index, at), reading),
-    ),
+    item.absentReadings.includes(reading)
+      ? []
+      : parts.map((part, at) =>
+          makersField(item, index, part, makersFigureId(item, index, at), reading),
+        ),
   );
 });

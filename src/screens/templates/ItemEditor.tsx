@@ -20,6 +20,7 @@ import { readName, readQuickNotes } from '../../domain/templates/typedFields';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, SPACE } from '../../theme/layout';
+import { AppliesFields } from './AppliesFields';
 import { CheckedField } from './CheckedField';
 import { Disclosure } from './Disclosure';
 import { FieldRow, type ItemFieldsProps } from './FieldRow';
@@ -136,6 +137,7 @@ export function ItemEditor({
       )}
       <PenaltyFields item={item} onPatch={onPatch} />
       <GuidanceFields item={item} onPatch={onPatch} />
+      <AppliesFields item={item} template={template} onPatch={onPatch} />
       <View style={layout.badges}>
         <Button
           compact

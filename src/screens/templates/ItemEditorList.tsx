@@ -7,6 +7,7 @@ import type { TemplateItem } from '../../domain/templates/template';
 import { measureSummary } from '../../domain/topics/items/ruleWords';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
+import { appliesText } from './AppliesFields';
 import { type Movable, MovableRow, useRowHeight } from './MovableRow';
 
 interface Props {
@@ -23,6 +24,7 @@ interface Props {
 function summaryOf(item: TemplateItem, all: TemplateItem[]): string {
   return dotted(
     t(`section.kinds.${item.kind}`),
+    appliesText(item.appliesTo),
     item.kind === 'measure' && measureSummary(item, all),
   );
 }

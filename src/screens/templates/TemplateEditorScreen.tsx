@@ -10,7 +10,8 @@ import { Heading } from '../../components/ui/Heading';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { dotted } from '../../domain/basics/text/phrases';
-import { countItems } from '../../domain/templates/template';
+import { addSurveys, removeSurveys } from '../../domain/templates/surveys';
+import { countItems, type Survey } from '../../domain/templates/template';
 import { addSection, moveSection } from '../../domain/templates/templateEdits';
 import { readName } from '../../domain/templates/typedFields';
 import type { ScreenProps } from '../../hooks/useStack';
@@ -21,6 +22,7 @@ import { CheckedField } from './CheckedField';
 import { EditorBar } from './EditorBar';
 import { FormArea } from './FormArea';
 import { MovableRow } from './MovableRow';
+import { SurveyFields } from './SurveyFields';
 import { useEditorForm } from './useEditorForm';
 import { useTemplateEditor } from './useTemplateEditor';
 
@@ -31,7 +33,7 @@ export function TemplateEditorScreen({
   route: { params },
 }: ScreenProps<'TemplateEditor'>): ReactNode {
   const { hashes } = useServices();
-  const { template, edit } = useTemplateEditor(params);
+  const { template, edit, remove } = useTemplateEditor(params);
   const form = useEditorForm();
   const move = useCallback((id: string, by: 1 | -1) => edit(moveSection(id, by)), [edit]);
   const open = useCallback(
@@ -43,6 +45,11 @@ export function TemplateEditorScreen({
   const add = (): void => {
     const id = hashes.newId();
     if (edit(addSection(id, t('templates.newSection')))) open(id);
+  };
+  const setSurvey = (survey: Survey, on: boolean): void => {
+    const name = t(`templates.surveys.${survey}`);
+    if (on) edit(addSurveys([survey]));
+    else remove(t('templates.surveys.leftOut', { name }), removeSurveys([survey]));
   };
   const header = (
     <View style={layout.stack}>
@@ -57,6 +64,7 @@ export function TemplateEditorScreen({
         <Text variant="meta" color="muted">
           {t(template.builtIn ? 'templates.startingDetail' : 'templates.ownDetail')}
         </Text>
+        <SurveyFields template={template} onChange={setSurvey} />
         {countItems(template) > 0 && (
           <Button
             compact

@@ -10,7 +10,7 @@ import { Busy, EmptyState } from '../../components/ui/EmptyState';
 import { Fab, FAB_CLEARANCE } from '../../components/ui/Fab';
 import { Heading } from '../../components/ui/Heading';
 import { Notice } from '../../components/ui/Notice';
-import type { Template } from '../../domain/templates/template';
+import { SURVEYS, type Template } from '../../domain/templates/template';
 import { useStack } from '../../hooks/useStack';
 import { useOwnTemplates, useStartingTemplates, useTemplateShelf } from '../../hooks/useTemplates';
 import { t } from '../../i18n';
@@ -92,7 +92,7 @@ export function TemplatesScreen(): ReactNode {
           onClose={() => setCreating(false)}
           onCreate={(fields) => {
             const id = hashes.newId();
-            shelf.save({ ...fields, id, sections: [] });
+            shelf.save({ ...fields, id, sections: [], surveys: [...SURVEYS] });
             navigation.navigate('TemplateEditor', { templateId: id });
           }}
         />

@@ -7,7 +7,8 @@ import { Button } from '../../components/ui/Button';
 import { cardList } from '../../components/ui/cardList';
 import { Dialog } from '../../components/ui/Dialog';
 import { trimTemplate } from '../../domain/templates/removals';
-import { countItems, type TemplateSection } from '../../domain/templates/template';
+import { removeSurveys, surveysOf } from '../../domain/templates/surveys';
+import { countItems, type Survey, type Template } from '../../domain/templates/template';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
@@ -16,7 +17,13 @@ import { useTemplateEditor } from './useTemplateEditor';
 
 const SPACING = cardList(SPACE.tight, { paddingTop: SPACE.tight });
 
-function rowsOf({ id, title, items }: TemplateSection): Tickable[] {
+interface Group {
+  id: string;
+  title: string;
+  items: { id: string; label: string }[];
+}
+
+function rowsOf({ id, title, items }: Group): Tickable[] {
   if (items.length === 0) return [];
   return [
     { key: `section:${id}`, label: title, isSection: true, itemIds: items.map((item) => item.id) },
@@ -24,10 +31,25 @@ function rowsOf({ id, title, items }: TemplateSection): Tickable[] {
   ];
 }
 
-/** Every item in one list: tick the few to keep, or the few to delete. */
+function surveyId(survey: Survey): string {
+  return `survey:${survey}`;
+}
+
+function allRows(template: Template): Tickable[] {
+  const items = surveysOf(template).map((survey) => ({
+    id: surveyId(survey),
+    label: t(`templates.surveys.${survey}`),
+  }));
+  return [
+    { id: 'surveys', title: t('templates.surveys.title'), items },
+    ...template.sections,
+  ].flatMap(rowsOf);
+}
+
+/** Every survey and item in one list: tick the few to keep, or the few to delete. */
 export function TrimTemplateScreen({ navigation, route }: ScreenProps<'TrimTemplate'>): ReactNode {
   const { template, remove } = useTemplateEditor(route.params);
-  const rows = useMemo(() => template?.sections.flatMap(rowsOf), [template]);
+  const rows = useMemo(() => template && allRows(template), [template]);
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
   const tick = useCallback((itemIds: string[], on: boolean) => {
     setTicked((before) => {
@@ -46,17 +68,20 @@ export function TrimTemplateScreen({ navigation, route }: ScreenProps<'TrimTempl
   );
   if (!template) return null;
 
-  const total = countItems(template);
+  const surveys = surveysOf(template);
+  const total = countItems(template) + surveys.length;
   const leave = (): void => {
     decided.current = true;
     setAsking(false);
     navigation.goBack();
   };
   const trim = (ticks: 'go' | 'stay'): void => {
+    const goes = (id: string): boolean => ticked.has(id) === (ticks === 'go');
+    const dropSurveys = removeSurveys(surveys.filter((survey) => goes(surveyId(survey))));
     leave();
     remove(
       t('templates.itemsDeleted', { count: ticks === 'go' ? count : total - count }),
-      trimTemplate((id) => ticked.has(id) === (ticks === 'go')),
+      (before) => dropSurveys(trimTemplate(goes)(before)),
     );
   };
   return (

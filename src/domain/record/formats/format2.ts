@@ -82,6 +82,7 @@ const item = evidence.extend({
   unit: text,
   decimals: number.int().min(0).max(6),
   words: text,
+  absentReadings: z.array(text),
   partlyChecked: yesNo,
   skipReason: text,
   outcome: z.enum([...grade.options, 'na', 'notInspected']),
@@ -116,6 +117,7 @@ const tire = flagged.extend({
 
 const brake = flagged.extend({
   corner: wheel,
+  type: z.enum(['disc', 'drum']),
   inspected: yesNo,
   padPct: figure,
   padLow: yesNo,

@@ -39,6 +39,7 @@ interface MeasureOptions extends FigureOptions, Limits, Pick<Guidance, 'severity
   validWhen?: Condition[];
   zeroIsNone?: boolean;
   padAxles?: TemplateItem['padAxles'];
+  rotorAxles?: TemplateItem['rotorAxles'];
   /** Margins are in the item's unit unless `as` says otherwise. A result with none never comes. */
   maker?: Pick<MakersRule, 'gives'> & Partial<MakersRule>;
 }
@@ -85,6 +86,7 @@ export function measure(label: string, unit: string, options: MeasureOptions): D
     validWhen: options.validWhen ?? [],
     zeroIsNone: options.zeroIsNone ?? false,
     padAxles: options.padAxles ?? [],
+    rotorAxles: options.rotorAxles ?? [],
     makersRule: options.maker
       ? {
           perReading: false,

@@ -77,7 +77,8 @@ export const bikeChassis = catalogue('bikeChassis', {
   rotorThickness: measure('Rotor thickness', 'mm', {
     decimals: 2,
     plausible: [1, 10],
-    readings: ['Front', 'Rear'],
+    readings: PADS_BY_AXLE.readings,
+    rotorAxles: PADS_BY_AXLE.padAxles,
     maker: { gives: 'min', perReading: true, advisoryPast: -0.11, failPast: 0 },
     severity: 'safety',
     hint: 'Micrometer, at the thinnest swept spot. The maker’s minimum is stamped on the rotor.',

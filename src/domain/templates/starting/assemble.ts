@@ -2,6 +2,7 @@ import {
   inOrder,
   type SectionIcon,
   sectionRoleSchema,
+  SURVEYS,
   type Template,
   type TemplateItem,
   type TemplateSection,
@@ -31,6 +32,7 @@ export function startingTemplate(
     builtIn: true,
     vehicleClass,
     sections: inOrder(sections),
+    surveys: [...SURVEYS],
     updatedAt: '2027-01-07T00:00:00+00:00',
   };
 }

@@ -9,11 +9,13 @@ import {
 import type { Limits } from '../../basics/limits';
 import { type Wheel, WHEEL_NAMES } from '../../basics/wheels';
 import type { BrakeEntry, RotorState } from './brakeEntry';
+import { BRAKE_NOTES, BRAKE_PARTS, type BrakeType } from './brakeTypes';
 import { type RotorFigures, rotorThicknessFlag } from './rotorThickness';
 
 export interface BrakeResult extends Flagged, RotorFigures {
   corner: Wheel;
   name: string;
+  type: BrakeType;
   inspected: boolean;
   padPct: number | null;
   padLow: boolean;
@@ -21,60 +23,76 @@ export interface BrakeResult extends Flagged, RotorFigures {
   rotor: RotorState | null;
 }
 
-export const BRAKE_NOTES = [
-  'Uneven pad wear',
-  'Inner pad not seen',
-  'Heat spots',
-  'Rusty rotor face',
-  'Leaking fluid',
-];
-
-export function padFlag(padPct: number | null, limits: Limits): FoundFlag | null {
-  if (padPct === null || padPct >= limits.lowPadPct) return null;
-  const detail = `${padPct}% of the pad is left`;
-  const problem = `pad worn to ${padPct}%`;
-  return padPct <= limits.wornOutPadPct
-    ? { code: 'pad-worn-out', title: 'Pad worn out', problem, detail, severity: 'safety' }
-    : { code: 'pad-low', title: 'Low pad', problem, detail, severity: 'moderate' };
+export function padFlag(padPct: number | null, type: BrakeType, limits: Limits): FoundFlag | null {
+  const { lowPadPct, wornOutPadPct } = limits;
+  if (padPct === null || padPct >= lowPadPct) return null;
+  const name = BRAKE_PARTS[type].lining;
+  const part = name.toLowerCase();
+  const left = `${padPct}% of the ${part} is left`;
+  const problem = `${part} worn to ${padPct}%`;
+  return padPct <= wornOutPadPct
+    ? {
+        code: 'pad-worn-out',
+        title: `${name} worn out`,
+        problem,
+        detail: `${left}; ${wornOutPadPct}% or less counts as worn out`,
+        severity: 'safety',
+      }
+    : {
+        code: 'pad-low',
+        title: `Low ${part}`,
+        problem,
+        detail: `${left}; the typical minimum is ${lowPadPct}%`,
+        severity: 'moderate',
+      };
 }
 
-/** Behind a hidden pad there may be a drum, so the finding must not insist on a rotor. */
-function rotorFlag(rotor: RotorState | null, padNotVisible: boolean): FoundFlag | null {
+function rotorFlag({ rotor, padNotVisible }: BrakeEntry, type: BrakeType): FoundFlag | null {
   const code = `rotor-${rotor}`;
-  const name = padNotVisible ? 'Rotor or drum' : 'Rotor';
+  // Behind a hidden pad there may be a drum that the axle was never set to.
+  const name = type === 'disc' && padNotVisible ? 'Rotor or drum' : BRAKE_PARTS[type].surface;
   const part = name.toLowerCase();
   if (rotor === 'replace') {
-    const detail = `The ${part} needs replacing`;
     return {
       code,
       title: `Replace ${part}`,
       problem: `${part} needs replacing`,
-      detail,
+      detail: `The ${part} was judged unfit for further use`,
       severity: 'moderate',
     };
   }
-  return rotor === 'grooved' || rotor === 'lipped'
-    ? {
-        code,
-        title: `${name} wear`,
-        problem: `${part} ${rotor}`,
-        detail: `The ${part} is ${rotor}`,
-        severity: 'minor',
-      }
-    : null;
+  if (rotor !== 'grooved' && rotor !== 'lipped') return null;
+  const wear = rotor === 'grooved' ? 'grooves in its braking surface' : 'a ridge worn at its edge';
+  return {
+    code,
+    title: `${name} wear`,
+    problem: `${part} ${rotor}`,
+    detail: `The ${part} has ${wear}`,
+    severity: 'minor',
+  };
 }
+
+/** Empty unless the inspector said that the lining could not be seen. */
+export function whyUnseen({ type, padNotVisible }: BrakeResult): string {
+  if (!padNotVisible) return '';
+  return type === 'drum' ? 'Drum not removed' : 'Pad not visible';
+}
+
+/** A thickness stays in a drum's entry, and returns with the disc. */
+const NO_ROTOR: RotorFigures = { rotorMm: null, rotorMinMm: null };
 
 export function assessBrake(
   corner: Wheel,
+  type: BrakeType,
   entry: BrakeEntry,
   limits: Limits,
 ): Assessment<BrakeResult> {
-  const { padNotVisible, rotor, rotorMm, rotorMinMm } = entry;
+  const { padNotVisible, rotor } = entry;
+  const { rotorMm, rotorMinMm } = type === 'disc' ? entry : NO_ROTOR;
   const padPct = padNotVisible ? null : entry.padPct;
-  const pad = padFlag(padPct, limits);
-  const measured = [pad, rotorFlag(rotor, padNotVisible), rotorThicknessFlag(entry, limits)].filter(
-    (flag) => flag !== null,
-  );
+  const pad = padFlag(padPct, type, limits);
+  const thickness = rotorThicknessFlag({ rotorMm, rotorMinMm }, limits);
+  const measured = [pad, rotorFlag(entry, type), thickness].filter((flag) => flag !== null);
   const flags = withDefects(measured, entry);
   const fault = faultFromFlags(flags, entry);
   const name = WHEEL_NAMES[corner];
@@ -82,11 +100,12 @@ export function assessBrake(
     subject: `brake:${corner}`,
     title: `${name} brake`,
     remarks: entry,
-    quickNotes: BRAKE_NOTES,
+    quickNotes: BRAKE_NOTES[type],
     fault,
     result: {
       corner,
       name,
+      type,
       // A hidden pad with no word on the rotor or drum establishes nothing.
       inspected: padPct !== null || (padNotVisible && rotor !== null),
       padPct,

@@ -12,6 +12,7 @@ export const ROTOR_NAMES: Record<RotorState, string> = {
   replace: 'Replace',
 };
 
+/** On an axle with drums, the pad's fields are the shoe's and `rotor` is the drum's state. */
 export const brakeEntrySchema = flaggedEntrySchema.extend({
   padPct: z.number().min(0).max(100).nullable().default(null),
   padNotVisible: z.boolean().default(false),

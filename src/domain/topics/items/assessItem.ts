@@ -51,6 +51,8 @@ export interface ItemResult {
   failLimit: string;
   /** As typed by the inspector. Empty if it was not, and null if the item takes none. */
   makersLimit: string | null;
+  /** The labels of readings that this vehicle has no part for. */
+  absentReadings: string[];
   /** Some of its readings were taken and others not. */
   partlyChecked: boolean;
   /** Empty unless it was not inspected. */
@@ -92,10 +94,34 @@ function shownByFigure(item: TemplateItem, worst: GradedReading | null, fixed: B
   return worst && isFault(worst.grade) ? figureFault(item, worst, fixed) : { detail: '' };
 }
 
+/** The blank readings of axles with drums. An item that is on the list keeps something to type in. */
+function absentReadingsOf(
+  item: TemplateItem,
+  readings: GradedReading[],
+  { drumAxles = [] }: OtherFigures,
+): string[] {
+  const ofDrums = [...item.padAxles, ...item.rotorAxles].filter(({ axle }) =>
+    drumAxles.includes(axle),
+  );
+  const absent = readings.filter(
+    ({ label, figure }) => figure === null && ofDrums.some(({ reading }) => reading === label),
+  );
+  return absent.length < readings.length ? absent.map(({ label }) => label) : [];
+}
+
+export function presentReadings({
+  readings,
+  absentReadings,
+}: Pick<ItemResult, 'readings' | 'absentReadings'>): GradedReading[] {
+  return readings.filter(({ label }) => !absentReadings.includes(label));
+}
+
 function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigures): Observation {
   const { readings, worst, obstacle } = gradeMeasure(item, answer, others);
   const unmet = answer.result === 'na' ? null : obstacle;
   const format = asFineAs(item, answer.figures);
+  const absentReadings = absentReadingsOf(item, readings, others);
+  const present = presentReadings({ readings, absentReadings });
   return {
     grade: worst?.grade ?? null,
     shown: shownByFigure(
@@ -103,8 +129,9 @@ function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigu
       worst,
       fixedBands(item, answer, worst ? readings.indexOf(worst) : 0),
     ),
-    measured: readingsText(item, answer.figures),
+    measured: readingsText(item, answer.figures, absentReadings),
     readings,
+    absentReadings,
     working: worst ? labelled(worst, worst.working) : '',
     whyUngraded: unmet?.reason ?? '',
     needs: unmet?.needs,
@@ -116,11 +143,12 @@ function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigu
     makersLimit:
       item.makersRule &&
       byReading(readings, (_, index) => rangeText(item, makersLimitFor(item, answer, index))),
-    partlyChecked: someButNotAll(readings.map(({ figure }) => figure !== null)),
+    partlyChecked: someButNotAll(present.map(({ figure }) => figure !== null)),
   };
 }
 
 const NO_RULE = {
+  absentReadings: [],
   working: '',
   whyUngraded: '',
   needs: undefined,

@@ -101,7 +101,11 @@ function spreadText(item: TemplateItem, taken: number[]): string {
 }
 
 /** A single figure, or every labelled reading. */
-export function readingsText(item: TemplateItem, figures: (number | null)[]): string {
+export function readingsText(
+  item: TemplateItem,
+  figures: (number | null)[],
+  absent: string[] = [],
+): string {
   const single = figures[0] ?? null;
   const said = (figure: number): string =>
     figure === 0 && item.zeroIsNone ? 'None' : figureText(item, figure);
@@ -109,7 +113,8 @@ export function readingsText(item: TemplateItem, figures: (number | null)[]): st
   const taken = figures.filter((figure) => figure !== null);
   if (taken.length === 0) return '';
 
-  const readings = item.readings.map((label, index) => {
+  const readings = item.readings.flatMap((label, index) => {
+    if (absent.includes(label)) return [];
     const figure = figures[index] ?? null;
     return `${label}: ${figure === null ? 'not measured' : said(figure)}`;
   });

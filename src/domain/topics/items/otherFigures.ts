@@ -1,4 +1,5 @@
 import type { Subject } from '../../basics/subject';
+import type { Axle } from '../../basics/wheels';
 import type { FigureSource } from '../../templates/measureRules';
 import type { TemplateItem } from '../../templates/template';
 import type { ItemEntry } from './itemEntry';
@@ -12,6 +13,7 @@ export interface OtherFigure extends Pick<TemplateItem, 'label' | 'unit' | 'read
 
 /** All that a measure may be judged by, beyond its own answer. */
 export interface OtherFigures {
+  drumAxles?: Axle[];
   /** By id. */
   items: Partial<Record<string, OtherFigure>>;
   odometer?: OtherFigure;

@@ -44,11 +44,12 @@ function shoulderFlag(
 
 function ageFlag(date: DotReading, { oldTireMonths }: Limits): FoundFlag | null {
   const flag = { code: 'old', title: 'Over age', severity: 'moderate' } as const;
+  const limit = `the typical limit is ${oldTireMonths / 12} years`;
   if (date.status === 'pre-2000')
-    return { ...flag, problem: 'made before 2000', detail: 'Made before 2000' };
+    return { ...flag, problem: 'made before 2000', detail: `Made before 2000; ${limit}` };
   if (date.status !== 'ok' || date.ageMonths < oldTireMonths) return null;
   const age = `${Math.floor(date.ageMonths / 12)} years old`;
-  return { ...flag, problem: age, detail: age };
+  return { ...flag, problem: age, detail: `${age}; ${limit}` };
 }
 
 /** The most serious first, which still names the finding on a spare, where all are minor. */

@@ -2,6 +2,7 @@ import type { Limits } from '../../../domain/basics/limits';
 import { dotted } from '../../../domain/basics/text/phrases';
 import type { Report, ReportBrake } from '../../../domain/report/report';
 import { ROTOR_NAMES } from '../../../domain/topics/brakes/brakeEntry';
+import { BRAKE_TYPES, type BrakeType } from '../../../domain/topics/brakes/brakeTypes';
 import {
   rotorMmText,
   rotorThicknessText,
@@ -14,14 +15,27 @@ import { html, type Part } from '../html';
 import { flagBadges } from '../parts/badges';
 import { type Blocks, chapter, DASH, heading, small, whole } from '../parts/blocks';
 import { flaggedCards } from '../parts/evidence';
-import { table } from '../parts/table';
+import { type Column, table } from '../parts/table';
 
-const BRAKES = table(['position', 14], ['pad', 16], ['rotor', 37], ['result', 33, 'right']);
-const BRIEF = table(['position', 25], ['pad', 28], ['rotor', 47, 'right']);
 const BAR_WIDTH = 44;
 
-function padLife({ padPct, padLow, padNotVisible }: ReportBrake): Part {
-  if (padPct === null) return padNotVisible ? t('report.brakes.notVisible') : DASH;
+function typeOfAll(brakes: ReportBrake[]): BrakeType | 'both' {
+  return BRAKE_TYPES.find((one) => brakes.every(({ type }) => type === one)) ?? 'both';
+}
+
+/** Where the axles differ, the first column also names the drums, and takes room from the last. */
+function columns(brakes: ReportBrake[], position: number, pad: number, rotor: number): Column[] {
+  const type = typeOfAll(brakes);
+  const more = type === 'both' ? position / 2 : 0;
+  return [
+    ['position', position + more],
+    [{ name: t(`report.brakes.${type}.pad`) }, pad],
+    [{ name: t(`report.brakes.${type}.rotor`) }, rotor - more],
+  ];
+}
+
+function padLife({ type, padPct, padLow, padNotVisible }: ReportBrake): Part {
+  if (padPct === null) return padNotVisible ? t(`brakes.${type}.notVisible`) : DASH;
   const { line, fail, primary } = printColors;
   return html`<div class="line">
     <span class="${padLow && 'low'}" style="min-width: 32px">${padPct}%</span>
@@ -43,12 +57,14 @@ function thicknessInBrief(brake: ReportBrake): string {
   return whyRotorUngraded(brake) ? `${thickness}*` : thickness;
 }
 
-function brakeCells(brake: ReportBrake, thickness: string): Part[] {
+function brakeCells(brake: ReportBrake, all: ReportBrake[], thickness: string): Part[] {
+  const { name, type } = brake;
+  const differs = type === 'drum' && typeOfAll(all) === 'both';
   const rotor = brake.rotor ? ROTOR_NAMES[brake.rotor] : !thickness && DASH;
   const worn = brake.flags.some(({ code }) => code === `rotor-${brake.rotor}`);
   const thin = brake.flags.some(({ code }) => code.endsWith('minimum'));
   return [
-    html`<b>${brake.name}</b>`,
+    html`<b>${differs ? t('report.brakes.drumAt', { name }) : name}</b>`,
     padLife(brake),
     [
       html`<span class="${worn && 'low'}">${rotor}</span>`,
@@ -58,29 +74,35 @@ function brakeCells(brake: ReportBrake, thickness: string): Part[] {
   ];
 }
 
-function limitText({ lowPadPct }: Limits): string {
-  return t('report.brakes.limit', { percent: lowPadPct });
+function limitText(brakes: ReportBrake[], { lowPadPct }: Limits): string {
+  return t(`report.brakes.${typeOfAll(brakes)}.limit`, { percent: lowPadPct });
 }
 
 export function brakesInBrief({ brakes, limits }: Report): Part {
-  const rows = brakes.map((brake) => BRIEF.row(...brakeCells(brake, thicknessInBrief(brake))));
+  if (brakes.length === 0) return '';
+  const grid = table(...columns(brakes, 24, 28, 48));
+  const rows = brakes.map((brake) =>
+    grid.row(...brakeCells(brake, brakes, thicknessInBrief(brake))),
+  );
   // A footnote, since four wrapped rows would cost more of the page.
   const footnote = small(brakes.some(whyRotorUngraded) && t('report.brakes.ungraded'));
-  return [heading(t('report.brakes.title'), limitText(limits)), BRIEF.of(rows), footnote];
+  return [heading(t('report.brakes.title'), limitText(brakes, limits)), grid.of(rows), footnote];
 }
 
 export function brakesChapter(content: Content): Blocks {
   const { brakes, limits } = content.report;
+  if (brakes.length === 0) return [];
+  const grid = table(...columns(brakes, 14, 16, 37), ['result', 33, 'right']);
   const rows = brakes.map((brake) =>
-    BRAKES.row(...brakeCells(brake, thicknessInFull(brake)), flagBadges(brake)),
+    grid.row(...brakeCells(brake, brakes, thicknessInFull(brake)), flagBadges(brake)),
   );
   const rules = dotted(
-    limitText(limits),
+    limitText(brakes, limits),
     brakes.some(({ rotorMm }) => rotorMm !== null) &&
       t('report.brakes.rotorLimit', { margin: rotorMmText(limits.rotorMarginMm) }),
   );
   return [
-    whole(chapter(t('report.brakes.chapter'), rules), BRAKES.of(rows)),
+    whole(chapter(t('report.brakes.chapter'), rules), grid.of(rows)),
     ...flaggedCards(brakes, content),
   ];
 }

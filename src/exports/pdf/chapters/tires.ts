@@ -73,6 +73,7 @@ function limitText(tires: ReportTire[], { treadThreshold, wornOutTreadMm }: Limi
 
 /** One line a tire, whatever its flags. */
 export function tiresInBrief({ tires, limits }: Report): Part {
+  if (tires.length === 0) return '';
   const grid = tiresTable(tires);
   const rows = tires.map((tire) => {
     const worst = tire.flags.length > FLAGS_ON_ONE_LINE && worstOf(tire.flags);
@@ -92,6 +93,7 @@ function footnote({ name, dot, dotDate, notice }: ReportTire): Part {
 
 export function tiresChapter(content: Content): Blocks {
   const { tires, limits } = content.report;
+  if (tires.length === 0) return [];
   const grid = tiresTable(tires);
   const rows = tires.map((tire) =>
     grid.row(...tireCells(tire, limits.treadThreshold), result(tire)),
