@@ -23,7 +23,7 @@ test('the walk around a car', async ({ app }) => {
 
 test('the walk around a motorcycle', async ({ app }) => {
   await app.start('Motorcycle');
-  await app.tap('Continue: Photos');
+  await app.tap(/^Vehicle photos/);
   await expect(app.button('Take photo')).toBeEnabled();
   await shoot(app, 'walk-motorcycle');
 });

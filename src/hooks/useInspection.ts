@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { replaceEqualDeep, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Limits } from '../domain/basics/limits';
+import { askedFactsOf } from '../domain/inspection/vehicleFacts';
 import { type Inspection, isAltered, reportOf } from '../domain/record/inspection';
 import type { Report } from '../domain/report/report';
+import type { KnownFact } from '../domain/topics/vehicle/knownFacts';
 import { requiredContext } from '../providers/requiredContext';
 import { useStorage } from '../providers/services';
 import { checkRecord } from '../storage/inspections/readInspection';
@@ -71,6 +73,13 @@ export function useReport<Selected>(select: (report: Report) => Selected): Selec
 
 export function useLimits(): Limits {
   return useReport((report) => report.limits);
+}
+
+/** The facts that a draft is asked for, or that a record was signed with. */
+export function useFacts(): KnownFact[] {
+  return useInspection((inspection) =>
+    inspection.status === 'draft' ? askedFactsOf(inspection) : inspection.record.report.facts,
+  );
 }
 
 /** Whether it is signed, and its record no longer matches its fingerprint. */

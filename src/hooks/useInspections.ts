@@ -14,6 +14,7 @@ import { useStorage } from '../providers/services';
 import { deleteInspection } from '../storage/inspections/deleteInspection';
 import { type Listed, listInspections, PAGE_SIZE } from '../storage/inspections/listing';
 import { startInspection } from '../storage/inspections/startInspection';
+import { switchTemplate } from '../storage/inspections/switchTemplate';
 import { inspectionKey } from './queryClient';
 import { useFailureToast } from './useFailureToast';
 import { useSettings } from './useSettings';
@@ -51,6 +52,15 @@ export function useStartInspection(): UseMutationResult<string, unknown, Templat
   return useMutation({
     mutationFn: (template) => startInspection(storage, template, settings),
     onError: useFailureToast(t('inspections.startFailed')),
+  });
+}
+
+export function useSwitchTemplate(id: string): UseMutationResult<void, unknown, Template> {
+  const storage = useStorage();
+  const settings = useSettings();
+  return useMutation({
+    mutationFn: (template) => switchTemplate(storage, id, template, settings),
+    onError: useFailureToast(t('facts.offer.failed')),
   });
 }
 

@@ -33,6 +33,7 @@ describe('decoding', () => {
       source: 'Test source',
       series: '',
       yearInDoubt: false,
+      facts: { body: 'sedan', power: 'gas', transmission: 'cvt', drive: 'front' },
       fields: {
         year: '2019',
         make: 'Honda',

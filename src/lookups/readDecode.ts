@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { readableMake } from '../domain/topics/recalls/makes';
 import type { DecodeAnswer } from '../domain/topics/vehicle/decodeEntry';
+import { type DecodedRow as Row, readFacts, readKind } from './readFacts';
 
 const valueSchema = z
   .string()
@@ -8,7 +9,6 @@ const valueSchema = z
   .transform((value) => value.trim().replace(/^Not Applicable$/, ''));
 const rowSchema = z.object({ Make: z.string().pipe(valueSchema) }).catchall(valueSchema);
 const replySchema = z.object({ Results: z.tuple([rowSchema], z.unknown()) });
-type Row = Partial<Record<string, string>>;
 
 const LAYOUTS: [RegExp, string][] = [
   [/^V-Shaped/i, 'V'],
@@ -83,7 +83,7 @@ function describeEngine(row: Row): string {
 /** Keeps whatever was decoded, whatever the error code. Throws if this is no decode reply. */
 export function readDecode(body: unknown): Omit<DecodeAnswer, 'source'> {
   const [row] = replySchema.parse(body).Results;
-  if (!row.Make) return { fields: {}, series: '', yearInDoubt: false };
+  if (!row.Make) return { fields: {}, facts: {}, series: '', yearInDoubt: false };
   const fields = {
     year: row.ModelYear,
     make: readableMake(row.Make),
@@ -93,6 +93,8 @@ export function readDecode(body: unknown): Omit<DecodeAnswer, 'source'> {
   };
   return {
     fields: Object.fromEntries(Object.entries(fields).filter(([, value]) => value)),
+    facts: readFacts(row),
+    kind: readKind(row),
     series: row.Series ?? '',
     yearInDoubt: /model year.*may be incorrect/i.test(row.AdditionalErrorText ?? ''),
   };

@@ -31,6 +31,11 @@ interface AtSubject extends InInspection {
   figure?: string;
 }
 
+interface AskingFacts extends InInspection {
+  /** The sheet "About this vehicle" is up. */
+  factsUp?: boolean;
+}
+
 interface AtPhoto extends InInspection {
   photoId: string;
 }
@@ -38,7 +43,7 @@ interface AtPhoto extends InInspection {
 declare global {
   interface StackRoutes {
     Vin: InInspection;
-    Overview: InInspection;
+    Overview: AskingFacts;
     VehicleDetails: AtSubject;
     Section: AtSubject & {
       sectionId: string;
@@ -68,7 +73,7 @@ declare global {
     };
     Markup: AtPhoto;
     MovePhoto: AtPhoto;
-    Finish: InInspection;
+    Finish: AskingFacts;
     Exports: InInspection;
   }
 }

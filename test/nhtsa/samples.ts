@@ -19,19 +19,33 @@ function engine(DisplacementL: string, layout: string, EngineCylinders: string, 
   return { DisplacementL, EngineConfiguration: layout, EngineCylinders, EngineHP };
 }
 
+const FRONT = 'FWD/Front-Wheel Drive';
+const REAR = 'RWD/Rear-Wheel Drive';
+const ALL = 'AWD/All-Wheel Drive';
+const CREW_CAB_4X4 = {
+  BodyClass: 'Pickup',
+  VehicleType: 'TRUCK ',
+  BodyCabType: 'Crew/Super Crew/Crew Max',
+  DriveType: '4WD/4-Wheel Drive/4x4',
+};
+
+/** Like real replies, most leave some fact out. */
 export const SAMPLE_VEHICLES = [
   vehicle('2HGFC2F61KH541938', 'Sedan', '2019 HONDA Civic', {
     BodyClass: 'Sedan/Saloon',
     ...engine('2', 'In-Line', '4', '158'),
     EngineModel: 'K20C2',
+    TransmissionStyle: 'Continuously Variable Transmission (CVT)',
+    DriveType: FRONT,
   }),
   vehicle('1HGCM82633A004352', 'Sedan', '2003 HONDA Accord', {
     BodyClass: 'Coupe',
     ...engine('2.998832712', 'V-Shaped', '6', '240'),
+    TransmissionStyle: 'Automatic',
+    DriveType: '4x2',
   }),
   vehicle('1FT8W3BT7KEC12345', 'Pickup', '2019 FORD F-350', {
-    BodyClass: 'Pickup',
-    VehicleType: 'TRUCK ',
+    ...CREW_CAB_4X4,
     ...engine('6.7', 'V-Shaped', '8'),
     Turbo: 'Yes',
     FuelTypePrimary: 'Diesel',
@@ -41,10 +55,12 @@ export const SAMPLE_VEHICLES = [
     FuelTypePrimary: 'Electric',
     ElectrificationLevel: 'BEV (Battery Electric Vehicle)',
     EVDriveUnit: 'Dual Motor',
+    DriveType: ALL,
   }),
   vehicle('1G1YY2187H5112345', 'Classic', '1987 CHEVROLET Corvette', {
     BodyClass: 'Coupe',
     ...engine('5.7', 'V-Shaped', '8'),
+    DriveType: REAR,
   }),
   vehicle('JH2PC400X8M112345', 'Motorcycle', '2008 HONDA CBR600RR', {
     BodyClass: 'Motorcycle - Sport',
@@ -56,6 +72,27 @@ export const SAMPLE_VEHICLES = [
     BodyClass: 'Coupe',
     ...engine('3.8', 'V-Shaped', '6', '480'),
     Turbo: 'Yes',
+    TransmissionStyle: 'Dual-clutch Transmission (DCT)',
+    DriveType: ALL,
+  }),
+  vehicle('JTDKARFU7K3012345', 'Sedan', '2019 TOYOTA Prius', {
+    BodyClass: 'Hatchback/Liftback/Notchback',
+    ...engine('1.8', 'In-Line', '4'),
+    FuelTypeSecondary: 'Electric',
+    ElectrificationLevel: 'Strong HEV (Hybrid Electric Vehicle)',
+    TransmissionStyle: 'Electronic Continuously Variable (e-CVT)',
+    DriveType: '4x2',
+  }),
+  vehicle('1FTYR2CM1KKA12345', 'Sedan', '2019 FORD Transit', {
+    BodyClass: 'Cargo Van',
+    VehicleType: 'TRUCK ',
+    ...engine('3.7', 'V-Shaped', '6', '275'),
+    DriveType: REAR,
+  }),
+  vehicle('1FT7W2B65GEA12345', 'Pickup', '2016 FORD F-250', {
+    ...CREW_CAB_4X4,
+    ...engine('6.2', 'V-Shaped', '8', '385'),
+    TransmissionStyle: 'Automatic',
   }),
 ];
 

@@ -23,6 +23,8 @@ interface Props<Value> {
   choices: Choice<Value>[];
   chosen: Value | null;
   onChoose: (value: Value) => void;
+  /** Three to a row, for choices with wide drawings. */
+  inThirds?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,6 +43,7 @@ export function ChoiceRow<Value extends string | number>({
   choices,
   chosen,
   onChoose,
+  inThirds,
   style,
 }: Props<Value>): ReactNode {
   const rest =
@@ -57,7 +60,11 @@ export function ChoiceRow<Value extends string | number>({
             aria-checked={checked}
             ground={ground}
             edge={chosen === null ? 'outline' : ground}
-            style={[layout.centered, styles.choice, { minWidth: leastWidth(name) }]}
+            style={[
+              layout.centered,
+              styles.choice,
+              { minWidth: inThirds ? '30%' : leastWidth(name) },
+            ]}
             onPress={() => {
               buzz(tone);
               onChoose(value);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../providers/theme';
+import type { ColorName } from '../../theme/colors';
 import { layout, SPACE, TARGET } from '../../theme/layout';
 import { type Tone, TONES } from '../../theme/tones';
 import { Icon, type IconName } from './Icon';
@@ -9,6 +10,8 @@ import { Touch } from './Touch';
 
 interface Props {
   title: string;
+  /** Between the title and the detail, and never cut short. */
+  summary?: string;
   detail?: string;
   /** Beside the title. */
   badge?: ReactNode;
@@ -22,6 +25,7 @@ interface Props {
 
 export function ListRow({
   title,
+  summary,
   detail,
   badge,
   leading,
@@ -40,6 +44,7 @@ export function ListRow({
           </Text>
           {badge}
         </View>
+        {!!summary && <Text>{summary}</Text>}
         {!!detail && (
           <Text variant="meta" color="muted" numberOfLines={2}>
             {detail}
@@ -52,13 +57,18 @@ export function ListRow({
   );
 }
 
+interface DiscProps {
+  /** An icon, or a drawing in the given ink. */
+  icon: IconName | ((ink: ColorName) => ReactNode);
+  tone?: Tone;
+}
+
 /** An icon on a tinted disc, to lead a row. */
-export function IconDisc({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }): ReactNode {
+export function IconDisc({ icon, tone = 'primary' }: DiscProps): ReactNode {
+  const { tint, ink } = TONES[tone];
   return (
-    <View
-      style={[layout.centered, styles.disc, { backgroundColor: useColors()[TONES[tone].tint] }]}
-    >
-      <Icon name={icon} size={22} color={TONES[tone].ink} />
+    <View style={[layout.centered, styles.disc, { backgroundColor: useColors()[tint] }]}>
+      {typeof icon === 'function' ? icon(ink) : <Icon name={icon} size={22} color={ink} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { type Band, OPEN_BAND } from '../basics/bands';
 import type { Severity } from '../basics/severity';
+import type { Subject } from '../basics/subject';
 import type { TemplateItem } from '../templates/template';
 import { type DraftItemResult, isWaiting } from '../topics/items/assessItem';
 import { type FluidState, gradeFluid } from '../topics/items/fluids';
@@ -100,9 +101,9 @@ export function recordText(item: TemplateItem, text: string): Edit {
   );
 }
 
-/** A check with a reason for skipping it was not seen, so it is never passed in bulk. */
+/** Never a check with a reason for skipping it, which was not seen, or one that does not apply. */
 export function remainingChecks(items: DraftItemResult[]): DraftItemResult[] {
-  return items.filter((item) => item.kind === 'check' && isWaiting(item));
+  return items.filter((item) => item.kind === 'check' && isWaiting(item) && !item.ruledOut);
 }
 
 export interface BulkAnswer {
@@ -124,6 +125,11 @@ export function answerAll<Field extends 'result' | 'skipReason'>(
       ),
     ),
   };
+}
+
+/** Puts an item on the list though the vehicle's facts rule it out. */
+export function bringBack(subject: Subject<'item'>, broughtBack: boolean): Edit {
+  return patchEntry(subject, { broughtBack });
 }
 
 export function addOneOffItem(sectionId: string, item: TemplateItem): Edit {

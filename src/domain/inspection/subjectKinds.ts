@@ -1,6 +1,7 @@
 import { type Assessment, type Coverage, coverageOf } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
-import { idOf, kindOf, type SubjectKind } from '../basics/subject';
+import { remembered } from '../basics/remembered';
+import { idOf, kindOf, type Subject, type SubjectKind } from '../basics/subject';
 import { wallClock } from '../basics/text/dates';
 import { axleOf } from '../basics/wheels';
 import { type Panel, PANELS } from '../drawings/panels';
@@ -22,7 +23,7 @@ import type { Draft } from './draft';
 import { brakeTypeOf } from './drumAxles';
 import { hasDualRear } from './dualRear';
 import { entriesOfKind, entryOrBlank } from './entries';
-import { listedTest } from './vehicleFacts';
+import { standingsOf } from './listedItems';
 
 /** Subjects of one kind that print and count together. */
 export interface SubjectGroup<Result> {
@@ -31,7 +32,7 @@ export interface SubjectGroup<Result> {
   subjects: Assessment<Result>[];
   coverage?: Coverage;
   /** Those that this vehicle does not have. */
-  leftOut?: Pick<Assessment<Result>, 'subject' | 'title'>[];
+  leftOut?: { subject: Subject<'item'>; title: string }[];
 }
 
 /** What each kind of subject says of itself in the Report. */
@@ -58,6 +59,11 @@ function assessBrakes(draft: Draft, limits: Limits): Assessment<BrakeResult>[] {
   );
 }
 
+const asRuledOut = remembered((assessed: Assessment<DraftItemResult>) => ({
+  ...assessed,
+  result: { ...assessed.result, ruledOut: true },
+}));
+
 /** For each kind: which subjects a draft has, and its topic's rules applied to their entries. */
 const KINDS: {
   [Kind in SubjectKind]: (draft: Draft, limits: Limits) => SubjectGroup<SubjectResults[Kind]>[];
@@ -74,14 +80,19 @@ const KINDS: {
   item(draft, limits) {
     const { template, entries } = draft;
     const assess = itemAssessor(draft);
-    const isListed = listedTest(draft);
+    const standingOf = standingsOf(draft);
     const brakes = assessBrakes(draft, limits).map(({ result }) => result);
     const oneOffs = entriesOfKind(entries, 'added')
       .map(([, added]) => added)
       .sort((a, b) => a.item.order - b.item.order);
     return template.sections.map(({ id, items }) => {
       const subjects = [
-        ...items.filter(isListed).map((item) => countPadsOnce(assess(item), brakes)),
+        ...items
+          .filter((item) => standingOf(item) !== 'leftOut')
+          .map((item) => {
+            const assessed = countPadsOnce(assess(item), brakes);
+            return standingOf(item) === 'kept' ? asRuledOut(assessed) : assessed;
+          }),
         ...oneOffs
           .filter(({ sectionId }) => sectionId === id)
           .map(({ item }) =>
@@ -91,7 +102,7 @@ const KINDS: {
       const counted = subjects.filter(({ result }) => result.outcome !== 'na');
       const coverage = coverageOf(counted.map(({ result }) => !isUnanswered(result)));
       const leftOut = items
-        .filter((item) => !isListed(item))
+        .filter((item) => standingOf(item) === 'leftOut')
         .map((item) => ({ subject: `item:${item.id}` as const, title: item.label }));
       return { under: { sectionId: id }, subjects, coverage, leftOut };
     });

@@ -108,6 +108,9 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
       ...section,
       items: section.items.map(readItem),
     })),
+    // It asked every item of every vehicle.
+    facts: [],
+    leftOut: [],
     // Its scan lists the codes, which took no note, photo or severity.
     codes: [],
     tires: tires.tires.map(readFlags),

@@ -3,6 +3,7 @@ import { roundTo, sum } from '../basics/text/numbers';
 import { type Draft, limitsOf, vehicleOf } from '../inspection/draft';
 import { entryOrBlank } from '../inspection/entries';
 import { assessKind, type SubjectResults } from '../inspection/subjectKinds';
+import { printedFactsOf } from '../inspection/vehicleFacts';
 import type { Settings } from '../settings/settings';
 import { traitsOf } from '../templates/vehicleClasses';
 import { summarizePaint } from '../topics/paint/assessPaint';
@@ -52,12 +53,13 @@ export function buildReport(draft: Draft, settings: Settings): Report {
       credentials: settings.inspectorCredentials.trim(),
     },
     vehicle: vehicleOf(draft),
+    facts: printedFactsOf(draft),
     views: filed.view.flat(),
-    sections: template.sections.map(({ id, icon }, index) => ({
-      ...sheet.lineFor({ sectionId: id }),
-      icon,
-      items: filed.item[index] ?? [],
-    })),
+    sections: template.sections.flatMap(({ id, icon }, index) => {
+      const line = sheet.lineFor({ sectionId: id });
+      return sheet.isEmptied(line) ? [] : { ...line, icon, items: filed.item[index] ?? [] };
+    }),
+    leftOut: sheet.leftOut,
     tires: filed.tire.flat(),
     brakes: filed.brake.flat(),
     paint:
@@ -70,7 +72,7 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     recalls: reportRecalls(entryOrBlank(entries, 'recalls')),
     findings: sheet.rankedFindings(),
     photos: sheet.photos,
-    breakdown: sheet.lines,
+    breakdown: sheet.lines.filter((line) => !sheet.isEmptied(line)),
     ...totals(sheet),
     signoff: entryOrBlank(entries, 'signoff'),
   };

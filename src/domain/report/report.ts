@@ -13,8 +13,9 @@ import type { ReportRecalls } from '../topics/recalls/reportRecalls';
 import type { Signoff } from '../topics/signoff/signoff';
 import type { TireResult } from '../topics/tires/assessTire';
 import type { Vehicle } from '../topics/vehicle/describeVehicle';
+import type { KnownFact } from '../topics/vehicle/knownFacts';
 import type { Evidence, Finding, ReportPhoto } from './finding';
-import type { ScoreLine } from './scoreSheet';
+import type { LeftOutItem, ScoreLine } from './scoreSheet';
 
 export type ReportItem = ItemResult & Evidence;
 export type DraftItem = DraftItemResult & Evidence;
@@ -48,9 +49,11 @@ export interface Report {
   drawings: [DrawingId, ...DrawingId[]];
   inspector: { name: string; credentials: string };
   vehicle: Vehicle;
+  facts: KnownFact[];
   /** The vehicle's own photos. The first photo among them is the cover. */
   views: Evidence[];
   sections: ReportSection[];
+  leftOut: LeftOutItem[];
   tires: ReportTire[];
   brakes: ReportBrake[];
   paint: ReportPaint | null;

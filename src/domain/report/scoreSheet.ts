@@ -2,6 +2,7 @@ import type { Coverage, Fault } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
 import { printedNote } from '../basics/remarks';
 import { isWorse, type Severity } from '../basics/severity';
+import type { Subject } from '../basics/subject';
 import { roundTo } from '../basics/text/numbers';
 import type { Draft } from '../inspection/draft';
 import type { SubjectGroup } from '../inspection/subjectKinds';
@@ -21,6 +22,14 @@ export interface ScoreLine extends Coverage {
   worst: Severity | null;
   penalties: number;
   points: number;
+}
+
+/** An item of the template that this vehicle does not have. */
+export interface LeftOutItem {
+  subject: Subject<'item'>;
+  title: string;
+  sectionId: string;
+  sectionTitle: string;
 }
 
 const ROLE_TITLES: Record<SectionRole, [usual: string, ifTaken: string]> = {
@@ -48,6 +57,8 @@ export class ScoreSheet {
   readonly lines: ScoreLine[];
   readonly findings: Finding[] = [];
   readonly photos: ReportPhoto[] = [];
+  readonly leftOut: LeftOutItem[] = [];
+  private readonly filled = new Set<ScoreLine>();
   private readonly album: Album;
 
   constructor(
@@ -58,9 +69,17 @@ export class ScoreSheet {
     this.album = albumOf(photos);
   }
 
-  file<Result>({ under, subjects, coverage }: SubjectGroup<Result>): (Result & Evidence)[] {
+  file<Result>({
+    under,
+    subjects,
+    coverage,
+    leftOut = [],
+  }: SubjectGroup<Result>): (Result & Evidence)[] {
     const line = this.lineFor(under);
     if ('heading' in under && subjects.some(({ fault }) => fault)) this.lines.push(line);
+    for (const item of leftOut)
+      this.leftOut.push({ ...item, sectionId: line.id, sectionTitle: line.title });
+    if (subjects.length > 0) this.filled.add(line);
     line.inspected += coverage?.inspected ?? 0;
     line.total += coverage?.total ?? 0;
     return subjects.map((assessment) => {
@@ -88,6 +107,11 @@ export class ScoreSheet {
   rankedFindings(): Finding[] {
     this.findings.sort(byRank).forEach((finding, index) => (finding.number = index + 1));
     return this.findings;
+  }
+
+  /** Whether the vehicle's facts have left nothing in a section, once all is filed. */
+  isEmptied(line: ScoreLine): boolean {
+    return !this.filled.has(line) && this.leftOut.some(({ sectionId }) => sectionId === line.id);
   }
 
   lineFor(under: SubjectGroup<unknown>['under']): ScoreLine {

@@ -37,10 +37,18 @@ const recalled = (list, doNotDrive = true) =>
   });
 
 it('lists what a blank draft lacks, and drops each as it is supplied', () => {
-  expect(kindsAfter()).toEqual(['unnamed', 'notInspected', 'noScan', 'noOdometer', 'noCover']);
+  expect(kindsAfter()).toEqual([
+    'unnamed',
+    'assumedFacts',
+    'notInspected',
+    'noScan',
+    'noOdometer',
+    'noCover',
+  ]);
   expect(
     kindsAfter(
       readyToSign,
+      patchEntry('facts', { chosen: { body: 'suv', power: 'electric', drive: 'awd' } }),
       patchEntry('details', { odometer: 0 }),
       patchEntry('scan', { noScanReason: 'No port' }),
     ),

@@ -1,11 +1,14 @@
 import type { Draft } from '../inspection/draft';
+import { askedFactsOf } from '../inspection/vehicleFacts';
 import { isUnnamed } from '../topics/vehicle/describeVehicle';
+import { isAssumed, type KnownFact } from '../topics/vehicle/knownFacts';
 import { type Contradiction, findContradictions } from './contradictions';
+import type { Evidence } from './finding';
 import { gapsBySection, type SectionGaps } from './gaps';
 import { type NeededFigure, neededFigures } from './neededFigures';
 import { unphotographedFindings } from './photoWalk';
 import { hasDoNotDriveRecall } from './readiness';
-import type { Report } from './report';
+import { isDraftItem, type Report } from './report';
 import { coverPhoto } from './subjects';
 
 /** A check that says all there is to say by its name. */
@@ -23,6 +26,8 @@ export type PlainCheck =
 export type SigningCheck =
   | { kind: PlainCheck }
   | Contradiction
+  | { kind: 'assumedFacts'; facts: KnownFact[] }
+  | { kind: 'ruledOut'; items: Pick<Evidence, 'subject' | 'title' | 'sectionTitle'>[] }
   | { kind: 'neededFigures'; figures: NeededFigure[] }
   | { kind: 'noPhoto'; count: number }
   | { kind: 'notInspected'; sections: SectionGaps[] };
@@ -33,11 +38,18 @@ export function signingChecks(report: Report, draft: Draft): SigningCheck[] {
   const figures = neededFigures(report);
   const sections = gapsBySection(report);
   const count = unphotographedFindings(report).length;
+  const facts = askedFactsOf(draft).filter(isAssumed);
+  const items = report.sections
+    .flatMap((section) => section.items.filter(isDraftItem))
+    .filter(({ ruledOut, outcome }) => ruledOut && outcome !== 'na')
+    .map(({ subject, title, sectionTitle }) => ({ subject, title, sectionTitle }));
   const forThisModel = recalls.campaigns.some(({ doNotDrive }) => doNotDrive);
   const checks: (SigningCheck | false)[] = [
     hasDoNotDriveRecall(report) && { kind: forThisModel ? 'doNotDrive' : 'similarDoNotDrive' },
     ...findContradictions(report, draft),
     isUnnamed(vehicle) && { kind: 'unnamed' },
+    facts.length > 0 && { kind: 'assumedFacts', facts },
+    items.length > 0 && { kind: 'ruledOut', items },
     vehicle.decode.state === 'queued' && { kind: 'decodePending' },
     recalls.state === 'queued' && { kind: 'recallsPending' },
     recalls.state === 'failed' && { kind: 'recallsFailed' },

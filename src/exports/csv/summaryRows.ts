@@ -2,6 +2,7 @@ import { dotted } from '../../domain/basics/text/phrases';
 import type { Inspection } from '../../domain/record/inspection';
 import type { Report } from '../../domain/report/report';
 import { t } from '../../i18n';
+import { describeFactValue, describeLeftOut } from '../../i18n/describeFacts';
 import type { Row } from './columns';
 
 function signingRows(inspection: Inspection): Row[] {
@@ -18,6 +19,16 @@ function signingRows(inspection: Inspection): Row[] {
   ];
 }
 
+function factRows(report: Report): Row[] {
+  const leftOut = describeLeftOut(report);
+  const rows = report.facts.map(({ fact, value, origin }) => ({
+    name: t(`facts.names.${fact}`),
+    text: describeFactValue(value),
+    source: t(`facts.origins.${origin}`),
+  }));
+  return leftOut ? [...rows, leftOut] : rows;
+}
+
 /** What the report's cover says. */
 export function summaryRows(inspection: Inspection, report: Report): Row[] {
   const { vehicle, inspector, estimate, signoff } = report;
@@ -27,6 +38,7 @@ export function summaryRows(inspection: Inspection, report: Report): Row[] {
       text: dotted(vehicle.title, vehicle.fields.body.value, vehicle.fields.engine.value),
       detail: vehicle.nonStandard ? t('files.csv.unverifiedVin') : '',
     },
+    ...factRows(report),
     { name: t('files.csv.odometer'), figure: vehicle.odometer, unit: vehicle.odometerUnit },
     { name: t('files.csv.client'), text: vehicle.clientName },
     { name: t('files.csv.location'), text: vehicle.location },

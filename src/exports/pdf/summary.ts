@@ -41,7 +41,7 @@ function masthead({ report, pictures }: Content): Html {
   return html`<div class="line masthead">
     ${photo && pictureBox(PHOTO, pictureLayers(photo, pictures, 'cover'))}
     <div class="grow">
-      ${identity(vehicle)}
+      ${identity(report)}
       <p class="one-line" style="padding-top: 4px; font-size: 12px">${parties}</p>
     </div>
   </div>`;

@@ -49,6 +49,7 @@ export const damage = {
     template: 'The checklist',
     identity: 'The VIN',
     details: 'The vehicle details',
+    facts: 'The vehicle’s body, power, drive and brake type',
     decode: 'The VIN lookup',
     recalls: 'The recall search',
     signoff: 'The recommendation and signature',

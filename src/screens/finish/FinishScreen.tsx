@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
+import { FactsSheet } from '../../components/facts/FactsSheet';
 import { ScorePill } from '../../components/findings/ScorePill';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
@@ -17,6 +18,7 @@ import { SigningChecks } from './SigningChecks';
 
 /** Each part selects its own share of the Report, so typing the reason redraws no list. */
 export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): ReactNode {
+  const { inspectionId, factsUp } = route.params;
   const vehicle = useReport((report) => report.vehicle.title);
   const signedAt = useSignedAt();
   // A signature that starts at the left edge must not become the iOS back swipe.
@@ -27,7 +29,7 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
         grow={1}
         icon="export-variant"
         label={t('overview.exports')}
-        onPress={() => navigation.navigate('Exports', route.params)}
+        onPress={() => navigation.navigate('Exports', { inspectionId })}
       />
     </BottomBar>
   );
@@ -36,6 +38,7 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
       title={t(signedAt ? 'overview.signoff' : 'finish.title')}
       subtitle={vehicle}
       action={<ScorePill />}
+      sheet={factsUp && <FactsSheet onClose={() => navigation.setParams({ factsUp: false })} />}
       footer={<SignBar onceSigned={exportsBar} />}
     >
       <ScrollBody>

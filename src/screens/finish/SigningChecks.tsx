@@ -18,6 +18,7 @@ import { useInspection, useOpenInspection } from '../../hooks/useInspection';
 import { useSettings } from '../../hooks/useSettings';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { describeFacts } from '../../i18n/describeFacts';
 import { gapReason } from '../../i18n/describeGap';
 import { ContradictionRow } from './ContradictionRow';
 import { LinkGroup } from './LinkGroup';
@@ -53,6 +54,30 @@ function CheckRow({ check }: { check: SigningCheck }): ReactNode {
   const { inspectionId } = useOpenInspection();
 
   if ('passed' in check) return <ContradictionRow {...check} />;
+  if (check.kind === 'assumedFacts') {
+    return (
+      <ListRow
+        leading={<Icon name="car-info" color="advisory" />}
+        title={t('facts.confirm', { count: check.facts.length })}
+        detail={describeFacts(check.facts)}
+        onPress={() => navigation.setParams({ factsUp: true })}
+      />
+    );
+  }
+  if (check.kind === 'ruledOut') {
+    return (
+      <LinkGroup
+        leading={<Icon name="playlist-remove" color="advisory" />}
+        title={t('facts.ruledOut', { count: check.items.length })}
+        detail={t('facts.ruledOutDetail')}
+        links={check.items.map(({ subject, title, sectionTitle }) => ({
+          title,
+          detail: sectionTitle,
+          onPress: () => goToSubject(subject, { withSheet: true }),
+        }))}
+      />
+    );
+  }
   if (check.kind === 'neededFigures') {
     return (
       <LinkGroup

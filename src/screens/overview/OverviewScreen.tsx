@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FactsSheet } from '../../components/facts/FactsSheet';
+import { TemplateOffer } from '../../components/facts/TemplateOffer';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
@@ -11,17 +13,19 @@ import { Notice } from '../../components/ui/Notice';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { formatDateTime } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
-import { entryOrBlank } from '../../domain/inspection/entries';
+import { reportOf } from '../../domain/record/inspection';
+import { firstStep } from '../../domain/report/firstSteps';
 import { nextGap } from '../../domain/report/gaps';
-import { photosComeNext } from '../../domain/report/photoWalk';
 import { odometerText } from '../../domain/topics/vehicle/describeVehicle';
 import { useGoToSubject } from '../../hooks/useGoToSubject';
 import { useAltered, useInspection, useReport, useSignedAt } from '../../hooks/useInspection';
 import { useDeleteInspection } from '../../hooks/useInspections';
+import { useSettings } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
 import { CodesTile } from './CodesTile';
+import { FactsCard } from './FactsCard';
 import { PhotosCard } from './PhotosCard';
 import { RecallsTile } from './RecallsTile';
 import { ScoreCard } from './ScoreCard';
@@ -29,18 +33,17 @@ import { SectionList } from './SectionList';
 import { ToolTile } from './ToolTile';
 
 export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): ReactNode {
-  const { inspectionId } = route.params;
+  const { inspectionId, factsUp } = route.params;
   const { vehicle, createdAt, next, tools } = useReport((report) => ({
     vehicle: report.vehicle,
     createdAt: report.createdAt,
     next: nextGap(report),
     tools: toolsOf(report),
   }));
-  const photosSkipped = useInspection(
-    (inspection) =>
-      inspection.status !== 'draft' || entryOrBlank(inspection.entries, 'details').photosSkipped,
+  const settings = useSettings();
+  const first = useInspection(
+    (draft) => draft.status === 'draft' && firstStep(reportOf(draft, settings), draft),
   );
-  const photosNext = useReport((report) => photosComeNext(report, photosSkipped));
   const signedAt = useSignedAt();
   const altered = useAltered();
   const goToSubject = useGoToSubject();
@@ -50,6 +53,11 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
     navigation.navigate(screen, { inspectionId });
   const openPhotos = (): void =>
     navigation.navigate('PhotoWalk', { inspectionId, through: 'views' });
+  const openFacts = (): void => navigation.setParams({ factsUp: true });
+  const firstSteps = {
+    facts: { title: t('facts.step'), open: openFacts },
+    photos: { title: t('photos.heading'), open: openPhotos },
+  };
 
   const actions = signedAt ? (
     <>
@@ -81,9 +89,9 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
           grow={4}
           trailingIcon="arrow-right"
           label={t('overview.continueTo', {
-            section: photosNext ? t('photos.heading') : next.sectionTitle,
+            section: first ? firstSteps[first].title : next.sectionTitle,
           })}
-          onPress={photosNext ? openPhotos : () => goToSubject(next.subject)}
+          onPress={first ? firstSteps[first].open : () => goToSubject(next.subject)}
         />
       )}
     </>
@@ -94,6 +102,7 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
       title={vehicle.title}
       subtitle={dotted(vehicle.vin, odometerText(vehicle).replace(' ', '\u00a0'))}
       footer={<BottomBar>{actions}</BottomBar>}
+      sheet={factsUp && <FactsSheet onClose={() => navigation.setParams({ factsUp: false })} />}
       action={
         <OverflowMenu
           title={vehicle.title}
@@ -129,6 +138,8 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
           />
         )}
         <ScoreCard />
+        <FactsCard onPress={openFacts} />
+        <TemplateOffer />
         <PhotosCard onPress={openPhotos} />
         <View role="group" aria-label={t('overview.toolsLabel')} style={styles.tiles}>
           {tools.map((tool) => (

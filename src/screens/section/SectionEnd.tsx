@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LeftOutItems } from '../../components/facts/LeftOutItems';
 import { usePad } from '../../components/figures/padController';
 import { Button } from '../../components/ui/Button';
 import { addOneOffItem, answerAll } from '../../domain/inspection/itemEdits';
@@ -32,25 +33,28 @@ export function SectionEnd({ section }: { section: ReportSection }): ReactNode {
     editWithUndo(t('section.marked', { count: skippable.length }), apply, undo);
   };
   return (
-    <View style={[layout.row, styles.aboveUndo]}>
-      <Button
-        compact
-        look="tint"
-        grow={1}
-        icon="plus"
-        label={t('section.addItem')}
-        onPress={() => pad.leave(() => setDialog('add'))}
-      />
-      {skippable.length > 0 && (
+    <View style={[layout.stack, styles.aboveUndo]}>
+      <View style={layout.row}>
         <Button
           compact
           look="tint"
           grow={1}
-          icon="eye-off-outline"
-          label={t('section.skipRest')}
-          onPress={() => pad.leave(() => setDialog('skip'))}
+          icon="plus"
+          label={t('section.addItem')}
+          onPress={() => pad.leave(() => setDialog('add'))}
         />
-      )}
+        {skippable.length > 0 && (
+          <Button
+            compact
+            look="tint"
+            grow={1}
+            icon="eye-off-outline"
+            label={t('section.skipRest')}
+            onPress={() => pad.leave(() => setDialog('skip'))}
+          />
+        )}
+      </View>
+      <LeftOutItems sectionId={section.id} />
       {dialog === 'add' && (
         <AddItemDialog
           onClose={close}

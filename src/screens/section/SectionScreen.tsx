@@ -3,7 +3,7 @@ import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import type { Subject } from '../../domain/basics/subject';
 import { formatDate } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
-import { isDraftItem, type Report } from '../../domain/report/report';
+import { isDraftItem, type Report, type ReportSection } from '../../domain/report/report';
 import { useReport, useSignedAt } from '../../hooks/useInspection';
 import { useSaveFailure } from '../../hooks/useSaveFailure';
 import type { ScreenProps } from '../../hooks/useStack';
@@ -11,16 +11,14 @@ import { t } from '../../i18n';
 import { itemFigureFields } from './itemFigures';
 import { ItemList, type ItemListHandle } from './ItemList';
 import { ItemSheet } from './ItemSheet';
+import { LeftOutSection } from './LeftOutSection';
 import { makersFields } from './makersFigures';
 import { SectionBar } from './SectionBar';
 import { SectionStrip } from './SectionStrip';
 import { useOnAnswer } from './useOnAnswer';
 
-export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): ReactNode {
-  const { sectionId, focus, sheet, answering } = route.params;
-  const signedAt = useSignedAt();
-  const saveFailure = useSaveFailure();
-  const list = useRef<ItemListHandle>(null);
+export function SectionScreen(props: ScreenProps<'Section'>): ReactNode {
+  const { sectionId } = props.route.params;
   const { section, nextId } = useReport(
     // A new function each time would compare the whole section twice for every tap.
     useCallback(
@@ -31,6 +29,17 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
       [sectionId],
     ),
   );
+  if (!section) return <LeftOutSection sectionId={sectionId} />;
+  return <ListedSection {...props} section={section} nextId={nextId} />;
+}
+
+type Props = ScreenProps<'Section'> & { section: ReportSection; nextId?: string };
+
+function ListedSection({ navigation, route, section, nextId }: Props): ReactNode {
+  const { sectionId, focus, sheet, answering } = route.params;
+  const signedAt = useSignedAt();
+  const saveFailure = useSaveFailure();
+  const list = useRef<ItemListHandle>(null);
   // Each arrival at an item starts the list there afresh, even when it is the same item again.
   const [arrival, setArrival] = useState({ params: route.params, count: 0 });
   if (focus && arrival.params !== route.params) {
@@ -44,7 +53,6 @@ export function SectionScreen({ navigation, route }: ScreenProps<'Section'>): Re
     (id: string) => navigation.setParams({ sectionId: id, focus: undefined, answering: undefined }),
     [navigation],
   );
-  if (!section) throw new Error(`This inspection has no section ${sectionId}.`);
 
   const noteAnswering = (subject: Subject | undefined): void => {
     if (subject !== answering) navigation.setParams({ answering: subject, focus: undefined });

@@ -62,6 +62,21 @@ const vehicle = z.object({
   odometerUnit: z.enum(['mi', 'km']),
 });
 
+const vehicleFact = z.object({
+  fact: z.enum(['body', 'power', 'transmission', 'drive', 'roof', 'voltage', 'finalDrive']),
+  // prettier-ignore
+  value: z.enum([
+    'sedan', 'twoDoor', 'suv', 'pickup', 'twoDoorPickup', 'van',
+    'gas', 'diesel', 'hybrid', 'plugIn', 'electric', 'automatic', 'cvt', 'manual',
+    'front', 'rear', 'awd', '4wd', 'fixed', 'convertible', 'twelveVolt', 'sixVolt',
+    'chain', 'belt', 'shaft',
+  ]),
+  origin: z.enum(['chosen', 'lookup', 'assumed']),
+});
+const leftOutItem = evidence
+  .omit({ note: true })
+  .extend({ subject: z.templateLiteral(['item:', text]), sectionId: text });
+
 const band = z.object({ min: figure, max: figure });
 const grade = z.enum(['reference', 'recorded', 'pass', 'ungraded', 'advisory', 'fail']);
 const item = evidence.extend({
@@ -273,6 +288,8 @@ export const format2Schema = z.object({
     drawings: z.tuple([drawing], drawing),
     inspector: z.object({ name: text, credentials: text }),
     vehicle,
+    facts: z.array(vehicleFact),
+    leftOut: z.array(leftOutItem),
     views: z.array(evidence),
     sections: z.array(scoreLine.extend({ icon: text, items: z.array(item) })),
     tires: z.array(tire),

@@ -69,6 +69,8 @@ export interface DraftItemResult extends ItemResult {
   /** What it was judged by, so that the pad can judge a figure that is not saved yet. */
   others: OtherFigures;
   needs: Obstacle['needs'];
+  /** The vehicle's facts rule it out, and it is listed only for the work that it holds. */
+  ruledOut?: boolean;
   /** What each severity would cost, less anything that another finding already counts. */
   penalties: Penalties;
 }

@@ -27,20 +27,5 @@ export const itemEntrySchema = remarksSchema.extend({
 });
 export type ItemEntry = z.infer<typeof itemEntrySchema>;
 
-export function holdsAnything({
-  result,
-  level,
-  condition,
-  text,
-  note,
-  figures,
-  broughtBack,
-}: ItemEntry): boolean {
-  return (
-    [broughtBack, result, level, condition, text.trim(), note.trim()].some(Boolean) ||
-    figures.some((figure) => figure !== null)
-  );
-}
-
 /** A one-off item, kept apart from the frozen template. */
 export const addedItemSchema = z.object({ sectionId: z.string(), item: templateItemSchema });

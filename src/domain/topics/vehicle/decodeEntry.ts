@@ -15,10 +15,12 @@ export const decodeSchema = lookupSchema.extend({
   fields: vehicleFieldsSchema.default({}),
   /** Only those that the source is sure of. */
   facts: factsSchema.optional(),
+  /** Of the kinds that have a template of their own. It is known even where the cab is not. */
+  kind: z.enum(['pickup', 'motorcycle']).optional(),
   /** Such as "1500". Some recalls are filed under model and series together. */
   series: z.string().default(''),
   /** The source itself doubts the model year. */
   yearInDoubt: z.boolean().default(false),
 });
 export type Decode = z.infer<typeof decodeSchema>;
-export type DecodeAnswer = Pick<Decode, 'source' | 'fields' | 'facts' | 'series' | 'yearInDoubt'>;
+export type DecodeAnswer = Omit<Decode, 'state' | 'fetchedAt'>;

@@ -14,3 +14,11 @@ export function knownFacts(sources: Record<KnownFact['origin'], Facts>): KnownFa
     return assumed ? { fact, value: sources[origin][fact] ?? assumed, origin } : [];
   });
 }
+
+export function isAssumed({ origin }: KnownFact): boolean {
+  return origin === 'assumed';
+}
+
+export function valuesOf(known: KnownFact[]): Facts {
+  return Object.fromEntries(known.map(({ fact, value }) => [fact, value]));
+}

@@ -26,6 +26,8 @@ export const detailsSchema = z.object({
   dualRear: z.boolean().default(false),
   /** Continue no longer leads to the vehicle photos. */
   photosSkipped: z.boolean().default(false),
+  /** The vehicle's facts were asked for, so Continue does not ask again. */
+  factsSeen: z.boolean().default(false),
 });
 export type Details = z.infer<typeof detailsSchema>;
 

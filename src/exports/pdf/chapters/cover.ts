@@ -63,7 +63,7 @@ export function cover(content: Content): Html {
   const most = findingsOnCover(content);
   return sheet(
     banner(t('report.fullTitle'), report),
-    html`<div class="apart">${identity(vehicle)}</div>
+    html`<div class="apart">${identity(report)}</div>
       <div class="beside elastic apart" style="max-height: 400px">
         <div class="grow cover-photo">${coverPicture(content)}</div>
         <div class="cover-facts">${facts}</div>

@@ -3,10 +3,11 @@ import { dotted } from '../../../domain/basics/text/phrases';
 import { odometerText, type ShownField } from '../../../domain/topics/vehicle/describeVehicle';
 import { VEHICLE_FIELDS } from '../../../domain/topics/vehicle/vehicleEntries';
 import { t } from '../../../i18n';
+import { describeFactValue, describeLeftOut } from '../../../i18n/describeFacts';
 import type { Content } from '../content';
 import type { Html } from '../html';
 import { badge } from '../parts/badges';
-import { type Blocks, chapter, fact, heading, inThirds, under } from '../parts/blocks';
+import { type Blocks, chapter, fact, heading, inThirds, textUnder, under } from '../parts/blocks';
 import { gallery } from '../parts/photos';
 
 /** A typed value that differs from the decoded one is shown beside it. */
@@ -45,6 +46,17 @@ function vehicleFacts({ report }: Content): Html[] {
   );
 }
 
+function aboutVehicle({ report }: Content): Blocks {
+  const leftOut = describeLeftOut(report);
+  const facts = report.facts.map(({ fact: name, value, origin }) =>
+    fact(t(`facts.names.${name}`), describeFactValue(value), t(`facts.origins.${origin}`)),
+  );
+  return [
+    ...(facts.length > 0 ? under(heading(t('facts.title')), inThirds(facts)) : []),
+    ...(leftOut ? textUnder(heading(leftOut.name), leftOut.text) : []),
+  ];
+}
+
 export function vehicleChapter(content: Content): Blocks {
   const { views, vehicle } = content.report;
   const photos = views.flatMap((view) => view.photos);
@@ -59,6 +71,7 @@ export function vehicleChapter(content: Content): Blocks {
       ),
       inThirds(vehicleFacts(content)),
     ),
+    ...aboutVehicle(content),
     ...(rows.length > 0 ? under(heading(t('photos.walk.views')), rows) : []),
   ];
 }

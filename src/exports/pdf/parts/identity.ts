@@ -3,6 +3,7 @@ import { dotted } from '../../../domain/basics/text/phrases';
 import type { Report } from '../../../domain/report/report';
 import { odometerText, type Vehicle } from '../../../domain/topics/vehicle/describeVehicle';
 import { t } from '../../../i18n';
+import { describeFacts } from '../../../i18n/describeFacts';
 import { type Html, html } from '../html';
 import { badge } from './badges';
 import { logo } from './icons';
@@ -30,11 +31,13 @@ function vinStanding({ nonStandard, vinSource }: Vehicle): Html {
   </div>`;
 }
 
-export function identity(vehicle: Vehicle): Html {
+export function identity({ vehicle, facts, leftOut }: Report): Html {
   const { title, vin, fields } = vehicle;
+  const count = leftOut.length;
+  const about = dotted(describeFacts(facts), count > 0 && t('facts.leftOut', { count }));
   return html`<h1 class="two-lines ${title.length > SHORT_TITLE && 'long'}">${title}</h1>
     <p class="muted one-line" style="font-size: 14px">
       ${dotted(vinText(vehicle), odometerText(vehicle), fields.body.value, fields.engine.value)}
     </p>
-    ${vin && vinStanding(vehicle)}`;
+    ${about && html`<p class="small one-line">${about}</p>`} ${vin && vinStanding(vehicle)}`;
 }

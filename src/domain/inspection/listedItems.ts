@@ -1,0 +1,57 @@
+import { isOpen } from '../basics/bands';
+import { applies, type Facts } from '../basics/facts';
+import { remembered } from '../basics/remembered';
+import { itemsOf, type Template, type TemplateItem } from '../templates/template';
+import type { Draft } from './draft';
+import { entriesOfKind, findEntry } from './entries';
+import { factsOf } from './vehicleFacts';
+
+/** `kept` does not apply, and is on the list only because it holds the inspector's work. */
+export type Standing = 'applies' | 'kept' | 'leftOut';
+
+function comparedWith({ comparison }: TemplateItem): string | null {
+  return comparison?.with.kind === 'item' ? comparison.with.itemId : null;
+}
+
+const sortedOf = remembered((template: Template) => {
+  const items = itemsOf(template);
+  return {
+    compared: items.filter(comparedWith),
+    ruledOutBy: remembered((facts: Facts) =>
+      items.filter(({ appliesTo }) => !applies(appliesTo, facts)),
+    ),
+  };
+});
+
+function ownStanding({ entries, photos }: Draft, id: string, beingTyped: string[]): Standing {
+  const subject = `item:${id}` as const;
+  const answer = findEntry(entries, subject);
+  if (answer?.broughtBack) return 'applies';
+  const work = [
+    answer?.result ?? answer?.level ?? answer?.condition,
+    answer?.text.trim() || answer?.note.trim(),
+    answer?.figures.some((figure) => figure !== null),
+    answer?.makersLimits.some((limit) => !isOpen(limit)),
+    beingTyped.some((fieldId) => fieldId.startsWith(`${subject}/`)),
+    photos.some((photo) => photo.subject === subject && !photo.deleted),
+  ];
+  return work.some(Boolean) ? 'kept' : 'leftOut';
+}
+
+/** Where each of the template's items stands on this draft's list. */
+export function standingsOf(draft: Draft): (item: TemplateItem) => Standing {
+  const { compared, ruledOutBy } = sortedOf(draft.template);
+  const beingTyped = entriesOfKind(draft.entries, 'pending').map(([fieldId]) => fieldId);
+  const standings = new Map(
+    ruledOutBy(factsOf(draft)).map(({ id }) => [id, ownStanding(draft, id, beingTyped)]),
+  );
+  // A listed measure brings along the figure that it is compared with, and that one its own.
+  const listSource = (item: TemplateItem): void => {
+    const source = comparedWith(item) ?? '';
+    if (standings.get(item.id) === 'leftOut' || standings.get(source) !== 'leftOut') return;
+    standings.delete(source);
+    compared.filter(({ id }) => id === source).forEach(listSource);
+  };
+  compared.forEach(listSource);
+  return ({ id }) => standings.get(id) ?? 'applies';
+}

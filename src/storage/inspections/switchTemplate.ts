@@ -1,0 +1,32 @@
+import { UserError } from '../../domain/basics/userError';
+import { isChecklistBegun, onTemplate } from '../../domain/inspection/otherTemplate';
+import type { Settings } from '../../domain/settings/settings';
+import type { Template } from '../../domain/templates/template';
+import type { Storage } from '../storage';
+import { writeChange } from './writeChange';
+
+/** Keeps the VIN, lookups, details, facts, code scan and photos. */
+export async function switchTemplate(
+  { database, inspections, photoFiles, queue }: Storage,
+  id: string,
+  template: Template,
+  settings: Settings,
+): Promise<void> {
+  await photoFiles.saved();
+  await inspections.replace(id, async () => {
+    await queue.flush();
+    const draft = await inspections.open(id);
+    if (draft?.status !== 'draft' || isChecklistBegun(draft)) {
+      throw new UserError('The checklist is begun, so it stays as it is.');
+    }
+    const { moved, changes } = onTemplate(draft, template, settings);
+    await database.transaction(async (query) => {
+      await query('REPLACE INTO frozen_templates (inspection_id, template) VALUES (?, ?)', [
+        id,
+        JSON.stringify(moved.template),
+      ]);
+      for (const [, write] of changes.map((change) => writeChange(id, change))) await write(query);
+    });
+    return moved;
+  });
+}
