@@ -85,7 +85,7 @@ test('a backup can be cancelled, and says when the disk is full', async ({ app }
   await app.turnKnob('disk', 'slow');
   await app.tap('Choose a folder');
   await app.tap('Cancel');
-  await expect(app.text('Backup cancelled')).toBeVisible();
+  await expect(app.text('Backup canceled')).toBeVisible();
   await app.turnKnob('disk', 'full');
   await app.tap('Choose a folder');
   await expect(app.text('The backup was not saved')).toBeVisible();

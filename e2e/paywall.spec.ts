@@ -28,7 +28,7 @@ test('a second inspection starts after a purchase, and after nothing less', asyn
   await app.tap('Restore purchase');
   await expect(app.text('No purchase to restore')).toBeVisible();
   for (const [store, message] of Object.entries({
-    cancelled: 'Purchase cancelled',
+    cancelled: 'Purchase canceled',
     refused: 'The store refused the payment',
     unreachable: 'The store could not be reached',
   })) {

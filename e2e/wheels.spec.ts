@@ -93,7 +93,7 @@ test('a dually’s inner tires go only after a question, and come back with Undo
   await app.figure('Right rear inner, outer').click();
   await app.tap('14 to 32');
   await pickDepths(app, 31, 32, 31);
-  await app.page.getByRole('checkbox', { name: 'Not fitted' }).click();
+  await app.page.getByRole('checkbox', { name: 'No spare' }).click();
 
   await app.option('Single').click();
   await expect(app.dialog).toContainText('3 readings, 1 photo');

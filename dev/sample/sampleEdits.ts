@@ -1,6 +1,7 @@
 import { timestamp } from '../../src/domain/basics/text/dates';
 import type { Edit } from '../../src/domain/inspection/edits';
 import { patchAnswer } from '../../src/domain/inspection/itemEdits';
+import { fitTemplate } from '../../src/domain/templates/fitTemplate';
 import { sedan } from '../../src/domain/templates/starting/sedan';
 import { passingAnswer } from './passing';
 import { readings } from './readings';
@@ -8,8 +9,8 @@ import { ANSWERS, BODYWORK, SIGNOFF, VEHICLE, wheels } from './story';
 
 /** All of the sample but its photos, for a draft of the sedan template in US units. */
 export function sampleEdits(today: Date): Edit[] {
-  const answers = sedan.sections
-    .flatMap(({ items }) => items)
+  const answers = fitTemplate(sedan)
+    .sections.flatMap(({ items }) => items)
     .map((item) => patchAnswer(item, ANSWERS[item.id] ?? passingAnswer(item)));
   return [
     ...VEHICLE,

@@ -12,7 +12,7 @@ test('tires', async ({ app }) => {
   await pickDepths(app, 3, 5);
   await shoot(app, 'tires-grid');
   await pickDepths(app, 6, 6, 6, 5, 2, 3, 3, 7, 7, 7);
-  await app.page.getByRole('checkbox', { name: 'Not fitted' }).click();
+  await app.page.getByRole('checkbox', { name: 'No spare' }).click();
   await shoot(app, 'tires-no-spare');
   await wheel(app, 'Left front').click();
   await app.enterFigure('Left front DOT date', '2219');

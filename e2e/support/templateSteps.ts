@@ -1,3 +1,4 @@
+import { fitTemplate } from '../../src/domain/templates/fitTemplate';
 import { section, startingTemplate } from '../../src/domain/templates/starting/assemble';
 import { sedan } from '../../src/domain/templates/starting/sedan';
 import type { Template } from '../../src/domain/templates/template';
@@ -29,7 +30,7 @@ export async function storeTemplateRow(app: Inspector, id: string, json: string)
 
 /** Stores "Long list", whose one section, "Everything", holds "Item 1" and so on. */
 export function storeLongList(app: Inspector, length: number) {
-  const models = sedan.sections.flatMap(({ items }) => items);
+  const models = fitTemplate(sedan).sections.flatMap(({ items }) => items);
   const items = Array.from({ length }, (_, index) => ({
     ...models[index % models.length]!,
     id: `item-${index}`,

@@ -5,6 +5,7 @@ import { tread, type TreadUnit } from '../../src/domain/basics/tread';
 import { PANELS } from '../../src/domain/drawings/panels';
 import { type Edit, patchEntry } from '../../src/domain/inspection/edits';
 import { patchAnswer } from '../../src/domain/inspection/itemEdits';
+import { fitTemplate } from '../../src/domain/templates/fitTemplate';
 import { startingTemplates } from '../../src/domain/templates/starting';
 import type { Template } from '../../src/domain/templates/template';
 import { traitsOf, type VehicleClass } from '../../src/domain/templates/vehicleClasses';
@@ -71,8 +72,8 @@ function templateFor(vehicleClass: VehicleClass) {
   return startingTemplates.find((template) => template.vehicleClass === vehicleClass)!;
 }
 
-export function itemsOf({ sections }: Template) {
-  return sections.flatMap(({ items }) => items);
+export function itemsOf(template: Template) {
+  return fitTemplate(template).sections.flatMap(({ items }) => items);
 }
 
 function allSound(template: Template): Edit[] {

@@ -4,6 +4,7 @@ import { keepUnitsWithFigures } from '../../domain/basics/text/phrases';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { TONES } from '../../theme/tones';
 import { Badge } from '../ui/Badge';
+import { Caution } from '../ui/Caution';
 import { FieldProblem } from '../ui/FieldProblem';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -36,6 +37,7 @@ export function PadCaption({ field, text, refusal }: Props): ReactNode {
           {badge && <Badge {...badge} />}
         </View>
         <FieldProblem text={refusal} />
+        {text === '' && <Caution text={field.caution} />}
         {!!remark && (
           <Text
             variant={working ? 'metaStrong' : 'meta'}

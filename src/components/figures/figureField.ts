@@ -26,6 +26,8 @@ export interface FigureField {
   /** Its name on the Next key, where the label would not tell it from its neighbours. */
   shortLabel?: string;
   hint?: string;
+  /** Shown until a figure is typed: the pad can reach an item whose row is out of sight. */
+  caution?: string;
   /** Next and Previous stay among the fields of one run, and the pad closes at its end. */
   run?: string;
   /** Offered while it is blank. Fields that share one are skipped together. */

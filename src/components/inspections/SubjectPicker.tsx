@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { matchesSearch, searchWords } from '../../domain/basics/text/search';
 import type { Evidence } from '../../domain/report/finding';
-import { allSubjects } from '../../domain/report/subjects';
+import { searchSubjects } from '../../domain/report/searchSubjects';
 import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
@@ -19,10 +18,7 @@ import { SearchField } from '../ui/SearchField';
 export function SubjectPicker({ onPick }: { onPick: (evidence: Evidence) => void }): ReactNode {
   const [search, setSearch] = useState('');
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.gutter;
-  const words = searchWords(search);
-  const subjects = useReport(allSubjects).filter(({ title, sectionTitle }) =>
-    matchesSearch(`${title} ${sectionTitle}`, words),
-  );
+  const subjects = useReport((report) => searchSubjects(report, search));
   return (
     <View style={[layout.fill, { backgroundColor: useColors().surface }]}>
       <View style={layout.page}>

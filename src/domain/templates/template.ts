@@ -21,6 +21,10 @@ export const templateItemSchema = z.object({
   order: z.number(),
   penalty: penaltiesSchema,
   hint: z.string(),
+  /** What could hurt someone or the vehicle. It shows whole, and never prints. */
+  caution: z.string().default(''),
+  /** What a lay buyer would type to find it. */
+  searchTerms: z.array(z.string()).default([]),
   failSeverity: severitySchema,
   quickNotes: z.array(z.string()),
   appliesTo: appliesToSchema.default({}),
@@ -96,6 +100,7 @@ const templateSectionSchema = z.object({
   order: z.number(),
   role: sectionRoleSchema.nullable(),
   icon: sectionIconSchema,
+  caution: z.string().default(''),
   items: z.array(templateItemSchema),
 });
 export type TemplateSection = z.infer<typeof templateSectionSchema>;
@@ -123,6 +128,8 @@ export function newItem(
     order: 0,
     penalty: DEFAULT_PENALTIES,
     hint: '',
+    caution: '',
+    searchTerms: [],
     failSeverity: 'moderate',
     quickNotes: [],
     appliesTo: {},

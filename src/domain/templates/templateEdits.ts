@@ -57,11 +57,11 @@ export function copyName(name: string, taken: string[]): string {
 export function addSection(id: string, title: string): TemplateEdit {
   return editSections((sections) => [
     ...sections,
-    { id, title, weight: 1, order: 0, role: null, icon: 'list', items: [] },
+    { id, title, weight: 1, order: 0, role: null, icon: 'list', caution: '', items: [] },
   ]);
 }
 
-export type SectionPatch = Partial<Pick<TemplateSection, 'title' | 'weight' | 'role'>>;
+export type SectionPatch = Partial<Pick<TemplateSection, 'title' | 'weight' | 'role' | 'caution'>>;
 
 /** A role given to this section is taken from the one that held it. */
 export function patchSection(sectionId: string, patch: SectionPatch): TemplateEdit {
@@ -100,10 +100,11 @@ export function addItem(
 export type ItemPatch = Partial<Omit<TemplateItem, 'id' | 'order'>>;
 
 export function patchItem(sectionId: string, itemId: string, patch: ItemPatch): TemplateEdit {
+  // What was known of the old label says nothing of a new one.
   const patched = (item: TemplateItem): TemplateItem => ({
     ...item,
     ...patch,
-    namesThing: item.namesThing && (patch.label ?? item.label) === item.label,
+    ...((patch.label ?? item.label) !== item.label && { namesThing: false, searchTerms: [] }),
   });
   return editItems(sectionId, (items) =>
     items.map((item) => (item.id === itemId ? patched(item) : item)),

@@ -62,7 +62,7 @@ export const finish = {
   signaturePad: 'Signature pad',
   signHere: 'Sign here',
   clear: 'Clear',
-  lockDetail: 'Nothing in it can be changed afterwards.',
+  lockDetail: 'Nothing in it can be changed afterward.',
   sign: 'Sign and lock',
   signing: 'Checking photos and locking…',
   ready: 'You recommend {{recommendation}}. Ready to sign.',

@@ -43,7 +43,7 @@ export const paywall = {
   active: 'Your plan is active',
 
   outcome: {
-    cancelled: { title: 'Purchase cancelled', detail: 'Nothing was bought.' },
+    cancelled: { title: 'Purchase canceled', detail: 'Nothing was bought.' },
     refused: {
       title: 'The store refused the payment',
       detail: 'Check your payment method in the store, then try again.',

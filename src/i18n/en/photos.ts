@@ -14,7 +14,7 @@ export const photos = {
   zoomLevel: '{{level}}×',
   zoomedTo: 'Zoom: {{level}}×',
   fromLibrary: 'Add from library',
-  torch: 'Torch',
+  torch: 'Flashlight',
   on: 'On',
   off: 'Off',
   saving: 'Saving…',

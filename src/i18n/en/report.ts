@@ -184,7 +184,7 @@ export const report = {
     codes: 'Trouble codes',
     count_one: '{{count}} trouble code',
     count_other: '{{count}} trouble codes',
-    lampOn: 'Check-engine lamp on',
+    lampOn: 'Check-engine light on',
     monitors: 'Readiness monitors',
   },
   recalls: {

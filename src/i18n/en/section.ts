@@ -68,6 +68,7 @@ export const section = {
   removeItem: 'Remove this item',
   itemRemoved: 'Item removed',
   empty: 'This section has no items.',
+  caution: 'Before you start',
   find: 'Find an item',
   findPlaceholder: 'Item or section name',
   nothingFound: 'No item by that name',

@@ -47,7 +47,7 @@ export const templates = {
   },
 
   noSections: 'No sections yet',
-  noSectionsDetail: 'Add one for each stop on your walk round the vehicle.',
+  noSectionsDetail: 'Add one for each stop on your walk around the vehicle.',
   addSection: 'Add section',
   newSection: 'New section',
   duplicateSection: 'Duplicate section',
@@ -91,6 +91,9 @@ export const templates = {
   failSeverity: 'Fail starts at',
   hint: 'Hint',
   hintPlaceholder: 'How to test it',
+  caution: 'Caution',
+  sectionCaution: 'Caution for the whole section',
+  cautionPlaceholder: 'What could hurt someone or the vehicle',
   hasHint: 'hint',
   noHint: 'no hint',
   quickNotes: 'Quick notes, one a line',

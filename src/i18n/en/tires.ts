@@ -19,7 +19,7 @@ export const tires = {
   deepTread: '{{depth}} is deeper than most new tires. Is the decimal point missing?',
   notMeasured: 'Not measured',
   partlyMeasured: '{{done}} of {{total}} points',
-  notFitted: 'Not fitted',
+  notFitted: 'No spare',
   fitment: 'Whether a spare is carried',
   notFittedTitle: 'No spare on this vehicle',
   notFittedDetail: 'The report says so, and it costs no points.',

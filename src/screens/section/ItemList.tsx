@@ -17,6 +17,7 @@ import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
 import { ItemRow } from './ItemRow';
 import { Hairline } from './RowFrame';
+import { SectionCaution } from './SectionCaution';
 import { SectionEnd } from './SectionEnd';
 import { SectionTools } from './SectionTools';
 import { SignedItemRow } from './SignedItemRow';
@@ -99,7 +100,12 @@ export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
             list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
             setTimeout(() => scrollToRow(index), ROW_DRAWING_MS);
           }}
-          ListHeaderComponent={section.role && <SectionTools role={section.role} />}
+          ListHeaderComponent={
+            <>
+              <SectionCaution sectionId={section.id} />
+              {section.role && <SectionTools role={section.role} />}
+            </>
+          }
           ListEmptyComponent={
             <Text color="muted" centered>
               {t('section.empty')}

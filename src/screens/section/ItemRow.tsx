@@ -7,6 +7,7 @@ import { outcomeBadge } from '../../components/findings/looks';
 import { QuickNotes } from '../../components/findings/QuickNotes';
 import { CameraButton } from '../../components/photos/CameraButton';
 import { Badge } from '../../components/ui/Badge';
+import { Caution } from '../../components/ui/Caution';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { isOpen } from '../../domain/basics/bands';
@@ -83,6 +84,7 @@ export const ItemRow = memo(function ItemRow({ item, onOpen, first, last }: Prop
         )}
         {kind === 'fluid' && <CameraButton evidence={item} />}
       </View>
+      <Caution text={item.definition.caution} />
       {kind === 'measure' && readings.length > 0 && <LabelledReadings item={item} />}
       {kind === 'text' && <TextAnswer item={item} />}
       {kind === 'fluid' && <FluidButtons item={item} />}

@@ -5,6 +5,7 @@ import { estimateFields, FindingEditor } from '../../components/findings/Finding
 import { SeverityPicker } from '../../components/findings/SeverityPicker';
 import { Sheet } from '../../components/frame/Sheet';
 import { Button } from '../../components/ui/Button';
+import { Caution } from '../../components/ui/Caution';
 import { Heading } from '../../components/ui/Heading';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
@@ -99,6 +100,7 @@ export function ItemSheet({ section, item, onShow }: Props): ReactNode {
       figures={[...itemFigureFields(item), ...makersFields(item), ...estimateFields(item)]}
       onClose={() => onShow()}
     >
+      <Caution text={definition.caution} />
       {definition.hint !== '' && (
         <Text variant="meta" color="muted">
           {definition.hint}

@@ -70,6 +70,7 @@ export const itemFigureFields = remembered((item: DraftItem): FigureField[] => {
           label: figureLabel(item.title, reading),
           shortLabel: index > 0 ? reading : item.title,
           hint: definition.hint,
+          caution: definition.caution,
           value: answer.figures[index] ?? null,
           signed: true,
           skip,

@@ -12,6 +12,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
+import { fitTemplate } from '../../domain/templates/fitTemplate';
 import { startingTemplates } from '../../domain/templates/starting';
 import type { Template } from '../../domain/templates/template';
 import { useStartInspection } from '../../hooks/useInspections';
@@ -58,7 +59,7 @@ export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker
               <View>
                 <Text variant="item">{template.name}</Text>
                 <Text variant="meta" color="muted">
-                  {templateSize(template)}
+                  {templateSize(fitTemplate(template))}
                 </Text>
               </View>
             </Touch>

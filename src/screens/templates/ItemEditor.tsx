@@ -59,6 +59,14 @@ function GuidanceFields({ item, onPatch }: ItemFieldsProps): ReactNode {
         value={item.hint}
         onChangeText={(hint) => onPatch({ hint: hint.trim() })}
       />
+      <TextField
+        multiline
+        numberOfLines={3}
+        label={t('templates.caution')}
+        placeholder={t('templates.cautionPlaceholder')}
+        value={item.caution}
+        onChangeText={(caution) => onPatch({ caution: caution.trim() })}
+      />
       <CheckedField
         multiline
         numberOfLines={4}

@@ -118,6 +118,14 @@ export function SectionFields({
           <Text variant="meta" color="muted">
             {t('templates.roleDetail')}
           </Text>
+          <TextField
+            multiline
+            numberOfLines={4}
+            label={t('templates.sectionCaution')}
+            placeholder={t('templates.cautionPlaceholder')}
+            value={section.caution}
+            onChangeText={(caution) => onPatch({ caution: caution.trim() })}
+          />
         </View>
       </Disclosure>
     </Card>

@@ -7,7 +7,7 @@ import { newItem, type TemplateItem } from '../template';
 type Definition = Pick<TemplateItem, 'label' | 'kind'> & Partial<TemplateItem>;
 type Ends = [min: number | null, max: number | null];
 
-interface Common {
+interface Common extends Partial<Pick<TemplateItem, 'caution' | 'searchTerms'>> {
   /** What a vehicle must have to be asked this, from `has`. No two may name the same fact. */
   only?: AppliesTo[];
 }
@@ -49,13 +49,21 @@ export function band([min, max]: Ends = [null, null]): Band {
 }
 
 export function check(label: string, quickNotes: string[], guidance: Guidance = {}): Definition {
-  const { hint = '', severity = 'moderate', contradictedBy = null } = guidance;
+  const {
+    hint = '',
+    caution = '',
+    searchTerms = [],
+    severity = 'moderate',
+    contradictedBy = null,
+  } = guidance;
   const appliesTo = (guidance.only ?? []).reduce((all, one) => ({ ...all, ...one }), {});
   return {
     kind: 'check',
     label,
     quickNotes,
     hint,
+    caution,
+    searchTerms,
     appliesTo,
     failSeverity: severity,
     contradictedBy,

@@ -30,23 +30,23 @@ export const classic = catalogue('classic', {
     ['Color changed', 'Reproduction tag', 'Tag missing'],
     { severity: 'minor', hint: 'Copy the tag exactly and photograph it with its rivets.' },
   ),
-  soldAs: check('Advertised model against its codes', [
-    'Tribute of a higher model',
-    'Transmission changed',
-    'Options added later',
-  ]),
+  soldAs: check(
+    'Advertised model against its codes',
+    ['Tribute of a higher model', 'Transmission changed', 'Options added later'],
+    { hint: 'Decode the tags. They must support what the ad says.' },
+  ),
   odometerStatus: check(
     'Five-digit odometer',
     ['Has likely rolled over', 'Reset at restoration', 'Title says exempt'],
     {
       severity: 'minor',
-      hint: 'Only dated papers show how often it has gone round. N/A with six digits.',
+      hint: 'Pass if dated papers prove it. N/A with six digits.',
     },
   ),
   restoration: check(
     'Restoration photos and invoices',
     ['None offered', 'No bare-metal photos', 'Cosmetic work only'],
-    { severity: 'minor', hint: 'N/A if it is sold as unrestored.' },
+    { severity: 'minor', hint: 'Ask for proof of metal work. N/A if unrestored.' },
   ),
   doorDrop: measure('Door drop at the latch', 'mm', {
     plausible: [0, 40],
@@ -56,69 +56,72 @@ export const classic = catalogue('classic', {
     notes: ['Hinge pins worn', 'Hinge post flexes'],
   }),
   sightLines: check('Body sides', ['Ripples', 'Body line lost', 'Wheel wells differ'], {
-    hint: 'Crouch at each corner and sight along a reflection.',
+    hint: 'Crouch at each corner. Look for wavy reflections.',
   }),
   filler: check(
     'Rocker panels and fender lips',
     ['Magnet does not hold', 'Filler cracking', 'Lip feels thick'],
-    { severity: 'major', hint: 'Use a wrapped magnet. N/A on fiberglass or aluminum.' },
+    { severity: 'major', hint: 'On steel, a wrapped magnet falls off hidden filler.' },
   ),
   chrome: check(
     'Chrome, trim and badges',
     ['Pitted', 'Dented', 'Pieces missing', 'Wrong for the year'],
-    { severity: 'minor' },
+    { severity: 'minor', hint: 'Walk around. Look for pits, dents and missing pieces.' },
   ),
-  seals: check('Glass channels and weatherstrips', [
-    'Dry-rotted',
-    'Rust under the trim',
-    'Glass delaminating',
-  ]),
+  seals: check(
+    'Glass channels and weatherstrips',
+    ['Dry-rotted', 'Rust under the trim', 'Glass delaminating'],
+    { hint: 'Look around the glass for cracked rubber or rust.' },
+  ),
   top: check('Convertible top or vinyl roof', ['Torn', 'Frame binds', 'Bubbles under the vinyl'], {
-    hint: 'N/A with a painted roof.',
+    hint: 'Look for tears or bubbles. N/A with a painted roof.',
   }),
   cowl: check(
     'Cowl and firewall',
     ['Leaks into a footwell', 'Rusted through', 'Smeared with sealer'],
     {
       severity: 'major',
-      hint: 'With consent, pour water into the cowl vent and watch under the dash.',
+      hint: 'Ask, then pour water in the vent. Look for drips inside.',
     },
   ),
   torqueBoxes: check(
     'Torque boxes and body mounts',
     ['Rusted through', 'Plated over', 'Mount collapsed'],
-    { severity: 'safety' },
+    { severity: 'safety', hint: 'At the floor’s four corners: look for holes or plates.' },
   ),
   springMounts: check(
     'Suspension towers and spring mounts',
     ['Cracked', 'Rewelded', 'Rusted through'],
-    { severity: 'safety' },
+    { severity: 'safety', hint: 'Where springs meet the body: look for cracks or rust.' },
   ),
   trunkDrops: check(
     'Trunk floor and drop-offs',
     ['Pinholes', 'Patched', 'Rusted at the tank flange'],
-    { severity: 'major', only: [has.trunk] },
+    { severity: 'major', only: [has.trunk], hint: 'Lift the mat. Look down each side for holes.' },
   ),
   patches: check('Patch panels', ['Lapped over rust', 'Riveted or glued', 'Only tacked'], {
     severity: 'major',
-    hint: 'N/A if you found none.',
+    hint: 'Pass if patches are fully welded. N/A with none.',
   }),
   fuelHoses: check(
     'Fuel hoses, pump and carburetor',
     ['Fuel seeping', 'Hose hard or cracked', 'Line near the exhaust'],
     {
       severity: 'safety',
-      hint: 'Before any start. Do not start an engine that leaks fuel.',
+      hint: 'Look and sniff along the hoses for cracks or fuel.',
       only: [has.engine],
+      caution: 'Never start an engine that leaks fuel.',
     },
   ),
   tank: check('Fuel tank and filler', ['Stale fuel', 'Rust inside', 'Seeping', 'Straps corroded'], {
     only: [has.engine],
+    hint: 'Look in with a flashlight for rust, below for seeps.',
+    caution: 'Wear eye protection. No flame or spark.',
   }),
   ignition: check(
     'Distributor, coil and plug wires',
     ['Shaft has play', 'Wires cracked', 'Points burned'],
-    { only: [has.sparkPlugs] },
+    { only: [has.sparkPlugs], hint: 'Follow the spark plug wires for cracks or burns.' },
   ),
   sixVoltResting: measure('Battery voltage at rest, 6 V', 'V', {
     decimals: 2,
@@ -126,7 +129,7 @@ export const classic = catalogue('classic', {
     pass: [6.2, null],
     failOutside: [6.01, null],
     severity: 'minor',
-    hint: 'Switched off for an hour or more. Leave out any minus sign. N/A on 12 V.',
+    hint: 'Switched off for an hour or more. Leave out any minus sign.',
     notes: ['Slow crank', 'Corroded posts'],
     only: [has.sixVolts],
   }),
@@ -135,20 +138,21 @@ export const classic = catalogue('classic', {
     plausible: [0, 10],
     pass: [6.8, 7.8],
     failOutside: [6.3, 8.3],
-    hint: 'At a fast idle: a generator gives little at a slow one. N/A on 12 V.',
+    hint: 'At a fast idle: a generator gives little at a slow one.',
     notes: ['Undercharging', 'Overcharging', 'Regulator sticks'],
     only: [has.sixVolts],
+    searchTerms: ['alternator', 'generator'],
   }),
   twelveVoltResting: {
     ...engine.restingVoltage,
     label: 'Battery voltage at rest, 12 V',
-    hint: 'Switched off for an hour or more. Leave out any minus sign. N/A on 6 V.',
+    hint: 'Switched off for an hour or more. Leave out any minus sign.',
     appliesTo: has.twelveVolts,
   },
   twelveVoltCranking: {
     ...running.crankingVoltage,
     label: 'Lowest voltage while cranking, 12 V',
-    hint: 'Meter on minimum hold, at the battery’s posts. N/A on 6 V.',
+    hint: 'Meter on minimum hold, at the battery’s posts.',
     appliesTo: has.twelveVolts,
   },
   twelveVoltCharging: {
@@ -157,7 +161,7 @@ export const classic = catalogue('classic', {
     // A period regulator holds one voltage, where a modern one ranges by design.
     pass: band([13.5, 14.9]),
     failOutside: band([12.6, 15.5]),
-    hint: 'At 2,000 rpm, with headlamps and blower on. N/A on 6 V.',
+    hint: 'At 2,000 rpm, with headlights and blower on.',
     appliesTo: has.twelveVolts,
   },
   electrics: text(
@@ -179,12 +183,12 @@ export const classic = catalogue('classic', {
     ['Single circuit', 'Leaks down the firewall', 'Poor conversion'],
     {
       severity: 'safety',
-      hint: 'Advise on a single circuit, even if original: one leak loses every brake.',
+      hint: 'Look for leaks below it. One circuit is an advisory.',
     },
   ),
   drums: check('Drums and wheel cylinders', ['Backing plate wet', 'Drags', 'Out of adjustment'], {
     severity: 'safety',
-    hint: 'N/A with discs all round.',
+    hint: 'Look behind each drum. Wet streaks mean a leak.',
     only: [has.drums],
   }),
   agedTires: check(
@@ -192,18 +196,18 @@ export const classic = catalogue('classic', {
     ['Flat-spotted', 'Hard despite deep tread', 'Cracks between the treads'],
     {
       severity: 'safety',
-      hint: 'Deep tread says nothing of age. Enter each date on the Tires screen.',
+      hint: 'Look between the treads for cracks, however deep.',
     },
   ),
   choke: check(
     'Choke and throttle linkage',
     ['Choke sticks', 'Throttle slow to return', 'Stumbles off idle'],
-    { only: [has.sparkPlugs] },
+    { only: [has.sparkPlugs], hint: 'Press and release the gas. It must snap back.' },
   ),
   loom: check(
     'Wiring and fuses',
     ['Unfused circuit', 'Insulation crumbling', 'Twisted splices', 'Fuse bypassed'],
-    { severity: 'safety' },
+    { severity: 'safety', hint: 'Look under the dash for brittle or twisted wires.' },
   ),
   coldVent: {
     ...cabin.coldVent,
@@ -212,14 +216,15 @@ export const classic = catalogue('classic', {
   heaterCore: check(
     'Heater core and carpets',
     ['Coolant in a footwell', 'Heater bypassed', 'Damp carpet padding'],
-    { only: [has.engine] },
+    { only: [has.engine], hint: 'Feel the front carpets for sweet-smelling damp.' },
   ),
   belts: check('Seat belts and anchors', ['Frayed', 'Anchored to thin metal', 'Removed'], {
     severity: 'safety',
-    hint: 'Equipment that was never fitted is N/A, not a fault.',
+    hint: 'Tug each and look for frays. N/A if built with none.',
   }),
   walkingStop: check('Brakes at walking pace', ['Pulls hard', 'Grabs', 'Needs pumping'], {
     severity: 'safety',
-    hint: 'Before you join the road. Go no further if it fails.',
+    hint: 'Roll slowly and stop. It must not pull or grab.',
+    caution: 'Do this before the road. Go no farther if it fails.',
   }),
 });

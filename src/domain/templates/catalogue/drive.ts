@@ -14,6 +14,7 @@ export const drive = catalogue('drive', {
   power: check('Acceleration under load', ['Hesitates', 'Misfires', 'Down on power'], {
     severity: 'major',
     only: [has.engine],
+    hint: 'Speed up firmly. It should not stumble or cut out.',
   }),
   shifting: check(
     'Transmission on the road',
@@ -21,6 +22,8 @@ export const drive = catalogue('drive', {
     {
       severity: 'major',
       only: [has.engine],
+      hint: 'Speed up and slow down. Feel for slips or bangs.',
+      searchTerms: ['tranny', 'slipping', 'stick shift', 'shifting', 'gears'],
     },
   ),
   clutch: check(
@@ -28,35 +31,51 @@ export const drive = catalogue('drive', {
     ['Slips', 'Engages very high', 'Chatters', 'Bearing noisy'],
     {
       severity: 'major',
-      hint: 'High gear, low revs, firm throttle.',
+      hint: 'Accelerate in high gear. Racing revs mean it slips.',
       only: [has.engine, has.manual],
+      searchTerms: ['slipping', 'stick shift'],
     },
   ),
-  braking: check('Braking from speed', ['Pulls', 'Pulsates', 'Grinds'], { severity: 'safety' }),
-  tracking: check('Straight-line tracking', ['Pulls left', 'Pulls right', 'Wheel off center']),
-  bearings: check('Wheel bearing noise', ['Hum rises with speed', 'Growls in a turn']),
+  braking: check('Braking from speed', ['Pulls', 'Pulsates', 'Grinds'], {
+    severity: 'safety',
+    hint: 'Brake firmly. It should not pull, shake or grind.',
+    searchTerms: ['warped rotors', 'squeal'],
+  }),
+  tracking: check('Straight-line tracking', ['Pulls left', 'Pulls right', 'Wheel off center'], {
+    hint: 'On a flat road, hold the wheel lightly. Feel for pull.',
+    searchTerms: ['alignment', 'pulling'],
+  }),
+  bearings: check('Wheel bearing noise', ['Hum rises with speed', 'Growls in a turn'], {
+    hint: 'Listen for a hum that changes in gentle curves.',
+  }),
   shudder: check('CVT or dual-clutch engagement', ['Shudders', 'Whines', 'Revs flare'], {
     severity: 'major',
-    hint: 'Warm, creeping uphill on a light throttle. N/A for other transmissions.',
-    only: [has.engine, has.cvt],
+    hint: 'Warm, creep uphill gently. Feel for a shudder.',
+    only: [has.engineAlone, has.cvt],
   }),
-  vibration: check('Ride at speed', [
-    'Steering wheel shakes',
-    'Vibrates through the seat',
-    'Vibrates under load',
-  ]),
-  bumps: check('Suspension over bumps', ['Front knock', 'Rear knock', 'Keeps bouncing']),
+  vibration: check(
+    'Ride at speed',
+    ['Steering wheel shakes', 'Vibrates through the seat', 'Vibrates under load'],
+    { hint: 'At highway speed, feel the wheel and seat for shakes.' },
+  ),
+  bumps: check('Suspension over bumps', ['Front knock', 'Rear knock', 'Keeps bouncing'], {
+    hint: 'Cross a bump slowly. Listen for knocks.',
+  }),
   fullLock: check('Steering at full lock', ['Joint clicks', 'Groans', 'Tire rubs', 'Binds'], {
-    hint: 'Drive a slow circle each way.',
+    hint: 'Drive a tight, slow circle each way. Listen for clicks.',
+    searchTerms: ['CV boots', 'CV joints', 'CV axles'],
   }),
   aids: check(
     'Cruise control and driver aids',
     ['Cruise does not set', 'Lane keeping unavailable', 'Sensor fault shown'],
-    { hint: 'Try only what can be tried safely.', only: [has.modernEquipment] },
+    { hint: 'Try only what is safe. Watch for fault messages.', only: [has.modernEquipment] },
   ),
   axleNoise: check(
     'Axle and driveline',
     ['Whines under load', 'Whines coasting', 'Clunks on engagement'],
-    { only: [has.engine, has.drivenRear] },
+    {
+      only: [has.engine, has.drivenRear],
+      hint: 'On and off the gas, listen below for whines or clunks.',
+    },
   ),
 });

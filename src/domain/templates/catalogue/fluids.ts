@@ -5,15 +5,21 @@ export const fluids = catalogue('fluids', {
   oil: fluid('Engine oil', ['Change overdue', 'Smells of fuel', 'Milky', 'Metal flakes'], {
     severity: 'major',
     only: [has.engine],
+    hint: 'Wipe and redip the dipstick. Milky or gritty is bad.',
   }),
   coolant: fluid('Coolant', ['Rusty', 'Oily film', 'Mixed types'], {
-    hint: 'Open the system only when it is cold.',
+    hint: 'Read the tank’s marks. Rusty or oily is bad.',
     only: [has.engine],
+    caution: 'Open a coolant cap only when cold: it can scald.',
+    searchTerms: ['antifreeze'],
   }),
-  brake: fluid('Brake fluid', ['Change overdue', 'Sediment', 'Wet around the reservoir']),
+  brake: fluid('Brake fluid', ['Change overdue', 'Sediment', 'Wet around the reservoir'], {
+    hint: 'Read the reservoir’s marks. Dark fluid is old.',
+  }),
   transmission: fluid('Transmission fluid', ['Smells burned', 'Change overdue', 'Metal flakes'], {
     severity: 'major',
     only: [has.engine],
+    hint: 'Use the dipstick, if it has one. Burned is bad.',
   }),
   steering: fluid('Power steering fluid', ['Foamy', 'Smells burned', 'Wet around the pump'], {
     hint: 'N/A with electric or manual steering.',
@@ -33,5 +39,6 @@ export const fluids = catalogue('fluids', {
     failOutside: [null, 5],
     hint: 'Refractometer, on a cold sample. Leave a sealed cap shut. N/A with no coolant.',
     notes: ['Topped off with water', 'Change due'],
+    caution: 'Open a coolant cap only when cold: it can scald.',
   }),
 });

@@ -36,13 +36,13 @@ export const imported = catalogue('import', {
     ['Plate differs', 'Export certificate differs', 'Title differs'],
     {
       severity: 'major',
-      hint: 'Firewall, build plate, export certificate and title. Photograph each.',
+      hint: 'Firewall, plate, export paper and title must agree.',
     },
   ),
   stamping: check(
     'Firewall stamping and plate',
     ['Welds around the stamping', 'Stamping repainted', 'Plate rivets changed'],
-    { severity: 'major' },
+    { severity: 'major', hint: 'Behind the engine: look for welds or new rivets.' },
   ),
   entryPapers: text(
     'Entry papers',
@@ -64,7 +64,7 @@ export const imported = catalogue('import', {
   ),
   engineCode: check('Engine code and build plate', ['Engine swapped', 'Number unreadable'], {
     severity: 'major',
-    hint: 'A swap can cost the emissions exemption for age. Record what you see.',
+    hint: 'The code on the block must agree with the plate.',
     only: [has.engine],
   }),
   beltAge: measure('Time since the timing belt was changed', 'months', {
@@ -73,17 +73,23 @@ export const imported = catalogue('import', {
     failOutside: [null, 144],
     maker: { gives: 'max', as: 'percent', advisoryPast: -10, failPast: 0 },
     severity: 'major',
-    hint: 'From an invoice or the sticker on the cover, which may give a Japanese era year. N/A with no belt.',
+    hint: 'From an invoice or the sticker on the cover. N/A with a timing chain.',
     notes: ['Overdue', 'No proof of a change'],
     only: [has.engineAlone, has.modernEquipment],
+    searchTerms: ['timing belt', 'timing chain'],
   }),
   turbo: check(
     'Turbo, oil feed and boost pipes',
     ['Oil in the pipes', 'Shaft has play', 'Vacuum hoses brittle'],
-    { severity: 'major', hint: 'Cold. N/A with no turbo.', only: [has.engine] },
+    {
+      severity: 'major',
+      hint: 'Cold, look for oil at the joints. N/A with no turbo.',
+      only: [has.engine],
+    },
   ),
   towers: check('Strut towers', ['Seams swollen with rust', 'Cracked', 'Filled and painted'], {
     severity: 'major',
+    hint: 'Under the hood, over each wheel: look for rust.',
   }),
   clearance: reference('Lowest ground clearance', 'mm', {
     plausible: [20, 400],
@@ -92,41 +98,43 @@ export const imported = catalogue('import', {
   management: check(
     'Engine management and boost control',
     ['Unknown tune', 'Piggyback tuner installed', 'Boost raised on stock fueling'],
-    { only: [has.engine] },
+    { only: [has.engine], hint: 'Look for added boxes. Pass if stock or documented.' },
   ),
-  suspension: check('Suspension changes', ['Coilovers seized', 'Springs cut', 'Extreme camber']),
-  cage: check('Track or drift use', [
-    'Roll cage holes',
-    'Differential welded',
-    'Hydraulic handbrake',
-    'Arches hammered',
-  ]),
-  addedWiring: check('Added electronics', [
-    'Turbo timer spliced in',
-    'Dead alarm or toll reader',
-    'Unfused gauges',
-  ]),
+  suspension: check('Suspension changes', ['Coilovers seized', 'Springs cut', 'Extreme camber'], {
+    hint: 'Look for cut springs. Pass if stock or well done.',
+  }),
+  cage: check(
+    'Track or drift use',
+    ['Roll cage holes', 'Differential welded', 'Hydraulic drift brake', 'Fender lips hammered'],
+    { hint: 'Lift the carpet. Pass if no cage holes or race parts.' },
+  ),
+  addedWiring: check(
+    'Added electronics',
+    ['Turbo timer spliced in', 'Dead alarm or toll reader', 'Unfused gauges'],
+    { hint: 'Look under the dash for splices with no fuse.' },
+  ),
   selfDiagnosis: text(
     'Maker’s self-diagnosis',
     ['Fault code stored', 'Warning light removed', 'Does not enter the test'],
     {
       hint: 'Many have no OBD-II. Write the method and the codes that it flashed.',
+      caution: 'Ask before you bridge any pins, and remove the bridge after.',
     },
   ),
   auctionMap: check(
     'Body against the auction map',
     ['New damage', 'Marked damage since repaired', 'Replaced panel not marked'],
-    { hint: 'N/A with no auction sheet.' },
+    { hint: 'Look for damage that the sheet omits. No sheet? N/A.' },
   ),
   beam: check(
     'Headlight beam pattern',
     ['Kicks up toward oncoming traffic', 'Masked with tape', 'No clear cutoff'],
-    { hint: 'Low beam, against a wall.' },
+    { hint: 'Low beam, on a wall: it must not rise to the left.' },
   ),
   aero: check(
     'Body kit, seals and model-only trim',
     ['Replica parts', 'Sun-cracked', 'Pieces missing'],
-    { severity: 'minor' },
+    { severity: 'minor', hint: 'Walk around. Look for cracks and missing pieces.' },
   ),
   placardPressure: {
     ...wheels.placardPressure,
@@ -135,17 +143,17 @@ export const imported = catalogue('import', {
   fitment: check(
     'Wheel fitment and spacers',
     ['Rubs the fender', 'Slip-on spacers', 'Too little thread'],
-    { severity: 'major' },
+    { severity: 'major', hint: 'Look inside each fender for rub marks and spacers.' },
   ),
-  tireMarkings: check('Tire approval markings', [
-    'No DOT mark',
-    'Home-market winter tires',
-    'Stretched on the rim',
-  ]),
+  tireMarkings: check(
+    'Tire approval markings',
+    ['No DOT mark', 'Home-market winter tires', 'Stretched on the rim'],
+    { hint: 'Each sidewall must have a DOT mark.' },
+  ),
   sills: check(
     'Rockers, jack points and wheel wells',
     ['Rocker crushed', 'Rusted through', 'Body filler'],
-    { severity: 'major' },
+    { severity: 'major', hint: 'Look low along each side for rust or crushed seams.' },
   ),
   cluster: check(
     'Instrument cluster',
@@ -155,7 +163,7 @@ export const imported = catalogue('import', {
       'Kilometers advertised as miles',
       'Screws disturbed',
     ],
-    { severity: 'major' },
+    { severity: 'major', hint: 'Look for scratched screws or a replaced dial.' },
   ),
   boost: measure('Peak boost', 'psi', {
     decimals: 1,
@@ -165,19 +173,21 @@ export const imported = catalogue('import', {
     hint: 'Warm, full throttle, middle gear. Multiply bar by 14.5 for psi or by 100 for kPa. N/A with no turbo.',
     notes: ['Above stock', 'Spikes', 'Slow to build'],
     only: [has.engine],
+    caution: 'Keep to legal speeds, and have a passenger read the gauge.',
   }),
   allWheelDrive: check(
     'All-wheel drive',
     ['Warning light on', 'No drive to one axle', 'Removed but not declared'],
     {
       severity: 'major',
-      hint: 'On a GT-R, watch the front torque gauge. N/A with two-wheel drive.',
+      hint: 'In a slow circle, pass if no warning and no binding.',
       only: [has.allWheelDrive],
+      searchTerms: ['AWD', '4WD', '4x4'],
     },
   ),
   rearSteering: check(
     'Rear steering',
     ['Warning light on', 'Rear wanders', 'Lock bar not declared'],
-    { severity: 'major', hint: 'N/A if it was never fitted.' },
+    { severity: 'major', hint: 'The rear should not wander. N/A if built without it.' },
   ),
 });

@@ -29,26 +29,30 @@ export const papers = catalogue('papers', {
   vinMatch: check(
     'VIN on dash, door and title',
     ['Numbers differ', 'Door label missing', 'Plate tampered with'],
-    { severity: 'major' },
+    { severity: 'major', hint: 'Windshield, driver’s door and title must all agree.' },
   ),
   title: check(
     'Title brand',
     ['Salvage or rebuilt', 'Flood title', 'Lemon buyback', 'Not actual mileage'],
-    { severity: 'major' },
+    {
+      severity: 'major',
+      hint: 'Read the title. Pass if not salvage, flood or lemon.',
+      searchTerms: ['salvage', 'rebuilt', 'pink slip'],
+    },
   ),
-  ownership: check('Liens and ownership papers', [
-    'Lien not released',
-    'Title or registration missing',
-    'Not in the seller’s name',
-    'Copy only',
-  ]),
+  ownership: check(
+    'Liens and ownership papers',
+    ['Lien not released', 'Title or registration missing', 'Not in the seller’s name', 'Copy only'],
+    { hint: 'Pass if the title names the seller and no lender.' },
+  ),
   advert: check(
     'Advertised trim and options',
     ['Lower trim than advertised', 'Option missing', 'Mileage differs'],
-    { severity: 'minor' },
+    { severity: 'minor', hint: 'Compare the ad with the badges and equipment.' },
   ),
   service: check('Service records', ['None offered', 'Long gaps', 'Major service overdue'], {
     severity: 'minor',
+    hint: 'Ask for invoices. Look for gaps of over a year.',
   }),
   documentedOdometer: measure('Latest documented odometer', 'mi', {
     plausible: [0, 1_999_999],
@@ -60,6 +64,7 @@ export const papers = catalogue('papers', {
     severity: 'major',
     hint: 'From the title, the history report or the newest invoice.',
     notes: ['Higher than the odometer', 'Cluster replaced'],
+    searchTerms: ['mileage', 'rollback'],
   }),
   keys: measure('Working keys or fobs', '', {
     plausible: [0, 10],
@@ -75,11 +80,19 @@ export const papers = catalogue('papers', {
   history: check(
     'History report',
     ['Accident recorded', 'Total loss recorded', 'More owners than stated', 'Rental or fleet use'],
-    { hint: 'Leave it not inspected if no report was seen.' },
+    {
+      hint: 'Look for crashes or a total loss. No report? Skip it.',
+      searchTerms: ['Carfax', 'accidents', 'wreck'],
+    },
   ),
   emissionsTest: check(
     'Emissions or safety certificate',
     ['Expired', 'Failed its last test', 'None offered'],
-    { severity: 'minor', hint: 'N/A where none is required.', only: [has.engine] },
+    {
+      severity: 'minor',
+      hint: 'Read its result and end date. N/A if not required.',
+      only: [has.engine],
+      searchTerms: ['cat', 'smog'],
+    },
   ),
 });

@@ -35,6 +35,7 @@ export const traction = catalogue('traction', {
     hint: 'From the car’s own test or a scan tool. Photograph it. With no reading, skip it and say why.',
     notes: ['Low for its age', 'May qualify for warranty'],
     only: [has.chargePort],
+    caution: 'Ask first: some tests drain the pack for hours.',
   }),
   cellSpread: measure('Highest minus lowest cell', 'mV', {
     plausible: [0, 2000],
@@ -61,13 +62,14 @@ export const traction = catalogue('traction', {
     ['Isolation fault', 'Power reduced', 'Charge level limited', 'Alert in the history'],
     {
       severity: 'major',
-      hint: 'Read the alert list before anything is used.',
+      hint: 'Read the dash’s alert list first. Pass if it is empty.',
       only: [has.highVoltage],
     },
   ),
   ready: check('Power-up', ['Needs several tries', 'Contactors chatter', 'Low-voltage warning'], {
     severity: 'major',
     only: [has.highVoltage],
+    hint: 'Switch on. It should be ready on the first try.',
   }),
   acPower: reference('AC charging power', 'kW', {
     decimals: 1,
@@ -77,31 +79,39 @@ export const traction = catalogue('traction', {
   }),
   portPins: check('Charge port pins', ['Heat marks', 'Corroded', 'Bent', 'Insulator cracked'], {
     severity: 'major',
-    hint: 'By eye and lamp only.',
+    hint: 'Look in with a flashlight for burned or bent pins.',
     only: [has.chargePort],
+    caution: 'Put nothing into the port.',
   }),
   portLatch: check(
     'Port door and latch',
     ['Door sticks', 'Plug does not lock', 'Plug does not release'],
-    { only: [has.chargePort] },
+    { only: [has.chargePort], hint: 'Plug in and out. It should lock, then let go.' },
   ),
   acCharge: check('AC charging', ['Does not start', 'Stops early', 'Plug gets hot'], {
     severity: 'major',
-    hint: 'Start a real charge now, and leave it running while you walk round.',
+    hint: 'Plug in while you walk around. It should not stop.',
     only: [has.chargePort],
+    caution: 'Look at the pack and cord first. Never charge if either is damaged.',
   }),
   dcCharge: check('DC fast charge', ['Does not start', 'Very slow', 'Blocked by the maker'], {
     severity: 'major',
-    hint: 'If it was not tried, give that as the reason. N/A with no DC port.',
+    hint: 'It should start at a fast charger. No DC port? N/A.',
     only: [has.chargePort],
   }),
   cables: check('Charging cable and adapters', ['Missing', 'Sheath cut', 'Plug scorched'], {
     only: [has.chargePort],
+    hint: 'Look along the cord for cuts and scorched plugs.',
   }),
   orangeCables: check(
     'High-voltage cables, by eye only',
     ['Chafed', 'Rodent damage', 'Taped repair', 'Clip broken'],
-    { severity: 'safety', hint: 'Never touch, probe or unplug them.', only: [has.highVoltage] },
+    {
+      severity: 'safety',
+      hint: 'Look at the orange cables for chafing or tape.',
+      only: [has.highVoltage],
+      caution: 'Never touch, probe or unplug anything orange.',
+    },
   ),
   dent: measure('Deepest dent in the pack case', 'mm', {
     plausible: [0, 100],
@@ -113,19 +123,32 @@ export const traction = catalogue('traction', {
     hint: 'Straightedge on the case, not its shield. Enter 0 for none. Keep clear of a holed or leaking case.',
     notes: ['Road strike', 'Jacked on the pack'],
     only: [has.chargePort],
+    caution:
+      'Never charge or drive a damaged pack. If it hisses, smokes or smells sweet, get far away and call 911.',
   }),
   packCase: check(
     'Battery pack case',
     ['Punctured', 'Leaking', 'Seam corroded', 'Silt or a water line'],
-    { severity: 'safety', only: [has.chargePort] },
+    {
+      severity: 'safety',
+      only: [has.chargePort],
+      hint: 'The big case under the floor: look for holes, leaks.',
+      caution:
+        'Never charge or drive a damaged pack. If it hisses, smokes or smells sweet, get far away and call 911.',
+    },
   ),
   liftPoints: check(
     'Lift points and shields',
     ['Lift point crushed', 'Shield torn', 'Shield missing'],
-    { severity: 'minor', only: [has.chargePort] },
+    {
+      severity: 'minor',
+      only: [has.chargePort],
+      hint: 'Below the doors: look for crushed pads, torn covers.',
+    },
   ),
   fittings: check('Pack coolant fittings', ['Leaking', 'Dried coolant', 'Cracked by a strike'], {
     severity: 'major',
     only: [has.chargePort],
+    hint: 'Where hoses meet the pack: look for drips or crust.',
   }),
 });

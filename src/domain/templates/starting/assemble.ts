@@ -15,10 +15,11 @@ export function section(
   icon: SectionIcon,
   weight: number,
   items: TemplateItem[],
+  caution = '',
 ): TemplateSection {
   const id = title.toLowerCase().replace(/\W+/g, '-');
   const role = sectionRoleSchema.safeParse(icon).data ?? null;
-  return { id, title, icon, weight, role, order: 0, items: inOrder(items) };
+  return { id, title, icon, weight, role, caution, order: 0, items: inOrder(items) };
 }
 
 export function startingTemplate(

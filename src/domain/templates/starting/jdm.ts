@@ -1,16 +1,18 @@
 import { body } from '../catalogue/body';
 import { cabin } from '../catalogue/cabin';
 import { classic } from '../catalogue/classic';
+import { diesel } from '../catalogue/diesel';
 import { drive } from '../catalogue/drive';
 import { engine } from '../catalogue/engine';
 import { fluids } from '../catalogue/fluids';
 import { imported } from '../catalogue/imported';
 import { papers } from '../catalogue/papers';
 import { running } from '../catalogue/running';
-import { diesel, truck } from '../catalogue/truck';
+import { truck } from '../catalogue/truck';
 import { underside } from '../catalogue/underside';
 import { againstPlacard, wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
+import { CAUTIONS } from './cautions';
 
 export const jdm = startingTemplate('import', 'Import, JDM', [
   section('Import history', 'papers', 2, [
@@ -32,7 +34,10 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
   section('Engine bay', 'engine', 1.5, [
     engine.coldTemperature,
     engine.restingVoltage,
-    imported.beltAge,
+    {
+      ...imported.beltAge,
+      hint: 'From an invoice or the cover’s sticker, which may give a Japanese era year. N/A with a chain.',
+    },
     imported.engineCode,
     engine.valveCover,
     engine.belt,
@@ -46,26 +51,38 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     diesel.preheat,
   ]),
   section('Fluids', 'fluids', 1, Object.values(fluids)),
-  section('Modifications', 'tools', 1, [
-    imported.clearance,
-    imported.management,
-    imported.suspension,
-    imported.cage,
-    imported.addedWiring,
-    underside.converter,
-  ]),
-  section('Cold start', 'start', 1.25, [
-    running.crankingVoltage,
-    running.chargingVoltage,
-    running.engineLamp,
-    running.airbagLamp,
-    running.absLamp,
-    running.otherLamps,
-    running.coldStart,
-    running.noise,
-    running.smoke,
-    imported.selfDiagnosis,
-  ]),
+  section(
+    'Modifications',
+    'tools',
+    1,
+    [
+      imported.clearance,
+      imported.management,
+      imported.suspension,
+      imported.cage,
+      imported.addedWiring,
+      underside.converter,
+    ],
+    CAUTIONS.underneath,
+  ),
+  section(
+    'Cold start',
+    'start',
+    1.25,
+    [
+      running.crankingVoltage,
+      running.chargingVoltage,
+      running.engineLamp,
+      running.airbagLamp,
+      running.absLamp,
+      running.otherLamps,
+      running.coldStart,
+      running.noise,
+      running.smoke,
+      imported.selfDiagnosis,
+    ],
+    CAUTIONS.running,
+  ),
   section('Body', 'body', 1, [
     body.windshieldDamage,
     imported.auctionMap,
@@ -104,22 +121,28 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     wheels.pedal,
     wheels.parkingBrake,
   ]),
-  section('Underside', 'underside', 2, [
-    imported.sills,
-    underside.rails,
-    underside.floor,
-    underside.coating,
-    underside.subframes,
-    underside.leaks,
-    underside.joints,
-    underside.dampers,
-    underside.boots,
-    underside.driveshafts,
-    underside.axles,
-    underside.lines,
-    underside.brakeLines,
-    underside.exhaust,
-  ]),
+  section(
+    'Underside',
+    'underside',
+    2,
+    [
+      imported.sills,
+      underside.rails,
+      underside.floor,
+      underside.coating,
+      underside.subframes,
+      underside.leaks,
+      underside.joints,
+      underside.dampers,
+      underside.boots,
+      underside.driveshafts,
+      underside.axles,
+      underside.lines,
+      underside.brakeLines,
+      underside.exhaust,
+    ],
+    CAUTIONS.underneath,
+  ),
   section('Cabin', 'cabin', 0.75, [
     cabin.coldVent,
     cabin.steeringPlay,
@@ -132,31 +155,43 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     cabin.windows,
     cabin.gauges,
   ]),
-  section('Test drive', 'drive', 1.5, [
-    drive.power,
-    drive.shifting,
-    drive.clutch,
-    drive.braking,
-    drive.tracking,
-    drive.bearings,
-    imported.allWheelDrive,
-    truck.fourWheelDrive,
-    imported.rearSteering,
-    imported.boost,
-    drive.distance,
-    drive.topSpeed,
-  ]),
-  section('Hot recheck', 'recheck', 1.25, [
-    wheels.brakeHeat,
-    running.oilPressure,
-    running.gaugeTemperature,
-    running.idleSpeed,
-    running.vacuum,
-    running.engagementDelay,
-    cabin.hotVent,
-    running.compression,
-    truck.blowBy,
-    running.freshLeaks,
-    running.hotRestart,
-  ]),
+  section(
+    'Test drive',
+    'drive',
+    1.5,
+    [
+      drive.power,
+      drive.shifting,
+      drive.clutch,
+      drive.braking,
+      drive.tracking,
+      drive.bearings,
+      imported.allWheelDrive,
+      truck.fourWheelDrive,
+      imported.rearSteering,
+      imported.boost,
+      drive.distance,
+      drive.topSpeed,
+    ],
+    CAUTIONS.drive,
+  ),
+  section(
+    'Hot recheck',
+    'recheck',
+    1.25,
+    [
+      wheels.brakeHeat,
+      running.oilPressure,
+      running.gaugeTemperature,
+      running.idleSpeed,
+      running.vacuum,
+      running.engagementDelay,
+      cabin.hotVent,
+      running.compression,
+      truck.blowBy,
+      running.freshLeaks,
+      running.hotRestart,
+    ],
+    CAUTIONS.hot,
+  ),
 ]);

@@ -9,6 +9,7 @@ import { papers } from '../catalogue/papers';
 import { running } from '../catalogue/running';
 import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
+import { CAUTIONS } from './cautions';
 
 export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
   section('History', 'papers', 2, [
@@ -24,7 +25,7 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
     bike.masterKey,
     {
       ...cabin.flood,
-      hint: 'Look under the seat and inside the airbox and connectors.',
+      hint: 'Under the seat: pass if no silt or water line.',
       quickNotes: ['Silt in the airbox', 'Water line', 'Connectors corroded'],
     },
   ]),
@@ -72,7 +73,7 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
   section('Brakes', 'brakes', 1.5, [
     bikeChassis.padLining,
     bikeChassis.rotorThickness,
-    wheels.brakeHoses,
+    { ...wheels.brakeHoses, hint: 'Follow each hose down. Look for cracks or wet spots.' },
     bikeChassis.drumWear,
     bikeChassis.brakeFeel,
   ]),
@@ -101,28 +102,40 @@ export const motorcycle = startingTemplate('motorcycle', 'Motorcycle', [
     body.mirrors,
     bike.wiring,
   ]),
-  section('Cold start', 'start', 1.25, [
-    running.crankingVoltage,
-    bike.warningLamps,
-    running.coldStart,
-    running.noise,
-    running.smoke,
-    bike.cutOuts,
-  ]),
-  section('Test ride', 'drive', 1.5, [
-    bike.clutch,
-    bike.gears,
-    drive.power,
-    drive.braking,
-    bike.stability,
-    drive.distance,
-    drive.topSpeed,
-  ]),
-  section('Hot recheck', 'recheck', 1.25, [
-    bike.idleSpeed,
-    bike.charging,
-    running.fan,
-    bike.freshLeaks,
-    running.hotRestart,
-  ]),
+  section(
+    'Cold start',
+    'start',
+    1.25,
+    [
+      running.crankingVoltage,
+      bike.warningLamps,
+      running.coldStart,
+      running.noise,
+      running.smoke,
+      bike.cutOuts,
+    ],
+    CAUTIONS.running,
+  ),
+  section(
+    'Test ride',
+    'drive',
+    1.5,
+    [
+      bike.clutch,
+      bike.gears,
+      drive.power,
+      drive.braking,
+      bike.stability,
+      drive.distance,
+      drive.topSpeed,
+    ],
+    CAUTIONS.ride,
+  ),
+  section(
+    'Hot recheck',
+    'recheck',
+    1.25,
+    [bike.idleSpeed, bike.charging, running.fan, bike.freshLeaks, running.hotRestart],
+    CAUTIONS.hot,
+  ),
 ]);

@@ -1,6 +1,7 @@
 import { body } from '../catalogue/body';
 import { cabin } from '../catalogue/cabin';
 import { classic } from '../catalogue/classic';
+import { diesel } from '../catalogue/diesel';
 import { drive } from '../catalogue/drive';
 import { electric } from '../catalogue/electric';
 import { engine } from '../catalogue/engine';
@@ -9,11 +10,13 @@ import { has } from '../catalogue/has';
 import { imported } from '../catalogue/imported';
 import { papers } from '../catalogue/papers';
 import { running } from '../catalogue/running';
+import { towing } from '../catalogue/towing';
 import { traction } from '../catalogue/traction';
-import { diesel, towing, truck } from '../catalogue/truck';
+import { truck } from '../catalogue/truck';
 import { underside } from '../catalogue/underside';
 import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
+import { CAUTIONS } from './cautions';
 import { charging, tractionBattery } from './highVoltage';
 
 export const pickup = startingTemplate('pickup', 'Pickup, van', [
@@ -57,19 +60,25 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     diesel.tuner,
     diesel.preheat,
   ]),
-  section('Cold start', 'start', 1.25, [
-    running.crankingVoltage,
-    running.chargingVoltage,
-    electric.converter,
-    running.engineLamp,
-    running.airbagLamp,
-    running.absLamp,
-    running.pressureLamp,
-    running.otherLamps,
-    running.coldStart,
-    running.noise,
-    running.smoke,
-  ]),
+  section(
+    'Cold start',
+    'start',
+    1.25,
+    [
+      running.crankingVoltage,
+      running.chargingVoltage,
+      electric.converter,
+      running.engineLamp,
+      running.airbagLamp,
+      running.absLamp,
+      running.pressureLamp,
+      running.otherLamps,
+      running.coldStart,
+      running.noise,
+      running.smoke,
+    ],
+    CAUTIONS.running,
+  ),
   tractionBattery,
   charging,
   section('Body and bed', 'body', 0.75, [
@@ -112,28 +121,34 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     wheels.pedal,
     wheels.parkingBrake,
   ]),
-  section('Frame and axles', 'underside', 2, [
-    underside.steeringBoxPlay,
-    underside.rails,
-    truck.framePoints,
-    truck.cabMounts,
-    underside.floor,
-    underside.steeringBox,
-    underside.joints,
-    underside.bushings,
-    underside.boots,
-    truck.leafSprings,
-    underside.leaks,
-    underside.driveshafts,
-    underside.axles,
-    truck.transferCase,
-    underside.lines,
-    underside.brakeLines,
-    underside.exhaust,
-    underside.converter,
-    traction.packCase,
-    electric.driveUnits,
-  ]),
+  section(
+    'Frame and axles',
+    'underside',
+    2,
+    [
+      underside.steeringBoxPlay,
+      underside.rails,
+      truck.framePoints,
+      truck.cabMounts,
+      underside.floor,
+      underside.steeringBox,
+      underside.joints,
+      underside.bushings,
+      underside.boots,
+      truck.leafSprings,
+      underside.leaks,
+      underside.driveshafts,
+      underside.axles,
+      truck.transferCase,
+      underside.lines,
+      underside.brakeLines,
+      underside.exhaust,
+      underside.converter,
+      traction.packCase,
+      electric.driveUnits,
+    ],
+    CAUTIONS.underneath,
+  ),
   section('Towing', 'towing', 0.75, [
     towing.socketVoltage,
     towing.socketLamps,
@@ -157,36 +172,48 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     cabin.blower,
     cabin.screens,
   ]),
-  section('Test drive', 'drive', 1.5, [
-    drive.power,
-    electric.power,
-    drive.shifting,
-    drive.clutch,
-    electric.handover,
-    electric.chargeSwing,
-    electric.regeneration,
-    drive.braking,
-    drive.tracking,
-    drive.vibration,
-    truck.shimmy,
-    drive.axleNoise,
-    drive.bearings,
-    truck.fourWheelDrive,
-    imported.allWheelDrive,
-    drive.distance,
-    drive.topSpeed,
-  ]),
-  section('Hot recheck', 'recheck', 1.25, [
-    wheels.brakeHeat,
-    running.idleSpeed,
-    running.coolantTemperature,
-    running.fuelTrim,
-    running.engagementDelay,
-    cabin.hotVent,
-    truck.blowBy,
-    running.freshLeaks,
-    running.hotRestart,
-    running.newLamps,
-    electric.newAlerts,
-  ]),
+  section(
+    'Test drive',
+    'drive',
+    1.5,
+    [
+      drive.power,
+      electric.power,
+      drive.shifting,
+      drive.clutch,
+      electric.handover,
+      electric.chargeSwing,
+      electric.regeneration,
+      drive.braking,
+      drive.tracking,
+      drive.vibration,
+      truck.shimmy,
+      drive.axleNoise,
+      drive.bearings,
+      truck.fourWheelDrive,
+      imported.allWheelDrive,
+      drive.distance,
+      drive.topSpeed,
+    ],
+    CAUTIONS.drive,
+  ),
+  section(
+    'Hot recheck',
+    'recheck',
+    1.25,
+    [
+      wheels.brakeHeat,
+      running.idleSpeed,
+      running.coolantTemperature,
+      running.fuelTrim,
+      running.engagementDelay,
+      cabin.hotVent,
+      truck.blowBy,
+      running.freshLeaks,
+      running.hotRestart,
+      running.newLamps,
+      electric.newAlerts,
+    ],
+    CAUTIONS.hot,
+  ),
 ]);

@@ -53,7 +53,7 @@ export function readingFacts(
     { label: 'Check-engine lamp', value: readiness ? lamp : missing },
     // Clearing codes zeroes this counter, so a 0 proves nothing and is left out.
     ...(kmWithLampOn
-      ? [{ label: 'Driven with the lamp on', value: describeDistance(kmWithLampOn, unit) }]
+      ? [{ label: 'Driven with the light on', value: describeDistance(kmWithLampOn, unit) }]
       : []),
     { label: 'Distance since reset', value: km === null ? missing : describeDistance(km, unit) },
     { label: 'Warm-ups since reset', value: warmUps === null ? missing : describeWarmUps(warmUps) },

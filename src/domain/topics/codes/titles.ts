@@ -164,7 +164,7 @@ export const CODE_TITLES: Partial<Record<string, string>> = {
   P0603: 'Control module keep-alive memory fault',
   P0606: 'Control module processor fault',
   P0641: 'Sensor supply voltage A circuit fault',
-  P0700: 'Transmission controller asked for the warning lamp',
+  P0700: 'Transmission controller asked for the warning light',
   P0705: 'Gear selector sensor circuit fault',
   P0706: 'Gear selector reading implausible',
   P0711: 'Transmission fluid temperature reading implausible',
