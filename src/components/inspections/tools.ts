@@ -46,9 +46,19 @@ export function toolsOf({ tires, brakes, paint, pins }: Report): Tool[] {
   const fitted = tires.filter(({ notFitted }) => !notFitted);
   const onlyOutliers = paint?.panels.every((panel) => !panel.finding || outlierFlag(panel));
   const pinLabel = (count: number): string => t('overview.pins', { count });
-  const tools: (Tool | null)[] = [
-    { screen: 'Tires', role: 'tires', icon: 'tire', badge: wheelsBadge(fitted) },
-    { screen: 'Brakes', role: 'brakes', icon: 'car-brake-alert', badge: wheelsBadge(brakes) },
+  const tools: (Tool | null | false)[] = [
+    tires.length > 0 && {
+      screen: 'Tires',
+      role: 'tires',
+      icon: 'tire',
+      badge: wheelsBadge(fitted),
+    },
+    brakes.length > 0 && {
+      screen: 'Brakes',
+      role: 'brakes',
+      icon: 'car-brake-alert',
+      badge: wheelsBadge(brakes),
+    },
     paint && {
       screen: 'Paint',
       role: 'body',
@@ -65,5 +75,5 @@ export function toolsOf({ tires, brakes, paint, pins }: Report): Tool[] {
       badge: findingsBadge(pins, pinLabel) ?? { label: pinLabel(0) },
     },
   ];
-  return tools.filter((tool) => tool !== null);
+  return tools.filter((tool) => !!tool);
 }

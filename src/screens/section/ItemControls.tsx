@@ -50,7 +50,8 @@ export function ResultButtons({ item, style }: Props): ReactNode {
         result === 'pass' && definition.kind === 'measure' && !canPass(definition, saved);
       return chooseResult(definition, result)(draft);
     });
-    if (needsFigure) pad.open(figureId(item, 0));
+    const [first] = itemFigureFields(item);
+    if (needsFigure && first) pad.open(first.id);
   };
   return (
     <ChoiceRow

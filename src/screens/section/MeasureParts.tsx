@@ -7,7 +7,6 @@ import { OUTCOME_LOOKS } from '../../components/findings/looks';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { makersFigureId } from '../../domain/report/figureIds';
 import { figureNeededBy } from '../../domain/report/neededFigures';
 import { type DraftItem, isDraftItem, type ReportItem } from '../../domain/report/report';
 import { useGoToFigure } from '../../hooks/useGoToFigure';
