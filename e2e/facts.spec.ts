@@ -1,7 +1,10 @@
 import { ABOUT, chooseFacts, LEFT_OUT, MODEL_3 } from './support/facts';
 import { expect, test } from './support/test';
 
-test('offline, three taps fit the list to an electric car, and items can be brought back', async ({ app, context }) => {
+test('offline, three taps fit the list to an electric car, and items can be brought back', async ({
+  app,
+  context,
+}) => {
   await app.chooseTemplate('Sedan');
   await context.setOffline(true);
   await app.field('VIN').fill(MODEL_3);
@@ -38,15 +41,23 @@ test('offline, three taps fit the list to an electric car, and items can be brou
   await app.signAndLock();
   await expect(app.heading('Exports')).toBeVisible();
   const [{ record }] = await app.sql('SELECT record FROM signed_records');
-  expect(JSON.parse(record).report.facts.map(({ value }) => value)).toEqual(['sedan', 'electric', 'rear']);
+  expect(JSON.parse(record).report.facts.map(({ value }) => value)).toEqual([
+    'sedan',
+    'electric',
+    'rear',
+  ]);
 });
 
-test('an electric car begun as a sedan is offered the EV list, and stays on it', async ({ app }) => {
+test('an electric car begun as a sedan is offered the EV list, and stays on it', async ({
+  app,
+}) => {
   await app.start('Sedan', MODEL_3);
   await app.tap('Switch to EV');
   await expect(app.button('Switch to EV')).toBeHidden();
   await app.relaunch();
   await expect(app.heading('2021 Tesla Model 3')).toBeVisible();
   await expect(app.button(ABOUT)).toContainText('Sedan · Electric · AWD');
-  expect(await app.sql("SELECT template ->> 'name' AS name FROM frozen_templates")).toEqual([{ name: 'EV' }]);
+  expect(await app.sql("SELECT template ->> 'name' AS name FROM frozen_templates")).toEqual([
+    { name: 'EV' },
+  ]);
 });

@@ -36,6 +36,7 @@ export function readings(at: string): Edit[] {
     patchEntry('decode', {
       ...answered,
       fields: { year: '2019', make: 'Honda', model: 'Civic', body: 'Sedan', engine: '2.0 L K20C2' },
+      facts: { body: 'sedan', power: 'gas', transmission: 'automatic', drive: 'front' },
     }),
     patchEntry('recalls', {
       ...answered,

@@ -9,7 +9,10 @@ test('facts from the lookup, and once signed', async ({ app }) => {
   await app.tap(ABOUT);
   await shoot(app, 'facts-sheet');
   await app.tap(LEFT_OUT, app.dialog);
-  await app.button(/Bring back$/).nth(3).scrollIntoViewIfNeeded();
+  await app
+    .button(/Bring back$/)
+    .nth(3)
+    .scrollIntoViewIfNeeded();
   await shoot(app, 'facts-left-out');
   await app.tap('Done');
   await app.openSection('Engine bay');

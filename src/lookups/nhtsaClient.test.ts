@@ -33,7 +33,7 @@ describe('decoding', () => {
       source: 'Test source',
       series: '',
       yearInDoubt: false,
-      facts: { body: 'sedan', power: 'gas', transmission: 'cvt', drive: 'front' },
+      facts: { body: 'sedan', power: 'gas', transmission: 'automatic', drive: 'front' },
       fields: {
         year: '2019',
         make: 'Honda',

@@ -54,7 +54,9 @@ it.each([
 });
 
 it('knows a pickup whose cab it does not know, and a motorcycle', () => {
-  const kinds = ['Pickup', 'Motorcycle - Cruiser', 'Van'].map((BodyClass) => read({ BodyClass }).kind);
+  const kinds = ['Pickup', 'Motorcycle - Cruiser', 'Van'].map(
+    (BodyClass) => read({ BodyClass }).kind,
+  );
   expect(kinds).toEqual(['pickup', 'motorcycle', undefined]);
 });
 

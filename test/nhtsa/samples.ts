@@ -35,7 +35,7 @@ export const SAMPLE_VEHICLES = [
     BodyClass: 'Sedan/Saloon',
     ...engine('2', 'In-Line', '4', '158'),
     EngineModel: 'K20C2',
-    TransmissionStyle: 'Continuously Variable Transmission (CVT)',
+    TransmissionStyle: 'Automatic',
     DriveType: FRONT,
   }),
   vehicle('1HGCM82633A004352', 'Sedan', '2003 HONDA Accord', {

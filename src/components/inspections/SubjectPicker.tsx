@@ -1,12 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dotted } from '../../domain/basics/text/phrases';
 import type { Evidence } from '../../domain/report/finding';
-import { searchSubjects } from '../../domain/report/searchSubjects';
+import type { LeftOutItem } from '../../domain/report/scoreSheet';
+import { searchLeftOut, searchSubjects } from '../../domain/report/searchSubjects';
 import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, SPACE } from '../../theme/layout';
+import { BringBackLabel } from '../facts/LeftOutItems';
 import { findingBadge } from '../findings/looks';
 import { Badge } from '../ui/Badge';
 import { Divider } from '../ui/Card';
@@ -14,11 +17,20 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 
+interface Props {
+  onPick: (evidence: Evidence) => void;
+  /** With this, the items that do not apply are found too, after the rest. */
+  onBringBack?: (item: LeftOutItem) => void;
+}
+
 /** Finds any item, tire, brake corner, panel, pin or view of the open inspection by name. */
-export function SubjectPicker({ onPick }: { onPick: (evidence: Evidence) => void }): ReactNode {
+export function SubjectPicker({ onPick, onBringBack }: Props): ReactNode {
   const [search, setSearch] = useState('');
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.gutter;
-  const subjects = useReport((report) => searchSubjects(report, search));
+  const subjects = useReport((report) => [
+    ...searchSubjects(report, search),
+    ...(onBringBack ? searchLeftOut(report, search) : []),
+  ]);
   return (
     <View style={[layout.fill, { backgroundColor: useColors().surface }]}>
       <View style={layout.page}>
@@ -43,14 +55,24 @@ export function SubjectPicker({ onPick }: { onPick: (evidence: Evidence) => void
           windowSize={5}
           contentContainerStyle={[layout.column, styles.list, { paddingBottom }]}
           ItemSeparatorComponent={Divider}
-          renderItem={({ item }) => (
-            <ListRow
-              title={item.title}
-              detail={item.sectionTitle}
-              trailing={item.finding && <Badge {...findingBadge(item.finding)} />}
-              onPress={() => onPick(item)}
-            />
-          )}
+          renderItem={({ item }) =>
+            'finding' in item ? (
+              <ListRow
+                title={item.title}
+                detail={item.sectionTitle}
+                trailing={item.finding && <Badge {...findingBadge(item.finding)} />}
+                onPress={() => onPick(item)}
+              />
+            ) : (
+              <ListRow
+                title={item.title}
+                detail={dotted(item.sectionTitle, t('facts.notOnList'))}
+                trailing={<BringBackLabel />}
+                endIcon={null}
+                onPress={() => onBringBack?.(item)}
+              />
+            )
+          }
         />
       )}
     </View>

@@ -15,7 +15,14 @@ import { settle } from './consequences';
 import { setBrakeType } from './drumAxles';
 import { applyChanges, patchEntry } from './edits';
 import { chooseFact } from './factEdits';
-import { answerAll, bringBack, chooseResult, patchAnswer, recordFigure, remainingChecks } from './itemEdits';
+import {
+  answerAll,
+  bringBack,
+  chooseResult,
+  patchAnswer,
+  recordFigure,
+  remainingChecks,
+} from './itemEdits';
 import { addPin } from './pinEdits';
 import { overrideField } from './vehicleEdits';
 import { askedFactsOf, factsOf } from './vehicleFacts';
@@ -24,32 +31,66 @@ const electric = chooseFact('power', 'electric');
 const edited = (draft, edit) => applyChanges(draft, settle(draft, edit, settings).changes);
 const listed = (report) => report.sections.flatMap(({ items }) => items);
 const passRemaining = (items) => answerAll(remainingChecks(items), 'result', 'pass').apply;
-const photograph = (subject) => ({ photos: { length } }) => {
-  const file = { takenAt: '', sha256: '', bytes: 1, width: 4, height: 3, imported: false };
-  const photo = { ...file, id: `p${length}`, sequence: length, subject, marks: [], caption: '', deleted: false };
-  return [{ kind: 'photo', photo }];
-};
+const photograph =
+  (subject) =>
+  ({ photos: { length } }) => {
+    const file = { takenAt: '', sha256: '', bytes: 1, width: 4, height: 3, imported: false };
+    const photo = {
+      ...file,
+      id: `p${length}`,
+      sequence: length,
+      subject,
+      marks: [],
+      caption: '',
+      deleted: false,
+    };
+    return [{ kind: 'photo', photo }];
+  };
 
 const anyChangeOfFacts = fc.oneof(
   ...ASKED_FACTS.map((fact) =>
-    fc.tuple(fc.constantFrom(...FACT_VALUES[fact]), fc.boolean()).map(([value, chosen]) =>
-      chosen ? chooseFact(fact, value) : patchEntry('decode', { facts: { [fact]: value } }),
-    ),
+    fc
+      .tuple(fc.constantFrom(...FACT_VALUES[fact]), fc.boolean())
+      .map(([value, chosen]) =>
+        chosen ? chooseFact(fact, value) : patchEntry('decode', { facts: { [fact]: value } }),
+      ),
   ),
   fc.boolean().map((notFitted) => patchEntry('tire:spare', { notFitted })),
   fc.boolean().map((dualRear) => patchEntry('details', { dualRear })),
-  fc.tuple(fc.constantFrom('front', 'rear'), fc.constantFrom('disc', 'drum')).map(([axle, type]) => setBrakeType(axle, type)),
+  fc
+    .tuple(fc.constantFrom('front', 'rear'), fc.constantFrom('disc', 'drum'))
+    .map(([axle, type]) => setBrakeType(axle, type)),
   fc.constantFrom('1969', '2003', '2019').map((year) => overrideField('year', year)),
 );
 
 const nth = (list, index) => list[index % list.length];
 const WORK = {
-  fail: (report, at) => chooseResult(nth(listed(report).filter(({ kind }) => kind === 'check'), at).definition, 'fail'),
-  figure: (report, at) => recordFigure(nth(listed(report).filter(({ kind }) => kind === 'measure'), at).definition, 0, 12),
+  fail: (report, at) =>
+    chooseResult(
+      nth(
+        listed(report).filter(({ kind }) => kind === 'check'),
+        at,
+      ).definition,
+      'fail',
+    ),
+  figure: (report, at) =>
+    recordFigure(
+      nth(
+        listed(report).filter(({ kind }) => kind === 'measure'),
+        at,
+      ).definition,
+      0,
+      12,
+    ),
   note: (report, at) => patchAnswer(nth(listed(report), at).definition, { note: 'Seen' }),
-  photo: (report, at) => photograph(nth(nth([listed(report), [...report.views, ...report.pins]], at), at >> 1).subject),
+  photo: (report, at) =>
+    photograph(nth(nth([listed(report), [...report.views, ...report.pins]], at), at >> 1).subject),
   bulk: (report, at) => passRemaining(nth(report.sections, at).items),
-  pin: (report, at) => addPin(`pin${report.pins.length}`, nth(report.drawings, at), { x: (at % 97) / 97, y: (at % 89) / 89 }),
+  pin: (report, at) =>
+    addPin(`pin${report.pins.length}`, nth(report.drawings, at), {
+      x: (at % 97) / 97,
+      y: (at % 89) / 89,
+    }),
 };
 const anyWork = fc.tuple(fc.constantFrom(...Object.keys(WORK)), fc.nat(100_000));
 
@@ -66,7 +107,10 @@ function workIn(report) {
 const passesIn = (report) => listed(report).filter(({ outcome }) => outcome === 'pass');
 
 it('never loses an answer, a photo or a pin to a change of facts, nor passes what does not apply', () => {
-  const steps = fc.array(fc.tuple(fc.array(anyWork, { maxLength: 5 }), anyChangeOfFacts), { minLength: 4, maxLength: 10 });
+  const steps = fc.array(fc.tuple(fc.array(anyWork, { maxLength: 5 }), anyChangeOfFacts), {
+    minLength: 4,
+    maxLength: 10,
+  });
   let keptAgainstTheFacts = 0;
   fc.assert(
     fc.property(fc.nat(startingTemplates.length - 1), steps, (template, rounds) => {
@@ -78,7 +122,8 @@ it('never loses an answer, a photo or a pin to a change of facts, nor passes wha
         report = buildReport(draft, settings);
         return passesIn(report).filter(({ subject }) => !passed.includes(subject));
       };
-      const notApplying = (items) => items.filter(({ definition }) => !applies(definition.appliesTo, factsOf(draft)));
+      const notApplying = (items) =>
+        items.filter(({ definition }) => !applies(definition.appliesTo, factsOf(draft)));
       for (const [work, change] of rounds) {
         for (const [kind, at] of work) make(WORK[kind](report, at));
         const before = workIn(report);
@@ -96,7 +141,10 @@ it('never loses an answer, a photo or a pin to a change of facts, nor passes wha
 });
 
 describe('an item that does not apply', () => {
-  const [gasGasket, gasMounts] = [gasket, mounts].map((item) => ({ ...item, appliesTo: { power: ['gas'] } }));
+  const [gasGasket, gasMounts] = [gasket, mounts].map((item) => ({
+    ...item,
+    appliesTo: { power: ['gas'] },
+  }));
   const template = startingTemplate('sedan', 'Small', [
     section('Engine bay', 'engine', 1, [gasGasket]),
     section('Brakes', 'brakes', 1, [gasMounts]),
@@ -125,11 +173,14 @@ describe('an item that does not apply', () => {
     const draft = draftWith([work, electric], template);
     const report = buildReport(draft, settings);
     expect([titles(listed(report)), remainingChecks(listed(report))]).toEqual([['Gasket'], []]);
-    expect(titles(signingChecks(report, draft).find(({ kind }) => kind === 'ruledOut').items)).toEqual(['Gasket']);
+    expect(
+      titles(signingChecks(report, draft).find(({ kind }) => kind === 'ruledOut').items),
+    ).toEqual(['Gasket']);
   });
 
   it('comes back with the figure that it is compared with', () => {
-    const rating = (...edits) => findSubject(reportWith([electric, ...edits], sedan), `item:${engine.ratedAmps.id}`);
+    const rating = (...edits) =>
+      findSubject(reportWith([electric, ...edits], sedan), `item:${engine.ratedAmps.id}`);
     expect(rating()).toBeNull();
     expect(rating(bringBack(`item:${engine.measuredAmps.id}`, true))).not.toBeNull();
   });
@@ -142,12 +193,16 @@ it.each([
   ['body power transmission drive voltage', classic, []],
   ['transmission finalDrive', motorcycle, []],
 ])('asks for %s', (facts, template, edits) => {
-  expect(askedFactsOf(draftWith(edits, template)).map(({ fact }) => fact)).toEqual(facts.split(' '));
+  expect(askedFactsOf(draftWith(edits, template)).map(({ fact }) => fact)).toEqual(
+    facts.split(' '),
+  );
 });
 
 it('gives an electric car no clutch, whatever was chosen before', () => {
   const manual = chooseFact('transmission', 'manual');
-  expect(reportWith([manual, electric], sedan).leftOut).toEqual(reportWith([electric], sedan).leftOut);
+  expect(reportWith([manual, electric], sedan).leftOut).toEqual(
+    reportWith([electric], sedan).leftOut,
+  );
 });
 
 it('puts the inspector’s choice before a later lookup, and says what is assumed', () => {

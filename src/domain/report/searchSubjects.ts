@@ -3,24 +3,28 @@ import { startingTemplates } from '../templates/starting';
 import { itemsOf } from '../templates/template';
 import type { Evidence } from './finding';
 import { isDraftItem, type Report } from './report';
+import type { LeftOutItem } from './scoreSheet';
 import { allSubjects } from './subjects';
 
-/** A signed record keeps only what prints, so its items borrow the starting items' terms. */
+/** Signed and left-out items hold only what prints, so they borrow the starting items' terms. */
 function termsBySubject({ sections }: Report): Map<string, string[]> {
   const own = sections.flatMap(({ items }) => items.filter(isDraftItem));
-  const items =
-    own.length > 0 ? own.map(({ definition }) => definition) : startingTemplates.flatMap(itemsOf);
+  const items = [...startingTemplates.flatMap(itemsOf), ...own.map(({ definition }) => definition)];
   return new Map(items.map(({ id, searchTerms }) => [`item:${id}`, searchTerms]));
 }
 
 /** Best first: the very title, the very term, part of a term, the title, and last the section. */
-export function searchSubjects(report: Report, query: string): Evidence[] {
+function searchAmong<Named extends Pick<Evidence, 'subject' | 'title' | 'sectionTitle'>>(
+  subjects: Named[],
+  report: Report,
+  query: string,
+): Named[] {
   const words = searchWords(query);
-  if (words.length === 0) return allSubjects(report);
+  if (words.length === 0) return subjects;
   const allTerms = termsBySubject(report);
   const isQuery = (text: string): boolean => searchWords(text).join('') === words.join('');
   const matches = (text: string): boolean => matchesSearch(text, words);
-  return allSubjects(report)
+  return subjects
     .flatMap((evidence) => {
       const { subject, title, sectionTitle } = evidence;
       const terms = allTerms.get(subject) ?? [];
@@ -36,4 +40,12 @@ export function searchSubjects(report: Report, query: string): Evidence[] {
     })
     .sort((a, b) => a.rank - b.rank)
     .map(({ evidence }) => evidence);
+}
+
+export function searchSubjects(report: Report, query: string): Evidence[] {
+  return searchAmong(allSubjects(report), report, query);
+}
+
+export function searchLeftOut(report: Report, query: string): LeftOutItem[] {
+  return searchAmong(report.leftOut, report, query);
 }

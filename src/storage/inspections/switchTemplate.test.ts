@@ -10,7 +10,8 @@ import { sedan } from '../../domain/templates/starting/sedan';
 import { readInspection } from './readInspection';
 import { switchTemplate } from './switchTemplate';
 
-const offered = (edits, template) => betterTemplate(draftWith(edits, template), startingTemplates)?.id;
+const offered = (edits, template) =>
+  betterTemplate(draftWith(edits, template), startingTemplates)?.id;
 const aBike = patchEntry('decode', { kind: 'motorcycle', fields: { make: 'Honda' } });
 
 it.each([
@@ -33,12 +34,18 @@ it.each([
 it('offers nothing over a note or on the user’s own template, and again once an answer is cleared', () => {
   expect(offered([aBike, patchAnswer(gasket, { note: 'Damp' })], sedan)).toBeUndefined();
   expect(offered([aBike], { ...sedan, builtIn: false })).toBeUndefined();
-  expect(offered([aBike, chooseResult(gasket, 'pass'), chooseResult(gasket, null)], sedan)).toBe('motorcycle');
+  expect(offered([aBike, chooseResult(gasket, 'pass'), chooseResult(gasket, null)], sedan)).toBe(
+    'motorcycle',
+  );
 });
 
 it('keeps the VIN, lookup, details and photos, also of a view that the new template lacks', async () => {
   const storage = await testStorage();
-  const edits = [patchEntry('identity', { vin: VIN }), patchEntry('details', { clientName: 'Ana', odometer: 900 }), aBike];
+  const edits = [
+    patchEntry('identity', { vin: VIN }),
+    patchEntry('details', { clientName: 'Ana', odometer: 900 }),
+    aBike,
+  ];
   const id = await startWith(storage, edits, sedan);
   await takePhoto(storage, id, 'view:odometer');
   await takePhoto(storage, id, 'view:cabin');
