@@ -157,3 +157,25 @@ test('a brake corner refuses 101%, becomes one finding, and locks when signed', 
   await app.tap(/^Pad life left\s*10%/);
   await expect(app.text('Signed – locked')).toBeVisible();
 });
+
+test('a motorcycle’s drum takes its readings off the list, until it is a disc again', async ({
+  app,
+}) => {
+  await app.start('Motorcycle');
+  await app.openTool('Brakes');
+  await app.option('Drum').click();
+  await app.enterFigure('Front shoe', '20');
+  await expect(flagsOf(app, 'Front brake')).toHaveText([/Low shoe/]);
+  await app.back();
+  await app.openSection('Brakes');
+  await app.enterFigure('Thinnest pad lining, Rear', '4');
+  await expect(app.figure('Thinnest pad lining, Rear')).toContainText('4');
+  await expect(app.figure('Thinnest pad lining, Front')).toHaveCount(0);
+  await expect(app.figure('Rotor thickness, Front')).toHaveCount(0);
+  await app.tap(/Brake wear/);
+  await wheel(app, 'Front').click();
+  await app.option('Disc').click();
+  await expect(flagsOf(app, 'Front brake')).toHaveText([/Low pad/]);
+  await app.back();
+  await expect(app.figure('Thinnest pad lining, Front')).toBeVisible();
+});

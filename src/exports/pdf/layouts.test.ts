@@ -55,6 +55,11 @@ describe.each([fullReport, summary])('$title', ({ pages }) => {
     expect(text.match(/.{0,40}\b(tires?|tread|brakes?|pads?|paint)\b.{0,40}/gi)).toBeNull();
   });
 
+  it('does not count a survey that is left out in its section', () => {
+    const report = reportWith([], { ...cleanCar.template, surveys: [] });
+    expect(html`${pages({ ...draft, report })}`.text).not.toMatch(/(Tire|Brake) measurements/);
+  });
+
   it('prints a drawn signature only once the record is locked', () => {
     expect(html`${pages(draft)}`.text).not.toContain(report.signoff.signature);
     const { text } = html`${pages(signed)}`;

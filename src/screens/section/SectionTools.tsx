@@ -15,6 +15,7 @@ export function SectionTools({ role }: { role: SectionRole }): ReactNode {
   const pad = usePad();
   const { inspectionId } = useOpenInspection();
   const tools = useReport((report) => toolsOf(report).filter((tool) => tool.role === role));
+  if (tools.length === 0) return null;
   return (
     <RowCard>
       {tools.map(({ screen, icon, badge }) => (

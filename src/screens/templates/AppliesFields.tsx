@@ -10,17 +10,19 @@ import { describeFactValue } from '../../i18n/describeFacts';
 import { Disclosure } from './Disclosure';
 import type { MeasureProps } from './FieldRow';
 
-const said = (value: FactValue): string => midSentence(describeFactValue(value));
+function anyOf(values: FactValue[]): string {
+  return values.map(describeFactValue).map(midSentence).join(t('templates.applies.or'));
+}
 
 /** "If not electric; AWD or 4WD". Empty for an item that every vehicle has. */
 export function appliesText(appliesTo: AppliesTo): string {
   const facts = FACTS.flatMap((fact) => {
     const chosen = chosenValues(appliesTo, fact);
-    const [other, ...more] = FACT_VALUES[fact].filter((value) => !chosen.includes(value));
-    if (chosen.length === 0 || !other) return [];
-    return chosen.length > 2 && more.length === 0
-      ? t('templates.applies.not', { value: said(other) })
-      : chosen.map(said).join(t('templates.applies.or'));
+    const others = FACT_VALUES[fact].filter((value) => !chosen.includes(value));
+    if (chosen.length === 0 || others.length === 0) return [];
+    return others.length < chosen.length
+      ? t('templates.applies.not', { value: anyOf(others) })
+      : anyOf(chosen);
   }).join('; ');
   return facts && t('templates.applies.only', { facts });
 }

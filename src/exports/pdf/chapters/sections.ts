@@ -101,9 +101,10 @@ function tally(section: ReportSection, report: Report): Html {
 }
 
 /** Where the rest of a section's totals come from. */
-function roleNote({ role }: ReportSection, { paint }: Report): Part {
-  const counted = role === 'body' && !paint ? 'pins' : role;
-  return counted && small(t(`report.section.alsoCounts.${counted}`));
+function roleNote({ role }: ReportSection, report: Report): Part {
+  if (!role || (role !== 'body' && report[role].length === 0)) return '';
+  const counted = role === 'body' && !report.paint ? 'pins' : role;
+  return small(t(`report.section.alsoCounts.${counted}`));
 }
 
 /** A label may name a defect, and a tick beside "Flood damage" must not read as having it. */
