@@ -14,7 +14,7 @@ export const paint = {
   offMedian: 'Off median',
   upTo: 'To {{percent}}%',
   over: 'Over {{percent}}%',
-  thickTitle: 'Thick paint all round',
+  thickTitle: 'Thick paint all around',
   notMeasured: 'Not measured',
   recorded: 'Recorded',
   atMedian: 'At the median',

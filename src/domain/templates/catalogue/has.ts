@@ -28,6 +28,7 @@ export const has = {
   fixedRoof: { roof: ['fixed'] },
   foldingTop: { roof: ['convertible'] },
   spare: { spare: ['spare'] },
+  noSpare: { spare: ['noSpare'] },
   singleRears: { rearTires: ['single'] },
   dualRears: { rearTires: ['dual'] },
   discs: { brakes: ['discs', 'discsAndDrums'] },

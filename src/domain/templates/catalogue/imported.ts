@@ -93,7 +93,7 @@ export const imported = catalogue('import', {
   }),
   clearance: reference('Lowest ground clearance', 'mm', {
     plausible: [20, 400],
-    hint: 'Unladen, on level ground. Note which part is lowest.',
+    hint: 'Empty, on level ground. Note which part is lowest.',
   }),
   management: check(
     'Engine management and boost control',

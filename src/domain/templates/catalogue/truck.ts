@@ -111,7 +111,7 @@ export const truck = catalogue('truck', {
     },
   ),
   framePoints: check(
-    'Frame at hangers, steering box and hitch',
+    'Frame at hangers and brackets',
     ['Cracked', 'Plated or welded', 'Rusted thin'],
     { severity: 'safety', hint: 'Look where parts bolt on for cracks or added plates.' },
   ),

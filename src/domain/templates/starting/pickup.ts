@@ -81,7 +81,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
   ),
   tractionBattery,
   charging,
-  section('Body and bed', 'body', 0.75, [
+  section('Body and cargo', 'body', 0.75, [
     body.windshieldDamage,
     body.gaps,
     body.bumpers,
@@ -112,6 +112,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     wheels.sidewalls,
     wheels.rims,
     truck.spareWinch,
+    { ...wheels.jack, appliesTo: has.noSpare },
   ]),
   section('Brakes', 'brakes', 1.25, [
     wheels.padLining,
@@ -140,6 +141,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
       underside.driveshafts,
       underside.axles,
       truck.transferCase,
+      truck.axleOil,
       underside.lines,
       underside.brakeLines,
       underside.exhaust,

@@ -15,7 +15,7 @@ const labels = (items: TemplateItem[]) => items.map(({ label }) => label);
 test('there is one template for each class, and their usual vehicles see about 600 items in all', () => {
   expect(startingTemplates.map(({ vehicleClass }) => vehicleClass)).toEqual(VEHICLE_CLASSES);
   const counts = startingTemplates.map((template) => countItems(fitTemplate(template)));
-  expect(counts).toEqual([0]);
+  expect(counts).toEqual([114, 119, 111, 113, 82, 111]);
 });
 
 describe.each(startingTemplates)('$name', (template) => {
