@@ -1,8 +1,5 @@
-import { crease, type Crop, type Drawing, flank, label, panel, part, solid } from './drawing';
+import { crease, type Drawing, flank, label, panel, part, solid } from './drawing';
 import { oval } from './paths';
-
-/** The car from above, without its two side views. */
-export const TOP_VIEW: Crop = { x: 174, y: 6, width: 252, height: 588 };
 
 /** Front is up and left is on the left. Each bumper takes in its two side wraps. */
 export const BODY: Drawing = {

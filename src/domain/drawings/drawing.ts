@@ -90,9 +90,14 @@ export function panel(id: Panel, d: string): Shape {
   return { ...solid('panel', d), panel: id };
 }
 
-/** Not drawn: where a side panel shows in the view from above, so that a tap there finds it. */
+/** Not drawn, but a tap can land on it. */
+export function area(d: string): Shape {
+  return { d, strokeWidth: 0 };
+}
+
+/** Where a side panel shows in the view from above, so that a tap there finds it. */
 export function flank(id: Panel, d: string): Shape {
-  return { d, strokeWidth: 0, panel: id };
+  return { ...area(d), panel: id };
 }
 
 export function part(name: string, ...shapes: Shape[]): Shape[] {

@@ -3,13 +3,14 @@ import { sha256 } from '../../../test/readExports';
 import { STANDARD_LIMITS } from '../basics/limits';
 import { patchEntry } from '../inspection/edits';
 import { heatMap } from '../topics/paint/heatMap';
+import { BODY_DRAWINGS } from './bodies';
 import { BODY } from './body';
 import { DRAWING_IDS, drawingOf } from './drawings';
 import { nearestPanel } from './nearestShape';
 import { distanceToOutline, encloses, outlineOf } from './outlines';
 import { PANELS } from './panels';
 import { fractionOf, oval } from './paths';
-import { PANEL_SPOTS } from './spots';
+import { TOP_VIEW, topViewOf } from './topView';
 
 const TESTABLE_PATH = /^(([ML][\d.]+,[\d.]+|C([\d.]+,[\d.]+ ?){3}|Z) ?)+$/;
 
@@ -37,9 +38,20 @@ test('an outline follows its curves', () => {
   expect(distanceToOutline(circle, { x: 160, y: 180 })).toBeCloseTo(50, 0);
 });
 
-test.each(PANELS)('the figure of the %s is on that panel', (panel) => {
-  const [x, y] = PANEL_SPOTS[panel];
-  expect(nearestPanel(BODY, fractionOf({ x, y }, BODY))).toBe(panel);
+describe.each(Object.entries(BODY_DRAWINGS))('the %s', (_id, body) => {
+  test('has each paint figure on its own panel', () => {
+    const under = PANELS.map((panel) => body.panelSpots[panel]).map(([x, y]) =>
+      nearestPanel(body, fractionOf({ x, y }, body)),
+    );
+    expect(under).toEqual(PANELS);
+  });
+
+  test('has a view from above that fits its crop', () => {
+    const { shapes } = topViewOf(body);
+    const xs = shapes.flatMap(({ d }) => outlineOf(d).flat()).map(({ x }) => x - TOP_VIEW.x);
+    expect(xs.filter((x) => x < 0 || x > TOP_VIEW.width)).toEqual([]);
+    expect(shapes.map(({ part }) => part)).toContain('Left mirror');
+  });
 });
 
 describe('the heat map', () => {

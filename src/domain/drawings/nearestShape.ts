@@ -1,16 +1,33 @@
 import { distanceToLabel, type Drawing, type Shape } from './drawing';
-import { distanceToOutline, encloses, nearest, type Outline, outlineOf } from './outlines';
+import {
+  type Bounds,
+  boundsOf,
+  distanceToOutline,
+  encloses,
+  isNearBounds,
+  nearest,
+  type Outline,
+  outlineOf,
+} from './outlines';
 import type { Panel } from './panels';
 import { fractionOf, type Point, scaled } from './paths';
 
 /** In a drawing's units: about half a fingertip. */
 const WORDS_REACH = 32;
 
-const outlines = new WeakMap<Shape, Outline>();
+const outlines = new WeakMap<Shape, [Outline, Bounds]>();
 
-function distanceToShape(shape: Shape, point: Point): number {
-  const outline = outlines.get(shape) ?? outlineOf(shape.d);
-  outlines.set(shape, outline);
+function measure(shape: Shape): [Outline, Bounds] {
+  const outline = outlineOf(shape.d);
+  const measured: [Outline, Bounds] = [outline, boundsOf(outline)];
+  outlines.set(shape, measured);
+  return measured;
+}
+
+/** A shape that plainly cannot beat `toBeat` is not measured. */
+function distanceToShape(shape: Shape, point: Point, toBeat: number): number {
+  const [outline, bounds] = outlines.get(shape) ?? measure(shape);
+  if (!isNearBounds(bounds, point, toBeat + shape.strokeWidth + 1)) return Infinity;
   const isLine = shape.stroke && !shape.fill;
   if (isLine) return Math.max(0, distanceToOutline(outline, point) - shape.strokeWidth / 2);
   return encloses(outline, point) ? 0 : distanceToOutline(outline, point);
@@ -28,7 +45,7 @@ export function spotNamedAt(drawing: Drawing, fraction: Point): Point | undefine
   if (!words?.about) return undefined;
   const away = distanceToLabel(words, point);
   const isNearer = (shape: Shape): boolean =>
-    isPlace(shape) && distanceToShape(shape, point) < away;
+    isPlace(shape) && distanceToShape(shape, point, away) < away;
   return drawing.shapes.some(isNearer) ? undefined : fractionOf(words.about, drawing);
 }
 
@@ -39,7 +56,9 @@ export function nearestShape(
   isWanted: (shape: Shape) => boolean,
 ): Shape | undefined {
   const point = scaled(spotNamedAt(drawing, fraction) ?? fraction, drawing);
-  return nearest(drawing.shapes.filter(isWanted), (shape) => distanceToShape(shape, point));
+  return nearest(drawing.shapes.filter(isWanted), (shape, toBeat) =>
+    distanceToShape(shape, point, toBeat),
+  );
 }
 
 export function nearestPanel(drawing: Drawing, fraction: Point): Panel | undefined {

@@ -58,6 +58,21 @@ export function distanceToOutline(outline: Outline, point: Point): number {
   }, Infinity);
 }
 
+export type Bounds = [least: Point, most: Point];
+
+export function boundsOf(outline: Outline): Bounds {
+  const points = outline.flat();
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  return [
+    { x: Math.min(...xs), y: Math.min(...ys) },
+    { x: Math.max(...xs), y: Math.max(...ys) },
+  ];
+}
+
+export function isNearBounds([least, most]: Bounds, { x, y }: Point, reach: number): boolean {
+  return x >= least.x - reach && x <= most.x + reach && y >= least.y - reach && y <= most.y + reach;
+}
+
 /** A ray from a point inside crosses the outline an odd number of times. */
 export function encloses(outline: Outline, { x, y }: Point): boolean {
   const crossed = outline.filter(
@@ -70,13 +85,13 @@ export function encloses(outline: Outline, { x, y }: Point): boolean {
 /** The candidate at the least distance, the last of them on a tie; none if all are out of reach. */
 export function nearest<Candidate>(
   candidates: Candidate[],
-  distanceTo: (candidate: Candidate) => number,
+  distanceTo: (candidate: Candidate, toBeat: number) => number,
   reach = Infinity,
 ): Candidate | undefined {
   let best: Candidate | undefined;
   let least = reach;
   for (const candidate of candidates) {
-    const away = distanceTo(candidate);
+    const away = distanceTo(candidate, least);
     if (away <= least) [best, least] = [candidate, away];
   }
   return best;

@@ -3,6 +3,13 @@ import { DRAWING_IDS, drawingOf } from './drawings';
 import { distance } from './outlines';
 import { fractionOf, scaled } from './paths';
 import { placeAt, placesOf, spotFor } from './places';
+import { LADDER_FRAME } from './tracings/ladderFrame';
+import { PICKUP } from './tracings/pickup';
+import { REAR_DRIVE } from './tracings/rearDrive';
+import { SUV } from './tracings/suv';
+import { TWO_DOOR } from './tracings/twoDoor';
+import { TWO_DOOR_PICKUP } from './tracings/twoDoorPickup';
+import { VAN } from './tracings/van';
 
 test.each([
   ['sedan', 300, 120, 'Hood'],
@@ -13,6 +20,7 @@ test.each([
   ['sedan', 50, 452, 'Left rear wheel'],
   ['sedan', 70, 540, 'Rear bumper'],
   ['sedanAsPickup', 300, 520, 'Tailgate'],
+  ['pickup', 300, 454, 'Bed floor'],
   ['underside', 370, 300, 'Right rail'],
   ['underside', 344, 420, 'Exhaust'],
   ['underside', 280, 400, 'Fuel tank'],
@@ -25,6 +33,27 @@ test.each([
   const fraction = fractionOf({ x, y }, drawingOf(id));
   expect(placeAt(id, fraction)).toBe(name);
 });
+
+test.each([
+  ['suv', SUV],
+  ['twoDoor', TWO_DOOR],
+  ['pickup', PICKUP],
+  ['twoDoorPickup', TWO_DOOR_PICKUP],
+  ['van', VAN],
+  ['fourWheelFrame', LADDER_FRAME],
+  ['rearDriveUnderside', REAR_DRIVE],
+])(
+  'every place of the %s, tapped at its anchor, gives its own name',
+  (id, { anchors, panels = {} }) => {
+    const named = [
+      ...Object.entries(anchors).map((anchor) => anchor.flat()),
+      ...Object.values(panels),
+    ];
+    expect(named.map(([, x, y]) => placeAt(id, fractionOf({ x, y }, drawingOf(id))))).toEqual(
+      named.map(([name]) => (name === 'Rockers' ? 'Left rocker' : name)),
+    );
+  },
+);
 
 test.each(DRAWING_IDS)('the list for the %s has every place that a tap can reach', (id) => {
   const listed = placesOf(id).map(({ name }) => name);

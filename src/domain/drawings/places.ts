@@ -17,8 +17,7 @@ export function placeAt(id: DrawingId, fraction: Point): string {
   return (shape?.panel ? drawing.panelNames?.[shape.panel] : shape?.part) ?? '';
 }
 
-/** Every place on a diagram, for pinning from a list. */
-export function placesOf(id: DrawingId): Place[] {
+function findPlaces(id: DrawingId): Place[] {
   const drawing = drawingOf(id);
   const places = drawing.places.map(([x, y]) => {
     const fraction = fractionOf({ x, y }, drawing);
@@ -26,6 +25,13 @@ export function placesOf(id: DrawingId): Place[] {
   });
   // On an electric car, several spots fall on the drive unit and the battery.
   return places.filter((place) => place === places.find(({ name }) => name === place.name));
+}
+
+const found: Partial<Record<DrawingId, Place[]>> = {};
+
+/** Every place on a diagram, for pinning from a list. */
+export function placesOf(id: DrawingId): Place[] {
+  return (found[id] ??= findPlaces(id));
 }
 
 /** In a drawing's units: about the width of a pin. */

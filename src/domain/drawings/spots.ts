@@ -22,7 +22,9 @@ export const PANEL_SPOTS: Record<Panel, Spot> = {
 };
 
 /** Where an outlier's tag goes, clear of every figure, and where a leader from it ends. */
-export const TAG_SPOTS: Record<Panel, [tag: Spot, leader?: Spot]> = {
+export type TagSpots = Record<Panel, [tag: Spot, leader?: Spot]>;
+
+export const TAG_SPOTS: TagSpots = {
   'front-bumper': [
     [446, 26],
     [380, 40],
@@ -60,11 +62,12 @@ export const TAG_SPOTS: Record<Panel, [tag: Spot, leader?: Spot]> = {
   ],
 };
 
-function bothSides([x, y]: Spot): Spot[] {
-  return [
-    [x, y],
-    [BODY.width - x, y],
-  ];
+export function opposite([x, y]: Spot): Spot {
+  return [BODY.width - x, y];
+}
+
+function bothSides(spot: Spot): Spot[] {
+  return [spot, opposite(spot)];
 }
 
 // prettier-ignore
@@ -91,3 +94,14 @@ export const PLACE_SPOTS: Record<'body' | 'under' | 'motorcycle', Spot[]> = {
     [396, 262], [358, 285],
   ],
 };
+
+/** Named spots in the order of a two-column list, with left on the left. */
+export function inTwoColumns(anchors: Record<string, Spot>): Spot[] {
+  const names = Object.keys(anchors);
+  const pairs = names
+    .filter((name) => name.startsWith('Left '))
+    .flatMap((name) => [name, name.replace('Left', 'Right')]);
+  const middle = names.filter((name) => !pairs.includes(name));
+  const odd = middle.splice(middle.length - (middle.length % 2));
+  return [...middle, ...pairs, ...odd].map((name) => anchors[name]).filter((spot) => !!spot);
+}

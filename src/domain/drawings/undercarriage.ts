@@ -157,15 +157,20 @@ const SHAPES: Shape[] = [
 ];
 
 /** A name in the margin at height `row`, with a leader to the point that it names. */
-type Callout = [text: string, row: number, x: number, y: number];
+export type Callout = [text: string, row: number, x: number, y: number];
 
-function withCallouts(shapes: Shape[], callouts: Callout[]): Drawing {
+/** `margin` is the room for the names on each side. */
+export function withCallouts(shapes: Shape[], callouts: Callout[], margin = 132): Drawing {
   const leaders = callouts.flatMap(([, row, x, y]) => [
-    crease(x < 300 ? `M132,${row} L146,${row} L${x},${y}` : `M468,${row} L454,${row} L${x},${y}`),
+    crease(
+      x < 300
+        ? `M${margin},${row} L146,${row} L${x},${y}`
+        : `M${600 - margin},${row} L454,${row} L${x},${y}`,
+    ),
     solid('label', oval(x, y, 2.5), 0),
   ]);
   const labels = callouts.map(([text, row, x, y]) =>
-    label(text, x < 300 ? 128 : 474, row, {
+    label(text, x < 300 ? margin - 4 : 606 - margin, row, {
       size: 19,
       anchor: x < 300 ? 'end' : 'start',
       about: { x, y },

@@ -8,6 +8,7 @@ import { kindOf, SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import type { Settings } from '../settings/settings';
 import { isVerdict, isWorseGrade } from '../topics/items/grade';
 import { type Draft, limitsOf } from './draft';
+import { holdingDrawings } from './draftDrawings';
 import { applyChanges, type Change, type Edit, patchEntry, reversal } from './edits';
 import type { Entry, FindingSubject } from './entries';
 import { assessKind, type SubjectResults } from './subjectKinds';
@@ -125,7 +126,7 @@ function stepsBetween(draft: Draft, edited: Draft, keys: string[], limits: Limit
 
 /** Works out an edit together with all that follows from it. */
 export function settle(draft: Draft, edit: Edit, settings: Settings): SettledEdit {
-  const changes = edit(draft);
+  const changes = holdingDrawings(edit)(draft);
   const keys = changes.flatMap((change) => (change.kind === 'entry' ? change.key : []));
   const edited = applyChanges(draft, changes);
   const followed: Change[] = [];

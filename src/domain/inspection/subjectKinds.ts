@@ -8,6 +8,7 @@ import { type Panel, PANELS } from '../drawings/panels';
 import { leavesOut } from '../templates/surveys';
 import type { SectionRole } from '../templates/template';
 import { traitsOf } from '../templates/vehicleClasses';
+import { viewsFor } from '../templates/views';
 import { assessBrake, type BrakeResult } from '../topics/brakes/assessBrake';
 import { assessCode, type CodeResult } from '../topics/codes/assessCode';
 import { assessScan, reportCodes, type ScanResult } from '../topics/codes/assessScan';
@@ -20,10 +21,12 @@ import { assessTire, type TireResult } from '../topics/tires/assessTire';
 import { itemAssessor } from './assessItems';
 import { countPadsOnce } from './countPadsOnce';
 import type { Draft } from './draft';
+import { paintDrawingOf, pinsOf, shownDrawings } from './draftDrawings';
 import { brakeTypeOf } from './drumAxles';
 import { hasDualRear } from './dualRear';
 import { entriesOfKind, entryOrBlank } from './entries';
 import { standingsOf } from './listedItems';
+import { factsOf } from './vehicleFacts';
 
 /** Subjects of one kind that print and count together. */
 export interface SubjectGroup<Result> {
@@ -68,8 +71,12 @@ const asRuledOut = remembered((assessed: Assessment<DraftItemResult>) => ({
 const KINDS: {
   [Kind in SubjectKind]: (draft: Draft, limits: Limits) => SubjectGroup<SubjectResults[Kind]>[];
 } = {
-  view({ template }) {
-    const subjects = Object.entries(traitsOf(template).views).map(([id, { title }]) => ({
+  view(draft) {
+    const photographed = draft.photos.flatMap(({ subject, deleted }) =>
+      !deleted && kindOf(subject) === 'view' ? idOf(subject) : [],
+    );
+    const views = viewsFor(traitsOf(draft.template).views, factsOf(draft), photographed);
+    const subjects = views.map(({ id, title }) => ({
       subject: `view:${id}` as const,
       title,
       result: {},
@@ -131,10 +138,10 @@ const KINDS: {
     return [{ under: { role: 'brakes' }, subjects, coverage }];
   },
 
-  panel({ template, entries }, limits) {
-    const drawing = traitsOf(template).paintDrawing;
+  panel(draft, limits) {
+    const drawing = paintDrawingOf(draft);
     if (!drawing) return [];
-    const entryOf = (panel: Panel): PanelEntry => entryOrBlank(entries, `panel:${panel}`);
+    const entryOf = (panel: Panel): PanelEntry => entryOrBlank(draft.entries, `panel:${panel}`);
     const { median } = summarizePaint(PANELS.map(entryOf), limits);
     const subjects = PANELS.map((panel) =>
       assessPanel(panel, entryOf(panel), { drawing, median, limits }),
@@ -143,9 +150,9 @@ const KINDS: {
     return [{ under: { role: 'body' }, subjects, coverage: coverageOf([median !== null]) }];
   },
 
-  pin({ template, entries }) {
-    const pins = entriesOfKind(entries, 'pin');
-    const subjects = traitsOf(template).drawings.flatMap((drawing) => assessPins(pins, drawing));
+  pin(draft) {
+    const pins = pinsOf(draft);
+    const subjects = shownDrawings(draft).flatMap((drawing) => assessPins(pins, drawing));
     return [{ under: { role: 'body' }, subjects }];
   },
 

@@ -49,8 +49,8 @@ it('prints the same, in either format, whatever becomes of limits, icons and dra
     );
   }
   for (const vehicleClass of VEHICLE_CLASSES) {
-    jest.replaceProperty(traitsOf({ vehicleClass }), 'drawings', ['electricUnderside']);
-    jest.replaceProperty(traitsOf({ vehicleClass }), 'paintDrawing', null);
+    jest.replaceProperty(traitsOf({ vehicleClass }), 'firstDrawings', ['electricUnderside']);
+    jest.replaceProperty(traitsOf({ vehicleClass }), 'usual', {});
   }
   try {
     expect(reportWith([patchEntry('brake:lf', { padPct: 30 })])).toMatchObject({

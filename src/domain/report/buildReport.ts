@@ -1,11 +1,11 @@
 import { SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import { roundTo, sum } from '../basics/text/numbers';
 import { type Draft, limitsOf, vehicleOf } from '../inspection/draft';
+import { paintDrawingOf, shownDrawings } from '../inspection/draftDrawings';
 import { entryOrBlank } from '../inspection/entries';
 import { assessKind, type SubjectResults } from '../inspection/subjectKinds';
 import { printedFactsOf } from '../inspection/vehicleFacts';
 import type { Settings } from '../settings/settings';
-import { traitsOf } from '../templates/vehicleClasses';
 import { summarizePaint } from '../topics/paint/assessPaint';
 import { reportRecalls } from '../topics/recalls/reportRecalls';
 import { estimateOf, type Evidence } from './finding';
@@ -31,7 +31,7 @@ function totals({ lines, findings }: ScoreSheet): Totals {
 
 export function buildReport(draft: Draft, settings: Settings): Report {
   const { template, entries } = draft;
-  const { drawings, paintDrawing } = traitsOf(template);
+  const paintDrawing = paintDrawingOf(draft);
   const limits = limitsOf(draft, settings);
   const sheet = new ScoreSheet(draft, limits);
   const filed = Object.fromEntries(
@@ -47,7 +47,7 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     templateName: template.name,
     vehicleClass: template.vehicleClass,
     limits,
-    drawings,
+    drawings: shownDrawings(draft),
     inspector: {
       name: settings.inspectorName.trim(),
       credentials: settings.inspectorCredentials.trim(),

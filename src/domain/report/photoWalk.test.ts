@@ -1,6 +1,8 @@
-import { draftWith, reportWith } from '../../../test/drafts';
+import { draftWith, reportWith, smallTemplate } from '../../../test/drafts';
+import { drawingOf } from '../drawings/drawings';
 import { type Edit, patchEntry, replacePhoto } from '../inspection/edits';
-import { traitsOf, VEHICLE_CLASSES } from '../templates/vehicleClasses';
+import { chooseFact } from '../inspection/factEdits';
+import { VEHICLE_CLASSES } from '../templates/vehicleClasses';
 import { photosComeNext, stopsAhead, unphotographedFindings, viewStops } from './photoWalk';
 import { coverPhoto } from './subjects';
 
@@ -16,13 +18,27 @@ function shot(subject, id = 'one', caption = ''): Edit {
 }
 
 test.each(VEHICLE_CLASSES)(
-  'a %s has eight views, each taken from a place on its plan',
+  'each view of a %s is taken from a place on its plan',
   (vehicleClass) => {
-    const { views, plan } = traitsOf({ vehicleClass });
-    const places = Object.values(views).flatMap(({ guide }) => guide?.from ?? []);
-    expect(places.filter(({ x, y }) => x < plan.width && y < plan.height)).toHaveLength(8);
+    const report = reportWith([], { ...smallTemplate, vehicleClass });
+    const { width, height } = drawingOf(report.drawings[0]).plan;
+    const places = viewStops(report).map(({ guide }) => guide.from);
+    expect(places.filter(({ x, y }) => x < width && y < height)).toHaveLength(
+      vehicleClass === 'pickup' ? 9 : 8,
+    );
   },
 );
+
+test('the body adds its view, which stays once it has a photo', () => {
+  const added = (...edits) =>
+    viewStops(reportWith(edits))
+      .slice(8)
+      .map(({ title }) => title);
+  const [pickup, van] = [chooseFact('body', 'pickup'), chooseFact('body', 'van')];
+  expect(added(pickup)).toEqual(['Bed']);
+  expect(added(pickup, van)).toEqual(['Cargo area']);
+  expect(added(pickup, shot('view:bed'), van)).toEqual(['Bed', 'Cargo area']);
+});
 
 test('the walk stands at the first view that is neither taken nor skipped', () => {
   const stops = viewStops(reportWith([shot('view:front-left'), shot('view:rear-right', 'two')]));

@@ -1,6 +1,6 @@
 import type { Coverage } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
-import type { BodyDrawingId, DrawingId } from '../drawings/drawings';
+import type { BodyDrawingId, DrawingIds } from '../drawings/drawings';
 import type { SectionIcon } from '../templates/template';
 import type { VehicleClass } from '../templates/vehicleClasses';
 import type { BrakeResult } from '../topics/brakes/assessBrake';
@@ -46,7 +46,7 @@ export interface Report {
   vehicleClass: VehicleClass;
   limits: Limits;
   /** Those that take pins, in the order they are shown. */
-  drawings: [DrawingId, ...DrawingId[]];
+  drawings: DrawingIds;
   inspector: { name: string; credentials: string };
   vehicle: Vehicle;
   facts: KnownFact[];

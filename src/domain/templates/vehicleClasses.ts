@@ -2,9 +2,7 @@ import { z } from 'zod';
 import type { Facts } from '../basics/facts';
 import type { TreadPoint, TreadUnit } from '../basics/tread';
 import type { Wheel } from '../basics/wheels';
-import type { Drawing } from '../drawings/drawing';
-import type { BodyDrawingId, DrawingId } from '../drawings/drawings';
-import { CAR_PLAN, MOTORCYCLE_PLAN } from '../drawings/plans';
+import type { DrawingIds } from '../drawings/drawings';
 import type { ThresholdName } from '../settings/thresholds';
 import { CAR_VIEWS, MOTORCYCLE_VIEWS, type VehicleView } from './views';
 
@@ -23,14 +21,10 @@ export type VehicleClass = z.infer<typeof vehicleClassSchema>;
 export interface ClassTraits {
   /** The facts that are asked, each with what is assumed until it is known. */
   usual: Facts;
-  /** In the order they are shown. */
-  drawings: [DrawingId, ...DrawingId[]];
-  /** Null where there is no paint survey. */
-  paintDrawing: BodyDrawingId | null;
+  /** Release 1 drew by class, so its pins and paint readings lie on these. */
+  firstDrawings: DrawingIds;
   /** The suggested vehicle photos by id. The first one taken in this order is the cover. */
   views: Record<string, VehicleView>;
-  /** What the views' guides are drawn on. */
-  plan: Drawing;
   wheelLayout: 'corners' | 'inLine';
   brakes: Wheel[];
   tires: Wheel[];
@@ -50,10 +44,8 @@ export interface ClassTraits {
 
 const CAR: ClassTraits = {
   usual: { body: 'sedan', power: 'gas', transmission: 'automatic', drive: 'front', roof: 'fixed' },
-  drawings: ['sedan', 'underside'],
-  paintDrawing: 'sedan',
+  firstDrawings: ['sedan', 'underside'],
   views: CAR_VIEWS,
-  plan: CAR_PLAN,
   wheelLayout: 'corners',
   brakes: ['lf', 'rf', 'lr', 'rr'],
   tires: ['lf', 'rf', 'lr', 'rr', 'spare'],
@@ -68,24 +60,20 @@ const TRAITS: Record<VehicleClass, ClassTraits> = {
   pickup: {
     ...CAR,
     usual: { ...CAR.usual, body: 'pickup', drive: '4wd' },
-    drawings: ['sedanAsPickup', 'underside'],
-    paintDrawing: 'sedanAsPickup',
+    firstDrawings: ['sedanAsPickup', 'underside'],
     dualTires: ['lf', 'rf', 'lr', 'lr-inner', 'rr', 'rr-inner', 'spare'],
     newTreadMm: 15,
   },
   ev: {
     ...CAR,
     usual: { ...CAR.usual, power: 'electric' },
-    drawings: ['sedan', 'electricUnderside'],
-    views: { ...CAR_VIEWS, engine: { ...CAR_VIEWS.engine, title: 'Under the hood' } },
+    firstDrawings: ['sedan', 'electricUnderside'],
   },
   classic: { ...CAR, usual: { ...CAR.usual, drive: 'rear', voltage: 'twelveVolt' } },
   motorcycle: {
     usual: { transmission: 'manual', finalDrive: 'chain' },
-    drawings: ['motorcycle'],
-    paintDrawing: null,
+    firstDrawings: ['motorcycle'],
     views: MOTORCYCLE_VIEWS,
-    plan: MOTORCYCLE_PLAN,
     wheelLayout: 'inLine',
     brakes: ['front', 'rear'],
     tires: ['front', 'rear'],

@@ -1,3 +1,4 @@
+import { applies, type AppliesTo, type Facts } from '../basics/facts';
 import type { Point } from '../drawings/paths';
 
 /** How to take a view. The points are on the vehicle's plan. */
@@ -12,6 +13,8 @@ export interface VehicleView {
   title: string;
   /** A view without one is no part of the walk. */
   guide?: ViewGuide;
+  appliesTo?: AppliesTo;
+  titleIfElectric?: string;
 }
 
 type Place = [x: number, y: number];
@@ -37,7 +40,7 @@ function corner(side: 'Left' | 'Right', end: 'front' | 'rear'): VehicleView {
   );
 }
 
-export const CAR_VIEWS = {
+const STANDARD_VIEWS = {
   'front-left': corner('Left', 'front'),
   'front-right': corner('Right', 'front'),
   'rear-right': corner('Right', 'rear'),
@@ -70,11 +73,26 @@ export const CAR_VIEWS = {
     [9, 50],
     [44, 42],
   ),
-  other: { title: 'Other views' },
+};
+
+const OTHER_VIEWS = { title: 'Other views' };
+
+export const CAR_VIEWS: Record<string, VehicleView> = {
+  ...STANDARD_VIEWS,
+  engine: { ...STANDARD_VIEWS.engine, titleIfElectric: 'Under the hood' },
+  bed: {
+    ...view('Bed', 'Lower the tailgate', 'Fit in the floor and both walls.', [38, 81], [38, 56]),
+    appliesTo: { body: ['pickup', 'twoDoorPickup'] },
+  },
+  cargo: {
+    ...view('Cargo area', 'Open the back', 'Fit in the floor and both walls.', [38, 81], [38, 56]),
+    appliesTo: { body: ['van'] },
+  },
+  other: OTHER_VIEWS,
 };
 
 export const MOTORCYCLE_VIEWS = {
-  ...CAR_VIEWS,
+  ...STANDARD_VIEWS,
   odometer: view(
     'Odometer',
     'Stand over the seat',
@@ -103,4 +121,19 @@ export const MOTORCYCLE_VIEWS = {
     [38, 68],
     [38, 26],
   ),
+  other: OTHER_VIEWS,
 };
+
+/** The views that a vehicle has. One with a photo is never dropped. */
+export function viewsFor(
+  views: Record<string, VehicleView>,
+  facts: Facts,
+  photographed: string[],
+): { id: string; title: string }[] {
+  return Object.entries(views)
+    .filter(([id, { appliesTo = {} }]) => applies(appliesTo, facts) || photographed.includes(id))
+    .map(([id, { title, titleIfElectric = title }]) => ({
+      id,
+      title: facts.power === 'electric' ? titleIfElectric : title,
+    }));
+}

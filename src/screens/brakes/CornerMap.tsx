@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DrawingView } from '../../components/diagrams/DrawingView';
 import { Card } from '../../components/ui/Card';
 import type { WheelWalk } from '../../components/wheels/useWheelWalk';
 import type { Wheel } from '../../domain/basics/wheels';
-import { TOP_VIEW } from '../../domain/drawings/body';
+import type { Drawing } from '../../domain/drawings/drawing';
 import { drawingOf } from '../../domain/drawings/drawings';
+import { TOP_VIEW, topViewOf } from '../../domain/drawings/topView';
 import type { ReportBrake } from '../../domain/report/report';
 import type { ClassTraits } from '../../domain/templates/vehicleClasses';
 import { useReport } from '../../hooks/useInspection';
@@ -18,9 +19,10 @@ interface Props {
   wheelLayout: ClassTraits['wheelLayout'];
 }
 
-/** The roofs of the two side views reach this far into the crop. */
-const OVERLAP = 3;
-const CAR_ALONE = { ...TOP_VIEW, x: TOP_VIEW.x + OVERLAP, width: TOP_VIEW.width - 2 * OVERLAP };
+function FromAbove({ body }: { body: Drawing }): ReactNode {
+  const drawing = useMemo(() => topViewOf(body), [body]);
+  return <DrawingView drawing={drawing} crop={TOP_VIEW} style={styles.car} />;
+}
 
 /** Each brake's card, beside its wheel on the vehicle. */
 export function CornerMap({ walk: { wheels, open, goTo }, wheelLayout }: Props): ReactNode {
@@ -47,7 +49,7 @@ export function CornerMap({ walk: { wheels, open, goTo }, wheelLayout }: Props):
       ) : (
         <View style={styles.sides}>
           {column('lf', 'lr')}
-          <DrawingView drawing={drawing} crop={CAR_ALONE} style={styles.car} />
+          <FromAbove body={drawing} />
           {column('rf', 'rr')}
         </View>
       )}

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMeasuredSize } from '../../components/diagrams/useMeasuredSize';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { DoneButton } from '../../components/frame/DoneButton';
@@ -13,6 +13,7 @@ import { formatDate } from '../../domain/basics/text/dates';
 import { drawingOf } from '../../domain/drawings/drawings';
 import type { Point } from '../../domain/drawings/paths';
 import { placeAt } from '../../domain/drawings/places';
+import { showing } from '../../domain/inspection/draftDrawings';
 import { addPin, movePin, type PinTarget } from '../../domain/inspection/pinEdits';
 import type { ReportPin } from '../../domain/report/report';
 import { pinsOn } from '../../domain/report/subjects';
@@ -20,6 +21,7 @@ import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { useReport, useSignedAt } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { drawingName } from '../../i18n/drawingName';
 import { useServices } from '../../providers/services';
 import { layout } from '../../theme/layout';
 import { PinBoard } from './PinBoard';
@@ -40,7 +42,11 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
   const drawings = useReport((report) => report.drawings);
   const selected = pins.find((pin) => pin.subject === (sheet ?? focus));
   const sheetPin = sheet && selected;
-  const [shown, setShown] = useState(selected?.drawing ?? drawings[0]);
+  const [tab, setTab] = useState(selected?.drawing ?? drawings[0]);
+  // A lookup, or deleting its last pin, can replace the drawing that is open.
+  const shown = drawings.includes(tab)
+    ? tab
+    : (showing(drawingOf(tab).diagram, drawings) ?? drawings[0]);
   const [listing, setListing] = useState(false);
   const [body, onBodyLayout] = useMeasuredSize();
   const short = useWindowDimensions().height < LEAST_HEIGHT_FOR_HALF_SHEET;
@@ -74,15 +80,23 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
       strip={
         drawings.length > 1 &&
         !(short && sheetPin) && (
-          <HeaderTabs
-            chosen={shown}
-            onChoose={setShown}
-            tabs={drawings.map((value) => ({
-              value,
-              label: t(`diagram.name.${drawingOf(value).diagram}`),
-              count: String(pinsOn({ pins }, value).length),
-            }))}
-          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.tabs}
+          >
+            <View style={styles.tabs}>
+              <HeaderTabs
+                chosen={shown}
+                onChoose={setTab}
+                tabs={drawings.map((value) => ({
+                  value,
+                  label: drawingName(value, drawings),
+                  count: String(pinsOn({ pins }, value).length),
+                }))}
+              />
+            </View>
+          </ScrollView>
         )
       }
       footer={
@@ -119,7 +133,7 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
         <ScrollBody key={shown}>
           <PinBoard
             drawing={drawing}
-            label={t('diagram.drawing', { name: t(`diagram.name.${drawing.diagram}`) })}
+            label={t('diagram.drawing', { name: drawingName(shown, drawings) })}
             pins={shownPins}
             selected={selected}
             room={sheetPin && body?.height}
@@ -134,3 +148,5 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
     </InspectionScreen>
   );
 }
+
+const styles = StyleSheet.create({ tabs: { flexGrow: 1 } });

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dialog } from '../../components/ui/Dialog';
 import { Text } from '../../components/ui/Text';
@@ -16,11 +16,10 @@ interface Props {
 
 /** Every panel and part as a full-size target, for gloves and for screen readers. */
 export function PlaceDialog({ drawing, onChoose, onClose }: Props): ReactNode {
-  const places = useMemo(() => placesOf(drawing), [drawing]);
   return (
     <Dialog title={t('diagram.where')} onDismiss={onClose}>
       <View style={styles.grid}>
-        {places.map((place) => (
+        {placesOf(drawing).map((place) => (
           <Touch
             key={place.name}
             edge="outline"

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { DrawingView } from '../../components/diagrams/DrawingView';
+import { drawingOf } from '../../domain/drawings/drawings';
 import { at } from '../../domain/drawings/paths';
-import { traitsOf } from '../../domain/templates/vehicleClasses';
 import type { ViewGuide } from '../../domain/templates/views';
 import { useReport } from '../../hooks/useInspection';
 import { useColors } from '../../providers/theme';
@@ -19,7 +19,8 @@ function fieldOfView({ from, toward }: ViewGuide): string {
 /** The vehicle from above: where to stand, which way to look, and a tick at each view taken. */
 export function StandMap({ guide, taken }: { guide: ViewGuide; taken: ViewGuide[] }): ReactNode {
   const colors = useColors();
-  const plan = useReport((report) => traitsOf(report).plan);
+  const plan = useReport((report) => drawingOf(report.drawings[0]).plan);
+  if (!plan) return null;
   const { width, height } = plan;
   return (
     <View aria-hidden style={{ width, height }}>

@@ -142,8 +142,28 @@ const brake = flagged.extend({
   rotorMinMm: figure,
 });
 
-const bodyDrawing = z.enum(['sedan', 'sedanAsPickup']);
-const drawing = z.enum([...bodyDrawing.options, 'underside', 'electricUnderside', 'motorcycle']);
+const bodyDrawing = z.enum([
+  'sedan',
+  'sedanAsPickup',
+  'twoDoor',
+  'suv',
+  'pickup',
+  'twoDoorPickup',
+  'van',
+]);
+const drawing = z.enum([
+  ...bodyDrawing.options,
+  'underside',
+  'rearDriveUnderside',
+  'electricUnderside',
+  'rearMotorUnderside',
+  'dualMotorUnderside',
+  'fourWheelFrame',
+  'suvFrame',
+  'rearDriveFrame',
+  'electricFrame',
+  'motorcycle',
+]);
 
 const panel = flagged.extend({
   // prettier-ignore

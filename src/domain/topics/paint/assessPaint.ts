@@ -10,7 +10,8 @@ import {
 } from '../../basics/flags';
 import type { Limits } from '../../basics/limits';
 import { formatNumber, roundTo } from '../../basics/text/numbers';
-import { BODY_DRAWINGS, type BodyDrawingId } from '../../drawings/drawings';
+import { BODY_DRAWINGS } from '../../drawings/bodies';
+import type { BodyDrawingId } from '../../drawings/drawings';
 import type { Panel } from '../../drawings/panels';
 import type { PanelEntry } from './panelEntry';
 

@@ -1,5 +1,6 @@
 import type { Limits } from '../../basics/limits';
 import { formatNumber } from '../../basics/text/numbers';
+import { BODY_DRAWINGS } from '../../drawings/bodies';
 import {
   type Drawing,
   label,
@@ -8,7 +9,7 @@ import {
   type Shape,
   solid,
 } from '../../drawings/drawing';
-import { BODY_DRAWINGS, type BodyDrawingId } from '../../drawings/drawings';
+import type { BodyDrawingId } from '../../drawings/drawings';
 import type { Panel } from '../../drawings/panels';
 import { box } from '../../drawings/paths';
 import type { Spot } from '../../drawings/spots';

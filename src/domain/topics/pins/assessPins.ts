@@ -1,5 +1,5 @@
 import type { Assessment, Fault } from '../../basics/assessment';
-import { type DrawingId, drawingOf } from '../../drawings/drawings';
+import type { DrawingId } from '../../drawings/drawings';
 import { PIN_NOTES, PIN_TYPE_NAMES, type PinEntry, type PinType } from './pinEntry';
 import { withSize } from './pinSize';
 
@@ -33,7 +33,7 @@ export function assessPins(
 ): Assessment<PinResult>[] {
   return (
     pins
-      .filter(([, pin]) => pin.diagram === drawingOf(drawing).diagram)
+      .filter(([, pin]) => pin.drawing === drawing)
       // Undoing a deletion can bring back a sequence number that was given out again.
       .sort(([idA, a], [idB, b]) => a.sequence - b.sequence || (idA < idB ? -1 : 1))
       .map(([id, pin]) => {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { remarksSchema } from '../../basics/remarks';
 import { severitySchema } from '../../basics/severity';
-import { diagramSchema } from '../../drawings/drawings';
+import { drawingIdSchema } from '../../drawings/drawings';
+import { diagramSchema } from '../../drawings/vehicleDrawing';
 
 export const PIN_TYPES = ['dent', 'scratch', 'rust', 'crack', 'leak', 'repair', 'other'] as const;
 export type PinType = (typeof PIN_TYPES)[number];
@@ -28,6 +29,8 @@ export const PIN_NOTES: Record<PinType, string[]> = {
 
 export const pinEntrySchema = remarksSchema.extend({
   diagram: diagramSchema.default('body'),
+  /** Null on a pin of release 1, which lies on its class's drawing of that day. */
+  drawing: drawingIdSchema.nullable().default(null),
   /** Fractions of the drawing's box. */
   x: z.number().min(0).max(1).default(0.5),
   y: z.number().min(0).max(1).default(0.5),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { factsSchema } from '../../basics/facts';
 import { treadUnitSchema } from '../../basics/tread';
 import { AXLES } from '../../basics/wheels';
+import { drawingIdSchema } from '../../drawings/drawings';
 
 export const VEHICLE_FIELDS = ['year', 'make', 'model', 'body', 'engine'] as const;
 export type VehicleField = (typeof VEHICLE_FIELDS)[number];
@@ -33,5 +34,7 @@ export type Details = z.infer<typeof detailsSchema>;
 
 export const chosenFactsSchema = z.object({
   chosen: factsSchema.default({}),
+  /** Those that pins and paint readings were last made on or moved to. */
+  drawings: z.array(drawingIdSchema).default([]),
   drumAxles: z.array(z.enum(AXLES)).default([]),
 });

@@ -5,6 +5,7 @@ import type { Finding } from '../../../domain/report/finding';
 import type { Report } from '../../../domain/report/report';
 import { pinsOn } from '../../../domain/report/subjects';
 import { t } from '../../../i18n';
+import { drawingName } from '../../../i18n/drawingName';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import { numberDisc } from '../parts/badges';
@@ -27,7 +28,7 @@ function orientation({ drawings, pins }: Report): string {
 
 function diagrams(report: Report, pinScale = 1): Html[] {
   return report.drawings.map((id) => {
-    const name = t(`diagram.name.${drawingOf(id).diagram}`);
+    const name = drawingName(id, report.drawings);
     return html`<div class="grow diagram">
       <div class="fitted">${pinnedDrawing(report, id, pinScale)}</div>
       ${small(t('report.damage.pins', { name, count: pinsOn(report, id).length }))}
