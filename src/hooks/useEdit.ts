@@ -3,7 +3,7 @@ import type { SettledEdit } from '../domain/inspection/consequences';
 import type { Edit } from '../domain/inspection/edits';
 import { t } from '../i18n';
 import { useStorage } from '../providers/services';
-import { useToast } from '../providers/toasts';
+import { type Toast, useToast } from '../providers/toasts';
 import { useOpenInspection } from './useInspection';
 
 export function useLockedNotice(): () => void {
@@ -45,12 +45,17 @@ export function useEdit(): (edit: Edit) => boolean {
 }
 
 /** Makes the edit and offers to take it back. */
-export function useUndoableEdit(): (title: string, edit: Edit, undo?: Edit) => boolean {
+export function useUndoableEdit(): (
+  notice: string | Pick<Toast, 'title' | 'detail'>,
+  edit: Edit,
+  undo?: Edit,
+) => boolean {
   const apply = useSettledEdit();
   const toast = useToast();
-  return (title, edit, undo) => {
+  return (notice, edit, undo) => {
     const settled = apply(edit);
-    if (settled) toast({ title, undo: () => apply(undo ?? settled.undo) });
+    const words = typeof notice === 'string' ? { title: notice } : notice;
+    if (settled) toast({ ...words, undo: () => apply(undo ?? settled.undo) });
     return settled !== null;
   };
 }

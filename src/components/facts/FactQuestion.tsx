@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { type AskedFact, FACT_VALUES, type FactValue } from '../../domain/basics/facts';
 import { chooseFact } from '../../domain/inspection/factEdits';
 import { isChecklistBegun } from '../../domain/inspection/otherTemplate';
+import { type Redrawn, redrawnBy } from '../../domain/inspection/pinEdits';
 import { isAssumed, type KnownFact } from '../../domain/topics/vehicle/knownFacts';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { useInspection, useOpenInspection } from '../../hooks/useInspection';
@@ -25,18 +26,28 @@ function choicesFor(fact: AskedFact): Choice<Value>[] {
   }));
 }
 
+function describeRedrawn({ moved, stayed, paintMoved }: Redrawn): string | undefined {
+  const sentences = [
+    moved > 0 && t('diagram.redrawn.moved', { count: moved }),
+    stayed > 0 && t('diagram.redrawn.stayed', { count: stayed }),
+    paintMoved && t('diagram.redrawn.paint'),
+  ];
+  return sentences.filter(Boolean).join(' ') || undefined;
+}
+
 export function FactQuestion({ known }: { known: KnownFact }): ReactNode {
   const { fact, value, origin } = known;
   const { locked } = useOpenInspection();
   const edit = useEdit();
   const editWithUndo = useUndoableEdit();
-  const begun = useInspection((draft) => draft.status === 'draft' && isChecklistBegun(draft));
+  const draft = useInspection((inspection) => inspection.status === 'draft' && inspection);
   const name = t(`facts.names.${fact}`);
   const choose = (choice: Value): void => {
     // Until there is work for it to move, an offer of Undo would only cover the next question.
-    if (!begun) return void edit(chooseFact(fact, choice));
+    if (!draft || !isChecklistBegun(draft)) return void edit(chooseFact(fact, choice));
     const title = t('facts.changed', { name, value: t(`facts.values.${choice}`) });
-    editWithUndo(title, chooseFact(fact, choice));
+    const detail = describeRedrawn(redrawnBy(chooseFact(fact, choice), draft));
+    editWithUndo({ title, detail }, chooseFact(fact, choice));
   };
   const aside =
     isAssumed(known) && !locked

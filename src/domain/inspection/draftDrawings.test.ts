@@ -11,7 +11,7 @@ import { settle } from './consequences';
 import { ownDrawings } from './draftDrawings';
 import { applyChanges, patchEntry } from './edits';
 import { chooseFact } from './factEdits';
-import { addPin, redrawnBetween } from './pinEdits';
+import { addPin, redrawnBy } from './pinEdits';
 
 const pin = (drawing, name) =>
   addPin(
@@ -55,7 +55,11 @@ test('another body takes each pin whose place it has, and Undo puts them back', 
   const suv = applyChanges(truck, changes);
   expect(placed(suv)).toEqual(['suv: Liftgate', 'suv: Left rear quarter', 'pickup: Bed floor']);
   expect(buildReport(suv, settings).drawings).toEqual(['suv', 'underside', 'pickup']);
-  expect(redrawnBetween(truck, suv)).toEqual({ moved: 2, stayed: 1, paintMoved: false });
+  expect(redrawnBy(chooseFact('body', 'suv'), truck)).toEqual({
+    moved: 2,
+    stayed: 1,
+    paintMoved: false,
+  });
   expect(apply(suv, undo)).toEqual(truck);
   expect(placed(apply(suv, chooseFact('body', 'pickup')))).toEqual(placed(truck));
 });

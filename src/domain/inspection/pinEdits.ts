@@ -83,8 +83,9 @@ export interface Redrawn {
   paintMoved: boolean;
 }
 
-/** What a choice did to the work on the drawings. */
-export function redrawnBetween(before: Draft, after: Draft): Redrawn {
+/** What a choice would do to the work on the drawings. */
+export function redrawnBy(choice: Edit, before: Draft): Redrawn {
+  const after = applyChanges(before, choice(before));
   const [owned, owns] = [ownDrawings(before), ownDrawings(after)];
   const earlier = new Map(pinsOf(before));
   const pins = pinsOf(after);

@@ -4,9 +4,8 @@ export const diagram = {
   name: { body: 'Body', under: 'Undercarriage', motorcycle: 'Motorcycle' },
   numbered: '{{name}} {{number}}',
   redrawn: {
-    title: 'Drawing changed',
-    moved_one: '1 pin moved to the same place.',
-    moved_other: '{{count}} pins moved to the same places.',
+    moved_one: '1 pin moved to the new drawing.',
+    moved_other: '{{count}} pins moved to the new drawing.',
     stayed_one: '1 pin stays on the earlier drawing.',
     stayed_other: '{{count}} pins stay on the earlier drawing.',
     paint: 'Paint readings keep their panels.',
