@@ -1,3 +1,4 @@
+import { isBodyDrawing } from '../drawings/drawings';
 import type { SubjectKind } from '../basics/subject';
 import { inOrder, type Survey, SURVEYS, type Template } from './template';
 import type { TemplateEdit } from './templateEdits';
@@ -15,7 +16,9 @@ export function leavesOut({ surveys }: Template, kind: SubjectKind): boolean {
 
 /** Those that its class of vehicle can have. */
 export function possibleSurveys(template: Template): Survey[] {
-  return SURVEYS.filter((survey) => survey !== 'paint' || traitsOf(template).paintDrawing);
+  return SURVEYS.filter(
+    (survey) => survey !== 'paint' || traitsOf(template).firstDrawings.some(isBodyDrawing),
+  );
 }
 
 export function surveysOf(template: Template): Survey[] {
