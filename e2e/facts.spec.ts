@@ -1,4 +1,5 @@
-import { ABOUT, chooseFacts, LEFT_OUT, MODEL_3 } from './support/facts';
+import { ABOUT, chooseFacts, LEFT_OUT } from './support/facts';
+import { MODEL_3 } from './support/inspector';
 import { expect, test } from './support/test';
 
 test('offline, three taps fit the list to an electric car, and items can be brought back', async ({
@@ -52,12 +53,12 @@ test('an electric car begun as a sedan is offered the EV list, and stays on it',
   app,
 }) => {
   await app.start('Sedan', MODEL_3);
-  await app.tap('Switch to EV');
-  await expect(app.button('Switch to EV')).toBeHidden();
+  await app.tap(/^Switch to “EV/);
+  await expect(app.button(/^Switch to “EV/)).toBeHidden();
   await app.relaunch();
   await expect(app.heading('2021 Tesla Model 3')).toBeVisible();
   await expect(app.button(ABOUT)).toContainText('Sedan · Electric · AWD');
   expect(await app.sql("SELECT template ->> 'name' AS name FROM frozen_templates")).toEqual([
-    { name: 'EV' },
+    { name: 'EV, PHEV' },
   ]);
 });

@@ -1,4 +1,5 @@
-import { ABOUT, chooseFacts, CREW_CAB, LEFT_OUT, MODEL_3 } from '../support/facts';
+import { ABOUT, chooseFacts, LEFT_OUT } from '../support/facts';
+import { CREW_CAB, MODEL_3 } from '../support/inspector';
 import { expect, test } from '../support/test';
 import { shoot } from './shoot';
 
@@ -48,7 +49,7 @@ test('facts with no signal, and a late lookup', async ({ app, context }) => {
 
 test('another template, and an item that does not apply', async ({ app }) => {
   await app.start('Sedan', MODEL_3);
-  await expect(app.button('Switch to EV')).toBeVisible();
+  await expect(app.button(/^Switch to “EV/)).toBeVisible();
   await shoot(app, 'facts-offer');
   await app.openSection('Fluids');
   await app.tap(LEFT_OUT);

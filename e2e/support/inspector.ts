@@ -2,6 +2,10 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 export const CIVIC = '2HGFC2F61KH541938';
+export const MODEL_3 = '5YJ3E1EB4MF912345';
+export const CREW_CAB = '1FT7W2B65GEA12345';
+/** The lookup's facts choose the list and the drawings, whatever the template. */
+const FITTING_VINS = { Pickup: CREW_CAB, EV: MODEL_3, Motorcycle: 'JH2PC400X8M112345' };
 export const TWENTY_WORDS =
   'Drives well but the valve cover leaks and the battery is weak so the price should cover both those repairs';
 
@@ -117,7 +121,7 @@ export class Inspector {
     await expect(this.heading('VIN')).toBeVisible();
   }
 
-  async start(template = 'Sedan', vin = CIVIC) {
+  async start(template = 'Sedan', vin = FITTING_VINS[template] ?? CIVIC) {
     await this.chooseTemplate(template);
     await this.field('VIN').fill(vin);
     await this.tap('Confirm');

@@ -22,9 +22,12 @@ export function describeFacts(known: KnownFact[]): string {
 
 /** The one line that names the items which do not apply. Null where all do. */
 export function describeLeftOut(report: Report): { name: string; text: string } | null {
-  if (report.leftOut.length === 0) return null;
+  const titles = new Set(report.leftOut.map(({ title }) => title));
+  // Another vehicle's version of a listed item would read as if that item were left out.
+  for (const { title } of report.sections.flatMap(({ items }) => items)) titles.delete(title);
+  if (titles.size === 0) return null;
   return {
     name: t(report.facts.some(isAssumed) ? 'facts.leftOutAssumed' : 'facts.leftOutHeading'),
-    text: [...new Set(report.leftOut.map(({ title }) => title))].join('; '),
+    text: [...titles].join('; '),
   };
 }

@@ -83,7 +83,7 @@ export const SAMPLE_VEHICLES = [
     TransmissionStyle: 'Electronic Continuously Variable (e-CVT)',
     DriveType: '4x2',
   }),
-  vehicle('1FTYR2CM1KKA12345', 'Sedan', '2019 FORD Transit', {
+  vehicle('1FTYR2CM1KKA12345', 'Pickup', '2019 FORD Transit', {
     BodyClass: 'Cargo Van',
     VehicleType: 'TRUCK ',
     ...engine('3.7', 'V-Shaped', '6', '275'),

@@ -43,6 +43,15 @@ export const overflowing: Scenario = {
   edits: [
     readyToSign,
     patchEntry('identity', { vin: '車台-WWWWWWWWWWWWWWWWWWWW/1', nonStandard: true }),
+    patchEntry('facts', {
+      chosen: {
+        body: 'twoDoorPickup',
+        power: 'plugIn',
+        transmission: 'cvt',
+        drive: 'front',
+        roof: 'convertible',
+      },
+    }),
     patchEntry('details', {
       clientName: longestLabel('Client'),
       location: longestLabel('Location'),

@@ -17,17 +17,16 @@ export function TemplateOffer(): ReactNode {
   );
   const template = startingTemplates.find(({ id }) => id === betterId);
   if (!template) return null;
-  const { name } = template;
   return (
     <Notice
       icon="swap-horizontal"
       tone="advisory"
-      title={t('facts.offer.title', { name })}
+      title={t('facts.offer.title')}
       detail={t('facts.offer.detail')}
     >
       <Button
         compact
-        label={t('facts.offer.action', { name })}
+        label={t('facts.offer.action', { name: template.name })}
         busy={switching.isPending}
         style={styles.action}
         onPress={() => switching.mutate(template)}

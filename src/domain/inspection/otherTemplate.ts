@@ -1,10 +1,9 @@
-import { idOf, kindOf } from '../basics/subject';
+import { kindOf } from '../basics/subject';
 import type { Settings } from '../settings/settings';
 import type { Template } from '../templates/template';
 import { traitsOf, type VehicleClass } from '../templates/vehicleClasses';
-import { STRAY_SUBJECT } from '../topics/photos/photo';
 import { type Draft, startDraft } from './draft';
-import { applyChanges, type Change, patchEntry, patchPhoto, together } from './edits';
+import { applyChanges, type Change, patchEntry } from './edits';
 import { type EntryKey, entryOrBlank } from './entries';
 
 /** The kinds of entry and photo that belong to one checklist. The rest belong to the vehicle. */
@@ -32,7 +31,7 @@ function fittingClass({ entries, template }: Draft): VehicleClass {
   const { chosen } = entryOrBlank(entries, 'facts');
   const { vehicleClass: current } = template;
   if (kind === 'motorcycle' && !chosen.body) return 'motorcycle';
-  const { body, power } = {
+  const { body, power, drive } = {
     ...traitsOf(template).usual,
     ...(kind === 'pickup' && { body: kind }),
     ...lookup,
@@ -43,7 +42,8 @@ function fittingClass({ entries, template }: Draft): VehicleClass {
   const plugsIn = power === 'electric' || power === 'plugIn';
   // An electric pickup is at home on either list.
   if (plugsIn && (current === 'ev' || !hasBed)) return 'ev';
-  if (hasBed) return 'pickup';
+  // A minivan is built like a car, and a rear-drive van like a truck.
+  if (hasBed || (body === 'van' && drive === 'rear')) return 'pickup';
   // Many are built on a truck's frame.
   return current === 'pickup' && (body === 'suv' || body === 'van') ? current : 'sedan';
 }
@@ -64,15 +64,9 @@ export function onTemplate(
 ): { moved: Draft; changes: Change[] } {
   const fresh = startDraft(draft.id, draft.createdAt, template, settings);
   const { odometerUnit, treadUnit } = entryOrBlank(fresh.entries, 'details');
-  const { views } = traitsOf(template);
-  const changes = together([
-    patchEntry('details', ({ odometer }) => ({
-      treadUnit,
-      ...(odometer === null && { odometerUnit }),
-    })),
-    ...draft.photos
-      .filter(({ subject }) => kindOf(subject) === 'view' && !(idOf(subject) in views))
-      .map(({ id }) => patchPhoto(id, { subject: STRAY_SUBJECT })),
-  ])(draft);
+  const changes = patchEntry('details', ({ odometer }) => ({
+    treadUnit,
+    ...(odometer === null && { odometerUnit }),
+  }))(draft);
   return { moved: { ...applyChanges(draft, changes), template: fresh.template }, changes };
 }

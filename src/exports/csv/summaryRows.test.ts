@@ -13,5 +13,7 @@ it('gives each signed fact with its source, and what does not apply in one row',
     ['Drive', 'Front-wheel drive', 'Assumed'],
   ]);
   const naming = rows.filter(({ name, text }) => `${name} ${text}`.includes('Engine oil'));
-  expect(naming).toMatchObject([{ type: 'summary', name: 'Left out, going by what was assumed' }]);
+  expect(naming).toMatchObject([
+    { type: 'summary', name: 'Left out, on what was assumed: checks for other vehicles' },
+  ]);
 });

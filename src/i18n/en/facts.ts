@@ -13,8 +13,8 @@ export const facts = {
   leftOut_one: '{{count}} item doesn’t apply',
   leftOut_other: '{{count}} items don’t apply',
   leftOutDetail: 'Off the checklist. Anything you have answered stays.',
-  leftOutHeading: 'Does not apply to this vehicle',
-  leftOutAssumed: 'Left out, going by what was assumed',
+  leftOutHeading: 'Left out: checks for other vehicles',
+  leftOutAssumed: 'Left out, on what was assumed: checks for other vehicles',
   ruledOut_one: '{{count}} answered item doesn’t apply',
   ruledOut_other: '{{count}} answered items don’t apply',
   ruledOutDetail: 'What you recorded prints, unless you clear it.',
@@ -25,9 +25,9 @@ export const facts = {
   emptySectionDetail: 'This vehicle has none of this section’s items, so it is off the checklist.',
   leaveSection: 'Leave this section',
   offer: {
-    title: 'The {{name}} checklist fits better',
+    title: 'Another checklist fits this vehicle better',
     detail: 'The VIN, lookups, details and photos are kept.',
-    action: 'Switch to {{name}}',
+    action: 'Switch to “{{name}}”',
     failed: 'The checklist was not switched',
   },
   names: {

@@ -17,6 +17,7 @@ const aBike = patchEntry('decode', { kind: 'motorcycle', fields: { make: 'Honda'
 it.each([
   ['sedan', { facts: { power: 'plugIn' } }, 'ev'],
   ['sedan', { facts: { power: 'hybrid', body: 'van' } }, undefined],
+  ['sedan', { facts: { body: 'van', drive: 'rear' } }, 'pickup'],
   ['sedan', { kind: 'pickup' }, 'pickup'],
   ['sedan', { kind: 'motorcycle' }, 'motorcycle'],
   ['ev', { facts: { power: 'gas' } }, 'sedan'],
@@ -39,7 +40,7 @@ it('offers nothing over a note or on the user’s own template, and again once a
   );
 });
 
-it('keeps the VIN, lookup, details and photos, also of a view that the new template lacks', async () => {
+it('keeps the VIN, lookup, details and photos', async () => {
   const storage = await testStorage();
   const edits = [
     patchEntry('identity', { vin: VIN }),
@@ -56,7 +57,7 @@ it('keeps the VIN, lookup, details and photos, also of a view that the new templ
   expect(buildReport(stored, settings)).toMatchObject({
     templateName: 'Motorcycle',
     vehicle: { vin: VIN, clientName: 'Ana', odometer: 900, fields: { make: { value: 'Honda' } } },
-    photos: [{ subject: 'view:odometer' }, { subject: 'view:other' }],
+    photos: [{ subject: 'view:odometer' }, { subject: 'view:cabin' }],
   });
 });
 

@@ -33,11 +33,15 @@ function vinStanding({ nonStandard, vinSource }: Vehicle): Html {
 
 export function identity({ vehicle, facts, leftOut }: Report): Html {
   const { title, vin, fields } = vehicle;
+  // The inspector may have corrected the lookup's body.
+  const superseded =
+    fields.body.origin === 'fetched' &&
+    facts.some((known) => known.fact === 'body' && known.origin === 'chosen');
   const count = leftOut.length;
   const about = dotted(describeFacts(facts), count > 0 && t('facts.leftOut', { count }));
   return html`<h1 class="two-lines ${title.length > SHORT_TITLE && 'long'}">${title}</h1>
     <p class="muted one-line" style="font-size: 14px">
-      ${dotted(vinText(vehicle), odometerText(vehicle), fields.body.value, fields.engine.value)}
+      ${dotted(vinText(vehicle), odometerText(vehicle), !superseded && fields.body.value, fields.engine.value)}
     </p>
     ${about && html`<p class="small one-line">${about}</p>`} ${vin && vinStanding(vehicle)}`;
 }
