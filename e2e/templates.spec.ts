@@ -251,7 +251,7 @@ test('items, sections and templates are moved, duplicated and deleted with Undo'
   expect(await storedTemplates(app)).toHaveLength(2);
 });
 
-test('a starting template is cut to 28 items in a few taps', async ({ app }) => {
+test('a starting template is cut to 32 items in a few taps', async ({ app }) => {
   const taps = await app.countTaps(async () => {
     await openRows(app, 'Sedan', 'Shorten the list');
     for (const name of ['All of History', 'All of Engine bay', 'Engine oil', 'Coolant']) {
@@ -259,11 +259,12 @@ test('a starting template is cut to 28 items in a few taps', async ({ app }) => 
       // The list draws its later rows as it scrolls.
       await app.page.mouse.wheel(0, 300);
     }
-    await app.tap('Keep only 28');
+    await app.tap('Keep only 32');
   });
   expect(taps).toBe(7);
-  await expect(app.text('Sedan · 4 sections · 28 items')).toBeVisible();
-  expect((await storedTemplates(app)).map(countItems)).toEqual([28]);
+  await expect(app.text('Sedan · 4 sections · 32 items')).toBeVisible();
+  expect((await storedTemplates(app)).map(countItems)).toEqual([32]);
+  expect(await storedTemplates(app)).toMatchObject([{ surveys: [] }]);
 });
 
 test('Back asks before it drops a selection', async ({ app }) => {

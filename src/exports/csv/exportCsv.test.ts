@@ -154,12 +154,9 @@ test('a severity that the inspector changed is marked, as in the PDF', async () 
   ]);
   expect(named('Left front brake')[0]).toMatchObject({
     severity: 'Minor',
-    detail:
-      '5% of the pad is left; 10% or less counts as worn out. The severity is the inspector’s call.',
+    detail: 'Pad at 5%; typical minimum 25%. The severity is the inspector’s call.',
   });
-  expect(named('Right front brake')[0].detail).toBe(
-    '5% of the pad is left; 10% or less counts as worn out.',
-  );
+  expect(named('Right front brake')[0].detail).toBe('Pad at 5%; typical minimum 25%.');
 });
 
 it('names the shoe and the drum of an axle with drums', async () => {

@@ -150,11 +150,10 @@ export const report = {
     disc: { pad: 'Pad life', rotor: 'Rotor', limit: 'Pads are flagged below {{percent}}%' },
     drum: { pad: 'Shoe life', rotor: 'Drum', limit: 'Shoes are flagged below {{percent}}%' },
     both: {
-      pad: 'Pad or shoe',
+      pad: 'Pad/shoe',
       rotor: 'Rotor or drum',
       limit: 'Pads and shoes flagged below {{percent}}%',
     },
-    drumAt: '{{name}} drum',
     rotorLimit:
       'Rotors are flagged within {{margin}} of the stamped minimum that the inspector typed',
     ungraded: '* Not graded: stamped minimum not entered',

@@ -28,21 +28,21 @@ export function padFlag(padPct: number | null, type: BrakeType, limits: Limits):
   if (padPct === null || padPct >= lowPadPct) return null;
   const name = BRAKE_PARTS[type].lining;
   const part = name.toLowerCase();
-  const left = `${padPct}% of the ${part} is left`;
+  const detail = `${name} at ${padPct}%; typical minimum ${lowPadPct}%`;
   const problem = `${part} worn to ${padPct}%`;
   return padPct <= wornOutPadPct
     ? {
         code: 'pad-worn-out',
         title: `${name} worn out`,
         problem,
-        detail: `${left}; ${wornOutPadPct}% or less counts as worn out`,
+        detail,
         severity: 'safety',
       }
     : {
         code: 'pad-low',
         title: `Low ${part}`,
         problem,
-        detail: `${left}; the typical minimum is ${lowPadPct}%`,
+        detail,
         severity: 'moderate',
       };
 }
@@ -57,7 +57,7 @@ function rotorFlag({ rotor, padNotVisible }: BrakeEntry, type: BrakeType): Found
       code,
       title: `Replace ${part}`,
       problem: `${part} needs replacing`,
-      detail: `The ${part} was judged unfit for further use`,
+      detail: `${name} unfit for further use`,
       severity: 'moderate',
     };
   }

@@ -34,7 +34,7 @@ it('puts a thin rotor ahead of a low pad, even one whose severity was lowered', 
     finding: {
       severity: 'safety',
       detail:
-        'The rotor is 21.6 mm, 0.4 mm below the 22.0 mm stamped minimum. 20% of the pad is left; the typical minimum is 25%.',
+        'The rotor is 21.6 mm, 0.4 mm below the 22.0 mm stamped minimum. Pad at 20%; typical minimum 25%.',
     },
   });
 });

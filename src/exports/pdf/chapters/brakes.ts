@@ -15,7 +15,7 @@ import { html, type Part } from '../html';
 import { flagBadges } from '../parts/badges';
 import { type Blocks, chapter, DASH, heading, small, whole } from '../parts/blocks';
 import { flaggedCards } from '../parts/evidence';
-import { type Column, table } from '../parts/table';
+import { table } from '../parts/table';
 
 const BAR_WIDTH = 44;
 
@@ -23,15 +23,12 @@ function typeOfAll(brakes: ReportBrake[]): BrakeType | 'both' {
   return BRAKE_TYPES.find((one) => brakes.every(({ type }) => type === one)) ?? 'both';
 }
 
-/** Where the axles differ, the first column also names the drums, and takes room from the last. */
-function columns(brakes: ReportBrake[], position: number, pad: number, rotor: number): Column[] {
+function partColumns(brakes: ReportBrake[]): Record<'pad' | 'rotor', { name: string }> {
   const type = typeOfAll(brakes);
-  const more = type === 'both' ? position / 2 : 0;
-  return [
-    ['position', position + more],
-    [{ name: t(`report.brakes.${type}.pad`) }, pad],
-    [{ name: t(`report.brakes.${type}.rotor`) }, rotor - more],
-  ];
+  return {
+    pad: { name: t(`report.brakes.${type}.pad`) },
+    rotor: { name: t(`report.brakes.${type}.rotor`) },
+  };
 }
 
 function padLife({ type, padPct, padLow, padNotVisible }: ReportBrake): Part {
@@ -58,15 +55,15 @@ function thicknessInBrief(brake: ReportBrake): string {
 }
 
 function brakeCells(brake: ReportBrake, all: ReportBrake[], thickness: string): Part[] {
-  const { name, type } = brake;
-  const differs = type === 'drum' && typeOfAll(all) === 'both';
+  const amongDiscs = brake.type === 'drum' && typeOfAll(all) === 'both';
   const rotor = brake.rotor ? ROTOR_NAMES[brake.rotor] : !thickness && DASH;
   const worn = brake.flags.some(({ code }) => code === `rotor-${brake.rotor}`);
   const thin = brake.flags.some(({ code }) => code.endsWith('minimum'));
   return [
-    html`<b>${differs ? t('report.brakes.drumAt', { name }) : name}</b>`,
+    html`<b>${brake.name}</b>`,
     padLife(brake),
     [
+      amongDiscs && `${t('brakes.drum.rotor')}: `,
       html`<span class="${worn && 'low'}">${rotor}</span>`,
       rotor && thickness && ' · ',
       html`<span class="${thin && 'low'}">${thickness}</span>`,
@@ -80,7 +77,8 @@ function limitText(brakes: ReportBrake[], { lowPadPct }: Limits): string {
 
 export function brakesInBrief({ brakes, limits }: Report): Part {
   if (brakes.length === 0) return '';
-  const grid = table(...columns(brakes, 24, 28, 48));
+  const { pad, rotor } = partColumns(brakes);
+  const grid = table(['position', 25], [pad, 28], [rotor, 47, 'right']);
   const rows = brakes.map((brake) =>
     grid.row(...brakeCells(brake, brakes, thicknessInBrief(brake))),
   );
@@ -92,7 +90,8 @@ export function brakesInBrief({ brakes, limits }: Report): Part {
 export function brakesChapter(content: Content): Blocks {
   const { brakes, limits } = content.report;
   if (brakes.length === 0) return [];
-  const grid = table(...columns(brakes, 14, 16, 37), ['result', 33, 'right']);
+  const { pad, rotor } = partColumns(brakes);
+  const grid = table(['position', 14], [pad, 16], [rotor, 37], ['result', 33, 'right']);
   const rows = brakes.map((brake) =>
     grid.row(...brakeCells(brake, brakes, thicknessInFull(brake)), flagBadges(brake)),
   );
