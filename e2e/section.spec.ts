@@ -26,6 +26,7 @@ test('a pass is 1 tap, a figure its keys plus 1, and a noted, photographed fail 
   expect(figureTaps).toBe('12.6'.length + 1);
   await expect(chosen(app, BATTERY)).toContainText('Pass');
 
+  await app.group('Battery age').scrollIntoViewIfNeeded();
   const findingTaps = await app.countTaps(async () => {
     await app.answer(GASKET, 'Fail');
     await app.group(GASKET).getByRole('checkbox', { name: 'Seeping' }).click();
@@ -125,7 +126,7 @@ test('Next item starts at the top of the sheet, and the list follows it', async 
   await app.page.setViewportSize({ width: 320, height: 568 });
   await app.openItem(BATTERY);
   await app.dialog.getByRole('checkbox', { name: 'No tool for it' }).click();
-  for (let step = 0; step < 5; step++) await app.tap('Next item');
+  for (let step = 0; step < 6; step++) await app.tap('Next item');
   await expect(app.option('Pass', app.dialog)).toBeInViewport();
   await app.tap('Done');
   await expect(app.group(GASKET)).toBeInViewport();

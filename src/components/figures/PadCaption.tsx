@@ -26,6 +26,8 @@ export function PadCaption({ field, text, refusal }: Props): ReactNode {
   // A lone sign or point is no figure yet, and the limits still hold.
   const check = 'edit' in typed ? typed : field.judge('');
   const { badge, working, limits } = 'edit' in check && !refusal ? check : {};
+  // It takes the limits' room until there is a figure to judge.
+  const caution = text === '' ? field.caution : '';
   const remark = !refusal && (working || field.hint);
   return (
     <>
@@ -37,7 +39,7 @@ export function PadCaption({ field, text, refusal }: Props): ReactNode {
           {badge && <Badge {...badge} />}
         </View>
         <FieldProblem text={refusal} />
-        {text === '' && <Caution text={field.caution} />}
+        <Caution text={caution} />
         {!!remark && (
           <Text
             variant={working ? 'metaStrong' : 'meta'}
@@ -47,7 +49,7 @@ export function PadCaption({ field, text, refusal }: Props): ReactNode {
             {remark}
           </Text>
         )}
-        {!!limits && (
+        {!!limits && !caution && (
           <Text variant="meta" color="muted">
             {keepUnitsWithFigures(limits)}
           </Text>

@@ -89,7 +89,7 @@ export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
           keyExtractor={keyOf}
           renderItem={renderItem}
           initialNumToRender={6}
-          windowSize={4}
+          windowSize={5}
           // Small batches, so that a tap never waits long behind rows being drawn out of sight.
           maxToRenderPerBatch={3}
           removeClippedSubviews={false}

@@ -37,7 +37,7 @@ export const fluids = catalogue('fluids', {
     plausible: [-70, 32],
     pass: [null, -25],
     failOutside: [null, 5],
-    hint: 'Refractometer, on a cold sample. Leave a sealed cap shut. N/A with no coolant.',
+    hint: 'Refractometer. Leave a sealed cap shut. N/A with no coolant.',
     notes: ['Topped off with water', 'Change due'],
     caution: 'Open a coolant cap only when cold: it can scald.',
   }),

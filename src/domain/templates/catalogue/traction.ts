@@ -120,11 +120,10 @@ export const traction = catalogue('traction', {
     maker: { gives: 'max', failPast: 0 },
     zeroIsNone: true,
     severity: 'major',
-    hint: 'Straightedge on the case, not its shield. Enter 0 for none. Keep clear of a holed or leaking case.',
+    hint: 'Straightedge on the case, not its shield. Enter 0 for none.',
     notes: ['Road strike', 'Jacked on the pack'],
     only: [has.chargePort],
-    caution:
-      'Never charge or drive a damaged pack. If it hisses, smokes or smells sweet, get far away and call 911.',
+    caution: 'Keep clear of a holed, leaking or hissing pack.',
   }),
   packCase: check(
     'Battery pack case',
