@@ -115,6 +115,18 @@ describe.each([fullReport, summary])('$title', ({ pages }) => {
     expect(first).not.toContain('No findings in what was inspected');
   });
 
+  it.each([
+    ['brake:lf', 'Left front brake'],
+    ['panel:hood', 'Hood'],
+  ])('names an unrated note on %s on the first page, beside a finding', (subject, name) => {
+    const { first } = soundCarWith(
+      recordFigure(voltage, 0, 12.1),
+      patchEntry(subject, { note: 'Ask the seller' }),
+    );
+    expect(first).toContain('12.1 V');
+    expect(first).toMatch(new RegExp(`${name}[^<]*: Ask the seller`));
+  });
+
   it('gives the tread limits in the unit of the readings too', () => {
     expect(soundCarWith().all).toContain('below 4/32 and worn out at 2/32');
     expect(soundCarWith(patchEntry('tire:lf', depths(5, 5, 5, 'mm'))).all).toContain(

@@ -81,6 +81,7 @@ export const report = {
     shown: '{{shown}} of {{total}}',
     none: 'No findings in what was inspected',
     noneRated: 'The inspector rated nothing as a finding, but see the codes or notes',
+    unratedNotes: 'Noted, not rated · {{notes}}',
     notPriced: 'Not priced',
     rest_one: '{{count}} more finding in the full report',
     rest_other: '{{count}} more findings in the full report',

@@ -5,7 +5,7 @@ import type { Finding } from '../../../domain/report/finding';
 import { beyondHeadline } from '../../../domain/report/headline';
 import type { Report, ReportItem } from '../../../domain/report/report';
 import { sectionHolding } from '../../../domain/report/subjects';
-import { mayLookClean, unratedNotes } from '../../../domain/report/unrated';
+import { mayLookClean } from '../../../domain/report/unrated';
 import { t } from '../../../i18n';
 import { measuredWithWorking, namedLimits } from '../../measureWords';
 import type { Content } from '../content';
@@ -14,7 +14,7 @@ import { findingBadge, notice, numberDisc } from './badges';
 import { type Blocks, chapter, heading, under } from './blocks';
 import { estimateText } from './keyFigures';
 import { pictureBox, pictureLayers } from './photos';
-import { shorten, shortList } from './shorten';
+import { shorten } from './shorten';
 import { type Column, table } from './table';
 
 const COST_COLUMNS: Column[] = [
@@ -27,7 +27,6 @@ const HEADLINES = table(['finding', 67], ...COST_COLUMNS);
 /** How many rows of a headline alone take the room of one with a photo. */
 const HEADLINES_A_ROW = 1.5;
 const THUMBNAIL = { width: 56, height: 36 };
-const LETTERS_OF_NOTES = 90;
 const LETTERS = { besideThumbnail: { headline: 44, more: 53 }, alone: { headline: 55, more: 66 } };
 
 /** A single figure, unless the headline has it, and whose limit it was held to. */
@@ -119,10 +118,7 @@ function restRow({ findings }: Report, most: number): Part {
 }
 
 function noFindingsNotice(report: Report): Html {
-  if (!mayLookClean(report)) {
-    const notes = unratedNotes(report).map(({ title, note }) => `${title}: ${note}`);
-    return notice('na', t('report.findings.noneRated'), shortList(notes, LETTERS_OF_NOTES));
-  }
+  if (!mayLookClean(report)) return notice('na', t('report.findings.noneRated'));
   return report.score === null
     ? notice('notInspected', t('finish.nothingRecorded'))
     : notice('pass', t('report.findings.none'));

@@ -1,5 +1,5 @@
 import { dotted } from '../../../domain/basics/text/phrases';
-import { scanShowsTrouble } from '../../../domain/report/unrated';
+import { scanShowsTrouble, unratedNotes } from '../../../domain/report/unrated';
 import {
   type ReportCampaign,
   type ReportRecalls,
@@ -13,6 +13,7 @@ import { small } from './blocks';
 import { shortList } from './shorten';
 
 const ONE_LINE = 90;
+const LETTERS_OF_NOTES = 80;
 
 /** The newest answer, and where it came from. One that followed the signature says so. */
 export function latestRecalls({ report, addendum }: Content): ReportRecalls & { origin: string } {
@@ -59,10 +60,20 @@ function codesWarning({ report }: Content): Part {
   return notice('advisory', title, small(shortList(named, 2 * ONE_LINE)));
 }
 
+function notesWarning({ report }: Content): Part {
+  const notes = unratedNotes(report).map(({ title, note }) => `${title}: ${note}`);
+  const title = t('report.findings.unratedNotes', { notes: shortList(notes, LETTERS_OF_NOTES) });
+  return notes.length > 0 && notice('na', title);
+}
+
 /** What a reader of the first page alone must not miss, in a line each. */
 export function frontPageWarnings(content: Content): Part[] {
   const altered = content.signed?.altered && notice('safety', t('damage.alteredWarning'));
-  return [altered, recallWarning(content), codesWarning(content), photoWarning(content)].filter(
-    Boolean,
-  );
+  return [
+    altered,
+    recallWarning(content),
+    codesWarning(content),
+    notesWarning(content),
+    photoWarning(content),
+  ].filter(Boolean);
 }
