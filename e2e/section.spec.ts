@@ -134,13 +134,16 @@ test('Next item starts at the top of the sheet, and the list follows it', async 
 
 test('an item is found again, and +/− turns the sign of its saved figure', async ({ app }) => {
   const trim = 'Long-term fuel trim';
+  await app.page.setViewportSize({ width: 320, height: 640 });
   for (let search = 0; search < 2; search++) {
     await app.button('Add an item').scrollIntoViewIfNeeded();
     await app.tap('Find an item');
     await app.page.getByRole('searchbox').fill('brake temp');
     await app.tap(/^Brake temperature/);
     await expect(app.group('Brake temperature, left against right')).toBeInViewport();
-    await expect(app.page.getByRole('tab', { name: /^Hot recheck/ })).toBeInViewport();
+    await expect(app.page.getByRole('tab', { name: /^Hot recheck/ })).toBeInViewport({
+      ratio: 0.99,
+    });
   }
   await app.enterFigure(trim, '12');
   await app.enterFigure(trim, '-');

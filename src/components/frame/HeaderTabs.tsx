@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -16,8 +16,8 @@ interface TabOptions<Value> {
   /** For tabs beside the title. On a phone, tabs that grow would take the title's room too. */
   snug?: boolean;
   onChoose(value: Value): void;
-  /** Tells where each tab starts, for a strip that scrolls. */
-  onPlaced?(value: Value, left: number): void;
+  /** Tells where each tab lies, for a strip that scrolls. */
+  onPlaced?(value: Value, place: LayoutRectangle): void;
 }
 
 const HeaderTab = memo(function HeaderTab({
@@ -36,8 +36,8 @@ const HeaderTab = memo(function HeaderTab({
       role="tab"
       aria-selected={selected}
       ground={selected ? 'headerChosen' : 'headerChip'}
-      style={[layout.centered, styles.tab, !snug && styles.growing]}
-      onLayout={onPlaced && ((event) => onPlaced(value, event.nativeEvent.layout.x))}
+      style={[layout.centered, styles.tab, !snug && styles.growing, onPlaced && styles.inStrip]}
+      onLayout={onPlaced && ((event) => onPlaced(value, event.nativeEvent.layout))}
       onPress={() => onChoose(value)}
     >
       {icon && <Icon name={icon} size={20} color={ink} />}
@@ -81,5 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   growing: { flexGrow: 1 },
-  label: { maxWidth: 200 },
+  // All that a 320 dp phone shows of the strip.
+  inStrip: { maxWidth: 240 },
+  label: { maxWidth: 200, flexShrink: 1 },
 });

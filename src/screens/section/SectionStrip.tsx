@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 import { usePad } from '../../components/figures/padController';
 import { HeaderTabs } from '../../components/frame/HeaderTabs';
 import { IconButton } from '../../components/ui/IconButton';
@@ -15,7 +15,7 @@ interface Props {
   onChoose: (sectionId: string) => void;
 }
 
-/** How much of the previous tab stays in sight. */
+/** How much of the previous tab stays in sight, where the chosen one leaves room. */
 const LEAD_IN = 56;
 
 export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
@@ -32,14 +32,17 @@ export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
   const choose = useCallback((id: string) => pad.leave(() => onChoose(id)), [pad, onChoose]);
 
   const scroller = useRef<ScrollView>(null);
-  const lefts = useRef(new Map<string, number>());
+  const stripWidth = useRef(0);
+  const places = useRef(new Map<string, LayoutRectangle>());
   const showChosen = useCallback(() => {
-    const x = Math.max(0, (lefts.current.get(sectionId) ?? 0) - LEAD_IN);
-    scroller.current?.scrollTo({ x, animated: false });
+    const place = places.current.get(sectionId);
+    if (!place) return;
+    const leadIn = Math.min(LEAD_IN, Math.max(0, stripWidth.current - place.width));
+    scroller.current?.scrollTo({ x: Math.max(0, place.x - leadIn), animated: false });
   }, [sectionId]);
   const notePlace = useCallback(
-    (id: string, left: number) => {
-      lefts.current.set(id, left);
+    (id: string, place: LayoutRectangle) => {
+      places.current.set(id, place);
       if (id === sectionId) showChosen();
     },
     [sectionId, showChosen],
@@ -54,6 +57,10 @@ export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.tabs}
+        onLayout={({ nativeEvent }) => {
+          stripWidth.current = nativeEvent.layout.width;
+          showChosen();
+        }}
       >
         <HeaderTabs tabs={tabs} chosen={sectionId} onChoose={choose} onPlaced={notePlace} />
       </ScrollView>
