@@ -18,6 +18,11 @@ test('the camera reads a VIN from Code 39, Code 128, QR and Data Matrix', async 
   await holdUpBarcode('Code39', 'PART-4471');
   await openTab(app, 'Scan');
   await expect(app.text('That barcode holds no VIN')).toBeVisible();
+  const zoom = app.button(/^Zoom/);
+  for (const level of ['2×', '1×']) {
+    await zoom.click();
+    await expect(zoom).toHaveText(level);
+  }
 
   for (const [format, label, vin] of LABELS) {
     await openTab(app, 'Type');

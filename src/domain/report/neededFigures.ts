@@ -6,7 +6,7 @@ export type FigurePlace =
   | { kind: 'odometer' }
   | { kind: 'reading' | 'makersLimit'; sectionId: string; item: DraftItem; index: number };
 
-export function awaitsMakersLimit({ needs, subject, definition }: DraftItem): boolean {
+function awaitsMakersLimit({ needs, subject, definition }: DraftItem): boolean {
   return needs === subject && definition.comparison?.with.kind !== 'highest';
 }
 
