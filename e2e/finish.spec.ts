@@ -1,3 +1,4 @@
+import { typeCodes } from './support/codes';
 import { BLOCK, finishWithContradictions } from './support/finish';
 import { startsWith, TWENTY_WORDS } from './support/inspector';
 import { markNonStandard } from './support/lookups';
@@ -131,7 +132,6 @@ test('the review ranks the findings, prices them, and stays once signed', async 
   await app.tap(/^Cold start/, findings);
   await app.enterFigure('Repair estimate', '1340');
   await app.tap('Done');
-  await app.back();
   await expect(findings).toContainText('1 of 5 priced$1,340');
 
   await app.prepareToSign();
@@ -189,7 +189,7 @@ test('an unnamed vehicle is raised on Finish and in the question', async ({ app 
   await expect(app.heading('Vehicle details')).toBeVisible();
 });
 
-test('every kind of finding opens at its estimate, and Back returns to the review', async ({
+test('every kind of finding opens at its estimate, and Done returns to the review', async ({
   app,
 }) => {
   await openSample(app, 'draft');
@@ -201,7 +201,82 @@ test('every kind of finding opens at its estimate, and Back returns to the revie
     await row.click();
     await expect(app.figure('Repair estimate')).toBeVisible();
     await app.tap('Done', app.dialog);
-    await app.back();
     await expect(app.heading('Finish')).toBeVisible();
   }
+});
+
+test('each check leads to its remedy, and leaves the list once it is met', async ({
+  app,
+  context,
+}) => {
+  const checks = app.group('Check before signing');
+  await context.setOffline(true);
+  await app.start();
+  await app.tap('Finish');
+  for (const [line, screen] of [
+    ['The VIN lookup is still pending', 'Vehicle details'],
+    ['The recall lookup is still pending', 'Recalls'],
+  ]) {
+    await app.tap(line);
+    await expect(app.heading(screen)).toBeVisible();
+    await app.back();
+  }
+  await context.setOffline(false);
+  await app.tap('No odometer reading');
+  await app.press('88200');
+  await app.back();
+  await app.tap('No vehicle photo for the cover');
+  await app.tap('Take photo');
+  await expect(app.button('Photo 1 of Left front')).toBeEnabled();
+  await app.tap('Close');
+  await app.tap('No code scan recorded');
+  await typeCodes(app, 'p0301');
+  await app.back();
+  await app.tap(/^\d+ items not inspected/);
+  await app.tap(startsWith(GASKET), checks);
+  await app.answer(GASKET, 'Pass');
+  await app.back();
+  await expect(checks).not.toContainText(
+    /pending|No (odometer|vehicle photo|code scan)|Valve cover/,
+  );
+
+  await app.sql(
+    `UPDATE entries SET entry = replace(entry, '"doNotDrive":false', '"doNotDrive":true')`,
+  );
+  await app.relaunch();
+  await app.tap('Recall for this model: do not drive');
+  await expect(app.text('Do not drive').first()).toBeVisible();
+  await app.back();
+  await app.prepareToSign('Proceed');
+  await app.tap('Sign and lock');
+  await expect(app.dialog).toContainText('Proceed despite a do-not-drive recall');
+});
+
+test('a trouble code is priced from the review, and only read once signed', async ({ app }) => {
+  const findings = app.group('Findings');
+  await failGasket(app, 'Minor');
+  await app.back();
+  await app.openTool('Codes');
+  await typeCodes(app, 'p0301');
+  await app.tap('Severity and note');
+  await app.option(/^Major/).click();
+  await app.tap('Done', app.dialog);
+  await app.back();
+  await app.tap('Finish');
+  await app.tap(/^Code P0301/, findings);
+  await app.enterFigure('Repair estimate', '420');
+  await app.relaunch();
+  await app.tap('Done', app.dialog);
+  await expect(findings).toContainText('1 of 2 priced$420');
+
+  await app.prepareToSign();
+  await app.signAndLock();
+  await expect(app.heading('Exports')).toBeVisible();
+  await app.back();
+  await app.tap('Sign-off');
+  await app.tap(/^Code P0301/, findings);
+  await expect(app.dialog).toContainText(/Major.*420/);
+  await expect(app.dialog.getByRole('textbox')).toHaveCount(0);
+  await app.tap('Done', app.dialog);
+  await expect(app.heading('Sign-off')).toBeVisible();
 });

@@ -18,13 +18,13 @@ const SCREEN_OF_KIND = {
 /** Opens the screen where a subject is answered, at that subject. */
 export function useGoToSubject(
   how: 'push' | 'popTo' = 'push',
-): (subject: Subject, options?: { withSheet: boolean }) => Promise<void> {
+): (subject: Subject, options?: { sheetOnly: true }) => Promise<void> {
   const navigation = useStack();
   const { inspections } = useStorage();
   const { inspectionId } = useOpenInspection();
   const settings = useSettings();
   return async (focus, options) => {
-    const params = { inspectionId, focus, ...(options?.withSheet && { sheet: focus }) };
+    const params = { inspectionId, focus, ...(options && { ...options, sheet: focus }) };
     const kind = kindOf(focus);
     const go: typeof navigation.push = navigation[how];
     if (kind === 'view') return go('PhotoWalk', { inspectionId, through: 'views', focus });

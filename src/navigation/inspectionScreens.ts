@@ -27,6 +27,8 @@ interface AtSubject extends InInspection {
   focus?: Subject;
   /** The subject whose sheet is up. As a parameter, it is up again after a restart. */
   sheet?: Subject;
+  /** Closing the sheet goes back to the screen that opened it. */
+  sheetOnly?: boolean;
   /** The field that the number pad opens on, on arrival. */
   figure?: string;
 }

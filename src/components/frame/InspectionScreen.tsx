@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
+import { useReturnAfterSheet } from '../../hooks/useReturnAfterSheet';
 import { useStack } from '../../hooks/useStack';
 import type { FigureField } from '../figures/figureField';
 import { FigurePad } from '../figures/FigurePad';
@@ -31,6 +32,7 @@ export function InspectionScreen({
     pad.open(figure);
     navigation.setParams({ figure: undefined });
   }, [figure, navigation, pad]);
+  useReturnAfterSheet();
   return (
     <PadProvider value={pad}>
       <Screen

@@ -13,6 +13,8 @@ interface Props {
   /** Between the title and the detail, and never cut short. */
   summary?: string;
   detail?: string;
+  /** What a tap does, where the title only states a fact. */
+  prompt?: string;
   /** Beside the title. */
   badge?: ReactNode;
   leading?: ReactNode;
@@ -27,6 +29,7 @@ export function ListRow({
   title,
   summary,
   detail,
+  prompt,
   badge,
   leading,
   trailing,
@@ -48,6 +51,11 @@ export function ListRow({
         {!!detail && (
           <Text variant="meta" color="muted" numberOfLines={2}>
             {detail}
+          </Text>
+        )}
+        {!!prompt && (
+          <Text variant="metaStrong" color="primary">
+            {prompt}
           </Text>
         )}
       </View>

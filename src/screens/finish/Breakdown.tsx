@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FindingCounts } from '../../components/findings/FindingCounts';
 import { ScoreRing } from '../../components/findings/ScoreRing';
 import { RowCard } from '../../components/ui/Card';
+import { Heading } from '../../components/ui/Heading';
 import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
 import { formatNumber, formatPoints, formatScore } from '../../domain/basics/text/numbers';
@@ -34,38 +35,41 @@ export function Breakdown(): ReactNode {
       .sort((a, b) => b.points - a.points),
   }));
   return (
-    <RowCard role="group" aria-label={t('finish.breakdown')}>
-      <View style={[layout.row, styles.total]}>
-        <ScoreRing large score={score} />
-        <View style={[layout.fill, styles.sum]}>
-          <Text variant="item">{sum}</Text>
-          <Text variant="meta" color="muted">
-            {t('findings.inspectedOf', coverage)}
-          </Text>
-          <FindingCounts />
+    <>
+      <Heading title={t('finish.breakdown')} />
+      <RowCard role="group" aria-label={t('finish.breakdown')}>
+        <View style={[layout.row, styles.total]}>
+          <ScoreRing large score={score} />
+          <View style={[layout.fill, styles.sum]}>
+            <Text variant="item">{sum}</Text>
+            <Text variant="meta" color="muted">
+              {t('findings.inspectedOf', coverage)}
+            </Text>
+            <FindingCounts />
+          </View>
         </View>
-      </View>
-      {lines.map(
-        ({ id, title, penalties, weight, points, first }) =>
-          first && (
-            <ListRow
-              key={id}
-              title={title}
-              onPress={() => goToSubject(first)}
-              trailing={
-                <>
-                  <Text variant="meta" color="muted" tabular>
-                    {formatNumber(penalties)} × {formatNumber(weight)}
-                  </Text>
-                  <Text variant="bodyStrong" tabular style={styles.points}>
-                    {formatPoints(points)}
-                  </Text>
-                </>
-              }
-            />
-          ),
-      )}
-    </RowCard>
+        {lines.map(
+          ({ id, title, penalties, weight, points, first }) =>
+            first && (
+              <ListRow
+                key={id}
+                title={title}
+                onPress={() => goToSubject(first)}
+                trailing={
+                  <>
+                    <Text variant="meta" color="muted" tabular>
+                      {formatNumber(penalties)} × {formatNumber(weight)}
+                    </Text>
+                    <Text variant="bodyStrong" tabular style={styles.points}>
+                      {formatPoints(points)}
+                    </Text>
+                  </>
+                }
+              />
+            ),
+        )}
+      </RowCard>
+    </>
   );
 }
 

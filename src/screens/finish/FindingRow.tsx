@@ -46,7 +46,7 @@ export function FindingRow({ finding }: { finding: Finding }): ReactNode {
       <FirstPhoto {...finding} />
       <Touch
         style={[layout.fill, styles.words]}
-        onPress={() => goToSubject(subject, { withSheet: true })}
+        onPress={() => goToSubject(subject, { sheetOnly: true })}
       >
         <Text variant="bodyStrong" numberOfLines={3}>
           {title}

@@ -45,9 +45,9 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
         <DamageNotices />
         <SigningChecks />
         <FindingsReview />
-        <Breakdown />
         <RecommendationCard />
         {signedAt ? <SignedCard signedAt={signedAt} /> : <SignatureCard />}
+        <Breakdown />
       </ScrollBody>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { dotted } from '../../domain/basics/text/phrases';
 import { reportOf } from '../../domain/record/inspection';
+import { figureIdAt } from '../../domain/report/figureIds';
 import type { FigurePlace } from '../../domain/report/neededFigures';
 import {
   type PlainCheck,
@@ -27,6 +28,7 @@ interface PlainLink {
   icon: IconName;
   color?: 'fail' | 'advisory';
   screen: 'Recalls' | 'VehicleDetails' | 'Codes' | 'PhotoWalk';
+  figure?: string;
 }
 
 const PLAIN_LINKS: Record<PlainCheck, PlainLink> = {
@@ -37,7 +39,11 @@ const PLAIN_LINKS: Record<PlainCheck, PlainLink> = {
   recallsPending: { icon: 'clock-outline', screen: 'Recalls' },
   recallsFailed: { icon: 'alert-circle', screen: 'Recalls' },
   noScan: { icon: 'engine-outline', screen: 'Codes' },
-  noOdometer: { icon: 'counter', screen: 'VehicleDetails' },
+  noOdometer: {
+    icon: 'counter',
+    screen: 'VehicleDetails',
+    figure: figureIdAt({ kind: 'odometer' }),
+  },
   noCover: { icon: 'image-outline', screen: 'PhotoWalk' },
 };
 
@@ -112,12 +118,12 @@ function CheckRow({ check }: { check: SigningCheck }): ReactNode {
       <ListRow
         leading={<Icon name="camera-outline" color="muted" />}
         title={t('finish.noPhoto', { count: check.count })}
-        detail={t('finish.photographThem', { count: check.count })}
+        prompt={t('finish.photographThem', { count: check.count })}
         onPress={() => navigation.navigate('PhotoWalk', { inspectionId, through: 'findings' })}
       />
     );
   }
-  const { icon, color = 'muted', screen } = PLAIN_LINKS[check.kind];
+  const { icon, color = 'muted', screen, figure } = PLAIN_LINKS[check.kind];
   return (
     <ListRow
       leading={<Icon name={icon} color={color} />}
@@ -125,7 +131,7 @@ function CheckRow({ check }: { check: SigningCheck }): ReactNode {
       onPress={() =>
         screen === 'PhotoWalk'
           ? navigation.navigate(screen, { inspectionId, through: 'views' })
-          : navigation.push(screen, { inspectionId })
+          : navigation.push(screen, { inspectionId, figure })
       }
     />
   );
