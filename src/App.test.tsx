@@ -158,7 +158,7 @@ it('saves a figure typed on the pad of an item’s sheet', () =>
         fireEvent.press(within(screen.getByLabelText('Number pad')).getByLabelText(key)),
       );
     }
-    expect(await screen.findByText(/^9\.50 V, under the 12\.4 V limit\./)).toBeOnTheScreen();
+    expect(await screen.findByText('2.90 V below the limit.')).toBeOnTheScreen();
     await act(() => storage.queue.flush());
     const [{ entry }] = await storage.database.query(
       "SELECT entry FROM entries WHERE key = 'item:engine.restingVoltage'",

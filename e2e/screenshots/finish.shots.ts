@@ -22,3 +22,12 @@ test('contradictions', async ({ app }) => {
   await app.tap(/^Was it really a cold start/);
   await shoot(app, 'finish-contradictions');
 });
+
+test('a hurried inspection', async ({ app }) => {
+  await app.start();
+  await app.openSection('Engine bay');
+  await app.answer('Engine mounts', 'Fail');
+  await app.back();
+  await app.tap('Finish');
+  await shoot(app, 'finish-hurried');
+});

@@ -23,7 +23,7 @@ import { pictureBox, pictureLayers } from './parts/photos';
 import { shortList } from './parts/shorten';
 import { signatureBlock } from './parts/signature';
 import { table } from './parts/table';
-import { frontPageWarnings, latestRecalls } from './parts/warnings';
+import { frontPageWarnings, latestRecalls, notesInBrief } from './parts/warnings';
 
 const MOST_FINDINGS = 10;
 const PHOTO = { width: 148, height: 104 };
@@ -72,8 +72,9 @@ function sectionsInBrief(report: Report, spareRows: number): Part {
 function firstPage(content: Content): Html {
   const { report } = content;
   const warnings = frontPageWarnings(content);
-  // Each warning takes the room of one finding.
-  const most = MOST_FINDINGS - warnings.length;
+  const notes = notesInBrief(content);
+  // Each notice takes the room of one finding.
+  const most = MOST_FINDINGS - [...warnings, notes].filter(Boolean).length;
   return sheet(
     banner(t('report.summaryTitle'), report),
     masthead(content),
@@ -83,6 +84,7 @@ function firstPage(content: Content): Html {
       ${topFindings(content, most)} ${report.findings.length > 0 && totalRow(report)}
       ${sectionsInBrief(report, most - report.findings.length)}
     </div>`,
+    notes,
     gapsInBrief(report),
   );
 }

@@ -10,7 +10,7 @@ import { banner, identity } from '../parts/identity';
 import { keyFigures } from '../parts/keyFigures';
 import { photoStamp, pictureLayers } from '../parts/photos';
 import { shorten } from '../parts/shorten';
-import { frontPageWarnings, latestRecalls } from '../parts/warnings';
+import { frontPageWarnings, latestRecalls, notesInBrief } from '../parts/warnings';
 import { gapsInBrief } from './gaps';
 import { scanCaution } from './scan';
 import { reasonInBrief } from './score';
@@ -70,6 +70,8 @@ export function cover(content: Content): Html {
       </div>`,
     keyFigures(report),
     frontPageWarnings(content),
+    // The chapters print every note, so findings have first call on the cover's room.
+    content.report.findings.length === 0 && notesInBrief(content),
     topFindings(content, most),
     gapsInBrief(report),
     report.findings.length + ROWS_OF_REASON <= most && reasonInBrief(report),

@@ -60,8 +60,11 @@ function codesWarning({ report }: Content): Part {
   return notice('advisory', title, small(shortList(named, 2 * ONE_LINE)));
 }
 
-function notesWarning({ report }: Content): Part {
-  const notes = unratedNotes(report).map(({ title, note }) => `${title}: ${note}`);
+/** No finding names them, yet they can say anything. */
+export function notesInBrief({ report }: Content): Part {
+  const notes = unratedNotes(report).map(
+    ({ title, note }) => `${title}: ${note.replace(/\.$/, '')}`,
+  );
   const title = t('report.findings.unratedNotes', { notes: shortList(notes, LETTERS_OF_NOTES) });
   return notes.length > 0 && notice('na', title);
 }
@@ -69,11 +72,7 @@ function notesWarning({ report }: Content): Part {
 /** What a reader of the first page alone must not miss, in a line each. */
 export function frontPageWarnings(content: Content): Part[] {
   const altered = content.signed?.altered && notice('safety', t('damage.alteredWarning'));
-  return [
-    altered,
-    recallWarning(content),
-    codesWarning(content),
-    notesWarning(content),
-    photoWarning(content),
-  ].filter(Boolean);
+  return [altered, recallWarning(content), codesWarning(content), photoWarning(content)].filter(
+    Boolean,
+  );
 }
