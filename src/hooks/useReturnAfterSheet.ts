@@ -1,13 +1,14 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useStack } from './useStack';
 
 /** Leaves a screen that was opened only for a sheet, once that sheet is down. */
-export function useReturnAfterSheet(): void {
+export function useReturnAfterSheet(isUp: boolean): void {
   const navigation = useStack();
-  const { sheet, sheetOnly }: { sheet?: string; sheetOnly?: boolean } = useRoute().params ?? {};
-  const finished = sheetOnly && !sheet;
+  const { sheetOnly }: { sheetOnly?: boolean } = useRoute().params ?? {};
+  const wasUp = useRef(false);
   useEffect(() => {
-    if (finished) navigation.goBack();
-  }, [finished, navigation]);
+    if (sheetOnly && wasUp.current && !isUp) navigation.goBack();
+    wasUp.current = isUp;
+  }, [sheetOnly, isUp, navigation]);
 }

@@ -32,7 +32,7 @@ export function InspectionScreen({
     pad.open(figure);
     navigation.setParams({ figure: undefined });
   }, [figure, navigation, pad]);
-  useReturnAfterSheet();
+  useReturnAfterSheet(!!frame.sheet);
   return (
     <PadProvider value={pad}>
       <Screen

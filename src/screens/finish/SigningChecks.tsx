@@ -79,7 +79,7 @@ function CheckRow({ check }: { check: SigningCheck }): ReactNode {
         links={check.items.map(({ subject, title, sectionTitle }) => ({
           title,
           detail: sectionTitle,
-          onPress: () => goToSubject(subject, { withSheet: true }),
+          onPress: () => goToSubject(subject, { sheetOnly: true }),
         }))}
       />
     );
