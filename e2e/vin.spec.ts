@@ -21,7 +21,12 @@ test('acceptance 2: o and i type 0 and 1, and a wrong check digit blocks entry a
 
   await app.tap(/B to 8/);
   await app.tap('Confirm');
-  expect(await storedIdentity(app)).toEqual({ vin: CIVIC, vinSource: 'typed', nonStandard: false });
+  expect(await storedIdentity(app)).toEqual({
+    vin: CIVIC,
+    vinSource: 'typed',
+    nonStandard: false,
+    vinCorrection: null,
+  });
 });
 
 test('a hardware keyboard types, moves, deletes and confirms', async ({ app, page }) => {

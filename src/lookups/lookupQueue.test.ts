@@ -13,7 +13,7 @@ const ACCORD = '1HGCM82633A004352';
 const MINUTE = 60_000;
 
 const enterVin = (vin = VIN, nonStandard = false) =>
-  identifyVehicle({ vin, nonStandard, vinSource: 'typed' });
+  identifyVehicle({ vin, nonStandard, vinSource: 'typed', vinCorrection: null });
 
 beforeEach(() => {
   jest.useFakeTimers({

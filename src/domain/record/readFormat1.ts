@@ -93,6 +93,8 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
   );
   return {
     ...stored,
+    // It did not keep whether a VIN was corrected.
+    vehicle: { ...stored.vehicle, vinCorrection: null },
     // Their numbers stay as they were signed.
     findings: stored.findings
       .map((finding) => ({ ...finding, title: headlines.get(finding.subject) ?? finding.title }))

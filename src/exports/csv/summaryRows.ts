@@ -3,6 +3,7 @@ import type { Inspection } from '../../domain/record/inspection';
 import type { Report } from '../../domain/report/report';
 import { t } from '../../i18n';
 import { describeFactValue, describeLeftOut } from '../../i18n/describeFacts';
+import { describeVin } from '../../i18n/describeVin';
 import type { Row } from './columns';
 
 function signingRows(inspection: Inspection): Row[] {
@@ -29,6 +30,12 @@ function factRows(report: Report): Row[] {
   return leftOut ? [...rows, leftOut] : rows;
 }
 
+function vinCaveat({ vehicle }: Report): string {
+  if (vehicle.nonStandard) return t('files.csv.unverifiedVin');
+  const { check, sourceAlone } = describeVin(vehicle);
+  return vehicle.vinCorrection ? dotted(sourceAlone, check) : '';
+}
+
 /** What the report's cover says. */
 export function summaryRows(inspection: Inspection, report: Report): Row[] {
   const { vehicle, inspector, estimate, signoff } = report;
@@ -36,7 +43,7 @@ export function summaryRows(inspection: Inspection, report: Report): Row[] {
     {
       name: t('files.csv.vehicle'),
       text: dotted(vehicle.title, vehicle.fields.body.value, vehicle.fields.engine.value),
-      detail: vehicle.nonStandard ? t('files.csv.unverifiedVin') : '',
+      detail: vinCaveat(report),
     },
     ...factRows(report),
     { name: t('files.csv.odometer'), figure: vehicle.odometer, unit: vehicle.odometerUnit },

@@ -43,6 +43,8 @@ export const vin = {
   whereToLook: 'Find it at the foot of the windshield or on the door-jamb label.',
   readsAs: 'Reads as {{facts}}',
   passes: 'Check digit passes',
+  corrected: 'Check digit corrected',
+  thenCorrected: '{{source}}, then corrected',
   fails: 'The check digit doesn’t match',
   failsDetail: 'Does the plate show one of these?',
   candidates: 'Corrections',

@@ -54,7 +54,8 @@ export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode 
     setProblem(null);
   };
   const confirm = (accepted: string): void => {
-    if (!edit(identifyVehicle({ vin: accepted, nonStandard, vinSource }))) return;
+    if (!edit(identifyVehicle({ vin: accepted, nonStandard, vinSource, vinCorrection: null })))
+      return;
     confirmed.current = true;
     if (saved.vin === '') navigation.replace('Overview', route.params);
     else navigation.goBack();

@@ -36,6 +36,7 @@ const vehicle = z.object({
   vin: text,
   vinSource: z.enum(['scan', 'ocr', 'typed']),
   nonStandard: yesNo,
+  vinCorrection: z.enum(['lookalikes', 'checkDigit']).nullable(),
   title: text,
   fromVin: z.object({
     year: figure,

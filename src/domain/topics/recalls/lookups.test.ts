@@ -60,7 +60,7 @@ describe('the names searched', () => {
     const edits = Object.entries(typed).map(([field, text]) =>
       overrideField(field as VehicleField, text),
     );
-    const identity = { vin, vinSource: 'typed', nonStandard: false } as const;
+    const identity = { vin, vinSource: 'typed', nonStandard: false, vinCorrection: null } as const;
     return searchOf(draftLookups(draftWith([identifyVehicle(identity), ...edits])));
   }
 

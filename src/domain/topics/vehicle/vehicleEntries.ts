@@ -13,6 +13,8 @@ export const identitySchema = z.object({
   vin: z.string().default(''),
   vinSource: z.enum(['scan', 'ocr', 'typed']).default('typed'),
   nonStandard: z.boolean().default(false),
+  /** The suggestion that was taken: look-alike characters, or a check digit worked out afresh. */
+  vinCorrection: z.enum(['lookalikes', 'checkDigit']).nullable().default(null),
 });
 export type Identity = z.infer<typeof identitySchema>;
 

@@ -4,6 +4,7 @@ import { odometerText, type ShownField } from '../../../domain/topics/vehicle/de
 import { VEHICLE_FIELDS } from '../../../domain/topics/vehicle/vehicleEntries';
 import { t } from '../../../i18n';
 import { describeFactValue, describeLeftOut } from '../../../i18n/describeFacts';
+import { describeVin } from '../../../i18n/describeVin';
 import type { Content } from '../content';
 import type { Html } from '../html';
 import { badge } from '../parts/badges';
@@ -22,13 +23,10 @@ function originText({ origin, value, fallback }: ShownField): string {
 
 function vehicleFacts({ report }: Content): Html[] {
   const { vehicle, inspector } = report;
-  const { vin, vinSource, nonStandard, fields, fromVin } = vehicle;
+  const { vin, fields, fromVin } = vehicle;
+  const { verified, check, source } = describeVin(vehicle);
   const facts = [
-    [
-      t('report.vehicle.vin'),
-      vin,
-      dotted(t(`vehicle.source.${vinSource}`), nonStandard && t('vehicle.unverified')),
-    ],
+    [t('report.vehicle.vin'), vin, dotted(source, !verified && check)],
     [t('vehicle.odometer'), odometerText(vehicle)],
     [t('vehicle.maker'), dotted(fromVin.maker, fromVin.region), t('report.vehicle.origin.vin')],
     ...VEHICLE_FIELDS.map((field) => [

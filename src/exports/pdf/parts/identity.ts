@@ -4,6 +4,7 @@ import type { Report } from '../../../domain/report/report';
 import { odometerText, type Vehicle } from '../../../domain/topics/vehicle/describeVehicle';
 import { t } from '../../../i18n';
 import { describeFacts } from '../../../i18n/describeFacts';
+import { describeVin } from '../../../i18n/describeVin';
 import { type Html, html } from '../html';
 import { badge } from './badges';
 import { logo } from './icons';
@@ -21,13 +22,10 @@ export function banner(title: string, { createdAt }: Report): Html {
   </div>`;
 }
 
-/** How far the VIN can be relied on: whether it checks, and how it was taken from the vehicle. */
-function vinStanding({ nonStandard, vinSource }: Vehicle): Html {
+function vinStanding(vehicle: Vehicle): Html {
+  const { verified, check, sourceAlone } = describeVin(vehicle);
   return html`<div style="padding-top: 5px">
-    ${[
-      nonStandard ? badge('advisory', t('vehicle.unverified')) : badge('pass', t('vin.passes')),
-      badge('info', t(`report.vinSource.${vinSource}`)),
-    ]}
+    ${[badge(verified ? 'pass' : 'advisory', check), badge('info', sourceAlone)]}
   </div>`;
 }
 
