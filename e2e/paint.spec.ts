@@ -1,5 +1,4 @@
 import { measure, picture, tapAt } from './support/drawings';
-import { CREW_CAB } from './support/facts';
 import { expect, test } from './support/test';
 
 test('acceptance 7: of 100, 105, 98, 140 and 102 µm, only the 140 is called out', async ({
@@ -21,7 +20,7 @@ test('acceptance 7: of 100, 105, 98, 140 and 102 µm, only the 140 is called out
 test('a pickup’s paint refuses 0, asks about a slip, and takes evidence on any panel', async ({
   app,
 }) => {
-  await app.start('Pickup', CREW_CAB);
+  await app.start('Pickup');
   await app.openTool('Paint');
   await tapAt(picture(app, 'Paint thickness map'), 0.14, 0.6);
   await measure(app, ['100', '100', '130']);

@@ -1,5 +1,4 @@
 import { chooseType, describePin, measure, picture, tapAt } from '../support/drawings';
-import { CREW_CAB } from '../support/facts';
 import { expect, test } from '../support/test';
 import { shoot } from './shoot';
 
@@ -61,7 +60,7 @@ test('pins', async ({ app }) => {
 });
 
 test('a resprayed pickup, then signed', async ({ app }) => {
-  await app.start('Pickup', CREW_CAB);
+  await app.start('Pickup');
   await app.openTool('Paint');
   await app.tap('Measure in order');
   await measure(app, '250 245 620 110 240 700 480 245 90 255 260 248 120 400'.split(' '));
