@@ -214,7 +214,7 @@ test('items, sections and templates are moved, duplicated and deleted with Undo'
   app,
 }) => {
   const labels = async () =>
-    (await storedSection(app, 'Brakes')).items.map(({ label }) => label).slice(2);
+    (await storedSection(app, 'Brakes')).items.map(({ label }) => label).slice(4);
   await openRows(app, 'Sedan', 'Brakes');
   await app.tap('Move Parking brake up');
   await app.tap('Dismiss');
@@ -232,7 +232,7 @@ test('items, sections and templates are moved, duplicated and deleted with Undo'
   await expect(app.group('Tires')).toBeHidden();
   await app.tap('Undo');
   const [copy] = await storedTemplates(app);
-  expect(copy!.sections.slice(5, 8)).toMatchObject([
+  expect(copy!.sections.slice(7, 10)).toMatchObject([
     { title: 'Tires', role: 'tires' },
     { title: 'Brakes (copy)', role: null },
     { title: 'Brakes', role: 'brakes' },
