@@ -53,7 +53,7 @@ test('a pin that another body has no place for', async ({ app }) => {
   await app.tap('Done', app.dialog);
   await app.openTool('Diagram');
   await expect(app.text('Rear doors or liftgate: scratch')).toBeVisible();
-  await app.page.getByRole('tab', { name: /^Body 2/ }).click();
+  await app.page.getByRole('tab', { name: /^Body B/ }).click();
   await expect(app.text('Bed floor: dent')).toBeVisible();
   await shoot(app, 'diagram-second-body');
 });

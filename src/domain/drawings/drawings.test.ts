@@ -25,6 +25,18 @@ test.each([
   ['underside', '000fc1e7be2bc17e'],
   ['electricUnderside', 'bf75971201d94890'],
   ['motorcycle', '4f8931708fb27bb5'],
+  ['twoDoor', '980393c44e2ac4da'],
+  ['suv', '68c58b1f5c2dbcde'],
+  ['pickup', 'be32ee3555f72a02'],
+  ['twoDoorPickup', 'f5f5d189fb9b8974'],
+  ['van', 'bc2daefa44bfc11d'],
+  ['rearDriveUnderside', '9e58018aacc99b54'],
+  ['rearMotorUnderside', 'b9d4979a58d29690'],
+  ['dualMotorUnderside', '58b58b26eabaf8e7'],
+  ['fourWheelFrame', '682ad9bc55aec278'],
+  ['suvFrame', 'a572366ef17a8d85'],
+  ['rearDriveFrame', '76a6bbd43cf2fd20'],
+  ['electricFrame', '9f6a7f7e1c881121'],
 ])('the released %s has not changed', (id, outline) => {
   const { width, height, shapes } = drawingOf(id);
   const geometry = JSON.stringify([width, height, shapes.map(({ d }) => d)]);

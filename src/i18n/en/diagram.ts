@@ -2,7 +2,7 @@ export const diagram = {
   title: 'Diagram',
   tapToPin: 'Tap to add a pin',
   name: { body: 'Body', under: 'Undercarriage', motorcycle: 'Motorcycle' },
-  numbered: '{{name}} {{number}}',
+  lettered: '{{name}} {{letter}}',
   redrawn: {
     moved_one: '1 pin moved to the new drawing.',
     moved_other: '{{count}} pins moved to the new drawing.',

@@ -43,6 +43,7 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
   const selected = pins.find((pin) => pin.subject === (sheet ?? focus));
   const sheetPin = sheet && selected;
   const [tab, setTab] = useState(selected?.drawing ?? drawings[0]);
+  if (sheetPin && sheetPin.drawing !== tab) setTab(sheetPin.drawing);
   // A lookup, or deleting its last pin, can replace the drawing that is open.
   const shown = drawings.includes(tab)
     ? tab

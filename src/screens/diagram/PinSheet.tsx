@@ -12,13 +12,14 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { dotted } from '../../domain/basics/text/phrases';
 import { drawingOf } from '../../domain/drawings/drawings';
+import { showing } from '../../domain/inspection/draftDrawings';
 import { patchEntry, removeSubject } from '../../domain/inspection/edits';
 import { movePin } from '../../domain/inspection/pinEdits';
 import type { ReportPin } from '../../domain/report/report';
 import { PIN_NOTES, PIN_TYPE_NAMES, PIN_TYPES } from '../../domain/topics/pins/pinEntry';
 import { PIN_SIZE_UNITS, withSize } from '../../domain/topics/pins/pinSize';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
-import { useOpenInspection } from '../../hooks/useInspection';
+import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useSettings } from '../../hooks/useSettings';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
@@ -72,6 +73,10 @@ export function PinSheet({ pin, height, onClose }: Props): ReactNode {
   const { locked } = useOpenInspection();
   const [padOpen, setPadOpen] = useState(false);
   const [moving, setMoving] = useState(false);
+  // The vehicle's own, so that a pin which was left on another drawing can be brought over.
+  const drawing = useReport(
+    ({ drawings }) => showing(drawingOf(pin.drawing).diagram, drawings) ?? pin.drawing,
+  );
   const key = `pin:${pin.id}` as const;
   const { units } = useSettings();
   const sizeUnit = pin.size?.unit ?? PIN_SIZE_UNITS[units];
@@ -137,8 +142,8 @@ export function PinSheet({ pin, height, onClose }: Props): ReactNode {
       )}
       {moving && (
         <PlaceDialog
-          drawing={pin.drawing}
-          onChoose={(place) => edit(movePin(pin, place))}
+          drawing={drawing}
+          onChoose={(place) => edit(movePin({ id: pin.id, drawing }, place))}
           onClose={() => setMoving(false)}
         />
       )}
