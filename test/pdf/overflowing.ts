@@ -45,7 +45,6 @@ export const overflowing: Scenario = {
     patchEntry('identity', { vin: '車台-WWWWWWWWWWWWWWWWWWWW/1', nonStandard: true }),
     patchEntry('facts', {
       chosen: {
-        body: 'twoDoorPickup',
         power: 'plugIn',
         transmission: 'cvt',
         drive: 'front',

@@ -121,7 +121,9 @@ it('follows the formula, accounts for every item and survives storing, for any a
         ...report,
         sections: report.sections.map((section) => ({
           ...section,
-          items: section.items.map(({ definition, answer, grade, others, ...printed }) => printed),
+          items: section.items.map(
+            ({ definition, answer, grade, others, needs, penalties, ...printed }) => printed,
+          ),
         })),
       });
     }),
