@@ -1,5 +1,6 @@
 import type { Inspection } from '../domain/record/inspection';
 import type { Report } from '../domain/report/report';
+import type { Campaign } from '../domain/topics/recalls/recallsEntry';
 import type { Printer } from '../services/printer';
 import type { DamagedPhoto } from '../storage/photos/photoFiles';
 import type { Progress } from '../storage/progress';
@@ -17,6 +18,8 @@ export interface ExportJob {
 }
 
 export interface ExportResult {
+  /** The recall warnings from after signing that a PDF holds. */
+  lateWarnings?: Campaign[];
   /** One file, or several for a ZIP that had to be split. */
   paths: string[];
   pages?: number;

@@ -140,7 +140,10 @@ export class LookupQueue {
     }
     const search = type === 'recalls' && searchOf(lookups);
     if (search) {
-      const answer = await vehicleLookup.recalls(search);
+      const answer = await vehicleLookup.recalls({
+        ...search,
+        chosen: lookups.recalls.chosen?.model,
+      });
       return (now) => takeRecalls(now, answer, timestamp(clock.now()));
     }
     return () => [endJob(type)];

@@ -2,7 +2,12 @@ import { modelNames } from '../domain/topics/recalls/modelNames';
 import { distinctNames, isSameName } from '../domain/topics/recalls/nameWords';
 import { underEveryMake } from '../domain/topics/recalls/otherMakes';
 import type { RecallSearch } from '../domain/topics/recalls/recallSearch';
-import type { Campaign, RecallsAnswer } from '../domain/topics/recalls/recallsEntry';
+import {
+  type Campaign,
+  type FoundCampaigns,
+  mergeFound,
+  type RecallsAnswer,
+} from '../domain/topics/recalls/recallsEntry';
 
 /** The source's two questions, for one model year. */
 interface RecallFile {
@@ -10,16 +15,24 @@ interface RecallFile {
   campaigns(make: string, model: string): Promise<Campaign[]>;
 }
 
-interface Found {
-  /** Such as "2019 Honda Civic". */
-  name: string;
-  isListed: boolean;
-  campaigns: Campaign[];
-}
-
-function distinctCampaigns(found: Found[]): Campaign[] {
-  const all = found.flatMap(({ campaigns }) => campaigns);
-  return all.filter((row) => all.find(({ campaign }) => campaign === row.campaign) === row);
+/** Under one make, given the names `listed` for it. */
+async function searchNames(
+  filing: RecallSearch,
+  listed: string[],
+  file: RecallFile,
+  asked: string[],
+): Promise<{ found: FoundCampaigns; matched: boolean }> {
+  const { own, similar } = modelNames(filing, listed);
+  const isListed = (model: string): boolean => listed.some((name) => isSameName(name, model));
+  const found: FoundCampaigns = { searched: [], campaigns: [], similar: [] };
+  for (const model of [...own, ...similar]) {
+    const campaigns = await file.campaigns(filing.make, model);
+    // A name that the rules built and the source does not know would only puzzle a reader.
+    if (!asked.includes(model) && !isListed(model) && campaigns.length === 0) continue;
+    found.searched.push(`${filing.year} ${filing.make} ${model}`);
+    found[own.includes(model) ? 'campaigns' : 'similar'].push(...campaigns);
+  }
+  return { found, matched: found.campaigns.length > 0 || own.some(isListed) };
 }
 
 /** One failed request fails the search, because part of a list would pass for all of it. */
@@ -27,31 +40,17 @@ export async function searchRecalls(
   search: RecallSearch,
   file: RecallFile,
 ): Promise<Omit<RecallsAnswer, 'source'>> {
-  const found: Record<'own' | 'similar', Found[]> = { own: [], similar: [] };
-  let choices: string[] = [];
-  for (const filing of underEveryMake(search)) {
-    const listed = await file.models(filing.make);
-    if (filing === search) choices = distinctNames(listed).sort();
-    const names = modelNames(filing, listed);
-    for (const kind of ['own', 'similar'] as const) {
-      for (const model of names[kind]) {
-        const campaigns = await file.campaigns(filing.make, model);
-        const isListed = listed.some((name) => isSameName(name, model));
-        const wasAsked = filing === search && search.models.includes(model);
-        // A name that the rules built and the source does not know would only puzzle a reader.
-        if (!wasAsked && !isListed && campaigns.length === 0) continue;
-        found[kind].push({ name: `${search.year} ${filing.make} ${model}`, isListed, campaigns });
-      }
-    }
+  const listed = await file.models(search.make);
+  const results = [await searchNames(search, listed, file, search.models)];
+  for (const filing of underEveryMake(search).slice(1)) {
+    results.push(await searchNames(filing, await file.models(filing.make), file, []));
   }
+  const byRules = mergeFound(results.map(({ found }) => found));
+  if (results.some(({ matched }) => matched)) return byRules;
 
-  const all = [...found.own, ...found.similar];
-  const campaigns = distinctCampaigns(found.own);
-  const matched = campaigns.length > 0 || found.own.some(({ isListed }) => isListed);
-  return {
-    searched: all.map(({ name }) => name),
-    campaigns,
-    similar: distinctCampaigns(all).slice(campaigns.length),
-    ...(!matched && { unmatchedAmong: choices }),
-  };
+  const unmatched = { ...byRules, unmatchedAmong: distinctNames(listed).sort() };
+  const model = search.chosen;
+  if (!model) return unmatched;
+  const { found } = await searchNames({ ...search, models: [model] }, listed, file, [model]);
+  return { ...unmatched, chosen: { model, found: mergeFound([found]) } };
 }

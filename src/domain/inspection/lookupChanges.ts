@@ -2,6 +2,7 @@ import { isSameName } from '../topics/recalls/nameWords';
 import { isSameVehicle, type RecallSearch, recallSearch } from '../topics/recalls/recallSearch';
 import {
   type Addendum,
+  allFound,
   hasCampaigns,
   type Recalls,
   type RecallsAnswer,
@@ -13,16 +14,18 @@ import { applyChanges, type Change } from './edits';
 import { entryOrBlank } from './entries';
 import { type JobChange, LOOKUP_TYPES, type LookupType } from './lookupJobs';
 
+type LookupStates = Pick<Addendum, LookupType>;
+
 /** An inspection's two lookups. A draft keeps them as entries, a signed one in its addendum. */
-export interface Lookups extends Required<Addendum> {
+export interface Lookups extends Required<LookupStates> {
   /** A finished lookup is not asked again. */
   answersStand: boolean;
   vehicleWith(decode: Decode): Vehicle;
-  save(states: Addendum): Change[];
+  save(states: LookupStates): Change[];
 }
 
 /** New states for the lookups, and the jobs that go with them. */
-type Step = Addendum & { jobs: JobChange[] };
+type Step = LookupStates & { jobs: JobChange[] };
 
 const BLANK = { decode: entryOrBlank({}, 'decode'), recalls: entryOrBlank({}, 'recalls') };
 
@@ -48,7 +51,10 @@ export function draftLookups(draft: Draft): Lookups {
 }
 
 function changesFor(lookups: Lookups, ...steps: Step[]): Change[] {
-  const states = steps.reduce<Addendum>((all, { jobs: _, ...step }) => ({ ...all, ...step }), {});
+  const states = steps.reduce<LookupStates>(
+    (all, { jobs: _, ...step }) => ({ ...all, ...step }),
+    {},
+  );
   return [...lookups.save(states), ...steps.flatMap((step) => step.jobs)];
 }
 
@@ -123,6 +129,14 @@ export function fetchAgain(lookups: Lookups): Change[] {
   return changesFor(lookups, ...[first, second].filter((step) => !!step));
 }
 
+/** Searches under one of the source's own names, or with null takes that choice back. */
+export function chooseModel(lookups: Lookups, model: string | null): Change[] {
+  const { setAside: _, chosen: __, ...byRules } = lookups.recalls;
+  if (!model && byRules.fetchedAt && byRules.state === 'done') return endRecalls(lookups, byRules);
+  const recalls = model ? { ...byRules, chosen: { model } } : byRules;
+  return changesFor(lookups, askRecalls(searchOf(lookups), lookups.decode, recalls));
+}
+
 function endDecode(lookups: Lookups, decode: Decode): Change[] {
   const next = followNames(lookups, searchOf(lookups, decode), decode);
   return changesFor(lookups, { decode, jobs: [endJob('decode')] }, next);
@@ -146,7 +160,7 @@ export function takeRecalls(lookups: Lookups, answer: RecallsAnswer, at: string)
   const { recalls } = lookups;
   const [answeredFor = ''] = recalls.searched;
   const askedAgain = answer.searched.some((name) => isSameName(name, answeredFor));
-  const stands = askedAgain && hasCampaigns(recalls) && !hasCampaigns(answer);
+  const stands = askedAgain && hasCampaigns(allFound(recalls)) && !hasCampaigns(allFound(answer));
   return endRecalls(lookups, {
     ...(stands ? recalls : { ...answer, fetchedAt: at }),
     state: 'done',

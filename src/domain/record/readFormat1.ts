@@ -115,6 +115,8 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
     leftOut: [],
     // Its scan lists the codes, which took no note, photo or severity.
     codes: [],
+    scan: { ...stored.scan, bySource: [] },
+    recalls: { ...stored.recalls, chosenModel: '' },
     tires: tires.tires.map(readFlags),
     brakes: stored.brakes.map((brake) => ({
       ...readFlags(brake),

@@ -28,15 +28,19 @@ function fillBlank(signed: ShownField, late: string | undefined, decode: Decode)
 }
 
 /** A signed answer stands until a later one has come. */
-function newer<Lookup extends Pick<Decode, 'state' | 'fetchedAt'>>(
-  signed: Lookup,
-  late: Lookup = signed,
-): Lookup {
+function newerDecode(signed: Decode, late = signed): Decode {
   return late.fetchedAt ? late : { ...signed, state: late.state };
 }
 
+function newerRecalls(signed: ReportRecalls, late?: Recalls): ReportRecalls {
+  if (!late) return signed;
+  return signed.fetchedAt && !late.fetchedAt
+    ? { ...signed, state: late.state }
+    : reportRecalls(late);
+}
+
 export function latestLookups({ vehicle, recalls }: Report, addendum: Addendum): LatestLookups {
-  const decode = newer(vehicle.decode, addendum.decode);
+  const decode = newerDecode(vehicle.decode, addendum.decode);
   const fields: LatestLookups['fields'] = { ...vehicle.fields };
   for (const field of VEHICLE_FIELDS) {
     fields[field] = fillBlank(vehicle.fields[field], addendum.decode?.fields[field], decode);
@@ -44,7 +48,7 @@ export function latestLookups({ vehicle, recalls }: Report, addendum: Addendum):
   return {
     fields,
     decode: addendum.decode ? reportDecode(decode) : vehicle.decode,
-    recalls: addendum.recalls ? reportRecalls(newer<Recalls>(recalls, addendum.recalls)) : recalls,
+    recalls: newerRecalls(recalls, addendum.recalls),
     afterSigning: { decode: !!addendum.decode?.fetchedAt, recalls: !!addendum.recalls?.fetchedAt },
     searchGaps: searchGaps(vehicle, decode),
   };

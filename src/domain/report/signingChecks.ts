@@ -19,6 +19,7 @@ export type PlainCheck =
   | 'decodePending'
   | 'recallsPending'
   | 'recallsFailed'
+  | 'recallsUnmatched'
   | 'noScan'
   | 'noOdometer'
   | 'noCover';
@@ -53,6 +54,7 @@ export function signingChecks(report: Report, draft: Draft): SigningCheck[] {
     vehicle.decode.state === 'queued' && { kind: 'decodePending' },
     recalls.state === 'queued' && { kind: 'recallsPending' },
     recalls.state === 'failed' && { kind: 'recallsFailed' },
+    recalls.outcome === 'unmatched' && { kind: 'recallsUnmatched' },
     figures.length > 0 && { kind: 'neededFigures', figures },
     count > 0 && { kind: 'noPhoto', count },
     sections.length > 0 && { kind: 'notInspected', sections },

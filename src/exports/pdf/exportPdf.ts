@@ -2,6 +2,7 @@ import { formatDateTime } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
 import type { SignedInspection } from '../../domain/record/inspection';
 import { reportAddendum } from '../../domain/report/reportAddendum';
+import { lateWarnings } from '../../domain/topics/recalls/lateWarnings';
 import { t } from '../../i18n';
 import type { ExportJob, ExportResult } from '../exportJob';
 import type { PdfLayout } from './content';
@@ -50,7 +51,12 @@ async function exportPdf(job: ExportJob, layout: PdfLayout): Promise<ExportResul
     watermark,
   });
   await files.write(path, stamped.bytes);
-  return { paths: [path], pages: stamped.pages, damaged: pictures.damaged };
+  return {
+    paths: [path],
+    pages: stamped.pages,
+    damaged: pictures.damaged,
+    lateWarnings: lateWarnings(signed?.addendum ?? {}),
+  };
 }
 
 export function exportFullPdf(job: ExportJob): Promise<ExportResult> {

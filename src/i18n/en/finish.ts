@@ -24,6 +24,7 @@ export const finish = {
     decodePending: 'The VIN lookup is still pending',
     recallsPending: 'The recall lookup is still pending',
     recallsFailed: 'The recall lookup failed',
+    recallsUnmatched: 'Recalls: the model name was not matched',
     noScan: 'No code scan recorded',
     noOdometer: 'No odometer reading',
     noCover: 'No vehicle photo for the cover',

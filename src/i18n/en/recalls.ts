@@ -7,6 +7,7 @@ export const recalls = {
     notLookedUp: 'No lookup',
     pending: 'pending',
     failed: 'failed',
+    unmatched: 'No match',
     noneFound: '0 found',
     found: '{{count}} found',
     similar: '{{count}} similar',

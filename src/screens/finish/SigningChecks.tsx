@@ -38,6 +38,7 @@ const PLAIN_LINKS: Record<PlainCheck, PlainLink> = {
   decodePending: { icon: 'clock-outline', screen: 'VehicleDetails' },
   recallsPending: { icon: 'clock-outline', screen: 'Recalls' },
   recallsFailed: { icon: 'alert-circle', screen: 'Recalls' },
+  recallsUnmatched: { icon: 'help-circle', color: 'advisory', screen: 'Recalls' },
   noScan: { icon: 'engine-outline', screen: 'Codes' },
   noOdometer: {
     icon: 'counter',

@@ -23,6 +23,7 @@ import { CampaignCard } from './CampaignCard';
 const EMPTY_ICONS = {
   pending: 'cloud-clock-outline',
   failed: 'cloud-alert',
+  unmatched: 'help-circle-outline',
   noneFound: 'text-search',
   notLookedUp: 'bullhorn-outline',
 } as const;

@@ -207,6 +207,7 @@ const scan = evidence.extend({
     z.object({ name: text, status: z.enum(['complete', 'incomplete', 'na']), label: text }),
   ),
   monitorSummary: text,
+  bySource: z.array(z.object({ source: z.enum(['adapter', 'manual']), title: text, result: text })),
   adapter: z.object({ name: text, readAt: text }).nullable(),
   lampOn: yesNo.nullable(),
   noCodes: yesNo,
@@ -227,7 +228,8 @@ const campaign = z.object({
   caption: text,
 });
 const recalls = lookup.extend({
-  outcome: z.enum(['notLookedUp', 'pending', 'failed', 'noneFound', 'found']),
+  outcome: z.enum(['notLookedUp', 'pending', 'failed', 'unmatched', 'noneFound', 'found']),
+  chosenModel: text,
   headline: text,
   searched: texts,
   campaigns: z.array(campaign),

@@ -1,10 +1,10 @@
 import type { Assessment } from '../../basics/assessment';
-import { dotted } from '../../basics/text/phrases';
+import { dotted, midSentence } from '../../basics/text/phrases';
 import { readingFacts, readingStatements } from './describeReading';
 import { codeTitle } from './meaning';
 import { clearedNotice, type DistanceUnit } from './memoryReset';
 import { MONITOR_IDS, MONITOR_NAMES } from './monitors';
-import { isComplete } from './reading';
+import { isComplete, type Reading } from './reading';
 import { CODE_KINDS, type CodeKind, type Scan, type TroubleCode } from './scan';
 import { CODE_TITLES } from './titles';
 
@@ -38,6 +38,8 @@ export interface ScanResult {
   clearedTitle: string;
   /** Stored before pending, each in order of code. */
   codes: ReportCode[];
+  /** Each source's own result. Empty unless codes were typed beside an adapter's read. */
+  bySource: { source: ReportCode['source']; title: string; result: string }[];
   /** Incomplete ones first, unsupported ones last. */
   monitors: ReportMonitor[];
   /** Such as "5 of 8 complete"; empty when the vehicle named no monitor. */
@@ -69,6 +71,10 @@ export function reportCodes({ reading, typed }: Scan): ReportCode[] {
   });
 }
 
+export function codesFrom(source: ReportCode['source'], codes: ReportCode[]): ReportCode[] {
+  return codes.filter((code) => code.source === source);
+}
+
 function reportMonitors({ reading }: Scan): Pick<ScanResult, 'monitors' | 'monitorSummary'> {
   const monitors = MONITOR_STATES.flatMap(({ read, status, label }) =>
     MONITOR_IDS.filter((id) => reading?.readiness?.monitors[id] === read).map((id) => ({
@@ -82,32 +88,55 @@ function reportMonitors({ reading }: Scan): Pick<ScanResult, 'monitors' | 'monit
   return { monitors, monitorSummary: supported > 0 ? `${complete} of ${supported} complete` : '' };
 }
 
-type Summary = Pick<ScanResult, 'state' | 'headline' | 'statements'>;
+type Summary = Pick<ScanResult, 'state' | 'headline' | 'statements'> &
+  Partial<Pick<ScanResult, 'bySource'>>;
+
+function countCodes({ length }: ReportCode[]): string {
+  return `${length} ${length === 1 ? 'code' : 'codes'}`;
+}
+
+function adapterResult(reading: Reading, read: ReportCode[]): string {
+  if (!isComplete(reading))
+    return read.length > 0 ? `Partial scan, ${countCodes(read)}` : 'Partial scan';
+  return CODE_KINDS.map((kind) => {
+    const count = read.filter((code) => code.kind === kind).length;
+    const known = count > 0 || reading[kind]?.extent === 'whole';
+    return known ? `${count} ${kind}` : `${kind} not reported`;
+  }).join(', ');
+}
+
+/** Typed codes are never counted into what the vehicle reported. */
+function summarizeReading(reading: Reading, codes: ReportCode[]): Summary {
+  const state = isComplete(reading) ? 'complete' : 'partial';
+  const statements = readingStatements(reading);
+  const result = adapterResult(reading, codesFrom('adapter', codes));
+  const typed = codesFrom('manual', codes);
+  if (typed.length === 0) return { state, headline: result, statements };
+  return {
+    state,
+    headline: dotted(`${countCodes(typed)} typed`, `Adapter: ${midSentence(result)}`),
+    statements: [
+      ...statements,
+      `Apart from that read, the inspector typed ${countCodes(typed)} that the adapter did not report.`,
+    ],
+    bySource: [
+      { source: 'adapter', title: SOURCE_LABELS.adapter, result },
+      { source: 'manual', title: SOURCE_LABELS.manual, result: countCodes(typed) },
+    ],
+  };
+}
 
 function summarizeScan(
   { reading, cleanElsewhere, noScanReason }: Scan,
   codes: ReportCode[],
   hasPhotos: boolean,
 ): Summary {
-  const total = `${codes.length} ${codes.length === 1 ? 'code' : 'codes'}`;
-  const tally = (kind: CodeKind): string => {
-    const count = codes.filter((code) => code.kind === kind).length;
-    const known = count > 0 || reading?.[kind]?.extent === 'whole';
-    return known ? `${count} ${kind}` : `${kind} not reported`;
-  };
-  if (reading) {
-    const statements = readingStatements(reading);
-    if (isComplete(reading)) {
-      return { state: 'complete', headline: CODE_KINDS.map(tally).join(', '), statements };
-    }
-    const headline = codes.length > 0 ? `Partial scan, ${total}` : 'Partial scan';
-    return { state: 'partial', headline, statements };
-  }
+  if (reading) return summarizeReading(reading, codes);
   if (codes.length > 0) {
     const statements = [
       'The inspector typed these codes. This app did not read the vehicle, so there may be others.',
     ];
-    return { state: 'typed', headline: `${total} typed`, statements };
+    return { state: 'typed', headline: `${countCodes(codes)} typed`, statements };
   }
   if (cleanElsewhere) {
     const statements = [
@@ -138,6 +167,7 @@ export function assessScan(
   const listsWhole = CODE_KINDS.every((kind) => reading?.[kind]?.extent === 'whole');
   const notice = reading ? clearedNotice(reading, odometerUnit) : '';
   const result = {
+    bySource: [],
     ...summary,
     facts: reading ? readingFacts(reading, odometerUnit) : [],
     clearedNotice: notice,

@@ -9,6 +9,8 @@ export interface RecallSearch {
   /** The model shown, then the fetched one if that is of the same family. */
   models: string[];
   series: string;
+  /** One of the source's own names, for when none of the others matches. */
+  chosen?: string;
 }
 
 const SEARCH_FIELDS = ['year', 'make', 'model'] as const;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { decodeSchema, lookupSchema } from '../vehicle/decodeEntry';
+import { distinctNames } from './nameWords';
 
 /** The texts are the source's own, spacing included. */
 const campaignSchema = z.object({
@@ -17,14 +18,21 @@ const campaignSchema = z.object({
 });
 export type Campaign = z.infer<typeof campaignSchema>;
 
-const shownRecallsSchema = lookupSchema.extend({
+const foundSchema = z.object({
   /** Such as "2019 Honda Civic". */
   searched: z.array(z.string()).default([]),
   campaigns: z.array(campaignSchema).default([]),
   /** Filed only under a longer or shorter name, which may be another vehicle. */
   similar: z.array(campaignSchema).default([]),
+});
+export type FoundCampaigns = z.infer<typeof foundSchema>;
+
+const shownRecallsSchema = lookupSchema.extend({
+  ...foundSchema.shape,
   /** Set when none of them is the model: the source's names for the make and year. */
   unmatchedAmong: z.array(z.string()).optional(),
+  /** The one of those that the inspector chose. What it found goes with it when it is changed. */
+  chosen: z.object({ model: z.string(), found: foundSchema.optional() }).optional(),
 });
 
 export const recallsSchema = shownRecallsSchema.extend({
@@ -42,10 +50,34 @@ export const recallsSchema = shownRecallsSchema.extend({
 export type Recalls = z.infer<typeof recallsSchema>;
 export type RecallsAnswer = Omit<Recalls, 'state' | 'fetchedAt' | 'setAside'>;
 
-export function hasCampaigns({ campaigns, similar }: RecallsAnswer): boolean {
+function distinctCampaigns(all: Campaign[]): Campaign[] {
+  return all.filter((row) => all.find(({ campaign }) => campaign === row.campaign) === row);
+}
+
+/** Each name and campaign once. A campaign that is the vehicle's own is not also a similar one. */
+export function mergeFound(parts: FoundCampaigns[]): FoundCampaigns {
+  const campaigns = distinctCampaigns(parts.flatMap((part) => part.campaigns));
+  const all = distinctCampaigns([...campaigns, ...parts.flatMap((part) => part.similar)]);
+  const searched = distinctNames(parts.flatMap((part) => part.searched));
+  return { searched, campaigns, similar: all.slice(campaigns.length) };
+}
+
+/** By the rules and by the inspector's choice of name together. */
+export function allFound(answer: RecallsAnswer): FoundCampaigns {
+  return mergeFound([answer, answer.chosen?.found ?? []].flat());
+}
+
+export function hasCampaigns({ campaigns, similar }: FoundCampaigns): boolean {
   return campaigns.length + similar.length > 0;
 }
 
 /** Lookups that moved on after signing, kept outside the signed record. */
-export const addendumSchema = z.object({ decode: decodeSchema, recalls: recallsSchema }).partial();
+export const addendumSchema = z
+  .object({
+    decode: decodeSchema,
+    recalls: recallsSchema,
+    /** The numbers of its campaigns with a warning that a shared PDF has held. */
+    sharedWarnings: z.array(z.string()),
+  })
+  .partial();
 export type Addendum = z.infer<typeof addendumSchema>;

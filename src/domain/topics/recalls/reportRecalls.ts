@@ -1,6 +1,12 @@
 import { formatDate, formatDateTime } from '../../basics/text/dates';
 import { dotted } from '../../basics/text/phrases';
-import { type Campaign, hasCampaigns, type Recalls } from './recallsEntry';
+import {
+  allFound,
+  type Campaign,
+  type FoundCampaigns,
+  hasCampaigns,
+  type Recalls,
+} from './recallsEntry';
 
 export const SIMILAR_HEADING = 'Filed under similar names, which may be other models';
 export const VIN_CHECK_SITE = 'nhtsa.gov/recalls';
@@ -20,8 +26,11 @@ export interface ReportCampaign extends Campaign {
   caption: string;
 }
 
-export interface ReportRecalls extends Omit<Recalls, 'setAside' | 'unmatchedAmong'> {
-  outcome: 'notLookedUp' | 'pending' | 'failed' | 'noneFound' | 'found';
+export interface ReportRecalls extends Omit<Recalls, 'setAside' | 'unmatchedAmong' | 'chosen'> {
+  /** An unmatched name may still have campaigns under similar ones. */
+  outcome: 'notLookedUp' | 'pending' | 'failed' | 'unmatched' | 'noneFound' | 'found';
+  /** The source's name that the inspector chose, once it has been searched. Otherwise empty. */
+  chosenModel: string;
   /** A few words for a tile or the cover, such as "2 campaigns". */
   headline: string;
   /** The names searched, the source and what the list cannot show, in sentences. */
@@ -66,26 +75,42 @@ function unanswered({ state }: Recalls): Wording {
   return say('notLookedUp', 'Not looked up', 'No lookup was made');
 }
 
-function countCampaigns({ campaigns, similar }: Recalls): string {
+function countCampaigns({ campaigns, similar }: FoundCampaigns): string {
   const count = ({ length }: Campaign[]): string => `${length} campaign${length === 1 ? '' : 's'}`;
   if (similar.length === 0) return count(campaigns);
   if (campaigns.length === 0) return `${count(similar)} under similar names`;
   return `${count(campaigns)}, ${similar.length} more under similar names`;
 }
 
-function answered(recalls: Recalls, fetchedAt: string): Wording {
-  const found = hasCampaigns(recalls);
-  const unmatched = !!recalls.unmatchedAmong;
-  const none = unmatched ? 'Model name not matched' : 'None found for the names searched';
-  const names = recalls.searched.join('; ');
+function nameStatements({ unmatchedAmong, chosen }: Recalls): string[] {
+  if (!chosen) return unmatchedAmong ? [NOT_MATCHED] : [];
+  const choice = `The inspector chose “${chosen.model}” among the source’s names`;
+  return chosen.found
+    ? [`${choice}, since the model matched none of them.`]
+    : [NOT_MATCHED, `${choice}, and that search has no answer yet.`];
+}
+
+function result(recalls: Recalls, found: FoundCampaigns): Omit<Wording, 'statements'> {
+  const count = hasCampaigns(found) && countCampaigns(found);
+  if (recalls.unmatchedAmong && !recalls.chosen?.found) {
+    return { outcome: 'unmatched', headline: dotted('Model name not matched', count) };
+  }
+  return count
+    ? { outcome: 'found', headline: count }
+    : { outcome: 'noneFound', headline: 'None found for the names searched' };
+}
+
+function answered(recalls: Recalls, found: FoundCampaigns, fetchedAt: string): Wording {
+  const { outcome, headline } = result(recalls, found);
+  const names = found.searched.join('; ');
   return {
-    outcome: found ? 'found' : 'noneFound',
-    headline: found ? countCampaigns(recalls) : none,
+    outcome,
+    headline,
     statements: [
-      found ? `Searched for ${names}.` : `None found for ${names}.`,
-      ...(unmatched ? [NOT_MATCHED] : []),
+      outcome === 'noneFound' ? `None found for ${names}.` : `Searched for ${names}.`,
+      ...nameStatements(recalls),
       `Source: ${recalls.source}, fetched ${formatDateTime(fetchedAt)}.`,
-      found
+      hasCampaigns(found)
         ? 'Campaigns are listed by make, model and year, not by VIN, so this does not show whether this vehicle is affected or has been repaired.'
         : 'Campaigns are listed by make, model and year, not by VIN, and a name that the source spells differently also finds none.',
       CHECK_THE_VIN,
@@ -96,11 +121,16 @@ function answered(recalls: Recalls, fetchedAt: string): Wording {
 }
 
 export function reportRecalls(entry: Recalls): ReportRecalls {
-  const { setAside: _, unmatchedAmong: __, ...recalls } = entry;
+  const { state, source, fetchedAt, chosen } = entry;
+  const found = allFound(entry);
   return {
-    ...recalls,
-    ...(entry.fetchedAt ? answered(entry, entry.fetchedAt) : unanswered(entry)),
-    campaigns: reportCampaigns(recalls.campaigns),
-    similar: reportCampaigns(recalls.similar),
+    state,
+    source,
+    fetchedAt,
+    ...(fetchedAt ? answered(entry, found, fetchedAt) : unanswered(entry)),
+    chosenModel: chosen?.found ? chosen.model : '',
+    searched: found.searched,
+    campaigns: reportCampaigns(found.campaigns),
+    similar: reportCampaigns(found.similar),
   };
 }

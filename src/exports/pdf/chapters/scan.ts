@@ -1,6 +1,10 @@
 import { dotted } from '../../../domain/basics/text/phrases';
 import type { ReportScan } from '../../../domain/report/report';
-import type { ReportCode, ReportMonitor } from '../../../domain/topics/codes/assessScan';
+import {
+  codesFrom,
+  type ReportCode,
+  type ReportMonitor,
+} from '../../../domain/topics/codes/assessScan';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html } from '../html';
@@ -36,13 +40,25 @@ function codeRow({ code, title, origin, kind, label }: ReportCode): Html {
   return CODES.row(html`<b>${code}</b>`, [title, small(origin)], status);
 }
 
+function codeTables({ codes, bySource }: ReportScan): Blocks {
+  if (codes.length === 0) return [];
+  if (bySource.length === 0)
+    return under(heading(t('report.scan.codes')), CODES.of(codes.map(codeRow)));
+  return bySource.flatMap(({ source, title, result }) => {
+    const rows = codesFrom(source, codes).map(codeRow);
+    return rows.length > 0
+      ? under(heading(title, result), CODES.of(rows))
+      : textUnder(heading(title), result);
+  });
+}
+
 function monitorCell({ name, status, label }: ReportMonitor): Html {
   return tile(name, badge(MONITOR_STATUS[status], label));
 }
 
 export function scanChapter(content: Content): Blocks {
   const { scan } = content.report;
-  const { facts, codes, monitors } = scan;
+  const { facts, monitors } = scan;
   const words = [scan.statements.join(' '), scan.note].filter(Boolean).join('\n');
   const opening = [
     ...textUnder(chapter(scan.title, scan.headline), words),
@@ -53,9 +69,7 @@ export function scanChapter(content: Content): Blocks {
   ];
   return [
     ...(isLong(words) ? opening : [whole(opening)]),
-    ...(codes.length > 0
-      ? under(heading(t('report.scan.codes')), CODES.of(codes.map(codeRow)))
-      : []),
+    ...codeTables(scan),
     whole(
       monitors.length > 0 && heading(t('report.scan.monitors'), scan.monitorSummary),
       inThirds(monitors.map(monitorCell)),

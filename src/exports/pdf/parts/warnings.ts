@@ -20,7 +20,8 @@ export function latestRecalls({ report, addendum }: Content): ReportRecalls & { 
   const recalls = addendum?.recalls ?? report.recalls;
   const origin = dotted(
     addendum?.recalls && t('report.cover.seeAddendum'),
-    recalls.fetchedAt && t('report.cover.byModel'),
+    recalls.fetchedAt &&
+      t(recalls.chosenModel ? 'report.cover.byChosenModel' : 'report.cover.byModel'),
     recalls.fetchedAt && t('report.cover.source', { source: recalls.source }),
   );
   return { ...recalls, origin };
@@ -35,9 +36,10 @@ function recallWarning(content: Content): Part {
   const own = warningsOf(campaigns);
   const warnings = own || warningsOf(similar);
   const key = own ? 'report.cover.urgentRecall' : 'report.cover.urgentSimilar';
-  return (
-    warnings && notice(own ? 'safety' : 'advisory', t(key, { warnings, site: VIN_CHECK_SITE }))
-  );
+  const known = warningsOf(content.report.recalls[own ? 'campaigns' : 'similar']);
+  const what = t(warnings === known ? 'report.cover.recallWarning' : 'report.cover.lateWarning');
+  const title = t(key, { what, warnings, site: VIN_CHECK_SITE });
+  return warnings && notice(own ? 'safety' : 'advisory', title);
 }
 
 function photoWarning({ pictures: { damaged } }: Content): Part {
