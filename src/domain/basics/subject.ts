@@ -3,6 +3,7 @@ import { z } from 'zod';
 /** In report order. The compiler names every table that a new kind must join. */
 export const SUBJECT_KINDS = [
   'view',
+  'question',
   'item',
   'tire',
   'brake',

@@ -7,6 +7,7 @@ import { scanSchema } from '../topics/codes/scan';
 import { addedItemSchema, itemEntrySchema } from '../topics/items/itemEntry';
 import { panelEntrySchema } from '../topics/paint/panelEntry';
 import { pinEntrySchema } from '../topics/pins/pinEntry';
+import { questionEntrySchema } from '../topics/questions/questionEntry';
 import { recallsSchema } from '../topics/recalls/recallsEntry';
 import { signoffSchema } from '../topics/signoff/signoff';
 import { tireEntrySchema } from '../topics/tires/tireEntry';
@@ -14,6 +15,7 @@ import { decodeSchema } from '../topics/vehicle/decodeEntry';
 import { chosenFactsSchema, detailsSchema, identitySchema } from '../topics/vehicle/vehicleEntries';
 
 const SUBJECT_ENTRIES = {
+  question: questionEntrySchema,
   item: itemEntrySchema,
   tire: tireEntrySchema,
   brake: brakeEntrySchema,

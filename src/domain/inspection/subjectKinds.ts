@@ -17,6 +17,7 @@ import { NO_OTHER_FIGURES } from '../topics/items/otherFigures';
 import { assessPanel, type PanelResult, summarizePaint } from '../topics/paint/assessPaint';
 import type { PanelEntry } from '../topics/paint/panelEntry';
 import { assessPins, type PinResult } from '../topics/pins/assessPins';
+import type { QuestionResult } from '../topics/questions/questionEntry';
 import { assessTire, type TireResult } from '../topics/tires/assessTire';
 import { itemAssessor } from './assessItems';
 import { countPadsOnce } from './countPadsOnce';
@@ -41,6 +42,7 @@ export interface SubjectGroup<Result> {
 /** What each kind of subject says of itself in the Report. */
 export interface SubjectResults {
   view: Record<never, never>;
+  question: QuestionResult;
   item: DraftItemResult;
   tire: TireResult;
   brake: BrakeResult;
@@ -82,6 +84,17 @@ const KINDS: {
       result: {},
     }));
     return [{ under: { heading: 'Vehicle' }, subjects }];
+  },
+
+  question({ entries }) {
+    const subjects = entriesOfKind(entries, 'question')
+      .sort(([, a], [, b]) => a.order - b.order)
+      .map(([id, { text, answer }], index) => ({
+        subject: `question:${id}` as const,
+        title: text.trim() || `Question ${index + 1}`,
+        result: { answer: answer.trim() },
+      }));
+    return [{ under: { heading: 'Client’s questions' }, subjects }];
   },
 
   item(draft, limits) {

@@ -8,6 +8,7 @@ import type {
   ReportPaint,
   ReportPanel,
   ReportPin,
+  ReportQuestion,
   ReportScan,
   ReportTire,
 } from '../report/report';
@@ -18,6 +19,7 @@ type Unlinked<Part> = Omit<Part, 'photos' | 'finding'>;
 
 interface StoredSubjects {
   views: Unlinked<Evidence>[];
+  questions: Unlinked<ReportQuestion>[];
   sections: (ScoreLine & { icon: string; items: Unlinked<ReportItem>[] })[];
   tires: Unlinked<ReportTire>[];
   brakes: Unlinked<ReportBrake>[];
@@ -51,6 +53,7 @@ export function linkReport(stored: UnlinkedReport): Report {
     ...stored,
     findings,
     views: stored.views.map(link),
+    questions: stored.questions.map(link),
     sections: stored.sections.map((section) => ({
       ...section,
       // An icon is decoration, so one that this release lacks costs nothing else.

@@ -94,7 +94,10 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
   return {
     ...stored,
     // It did not keep whether a VIN was corrected.
-    vehicle: { ...stored.vehicle, vinCorrection: null },
+    vehicle: { ...stored.vehicle, vinCorrection: null, askingPrice: null, stockNumber: '' },
+    // It was signed under no terms, so it gets none.
+    business: { name: '', phone: '', email: '', terms: '', logo: null },
+    questions: [],
     // Their numbers stay as they were signed.
     findings: stored.findings
       .map((finding) => ({ ...finding, title: headlines.get(finding.subject) ?? finding.title }))

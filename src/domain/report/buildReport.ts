@@ -5,6 +5,7 @@ import { paintDrawingOf, shownDrawings } from '../inspection/draftDrawings';
 import { entryOrBlank } from '../inspection/entries';
 import { assessKind, type SubjectResults } from '../inspection/subjectKinds';
 import { printedFactsOf } from '../inspection/vehicleFacts';
+import { businessOf } from '../settings/business';
 import type { Settings } from '../settings/settings';
 import { summarizePaint } from '../topics/paint/assessPaint';
 import { reportRecalls } from '../topics/recalls/reportRecalls';
@@ -52,9 +53,11 @@ export function buildReport(draft: Draft, settings: Settings): Report {
       name: settings.inspectorName.trim(),
       credentials: settings.inspectorCredentials.trim(),
     },
+    business: businessOf(settings),
     vehicle: vehicleOf(draft),
     facts: printedFactsOf(draft),
     views: filed.view.flat(),
+    questions: filed.question.flat(),
     sections: template.sections.flatMap(({ id, icon }, index) => {
       const line = sheet.lineFor({ sectionId: id });
       return sheet.isEmptied(line) ? [] : { ...line, icon, items: filed.item[index] ?? [] };

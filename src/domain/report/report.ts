@@ -1,6 +1,7 @@
 import type { Coverage } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
 import type { BodyDrawingId, DrawingIds } from '../drawings/drawings';
+import type { Business } from '../settings/business';
 import type { SectionIcon } from '../templates/template';
 import type { VehicleClass } from '../templates/vehicleClasses';
 import type { BrakeResult } from '../topics/brakes/assessBrake';
@@ -9,6 +10,7 @@ import type { ScanResult } from '../topics/codes/assessScan';
 import type { DraftItemResult, ItemResult } from '../topics/items/assessItem';
 import type { PaintSummary, PanelResult } from '../topics/paint/assessPaint';
 import type { PinResult } from '../topics/pins/assessPins';
+import type { QuestionResult } from '../topics/questions/questionEntry';
 import type { ReportRecalls } from '../topics/recalls/reportRecalls';
 import type { Signoff } from '../topics/signoff/signoff';
 import type { TireResult } from '../topics/tires/assessTire';
@@ -24,6 +26,8 @@ export type ReportBrake = BrakeResult & Evidence;
 export type ReportPanel = PanelResult & Evidence;
 export type ReportScan = ScanResult & Evidence;
 export type CodeEvidence = CodeResult & Evidence;
+/** Its title is the question. */
+export type ReportQuestion = QuestionResult & Evidence;
 /** A pin is always a finding, and shows its number. */
 export type ReportPin = PinResult & Evidence & { finding: Finding };
 
@@ -48,10 +52,12 @@ export interface Report {
   /** Those that take pins, in the order they are shown. */
   drawings: DrawingIds;
   inspector: { name: string; credentials: string };
+  business: Business;
   vehicle: Vehicle;
   facts: KnownFact[];
   /** The vehicle's own photos. The first photo among them is the cover. */
   views: Evidence[];
+  questions: ReportQuestion[];
   sections: ReportSection[];
   leftOut: LeftOutItem[];
   tires: ReportTire[];

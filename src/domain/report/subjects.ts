@@ -6,6 +6,7 @@ import type { Report, ReportPin, ReportSection } from './report';
 
 const SUBJECTS: Record<SubjectKind, (report: Report) => Evidence[]> = {
   view: ({ views }) => views,
+  question: ({ questions }) => questions,
   item: ({ sections }) => sections.flatMap(({ items }) => items),
   tire: ({ tires }) => tires,
   brake: ({ brakes }) => brakes,

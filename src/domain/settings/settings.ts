@@ -1,10 +1,17 @@
 import { z } from 'zod';
 import { tread, treadSchema, treadUnitSchema } from '../basics/tread';
 import { unitSystemSchema } from '../basics/units';
+import { logoSchema } from './logo';
 
 export const settingsSchema = z.object({
   inspectorName: z.string().default(''),
   inspectorCredentials: z.string().default(''),
+  businessName: z.string().default(''),
+  businessPhone: z.string().default(''),
+  businessEmail: z.string().default(''),
+  /** Null stands for the standard terms. Empty prints none. */
+  businessTerms: z.string().nullable().default(null),
+  businessLogo: logoSchema.nullable().default(null),
   units: unitSystemSchema.default('us'),
   treadUnit: treadUnitSchema.default('32nds'),
   treadThreshold: treadSchema.default(tread(4, '32nds')),

@@ -2,7 +2,7 @@ import { SUBJECT_KINDS, type SubjectKind } from '../../domain/basics/subject';
 import type { Report } from '../../domain/report/report';
 import type { ExportJob, ExportResult } from '../exportJob';
 import { paintRows, pinRows } from './bodyRows';
-import { COLUMNS, type Row } from './columns';
+import { COLUMNS, type Row, subjectRows } from './columns';
 import { csvFile, statusCell } from './csvFile';
 import { itemRows } from './itemRows';
 import { addendumRows, recallRows, scanRows } from './lookupRows';
@@ -11,6 +11,10 @@ import { brakeRows, tireRows } from './wheelRows';
 
 const ROWS: Record<SubjectKind, (report: Report) => Row[]> = {
   view: () => [],
+  question: ({ questions }) =>
+    questions.flatMap((question) =>
+      subjectRows(question, { type: 'question', text: question.answer }),
+    ),
   item: ({ sections }) => sections.flatMap(({ items }) => items.flatMap(itemRows)),
   tire: ({ tires, limits }) => tires.flatMap((tire) => tireRows(tire, limits)),
   brake: ({ brakes, limits }) => brakes.flatMap((brake) => brakeRows(brake, limits)),

@@ -18,6 +18,7 @@ import { allFindings } from './parts/findingsTable';
 
 const CHAPTERS: Record<SubjectKind, (content: Content) => Blocks> = {
   view: vehicleChapter,
+  question: () => [],
   item: sectionChapters,
   tire: tiresChapter,
   brake: brakesChapter,

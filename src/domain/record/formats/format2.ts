@@ -14,7 +14,11 @@ const id = text.regex(/^[\w-]+$/);
 const severity = z.enum(['minor', 'moderate', 'major', 'safety']);
 const subject = z.union([
   z.literal('scan'),
-  z.templateLiteral([z.enum(['item', 'tire', 'brake', 'panel', 'pin', 'view', 'code']), ':', text]),
+  z.templateLiteral([
+    z.enum(['item', 'tire', 'brake', 'panel', 'pin', 'view', 'code', 'question']),
+    ':',
+    text,
+  ]),
 ]);
 /** Its photos and finding are in the report's own lists, under the same subject. */
 const evidence = z.object({ subject, title: text, sectionTitle: text, note: text });
@@ -59,8 +63,18 @@ const vehicle = z.object({
   }),
   clientName: text,
   location: text,
+  askingPrice: figure,
+  stockNumber: text,
   odometer: figure,
   odometerUnit: z.enum(['mi', 'km']),
+});
+
+const business = z.object({
+  name: text,
+  phone: text,
+  email: text,
+  terms: text,
+  logo: z.object({ base64: z.base64(), width: number, height: number }).nullable(),
 });
 
 const vehicleFact = z.object({
@@ -310,10 +324,12 @@ export const format2Schema = z.object({
     limits,
     drawings: z.tuple([drawing], drawing),
     inspector: z.object({ name: text, credentials: text }),
+    business,
     vehicle,
     facts: z.array(vehicleFact),
     leftOut: z.array(leftOutItem),
     views: z.array(evidence),
+    questions: z.array(evidence.extend({ answer: text })),
     sections: z.array(scoreLine.extend({ icon: text, items: z.array(item) })),
     tires: z.array(tire),
     brakes: z.array(brake),

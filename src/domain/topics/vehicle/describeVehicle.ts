@@ -21,6 +21,10 @@ export interface Vehicle extends Identity {
   decode: ReportDecode;
   clientName: string;
   location: string;
+  /** In dollars. */
+  askingPrice: number | null;
+  /** The dealer's stock number, or the inspector's job number. */
+  stockNumber: string;
   odometer: number | null;
   odometerUnit: 'mi' | 'km';
 }
@@ -59,6 +63,8 @@ export function describeVehicle(
     decode: reportDecode(decode),
     clientName: details.clientName.trim(),
     location: details.location.trim(),
+    askingPrice: details.askingPrice,
+    stockNumber: details.stockNumber.trim(),
     odometer: details.odometer,
     odometerUnit: details.odometerUnit,
   };

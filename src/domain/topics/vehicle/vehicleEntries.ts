@@ -23,6 +23,9 @@ export const detailsSchema = z.object({
   overrides: vehicleFieldsSchema.default({}),
   clientName: z.string().default(''),
   location: z.string().default(''),
+  /** In dollars. */
+  askingPrice: z.number().nullable().default(null),
+  stockNumber: z.string().default(''),
   odometer: z.number().nullable().default(null),
   odometerUnit: z.enum(['mi', 'km']).default('mi'),
   treadUnit: treadUnitSchema.default('32nds'),

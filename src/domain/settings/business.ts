@@ -1,0 +1,31 @@
+import type { Logo } from './logo';
+import type { Settings } from './settings';
+
+/** Whose name the report goes out under. What is unset is empty. */
+export interface Business {
+  name: string;
+  phone: string;
+  email: string;
+  terms: string;
+  logo: Logo | null;
+}
+
+export const STANDARD_TERMS =
+  'This report covers only what could be seen, heard and measured on the day of the inspection. ' +
+  'Nothing was dismantled, so there may be hidden faults, and new ones can appear at any time. ' +
+  'Repair estimates are a guide, not a quote. ' +
+  'The report is the inspector’s opinion, and is no warranty or guarantee of the vehicle.';
+
+export function termsOf({ businessTerms }: Settings): string {
+  return businessTerms ?? STANDARD_TERMS;
+}
+
+export function businessOf(settings: Settings): Business {
+  return {
+    name: settings.businessName.trim(),
+    phone: settings.businessPhone.trim(),
+    email: settings.businessEmail.trim(),
+    terms: termsOf(settings).trim(),
+    logo: settings.businessLogo,
+  };
+}
