@@ -65,7 +65,8 @@ test('a non-standard VIN is not looked up until year, make and model are typed',
   await app.field('Year').fill('1967');
   await app.field('Model').fill('Mustang');
   await app.tap('Done');
-  await expect(app.text(/None found for 1967 Ford Mustang\./)).toBeVisible();
+  await expect(app.text(/Searched for 1967 Ford Mustang\./)).toBeVisible();
+  await expect(app.text(/lists no model names for this make and year/)).toBeVisible();
 });
 
 test('a lookup fails after ten attempts, and Retry after signing gives an addendum', async ({

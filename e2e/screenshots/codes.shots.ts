@@ -51,6 +51,13 @@ test('results', async ({ app }) => {
   await shoot(app, 'codes-signed');
 });
 
+test('typed codes beside a clean read', async ({ app }) => {
+  await openCodes(app);
+  await readAdapter(app, 'healthy');
+  await typeCodes(app, 'B1342 C0035');
+  await shoot(app, 'codes-two-sources');
+});
+
 test('without an adapter', async ({ app }) => {
   await openCodes(app);
   await typeCodes(app, 'p0420, p042');

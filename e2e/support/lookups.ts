@@ -1,5 +1,18 @@
 import { expect } from '@playwright/test';
+import { typeCodes } from './codes';
 import type { Inspector } from './inspector';
+
+export const ACCORD = '1HGCM82633A004352';
+/** Decoded as "Bolt", and filed under BOLT EV. */
+export const BOLT = '1G1FW6S09N4112345';
+
+/** From the overview to Exports. */
+export async function signWithOneAnswer(app: Inspector) {
+  await app.openTool('Codes');
+  await typeCodes(app, 'B1342');
+  await app.back();
+  await app.sign();
+}
 
 export function openTab(app: Inspector, name: string) {
   return app.page.getByRole('tab', { name, exact: true }).click();

@@ -1,5 +1,6 @@
 import { formatBytes } from '../domain/basics/text/bytes';
 import { UserError } from '../domain/basics/userError';
+import { LOOKUP_TYPES } from '../domain/inspection/lookupJobs';
 import { type Inspection, reportOf } from '../domain/record/inspection';
 import type { Report } from '../domain/report/report';
 import { t } from '../i18n';
@@ -12,19 +13,28 @@ import type { ExportJob, ExportResult } from './exportJob';
 import { EXPORT_KINDS, type ExportKind, FORMATS } from './exportKinds';
 import { exportName } from './fileNames';
 
-export interface ExportedFile {
+export interface ExportedFile extends Pick<ExportResult, 'lateWarnings'> {
   path: string;
   name: string;
   mimeType: string;
   bytes: number;
 }
 
-export interface Exported extends Omit<ExportResult, 'paths'> {
+export interface Exported extends Omit<ExportResult, 'paths' | 'lateWarnings'> {
   files: ExportedFile[];
 }
 
 /** For the file's text, and so that an export never takes the room that saving needs. */
 const SPARE_BYTES = 10e6;
+
+/** Noting that a warning was shared changes the addendum, and nothing that prints. */
+function printsAlike(one: Inspection, other: Inspection): boolean {
+  if (one.status === 'draft' || other.status === 'draft') return one === other;
+  return (
+    one.record === other.record &&
+    LOOKUP_TYPES.every((type) => one.addendum[type] === other.addendum[type])
+  );
+}
 
 /** Makes the four files, one at a time. Only the latest inspection's files stay on the phone. */
 export class Exporter {
@@ -42,7 +52,8 @@ export class Exporter {
   /** The file made earlier, unless an edit, a setting, signing or an addendum has outdated it. */
   current(inspection: Inspection, kind: ExportKind): Exported | null {
     const made = this.made.get(kind);
-    const stillTrue = made?.inspection === inspection && made.report === this.report(inspection);
+    const stillTrue =
+      !!made && printsAlike(made.inspection, inspection) && made.report === this.report(inspection);
     return stillTrue ? made.exported : null;
   }
 
@@ -112,12 +123,18 @@ export class Exporter {
     const draft = job.inspection.status === 'draft';
     const basePath = `${folder}/${exportName(job.report, draft, t(`files.kinds.${kind}.title`))}`;
     try {
-      const { paths, ...result } = await write({ ...job, storage, printer, basePath });
+      const { paths, lateWarnings, ...result } = await write({
+        ...job,
+        storage,
+        printer,
+        basePath,
+      });
       await job.progress(1);
       const written = paths.map(async (path) => ({
         path,
         name: path.slice(folder.length + 1),
         mimeType,
+        lateWarnings,
         bytes: (await files.size(path)) ?? 0,
       }));
       return { ...result, files: await Promise.all(written) };

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { withSharedWarnings } from '../domain/topics/recalls/lateWarnings';
 import { type Exported, type ExportedFile, Exporter } from '../exports/exporter';
 import type { ExportKind } from '../exports/exportKinds';
 import { t } from '../i18n';
@@ -79,10 +80,20 @@ export function useHandOver(): {
   handOver(file: ExportedFile, to: Destination): void;
 } {
   const { files, sharing, printer } = useServices();
+  const { inspections } = useStorage();
+  const { inspectionId } = useOpenInspection();
   const { mutate, isPending } = useMutation({
     async mutationFn({ file, to }: { file: ExportedFile; to: Destination }) {
       const uri = await files.uri(file.path);
-      await (to === 'preview' ? printer.preview(uri) : sharing.share({ ...file, uri }));
+      if (to === 'preview') return printer.preview(uri);
+      const { lateWarnings = [], ...shared } = file;
+      await sharing.share({ ...shared, uri });
+      if (lateWarnings.length === 0) return;
+      await inspections.update(inspectionId, (now) =>
+        now.status === 'signed'
+          ? [{ kind: 'addendum', addendum: withSharedWarnings(now.addendum, lateWarnings) }]
+          : [],
+      );
     },
     onError: useFailureToast(t('files.notOpened')),
   });

@@ -1,4 +1,4 @@
-import { fetchAgain } from '../domain/inspection/lookupChanges';
+import { chooseModel, fetchAgain } from '../domain/inspection/lookupChanges';
 import { lookupsOf, reportOf } from '../domain/record/inspection';
 import { type LatestLookups, latestLookups } from '../domain/report/latestLookups';
 import { useStorage } from '../providers/services';
@@ -21,4 +21,26 @@ export function useFetchAgain(): () => void {
   const { inspectionId } = useOpenInspection();
   return () =>
     void inspections.update(inspectionId, (inspection) => fetchAgain(lookupsOf(inspection)));
+}
+
+export interface ModelChoice {
+  /** The source's names for the make and year. Empty unless the model matched none of them. */
+  names: string[];
+  chosen: string | null;
+  /** Once signed, its answer is an addendum. */
+  choose: (model: string | null) => void;
+}
+
+export function useModelChoice(): ModelChoice {
+  const { inspections } = useStorage();
+  const { inspectionId } = useOpenInspection();
+  const choice = useInspection((inspection) => {
+    const { unmatchedAmong = [], chosen } = lookupsOf(inspection).recalls;
+    return { names: unmatchedAmong, chosen: chosen?.model ?? null };
+  });
+  return {
+    ...choice,
+    choose: (model) =>
+      void inspections.update(inspectionId, (now) => chooseModel(lookupsOf(now), model)),
+  };
 }

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { VIN } from '../../test/drafts';
 import { SAMPLE_VEHICLES } from '../../test/nhtsa/samples';
 import { nhtsaStandIn } from '../../test/nhtsa/standIn';
+import { reportRecalls } from '../domain/topics/recalls/reportRecalls';
 import { hasValidCheckDigit } from '../domain/vin/checkDigit';
 import { nhtsaClient } from './nhtsaClient';
 
@@ -183,6 +184,48 @@ describe('the names that a vehicle is filed under', () => {
       searched: ['2019 Subaru Impreza WRX', '2019 Subaru WRX', '2019 Subaru Impreza'],
       campaigns: [{ model: 'WRX' }],
       similar: [{ model: 'IMPREZA' }],
+    });
+  });
+});
+
+describe('a name that matches none', () => {
+  const filed = (model: string, number: string) =>
+    [`2019/MAKE/${model}`, [{ NHTSACampaignNumber: number }]] as [string, object[]];
+  const report = async (model: string, chosen?: string) =>
+    reportRecalls({
+      ...(await client().recalls({ ...search('Make', model), chosen })),
+      state: 'done',
+      fetchedAt: '2025-06-15T10:00:00+00:00',
+    });
+  beforeEach(() => {
+    respond = nhtsaStandIn(
+      new Map([filed('MX-5', 'A'), filed('BOLT EV', 'B'), filed('BOLT EUV', 'C')]),
+    );
+  });
+
+  test.each([
+    ['MX-5 Miata', 'Model name not matched · 1 campaign under similar names'],
+    ['Bolt', 'Model name not matched · 2 campaigns under similar names'],
+    ['Roadster', 'Model name not matched'],
+  ])('%s is no clean zero', async (model, headline) => {
+    expect(await report(model)).toMatchObject({ outcome: 'unmatched', headline });
+  });
+
+  test('takes the chosen name as its own, says who chose, and keeps the related one', async () => {
+    const recalls = await report('Bolt', 'BOLT EV');
+    expect(recalls).toMatchObject({
+      outcome: 'found',
+      chosenModel: 'BOLT EV',
+      campaigns: [{ campaign: 'B' }],
+      similar: [{ campaign: 'C' }],
+    });
+    expect(recalls.statements[1]).toMatch(/^The inspector chose “BOLT EV”/);
+  });
+
+  test('drops the choice once the model matches by itself', async () => {
+    expect(await report('Bolt EUV', 'BOLT EV')).toMatchObject({
+      chosenModel: '',
+      campaigns: [{ campaign: 'C' }],
     });
   });
 });

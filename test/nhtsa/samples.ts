@@ -94,6 +94,12 @@ export const SAMPLE_VEHICLES = [
     ...engine('6.2', 'V-Shaped', '8', '385'),
     TransmissionStyle: 'Automatic',
   }),
+  vehicle('1G1FW6S09N4112345', 'EV', '2022 CHEVROLET Bolt', {
+    BodyClass: 'Hatchback/Liftback/Notchback',
+    FuelTypePrimary: 'Electric',
+    ElectrificationLevel: 'BEV (Battery Electric Vehicle)',
+    DriveType: FRONT,
+  }),
 ];
 
 function campaign(number: number, date: string, Component: string, fault: string, more = {}) {
@@ -148,4 +154,27 @@ export const SAMPLE_CAMPAIGNS = new Map([
   ],
   ['2021/TESLA/MODEL 3', [campaign(7, '12/01/2022', 'SEAT BELTS', 'the belt chime can fail')]],
   ['2008/HONDA/CBR600RR', [campaign(8, '30/06/2009', 'SERVICE BRAKES', 'a brake hose can chafe')]],
+  [
+    '2022/CHEVROLET/BOLT EV',
+    [
+      campaign(
+        9,
+        '20/08/2021',
+        'ELECTRICAL SYSTEM:TRACTION BATTERY',
+        'the battery can catch fire',
+        { parkOutSide: true },
+      ),
+    ],
+  ],
+  // The source also lists names that have no campaigns.
+  ...[
+    '1987/CHEVROLET/CORVETTE',
+    '2009/NISSAN/GT-R',
+    '2016/FORD/F-250 SD',
+    '2019/FORD/TRANSIT',
+    '2019/TOYOTA/PRIUS',
+    ...['BLAZER', 'BOLT EUV', 'CAMARO', 'EQUINOX', 'MALIBU', 'TAHOE'].map(
+      (model) => `2022/CHEVROLET/${model}`,
+    ),
+  ].map((name): [string, never[]] => [name, []]),
 ]);

@@ -5,7 +5,8 @@ import { buildReport } from '../report/buildReport';
 import type { Report } from '../report/report';
 import type { Settings } from '../settings/settings';
 import type { Template } from '../templates/template';
-import type { Addendum } from '../topics/recalls/recallsEntry';
+import { type ResendReason, resendReason } from '../topics/recalls/lateWarnings';
+import type { Addendum, NameChoice } from '../topics/recalls/recallsEntry';
 import type { SignedRecord } from './signedRecord';
 
 export interface SignedInspection {
@@ -21,12 +22,18 @@ export interface SignedInspection {
   addendum: Addendum;
   /** There was an addendum, and it can no longer be read. */
   addendumLost: boolean;
+  /** As at signing. The record holds only what prints, so this comes from the locked entry. */
+  nameChoice?: NameChoice;
 }
 
 export type Inspection = Draft | SignedInspection;
 
 export function isAltered(inspection: Inspection): boolean {
   return inspection.status === 'signed' && inspection.altered;
+}
+
+export function resendReasonOf(inspection: Inspection): ResendReason | null {
+  return inspection.status === 'signed' ? resendReason(inspection.addendum) : null;
 }
 
 /** By frozen template, which lasts as long as its draft, so each Report frees the one before. */
@@ -49,7 +56,11 @@ export function lookupsOf(inspection: Inspection): Lookups {
   const { vehicle, recalls } = inspection.record.report;
   return {
     decode: addendum.decode ?? { ...entryOrBlank({}, 'decode'), state: vehicle.decode.state },
-    recalls: addendum.recalls ?? { ...entryOrBlank({}, 'recalls'), state: recalls.state },
+    recalls: addendum.recalls ?? {
+      ...entryOrBlank({}, 'recalls'),
+      ...inspection.nameChoice,
+      state: recalls.state,
+    },
     answersStand: true,
     vehicleWith: () => vehicle,
     save: (states) => [{ kind: 'addendum', addendum: { ...addendum, ...states } }],

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import type { BadgeProps } from '../../components/ui/Badge';
 import { Heading } from '../../components/ui/Heading';
 import { type Edit, removeSubject, together } from '../../domain/inspection/edits';
@@ -6,6 +6,7 @@ import { addTypedCodes, removeTypedCode } from '../../domain/inspection/scanEdit
 import { hasWork } from '../../domain/report/finding';
 import type { ReportScan } from '../../domain/report/report';
 import { NO_LONGER_LISTED } from '../../domain/topics/codes/assessCode';
+import { codesFrom, type ReportCode } from '../../domain/topics/codes/assessScan';
 import type { CodeKind, TroubleCode } from '../../domain/topics/codes/scan';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { useReport } from '../../hooks/useInspection';
@@ -55,23 +56,32 @@ export function CodeList({ scan }: { scan: ReportScan }): ReactNode {
     if (workedOn && !staysListed) removeWithWork(code, removal);
     else editWithUndo(t('codes.removed', { code }), removal, addTypedCodes([code], kind));
   };
+  const card = ({ code, kind, title, origin, label, source }: ReportCode): ReactNode => (
+    <CodeCard
+      key={kind + code}
+      code={code}
+      meaning={title}
+      origin={origin}
+      badge={{ ...KIND_LOOKS[kind], label }}
+      evidence={subjects.find((subject) => subject.code === code)}
+      onRemove={source === 'manual' ? () => remove({ code, kind }) : undefined}
+    />
+  );
+  if (scan.bySource.length > 0) {
+    return scan.bySource.map(({ source, title, result }) => (
+      <Fragment key={source}>
+        <Heading title={title} aside={result} />
+        {codesFrom(source, scan.codes).map(card)}
+      </Fragment>
+    ));
+  }
   return (
     <>
       <Heading
         title={t('codes.troubleCodes')}
         aside={scan.state === 'cleanElsewhere' ? undefined : scan.headline}
       />
-      {scan.codes.map(({ code, kind, title, origin, label, source }) => (
-        <CodeCard
-          key={kind + code}
-          code={code}
-          meaning={title}
-          origin={origin}
-          badge={{ ...KIND_LOOKS[kind], label }}
-          evidence={subjects.find((subject) => subject.code === code)}
-          onRemove={source === 'manual' ? () => remove({ code, kind }) : undefined}
-        />
-      ))}
+      {scan.codes.map(card)}
       {scan.codes.length === 0 && <NothingListed scan={scan} />}
     </>
   );

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Chips } from '../../components/ui/Chips';
 import { Dialog } from '../../components/ui/Dialog';
 import { TextField } from '../../components/ui/TextField';
+import { givesReason, toggleReason } from '../../domain/basics/reasons';
 import { SIZE_LIMITS } from '../../domain/basics/sizeLimits';
 import { countWords } from '../../domain/basics/text/phrases';
 import type { ReportScan } from '../../domain/report/report';
@@ -49,8 +50,8 @@ export function NoScanDialog({ open, scan, onRecord, onClose }: Props): ReactNod
       <Chips
         label={t('codes.noScan.commonReasons')}
         phrases={Object.values(t('codes.noScan.reasons', { returnObjects: true }))}
-        isOn={(phrase) => phrase === reason}
-        onToggle={(phrase) => setReason(phrase === reason ? '' : phrase)}
+        isOn={(phrase) => givesReason(reason, phrase)}
+        onToggle={(phrase) => setReason(toggleReason(reason, phrase))}
       />
     </Dialog>
   );

@@ -14,6 +14,7 @@ import { t } from '../../i18n';
 import { CoverCard } from './CoverCard';
 import { FileRow } from './FileRow';
 import { HandOverDialog } from './HandOverDialog';
+import { ResendNotice } from './ResendNotice';
 
 export function ExportsScreen(): ReactNode {
   const { locked } = useOpenInspection();
@@ -59,6 +60,7 @@ export function ExportsScreen(): ReactNode {
     >
       <ScrollBody>
         <DamageNotices />
+        <ResendNotice />
         <CoverCard />
         <Heading title={t('files.heading')} aside={locked ? undefined : t('files.allDraft')} />
         <RowCard role="group" aria-label={t('files.heading')}>

@@ -21,9 +21,11 @@ interface Props {
   createdAt: string;
   signed: boolean;
   damage: 'altered' | 'unopenable' | null;
+  /** A recall warning came after signing, and no shared PDF has held it. */
+  resend: boolean;
 }
 
-export function InspectionCard({ summary, createdAt, signed, damage }: Props): ReactNode {
+export function InspectionCard({ summary, createdAt, signed, damage, resend }: Props): ReactNode {
   const progress = { done: summary.coverage.inspected, total: summary.coverage.total };
   return (
     <>
@@ -52,6 +54,9 @@ export function InspectionCard({ summary, createdAt, signed, damage }: Props): R
           {t('common.countOf', progress)}
         </Text>
       </View>
+      {resend && (
+        <Badge solid tone="safety" icon="alert-octagon" label={t('recalls.resend.badge')} />
+      )}
     </>
   );
 }

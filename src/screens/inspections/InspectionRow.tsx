@@ -2,7 +2,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeleteInspectionDialog } from '../../components/inspections/DeleteInspectionDialog';
 import { Text } from '../../components/ui/Text';
-import { isAltered, reportOf } from '../../domain/record/inspection';
+import { isAltered, reportOf, resendReasonOf } from '../../domain/record/inspection';
 import { summarize } from '../../domain/report/summary';
 import {
   useCachedInspection,
@@ -41,9 +41,10 @@ export const InspectionRow = memo(function InspectionRow({
   const opened = useCachedInspection(id, (inspection) => ({
     summary: summarize(reportOf(inspection, settings)),
     signed: inspection.status === 'signed',
+    resend: resendReasonOf(inspection),
     damage: isAltered(inspection) ? ('altered' as const) : null,
   }));
-  const { summary, signed } = opened ?? listed;
+  const { summary, signed, resend } = opened ?? listed;
   const damage = error ? 'unopenable' : (opened?.damage ?? null);
   const navigation = useStack();
   const deletion = useDeleteInspection();
@@ -57,7 +58,13 @@ export const InspectionRow = memo(function InspectionRow({
         onDelete={() => setAsking(true)}
       >
         {summary ? (
-          <InspectionCard summary={summary} createdAt={createdAt} signed={signed} damage={damage} />
+          <InspectionCard
+            summary={summary}
+            createdAt={createdAt}
+            signed={signed}
+            damage={damage}
+            resend={!!resend}
+          />
         ) : (
           <Unread error={error} />
         )}

@@ -10,14 +10,24 @@ function recallsBadge({ outcome, campaigns, similar }: ReportRecalls): BadgeProp
   const label = t(`recalls.tile.${outcome}`, { count });
   if (outcome === 'pending') return { icon: 'clock-outline', label };
   if (outcome === 'failed') return { icon: 'cloud-alert', tone: 'advisory', label };
+  if (outcome === 'unmatched') return { tone: 'advisory', label };
   if (outcome !== 'found') return { label };
-  if (campaigns.length === 0) return { label: t('recalls.tile.similar', { count }) };
+  if (campaigns.length === 0)
+    return { tone: 'advisory', label: t('recalls.tile.similar', { count }) };
   return campaigns.some(({ warnings }) => warnings.length > 0)
     ? { icon: 'alert-octagon', tone: 'safety', solid: true, label }
     : { icon: 'alert', tone: 'advisory', label };
 }
 
 export function RecallsTile(): ReactNode {
-  const { recalls } = useLookups();
-  return <ToolTile screen="Recalls" icon="bullhorn-outline" badge={recallsBadge(recalls)} />;
+  const { recalls, afterSigning } = useLookups();
+  const caption = afterSigning.recalls ? t('recalls.afterSigning') : undefined;
+  return (
+    <ToolTile
+      screen="Recalls"
+      icon="bullhorn-outline"
+      badge={recallsBadge(recalls)}
+      caption={caption}
+    />
+  );
 }

@@ -15,14 +15,17 @@ import { layout, RADIUS, SPACE } from '../../theme/layout';
 interface Props extends Pick<Tool, 'icon' | 'badge'> {
   screen: Tool['screen'] | 'Codes' | 'Recalls';
   role?: Tool['role'];
+  /** Under the badge. */
+  caption?: string;
 }
 
-export function ToolTile({ screen, icon, badge, role }: Props): ReactNode {
+export function ToolTile({ screen, icon, badge, role, caption }: Props): ReactNode {
   const navigation = useStack();
   const { inspectionId } = useOpenInspection();
   const safety = useReport((report) => (role ? safetyCountUnder(report, role) : 0));
   // Four good pads must not reassure while a brake hose is split.
   const hidesSafety = safety > 0 && badge.tone !== 'safety';
+  const under = hidesSafety ? t('overview.inSection') : caption;
   return (
     <Touch
       ground="surface"
@@ -33,16 +36,14 @@ export function ToolTile({ screen, icon, badge, role }: Props): ReactNode {
         <Icon name={icon} size={22} color="primary" />
         <Text variant="bodyStrong">{t(`overview.tools.${screen}`)}</Text>
       </View>
-      {hidesSafety ? (
-        <View>
-          <Badge {...safetyBadge(safety)} />
+      <View style={styles.status}>
+        <Badge {...(hidesSafety ? safetyBadge(safety) : badge)} />
+        {!!under && (
           <Text variant="meta" color="muted">
-            {t('overview.inSection')}
+            {under}
           </Text>
-        </View>
-      ) : (
-        <Badge {...badge} />
-      )}
+        )}
+      </View>
     </Touch>
   );
 }
@@ -58,5 +59,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.tight,
     borderRadius: RADIUS.card,
   },
+  status: { alignItems: 'flex-start', maxWidth: '100%' },
   name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
 });

@@ -19,6 +19,7 @@ import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
 import { CampaignCard } from './CampaignCard';
+import { ModelName } from './ModelName';
 
 const EMPTY_ICONS = {
   pending: 'cloud-clock-outline',
@@ -35,6 +36,7 @@ export function RecallsScreen(): ReactNode {
   const { recalls, afterSigning, searchGaps } = useLookups();
   const { outcome, headline, campaigns, similar } = recalls;
   const [lead = '', second, ...rest] = recalls.statements;
+  const unmatched = outcome === 'unmatched';
 
   const notices = (
     <>
@@ -61,12 +63,18 @@ export function RecallsScreen(): ReactNode {
         </BottomBar>
       }
     >
-      {outcome === 'found' ? (
+      {outcome === 'found' || similar.length > 0 ? (
         <ScrollBody>
           {notices}
-          <Notice icon="bank-outline" title={headline} detail={lead}>
+          <Notice
+            icon={unmatched ? EMPTY_ICONS.unmatched : 'bank-outline'}
+            tone={unmatched ? 'advisory' : 'primary'}
+            title={headline}
+            detail={lead}
+          >
             <Text variant="metaStrong">{second}</Text>
           </Notice>
+          <ModelName recalls={recalls} />
           <Text variant="meta" color="muted" style={styles.caveats}>
             {rest.join(' ')}
           </Text>
@@ -80,6 +88,7 @@ export function RecallsScreen(): ReactNode {
         </ScrollBody>
       ) : (
         <EmptyState icon={EMPTY_ICONS[outcome]} title={headline} detail={lead}>
+          <ModelName recalls={recalls} />
           <Text variant="meta" color="muted" centered>
             {[second, ...rest].join(' ')}
           </Text>
@@ -91,7 +100,7 @@ export function RecallsScreen(): ReactNode {
               detail={t('recalls.needsDetail')}
             />
           )}
-          {!locked && (outcome === 'notLookedUp' || outcome === 'noneFound') && (
+          {!locked && (outcome === 'notLookedUp' || outcome === 'noneFound' || unmatched) && (
             <Button
               look="tint"
               icon="card-text-outline"

@@ -97,7 +97,7 @@ export const ItemRow = memo(function ItemRow({ item, onOpen, first, last }: Prop
       {makersRule && <RowMakersLimit item={item} />}
       {isUnanswered(item) && isMarkedUnchecked(item.answer) && (
         <CommonReasons
-          reason={item.skipReason}
+          reason={item.answer.skipReason}
           onChange={(skipReason) => edit(patchAnswer(item.definition, { skipReason }))}
         />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chips } from '../../components/ui/Chips';
 import { TextField } from '../../components/ui/TextField';
+import { givesReason, toggleReason } from '../../domain/basics/reasons';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
 
@@ -16,8 +17,8 @@ export function CommonReasons({ reason, onChange }: Omit<Props, 'label'>): React
     <Chips
       label={t('section.commonReasons')}
       phrases={Object.values(t('section.skipReasons', { returnObjects: true }))}
-      isOn={(phrase) => phrase === reason}
-      onToggle={(phrase) => onChange(phrase === reason ? '' : phrase)}
+      isOn={(phrase) => givesReason(reason, phrase)}
+      onToggle={(phrase) => onChange(toggleReason(reason, phrase))}
     />
   );
 }

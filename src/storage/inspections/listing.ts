@@ -4,6 +4,8 @@ import { foldForSearch, searchWords } from '../../domain/basics/text/search';
 import { type Draft, vehicleOf } from '../../domain/inspection/draft';
 import type { Change } from '../../domain/inspection/edits';
 import { type Summary, summarySchema } from '../../domain/report/summary';
+import { type ResendReason, resendReason } from '../../domain/topics/recalls/lateWarnings';
+import { addendumSchema } from '../../domain/topics/recalls/recallsEntry';
 import type { Vehicle } from '../../domain/topics/vehicle/describeVehicle';
 import type { Query } from '../../services/database';
 import { ifDamaged } from '../damagedRows';
@@ -15,6 +17,7 @@ export interface Listed {
   signed: boolean;
   /** Null for a draft, and when it is damaged: the card then opens the inspection for its Report. */
   summary: Summary | null;
+  resend: ResendReason | null;
 }
 
 export const PAGE_SIZE = 20;
@@ -32,11 +35,14 @@ interface Row {
   signedAt?: string | null;
   summary?: string | null;
   searchText?: string;
+  addendum?: string | null;
 }
 
-function listed({ id, createdAt, signedAt, summary }: Row): Listed {
+function listed({ id, createdAt, signedAt, summary, addendum }: Row): Listed {
   const card = summary ? readJson(summarySchema, summary) : null;
-  return { id, createdAt, signed: !!signedAt, summary: card ?? null };
+  const later = addendum ? readJson(addendumSchema, addendum) : null;
+  const resend = resendReason(later ?? {});
+  return { id, createdAt, signed: !!signedAt, resend, summary: card ?? null };
 }
 
 /** All that the two indexes know of each inspection, for when the table has an unreadable page. */
@@ -86,7 +92,7 @@ export async function listInspections(
   const words = searchWords(search).slice(0, MOST_SEARCH_WORDS);
   const first = page * PAGE_SIZE;
   const rows = await query<Row>(
-    `SELECT ${COLUMNS} FROM inspections LEFT JOIN addenda ON inspection_id = id
+    `SELECT ${COLUMNS}, addendum FROM inspections LEFT JOIN addenda ON inspection_id = id
      WHERE true ${HOLDS_WORD.repeat(words.length)} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE} OFFSET ?`,
     [...words, first],
   ).catch(

@@ -6,9 +6,15 @@ import {
   readRecord,
   type SignedRecord,
 } from '../../domain/record/signedRecord';
-import { addendumSchema } from '../../domain/topics/recalls/recallsEntry';
+import {
+  addendumSchema,
+  type NameChoice,
+  nameChoiceOf,
+  recallsSchema,
+} from '../../domain/topics/recalls/recallsEntry';
 import type { StorageServices } from '../../services';
-import { readOwnRows } from '../damagedRows';
+import type { Query } from '../../services/database';
+import { ifDamaged, readOwnRows } from '../damagedRows';
 import { readListedRow } from './listing';
 import { type InspectionSource, readDraft } from './readDraft';
 
@@ -41,6 +47,15 @@ export async function checkRecord(
   return { recordJson, fingerprint, altered };
 }
 
+async function readNameChoice(query: Query, id: string): Promise<NameChoice> {
+  const [row] = await query<{ entry: string }>(
+    "SELECT entry FROM entries WHERE inspection_id = ? AND key = 'recalls'",
+    [id],
+  ).catch(ifDamaged(() => []));
+  const recalls = row && readJson(recallsSchema, row.entry);
+  return recalls ? nameChoiceOf(recalls) : {};
+}
+
 export async function readSigned(
   source: InspectionSource,
   id: string,
@@ -58,6 +73,7 @@ export async function readSigned(
     ...checked,
     addendum: addendum ?? {},
     addendumLost: !addendum,
+    nameChoice: await readNameChoice(query, id),
   };
 }
 

@@ -1,11 +1,13 @@
 import { timestamp } from '../../domain/basics/text/dates';
 import { UserError } from '../../domain/basics/userError';
+import { entryOrBlank } from '../../domain/inspection/entries';
 import { uncheckedLosses } from '../../domain/inspection/losses';
 import { readRecord, writeRecord } from '../../domain/record/signedRecord';
 import { buildReport } from '../../domain/report/buildReport';
 import { signingNeed } from '../../domain/report/readiness';
 import { summarize } from '../../domain/report/summary';
 import type { Settings } from '../../domain/settings/settings';
+import { nameChoiceOf } from '../../domain/topics/recalls/recallsEntry';
 import type { DamagedPhoto } from '../photos/photoFiles';
 import type { Storage } from '../storage';
 import { emptyTrash, trashDeletedPhotos } from '../trash';
@@ -63,7 +65,8 @@ export async function signInspection(
     // The record holds whatever was set aside.
     queue.forget(`${id}/`);
     const intact = { altered: false, addendum: {}, addendumLost: false };
-    return { status: 'signed', id, record, recordJson, fingerprint, ...intact };
+    const nameChoice = nameChoiceOf(entryOrBlank(draft.entries, 'recalls'));
+    return { status: 'signed', id, record, recordJson, fingerprint, nameChoice, ...intact };
   });
   await emptyTrash(storage);
 }

@@ -71,6 +71,13 @@ export function hasCampaigns({ campaigns, similar }: FoundCampaigns): boolean {
   return campaigns.length + similar.length > 0;
 }
 
+export type NameChoice = Pick<Recalls, 'unmatchedAmong' | 'chosen'>;
+
+/** The names to choose among and the one chosen, without anything that was found. */
+export function nameChoiceOf({ unmatchedAmong, chosen }: Recalls): NameChoice {
+  return { unmatchedAmong, chosen: chosen && { model: chosen.model } };
+}
+
 /** Lookups that moved on after signing, kept outside the signed record. */
 export const addendumSchema = z
   .object({

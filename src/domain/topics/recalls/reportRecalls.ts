@@ -45,6 +45,8 @@ type Wording = Pick<ReportRecalls, 'outcome' | 'headline' | 'statements'>;
 const CHECK_THE_VIN = `Check the VIN at ${VIN_CHECK_SITE} or with a dealer.`;
 const NOT_MATCHED =
   'The model matches none of the source’s names for this make and year, so its campaigns, if any, may be filed under another.';
+const NO_NAMES =
+  'The source lists no model names for this make and year, so its campaigns, if any, may be filed under another make.';
 
 function reportCampaigns(campaigns: Campaign[]): ReportCampaign[] {
   const urgency = ({ doNotDrive, parkOutside }: Campaign): number =>
@@ -83,7 +85,8 @@ function countCampaigns({ campaigns, similar }: FoundCampaigns): string {
 }
 
 function nameStatements({ unmatchedAmong, chosen }: Recalls): string[] {
-  if (!chosen) return unmatchedAmong ? [NOT_MATCHED] : [];
+  if (!unmatchedAmong) return [];
+  if (!chosen) return [unmatchedAmong.length > 0 ? NOT_MATCHED : NO_NAMES];
   const choice = `The inspector chose “${chosen.model}” among the source’s names`;
   return chosen.found
     ? [`${choice}, since the model matched none of them.`]
