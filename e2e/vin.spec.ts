@@ -1,5 +1,5 @@
 import { CIVIC } from './support/inspector';
-import { expectCells, markNonStandard, openTab, storedIdentity } from './support/lookups';
+import { cells, expectCells, markNonStandard, openTab, storedIdentity } from './support/lookups';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ app }) => app.chooseTemplate('Sedan'));
@@ -25,7 +25,7 @@ test('acceptance 2: o and i type 0 and 1, and a wrong check digit blocks entry a
     vin: CIVIC,
     vinSource: 'typed',
     nonStandard: false,
-    vinCorrection: null,
+    vinCorrection: 'lookalikes',
   });
 });
 
@@ -38,6 +38,17 @@ test('a hardware keyboard types, moves, deletes and confirms', async ({ app, pag
   await page.keyboard.type('9');
   await page.keyboard.press('Enter');
   expect(await storedIdentity(app)).toMatchObject({ vin: CIVIC });
+});
+
+test('a tap on a cell moves the caret there, and brings back the keypad', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.keyboard.type('XHGXC2F6XXH54193X');
+  for (const index of [16, 8, 0, 9, 3]) {
+    await cells(app).locator('> div').nth(index).click();
+    await expect(app.group('VIN keypad')).toBeVisible();
+    await page.keyboard.type(CIVIC[index]);
+  }
+  await expectCells(app, CIVIC);
 });
 
 test('a hardware scanner’s leading I is left out', async ({ app, page }) => {
@@ -87,6 +98,10 @@ test('a non-standard number gets back its letters and is not decoded', async ({ 
   await expect(number).toHaveValue('8T0QIO1');
   await expect(app.text('I, O and Q are letters again')).toBeVisible();
   await number.fill('X'.repeat(26));
+  await expect(app.button('Confirm VIN')).toBeDisabled();
+  await number.fill('?');
+  await number.press('Enter');
+  await expect(app.text('A number needs at least one letter or digit.')).toBeVisible();
   await expect(app.button('Confirm VIN')).toBeDisabled();
   await number.fill(' 8t0q/io-1 ');
   await app.tap('Confirm VIN');

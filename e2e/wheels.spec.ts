@@ -58,6 +58,13 @@ test('acceptance 6: DOT 2219 in June 2025 is week 22 of 2019, 72 months old', as
   await app.tap('Hide the number pad');
   await expect(app.text('7K4C R2HT 0914')).toBeVisible();
   await expect(flagsOf(app, 'Left front tire')).toHaveText([/Over age\s*11 years old/]);
+
+  await app.figure('Left front DOT date').click();
+  await app.field('Type Left front DOT date').fill('DOT RABC 2219');
+  await app.tap('Hide the number pad');
+  await expect(app.text(/week 22 of 2019, but it could be a part number/)).toBeVisible();
+  await app.tap('Keep it');
+  await expect(date).toBeVisible();
 });
 
 test('five tires take at most 20 taps, and changing units changes no reading', async ({ app }) => {

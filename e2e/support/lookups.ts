@@ -22,8 +22,20 @@ export function markNonStandard(app: Inspector) {
   return app.page.getByRole('checkbox', { name: 'Pre-1981 or non-standard' }).click();
 }
 
+export function cells(app: Inspector) {
+  return app.page.getByLabel(/^VIN( \w)+$/);
+}
+
 export function expectCells(app: Inspector, vin: string) {
-  return expect(app.page.getByRole('img', { name: /^VIN/ })).toHaveText(vin);
+  return expect(cells(app)).toHaveText(vin);
+}
+
+/** On Vehicle details. */
+export async function changeVin(app: Inspector, vin: string) {
+  await app.tap(/Change VIN/);
+  await app.tap('Clear');
+  await app.field('VIN').fill(vin);
+  await app.tap('Confirm');
 }
 
 export function recallsTile(app: Inspector) {

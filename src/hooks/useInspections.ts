@@ -13,7 +13,11 @@ import { t } from '../i18n';
 import { useStorage } from '../providers/services';
 import { deleteInspection } from '../storage/inspections/deleteInspection';
 import { type Listed, listInspections, PAGE_SIZE } from '../storage/inspections/listing';
-import { startInspection } from '../storage/inspections/startInspection';
+import {
+  type AnotherVehicle,
+  startAnotherVehicle,
+  startInspection,
+} from '../storage/inspections/startInspection';
 import { switchTemplate } from '../storage/inspections/switchTemplate';
 import { inspectionKey } from './queryClient';
 import { useFailureToast } from './useFailureToast';
@@ -51,6 +55,15 @@ export function useStartInspection(): UseMutationResult<string, unknown, Templat
   const settings = useSettings();
   return useMutation({
     mutationFn: (template) => startInspection(storage, template, settings),
+    onError: useFailureToast(t('inspections.startFailed')),
+  });
+}
+
+export function useStartAnotherVehicle(): UseMutationResult<string, unknown, AnotherVehicle> {
+  const storage = useStorage();
+  const settings = useSettings();
+  return useMutation({
+    mutationFn: (another) => startAnotherVehicle(storage, another, settings),
     onError: useFailureToast(t('inspections.startFailed')),
   });
 }

@@ -10,7 +10,7 @@ import { type EntryKey, entryOrBlank } from './entries';
 const OF_THE_CHECKLIST = ['item', 'added', 'tire', 'brake', 'panel', 'pin'];
 
 /** An answer that was taken back leaves a blank entry. */
-function isBlank(key: string, entry: unknown): boolean {
+export function isBlank(key: string, entry: unknown): boolean {
   if (['added', 'pin'].includes(kindOf(key))) return false;
   return JSON.stringify(entry) === JSON.stringify(entryOrBlank({}, key as EntryKey));
 }

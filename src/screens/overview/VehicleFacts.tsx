@@ -10,6 +10,7 @@ import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useLookups } from '../../hooks/useLookups';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { describeVin } from '../../i18n/describeVin';
 import { layout, SPACE } from '../../theme/layout';
 
 const SHOWN_FIELDS = ['make', 'model', 'engine'] as const;
@@ -17,7 +18,9 @@ const SHOWN_FIELDS = ['make', 'model', 'engine'] as const;
 export function VehicleFacts(): ReactNode {
   const navigation = useStack();
   const { inspectionId } = useOpenInspection();
-  const { fromVin, nonStandard } = useReport((report) => report.vehicle);
+  const vehicle = useReport((report) => report.vehicle);
+  const { fromVin, nonStandard } = vehicle;
+  const { verified, check } = describeVin(vehicle);
   const { fields } = useLookups();
   const facts = dotted(yearText(fromVin), fromVin.maker, fromVin.region) || t('vehicle.unknown');
   return (
@@ -49,7 +52,7 @@ export function VehicleFacts(): ReactNode {
       </View>
       <View style={layout.spread}>
         <Text variant="meta" color="muted" style={layout.shrink}>
-          {nonStandard ? t('vehicle.unverified') : t('vehicle.vinSays', { facts })}
+          {dotted(!nonStandard && t('vehicle.vinSays', { facts }), !verified && check)}
         </Text>
         <Icon name="chevron-right" size={20} color="muted" />
       </View>

@@ -19,6 +19,7 @@ import { useEdit, useLockedNotice } from '../../hooks/useEdit';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { describeVin } from '../../i18n/describeVin';
 import { layout } from '../../theme/layout';
 import { VehicleFields } from './VehicleFields';
 
@@ -44,6 +45,7 @@ export function VehicleDetailsScreen({ navigation }: ScreenProps<'VehicleDetails
   const vehicle = useReport((report) => report.vehicle);
   const edit = useEdit();
   const showLocked = useLockedNotice();
+  const vinWords = describeVin(vehicle);
   const odometer = odometerField(vehicle.odometer, vehicle.odometerUnit);
   return (
     <InspectionScreen
@@ -96,13 +98,9 @@ export function VehicleDetailsScreen({ navigation }: ScreenProps<'VehicleDetails
         <RowCard>
           <ListRow
             title={vehicle.vin}
-            detail={dotted(
-              vehicle.nonStandard
-                ? t('vehicle.unverified')
-                : t(`vehicle.source.${vehicle.vinSource}`),
-              vehicle.fromVin.region,
-              !locked && t('vehicle.changeVin'),
-            )}
+            summary={vinWords.verified ? undefined : vinWords.check}
+            detail={dotted(vinWords.source, vehicle.fromVin.region)}
+            prompt={locked ? undefined : t('vehicle.changeVin')}
             leading={<IconDisc icon="barcode" />}
             endIcon={locked ? 'lock-outline' : 'chevron-right'}
             onPress={locked ? showLocked : () => navigation.navigate('Vin', { inspectionId })}

@@ -19,14 +19,13 @@ import type { CameraProblem } from './CameraProblemNotice';
 import { useShortScreen } from './useShortScreen';
 import { Viewfinder } from './Viewfinder';
 import { VinCells } from './VinCells';
-import { VinCheck } from './VinCheck';
+import { type CheckProps, VinCheck } from './VinCheck';
 
-interface Props {
+interface Props extends CheckProps {
   mode: 'scan' | 'ocr';
   vin: string;
   onChange: (written: string) => void;
   onProblem: (problem: CameraProblem) => void;
-  onNonStandard: () => void;
   onConfirm: () => void;
 }
 
@@ -38,8 +37,8 @@ export function CameraVin({
   vin,
   onChange,
   onProblem,
-  onNonStandard,
   onConfirm,
+  ...check
 }: Props): ReactNode {
   const { images, textRecognition } = useServices();
   const access = useCameraAccess();
@@ -93,8 +92,8 @@ export function CameraVin({
       {found && (
         <>
           <ScrollBody>
-            <VinCells vin={vin} />
-            <VinCheck vin={vin} onCorrect={onChange} onNonStandard={onNonStandard} />
+            <VinCells vin={vin} recomputed={check.recomputed} />
+            <VinCheck vin={vin} {...check} />
           </ScrollBody>
           <ScreenToastPlace layer="part" />
           <BottomBar>

@@ -15,10 +15,16 @@ interface Props {
   onConfirm: (vin: string) => void;
 }
 
+function refusalOf(text: string, vin: string): string | undefined {
+  if (vin === '' && text.trim() !== '') return t('vin.noLetterOrDigit');
+  const most = NON_STANDARD_MAX_LENGTH;
+  return vin.length > most ? t('common.tooLong', { most }) : undefined;
+}
+
 export function NonStandardVin({ text, onChange, onConfirm }: Props): ReactNode {
   const vin = cleanNonStandard(text);
-  const tooLong = vin.length > NON_STANDARD_MAX_LENGTH;
-  const acceptable = vin !== '' && !tooLong;
+  const refusal = refusalOf(text, vin);
+  const acceptable = vin !== '' && !refusal;
   const hasLookalikes = /[IOQ]/.test(vin);
   // The cells showed these as digits a moment ago.
   const [cameWithLookalikes] = useState(hasLookalikes);
@@ -30,7 +36,7 @@ export function NonStandardVin({ text, onChange, onConfirm }: Props): ReactNode 
             label={t('vin.nonStandardLabel')}
             value={text}
             onChangeText={onChange}
-            error={tooLong ? t('common.tooLong', { most: NON_STANDARD_MAX_LENGTH }) : undefined}
+            error={refusal}
             autoFocus
             autoCapitalize="characters"
             autoCorrect={false}

@@ -13,15 +13,14 @@ import { useToast } from '../../providers/toasts';
 import { layout } from '../../theme/layout';
 import { useShortScreen } from './useShortScreen';
 import { VinCells } from './VinCells';
-import { VinCheck } from './VinCheck';
+import { type CheckProps, VinCheck } from './VinCheck';
 import { VinKeypad } from './VinKeypad';
 
-interface Props {
+interface Props extends CheckProps {
   /** I, O and Q are still letters here, in case the number turns out to be non-standard. */
   typed: string;
   notice: ReactNode;
   onChange: (typed: string) => void;
-  onNonStandard: () => void;
   onConfirm: () => void;
 }
 
@@ -35,7 +34,7 @@ const CARET_KEYS: Partial<Record<string, number>> = {
   End: VIN_LENGTH,
 };
 
-export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: Props): ReactNode {
+export function TypeVin({ typed, notice, onChange, onConfirm, ...check }: Props): ReactNode {
   const toast = useToast();
   const [caret, setCaret] = useState(typed.length);
   const vin = toVinCharacters(typed);
@@ -43,14 +42,20 @@ export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: P
   const confirm = hasValidCheckDigit(vin) ? onConfirm : undefined;
 
   // On a short screen the corrections take the keypad's place, until it is asked back.
-  const [editedVin, setEditedVin] = useState('');
-  const correcting = useShortScreen() && vin.length === VIN_LENGTH && !confirm && vin !== editedVin;
+  const [edited, setEdited] = useState({ vin: '' });
+  const correcting =
+    useShortScreen() && vin.length === VIN_LENGTH && !confirm && vin !== edited.vin;
 
   const set = (before: string, after = ''): void => {
     onChange(fitKeyed(before + after));
     setCaret(Math.min(before.length, VIN_LENGTH));
   };
-  const move = (by: number): void => setCaret(Math.max(0, Math.min(vin.length, caret + by)));
+  const editAt = (index = caret): void => {
+    // A new object, so that even a tap that moves nothing hands the focus back to the key catcher.
+    setEdited({ vin });
+    setCaret(Math.max(0, Math.min(vin.length, index)));
+  };
+  const move = (by: number): void => editAt(caret + by);
   const paste = (text: string): void => {
     const found = readPaste(text);
     if (!found) return toast({ icon: 'alert-circle', title: t('vin.nothingToPaste') });
@@ -75,7 +80,12 @@ export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: P
     <>
       <ScrollBody>
         <View>
-          <VinCells vin={vin} caret={correcting ? undefined : caret} />
+          <VinCells
+            vin={vin}
+            recomputed={check.recomputed}
+            caret={correcting ? undefined : caret}
+            onPress={editAt}
+          />
           <KeyCatcher
             aria-label={t('vin.title')}
             value={vin.slice(0, caret)}
@@ -85,14 +95,13 @@ export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: P
               const step = CARET_KEYS[event.nativeEvent.key];
               if (!step) return;
               event.preventDefault();
-              setEditedVin(vin);
               move(step);
             }}
             onSubmitEditing={confirm}
           />
         </View>
         {notice}
-        <VinCheck vin={vin} onCorrect={set} onNonStandard={onNonStandard} />
+        <VinCheck vin={vin} {...check} />
         <View style={layout.row}>
           <Button
             compact
@@ -120,7 +129,7 @@ export function TypeVin({ typed, notice, onChange, onNonStandard, onConfirm }: P
             grow={1}
             icon="keyboard-outline"
             label={t('vin.edit')}
-            onPress={() => setEditedVin(vin)}
+            onPress={() => editAt()}
           />
           <Button grow={1} disabled label={t('vin.confirm')} onPress={onConfirm} />
         </BottomBar>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LookupNotice } from '../../components/lookups/LookupNotice';
 import { Card, RowCard } from '../../components/ui/Card';
@@ -18,11 +18,17 @@ import { t } from '../../i18n';
 import { useServices } from '../../providers/services';
 import { useColors } from '../../providers/theme';
 import { layout } from '../../theme/layout';
+import { CompareVin } from './CompareVin';
 
-interface Props {
-  vin: string;
-  onCorrect: (vin: string) => void;
+export interface CheckProps {
+  /** The VIN is a candidate whose check digit was worked out afresh. */
+  recomputed: boolean;
+  onCorrect: (candidate: Candidate) => void;
   onNonStandard: () => void;
+}
+
+interface Props extends CheckProps {
+  vin: string;
 }
 
 function CandidateRow({
@@ -60,7 +66,8 @@ function CandidateRow({
 }
 
 /** What the VIN so far says, whether its check digit passes, and what to do if not. */
-export function VinCheck({ vin, onCorrect, onNonStandard }: Props): ReactNode {
+export function VinCheck({ vin, recomputed, onCorrect, onNonStandard }: Props): ReactNode {
+  const [comparing, setComparing] = useState<string | null>(null);
   const today = useServices().clock.now();
   const online = useOnline();
   const foreign = useReport((report) => !!traitsOf(report).foreignVin);
@@ -74,7 +81,16 @@ export function VinCheck({ vin, onCorrect, onNonStandard }: Props): ReactNode {
   if (hasValidCheckDigit(vin)) {
     return (
       <>
-        <Notice tone="pass" icon="check-circle" title={t('vin.passes')} />
+        {recomputed ? (
+          <Notice
+            tone="advisory"
+            icon="alert"
+            title={t('vin.corrected')}
+            detail={t('vin.correctedDetail')}
+          />
+        ) : (
+          <Notice tone="pass" icon="check-circle" title={t('vin.passes')} />
+        )}
         <Card style={styles.facts}>
           {facts.map(({ label, value }) => (
             <View key={label} style={styles.fact}>
@@ -90,6 +106,8 @@ export function VinCheck({ vin, onCorrect, onNonStandard }: Props): ReactNode {
     );
   }
 
+  const candidates = correctionCandidates(vin, today);
+  const compared = candidates.find((candidate) => candidate.vin === comparing);
   const known = dotted(...facts.map(({ value }) => value));
   return (
     <>
@@ -105,12 +123,14 @@ export function VinCheck({ vin, onCorrect, onNonStandard }: Props): ReactNode {
             detail={t('vin.failsDetail')}
           />
           <RowCard role="group" aria-label={t('vin.candidates')}>
-            {correctionCandidates(vin, today).map((candidate) => (
+            {candidates.map((candidate) => (
               <CandidateRow
                 key={candidate.vin}
                 typed={vin}
                 candidate={candidate}
-                onPress={() => onCorrect(candidate.vin)}
+                onPress={() =>
+                  candidate.recomputed ? setComparing(candidate.vin) : onCorrect(candidate)
+                }
               />
             ))}
           </RowCard>
@@ -118,6 +138,16 @@ export function VinCheck({ vin, onCorrect, onNonStandard }: Props): ReactNode {
             <ListRow title={t('vin.keepAsTyped')} onPress={onNonStandard} />
           </RowCard>
         </>
+      )}
+      {compared && (
+        <CompareVin
+          vin={compared.vin}
+          onCancel={() => setComparing(null)}
+          onMatch={() => {
+            setComparing(null);
+            onCorrect(compared);
+          }}
+        />
       )}
     </>
   );

@@ -7,19 +7,20 @@ import { Dialog } from '../../components/ui/Dialog';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { identifyVehicle } from '../../domain/inspection/vehicleEdits';
 import type { Identity } from '../../domain/topics/vehicle/vehicleEntries';
+import type { Candidate } from '../../domain/vin/candidates';
 import { VIN_LENGTH } from '../../domain/vin/checkDigit';
 import { lettersAndDigits, toVinCharacters } from '../../domain/vin/input';
-import { useEdit } from '../../hooks/useEdit';
 import { useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { useToast } from '../../providers/toasts';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { type CameraProblem, CameraProblemNotice } from './CameraProblemNotice';
 import { CameraVin } from './CameraVin';
 import { NonStandardVin } from './NonStandardVin';
 import { TypeVin } from './TypeVin';
+import { useSaveVin } from './useSaveVin';
 
 type Source = Identity['vinSource'];
 
@@ -30,13 +31,15 @@ const TABS: { value: Source; label: string; icon: IconName }[] = [
 ];
 
 export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode {
-  const edit = useEdit();
+  const toast = useToast();
   const saved = useReport(({ vehicle }) => vehicle);
   const [tab, setTab] = useState<Source>('typed');
   const [{ text, vinSource }, setEntered] = useState({
     text: saved.vin,
     vinSource: saved.vinSource,
   });
+  // By VIN, so that deleting a character and typing it again does not pass for a fresh reading.
+  const [corrections, setCorrections] = useState({ [saved.vin]: saved.vinCorrection });
   const [nonStandard, setNonStandard] = useState(saved.nonStandard);
   const [problem, setProblem] = useState<CameraProblem | null>(null);
   const typed = lettersAndDigits(text).slice(0, VIN_LENGTH);
@@ -52,14 +55,30 @@ export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode 
   const enter = (entered: string): void => {
     setEntered({ text: entered, vinSource: tab });
     setProblem(null);
+    if (tab !== 'typed' || entered === '') setCorrections({});
   };
-  const confirm = (accepted: string): void => {
-    if (!edit(identifyVehicle({ vin: accepted, nonStandard, vinSource, vinCorrection: null })))
-      return;
-    confirmed.current = true;
-    if (saved.vin === '') navigation.replace('Overview', route.params);
-    else navigation.goBack();
+  const correct = ({ vin: taken, recomputed }: Candidate): void => {
+    setEntered({ text: taken, vinSource });
+    const correction = recomputed ? 'checkDigit' : (corrections[taken] ?? 'lookalikes');
+    setCorrections({ ...corrections, [taken]: correction });
   };
+  const { save, question } = useSaveVin({
+    onSaved: () => {
+      confirmed.current = true;
+      if (saved.vin === '') navigation.replace('Overview', route.params);
+      else navigation.goBack();
+    },
+    onStartedAnother: (inspectionId) => {
+      confirmed.current = true;
+      navigation.reset({
+        index: 1,
+        routes: [{ name: 'Tabs' }, { name: 'Overview', params: { inspectionId } }],
+      });
+      toast({ title: t('vin.which.started'), detail: t('vin.which.startedDetail') });
+    },
+  });
+  const confirm = (accepted: string): void =>
+    save({ vin: accepted, nonStandard, vinSource, vinCorrection: corrections[accepted] ?? null });
   const toggleNonStandard = (): void => {
     setNonStandard(!nonStandard);
     setTab('typed');
@@ -71,8 +90,10 @@ export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode 
 
   const entry = (): ReactNode => {
     if (nonStandard) return <NonStandardVin text={text} onChange={enter} onConfirm={confirm} />;
-    const events = {
+    const shared = {
+      recomputed: corrections[vin] === 'checkDigit',
       onChange: enter,
+      onCorrect: correct,
       onNonStandard: toggleNonStandard,
       onConfirm: () => confirm(vin),
     };
@@ -80,10 +101,10 @@ export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode 
       <TypeVin
         typed={typed}
         notice={problem && <CameraProblemNotice problem={problem} />}
-        {...events}
+        {...shared}
       />
     ) : (
-      <CameraVin key={tab} mode={tab} vin={vin} onProblem={fallBackToTyping} {...events} />
+      <CameraVin key={tab} mode={tab} vin={vin} onProblem={fallBackToTyping} {...shared} />
     );
   };
   const subtitle =
@@ -114,6 +135,7 @@ export function VinScreen({ navigation, route }: ScreenProps<'Vin'>): ReactNode 
       }
     >
       {entry()}
+      {question}
       {exit && (
         <Dialog
           title={t('vin.leave.title')}

@@ -1,8 +1,10 @@
 import { timestamp } from '../../domain/basics/text/dates';
-import { startDraft } from '../../domain/inspection/draft';
+import { type Draft, startDraft } from '../../domain/inspection/draft';
 import { entryOrBlank } from '../../domain/inspection/entries';
+import { forSameClient } from '../../domain/inspection/otherVin';
 import type { Settings } from '../../domain/settings/settings';
 import type { Template } from '../../domain/templates/template';
+import type { Identity } from '../../domain/topics/vehicle/vehicleEntries';
 import type { Storage } from '../storage';
 import { writeChange } from './writeChange';
 
@@ -33,5 +35,21 @@ export async function startInspection(
       return draft;
     }),
   );
+  return id;
+}
+
+export interface AnotherVehicle {
+  beside: Draft;
+  identity: Identity;
+}
+
+/** A new draft for the same client, on the same list. Returns its id. */
+export async function startAnotherVehicle(
+  storage: Storage,
+  { beside, identity }: AnotherVehicle,
+  settings: Settings,
+): Promise<string> {
+  const id = await startInspection(storage, beside.template, settings);
+  storage.inspections.edit(id, forSameClient(beside, identity));
   return id;
 }
