@@ -1,15 +1,18 @@
 import dayjs from 'dayjs';
 import { patchPhoto } from '../../src/domain/inspection/edits';
 import type { Inspection } from '../../src/domain/record/inspection';
+import { hasBusiness } from '../../src/domain/settings/business';
 import { settingsSchema } from '../../src/domain/settings/settings';
 import { sedan } from '../../src/domain/templates/starting/sedan';
 import { signInspection } from '../../src/storage/inspections/signInspection';
 import { startInspection } from '../../src/storage/inspections/startInspection';
 import { addPhoto } from '../../src/storage/photos/addPhoto';
 import type { Storage } from '../../src/storage/storage';
+import { drawLogo } from './pictures/logo';
 import { photograph } from './pictures/svg';
 import { sampleEdits } from './sampleEdits';
 import { SHOTS } from './shots';
+import { BUSINESS } from './story';
 
 const INSPECTOR = { inspectorName: 'Sample inspector', inspectorCredentials: 'Master technician' };
 const MINUTES_PER_PHOTO = 3;
@@ -23,10 +26,11 @@ function minutesAgo(storage: Storage, minutes: number): Storage {
 /** Adds the sample to the running app, through the calls that its screens make. */
 export async function loadSample(status: Inspection['status']): Promise<void> {
   const { storage, client } = treadmark;
-  const settings = settingsSchema.parse(INSPECTOR);
+  const business = { ...BUSINESS, businessLogo: drawLogo() };
+  const settings = settingsSchema.parse({ ...INSPECTOR, ...business });
   // A draft's cover follows Settings.
   storage.preferences.setState(({ settings: own }) => ({
-    settings: own.inspectorName ? own : { ...own, ...INSPECTOR },
+    settings: { ...own, ...(!own.inspectorName && INSPECTOR), ...(!hasBusiness(own) && business) },
   }));
 
   const atStart = minutesAgo(storage, (SHOTS.length + 1) * MINUTES_PER_PHOTO);

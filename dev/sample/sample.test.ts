@@ -21,3 +21,11 @@ test('the sample is ready to sign, and its findings are those that it has pictur
   expect(new Set(report.findings.map(({ subject }) => subject))).toEqual(new Set(pictured));
   expect(signingNeed(report)).toBeNull();
 });
+
+test('the sample shows a compared figure, an asking price and three answers', () => {
+  const items = report.sections.flatMap((section) => section.items);
+  const amps = items.find(({ subject }) => subject === 'item:engine.measuredAmps')!;
+  expect(amps.working).toMatch(/77/);
+  expect(report.vehicle.askingPrice).toBe(16_900);
+  expect(report.questions.filter(({ answer }) => answer)).toHaveLength(3);
+});

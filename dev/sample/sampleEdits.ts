@@ -5,7 +5,7 @@ import { fitTemplate } from '../../src/domain/templates/fitTemplate';
 import { sedan } from '../../src/domain/templates/starting/sedan';
 import { passingAnswer } from './passing';
 import { readings } from './readings';
-import { ANSWERS, BODYWORK, SIGNOFF, VEHICLE, wheels } from './story';
+import { ANSWERS, BODYWORK, QUESTIONS, SIGNOFF, VEHICLE, wheels } from './story';
 
 /** All of the sample but its photos, for a draft of the sedan template in US units. */
 export function sampleEdits(today: Date): Edit[] {
@@ -14,6 +14,7 @@ export function sampleEdits(today: Date): Edit[] {
     .map((item) => patchAnswer(item, ANSWERS[item.id] ?? passingAnswer(item)));
   return [
     ...VEHICLE,
+    ...QUESTIONS,
     ...readings(timestamp(today)),
     ...answers,
     ...wheels(today),

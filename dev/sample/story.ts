@@ -22,6 +22,34 @@ export const VEHICLE: Edit[] = [
     clientName: 'Sample client',
     location: 'Columbus, Ohio',
     odometer: CIVIC.odometer,
+    askingPrice: 16_900,
+    stockNumber: 'S-1042',
+  }),
+];
+
+export const BUSINESS = {
+  businessName: 'Sample Auto Inspections',
+  businessPhone: '(614) 555-0142',
+  businessEmail: 'reports@example.com',
+};
+
+export const QUESTIONS: Edit[] = [
+  patchEntry('question:mileage', {
+    order: 0,
+    text: 'Is the mileage genuine?',
+    answer:
+      'Yes, as far as the papers show. Dealer invoices rise steadily to 66,905 mi, and the wear on the pedals and seat fits.',
+  }),
+  patchEntry('question:accident', {
+    order: 1,
+    text: 'Has it been in an accident?',
+    answer:
+      'Nothing serious. The left front fender has been repainted, but the metal behind it is straight and the panel gaps are even.',
+  }),
+  patchEntry('question:home', {
+    order: 2,
+    text: 'Can I drive it home to Cleveland?',
+    answer: 'Not as it stands. Have the left front brake hose replaced first.',
   }),
 ];
 

@@ -1,5 +1,6 @@
-import { chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 import { chromiumPath, QUIET_FLAGS } from '../../dev/host/chromium';
+import { drawLogo } from '../../dev/sample/pictures/logo';
 
 interface PhotoLike {
   width: number;
@@ -34,27 +35,35 @@ function paint({ width, height, hue }: { width: number; height: number; hue: num
   return { 800: canvas.toDataURL('image/jpeg', 0.7), 480: small.toDataURL('image/jpeg', 0.6) };
 }
 
-async function draw(): Promise<PhotoLike[]> {
-  const browser = await chromium.launch({ executablePath: chromiumPath(), args: QUIET_FLAGS });
+function drawPhotos(page: Page): Promise<PhotoLike[]> {
   const bytesOf = (uri: string) => Buffer.from(uri.slice(uri.indexOf(',')), 'base64');
+  return Promise.all(
+    SHAPES.map(async (shape, index) => {
+      const uris = await page.evaluate(paint, { ...shape, hue: 190 + index * 130 });
+      return { ...shape, copies: { 800: bytesOf(uris[800]), 480: bytesOf(uris[480]) } };
+    }),
+  );
+}
+
+async function draw() {
+  const browser = await chromium.launch({ executablePath: chromiumPath(), args: QUIET_FLAGS });
   try {
     const page = await browser.newPage();
-    return await Promise.all(
-      SHAPES.map(async (shape, index) => {
-        const uris = await page.evaluate(paint, { ...shape, hue: 190 + index * 130 });
-        return { ...shape, copies: { 800: bytesOf(uris[800]), 480: bytesOf(uris[480]) } };
-      }),
-    );
+    return { photos: await drawPhotos(page), logo: await page.evaluate(drawLogo) };
   } finally {
     await browser.close();
   }
 }
 
-let drawn: Promise<PhotoLike[]> | undefined;
+let drawn: ReturnType<typeof draw> | undefined;
+
+export async function sampleLogo() {
+  return (await (drawn ??= draw())).logo;
+}
 
 /** Each has bytes of its own, in a JPEG comment, so that no printer can store two as one. */
 export async function photoLike(index: number): Promise<PhotoLike> {
-  const { copies, ...size } = (await (drawn ??= draw()))[index % SHAPES.length]!;
+  const { copies, ...size } = (await (drawn ??= draw())).photos[index % SHAPES.length]!;
   const comment = Buffer.from([0xff, 0xfe, 0, 4, index >> 8, index & 0xff]);
   const own = Object.entries(copies).map(([edge, jpeg]) => {
     const afterHeader = 4 + jpeg.readUInt16BE(4);

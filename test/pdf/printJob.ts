@@ -17,13 +17,14 @@ import { openStorage } from '../../src/storage/openStorage';
 import { addPhoto, importPhoto } from '../../src/storage/photos/addPhoto';
 import { settings as usualSettings } from '../drafts';
 import { nodeServices } from '../nodeServices';
-import { photoLike } from './photoLike';
+import { photoLike, sampleLogo } from './photoLike';
 
 export interface Scenario {
   template: Template;
   edits: Edit[];
   photos?: { subject: Subject; marks?: Mark[]; imported?: boolean }[];
   settings?: Partial<Settings>;
+  logo?: boolean;
   signed?: boolean;
   addendum?: Addendum;
 }
@@ -47,7 +48,8 @@ export async function withPrintJob<Result>(
   };
   const storage = await openStorage(services, new Map());
   try {
-    const settings = { ...usualSettings, ...scenario.settings };
+    const businessLogo = scenario.logo ? await sampleLogo() : null;
+    const settings = { ...usualSettings, businessLogo, ...scenario.settings };
     const inspectionId = await startInspection(storage, scenario.template, settings);
     scenario.edits.forEach((edit) => storage.inspections.edit(inspectionId, edit));
     for (const [index, { subject, marks = [], imported }] of (scenario.photos ?? []).entries()) {

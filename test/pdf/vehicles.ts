@@ -1,4 +1,5 @@
 import { soundFigures } from '../../dev/sample/passing';
+import { BUSINESS, QUESTIONS } from '../../dev/sample/story';
 import { SEVERITIES } from '../../src/domain/basics/severity';
 import type { Subject } from '../../src/domain/basics/subject';
 import { tread, type TreadUnit } from '../../src/domain/basics/tread';
@@ -132,8 +133,13 @@ const MARKS: Mark[] = [
 
 export const wreck: Scenario = {
   ...cleanCar,
+  settings: { ...cleanCar.settings, ...BUSINESS },
+  logo: true,
   edits: [
     ...cleanCar.edits,
+    patchEntry('details', { askingPrice: 21_900, stockNumber: 'S-1042' }),
+    ...QUESTIONS,
+    patchEntry('question:towing', { order: 3, text: 'Has it done heavy towing?' }),
     ...broken.map((item, index) =>
       patchAnswer(item, {
         result: index % 5 === 4 ? 'advisory' : 'fail',
@@ -166,6 +172,7 @@ export const wreck: Scenario = {
     ...cleanCar.photos!,
     ...broken.flatMap(({ id }, index) => photosOf(`item:${id}`, index % 5)),
     { subject: `item:${checks[2]!.id}`, imported: true },
+    ...photosOf('question:accident', 2),
     { subject: 'tire:lf', marks: MARKS },
     { subject: 'pin:a', marks: MARKS },
     ...(['tire:rf', 'brake:rr', 'panel:hood', 'scan'] as const).map((subject) => ({ subject })),

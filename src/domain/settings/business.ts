@@ -29,3 +29,9 @@ export function businessOf(settings: Settings): Business {
     logo: settings.businessLogo,
   };
 }
+
+/** Whether the inspector has set any part of it. */
+export function hasBusiness(settings: Settings): boolean {
+  const { terms, ...rest } = businessOf(settings);
+  return terms !== STANDARD_TERMS || Object.values(rest).some(Boolean);
+}
