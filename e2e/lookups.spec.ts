@@ -1,3 +1,5 @@
+import { ABOUT } from './support/facts';
+
 import { markNonStandard, recallsTile, exhaustAttempts } from './support/lookups';
 import { expect, test } from './support/test';
 
@@ -7,13 +9,18 @@ test('acceptance 3: offline the VIN gives year, region and maker, and the rest f
 }) => {
   await context.setOffline(true);
   await app.start();
-  const facts = app.button(/^Make/);
-  await expect(facts).toContainText('2019 · Honda · North America');
-  await expect(facts).toContainText(/MakeHonda.?pendingModelWaiting.?pending/u);
+  await expect(app.heading('2019 Honda')).toBeVisible();
+  await expect(app.button(ABOUT)).toContainText('Lookup pending');
   await expect(recallsTile(app)).toContainText('pending');
+  await app.tap(ABOUT);
+  await app.tap(/^Vehicle details/);
+  await expect(app.text(/North America/)).toBeVisible();
+  await expect(app.group('Model')).toContainText('pending');
 
   await context.setOffline(false);
-  await expect(facts).toContainText(/MakeHonda.?fetchedModelCivic.?fetched/u);
+  await expect(app.field('Model')).toHaveValue('Civic');
+  await expect(app.group('Model')).toContainText('fetched');
+  await app.back();
   await expect(recallsTile(app)).toContainText('2 found');
   await app.openTool('Recalls');
   await expect(app.text(/Source: Sample data, not from NHTSA, fetched/)).toBeVisible();
@@ -90,6 +97,7 @@ test('a lookup fails after ten attempts, and Retry after signing gives an addend
   await expect(app.text('2 campaigns')).toBeVisible();
   await expect(app.text(/This arrived after signing/)).toBeVisible();
   await app.tap('Done');
-  await expect(app.button(/^Make/)).toContainText('ModelCivicaddendum');
+  await app.openFromMenu('Vehicle details');
+  await expect(app.group('Model')).toContainText('addendum');
   expect(await app.sql('SELECT * FROM signed_records')).toEqual(signed);
 });

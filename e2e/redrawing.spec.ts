@@ -1,12 +1,12 @@
 import { describePin, picture, tapAt } from './support/drawings';
-import { ABOUT, chooseFacts, CREW_CAB } from './support/facts';
+import { ABOUT, chooseFacts } from './support/facts';
 import { expect, test } from './support/test';
 
 test('a dent in the bed survives a wrong body, Undo and a relaunch, and can be brought over', async ({
   app,
 }) => {
   const tabs = app.page.getByRole('tab');
-  await app.start('Pickup', CREW_CAB);
+  await app.start('Pickup');
   await app.openTool('Diagram');
   await tapAt(picture(app, 'Body drawing'), 0.5, 0.76);
   await describePin(app, 'Dent');

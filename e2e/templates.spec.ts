@@ -262,7 +262,7 @@ test('a starting template is cut to 32 items in a few taps', async ({ app }) => 
     await app.tap('Keep only 32');
   });
   expect(taps).toBe(7);
-  await expect(app.text('Sedan · 4 sections · 32 items')).toBeVisible();
+  await expect(app.text('Sedan · 4 sections · 29 items · +3 as needed')).toBeVisible();
   expect((await storedTemplates(app)).map(countItems)).toEqual([32]);
   expect(await storedTemplates(app)).toMatchObject([{ surveys: [] }]);
 });

@@ -67,7 +67,7 @@ test.describe('with a plan', () => {
     await expect(app.text('Check digit passes')).toBeHidden();
     await expect(app.text('1989 or 2019')).toBeVisible();
     await app.tap('Confirm VIN');
-    await expect(app.text(/From the VIN.*Check digit corrected/)).toBeVisible();
+    await expect(app.button(/^About this vehicle.*Check digit corrected/)).toBeVisible();
 
     await app.openFromMenu('Vehicle details');
     await app.tap(/Check digit corrected.*then corrected/);

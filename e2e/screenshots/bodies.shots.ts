@@ -1,6 +1,6 @@
 import { describePin, measure, picture, tapAt } from '../support/drawings';
 import { ABOUT, chooseFacts } from '../support/facts';
-import type { Inspector } from '../support/inspector';
+import { CREW_CAB, type Inspector } from '../support/inspector';
 import { expect, test } from '../support/test';
 import { shoot } from './shoot';
 
@@ -56,4 +56,20 @@ test('a pin that another body has no place for', async ({ app }) => {
   await app.page.getByRole('tab', { name: /^Body B/ }).click();
   await expect(app.text('Bed floor: dent')).toBeVisible();
   await shoot(app, 'diagram-second-body');
+});
+
+test('a lookup that answers after the first pin', async ({ app }) => {
+  await app.page.context().setOffline(true);
+  await app.start('Sedan', CREW_CAB);
+  await app.openTool('Diagram');
+  await app.tap('Add by panel');
+  await app.tap('Hood');
+  await describePin(app, 'Dent');
+  await app.page.context().setOffline(false);
+  await expect(app.button('Change the drawing')).toBeVisible();
+  await shoot(app, 'diagram-other-drawing');
+  await app.tap('Change the drawing');
+  await expect(app.text('1 pin moved to the new drawing.')).toBeVisible();
+  await app.tap('Undo');
+  await expect(app.button('Change the drawing')).toBeVisible();
 });

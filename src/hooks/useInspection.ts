@@ -76,9 +76,9 @@ export function useLimits(): Limits {
 }
 
 /** The facts that a draft is asked for, or that a record was signed with. */
-export function useFacts(): KnownFact[] {
+export function useFacts(ofDraft = askedFactsOf): KnownFact[] {
   return useInspection((inspection) =>
-    inspection.status === 'draft' ? askedFactsOf(inspection) : inspection.record.report.facts,
+    inspection.status === 'draft' ? ofDraft(inspection) : inspection.record.report.facts,
   );
 }
 

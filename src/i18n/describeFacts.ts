@@ -1,6 +1,7 @@
 import { t } from '.';
-import type { FactValue } from '../domain/basics/facts';
+import { type Fact, FACTS, type FactValue } from '../domain/basics/facts';
 import { dotted } from '../domain/basics/text/phrases';
+import type { Redrawn } from '../domain/inspection/pinEdits';
 import type { Report } from '../domain/report/report';
 import { isAssumed, type KnownFact } from '../domain/topics/vehicle/knownFacts';
 import { facts } from './en/facts';
@@ -20,14 +21,30 @@ export function describeFacts(known: KnownFact[]): string {
   return dotted(...words(false), values && t('facts.assumed', { values }));
 }
 
-/** The one line that names the items which do not apply. Null where all do. */
+/** The one line that counts, by cause, the items which do not apply. Null where all do. */
 export function describeLeftOut(report: Report): { name: string; text: string } | null {
-  const titles = new Set(report.leftOut.map(({ title }) => title));
-  // Another vehicle's version of a listed item would read as if that item were left out.
-  for (const { title } of report.sections.flatMap(({ items }) => items)) titles.delete(title);
-  if (titles.size === 0) return null;
+  const assumed: Fact[] = report.facts.filter(isAssumed).map(({ fact }) => fact);
+  const counts = FACTS.flatMap((fact) => {
+    const items = report.leftOut.filter(({ cause }) => cause.fact === fact);
+    if (!items[0]) return [];
+    return t(assumed.includes(fact) ? 'facts.assumedCause' : 'facts.cause', {
+      count: items.length,
+      fact: t(`facts.names.${fact}`).toLowerCase(),
+      value: t(`facts.values.${items[0].cause.value}`),
+    });
+  });
+  if (counts.length === 0) return null;
   return {
-    name: t(report.facts.some(isAssumed) ? 'facts.leftOutAssumed' : 'facts.leftOutHeading'),
-    text: [...titles].join('; '),
+    name: t('facts.leftOutHeading'),
+    text: t('facts.causes', { counts: counts.join(', ') }),
   };
+}
+
+export function describeRedrawn({ moved, stayed, paintMoved }: Redrawn): string | undefined {
+  const sentences = [
+    moved > 0 && t('diagram.redrawn.moved', { count: moved }),
+    stayed > 0 && t('diagram.redrawn.stayed', { count: stayed }),
+    paintMoved && t('diagram.redrawn.paint'),
+  ];
+  return sentences.filter(Boolean).join(' ') || undefined;
 }

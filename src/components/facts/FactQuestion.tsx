@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { type AskedFact, FACT_VALUES, type FactValue } from '../../domain/basics/facts';
 import { chooseFact } from '../../domain/inspection/factEdits';
 import { isChecklistBegun } from '../../domain/inspection/otherTemplate';
-import { type Redrawn, redrawnBy } from '../../domain/inspection/pinEdits';
+import { redrawnBy } from '../../domain/inspection/pinEdits';
 import { isAssumed, type KnownFact } from '../../domain/topics/vehicle/knownFacts';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
 import { useInspection, useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
-import { describeFactValue } from '../../i18n/describeFacts';
+import { describeFactValue, describeRedrawn } from '../../i18n/describeFacts';
 import { layout } from '../../theme/layout';
 import { type Choice, ChoiceRow } from '../ui/ChoiceRow';
 import { Heading } from '../ui/Heading';
@@ -24,15 +24,6 @@ function choicesFor(fact: AskedFact): Choice<Value>[] {
     ...named(body),
     icon: (ink) => <BodyIcon body={body} color={ink} />,
   }));
-}
-
-function describeRedrawn({ moved, stayed, paintMoved }: Redrawn): string | undefined {
-  const sentences = [
-    moved > 0 && t('diagram.redrawn.moved', { count: moved }),
-    stayed > 0 && t('diagram.redrawn.stayed', { count: stayed }),
-    paintMoved && t('diagram.redrawn.paint'),
-  ];
-  return sentences.filter(Boolean).join(' ') || undefined;
 }
 
 export function FactQuestion({ known }: { known: KnownFact }): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { fitTemplate } from '../../domain/templates/fitTemplate';
 import type { Template } from '../../domain/templates/template';
 import { IconDisc, ListRow } from '../ui/ListRow';
 import { VEHICLE_ICONS } from './icons';
@@ -16,7 +15,7 @@ export function TemplateRow({ template, endIcon, onPress }: Props): ReactNode {
   return (
     <ListRow
       title={template.name}
-      detail={templateSize(fitTemplate(template))}
+      detail={templateSize(template)}
       leading={<IconDisc icon={VEHICLE_ICONS[template.vehicleClass]} />}
       endIcon={endIcon}
       onPress={() => onPress(template)}

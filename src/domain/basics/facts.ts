@@ -40,10 +40,29 @@ function objectOfFacts<Value>(field: (values: z.ZodEnum) => z.ZodType): z.ZodTyp
 export const factsSchema = objectOfFacts<Facts>((value) => value);
 export const appliesToSchema = objectOfFacts<AppliesTo>(z.array);
 
+/** One of a vehicle's facts, as the reason that something does not apply to it. */
+export interface Cause {
+  fact: Fact;
+  value: FactValue;
+}
+
 /** A fact that this class of vehicle does not have rules nothing out. */
+export function causeAgainst(appliesTo: AppliesTo, facts: Facts): Cause | null {
+  for (const [fact, values] of Object.entries(appliesTo) as [Fact, FactValue[]][]) {
+    const value = facts[fact];
+    if (value && !values.includes(value)) return { fact, value };
+  }
+  return null;
+}
+
 export function applies(appliesTo: AppliesTo, facts: Facts): boolean {
-  return Object.entries<FactValue[]>(appliesTo).every(([fact, values]) => {
-    const value = facts[fact as Fact];
-    return !value || values.includes(value);
-  });
+  return !causeAgainst(appliesTo, facts);
+}
+
+/** For a section or a view that is named after the engine. */
+export function titleFor(
+  { title, titleIfElectric = title }: { title: string; titleIfElectric?: string },
+  { power }: Facts,
+): string {
+  return power === 'electric' ? titleIfElectric : title;
 }

@@ -13,7 +13,8 @@ const UNDERSIDE_BY_FACTS: [AppliesTo, DrawingId][] = [
   [{ body: [...PICKUPS, 'van'], drive: ['rear'] }, 'rearDriveFrame'],
   [{ body: [...PICKUPS, 'van'], drive: ['4wd'] }, 'fourWheelFrame'],
   [{ body: ['suv'], drive: ['4wd'] }, 'suvFrame'],
-  [{ drive: ['rear', '4wd'] }, 'rearDriveUnderside'],
+  [{ drive: ['rear'] }, 'rearDriveUnderside'],
+  [{ drive: ['awd', '4wd'] }, 'allWheelUnderside'],
 ];
 
 export const CHOSEN_BY: Record<Diagram, Fact[]> = {

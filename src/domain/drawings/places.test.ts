@@ -98,3 +98,10 @@ test.each(['Front bumper', 'Rear bumper', 'Hood'])('three pins on the %s hide no
   const [a, b, c] = pins.map((pin) => scaled(pin, drawingOf('sedan')));
   expect(Math.min(distance(a, b), distance(b, c), distance(a, c))).toBeGreaterThan(49);
 });
+
+test.each(DRAWING_IDS)('every place listed for the %s pins itself', (id) => {
+  const places = placesOf(id);
+  expect(places.map((place) => placeAt(id, spotFor(place, id, [])))).toEqual(
+    places.map(({ name }) => name),
+  );
+});

@@ -1,4 +1,4 @@
-import { crease, part, solid } from './drawing';
+import { crease, part, type Shape, solid } from './drawing';
 import { box, oval } from './paths';
 import { inTwoColumns, PLACE_SPOTS } from './spots';
 import { LADDER_FRAME } from './tracings/ladderFrame';
@@ -27,6 +27,28 @@ const TAIL_HOUSING: UnderTracing = {
   callouts: {},
   shapes: part('Transmission', solid('panel', 'M286,262 L314,262 L309,300 L291,300 Z')),
 };
+
+const DRIVEN_FRONT: UnderTracing = {
+  // The last three move out from under the axles.
+  anchors: {
+    'Left front axle': [236, 125],
+    'Right front axle': [364, 125],
+    'Left front suspension': [213, 144],
+    'Right front suspension': [387, 144],
+    'Front subframe': [233, 152],
+  },
+  callouts: { 'Left front axle': ['Front axle', 120, 236, 125] },
+  shapes: [
+    ...part('Left front axle', ...halfShaft(188)),
+    ...part('Right front axle', ...halfShaft(342)),
+  ],
+};
+
+/** With a boot at each end. */
+function halfShaft(x: number): Shape[] {
+  const outlines = [box(x, 121, 70, 8, 2), box(x + 4, 117, 16, 16, 6), box(x + 50, 117, 16, 16, 6)];
+  return outlines.map((outline) => solid('panel', outline));
+}
 
 function driveUnit(name: string, y: number, row: number): UnderTracing {
   const fins = [262, 274, 286].map((x) => `M${x},${y - 16} L${x},${y + 16}`);
@@ -71,6 +93,7 @@ function underside(
 export const UNDERSIDES = {
   underside: { ...UNDERCARRIAGE, diagram: 'under', places: PLACE_SPOTS.under },
   rearDriveUnderside: underside(REAR_DRIVE),
+  allWheelUnderside: underside(REAR_DRIVE, undefined, [DRIVEN_FRONT]),
   electricUnderside: { ...ELECTRIC_UNDERCARRIAGE, diagram: 'under', places: PLACE_SPOTS.under },
   rearMotorUnderside: underside(REAR_DRIVE, NOT_ELECTRIC, REAR_MOTOR),
   dualMotorUnderside: underside(REAR_DRIVE, NOT_ELECTRIC, BOTH_MOTORS),

@@ -10,7 +10,7 @@ import { buildReport } from '../report/buildReport';
 import { settle } from './consequences';
 import { ownDrawings } from './draftDrawings';
 import { applyChanges, patchEntry } from './edits';
-import { chooseFact } from './factEdits';
+import { chooseFact, followFacts, isHeldBack } from './factEdits';
 import { addPin, redrawnBy } from './pinEdits';
 
 const pin = (drawing, name) =>
@@ -35,6 +35,7 @@ test('no drawing shows a part that the facts rule out', () => {
         for (const burner of [/engine/i, /fuel tank/i, /exhaust/i])
           expect(burner.test(parts)).toBe(power !== 'electric');
         expect(/Bed floor/.test(parts)).toBe(/pickup/i.test(body));
+        if (power !== 'electric') expect(/driveshaft/i.test(parts)).toBe(drive !== 'front');
         if (drive !== '4wd') expect(parts).not.toMatch(/Transfer case/);
         if (drive === 'rear') expect(parts).not.toMatch(/front (axle|drive|differential)/i);
         if (drive === 'front') expect(parts).not.toMatch(/driveshaft|differential|rear drive/i);
@@ -136,4 +137,12 @@ test('no order of choices and late decodes loses or misnames a pin', () => {
     }),
     { numRuns: 40 },
   );
+});
+
+test('a drawing that a late lookup left in place can be changed in one step', () => {
+  const pinned = apply(draftWith([]), pin('sedan', 'Hood'));
+  const late = apply(pinned, decoded({ body: 'pickup' }));
+  const followed = apply(late, followFacts);
+  expect([pinned, late].map((draft) => isHeldBack(draft, 'sedan'))).toEqual([false, true]);
+  expect([placed(followed), isHeldBack(followed, 'pickup')]).toEqual([['pickup: Hood'], false]);
 });

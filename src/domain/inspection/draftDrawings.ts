@@ -7,8 +7,10 @@ import {
   isBodyDrawing,
 } from '../drawings/drawings';
 import { fittingDrawings } from '../drawings/fittingDrawings';
+import { type Panel, PANELS } from '../drawings/panels';
 import type { Diagram } from '../drawings/vehicleDrawing';
 import { traitsOf } from '../templates/vehicleClasses';
+import type { PanelEntry } from '../topics/paint/panelEntry';
 import type { PinEntry } from '../topics/pins/pinEntry';
 import type { Draft } from './draft';
 import { type Edit, patchEntry } from './edits';
@@ -31,10 +33,21 @@ export function pinsOf({
   ]);
 }
 
+function isWorked({ microns, note, defects }: PanelEntry): boolean {
+  return microns !== null || note !== '' || defects.length > 0;
+}
+
 export function hasPaintWork({ entries }: Draft): boolean {
-  return entriesOfKind(entries, 'panel').some(
-    ([, { microns, note, defects }]) => microns !== null || note !== '' || defects.length > 0,
-  );
+  return entriesOfKind(entries, 'panel').some(([, panel]) => isWorked(panel));
+}
+
+/** A folding top has no paint to measure, but work already done on it stays. */
+export function paintedPanels(draft: Draft): readonly Panel[] {
+  const hasRoof =
+    factsOf(draft).roof !== 'convertible' ||
+    isWorked(entryOrBlank(draft.entries, 'panel:roof')) ||
+    draft.photos.some(({ subject, deleted }) => subject === 'panel:roof' && !deleted);
+  return hasRoof ? PANELS : PANELS.filter((panel) => panel !== 'roof');
 }
 
 /** The vehicle's own drawings. Each follows the facts until it has work on it, and then holds. */

@@ -1,6 +1,7 @@
 import { isOpen } from '../basics/bands';
-import { applies, type Facts } from '../basics/facts';
+import { applies, type Cause, causeAgainst, type Facts } from '../basics/facts';
 import { remembered } from '../basics/remembered';
+import type { Subject } from '../basics/subject';
 import { itemsOf, type Template, type TemplateItem } from '../templates/template';
 import type { Draft } from './draft';
 import { entriesOfKind, findEntry } from './entries';
@@ -15,7 +16,9 @@ function comparedWith({ comparison }: TemplateItem): string | null {
 
 const sortedOf = remembered((template: Template) => {
   const items = itemsOf(template);
+  const varied = new Set(items.map(({ variantOf }) => variantOf));
   return {
+    variants: items.filter(({ id, variantOf }) => variantOf || varied.has(id)),
     compared: items.filter(comparedWith),
     ruledOutBy: remembered((facts: Facts) =>
       items.filter(({ appliesTo }) => !applies(appliesTo, facts)),
@@ -54,4 +57,29 @@ export function standingsOf(draft: Draft): (item: TemplateItem) => Standing {
   };
   compared.forEach(listSource);
   return ({ id }) => standings.get(id) ?? 'applies';
+}
+
+export interface LeftOut {
+  subject: Subject<'item'>;
+  title: string;
+  cause: Cause;
+}
+
+/** What a section leaves out. A check that is asked in other words is not left out. */
+export function leftOutNamer(
+  draft: Draft,
+  standingOf: (item: TemplateItem) => Standing,
+): (items: TemplateItem[]) => LeftOut[] {
+  const checkOf = ({ id, variantOf }: TemplateItem): string => variantOf ?? id;
+  const isListed = (item: TemplateItem): boolean => standingOf(item) !== 'leftOut';
+  const asked = new Set(sortedOf(draft.template).variants.filter(isListed).map(checkOf));
+  return (items) => {
+    // An emptied section can only be reached through what it leaves out.
+    const emptied = !items.some(isListed);
+    return items.flatMap((item) => {
+      if (isListed(item) || (!emptied && asked.has(checkOf(item)))) return [];
+      const cause = causeAgainst(item.appliesTo, factsOf(draft));
+      return cause ? { subject: `item:${item.id}` as const, title: item.label, cause } : [];
+    });
+  };
 }

@@ -4,7 +4,7 @@ import { remembered } from '../basics/remembered';
 import { idOf, kindOf, type Subject, type SubjectKind } from '../basics/subject';
 import { wallClock } from '../basics/text/dates';
 import { axleOf } from '../basics/wheels';
-import { type Panel, PANELS } from '../drawings/panels';
+import type { Panel } from '../drawings/panels';
 import { leavesOut } from '../templates/surveys';
 import type { SectionRole } from '../templates/template';
 import { traitsOf } from '../templates/vehicleClasses';
@@ -22,11 +22,11 @@ import { assessTire, type TireResult } from '../topics/tires/assessTire';
 import { itemAssessor } from './assessItems';
 import { countPadsOnce } from './countPadsOnce';
 import type { Draft } from './draft';
-import { paintDrawingOf, pinsOf, shownDrawings } from './draftDrawings';
+import { paintDrawingOf, paintedPanels, pinsOf, shownDrawings } from './draftDrawings';
 import { brakeTypeOf } from './drumAxles';
 import { hasDualRear } from './dualRear';
 import { entriesOfKind, entryOrBlank } from './entries';
-import { standingsOf } from './listedItems';
+import { type LeftOut, leftOutNamer, standingsOf } from './listedItems';
 import { factsOf } from './vehicleFacts';
 
 /** Subjects of one kind that print and count together. */
@@ -36,7 +36,7 @@ export interface SubjectGroup<Result> {
   subjects: Assessment<Result>[];
   coverage?: Coverage;
   /** Those that this vehicle does not have. */
-  leftOut?: { subject: Subject<'item'>; title: string }[];
+  leftOut?: LeftOut[];
 }
 
 /** What each kind of subject says of itself in the Report. */
@@ -101,6 +101,7 @@ const KINDS: {
     const { template, entries } = draft;
     const assess = itemAssessor(draft);
     const standingOf = standingsOf(draft);
+    const leftOutOf = leftOutNamer(draft, standingOf);
     const brakes = assessBrakes(draft, limits).map(({ result }) => result);
     const oneOffs = entriesOfKind(entries, 'added')
       .map(([, added]) => added)
@@ -121,10 +122,7 @@ const KINDS: {
       ];
       const counted = subjects.filter(({ result }) => result.outcome !== 'na');
       const coverage = coverageOf(counted.map(({ result }) => !isUnanswered(result)));
-      const leftOut = items
-        .filter((item) => standingOf(item) === 'leftOut')
-        .map((item) => ({ subject: `item:${item.id}` as const, title: item.label }));
-      return { under: { sectionId: id }, subjects, coverage, leftOut };
+      return { under: { sectionId: id }, subjects, coverage, leftOut: leftOutOf(items) };
     });
   },
 
@@ -155,8 +153,9 @@ const KINDS: {
     const drawing = paintDrawingOf(draft);
     if (!drawing) return [];
     const entryOf = (panel: Panel): PanelEntry => entryOrBlank(draft.entries, `panel:${panel}`);
-    const { median } = summarizePaint(PANELS.map(entryOf), limits);
-    const subjects = PANELS.map((panel) =>
+    const panels = paintedPanels(draft);
+    const { median } = summarizePaint(panels.map(entryOf), limits);
+    const subjects = panels.map((panel) =>
       assessPanel(panel, entryOf(panel), { drawing, median, limits }),
     );
     // The whole survey counts once.

@@ -25,7 +25,8 @@ import {
 } from './itemEdits';
 import { addPin } from './pinEdits';
 import { overrideField } from './vehicleEdits';
-import { askedFactsOf, factsOf } from './vehicleFacts';
+import { patchSection } from '../templates/templateEdits';
+import { askedFactsOf, factsOf, offeredFactsOf } from './vehicleFacts';
 
 const electric = chooseFact('power', 'electric');
 const edited = (draft, edit) => applyChanges(draft, settle(draft, edit, settings).changes);
@@ -231,4 +232,37 @@ it.each([
   [null, [chooseResult(gasket, 'pass')]],
 ])('leads Continue to %s', (step, edits) => {
   expect(firstStep(reportWith(edits), draftWith(edits))).toBe(step);
+});
+
+it('does not count as left out a check that is asked in other words', () => {
+  const leftOut = (...edits) => reportWith(edits, sedan).leftOut.map(({ title }) => title);
+  expect(leftOut().filter((title) => /^Brake|^Tailgate/.test(title))).toEqual([]);
+  expect(leftOut(electric)).not.toContain('Brake and fuel lines');
+  expect(leftOut(electric)).toContain('Engine oil');
+});
+
+it('names no section after an engine that is not there, unless the user did', () => {
+  const titles = (edits, template) =>
+    reportWith(edits, template).sections.map(({ title }) => title);
+  expect(titles([], sedan)).toContain('Engine bay');
+  expect(titles([electric], sedan).join()).not.toMatch(/engine|cold start/i);
+  const renamed = patchSection('engine-bay', { title: 'Motor room' })(sedan);
+  expect(titles([electric], renamed)).toContain('Motor room');
+});
+
+it('lets an SUV say that its top folds, without making it answer', () => {
+  const suv = draftWith([chooseFact('body', 'suv')], sedan);
+  const hasRoof = (known) => known.some(({ fact }) => fact === 'roof');
+  expect([offeredFactsOf(suv), askedFactsOf(suv)].map(hasRoof)).toEqual([true, false]);
+});
+
+it('measures no paint on a convertible’s roof, unless it holds work', () => {
+  const panels = (...edits) =>
+    reportWith([...edits, chooseFact('roof', 'convertible')]).paint.panels.map(
+      ({ panel }) => panel,
+    );
+  expect(panels()).toHaveLength(13);
+  expect(panels()).not.toContain('roof');
+  expect(panels(patchEntry('panel:roof', { microns: 110 }))).toContain('roof');
+  expect(panels(photograph('panel:roof'))).toContain('roof');
 });

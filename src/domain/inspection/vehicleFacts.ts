@@ -76,6 +76,15 @@ export function askedFactsOf(draft: Draft): KnownFact[] {
   return knownFactsOf(draft).filter(({ fact }) => matters[fact] ?? true);
 }
 
+/** The sheet also lets an SUV say that its top folds. So few do that none has to answer. */
+export function offeredFactsOf(draft: Draft): KnownFact[] {
+  const asked = askedFactsOf(draft);
+  const mayFold = factsOf(draft).body === 'suv' && factsThatDecide(draft.template).has('roof');
+  return knownFactsOf(draft).filter(
+    (known) => asked.includes(known) || (mayFold && known.fact === 'roof'),
+  );
+}
+
 /** A checklist that is the same for every vehicle, as release 1's are, assumes nothing. */
 export function printedFactsOf(draft: Draft): KnownFact[] {
   const assumes = factsThatDecide(draft.template).size > 0;

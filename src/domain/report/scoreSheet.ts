@@ -1,4 +1,5 @@
 import type { Coverage, Fault } from '../basics/assessment';
+import { type Cause, titleFor } from '../basics/facts';
 import type { Limits } from '../basics/limits';
 import { printedNote } from '../basics/remarks';
 import { isWorse, type Severity } from '../basics/severity';
@@ -6,6 +7,7 @@ import type { Subject } from '../basics/subject';
 import { roundTo } from '../basics/text/numbers';
 import type { Draft } from '../inspection/draft';
 import type { SubjectGroup } from '../inspection/subjectKinds';
+import { factsOf } from '../inspection/vehicleFacts';
 import type { SectionRole } from '../templates/template';
 import { type Album, albumOf } from './album';
 import type { Evidence, Finding, ReportPhoto } from './finding';
@@ -30,6 +32,7 @@ export interface LeftOutItem {
   title: string;
   sectionId: string;
   sectionTitle: string;
+  cause: Cause;
 }
 
 const ROLE_TITLES: Record<SectionRole, [usual: string, ifTaken: string]> = {
@@ -62,11 +65,13 @@ export class ScoreSheet {
   private readonly album: Album;
 
   constructor(
-    { template, photos }: Draft,
+    draft: Draft,
     private readonly limits: Limits,
   ) {
-    this.lines = template.sections.map(blankLine);
-    this.album = albumOf(photos);
+    this.lines = draft.template.sections.map((section) =>
+      blankLine({ ...section, title: titleFor(section, factsOf(draft)) }),
+    );
+    this.album = albumOf(draft.photos);
   }
 
   file<Result>({

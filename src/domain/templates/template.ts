@@ -28,6 +28,8 @@ export const templateItemSchema = z.object({
   failSeverity: severitySchema,
   quickNotes: z.array(z.string()),
   appliesTo: appliesToSchema.default({}),
+  /** The id of the item that this words for other vehicles. Either stands for the other. */
+  variantOf: z.string().nullable().default(null),
   unit: z.string(),
   /** Never converted, as for kilometres copied from an auction sheet. */
   fixedUnit: z.boolean(),
@@ -96,6 +98,7 @@ export const MAX_SECTION_WEIGHT = 3;
 const templateSectionSchema = z.object({
   id: z.string(),
   title: z.string(),
+  titleIfElectric: z.string().optional(),
   weight: z.number().min(0).max(MAX_SECTION_WEIGHT),
   order: z.number(),
   role: sectionRoleSchema.nullable(),
@@ -133,6 +136,7 @@ export function newItem(
     failSeverity: 'moderate',
     quickNotes: [],
     appliesTo: {},
+    variantOf: null,
     unit: '',
     fixedUnit: false,
     decimals: 2,

@@ -63,11 +63,16 @@ export function addSection(id: string, title: string): TemplateEdit {
 
 export type SectionPatch = Partial<Pick<TemplateSection, 'title' | 'weight' | 'role' | 'caution'>>;
 
+/** The user's own title holds for every vehicle. */
+function titled(section: TemplateSection, title = section.title): TemplateSection {
+  return title === section.title ? section : { ...section, title, titleIfElectric: undefined };
+}
+
 /** A role given to this section is taken from the one that held it. */
 export function patchSection(sectionId: string, patch: SectionPatch): TemplateEdit {
   return editSections((sections) =>
     sections.map((section) => {
-      if (section.id === sectionId) return { ...section, ...patch };
+      if (section.id === sectionId) return { ...titled(section, patch.title), ...patch };
       return patch.role && section.role === patch.role ? { ...section, role: null } : section;
     }),
   );
@@ -85,7 +90,11 @@ export function duplicateSection(section: TemplateSection, newId: () => string):
       sections.map((other) => other.title),
     );
     const items = copyItems(section.items, newId);
-    return inserted(sections, { ...section, id: newId(), title, role: null, items }, section.id);
+    return inserted(
+      sections,
+      { ...titled(section, title), id: newId(), role: null, items },
+      section.id,
+    );
   });
 }
 
@@ -104,7 +113,11 @@ export function patchItem(sectionId: string, itemId: string, patch: ItemPatch): 
   const patched = (item: TemplateItem): TemplateItem => ({
     ...item,
     ...patch,
-    ...((patch.label ?? item.label) !== item.label && { namesThing: false, searchTerms: [] }),
+    ...((patch.label ?? item.label) !== item.label && {
+      namesThing: false,
+      searchTerms: [],
+      variantOf: null,
+    }),
   });
   return editItems(sectionId, (items) =>
     items.map((item) => (item.id === itemId ? patched(item) : item)),

@@ -1,4 +1,4 @@
-import { applies, type AppliesTo, type Facts } from '../basics/facts';
+import { applies, type AppliesTo, type Facts, titleFor } from '../basics/facts';
 import type { Point } from '../drawings/paths';
 
 /** How to take a view. The points are on the vehicle's plan. */
@@ -132,8 +132,5 @@ export function viewsFor(
 ): { id: string; title: string }[] {
   return Object.entries(views)
     .filter(([id, { appliesTo = {} }]) => applies(appliesTo, facts) || photographed.includes(id))
-    .map(([id, { title, titleIfElectric = title }]) => ({
-      id,
-      title: facts.power === 'electric' ? titleIfElectric : title,
-    }));
+    .map(([id, named]) => ({ id, title: titleFor(named, facts) }));
 }

@@ -27,7 +27,8 @@ function factRows(report: Report): Row[] {
     text: describeFactValue(value),
     source: t(`facts.origins.${origin}`),
   }));
-  return leftOut ? [...rows, leftOut] : rows;
+  const detail = report.leftOut.map(({ title }) => title).join('; ');
+  return leftOut ? [...rows, { ...leftOut, detail }] : rows;
 }
 
 function vinCaveat({ vehicle }: Report): string {

@@ -3,6 +3,12 @@ export const diagram = {
   tapToPin: 'Tap to add a pin',
   name: { body: 'Body', under: 'Undercarriage', motorcycle: 'Motorcycle' },
   lettered: '{{name}} {{letter}}',
+  offer: {
+    title: 'Another drawing fits this vehicle',
+    detail: 'This one stays because your work is on it. Nothing is lost by changing.',
+    action: 'Change the drawing',
+    done: 'Drawing changed',
+  },
   redrawn: {
     moved_one: '1 pin moved to the new drawing.',
     moved_other: '{{count}} pins moved to the new drawing.',

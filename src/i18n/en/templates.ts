@@ -35,6 +35,7 @@ export const templates = {
   moveUp: 'Move {{title}} up',
   moveDown: 'Move {{title}} down',
 
+  forOthers: '+{{count}} as needed',
   surveys: {
     title: 'Surveys',
     tires: 'Tire survey',

@@ -14,7 +14,6 @@ export const vehicle = {
   changeVin: 'Change VIN',
   unverified: 'Non-standard, unverified',
   waiting: 'Waiting',
-  vinSays: 'From the VIN: {{facts}}',
   origins: {
     edited: 'edited',
     fetched: 'fetched',

@@ -24,6 +24,7 @@ import { t } from '../../i18n';
 import { drawingName } from '../../i18n/drawingName';
 import { useServices } from '../../providers/services';
 import { layout } from '../../theme/layout';
+import { DrawingOffer } from './DrawingOffer';
 import { PinBoard } from './PinBoard';
 import { PinList } from './PinList';
 import { PinSheet } from './PinSheet';
@@ -132,6 +133,7 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
     >
       <View style={layout.fill} onLayout={onBodyLayout}>
         <ScrollBody key={shown}>
+          {!sheetPin && <DrawingOffer drawing={shown} />}
           <PinBoard
             drawing={drawing}
             label={t('diagram.drawing', { name: drawingName(shown, drawings) })}

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FindingCounts } from '../../components/findings/FindingCounts';
 import { ScoreRing } from '../../components/findings/ScoreRing';
-import { Card, Divider } from '../../components/ui/Card';
+import { Card } from '../../components/ui/Card';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
 import { coveragePercent } from '../../domain/report/report';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
-import { VehicleFacts } from './VehicleFacts';
 
 export function ScoreCard(): ReactNode {
   const { locked } = useOpenInspection();
@@ -35,8 +34,6 @@ export function ScoreCard(): ReactNode {
           <FindingCounts />
         </View>
       </View>
-      <Divider />
-      <VehicleFacts />
     </Card>
   );
 }

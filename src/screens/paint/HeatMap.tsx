@@ -31,8 +31,9 @@ export function HeatMap({ paint, active, onChoose }: Props): ReactNode {
       drawing={drawing}
       label={t('paint.map')}
       onTap={(fraction) => {
-        const panel = nearestPanel(drawing, fraction);
-        if (panel) onChoose(panel);
+        const nearest = nearestPanel(drawing, fraction);
+        const measurable = paint.panels.find(({ panel }) => panel === nearest);
+        if (measurable) onChoose(measurable.panel);
       }}
     />
   );

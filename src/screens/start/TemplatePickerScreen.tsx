@@ -12,7 +12,6 @@ import { Icon } from '../../components/ui/Icon';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { fitTemplate } from '../../domain/templates/fitTemplate';
 import { startingTemplates } from '../../domain/templates/starting';
 import type { Template } from '../../domain/templates/template';
 import { useStartInspection } from '../../hooks/useInspections';
@@ -59,7 +58,7 @@ export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker
               <View>
                 <Text variant="item">{template.name}</Text>
                 <Text variant="meta" color="muted">
-                  {templateSize(fitTemplate(template))}
+                  {templateSize(template)}
                 </Text>
               </View>
             </Touch>

@@ -11,6 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { dotted } from '../../domain/basics/text/phrases';
 import { addSurveys, removeSurveys } from '../../domain/templates/surveys';
+import { fitTemplate } from '../../domain/templates/fitTemplate';
 import { countItems, type Survey } from '../../domain/templates/template';
 import { addSection, moveSection } from '../../domain/templates/templateEdits';
 import { readName } from '../../domain/templates/typedFields';
@@ -78,10 +79,15 @@ export function TemplateEditorScreen({
       <Heading title={t('overview.sections')} />
     </View>
   );
+  const others = countItems(template) - countItems(fitTemplate(template));
   return (
     <Screen
       title={template.name}
-      subtitle={dotted(t(`templates.classes.${template.vehicleClass}`), templateSize(template))}
+      subtitle={dotted(
+        t(`templates.classes.${template.vehicleClass}`),
+        templateSize(template),
+        others > 0 && t('templates.forOthers', { count: others }),
+      )}
       footer={<EditorBar addLabel={t('templates.addSection')} onAdd={add} />}
     >
       <FormArea form={form}>

@@ -88,9 +88,17 @@ const vehicleFact = z.object({
   ]),
   origin: z.enum(['chosen', 'lookup', 'assumed']),
 });
+// prettier-ignore
+const cause = z.object({
+  fact: z.enum([...vehicleFact.shape.fact.options, 'spare', 'rearTires', 'brakes', 'modelYear']),
+  value: z.enum([
+    ...vehicleFact.shape.value.options, 'spare', 'noSpare', 'single', 'dual',
+    'discs', 'discsAndDrums', 'drums', 'before1975', 'before2008', 'from2008',
+  ]),
+});
 const leftOutItem = evidence
   .omit({ note: true })
-  .extend({ subject: z.templateLiteral(['item:', text]), sectionId: text });
+  .extend({ subject: z.templateLiteral(['item:', text]), sectionId: text, cause });
 
 const band = z.object({ min: figure, max: figure });
 const grade = z.enum(['reference', 'recorded', 'pass', 'ungraded', 'advisory', 'fail']);
@@ -170,6 +178,7 @@ const drawing = z.enum([
   ...bodyDrawing.options,
   'underside',
   'rearDriveUnderside',
+  'allWheelUnderside',
   'electricUnderside',
   'rearMotorUnderside',
   'dualMotorUnderside',

@@ -132,6 +132,7 @@ export const classic = catalogue('classic', {
     hint: 'Switched off for an hour or more. Leave out any minus sign.',
     notes: ['Slow crank', 'Corroded posts'],
     only: [has.sixVolts],
+    variantOf: 'classic.twelveVoltResting',
   }),
   sixVoltCharging: measure('Charging voltage, 6 V', 'V', {
     decimals: 1,
@@ -141,6 +142,7 @@ export const classic = catalogue('classic', {
     hint: 'At a fast idle: a generator gives little at a slow one.',
     notes: ['Undercharging', 'Overcharging', 'Regulator sticks'],
     only: [has.sixVolts],
+    variantOf: 'classic.twelveVoltCharging',
     searchTerms: ['alternator', 'generator'],
   }),
   twelveVoltResting: {

@@ -109,6 +109,7 @@ export const electric = catalogue('electric', {
     hint: 'Center vent, full heat, recirculating, after ten minutes.',
     notes: ['No heat', 'Heat pump loud', 'Slow to warm'],
     only: [has.chargePort],
+    variantOf: 'cabin.hotVent',
     searchTerms: ['heater'],
   }),
   releases: check('Manual door releases', ['Does not open', 'Cable loose', 'Cover missing'], {
@@ -130,6 +131,7 @@ export const electric = catalogue('electric', {
   power: check('Electric acceleration', ['Power limited', 'Shudders', 'Cuts out'], {
     severity: 'major',
     only: [has.chargePort],
+    variantOf: 'drive.power',
     hint: 'Speed up firmly. It should not shudder or cut out.',
   }),
   regeneration: check(
@@ -160,6 +162,7 @@ export const electric = catalogue('electric', {
     {
       severity: 'major',
       only: [has.highVoltage],
+      variantOf: 'running.newLamps',
       hint: 'Read the alert list again. Pass if nothing is new.',
     },
   ),

@@ -53,7 +53,11 @@ export const truck = catalogue('truck', {
   cabCorners: check(
     'Cab corners, rockers and fender lips',
     ['Paint bubbling', 'Rusted through', 'Rust behind flares or covers'],
-    { only: [has.bed], hint: 'Look low behind the doors for bubbles or holes.' },
+    {
+      only: [has.bed],
+      variantOf: 'body.rust',
+      hint: 'Look low behind the doors for bubbles or holes.',
+    },
   ),
   roofSeams: check(
     'Roof seams and third brake light',
@@ -67,11 +71,13 @@ export const truck = catalogue('truck', {
   }),
   cargoDoors: check('Sliding and rear doors', ['Binds', 'Roller worn', 'Does not latch', 'Sags'], {
     only: [has.vanBody],
+    variantOf: 'body.trunk',
     hint: 'Open each fully. It should not bind, sag or bounce.',
   }),
   tailgate: check('Tailgate', ['Cable frayed', 'Hinge rusted', 'Does not latch', 'Bowed'], {
     hint: 'Lower it. Look for frayed cables and rusty hinges.',
     only: [has.bed],
+    variantOf: 'body.trunk',
   }),
   upfit: check(
     'Racks, shelves and added wiring',
@@ -107,6 +113,7 @@ export const truck = catalogue('truck', {
     {
       severity: 'minor',
       only: [has.spare],
+      variantOf: 'wheels.jack',
       hint: 'Lower the spare a little. It should not be seized.',
     },
   ),
@@ -144,6 +151,7 @@ export const truck = catalogue('truck', {
   axleOil: check('Rear axle oil', ['Low', 'Milky', 'Metal on the plug'], {
     hint: 'At the fill plug. Low, milky or glittery is bad.',
     only: [has.engine, has.rearDrive],
+    variantOf: 'truck.transferCase',
     caution: 'Ask before you open a plug, and put it back.',
   }),
   shimmy: check(

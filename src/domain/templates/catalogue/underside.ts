@@ -35,6 +35,7 @@ export const underside = catalogue('underside', {
   brakeLines: check('Brake lines', ['Corroded', 'Leaking', 'Chafing'], {
     severity: 'safety',
     only: [has.noEngine],
+    variantOf: 'underside.lines',
     hint: 'Follow the thin pipes. Look for flaking or wet spots.',
   }),
   exhaust: check('Exhaust and hangers', ['Exhaust leak', 'Hanger broken', 'Heavy rust'], {

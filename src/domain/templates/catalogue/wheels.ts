@@ -79,6 +79,7 @@ export const wheels = catalogue('wheels', {
     severity: 'safety',
     hint: 'Behind each wheel: look for cracks or wet spots.',
     only: [has.noDiscs],
+    variantOf: 'wheels.brakeHoses',
   }),
   pedal: check('Brake pedal', ['Sinks', 'Spongy', 'No power assist'], {
     severity: 'safety',

@@ -9,6 +9,12 @@ import {
 } from '../template';
 import type { VehicleClass } from '../vehicleClasses';
 
+const TITLES_IF_ELECTRIC: Record<string, string> = {
+  'Engine bay': 'Under the hood',
+  'Cold start': 'Switching on',
+  'Hot recheck': 'Recheck',
+};
+
 /** A section drawn with the body, tires or brakes icon holds that role. */
 export function section(
   title: string,
@@ -19,7 +25,18 @@ export function section(
 ): TemplateSection {
   const id = title.toLowerCase().replace(/\W+/g, '-');
   const role = sectionRoleSchema.safeParse(icon).data ?? null;
-  return { id, title, icon, weight, role, caution, order: 0, items: inOrder(items) };
+  const titleIfElectric = TITLES_IF_ELECTRIC[title];
+  return {
+    id,
+    title,
+    titleIfElectric,
+    icon,
+    weight,
+    role,
+    caution,
+    order: 0,
+    items: inOrder(items),
+  };
 }
 
 export function startingTemplate(
