@@ -77,8 +77,8 @@ test.describe('with a plan', () => {
     await app.back();
     await app.tap('Done');
 
-    await app.openTool('Tires');
-    await app.enterFigure('Left front DOT date', '2223');
+    await app.openSection('Engine bay');
+    await app.answer('Engine mounts', 'Pass');
     await app.back();
     await app.sign();
     const [{ record }] = await app.sql('SELECT * FROM signed_records');
