@@ -12,14 +12,17 @@ function fontRules(): string[] {
   });
 }
 
+/** All that the print engine is handed. */
+export function withPrintRules(html: string): string {
+  return withRules(html, [MARGIN_RULE, ...fontRules()]);
+}
+
 /** Prints as a phone would, with scripts and the network off. */
 export async function printPdf(html: string): Promise<Buffer> {
   const browser = await chromium.launch({ executablePath: chromiumPath(), args: QUIET_FLAGS });
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-    await page.setContent(withRules(html, [MARGIN_RULE, ...fontRules()]), {
-      timeout: PRINT_TIMEOUT_MS,
-    });
+    await page.setContent(withPrintRules(html), { timeout: PRINT_TIMEOUT_MS });
     return await page.pdf({ format: 'Letter', printBackground: true });
   } finally {
     await browser.close();

@@ -85,6 +85,26 @@ describe.each(['full', 'summary'] as const)('the %s PDF leaves nothing behind', 
   });
 });
 
+test('a cancelled print that hangs holds up no other export', async () => {
+  const { storage, exporter, id, printer, namesOnDisk } = await photographed();
+  const controller = new AbortController();
+  let release = (_uri: string) => {};
+  printer.toPdf.mockImplementation(() => {
+    controller.abort();
+    return new Promise<string>((resolve) => (release = resolve));
+  });
+  await expect(exporter.make(id, 'full', progressOf(controller))).rejects.toThrow(CancelledError);
+  await exporter.make(id, 'data');
+  expect(namesOnDisk()).toEqual([expect.stringMatching(/csv$/)]);
+
+  const late = join(storage.services.root, 'cache', 'printed.pdf');
+  writeFileSync(late, '%PDF');
+  release(late);
+  printer.toPdf.mockRejectedValue(new Error('The next print began'));
+  await expect(exporter.make(id, 'summary')).rejects.toThrow('The next print began');
+  expect(namesOnDisk()).toEqual([expect.stringMatching(/csv$/)]);
+});
+
 test.each(EXPORT_KINDS)('the %s file is not begun on a nearly full disk', async (kind) => {
   const { storage, exporter, id, namesOnDisk } = await photographed();
   storage.services.files.freeBytes = async () => 2e6;

@@ -10,6 +10,11 @@ export interface Printer {
   preview(uri: string): Promise<void>;
 }
 
+/** The most that a printer is handed at once. Android prints a blank page from about 15 MB. */
+export const MOST_PRINT_BYTES = 8_000_000;
+/** What that leaves for `toPdf`, which adds 1.4 MB of fonts. */
+export const MOST_HTML_BYTES = MOST_PRINT_BYTES - 1_400_000;
+
 const { top, right, bottom, left } = PAGE.margins;
 
 /** How Chromium, and so Android, is told the margins. */

@@ -19,5 +19,10 @@ export interface PdfLayout {
   title: string;
   /** The photos that it shows, those that most need detail first. */
   photos(report: Report): ReportPhoto[];
+  /**
+   * The top-level pieces, each whole markup. Photos need no places to split at, provided that no
+   * page's end cuts one: a part can end on any page. Only megabytes of text are split, between
+   * two pieces, where a new page then begins. So return a long run of blocks as many pieces.
+   */
   pages(content: Content): Html[];
 }

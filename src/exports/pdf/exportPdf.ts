@@ -4,18 +4,19 @@ import type { SignedInspection } from '../../domain/record/inspection';
 import { reportAddendum } from '../../domain/report/reportAddendum';
 import { lateWarnings } from '../../domain/topics/recalls/lateWarnings';
 import { t } from '../../i18n';
+import { partOf } from '../../storage/progress';
 import type { ExportJob, ExportResult } from '../exportJob';
 import type { PdfLayout } from './content';
 import { printableDocument } from './document';
 import { fullReport } from './fullReport';
 import { vinText } from './parts/identity';
 import { loadPictures } from './pictures';
-import { queuePrint } from './queuePrint';
+import { printPages } from './printPages';
 import { stampPages } from './stamp';
 import { summary } from './summary';
 
-/** How much of the work is done once the photos are read, and once the pages are printed. */
-const LOADED = 0.6;
+/** How much of the work is done once the photos are checked, and once the pages are printed. */
+const LOADED = 0.4;
 const PRINTED = 0.9;
 
 /** What every page says of the signature. */
@@ -28,7 +29,7 @@ function standing(signed: SignedInspection | null): { status: string; watermark:
   return { status: t('common.signedOn', { date }), watermark: '' };
 }
 
-async function exportPdf(job: ExportJob, layout: PdfLayout): Promise<ExportResult> {
+export async function exportPdf(job: ExportJob, layout: PdfLayout): Promise<ExportResult> {
   const { storage, printer, inspection, report } = job;
   const { files } = storage.services;
   const signed = inspection.status === 'signed' ? inspection : null;
@@ -39,12 +40,12 @@ async function exportPdf(job: ExportJob, layout: PdfLayout): Promise<ExportResul
 
   const path = `${job.basePath}.pdf`;
   const pages = layout.pages({ report, signed, addendum, pictures });
-  await job.progress(LOADED);
-  await files.adopt(await queuePrint(printer, printableDocument(report, pages)), path);
+  const progress = partOf(job.progress, LOADED, PRINTED);
+  const printed = await printPages({ ...job, progress }, pages);
   await job.progress(PRINTED);
 
   const { status, watermark } = standing(signed);
-  const stamped = await stampPages(await files.read(path), {
+  const stamped = await stampPages(printed, {
     title: dotted(layout.title, report.vehicle.title),
     author: report.inspector.name,
     footer: [vinText(report.vehicle), status, t('report.madeWith')],

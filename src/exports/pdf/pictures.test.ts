@@ -6,6 +6,7 @@ import { chooseResult } from '../../domain/inspection/itemEdits';
 import { reportOf } from '../../domain/record/inspection';
 import { fullReport } from './fullReport';
 import { loadPictures, PHOTO_BUDGET_BYTES } from './pictures';
+import { summary } from './summary';
 
 const SUBJECTS: Subject[] = ['view:front-left', 'view:cabin', 'item:gasket', 'item:mounts'];
 
@@ -24,7 +25,7 @@ async function printedLarge(shares: { 480: number; 800: number }) {
   const { jpegs } = await loadPictures(storage, report, fullReport.photos(report), async () => {});
   expect(jpegs.size).toBe(SUBJECTS.length);
   return report.photos
-    .filter((photo) => atob(jpegs.get(photo.id)!).length > PHOTO_BUDGET_BYTES * shares[480])
+    .filter((photo) => jpegs.get(photo.id)!.bytes > PHOTO_BUDGET_BYTES * shares[480])
     .map(({ subject }) => subject);
 }
 
@@ -41,4 +42,16 @@ it('spends a tight budget on the cover and the findings', async () => {
 
 it('still prints every photo when even the small copies pass the budget', async () => {
   expect(await printedLarge({ 480: 0.375, 800: 0.5 })).toEqual(['view:front-left']);
+});
+
+it('hashes only the originals that the summary shows', async () => {
+  const storage = await testStorage();
+  const id = await startWith(storage);
+  for (const subject of SUBJECTS) await takePhoto(storage, id, subject);
+  const report = reportOf((await storage.inspections.open(id))!, settings);
+  const shown = summary.photos(report);
+  const sha256 = jest.spyOn(storage.services.hashes, 'sha256');
+  await loadPictures(storage, report, shown, async () => {});
+  expect(shown.length).toBeLessThan(SUBJECTS.length);
+  expect(sha256).toHaveBeenCalledTimes(shown.length);
 });

@@ -6,8 +6,8 @@ import type { Progress } from '../../storage/progress';
 import type { Storage } from '../../storage/storage';
 
 export interface Pictures {
-  /** Base64 JPEGs by photo id, since a phone's printer cannot load local files. */
-  jpegs: Map<string, string>;
+  /** The copy to print, by photo id. It is read only when its page is printed. */
+  jpegs: Map<string, Copy>;
   damaged: DamagedPhoto[];
 }
 
@@ -19,11 +19,8 @@ interface Copy {
 /** A PDF is the sum of its JPEGs and about 1 MB, so this keeps it under 10 MB, for e-mail. */
 export const PHOTO_BUDGET_BYTES = 8_500_000;
 
-/** Hashing the originals takes most of the time. */
-const CHECKED = 0.8;
-
 /**
- * Checks every original, and reads a copy of each intact photo in `shown`. They get the large
+ * Checks the originals of `shown`, and chooses a copy of each intact one. They get the large
  * copy in that order, for as long as the small copies of all the rest still fit the budget.
  */
 export async function loadPictures(
@@ -40,27 +37,25 @@ export async function loadPictures(
   const copies = new Map<string, { small: Copy; large: Copy }>();
   const damaged: DamagedPhoto[] = [];
   let spare = PHOTO_BUDGET_BYTES;
-  for (const photo of photos) {
+  for (const photo of photos.filter(({ id }) => shownIds.has(id))) {
     const { damage } = await photoFiles.readOriginal(inspectionId, photo);
     if (damage) {
       damaged.push({ photo, damage });
-    } else if (shownIds.has(photo.id)) {
+    } else {
       const small = await copyOf(photo.id, 480);
       copies.set(photo.id, { small, large: await copyOf(photo.id, 800) });
       spare -= small.bytes;
     }
-    await progress((CHECKED * photo.number) / photos.length);
+    await progress((copies.size + damaged.length) / shownIds.size);
   }
 
-  const jpegs = new Map<string, string>();
+  const jpegs = new Map<string, Copy>();
   for (const id of shownIds) {
     const { small, large } = copies.get(id) ?? {};
     if (!small || !large) continue;
     spare -= large.bytes - small.bytes;
     // The first one is the cover, which fills half a page.
-    const copy = spare >= 0 || jpegs.size === 0 ? large : small;
-    jpegs.set(id, await files.readBase64(copy.path));
-    await progress(CHECKED + ((1 - CHECKED) * jpegs.size) / copies.size);
+    jpegs.set(id, spare >= 0 || jpegs.size === 0 ? large : small);
   }
   return { jpegs, damaged };
 }

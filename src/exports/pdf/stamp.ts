@@ -1,4 +1,4 @@
-import type { Color, PDFFont, PDFPage, Rotation } from '@cantoo/pdf-lib';
+import type { Color, PDFDocument, PDFFont, PDFPage, Rotation } from '@cantoo/pdf-lib';
 import { dotted } from '../../domain/basics/text/phrases';
 import { t } from '../../i18n';
 import { PAGE, printColors } from '../../theme/print';
@@ -67,12 +67,10 @@ function drawWatermark(page: PDFPage, { bold: font, ink, diagonal }: Pens, word:
  * only the running header: it is lifted onto every page after the cover, and then dropped.
  */
 export async function stampPages(
-  printed: Uint8Array,
+  pdf: PDFDocument,
   stamp: Stamp,
 ): Promise<{ bytes: Uint8Array; pages: number }> {
-  // The library is large, so it is loaded here and not at start-up.
-  const { colorString, degrees, PDFDocument, StandardFonts } = await import('@cantoo/pdf-lib');
-  const pdf = await PDFDocument.load(printed, { updateMetadata: false });
+  const { colorString, degrees, StandardFonts } = await import('@cantoo/pdf-lib');
   const strip = { left: margins.left, right: RIGHT, top: TOP, bottom: TOP - HEADER.height };
   const header = await pdf.embedPage(pdf.getPage(0), strip);
   await header.embed();
@@ -93,6 +91,7 @@ export async function stampPages(
   });
   pdf.setTitle(stamp.title);
   pdf.setAuthor(stamp.author);
+  pdf.setLanguage('en');
   pdf.setCreator('Treadmark');
   return { bytes: await pdf.save(), pages: pages.length };
 }

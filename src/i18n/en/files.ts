@@ -41,6 +41,10 @@ export const files = {
   anyway: { share: 'Share anyway', preview: 'Preview anyway' },
   failed: 'The file was not made',
   notOpened: 'The file could not be opened',
+  unfinishedPrint: 'The phone did not finish the PDF. Close other apps and try again.',
+  blankPrint: 'The phone printed a blank PDF. Close other apps and try again.',
+  tooMuchText:
+    'This report has too much text for the phone to print. Share the summary and all data instead.',
   noRoom:
     'It needs about {{needed}} and the phone has {{free}} free. Free some space and try again.',
   csv: {

@@ -6,8 +6,9 @@ import { markPath, markStrokes } from '../../../domain/topics/photos/marks';
 import { t } from '../../../i18n';
 import { MARK_COLORS, MARK_EDGE } from '../../../theme/drawing';
 import type { Content } from '../content';
-import { Html, html, type Part } from '../html';
+import { type Html, html, type Part } from '../html';
 import type { Pictures } from '../pictures';
+import { slot } from '../slots';
 import { small } from './blocks';
 import { icon } from './icons';
 
@@ -38,9 +39,8 @@ function marksLayer(photo: ReportPhoto, fit: Fit): Html {
 export function pictureLayers(photo: ReportPhoto, { jpegs }: Pictures, fit: Fit): Html {
   const jpeg = jpegs.get(photo.id);
   if (!jpeg) return html`<div class="blank muted">${icon('triangle', 22)}</div>`;
-  // Base64 holds nothing to escape, and searching megabytes of it is slow on a phone.
-  return html`<img style="object-fit: ${fit}" src="data:image/jpeg;base64,${new Html(jpeg)}" />
-    ${photo.marks.length > 0 && marksLayer(photo, fit)}`;
+  const marks = photo.marks.length > 0 && marksLayer(photo, fit);
+  return html`${slot({ kind: 'photo', ...jpeg, fit })}${marks}`;
 }
 
 export function pictureBox({ width, height }: Size, layers: Part): Html {
