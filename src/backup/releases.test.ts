@@ -1,3 +1,4 @@
+import { anchor } from '../exports/pdf/navigation';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { everythingIn, restore } from '../../test/backups';
@@ -82,7 +83,7 @@ describe.each([
       expect(html).toContain(`>${score.toFixed(1)}<`);
       for (const { finding, name } of then.filter((row) => row.points_off)) {
         const headline = html
-          .split(`id="finding-${finding}"`)[1]
+          .split(anchor(`finding-${finding}`).text)[1]
           .split('</h3>')[0]
           .split('>')
           .pop();

@@ -18,6 +18,8 @@ export const PRINT_AREA = {
 /** Paper is always light. */
 export const printColors = { ...lightColors, navy: '#0b2744' };
 
+export const LIMIT_TINTS = { fail: '#f2a3a3', advisory: '#fbd57a', pass: '#a3d48a' };
+
 export const PRINT_FONT = 'Inter';
 export const PRINT_FACES = [
   { weight: 400, name: '400Regular' },

@@ -4,6 +4,7 @@ import type { Band } from '../../domain/basics/bands';
 import { formatNumber } from '../../domain/basics/text/numbers';
 import { type Format, namedEnds } from '../../domain/topics/items/figureWords';
 import { type Bands, gradeFigure, passingBand } from '../../domain/topics/items/grade';
+import { limitScale } from '../../domain/topics/items/limitScale';
 import { useColors } from '../../providers/theme';
 import { TONES } from '../../theme/tones';
 import { OUTCOME_LOOKS } from '../findings/looks';
@@ -22,15 +23,9 @@ const LABEL = 96;
 /** Where the figures lie against the pass band and the fail limits. The words beside it say the same. */
 export function LimitBar({ format, bands, figures }: Props): ReactNode {
   const colors = useColors();
-  const limits = [bands.pass, bands.failOutside]
-    .flatMap(({ min, max }) => [min, max])
-    .filter((limit) => limit !== null);
-  if (limits.length === 0) return null;
+  const percent = limitScale([bands], figures);
+  if (!percent) return null;
 
-  const lowest = Math.min(...limits, ...figures);
-  const span = Math.max(...limits, ...figures) - lowest;
-  const percent = (value: number): number =>
-    span === 0 ? 50 : 20 + ((value - lowest) * 60) / span;
   const stretch = ({ min, max }: Band, backgroundColor: string): ViewStyle => ({
     left: `${min === null ? 0 : percent(min)}%`,
     right: `${max === null ? 0 : 100 - percent(max)}%`,

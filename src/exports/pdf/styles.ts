@@ -27,7 +27,10 @@ h3 { font-size: 14px; line-height: 20px }
 .small, .label { font-size: 11px; line-height: 16px; font-weight: 400 }
 .label { font-weight: 600; letter-spacing: 0.3px; text-transform: uppercase }
 .low { color: ${color.fail}; font-weight: 700 }
+.fail { color: ${color.fail}; font-weight: 600 }
+.advisory { color: ${color.advisory}; font-weight: 600 }
 .typed { white-space: pre-wrap }
+.typed > [dir] { display: block }
 .one-line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
 .two-lines { overflow: hidden; display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2 }
 
@@ -49,8 +52,13 @@ h3 { font-size: 14px; line-height: 20px }
 .running { height: 32px; padding-bottom: 6px; border-bottom: 2px solid ${color.navy}; font-size: 12px }
 .banner { height: 52px; padding: 0 16px; gap: 12px; border-radius: 10px; background: ${color.navy}; color: ${color.on} }
 .banner b { font-size: 17px }
-.chapter { margin: 28px 0 6px }
+.chapter { margin: 24px 0 6px }
 .heading { margin: 14px 0 2px }
+.heading > .small { max-width: 72%; text-align: right }
+.ruled { position: relative; z-index: 1; margin-bottom: -1px; padding-bottom: 2px; border-bottom: 1px solid ${color.navy} }
+.untouched { margin-top: 20px; padding: 8px 14px; border-radius: 10px; background: ${color.fill} }
+.untouched + .untouched { margin-top: 6px }
+.untouched h3 { max-width: 45% }
 
 .row { border-top: 1px solid ${color.line}; padding: 4px 0; font-size: 12px; line-height: 20px }
 .row.head { position: relative; margin-bottom: -1px; padding: 2px 0; border-top: 0; border-bottom: 1px solid ${color.navy} }
@@ -62,23 +70,31 @@ h3 { font-size: 14px; line-height: 20px }
 .cell { display: inline-block; vertical-align: middle; padding-right: 8px }
 .cell.right { text-align: right; padding-right: 0 }
 .cell .line { line-height: 16px }
+.tick { display: inline-block; vertical-align: top; position: relative; width: 48.5%; padding: 3px 0 3px 22px;
+  border-top: 1px solid ${color.line}; font-size: 12px }
+.tick + .tick { margin-left: 3% }
+.tick > svg { position: absolute; top: 5px; left: 0; color: ${color.pass} }
 .remarks { padding: 0 0 8px 12px; font-size: 12px }
 
 .piece { border: solid ${color.line}; border-width: 0 1px; padding: 8px 14px 0 }
 .piece.first { margin-top: 10px; padding-top: 12px; border-top-width: 1px; border-top-left-radius: 10px; border-top-right-radius: 10px }
 .piece.last { padding-bottom: 12px; border-bottom-width: 1px; border-bottom-left-radius: 10px; border-bottom-right-radius: 10px }
+.card-words { display: flex; flex-direction: column }
+.card-facts { margin-top: auto }
 .notice { margin-top: 8px; padding: 8px 12px; border-radius: 10px; font-size: 12px }
 .notice > .line { align-items: flex-start }
 .notice svg { margin-top: 1px }
 .fact { display: inline-block; vertical-align: top; max-width: 100%; padding: 8px 20px 0 0 }
 .thirds > .fact { width: 33.3% }
+.quarters > .fact { width: 25%; padding-right: 12px }
+.hanging { padding-left: 104px; font-size: 12px }
+.hanging > .label { float: left; margin: 1px 0 0 -104px }
 
 .badge { display: inline-flex; align-items: center; gap: 4px; vertical-align: top; height: 20px; padding: 0 8px;
   border-radius: 10px; font-size: 11px; font-weight: 600; white-space: nowrap }
 .badge + .badge { margin-left: 4px }
 .line > .badge + .badge { margin-left: 0 }
 .badge.large { height: 40px; padding: 0 12px; gap: 8px; font-size: 18px; font-weight: 700 }
-.flags .badge { margin: 1px 0 1px 4px }
 .disc { display: inline-block; vertical-align: top; min-width: 22px; padding: 0 4px; border-radius: 11px;
   font-size: 11px; line-height: 22px; font-weight: 700; text-align: center; white-space: nowrap }
 
@@ -86,7 +102,7 @@ h3 { font-size: 14px; line-height: 20px }
 figure { display: inline-block; vertical-align: top; white-space: normal }
 figure + figure { margin-left: 8px }
 figcaption { padding-top: 3px }
-.caption { font-size: 12px; line-height: 16px }
+.caption { font-weight: 600; font-size: 11px; line-height: 16px }
 .picture { position: relative; overflow: hidden; border-radius: 6px; background: ${color.fill} }
 .picture > * { position: absolute; top: 0; left: 0; width: 100%; height: 100% }
 .blank { display: flex; flex-direction: column; align-items: center; justify-content: center; gap: 4px; text-align: center }

@@ -100,6 +100,11 @@ function spreadText(item: TemplateItem, taken: number[]): string {
   return telling ? `; spread ${figureText(item, spread)}` : '';
 }
 
+/** The spread that a `readingsText` ends with, if any. */
+export function spreadIn(measured: string): string {
+  return /; (spread [^;]+)$/.exec(measured)?.[1] ?? '';
+}
+
 /** A single figure, or every labelled reading. */
 export function readingsText(
   item: TemplateItem,

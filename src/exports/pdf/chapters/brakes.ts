@@ -1,6 +1,7 @@
 import type { Limits } from '../../../domain/basics/limits';
 import { dotted } from '../../../domain/basics/text/phrases';
 import type { Report, ReportBrake } from '../../../domain/report/report';
+import { isWheelRecorded } from '../../../domain/report/sectionContents';
 import { ROTOR_NAMES } from '../../../domain/topics/brakes/brakeEntry';
 import { BRAKE_TYPES, type BrakeType } from '../../../domain/topics/brakes/brakeTypes';
 import {
@@ -13,8 +14,8 @@ import { printColors } from '../../../theme/print';
 import type { Content } from '../content';
 import { html, type Part } from '../html';
 import { flagBadges } from '../parts/badges';
-import { type Blocks, chapter, DASH, heading, small, whole } from '../parts/blocks';
-import { flaggedCards } from '../parts/evidence';
+import { type Blocks, DASH, heading, small, whole } from '../parts/blocks';
+import { unratedEvidence } from '../parts/evidence';
 import { table } from '../parts/table';
 
 const BAR_WIDTH = 44;
@@ -87,9 +88,9 @@ export function brakesInBrief({ brakes, limits }: Report): Part {
   return [heading(t('report.brakes.title'), limitText(brakes, limits)), grid.of(rows), footnote];
 }
 
-export function brakesChapter(content: Content): Blocks {
+export function brakesSurvey(content: Content): Blocks {
   const { brakes, limits } = content.report;
-  if (brakes.length === 0) return [];
+  if (!brakes.some(isWheelRecorded)) return [];
   const { pad, rotor } = partColumns(brakes);
   const grid = table(['position', 14], [pad, 16], [rotor, 37], ['result', 33, 'right']);
   const rows = brakes.map((brake) =>
@@ -101,7 +102,7 @@ export function brakesChapter(content: Content): Blocks {
       t('report.brakes.rotorLimit', { margin: rotorMmText(limits.rotorMarginMm) }),
   );
   return [
-    whole(chapter(t('report.brakes.chapter'), rules), grid.of(rows)),
-    ...flaggedCards(brakes, content),
+    whole(heading(t('report.brakes.survey'), rules), grid.of(rows)),
+    ...unratedEvidence(brakes, content),
   ];
 }

@@ -1,11 +1,11 @@
 import { dotted } from '../../../domain/basics/text/phrases';
-import { checkedInPart, gapsBySection, type SectionGaps } from '../../../domain/report/gaps';
+import { checkedInPart, type Gap, gapsBySection } from '../../../domain/report/gaps';
 import type { Report } from '../../../domain/report/report';
 import { t } from '../../../i18n';
 import { gapReason } from '../../../i18n/describeGap';
 import { type Html, html } from '../html';
 import { notice } from '../parts/badges';
-import { type Blocks, chapter, textUnder, under, whole } from '../parts/blocks';
+import { type Blocks, bookmarked, chapter, namesUnder, under, whole } from '../parts/blocks';
 import { shorten, shortList } from '../parts/shorten';
 
 /** In letters. */
@@ -16,7 +16,7 @@ function withReason(name: string, reason: string): string {
   return reason ? `${name} (${reason})` : name;
 }
 
-function reasonsOf({ gaps }: SectionGaps): string[] {
+export function reasonsOf(gaps: Gap[]): string[] {
   return [...new Set(gaps.map(gapReason))];
 }
 
@@ -36,7 +36,7 @@ export function gapsInBrief(report: Report): Html {
   const counts = sections
     .sort((a, b) => b.gaps.length - a.gaps.length)
     .map((section) => {
-      const [reason = '', ...others] = reasonsOf(section);
+      const [reason = '', ...others] = reasonsOf(section.gaps);
       const name = t('report.gaps.inSection', {
         count: section.gaps.length,
         section: section.sectionTitle,
@@ -57,18 +57,12 @@ export function gapsInBrief(report: Report): Html {
   );
 }
 
-function list(name: string, aside: string, titles: string[]): Blocks {
-  const head = html`<p class="row gap"><b>${name}</b> <span class="muted">· ${aside}</span></p>`;
-  return titles.length > 0 ? textUnder(head, titles.join('; ')) : [];
-}
-
-function sectionGaps(section: SectionGaps): Blocks {
-  return reasonsOf(section).flatMap((reason) => {
-    const titles = section.gaps
-      .filter((gap) => gapReason(gap) === reason)
-      .map(({ title }) => title);
+/** One list for each reason. */
+export function gapLists(name: string, gaps: Gap[]): Blocks {
+  return reasonsOf(gaps).flatMap((reason) => {
+    const titles = gaps.filter((gap) => gapReason(gap) === reason).map(({ title }) => title);
     const why = reason ? t('report.section.reason', { reason }) : t('report.gaps.noReason');
-    return list(section.sectionTitle, why, titles);
+    return namesUnder(name, why, titles);
   });
 }
 
@@ -76,15 +70,15 @@ export function gapsChapter(report: Report): Blocks {
   const sections = gapsBySection(report);
   const inPart = titlesInPart(report);
   const blocks = [
-    ...sections.flatMap(sectionGaps),
-    ...list(
+    ...sections.flatMap(({ sectionTitle, gaps }) => gapLists(sectionTitle, gaps)),
+    ...namesUnder(
       t('report.gaps.checkedInPart', { count: inPart.length }),
       t('report.gaps.counted'),
       inPart,
     ),
   ];
   const subtitle = t(blocks.length > 0 ? 'report.gaps.meaning' : 'report.gaps.none');
-  const listed = under(chapter(t('report.gaps.title'), subtitle), blocks);
+  const listed = under(chapter(bookmarked('gaps', t('report.gaps.title')), subtitle), blocks);
   const { inspected, total } = report.coverage;
   return total - inspected + inPart.length > MOST_KEPT_WHOLE ? listed : [whole(listed)];
 }

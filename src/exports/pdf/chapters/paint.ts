@@ -9,9 +9,9 @@ import { printColors } from '../../../theme/print';
 import type { Content } from '../content';
 import { type Html, html } from '../html';
 import { notice } from '../parts/badges';
-import { type Blocks, chapter, DASH, whole } from '../parts/blocks';
+import { type Blocks, DASH, heading, whole } from '../parts/blocks';
 import { drawingSvg } from '../parts/drawings';
-import { flaggedCards } from '../parts/evidence';
+import { unratedEvidence } from '../parts/evidence';
 import { table } from '../parts/table';
 
 const PANELS = table(['panel', 54], ['thickness', 20, 'right'], ['offMedian', 26, 'right']);
@@ -46,7 +46,7 @@ function legend({ nearPaintPct: near, outlierPaintPct: far }: Limits): Html {
   </div>`;
 }
 
-function survey(paint: ReportPaint, limits: Limits): Html {
+function readingsAndMap(paint: ReportPaint, limits: Limits): Html {
   return html`<div class="beside" style="align-items: center">
     <div class="grow dense">${PANELS.of(paint.panels.map(panelRow))}</div>
     <div class="grow">
@@ -56,15 +56,17 @@ function survey(paint: ReportPaint, limits: Limits): Html {
   </div>`;
 }
 
-export function paintChapter(content: Content): Blocks {
+export function paintSurvey(content: Content): Blocks {
   const { paint, limits } = content.report;
   if (!paint) return [];
+  const notes = unratedEvidence(paint.panels, content);
+  if (paint.measuredCount === 0) return notes;
   return [
     whole(
-      chapter(t('report.paint.chapter'), paintHeadline(paint)),
-      paint.measuredCount > 0 && survey(paint, limits),
+      heading(t('report.paint.survey'), paintHeadline(paint)),
+      readingsAndMap(paint, limits),
       paint.notice && notice('info', paint.notice),
     ),
-    ...flaggedCards(paint.panels, content),
+    ...notes,
   ];
 }

@@ -6,12 +6,10 @@ import type { Report } from '../../../domain/report/report';
 import { pinsOn } from '../../../domain/report/subjects';
 import { t } from '../../../i18n';
 import { drawingName } from '../../../i18n/drawingName';
-import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import { numberDisc } from '../parts/badges';
-import { type Blocks, chapter, heading, small, whole } from '../parts/blocks';
+import { heading, small, whole } from '../parts/blocks';
 import { pinnedDrawing } from '../parts/drawings';
-import { findingCard } from '../parts/evidence';
 
 const MOST_PINS_LISTED = 5;
 
@@ -64,14 +62,10 @@ export function pinsInBrief(report: Report): Part {
   ];
 }
 
-export function pinsChapter(content: Content): Blocks {
-  const { report } = content;
-  const height = report.pins.length > 0 ? 370 : 220;
-  return [
-    whole(
-      chapter(t('report.damage.title'), orientation(report)),
-      html`<div class="beside" style="height: ${height}px">${diagrams(report)}</div>`,
-    ),
-    ...pinFindings(report).flatMap((finding) => findingCard(finding, content)),
-  ];
+export function damageDiagrams(report: Report): Html {
+  const height = report.pins.length > 0 ? 340 : 200;
+  return whole(
+    heading(t('report.damage.title'), orientation(report)),
+    html`<div class="beside" style="height: ${height}px">${diagrams(report)}</div>`,
+  );
 }

@@ -6,10 +6,11 @@ import {
   SIMILAR_HEADING,
 } from '../../../domain/topics/recalls/reportRecalls';
 import { t } from '../../../i18n';
-import { html } from '../html';
+import { html, type Part } from '../html';
 import { badge, notice } from '../parts/badges';
 import {
   type Blocks,
+  bookmarked,
   chapter,
   fact,
   heading,
@@ -33,35 +34,39 @@ function campaignCard(campaign: ReportCampaign): Blocks {
   const texts = CAMPAIGN_TEXTS.filter(([field]) => campaign[field] !== '');
   const parts = texts.map(
     ([field, label]) =>
-      html`<p class="label">${label}</p>
-        <span class="typed" style="font-size: 12px">${campaign[field]}</span>`,
+      html`<div class="hanging">
+        <p class="label">${label}</p>
+        <span class="typed">${campaign[field]}</span>
+      </div>`,
   );
   const { length } = texts.map(([field]) => campaign[field]).join('');
   return keptCard([head, ...parts], length <= LONGEST_KEPT_WHOLE);
 }
 
-export function recallsChapter(
+function recallBlocks(
   { headline, statements, campaigns, similar }: ReportRecalls,
-  superseded = false,
+  title: Part,
+  aside?: Part,
 ): Blocks {
   return [
-    ...textUnder(
-      chapter(
-        t('report.recalls.title'),
-        headline,
-        superseded && badge('info', t('report.laterAnswer')),
-      ),
-      statements.join(' '),
-    ),
+    ...textUnder(chapter(title, headline, aside), statements.join(' ')),
     ...campaigns.flatMap(campaignCard),
     ...(similar.length > 0 ? under(heading(SIMILAR_HEADING), similar.flatMap(campaignCard)) : []),
   ];
 }
 
+export function recallsChapter(recalls: ReportRecalls, superseded: boolean): Blocks {
+  const title = bookmarked('recalls', t('report.recalls.title'));
+  return recallBlocks(recalls, title, superseded && badge('info', t('report.laterAnswer')));
+}
+
 export function addendumChapter({ title, statements, fields, recalls }: ReportAddendum): Blocks {
   return [
-    whole(chapter(title), notice('info', t('report.cover.seeAddendum'), statements.join(' '))),
+    whole(
+      chapter(bookmarked('addendum', title)),
+      notice('info', t('report.cover.seeAddendum'), statements.join(' ')),
+    ),
     ...inThirds(fields.map(({ label, value }) => fact(label, value))),
-    ...(recalls ? recallsChapter(recalls) : []),
+    ...(recalls ? recallBlocks(recalls, t('report.recalls.title')) : []),
   ];
 }

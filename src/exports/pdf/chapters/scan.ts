@@ -11,6 +11,7 @@ import { type Html, html } from '../html';
 import { badge, notice } from '../parts/badges';
 import {
   type Blocks,
+  bookmarked,
   chapter,
   fact,
   heading,
@@ -22,7 +23,7 @@ import {
   under,
   whole,
 } from '../parts/blocks';
-import { flaggedCards } from '../parts/evidence';
+import { unratedEvidence } from '../parts/evidence';
 import { gallery } from '../parts/photos';
 import { table } from '../parts/table';
 
@@ -61,7 +62,7 @@ export function scanChapter(content: Content): Blocks {
   const { facts, monitors } = scan;
   const words = [scan.statements.join(' '), scan.note].filter(Boolean).join('\n');
   const opening = [
-    ...textUnder(chapter(scan.title, scan.headline), words),
+    ...textUnder(chapter(bookmarked('scan', scan.title), scan.headline), words),
     whole(
       facts.map(({ label, value }) => fact(label, value)),
       scan.clearedTitle && notice('advisory', scan.clearedTitle, scan.clearedNotice),
@@ -75,9 +76,6 @@ export function scanChapter(content: Content): Blocks {
       inThirds(monitors.map(monitorCell)),
     ),
     ...gallery(scan.photos, content),
+    ...unratedEvidence(content.report.codes, content),
   ];
-}
-
-export function codeCards(content: Content): Blocks {
-  return flaggedCards(content.report.codes, content);
 }

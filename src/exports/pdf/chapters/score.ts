@@ -8,11 +8,13 @@ import { type Html, html, type Part } from '../html';
 import { recommendationBadge } from '../parts/badges';
 import {
   type Blocks,
+  bookmarked,
   card,
   chapter,
   flowingCard,
   heading,
   isLong,
+  leadIn,
   small,
   typed,
   under,
@@ -33,6 +35,7 @@ const BREAKDOWN = table(
 );
 
 const MOST_LINES_ON_ONE_PAGE = 14;
+const BRIEF_TERMS = { characters: 1200, lines: 8 };
 const LETTERS_OF_REASON = 420;
 
 function workedSum({ score, breakdown, pointsOff }: Report): string {
@@ -84,6 +87,16 @@ function breakdown({ breakdown: lines, coverage, findings, pointsOff }: Report):
   return html`<div class="apart dense">${BREAKDOWN.of(rows)}</div>`;
 }
 
+/** Longer terms run on after the signature. */
+function areBrief(terms: string): boolean {
+  return terms.length <= BRIEF_TERMS.characters && terms.split('\n').length <= BRIEF_TERMS.lines;
+}
+
+function termsBlocks({ business: { terms } }: Report): Blocks {
+  if (!terms) return [];
+  return [leadIn(heading(t('report.score.terms'))), html`<p class="small">${typed(terms)}</p>`];
+}
+
 /** The signature stays on the page of the words that it signs, where they fit one. */
 function signoff(content: Content): Blocks {
   const { recommendation, reason } = content.report.signoff;
@@ -95,7 +108,11 @@ function signoff(content: Content): Blocks {
     typed(reason.trim() || t('report.score.noReason')),
   ];
   const signature = signatureBlock(content);
-  return isLong(reason) ? [...flowingCard(parts), signature] : [whole(card(parts), signature)];
+  const terms = termsBlocks(content.report);
+  const [kept, after] = areBrief(content.report.business.terms) ? [terms, []] : [[], terms];
+  return isLong(reason)
+    ? [...flowingCard(parts), whole(signature, kept), ...after]
+    : [whole(card(parts), signature, kept), ...after];
 }
 
 /** Four lines at most. */
@@ -110,10 +127,13 @@ export function reasonInBrief(report: Report): Part {
 export function scoreChapter(content: Content): Blocks {
   const { report } = content;
   const blocks = [
-    ...under(chapter(t('report.score.title')), card([formula(report)])),
+    ...under(chapter(bookmarked('signature', t('report.score.title'))), card([formula(report)])),
     breakdown(report),
     ...signoff(content),
   ];
-  const fits = report.breakdown.length <= MOST_LINES_ON_ONE_PAGE && !isLong(report.signoff.reason);
+  const fits =
+    report.breakdown.length <= MOST_LINES_ON_ONE_PAGE &&
+    !isLong(report.signoff.reason) &&
+    areBrief(report.business.terms);
   return fits ? [whole(blocks)] : blocks;
 }

@@ -3,6 +3,7 @@ import { worstOf } from '../../../domain/basics/severity';
 import { dotted } from '../../../domain/basics/text/phrases';
 import { type Tread, treadText } from '../../../domain/basics/tread';
 import type { Report, ReportTire } from '../../../domain/report/report';
+import { isWheelRecorded } from '../../../domain/report/sectionContents';
 import { treadProfile } from '../../../domain/topics/tires/profile';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
@@ -10,8 +11,8 @@ import { treadLimitText } from '../../treadLimit';
 import type { Content } from '../content';
 import { html, type Part } from '../html';
 import { badge, flagBadges } from '../parts/badges';
-import { type Blocks, chapter, DASH, heading, small, whole } from '../parts/blocks';
-import { flaggedCards } from '../parts/evidence';
+import { type Blocks, DASH, heading, small, whole } from '../parts/blocks';
+import { unratedEvidence } from '../parts/evidence';
 import { type Column, type Table, table } from '../parts/table';
 
 const PROFILE = { width: 48, height: 20 };
@@ -91,13 +92,13 @@ function footnote({ name, dot, dotDate, notice }: ReportTire): Part {
   return small(text && html`<b>${name}:</b> ${text}`);
 }
 
-export function tiresChapter(content: Content): Blocks {
+export function treadSurvey(content: Content): Blocks {
   const { tires, limits } = content.report;
-  if (tires.length === 0) return [];
+  if (!tires.some(isWheelRecorded)) return [];
   const grid = tiresTable(tires);
   const rows = tires.map((tire) =>
     grid.row(...tireCells(tire, limits.treadThreshold), result(tire)),
   );
-  const head = chapter(t('report.tires.chapter'), limitText(tires, limits));
-  return [whole(head, grid.of(rows), tires.map(footnote)), ...flaggedCards(tires, content)];
+  const head = heading(t('report.tires.survey'), limitText(tires, limits));
+  return [whole(head, grid.of(rows), tires.map(footnote)), ...unratedEvidence(tires, content)];
 }

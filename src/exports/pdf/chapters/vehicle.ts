@@ -8,7 +8,16 @@ import { describeVin } from '../../../i18n/describeVin';
 import type { Content } from '../content';
 import type { Html } from '../html';
 import { badge } from '../parts/badges';
-import { type Blocks, chapter, fact, heading, inThirds, textUnder, under } from '../parts/blocks';
+import {
+  type Blocks,
+  bookmarked,
+  chapter,
+  fact,
+  heading,
+  inQuarters,
+  textUnder,
+  under,
+} from '../parts/blocks';
 import { gallery } from '../parts/photos';
 
 /** A typed value that differs from the decoded one is shown beside it. */
@@ -50,7 +59,7 @@ function aboutVehicle({ report }: Content): Blocks {
     fact(t(`facts.names.${name}`), describeFactValue(value), t(`facts.origins.${origin}`)),
   );
   return [
-    ...(facts.length > 0 ? under(heading(t('facts.title')), inThirds(facts)) : []),
+    ...(facts.length > 0 ? under(heading(t('facts.title')), inQuarters(facts)) : []),
     ...(leftOut ? textUnder(heading(leftOut.name), leftOut.text) : []),
   ];
 }
@@ -63,11 +72,11 @@ export function vehicleChapter(content: Content): Blocks {
   return [
     ...under(
       chapter(
-        t('report.vehicle.title'),
+        bookmarked('vehicle', t('report.vehicle.title')),
         vehicle.decode.statements.join(' '),
         answeredLater && badge('info', t('report.laterAnswer')),
       ),
-      inThirds(vehicleFacts(content)),
+      inQuarters(vehicleFacts(content)),
     ),
     ...aboutVehicle(content),
     ...(rows.length > 0 ? under(heading(t('photos.walk.views')), rows) : []),

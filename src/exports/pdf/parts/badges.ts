@@ -67,6 +67,11 @@ export function findingBadge({ advisory, severity }: Finding): Html {
   return advisory ? outcomeBadge('advisory') : badge(severity, t(`findings.severity.${severity}`));
 }
 
+/** Stands for a finding in a table of its section. */
+export function findingNumberBadge({ number, advisory, severity }: Finding): Html {
+  return badge(advisory ? 'advisory' : severity, t('report.section.finding', { number }));
+}
+
 export function recommendationBadge(recommendation: Recommendation | null): Html {
   return recommendation
     ? badge(recommendation, t(`findings.recommendation.${recommendation}`), true)
@@ -75,12 +80,12 @@ export function recommendationBadge(recommendation: Recommendation | null): Html
 
 export function flagBadges(wheel: ReportWheel): Html {
   const { flags, finding, note } = wheel;
-  if (finding && flags.length === 0) return findingBadge(finding);
   const status = wheelStatus(wheel);
   if (status === 'noted') return badge(WHEEL_OUTCOMES.noted, shorten(note, LETTERS_OF_NOTE).text);
   if (status !== 'flagged')
     return badge(WHEEL_OUTCOMES[status], t(`findings.wheelStatus.${status}`));
-  return html`<span class="flags">${flags.map((flag) => badge(flag.severity, flag.title))}</span>`;
+  return html`<span class="small">${flags.map(({ title }) => title).join(', ')}</span>
+    ${finding && findingNumberBadge(finding)}`;
 }
 
 /** A finding's number, as its pin shows it. */

@@ -1,4 +1,6 @@
+import { runsRightToLeft } from '../../../domain/basics/text/direction';
 import { type Html, html, type Part } from '../html';
+import { anchor } from '../navigation';
 
 /** A page may end between two blocks. The first of a run is always short, so it can be kept whole. */
 export type Blocks = Html[];
@@ -14,7 +16,11 @@ export function isLong(text: string): boolean {
 
 /** Text with its own spacing and line breaks, short of whole pages of empty lines. */
 export function typed(text: string): Html {
-  return html`<span class="typed">${text.replace(/\n\s*\n/g, '\n\n')}</span>`;
+  const lines = text.replace(/\n\s*\n/g, '\n\n').match(/[^\n]*\n?/g) ?? [];
+  const directed = lines.map((line) =>
+    runsRightToLeft(line) ? html`<span dir="rtl">${line}</span>` : line,
+  );
+  return html`<span class="typed">${directed}</span>`;
 }
 
 export function small(text: Part): Part {
@@ -44,7 +50,12 @@ export function sheet(...parts: Part[]): Html {
   return newPage([html`<div class="sheet">${parts}</div>`]);
 }
 
-export function chapter(title: string, subtitle: Part = '', aside: Part = ''): Html {
+/** A heading's words, which links and a bookmark lead to. */
+export function bookmarked(id: string, title: string): Part {
+  return [anchor(id, title), title];
+}
+
+export function chapter(title: Part, subtitle: Part = '', aside: Part = ''): Html {
   return html`<div class="chapter line">
     <div class="grow">
       <h2>${title}</h2>
@@ -65,6 +76,14 @@ export function heading(title: string, aside: Part = ''): Html {
 export function textUnder(head: Html, text: string): Blocks {
   const paragraph = html`<p style="font-size: 12px">${typed(text)}</p>`;
   return isLong(text) ? [leadIn(head), paragraph] : [whole(head, paragraph)];
+}
+
+/** Names run together under what they have in common, or nothing if there are none. */
+export function namesUnder(common: string, aside: string, names: string[]): Blocks {
+  const head = html`<p class="row gap">
+    <b>${common}</b> ${aside && html`<span class="muted">· ${aside}</span>`}
+  </p>`;
+  return names.length > 0 ? textUnder(head, names.join('; ')) : [];
 }
 
 /** An outlined box, drawn a block at a time so that it can run on over pages. */
@@ -105,9 +124,18 @@ export function tile(name: Part, status: Html): Html {
   </div>`;
 }
 
-export function inThirds(facts: Html[]): Blocks {
+function inColumns(facts: Html[], count: number, name: string): Blocks {
   return Array.from(
-    { length: Math.ceil(facts.length / 3) },
-    (_, row) => html`<div class="whole thirds">${facts.slice(row * 3, row * 3 + 3)}</div>`,
+    { length: Math.ceil(facts.length / count) },
+    (_, row) =>
+      html`<div class="whole ${name}">${facts.slice(row * count, (row + 1) * count)}</div>`,
   );
+}
+
+export function inThirds(facts: Html[]): Blocks {
+  return inColumns(facts, 3, 'thirds');
+}
+
+export function inQuarters(facts: Html[]): Blocks {
+  return inColumns(facts, 4, 'quarters');
 }

@@ -1,10 +1,12 @@
 import type { Drawing, Label, Shape } from '../../../domain/drawings/drawing';
 import { type DrawingId, drawingOf } from '../../../domain/drawings/drawings';
+import { type Point, scaled } from '../../../domain/drawings/paths';
+import { spreadPins } from '../../../domain/drawings/spreadPins';
 import type { Report, ReportPin } from '../../../domain/report/report';
 import { pinsOn } from '../../../domain/report/subjects';
 import { lightDrawing } from '../../../theme/drawing';
 import { printColors } from '../../../theme/print';
-import { type Html, html } from '../html';
+import { type Html, html, type Part } from '../html';
 import { colorsOf } from './badges';
 
 /** In the drawing's units. The same room is left around it, for a pin on its very edge. */
@@ -26,15 +28,30 @@ function label({ text, x, y, size, anchor, fill }: Label): Html {
   </g>`;
 }
 
-function pin({ x, y, finding }: ReportPin, { width, height }: Drawing, scale: number): Html {
+function leader(spot: Point, disc: Point, scale: number): Html {
+  const { text, on } = printColors;
+  return html`<g stroke-width="${2 * scale}">
+    <circle cx="${spot.x}" cy="${spot.y}" r="${5 * scale}" fill="${text}" stroke="${on}" />
+    <line x1="${spot.x}" y1="${spot.y}" x2="${disc.x}" y2="${disc.y}" stroke="${text}" />
+  </g>`;
+}
+
+function pinDisc({ finding }: ReportPin, { x, y }: Point, scale: number): Html {
   const { ground, ink } = colorsOf(finding.severity, true);
-  return html`<g
-    transform="translate(${x * width} ${y * height}) scale(${scale})"
-    text-anchor="middle"
-  >
+  return html`<g transform="translate(${x} ${y}) scale(${scale})" text-anchor="middle">
     <circle r="${PIN_RADIUS - 1}" fill="${ground}" stroke="${printColors.on}" stroke-width="2" />
     <text y="7" font-size="20" font-weight="700" fill="${ink}">${finding.number}</text>
   </g>`;
+}
+
+function pinLayers(pins: ReportPin[], drawing: Drawing, scale: number): Part {
+  const spots = pins.map((pin) => scaled(pin, drawing));
+  const discs = spreadPins(spots, PIN_RADIUS * scale, drawing);
+  const discOf = (index: number): Point => discs[index] as Point;
+  return [
+    spots.map((spot, index) => discOf(index) !== spot && leader(spot, discOf(index), scale)),
+    pins.map((pin, index) => pinDisc(pin, discOf(index), scale)),
+  ];
 }
 
 /** As vectors, as large as fits the box that it is put in. */
@@ -43,7 +60,7 @@ export function drawingSvg(drawing: Drawing, pins: ReportPin[] = [], pinScale = 
   const [width, height] = [drawing.width + 2 * edge, drawing.height + 2 * edge];
   return html`<svg viewBox="${-edge} ${-edge} ${width} ${height}" font-weight="600">
     <g stroke-linejoin="round" stroke-linecap="round">${drawing.shapes.map(shape)}</g>
-    ${drawing.labels.map(label)}${pins.map((placed) => pin(placed, drawing, pinScale))}
+    ${drawing.labels.map(label)}${pinLayers(pins, drawing, pinScale)}
   </svg>`;
 }
 

@@ -1,15 +1,10 @@
-import type { Flagged } from '../../../domain/basics/flags';
 import { formatDollars, formatNumber } from '../../../domain/basics/text/numbers';
-import {
-  type Evidence,
-  type Finding,
-  hasOwnSeverity,
-  type ReportPhoto,
-} from '../../../domain/report/finding';
+import { type Evidence, type Finding, type ReportPhoto } from '../../../domain/report/finding';
 import { beyondHeadline } from '../../../domain/report/headline';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
+import { anchor } from '../navigation';
 import { findingBadge, numberDisc } from './badges';
 import {
   type Blocks,
@@ -18,21 +13,20 @@ import {
   flowingCard,
   isLong,
   keptCard,
-  leadIn,
   small,
   typed,
-  under,
   whole,
 } from './blocks';
 import { gallery, photoRows, rowWidth } from './photos';
+import { Flowing } from './table';
 
 /** Photos up to this wide leave room for the finding's words beside them. */
-const WIDEST_BESIDE = 456;
+const WIDEST_BESIDE = 440;
 const MOST_CHARACTERS_BESIDE = 240;
 /** With more, keeping a finding on one page would leave most of the page before it empty. */
 const MOST_ROWS_KEPT_WHOLE = 2;
 
-interface Particulars {
+export interface Particulars {
   /** Such as "Inspector's call". */
   aside?: string;
   facts?: Part[];
@@ -49,8 +43,8 @@ function evidenceRows(photos: ReportPhoto[], content: Content, rowsKept: number)
 function costFacts({ penalty, weight, points, estimate }: Finding): Part[] {
   const sum = `${formatNumber(penalty)} × ${formatNumber(weight)} = ${formatNumber(points)}`;
   return [
-    fact(t('report.findings.pointsOff'), sum),
     estimate !== null && fact(t('report.columns.estimate'), formatDollars(estimate)),
+    fact(t('report.findings.pointsOff'), sum),
   ];
 }
 
@@ -64,7 +58,7 @@ interface CardParts {
 function sideBySide(left: Part, right: Part): Blocks {
   return card([
     html`<div class="beside">
-      <div class="grow">${left}</div>
+      <div class="grow card-words">${left}</div>
       ${right}
     </div>`,
   ]);
@@ -80,7 +74,7 @@ function evidenceCard({ head, words, facts, photos }: CardParts, content: Conten
     return keptCard([[head, text, facts], ...rows], rows.length <= MOST_ROWS_KEPT_WHOLE);
   }
   return photos.length > 0
-    ? sideBySide([head, text, facts], rows)
+    ? sideBySide([head, text, html`<div class="card-facts">${facts}</div>`], rows)
     : sideBySide([head, text], html`<div style="max-width: 60%">${facts}</div>`);
 }
 
@@ -90,43 +84,43 @@ export function findingCard(
   { aside, facts, text }: Particulars = {},
 ): Blocks {
   const { number, title, detail, note, photos } = finding;
-  const head = html`<div class="line" id="finding-${number}">
+  const head = html`<div class="line">
       ${numberDisc(finding)}${findingBadge(finding)}
       <div class="grow">${small(aside)}</div>
     </div>
-    <h3 style="padding: 6px 0 2px">${title}</h3>`;
+    <h3 style="padding: 6px 0 2px">${anchor(`finding-${number}`)}${title}</h3>`;
   const words = [beyondHeadline(finding, detail), text, beyondHeadline(finding, note)]
     .filter(Boolean)
     .join('\n');
   return evidenceCard({ head, words, facts: [facts, costFacts(finding)], photos }, content);
 }
 
-/** What follows a table of tires, brakes or panels: its findings, and any other note or photo. */
-export function flaggedCards(subjects: (Evidence & Flagged)[], content: Content): Blocks {
-  const findings = subjects.flatMap((subject) => {
-    const aside = hasOwnSeverity(subject) ? t('section.inspectorsCall') : '';
-    return subject.finding ? findingCard(subject.finding, content, { aside }) : [];
-  });
+/** The notes and photos of tires, brakes, panels or codes that are no finding. */
+export function unratedEvidence(subjects: Evidence[], content: Content): Blocks {
   const others = subjects.filter(({ finding }) => !finding);
   const notes = others.flatMap(({ title, note: words, photos }) =>
     words ? evidenceCard({ head: html`<h3>${title}</h3>`, words, facts: [], photos }, content) : [],
   );
   const loosePhotos = others.flatMap(({ note, photos }) => (note ? [] : photos));
-  return [...findings, ...notes, ...gallery(loosePhotos, content)];
+  return [...notes, ...gallery(loosePhotos, content)];
 }
 
-/** A table row, then `text` and its subject's note and photos. */
+/** A table row, then `text` and its subject's note and photos, unless a finding's card has them. */
 export function withRemarks(
   row: Html,
-  { note, photos }: Evidence,
+  { note, photos, finding }: Evidence,
   content: Content,
-  text: string,
+  text = '',
 ): Blocks {
+  if (finding) return [row];
   const words = [text, note].filter(Boolean).join('\n');
   const flows = isLong(words);
-  const parts = [...(words ? [typed(words)] : []), ...evidenceRows(photos, content, flows ? 0 : 1)];
-  const remarks = parts.map((part) => html`<div class="remarks">${part}</div>`);
-  if (remarks.length === 0) return [row];
-  if (flows) return [leadIn(row), ...remarks];
-  return words ? under(whole(row, remarks[0]), remarks.slice(1)) : under(row, remarks);
+  const pictures = evidenceRows(photos, content, 0);
+  const remark = (part: Html): Html => html`<div class="remarks">${part}</div>`;
+  return [
+    whole(row, words && !flows && remark(typed(words))),
+    ...[...(flows ? [typed(words)] : []), ...pictures].map(
+      (part) => new Flowing(remark(part).text),
+    ),
+  ];
 }

@@ -5,6 +5,7 @@ import type { ReportPhoto } from '../../../domain/report/finding';
 import { markPath, markStrokes } from '../../../domain/topics/photos/marks';
 import { t } from '../../../i18n';
 import { MARK_COLORS, MARK_EDGE } from '../../../theme/drawing';
+import { PRINT_AREA } from '../../../theme/print';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import type { Pictures } from '../pictures';
@@ -12,11 +13,11 @@ import { slot } from '../slots';
 import { small } from './blocks';
 import { icon } from './icons';
 
-/** Three landscape photos fill a row inside a card, and so do four upright ones. */
-const LARGEST = { width: 224, height: 221 };
+/** Four landscape photos fill the page's width, and three go in a card. */
+const LARGEST = { width: 174, height: 166 };
 const NARROWEST_CAPTION = 124;
 const GAP = 8;
-const ROW_WIDTH = 688;
+const WIDTH_IN_CARD = 688;
 
 type Fit = 'contain' | 'cover';
 
@@ -72,11 +73,16 @@ export function rowWidth(photos: ReportPhoto[]): number {
 }
 
 /** Uncropped photos, in rows that a page never cuts. `named` captions each with its subject. */
-export function photoRows(photos: ReportPhoto[], content: Content, named = false): Html[] {
+export function photoRows(
+  photos: ReportPhoto[],
+  content: Content,
+  named = false,
+  width = WIDTH_IN_CARD,
+): Html[] {
   const rows: ReportPhoto[][] = [];
   for (const photo of photos) {
     const row = rows.at(-1);
-    if (row && rowWidth([...row, photo]) <= ROW_WIDTH) row.push(photo);
+    if (row && rowWidth([...row, photo]) <= width) row.push(photo);
     else rows.push([photo]);
   }
   const figure = (photo: ReportPhoto): Html => {
@@ -95,7 +101,7 @@ export function photoRows(photos: ReportPhoto[], content: Content, named = false
 
 /** Photos that stand on their own, each under its subject's name. */
 export function gallery(photos: ReportPhoto[], content: Content): Html[] {
-  return photoRows(photos, content, true).map(
+  return photoRows(photos, content, true, PRINT_AREA.width).map(
     (row) => html`<div class="whole spaced">${row}</div>`,
   );
 }

@@ -13,30 +13,27 @@ export type Column = [
 export interface Table {
   row(...cells: Part[]): Html;
   total(...cells: Part[]): Html;
-  /** The rows under their column names. */
-  of(rows: Blocks): Blocks;
+  /** The rows under their column names, which come again after `mostTogether` rows at most. */
+  of(rows: Blocks, mostTogether?: number): Blocks;
 }
 
-class Row extends Html {}
+/** Goes between rows, and may run over pages: a long note, or photos. */
+export class Flowing extends Html {}
 
-const FEWEST_ROWS_ON_A_PAGE = 3;
+const MOST_ROWS_TOGETHER = 20;
 
-/** Only bare rows count, since a row's note and photos may have to flow. */
-function rowsAtStart(blocks: Blocks): number {
-  const other = blocks.findIndex((block) => !(block instanceof Row));
-  return Math.min(other < 0 ? blocks.length : other, FEWEST_ROWS_ON_A_PAGE);
-}
-
-/** Leaves no lone row at the foot or the top of a page. */
-function withEndsKept(head: Html, blocks: Blocks): Blocks {
-  const first = Math.max(1, rowsAtStart(blocks));
-  const last = blocks.length - rowsAtStart([...blocks].reverse());
-  if (last < first) return [whole(head, blocks)];
-  return [
-    whole(head, blocks.slice(0, first)),
-    ...blocks.slice(first, last),
-    whole(blocks.slice(last)),
-  ];
+/**
+ * WebKit does not repeat a table's head. So a page may end only between runs of rows, each of
+ * which has the column names.
+ */
+function inRuns(head: Html, blocks: Blocks, most: number): Blocks {
+  const [first, ...rest] = blocks;
+  if (!first) return [];
+  if (first instanceof Flowing) return [first, ...inRuns(head, rest, most)];
+  const flowing = blocks.findIndex((block) => block instanceof Flowing);
+  const rows = flowing < 0 ? blocks.length : flowing;
+  const evenShare = Math.ceil(rows / Math.max(1, Math.ceil(rows / most)));
+  return [whole(head, blocks.slice(0, evenShare)), ...inRuns(head, blocks.slice(evenShare), most)];
 }
 
 /** Rows are blocks of inline-blocks, because WebKit splits real table rows across pages. */
@@ -46,7 +43,7 @@ export function table(...columns: Column[]): Table {
       ([, width, align], index) =>
         html`<div class="cell ${align}" style="width: ${width}%">${cells[index]}</div>`,
     );
-    return new Row(html`<div class="whole row ${kind}">${filled}</div>`.text);
+    return html`<div class="whole row ${kind}">${filled}</div>`;
   };
   const names = columns.map(([title]) => {
     const name = typeof title === 'string' ? t(`report.columns.${title}`) : title.name;
@@ -55,6 +52,6 @@ export function table(...columns: Column[]): Table {
   return {
     row: (...cells) => row(cells),
     total: (...cells) => row(cells, 'total'),
-    of: (rows) => withEndsKept(row(names, 'head'), rows),
+    of: (rows, mostTogether = MOST_ROWS_TOGETHER) => inRuns(row(names, 'head'), rows, mostTogether),
   };
 }
