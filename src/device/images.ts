@@ -14,6 +14,6 @@ export const phoneImages: Images = {
       redraw(source, longEdge, { format: SaveFormat.JPEG, compress: quality });
     // iOS makes a JPEG on white and Android on black. The library has no option for it.
     const turnsBlack = Platform.OS === 'android' && (await isTransparent(uri));
-    return turnsBlack ? withCopyOnWhite(uri, toJpeg) : toJpeg(uri);
+    return turnsBlack ? withCopyOnWhite(uri, longEdge, toJpeg) : toJpeg(uri);
   },
 };

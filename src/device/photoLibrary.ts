@@ -12,11 +12,11 @@ function photosIn({ assets }: ImagePickerResult): PickedPhoto[] {
 }
 
 export const phonePhotoLibrary: PhotoLibrary = {
-  pick: async () =>
+  pick: async (options) =>
     photosIn(
       await launchImageLibraryAsync({
         mediaTypes: 'images',
-        allowsMultipleSelection: true,
+        allowsMultipleSelection: !options?.single,
         preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
       }),
     ),

@@ -33,12 +33,13 @@ export async function isTransparent(uri: string): Promise<boolean> {
   return (await consume(probe.uri, pixelsOf)).some((value, at) => at % 4 === 3 && value < FULL);
 }
 
-/** Hands `read` a working copy of the picture, laid on white. */
+/** Hands `read` a working copy of the picture, shrunk and then laid on white. */
 export async function withCopyOnWhite<Result>(
   uri: string,
+  longEdge: number,
   read: (uri: string) => Promise<Result>,
 ): Promise<Result> {
-  const { uri: copy, width, height } = await redraw(uri, Infinity, { format: SaveFormat.PNG });
+  const { uri: copy, width, height } = await redraw(uri, longEdge, { format: SaveFormat.PNG });
   return consume(copy, async () => {
     const pixels = await pixelsOf(copy);
     layOnWhite(pixels);

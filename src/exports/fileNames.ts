@@ -27,11 +27,15 @@ function numbered(number: number, digits: number, title: string): string {
 }
 
 /** "02-Engine-bay/014-Valve-cover-gasket.jpg". The vehicle's own photos are in folder 00. */
-export function pathInZip({ views, breakdown, scan }: Report, photo: ReportPhoto): string {
+export function pathInZip(
+  { views, breakdown, scan, questions }: Report,
+  photo: ReportPhoto,
+): string {
   const sections = [
     views[0]?.sectionTitle,
     ...breakdown.map(({ title }) => title),
     scan.sectionTitle,
+    questions[0]?.sectionTitle,
   ];
   const folder = numbered(sections.indexOf(photo.sectionTitle), 2, photo.sectionTitle);
   return `${folder}/${numbered(photo.number, 3, photo.subjectTitle)}.jpg`;

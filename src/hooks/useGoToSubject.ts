@@ -7,7 +7,7 @@ import { useSettings } from './useSettings';
 import { type StackParams, useStack } from './useStack';
 
 const SCREEN_OF_KIND = {
-  question: 'VehicleDetails',
+  question: 'Questions',
   tire: 'Tires',
   brake: 'Brakes',
   panel: 'Paint',

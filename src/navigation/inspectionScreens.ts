@@ -11,6 +11,7 @@ import { CameraScreen } from '../screens/photos/CameraScreen';
 import { MovePhotoScreen } from '../screens/photos/MovePhotoScreen';
 import { PhotoScreen } from '../screens/photos/PhotoScreen';
 import { PhotoWalkScreen } from '../screens/photos/PhotoWalkScreen';
+import { QuestionsScreen } from '../screens/questions/QuestionsScreen';
 import { RecallsScreen } from '../screens/recalls/RecallsScreen';
 import { FindItemScreen } from '../screens/section/FindItemScreen';
 import { SectionScreen } from '../screens/section/SectionScreen';
@@ -47,6 +48,7 @@ declare global {
     Vin: InInspection;
     Overview: AskingFacts;
     VehicleDetails: AtSubject;
+    Questions: AtSubject;
     Section: AtSubject & {
       sectionId: string;
       /** The item last worked on, where a restart reopens the list. */
@@ -84,6 +86,7 @@ export const inspectionScreens = {
   Vin: VinScreen,
   Overview: OverviewScreen,
   VehicleDetails: VehicleDetailsScreen,
+  Questions: QuestionsScreen,
   Section: SectionScreen,
   FindItem: FindItemScreen,
   Tires: TiresScreen,

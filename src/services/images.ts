@@ -22,7 +22,7 @@ export interface PickedPhoto {
 
 export interface PhotoLibrary {
   /** Empty when the user cancels. */
-  pick(): Promise<PickedPhoto[]>;
+  pick(options?: { single: boolean }): Promise<PickedPhoto[]>;
   /** What was picked while Android had the app closed. Empty after a kill, which saves nothing. */
   recoverPicked(): Promise<PickedPhoto[]>;
   /** Deletes the picker's full-size copy, location and all. The user's own picture stays. */

@@ -30,6 +30,8 @@ interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** Beside the label, such as a badge. */
   aside?: ReactNode;
   error?: string;
+  /** A multiline field that expects a paragraph or a list. */
+  tall?: boolean;
   /** In characters. A note's limit when multiline, otherwise a label's. */
   limit?: number;
   style?: StyleProp<ViewStyle>;
@@ -44,6 +46,7 @@ export function TextField({
   aside,
   error,
   multiline,
+  tall,
   limit = multiline ? SIZE_LIMITS.noteCharacters : SIZE_LIMITS.labelCharacters,
   style,
   ...rest
@@ -103,6 +106,7 @@ export function TextField({
           TYPE.input,
           styles.input,
           multiline && styles.multiline,
+          tall && styles.tall,
           { color: colors.text, backgroundColor: colors.surface, borderColor: edge },
         ]}
         {...rest}
@@ -122,4 +126,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   multiline: { minHeight: 72, maxHeight: 200, textAlignVertical: 'top' },
+  tall: { minHeight: 160 },
 });

@@ -1,4 +1,4 @@
-import { kindOf } from '../basics/subject';
+import { kindOf, type Subject } from '../basics/subject';
 import type { Photo } from '../topics/photos/photo';
 import type { Addendum } from '../topics/recalls/recallsEntry';
 import type { Draft } from './draft';
@@ -77,8 +77,8 @@ export function replacePhoto(oldId: string, newId: string): Edit {
   };
 }
 
-/** Removes a pin or a one-off item's answer, and its photos with it. */
-export function removeSubject(subject: FindingSubject): Edit {
+/** Removes a pin, a question or a one-off item's answer, and its photos with it. */
+export function removeSubject(subject: FindingSubject | Subject<'question'>): Edit {
   return together([
     putEntry(subject, null),
     patchPhotos((photo) => photo.subject === subject, { deleted: true }),

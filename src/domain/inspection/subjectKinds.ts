@@ -94,7 +94,7 @@ const KINDS: {
         title: text.trim() || `Question ${index + 1}`,
         result: { answer: answer.trim() },
       }));
-    return [{ under: { heading: 'Client’s questions' }, subjects }];
+    return [{ under: { heading: 'Client questions' }, subjects }];
   },
 
   item(draft, limits) {

@@ -1,5 +1,6 @@
 import type { Draft } from '../inspection/draft';
 import { askedFactsOf } from '../inspection/vehicleFacts';
+import { isAnswered } from '../topics/questions/questionEntry';
 import { isUnnamed } from '../topics/vehicle/describeVehicle';
 import { isAssumed, type KnownFact } from '../topics/vehicle/knownFacts';
 import { type Contradiction, findContradictions } from './contradictions';
@@ -29,6 +30,7 @@ export type SigningCheck =
   | Contradiction
   | { kind: 'assumedFacts'; facts: KnownFact[] }
   | { kind: 'ruledOut'; items: Pick<Evidence, 'subject' | 'title' | 'sectionTitle'>[] }
+  | { kind: 'unanswered'; questions: Pick<Evidence, 'subject' | 'title'>[] }
   | { kind: 'neededFigures'; figures: NeededFigure[] }
   | { kind: 'noPhoto'; count: number }
   | { kind: 'notInspected'; sections: SectionGaps[] };
@@ -44,11 +46,15 @@ export function signingChecks(report: Report, draft: Draft): SigningCheck[] {
     .flatMap((section) => section.items.filter(isDraftItem))
     .filter(({ ruledOut, outcome }) => ruledOut && outcome !== 'na')
     .map(({ subject, title, sectionTitle }) => ({ subject, title, sectionTitle }));
+  const questions = report.questions
+    .filter((question) => !isAnswered(question))
+    .map(({ subject, title }) => ({ subject, title }));
   const forThisModel = recalls.campaigns.some(({ doNotDrive }) => doNotDrive);
   const checks: (SigningCheck | false)[] = [
     hasDoNotDriveRecall(report) && { kind: forThisModel ? 'doNotDrive' : 'similarDoNotDrive' },
     ...findContradictions(report, draft),
     isUnnamed(vehicle) && { kind: 'unnamed' },
+    questions.length > 0 && { kind: 'unanswered', questions },
     facts.length > 0 && { kind: 'assumedFacts', facts },
     items.length > 0 && { kind: 'ruledOut', items },
     vehicle.decode.state === 'queued' && { kind: 'decodePending' },

@@ -35,3 +35,7 @@ export function hasBusiness(settings: Settings): boolean {
   const { terms, ...rest } = businessOf(settings);
   return terms !== STANDARD_TERMS || Object.values(rest).some(Boolean);
 }
+
+export function isDoubtfulEmail(email: string): boolean {
+  return email !== '' && !/^[^\s@]+@[^\s@,]+\.[^\s@.,]+$/.test(email);
+}

@@ -80,6 +80,11 @@ test('changing every setting changes a draft and no signed report', async () => 
   const changed: Settings = {
     inspectorName: 'Another inspector',
     inspectorCredentials: 'Another garage',
+    businessName: 'Another business',
+    businessPhone: '(614) 555-0100',
+    businessEmail: 'another@example.com',
+    businessTerms: 'Other terms',
+    businessLogo: { base64: btoa('logo'), width: 4, height: 3 },
     units: 'metric',
     treadUnit: 'mm',
     treadThreshold: tread(6, 'mm'),

@@ -39,8 +39,10 @@ function vinCaveat({ vehicle }: Report): string {
 
 /** What the report's cover says. */
 export function summaryRows(inspection: Inspection, report: Report): Row[] {
-  const { vehicle, inspector, estimate, signoff } = report;
-  const rows: Row[] = [
+  const { vehicle, inspector, business, estimate, signoff } = report;
+  const { askingPrice, stockNumber } = vehicle;
+  const contacts = dotted(business.phone, business.email);
+  const rows: (Row | false)[] = [
     {
       name: t('files.csv.vehicle'),
       text: dotted(vehicle.title, vehicle.fields.body.value, vehicle.fields.engine.value),
@@ -48,9 +50,16 @@ export function summaryRows(inspection: Inspection, report: Report): Row[] {
     },
     ...factRows(report),
     { name: t('files.csv.odometer'), figure: vehicle.odometer, unit: vehicle.odometerUnit },
+    askingPrice !== null && { name: t('vehicle.askingPrice'), figure: askingPrice, unit: 'USD' },
+    stockNumber !== '' && { name: t('vehicle.stockNumber'), text: stockNumber },
     { name: t('files.csv.client'), text: vehicle.clientName },
     { name: t('files.csv.location'), text: vehicle.location },
     { name: t('files.csv.inspector'), text: inspector.name, detail: inspector.credentials },
+    !!(business.name || contacts) && {
+      name: t('settings.business.title'),
+      text: business.name,
+      detail: contacts,
+    },
     { name: t('files.csv.started'), text: report.createdAt },
     ...signingRows(inspection),
     {
@@ -73,5 +82,5 @@ export function summaryRows(inspection: Inspection, report: Report): Row[] {
       text: signoff.reason.trim(),
     },
   ];
-  return rows.map((row) => ({ ...row, type: 'summary' }));
+  return rows.filter((row) => row !== false).map((row) => ({ ...row, type: 'summary' }));
 }

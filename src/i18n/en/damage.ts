@@ -45,6 +45,7 @@ export const damage = {
   kinds: {
     photo: 'A photo',
     pin: 'A damage pin',
+    question: 'A question from the client',
     added: 'A one-off item',
     template: 'The checklist',
     identity: 'The VIN',

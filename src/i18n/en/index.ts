@@ -15,6 +15,7 @@ import { overview } from './overview';
 import { paint } from './paint';
 import { paywall } from './paywall';
 import { photos } from './photos';
+import { questions } from './questions';
 import { recalls } from './recalls';
 import { report } from './report';
 import { section } from './section';
@@ -42,6 +43,7 @@ export const en = {
   paint,
   paywall,
   photos,
+  questions,
   recalls,
   report,
   section,

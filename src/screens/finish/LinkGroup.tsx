@@ -6,7 +6,7 @@ interface Props {
   leading: ReactNode;
   title: string;
   detail?: string;
-  links: { title: string; detail: string; onPress: () => void }[];
+  links: { title: string; detail?: string; onPress: () => void }[];
   /** Under the links. */
   children?: ReactNode;
 }

@@ -85,6 +85,18 @@ function CheckRow({ check }: { check: SigningCheck }): ReactNode {
       />
     );
   }
+  if (check.kind === 'unanswered') {
+    return (
+      <LinkGroup
+        leading={<Icon name="chat-question-outline" color="advisory" />}
+        title={t('questions.unanswered', { count: check.questions.length })}
+        links={check.questions.map(({ subject, title }) => ({
+          title,
+          onPress: () => goToSubject(subject, { sheetOnly: true }),
+        }))}
+      />
+    );
+  }
   if (check.kind === 'neededFigures') {
     return (
       <LinkGroup

@@ -27,6 +27,7 @@ import { SPACE } from '../../theme/layout';
 import { CodesTile } from './CodesTile';
 import { FactsCard } from './FactsCard';
 import { PhotosCard } from './PhotosCard';
+import { QuestionsCard } from './QuestionsCard';
 import { RecallsTile } from './RecallsTile';
 import { ScoreCard } from './ScoreCard';
 import { SectionList } from './SectionList';
@@ -49,8 +50,9 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
   const goToSubject = useGoToSubject();
   const deletion = useDeleteInspection();
   const [deleting, setDeleting] = useState(false);
-  const opens = (screen: 'FindItem' | 'VehicleDetails' | 'Exports' | 'Finish') => (): void =>
-    navigation.navigate(screen, { inspectionId });
+  const opens =
+    (screen: 'FindItem' | 'VehicleDetails' | 'Questions' | 'Exports' | 'Finish') => (): void =>
+      navigation.navigate(screen, { inspectionId });
   const openPhotos = (): void =>
     navigation.navigate('PhotoWalk', { inspectionId, through: 'views' });
   const openFacts = (): void => navigation.setParams({ factsUp: true });
@@ -141,6 +143,7 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
         <FactsCard onPress={openFacts} />
         <TemplateOffer />
         <PhotosCard onPress={openPhotos} />
+        <QuestionsCard onPress={opens('Questions')} />
         <View role="group" aria-label={t('overview.toolsLabel')} style={styles.tiles}>
           {tools.map((tool) => (
             <ToolTile key={tool.screen} {...tool} />

@@ -12,6 +12,7 @@ import { t } from '../../i18n';
 import { describeLastBackup } from '../backup/describeLastBackup';
 import { describePlan } from '../paywall/describePlan';
 import { AppearanceRow } from './AppearanceRow';
+import { BusinessRow } from './BusinessRow';
 import { InspectorRow } from './InspectorRow';
 import { Measuring } from './Measuring';
 
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollBody>
         <RowCard>
           <InspectorRow />
+          <BusinessRow />
         </RowCard>
         <Measuring />
         <Heading title={t('settings.yourData')} />

@@ -11,7 +11,7 @@ import { Card, RowCard } from '../../components/ui/Card';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Heading } from '../../components/ui/Heading';
 import { IconDisc, ListRow } from '../../components/ui/ListRow';
-import { formatNumber } from '../../domain/basics/text/numbers';
+import { dollarDecimals, formatDollars, formatNumber } from '../../domain/basics/text/numbers';
 import { dotted } from '../../domain/basics/text/phrases';
 import { patchEntry } from '../../domain/inspection/edits';
 import { ODOMETER_ID } from '../../domain/report/figureIds';
@@ -24,6 +24,7 @@ import { layout } from '../../theme/layout';
 import { VehicleFields } from './VehicleFields';
 
 const HIGHEST_ODOMETER = 1_999_999;
+const HIGHEST_PRICE = 99_999_999;
 const ODOMETER_UNITS = (['mi', 'km'] as const).map((value) => ({ value, label: value }));
 
 function odometerField(value: number | null, unit: string): FigureField {
@@ -40,6 +41,22 @@ function odometerField(value: number | null, unit: string): FigureField {
   });
 }
 
+function priceField(value: number | null): FigureField {
+  return numberField({
+    id: 'details/askingPrice',
+    run: 'price',
+    label: t('vehicle.askingPrice'),
+    value,
+    unit: '$',
+    decimals: dollarDecimals(value),
+    mostDecimals: 2,
+    judge: (askingPrice) =>
+      askingPrice !== null && (askingPrice <= 0 || askingPrice > HIGHEST_PRICE)
+        ? { refusal: t('vehicle.priceRange', { most: formatDollars(HIGHEST_PRICE) }) }
+        : { edit: patchEntry('details', { askingPrice }) },
+  });
+}
+
 export function VehicleDetailsScreen({ navigation }: ScreenProps<'VehicleDetails'>): ReactNode {
   const { inspectionId, locked } = useOpenInspection();
   const vehicle = useReport((report) => report.vehicle);
@@ -47,12 +64,13 @@ export function VehicleDetailsScreen({ navigation }: ScreenProps<'VehicleDetails
   const showLocked = useLockedNotice();
   const vinWords = describeVin(vehicle);
   const odometer = odometerField(vehicle.odometer, vehicle.odometerUnit);
+  const price = priceField(vehicle.askingPrice);
   return (
     <InspectionScreen
       title={t('vehicle.details')}
       subtitle={vehicle.title}
       action={null}
-      figures={[odometer]}
+      figures={[odometer, price]}
       footer={
         <BottomBar>
           <DoneButton grow={1} />
@@ -93,6 +111,15 @@ export function VehicleDetailsScreen({ navigation }: ScreenProps<'VehicleDetails
               />
             )}
           </View>
+          <Heading flush title={price.label} />
+          <FigureBox fieldId={price.id} label={price.label} prefix="$" figure={price.text} />
+          <LockableField
+            label={t('vehicle.stockNumber')}
+            value={vehicle.stockNumber}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            onChangeText={(stockNumber) => edit(patchEntry('details', { stockNumber }))}
+          />
         </Card>
         <Heading title={t('vehicle.heading')} />
         <RowCard>

@@ -6,6 +6,7 @@ import { UserError } from '../../domain/basics/userError';
 import type { Inspection } from '../../domain/record/inspection';
 import type { PickedPhoto, Picture } from '../../services/images';
 import type { Storage } from '../storage';
+import { encodePicked } from './encodePicked';
 import { COPY_SIZES } from './paths';
 import type { PhotoNote } from './photoNotes';
 
@@ -13,8 +14,6 @@ export interface PhotoTarget {
   inspectionId: string;
   subject: Subject;
 }
-
-export class UnreadablePicture extends UserError {}
 
 const IMPORT_QUALITY = 0.9;
 const NOT_A_DRAFT = 'This inspection is signed or deleted, so it takes no more photos.';
@@ -100,18 +99,11 @@ export async function importPhoto(
   target: PhotoTarget,
   picked: PickedPhoto,
 ): Promise<string> {
-  if (picked.bytes > SIZE_LIMITS.importedPhotoBytes) {
-    throw new UserError(
-      `An imported photo can be at most ${SIZE_LIMITS.importedPhotoBytes / 1e6} MB.`,
-    );
-  }
   return storage.photoFiles.enqueueSave(async () => {
     await refuseIfFull(storage, target.inspectionId);
-    const picture = await storage.services.images
-      .encode(picked.uri, { quality: IMPORT_QUALITY })
-      .catch((cause: unknown) => {
-        throw new UnreadablePicture('That file could not be read as a picture.', { cause });
-      });
+    const picture = await encodePicked(storage.services.images, picked, {
+      quality: IMPORT_QUALITY,
+    });
     return fileAndRecord(storage, target, picture, true);
   });
 }

@@ -2,7 +2,8 @@ import { failureKind } from '../../domain/basics/failures';
 import type { ImportOutcome } from '../../domain/topics/photos/photo';
 import type { PhotoLibrary, PickedPhoto } from '../../services/images';
 import type { Storage } from '../storage';
-import { importPhoto, type PhotoTarget, UnreadablePicture } from './addPhoto';
+import { importPhoto, type PhotoTarget } from './addPhoto';
+import { UnreadablePicture } from './encodePicked';
 
 /** Files all that can be filed, and lets go of every copy. */
 export async function importPicked(

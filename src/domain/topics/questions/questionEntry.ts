@@ -10,3 +10,12 @@ export const questionEntrySchema = z.object({
 export interface QuestionResult {
   answer: string;
 }
+
+/** A photo alone does not tell the client yes or no. */
+export function isAnswered({ answer }: QuestionResult): boolean {
+  return answer !== '';
+}
+
+export function answerProgress(questions: QuestionResult[]): Record<'done' | 'total', number> {
+  return { done: questions.filter(isAnswered).length, total: questions.length };
+}
