@@ -34,8 +34,6 @@ function hasInk({ node }: PDFPage): boolean {
 
 /** A printer that could not load its HTML reports success, with an empty file or page. */
 async function print(job: ExportJob, markup: string, done: number): Promise<PDFDocument> {
-  // The library is large, so it is loaded here and not at start-up.
-  const { PDFDocument } = await import('@cantoo/pdf-lib');
   const { files } = job.storage.services;
   const path = `${job.basePath}.part`;
   const uri = await queuePrint(job.printer, markup, {
@@ -46,6 +44,8 @@ async function print(job: ExportJob, markup: string, done: number): Promise<PDFD
   await job.progress(done);
   const bytes = await files.read(path);
   await files.remove(path);
+  // The library is large, so it is loaded here and not at start-up.
+  const { PDFDocument } = await import('@cantoo/pdf-lib');
   const pdf = await PDFDocument.load(bytes, { updateMetadata: false })
     .then((loaded) => loaded.getPages().slice(1).some(hasInk) && loaded)
     .catch(() => null);
