@@ -31,6 +31,7 @@ test.each([
   ['twoDoorPickup', 'f5f5d189fb9b8974'],
   ['van', 'bc2daefa44bfc11d'],
   ['rearDriveUnderside', '9e58018aacc99b54'],
+  ['classicUnderside', 'f16ef27e7e07ebe0'],
   ['allWheelUnderside', 'c8aa5ef00f1e058d'],
   ['rearMotorUnderside', 'b9d4979a58d29690'],
   ['dualMotorUnderside', '58b58b26eabaf8e7'],

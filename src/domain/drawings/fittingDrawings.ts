@@ -13,6 +13,7 @@ const UNDERSIDE_BY_FACTS: [AppliesTo, DrawingId][] = [
   [{ body: [...PICKUPS, 'van'], drive: ['rear'] }, 'rearDriveFrame'],
   [{ body: [...PICKUPS, 'van'], drive: ['4wd'] }, 'fourWheelFrame'],
   [{ body: ['suv'], drive: ['4wd'] }, 'suvFrame'],
+  [{ drive: ['rear'], modelYear: ['before1975'] }, 'classicUnderside'],
   [{ drive: ['rear'] }, 'rearDriveUnderside'],
   [{ drive: ['awd', '4wd'] }, 'allWheelUnderside'],
 ];

@@ -93,6 +93,7 @@ function underside(
 export const UNDERSIDES = {
   underside: { ...UNDERCARRIAGE, diagram: 'under', places: PLACE_SPOTS.under },
   rearDriveUnderside: underside(REAR_DRIVE),
+  classicUnderside: underside(REAR_DRIVE, /catalytic/),
   allWheelUnderside: underside(REAR_DRIVE, undefined, [DRIVEN_FRONT]),
   electricUnderside: { ...ELECTRIC_UNDERCARRIAGE, diagram: 'under', places: PLACE_SPOTS.under },
   rearMotorUnderside: underside(REAR_DRIVE, NOT_ELECTRIC, REAR_MOTOR),

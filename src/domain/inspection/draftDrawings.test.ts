@@ -28,7 +28,7 @@ test('no drawing shows a part that the facts rule out', () => {
   for (const body of FACT_VALUES.body)
     for (const power of FACT_VALUES.power)
       for (const drive of FACT_VALUES.drive) {
-        const parts = fittingDrawings({ body, power, drive })
+        const parts = fittingDrawings({ body, power, drive, modelYear: 'from2008' })
           .flatMap(placesOf)
           .map(({ name }) => name)
           .join();

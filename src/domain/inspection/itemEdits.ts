@@ -101,9 +101,12 @@ export function recordText(item: TemplateItem, text: string): Edit {
   );
 }
 
-/** Never a check with a reason for skipping it, which was not seen, or one that does not apply. */
+/** Never a skipped check, which was not seen, or one of a part that may not be there. */
 export function remainingChecks(items: DraftItemResult[]): DraftItemResult[] {
-  return items.filter((item) => item.kind === 'check' && isWaiting(item) && !item.ruledOut);
+  return items.filter(
+    (item) =>
+      item.kind === 'check' && isWaiting(item) && !item.ruledOut && !item.definition.oftenAbsent,
+  );
 }
 
 export interface BulkAnswer {

@@ -25,6 +25,7 @@ import {
 } from './itemEdits';
 import { addPin } from './pinEdits';
 import { overrideField } from './vehicleEdits';
+import { placesOf } from '../drawings/places';
 import { patchSection } from '../templates/templateEdits';
 import { askedFactsOf, factsOf, offeredFactsOf } from './vehicleFacts';
 
@@ -265,4 +266,14 @@ it('measures no paint on a convertible’s roof, unless it holds work', () => {
   expect(panels()).not.toContain('roof');
   expect(panels(patchEntry('panel:roof', { microns: 110 }))).toContain('roof');
   expect(panels(photograph('panel:roof'))).toContain('roof');
+});
+
+it('gives a 1969 car no converter, no scan to miss and no air conditioning passed in bulk', () => {
+  const draft = draftWith([overrideField('year', '1969')], classic);
+  const report = buildReport(draft, settings);
+  const parts = report.drawings.flatMap(placesOf).map(({ name }) => name);
+  const passed = remainingChecks(listed(report)).map(({ title }) => title);
+  expect(parts.filter((name) => /Driveshaft|converter/.test(name))).toEqual(['Driveshaft']);
+  expect(passed.filter((title) => /by hand/.test(title))).toEqual(['Heater, by hand']);
+  expect(signingChecks(report, draft)).not.toContainEqual({ kind: 'noScan' });
 });

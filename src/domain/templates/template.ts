@@ -28,6 +28,8 @@ export const templateItemSchema = z.object({
   failSeverity: severitySchema,
   quickNotes: z.array(z.string()),
   appliesTo: appliesToSchema.default({}),
+  /** Equipment that many lack and no fact settles, so it is never passed in bulk. */
+  oftenAbsent: z.boolean().default(false),
   /** The id of the item that this words for other vehicles. Either stands for the other. */
   variantOf: z.string().nullable().default(null),
   unit: z.string(),
@@ -136,6 +138,7 @@ export function newItem(
     failSeverity: 'moderate',
     quickNotes: [],
     appliesTo: {},
+    oftenAbsent: false,
     variantOf: null,
     unit: '',
     fixedUnit: false,

@@ -116,6 +116,7 @@ export function patchItem(sectionId: string, itemId: string, patch: ItemPatch): 
     ...((patch.label ?? item.label) !== item.label && {
       namesThing: false,
       searchTerms: [],
+      oftenAbsent: false,
       variantOf: null,
     }),
   });

@@ -18,6 +18,7 @@ export const facts = {
   cause: '{{count}} by {{fact}} ({{value}})',
   assumedCause: '{{count}} by {{fact}} ({{value}}, assumed)',
   lookupPending: 'Lookup pending',
+  vinCheck: 'VIN: {{check}}',
   moreDetails: 'Make, model, odometer and client',
   ruledOut_one: '{{count}} answered item doesn’t apply',
   ruledOut_other: '{{count}} answered items don’t apply',

@@ -2,6 +2,7 @@ export const section = {
   weight: 'Weight ×{{weight}}',
   resultOf: 'Result of {{title}}',
   passRemaining: 'Pass remaining checks',
+  answerEach: 'Answer these one by one',
   noChecksLeft: 'No checks remaining',
   passed_one: '{{count}} check passed',
   passed_other: '{{count}} checks passed',

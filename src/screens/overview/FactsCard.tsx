@@ -23,7 +23,7 @@ export function FactsCard({ onPress }: { onPress: () => void }): ReactNode {
         title={t('facts.title')}
         summary={describeFacts(facts)}
         detail={dotted(
-          !verified && check,
+          !verified && t('facts.vinCheck', { check }),
           pending && t('facts.lookupPending'),
           facts.every(({ origin }) => origin === 'lookup') && t('facts.origins.lookup'),
           count > 0 && t('facts.leftOut', { count }),

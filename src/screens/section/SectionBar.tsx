@@ -4,6 +4,7 @@ import { buzz } from '../../components/haptics';
 import { Button } from '../../components/ui/Button';
 import { answerAll, remainingChecks } from '../../domain/inspection/itemEdits';
 import { isDraftItem, type ReportSection } from '../../domain/report/report';
+import { isWaiting } from '../../domain/topics/items/assessItem';
 import { useUndoableEdit } from '../../hooks/useEdit';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
@@ -20,6 +21,9 @@ export function SectionBar({ section, onNext }: Props): ReactNode {
   const { inspectionId, locked } = useOpenInspection();
   const editWithUndo = useUndoableEdit();
   const checks = remainingChecks(section.items.filter(isDraftItem));
+  const noneToPass = section.items.some((item) => item.kind === 'check' && isWaiting(item))
+    ? 'section.answerEach'
+    : 'section.noChecksLeft';
   const passRemaining = (): void => {
     const { apply, undo } = answerAll(checks, 'result', 'pass');
     buzz('pass');
@@ -41,7 +45,7 @@ export function SectionBar({ section, onNext }: Props): ReactNode {
           tone="pass"
           grow={1}
           icon="check-all"
-          label={t(checks.length > 0 ? 'section.passRemaining' : 'section.noChecksLeft')}
+          label={t(checks.length > 0 ? 'section.passRemaining' : noneToPass)}
           disabled={checks.length === 0}
           onPress={passRemaining}
         />

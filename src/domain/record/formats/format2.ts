@@ -178,6 +178,7 @@ const drawing = z.enum([
   ...bodyDrawing.options,
   'underside',
   'rearDriveUnderside',
+  'classicUnderside',
   'allWheelUnderside',
   'electricUnderside',
   'rearMotorUnderside',

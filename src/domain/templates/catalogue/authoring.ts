@@ -7,7 +7,9 @@ import { newItem, type TemplateItem } from '../template';
 type Definition = Pick<TemplateItem, 'label' | 'kind'> & Partial<TemplateItem>;
 type Ends = [min: number | null, max: number | null];
 
-interface Common extends Partial<Pick<TemplateItem, 'caution' | 'searchTerms' | 'variantOf'>> {
+interface Common extends Partial<
+  Pick<TemplateItem, 'caution' | 'searchTerms' | 'oftenAbsent' | 'variantOf'>
+> {
   /** What a vehicle must have to be asked this, from `has`. No two may name the same fact. */
   only?: AppliesTo[];
 }
@@ -55,6 +57,7 @@ export function check(label: string, quickNotes: string[], guidance: Guidance = 
     searchTerms = [],
     severity = 'moderate',
     contradictedBy = null,
+    oftenAbsent = false,
     variantOf = null,
   } = guidance;
   const appliesTo = (guidance.only ?? []).reduce((all, one) => ({ ...all, ...one }), {});
@@ -66,6 +69,7 @@ export function check(label: string, quickNotes: string[], guidance: Guidance = 
     caution,
     searchTerms,
     appliesTo,
+    oftenAbsent,
     variantOf,
     failSeverity: severity,
     contradictedBy,

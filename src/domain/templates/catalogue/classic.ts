@@ -74,6 +74,7 @@ export const classic = catalogue('classic', {
     { hint: 'Look around the glass for cracked rubber or rust.' },
   ),
   top: check('Convertible top or vinyl roof', ['Torn', 'Frame binds', 'Bubbles under the vinyl'], {
+    oftenAbsent: true,
     hint: 'Look for tears or bubbles. N/A with a painted roof.',
   }),
   cowl: check(

@@ -74,6 +74,7 @@ export const electric = catalogue('electric', {
     hint: 'Look at each lens and sensor for fog, cracks or paint.',
   }),
   glassRoof: check('Roof glass and seals', ['Cracked', 'Chipped', 'Seal lifting'], {
+    oftenAbsent: true,
     hint: 'Look for cracks and lifting seals. N/A if it is metal.',
     only: [has.fixedRoof],
   }),

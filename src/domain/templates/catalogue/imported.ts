@@ -83,6 +83,7 @@ export const imported = catalogue('import', {
     ['Oil in the pipes', 'Shaft has play', 'Vacuum hoses brittle'],
     {
       severity: 'major',
+      oftenAbsent: true,
       hint: 'Cold, look for oil at the joints. N/A with no turbo.',
       only: [has.engine],
     },

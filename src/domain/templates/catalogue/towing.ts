@@ -19,12 +19,20 @@ export const towing = catalogue('towing', {
   socketLamps: check(
     'Trailer light circuits',
     ['Turn signal dead', 'Running lights dead', 'Spliced wiring'],
-    { severity: 'minor', hint: 'Plug in a tester and try each light. No hitch? N/A.' },
+    {
+      severity: 'minor',
+      oftenAbsent: true,
+      hint: 'Plug in a tester and try each light. No hitch? N/A.',
+    },
   ),
   hitch: check(
     'Receiver and its bolts',
     ['Pin hole stretched', 'Weld cracked', 'Bent', 'Heavy rust'],
-    { severity: 'safety', hint: 'Under the bumper: look for cracks or an oval hole.' },
+    {
+      severity: 'safety',
+      oftenAbsent: true,
+      hint: 'Look for cracks or an oval pin hole. No hitch? N/A.',
+    },
   ),
   bedHitch: check(
     'Undisclosed fifth wheel or gooseneck',
@@ -36,6 +44,7 @@ export const towing = catalogue('towing', {
     },
   ),
   controller: check('Trailer brake controller', ['Shows a fault', 'No output', 'Poorly wired'], {
+    oftenAbsent: true,
     hint: 'Squeeze it and watch for a fault. N/A with none.',
   }),
 });

@@ -82,7 +82,11 @@ export const truck = catalogue('truck', {
   upfit: check(
     'Racks, shelves and added wiring',
     ['Loose', 'Unfused feed', 'Wire through bare metal'],
-    { severity: 'minor', hint: 'Shake each, and look for bare wires. N/A with none.' },
+    {
+      severity: 'minor',
+      oftenAbsent: true,
+      hint: 'Shake each, and look for bare wires. N/A with none.',
+    },
   ),
   innerPressure: {
     ...wheels.coldPressure,

@@ -134,7 +134,11 @@ export const classic = startingTemplate('classic', 'Classic', [
       period.sixVoltCharging,
       underside.steeringBoxPlay,
       period.coldVent,
-      cabin.cooling,
+      {
+        ...cabin.cooling,
+        oftenAbsent: true,
+        hint: 'Every vent should soon feel cold. N/A with none.',
+      },
       cabin.heating,
     ],
     CAUTIONS.running,
