@@ -2,7 +2,7 @@ import { onceSigned, reportWith } from '../../test/drafts';
 import { chooseFact } from '../domain/inspection/factEdits';
 import { section, startingTemplate } from '../domain/templates/starting/assemble';
 import { newItem } from '../domain/templates/template';
-import { describeLeftOut } from './describeFacts';
+import { describeLeftOut, vehicleFieldName } from './describeFacts';
 
 test('the items that do not apply print as one count for each cause', () => {
   const items = [
@@ -17,4 +17,11 @@ test('the items that do not apply print as one count for each cause', () => {
     'Ruled out: 2 by power (Electric), 1 by drive (Front, assumed), 1 by brakes (All discs).',
   );
   expect(describeLeftOut(reportWith())).toBeNull();
+});
+
+test.each([
+  ['electric', 'Motor'],
+  ['plugIn', 'Engine'],
+])('%s power prints as a %s', (power, name) => {
+  expect(vehicleFieldName('engine', reportWith([chooseFact('power', power)]).facts)).toBe(name);
 });

@@ -3,7 +3,8 @@ import { type Fact, FACTS, type FactValue } from '../domain/basics/facts';
 import { dotted } from '../domain/basics/text/phrases';
 import type { Redrawn } from '../domain/inspection/pinEdits';
 import type { Report } from '../domain/report/report';
-import { isAssumed, type KnownFact } from '../domain/topics/vehicle/knownFacts';
+import { isAssumed, type KnownFact, valuesOf } from '../domain/topics/vehicle/knownFacts';
+import type { VehicleField } from '../domain/topics/vehicle/vehicleEntries';
 import { facts } from './en/facts';
 
 /** A value in words that need no heading: "Front-wheel drive". */
@@ -47,4 +48,10 @@ export function describeRedrawn({ moved, stayed, paintMoved }: Redrawn): string 
     paintMoved && t('diagram.redrawn.paint'),
   ];
   return sentences.filter(Boolean).join(' ') || undefined;
+}
+
+/** An electric vehicle's "engine" is a motor. */
+export function vehicleFieldName(field: VehicleField, known: KnownFact[]): string {
+  const isMotor = field === 'engine' && valuesOf(known).power === 'electric';
+  return t(isMotor ? 'vehicle.motor' : `vehicle.fields.${field}`);
 }

@@ -3,6 +3,7 @@ export const vehicle = {
   heading: 'Vehicle',
   job: 'Job',
   fields: { year: 'Year', make: 'Make', model: 'Model', body: 'Body', engine: 'Engine' },
+  motor: 'Motor',
   maker: 'Maker',
   region: 'Region',
   unknown: 'Unknown',

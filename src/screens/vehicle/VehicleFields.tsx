@@ -12,9 +12,10 @@ import type { LatestField } from '../../domain/report/latestLookups';
 import { AFTER_SIGNING } from '../../domain/report/reportAddendum';
 import { VEHICLE_FIELDS, type VehicleField } from '../../domain/topics/vehicle/vehicleEntries';
 import { useEdit } from '../../hooks/useEdit';
-import { useOpenInspection } from '../../hooks/useInspection';
+import { useFacts, useOpenInspection } from '../../hooks/useInspection';
 import { useLookups } from '../../hooks/useLookups';
 import { t } from '../../i18n';
+import { vehicleFieldName } from '../../i18n/describeFacts';
 import { SPACE } from '../../theme/layout';
 
 interface FieldProps extends LatestField {
@@ -28,7 +29,7 @@ function Field({ field, value, origin, fallback, unsearchable }: FieldProps): Re
   const { locked } = useOpenInspection();
   // Held until the field is left, or the fetched value would spring back into an emptied one.
   const [typing, setTyping] = useState<string | null>(null);
-  const label = t(`vehicle.fields.${field}`);
+  const label = vehicleFieldName(field, useFacts());
   const badYear = field === 'year' && origin === 'edited' && unsearchable && typing === null;
   return (
     <View role="group" aria-label={label}>

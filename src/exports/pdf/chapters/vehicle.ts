@@ -3,7 +3,7 @@ import { dotted } from '../../../domain/basics/text/phrases';
 import { odometerText, type ShownField } from '../../../domain/topics/vehicle/describeVehicle';
 import { VEHICLE_FIELDS } from '../../../domain/topics/vehicle/vehicleEntries';
 import { t } from '../../../i18n';
-import { describeFactValue, describeLeftOut } from '../../../i18n/describeFacts';
+import { describeFactValue, describeLeftOut, vehicleFieldName } from '../../../i18n/describeFacts';
 import { describeVin } from '../../../i18n/describeVin';
 import type { Content } from '../content';
 import type { Html } from '../html';
@@ -39,7 +39,7 @@ function vehicleFacts({ report }: Content): Html[] {
     [t('vehicle.odometer'), odometerText(vehicle)],
     [t('vehicle.maker'), dotted(fromVin.maker, fromVin.region), t('report.vehicle.origin.vin')],
     ...VEHICLE_FIELDS.map((field) => [
-      t(`vehicle.fields.${field}`),
+      vehicleFieldName(field, report.facts),
       fields[field].value,
       originText(fields[field]),
     ]),
