@@ -57,7 +57,11 @@ test('clones are read, a cancel keeps a full read, and typed codes stand apart',
     await readAdapter(app, 'healthy');
     await expect(app.text('No stored or pending codes')).toBeVisible();
   }
-  await searchFor(app, 'healthy');
+  await readAdapter(app, 'fewWarmUps');
+  await expect(app.text('7 of 8 complete')).toBeVisible();
+  await expect(app.text('Codes may have been cleared')).toBeHidden();
+
+  await searchFor(app, 'fewWarmUps');
   await app.turnKnob('adapterSpeed', 'slow');
   await app.tap('Simulated OBDII');
   await expect(app.text(/Step [45] of 6/)).toBeVisible({ timeout: 40_000 });

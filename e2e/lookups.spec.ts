@@ -98,6 +98,6 @@ test('a lookup fails after ten attempts, and Retry after signing gives an addend
   await expect(app.text(/This arrived after signing/)).toBeVisible();
   await app.tap('Done');
   await app.openFromMenu('Vehicle details');
-  await expect(app.group('Model')).toContainText('addendum');
+  await expect(app.group('Model')).toContainText('after signing');
   expect(await app.sql('SELECT * FROM signed_records')).toEqual(signed);
 });

@@ -20,6 +20,7 @@ export interface Scenario {
 export const SCENARIOS = {
   justCleared: { label: 'Codes just cleared', vehicle: VEHICLES.justCleared },
   healthy: { label: 'Healthy', vehicle: VEHICLES.healthy },
+  fewWarmUps: { label: '9 warm-ups in 31,029 km', vehicle: VEHICLES.fewWarmUps },
   codes: { label: 'Codes in two control units', vehicle: VEHICLES.codes },
   diesel: { label: 'Diesel', vehicle: VEHICLES.diesel },
   olderProtocol: { label: 'Older protocol (ISO 9141)', vehicle: VEHICLES.olderProtocol },

@@ -44,6 +44,7 @@ export const VEHICLES = {
       ),
     ],
   },
+  fewWarmUps: { protocol: '6', units: [engine({ '01': '0007E504', '30': '09', '31': '7935' })] },
   justCleared: {
     protocol: '6',
     units: [engine({ '01': '0007E525', '30': '02', '31': '0013' }, { pending: ['P0171'] })],

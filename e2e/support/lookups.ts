@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { typeCodes } from './codes';
 import type { Inspector } from './inspector';
 
 export const ACCORD = '1HGCM82633A004352';
@@ -8,8 +7,8 @@ export const BOLT = '1G1FW6S09N4112345';
 
 /** From the overview to Exports. */
 export async function signWithOneAnswer(app: Inspector) {
-  await app.openTool('Codes');
-  await typeCodes(app, 'B1342');
+  await app.openSection('Body');
+  await app.answer('Panel gaps and alignment', 'Pass');
   await app.back();
   await app.sign();
 }

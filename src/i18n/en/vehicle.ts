@@ -23,7 +23,7 @@ export const vehicle = {
     fetched: 'fetched',
     pending: 'pending',
     vin: 'from VIN',
-    addendum: 'addendum',
+    addendum: 'after signing',
   },
   reset: 'Reset to {{value}}',
   yearFormat: 'Type the year as four digits, such as 2019.',

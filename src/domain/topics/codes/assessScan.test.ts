@@ -198,3 +198,15 @@ test.each([
 ])('%s is titled “%s”', (code, title) => {
   expect(codeTitle(code)).toBe(title);
 });
+
+test('typed codes are not counted into a clean read', () => {
+  const clean = recordReading({ ...full, stored: { codes: [], extent: 'whole' } });
+  expect(scanAfter(clean, addTypedCodes(['P0301', 'P0302', 'B1342'], 'stored'))).toMatchObject({
+    headline: '3 codes typed · Adapter: 0 stored, 0 pending',
+    bySource: [
+      { source: 'adapter', result: '0 stored, 0 pending' },
+      { source: 'manual', result: '3 codes' },
+    ],
+    noCodes: false,
+  });
+});
