@@ -36,7 +36,12 @@ test('a signed report prints all that was recorded, with every photo', () =>
 
     const items = report.sections.flatMap((section) => section.items);
     const recorded = [
-      ...items.flatMap(({ title, measured, limit }) => [title, measured, limit]),
+      // Labelled readings have a row each.
+      ...items.flatMap(({ title, measured, limit, readings }) => [
+        title,
+        limit,
+        ...(readings.length > 1 ? measured.split(/[,;:] /) : [measured]),
+      ]),
       ...allSubjects(report).map(({ note, finding }) =>
         finding ? beyondHeadline(finding, note) : note,
       ),
@@ -76,7 +81,7 @@ test('an almost empty draft has DRAFT on every page and claims nothing', () =>
     expect(summary.pages).toHaveLength(2);
     for (const { pages, lacks } of [full, summary]) {
       pages.forEach((text) => expect(text).toContain('DRAFT'));
-      expect(lacks(['Nothing recorded', 'no damage marked', 'Draft, not signed'])).toEqual([]);
+      expect(lacks(['Nothing recorded', 'damage marked', 'Draft, not signed'])).toEqual([]);
       expect(pages.join('')).not.toMatch(/Nofindings|Signed|\$0/);
     }
     expect(full.lacks(itemsOf(bareDraft.template).map(({ label }) => label))).toEqual([]);

@@ -1,4 +1,3 @@
-import { anchor } from '../exports/pdf/navigation';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { everythingIn, restore } from '../../test/backups';
@@ -7,6 +6,7 @@ import { exported, printedHtml, RELEASED_IDS, unzipped, upgradedPhone } from '..
 import { testStorage } from '../../test/testStorage';
 import { reportOf } from '../domain/record/inspection';
 import { templateSchema } from '../domain/templates/template';
+import { anchor } from '../exports/pdf/navigation';
 import { listInspections } from '../storage/inspections/listing';
 
 it('opens the sample inspection of format 1, signed and as a draft', async () => {

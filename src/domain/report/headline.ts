@@ -10,7 +10,7 @@ const LONGEST_EXCERPT = 60;
 
 /** The note's first sentence, or as many of its words as fit. */
 function excerpt(note: string): string {
-  const [sentence = ''] = note.split(/[.!?](?:\s+(?=\p{Lu})|$)|[\n。]/u);
+  const [sentence = ''] = note.split(/[.!?](?:\s+(?=[\p{Lu}\p{Lo}])|$)|[\n。]/u);
   const letters = [...sentence.trim()];
   if (letters.length <= LONGEST_EXCERPT) return letters.join('');
   return `${letters

@@ -55,13 +55,15 @@ h3 { font-size: 14px; line-height: 20px }
 .chapter { margin: 24px 0 6px }
 .heading { margin: 14px 0 2px }
 .heading > .small { max-width: 72%; text-align: right }
-.ruled { position: relative; z-index: 1; margin-bottom: -1px; padding-bottom: 2px; border-bottom: 1px solid ${color.navy} }
+.ruled { padding-bottom: 2px; border-bottom: 1px solid ${color.navy} }
 .untouched { margin-top: 20px; padding: 8px 14px; border-radius: 10px; background: ${color.fill} }
 .untouched + .untouched { margin-top: 6px }
 .untouched h3 { max-width: 45% }
 
 .row { border-top: 1px solid ${color.line}; padding: 4px 0; font-size: 12px; line-height: 20px }
-.row.head { position: relative; margin-bottom: -1px; padding: 2px 0; border-top: 0; border-bottom: 1px solid ${color.navy} }
+.row.head { padding: 2px 0; border-top: 0; border-bottom: 1px solid ${color.navy} }
+.head + .row, .head + * > .row, .ruled + * > .tick { border-top: 0 }
+.whole + .whole > .head { margin-top: 6px }
 .row.total { border-top-color: ${color.navy}; font-weight: 600 }
 .thirds > .tile { padding: 0 14px 0 0 }
 .tile .small { white-space: nowrap }
@@ -70,10 +72,10 @@ h3 { font-size: 14px; line-height: 20px }
 .cell { display: inline-block; vertical-align: middle; padding-right: 8px }
 .cell.right { text-align: right; padding-right: 0 }
 .cell .line { line-height: 16px }
-.tick { display: inline-block; vertical-align: top; position: relative; width: 48.5%; padding: 3px 0 3px 22px;
+.tick { display: inline-block; vertical-align: top; width: 48.5%; padding: 3px 0 3px 22px;
   border-top: 1px solid ${color.line}; font-size: 12px }
 .tick + .tick { margin-left: 3% }
-.tick > svg { position: absolute; top: 5px; left: 0; color: ${color.pass} }
+.tick > svg { float: left; margin: 2px 0 0 -22px; color: ${color.pass} }
 .remarks { padding: 0 0 8px 12px; font-size: 12px }
 
 .piece { border: solid ${color.line}; border-width: 0 1px; padding: 8px 14px 0 }

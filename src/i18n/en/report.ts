@@ -169,7 +169,7 @@ export const report = {
   },
   damage: {
     title: 'Damage',
-    none: 'no damage marked',
+    none: 'No damage marked',
     frontUp: 'Front is at the top',
     numbered: 'Pins carry their finding’s number',
     pins_zero: '{{name}}: no damage marked',

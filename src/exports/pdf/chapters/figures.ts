@@ -13,9 +13,14 @@ import { withRemarks } from '../parts/evidence';
 import { limitBar } from '../parts/limitBar';
 import { type Table, table } from '../parts/table';
 
-const FIGURES = table(['item', 25], ['limit', 17], ['reading', 44], ['result', 14, 'right']);
-const OBSERVATIONS = table(['item', 42], ['measured', 44], ['result', 14, 'right']);
-const READINGS = table(['position', 14], ['limit', 28], ['reading', 44], ['result', 14, 'right']);
+const FIGURES = table(['item', 25], ['limit', 16.5], ['reading', 43], ['result', 15.5, 'right']);
+const OBSERVATIONS = table(['item', 41.5], ['measured', 43], ['result', 15.5, 'right']);
+const READINGS = table(
+  ['position', 14],
+  ['limit', 27.5],
+  ['reading', 43],
+  ['result', 15.5, 'right'],
+);
 const BAR_WIDTH = { figure: 108, reading: 186 };
 /** These rows take two lines each. */
 const MOST_FIGURES_TOGETHER = 8;

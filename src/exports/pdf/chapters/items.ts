@@ -6,12 +6,13 @@ import { isUnanswered } from '../../../domain/topics/items/assessItem';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html } from '../html';
-import { type Blocks, fact, heading, namesUnder, whole } from '../parts/blocks';
+import { type Blocks, fact, heading, namesUnder } from '../parts/blocks';
 import type { Particulars } from '../parts/evidence';
 import { icon } from '../parts/icons';
+import { inRuns } from '../parts/table';
 import { figureTables, gradingText, isGraded, splitMeasured } from './figures';
 
-const LINES_KEPT_WITH_HEADING = 2;
+const MOST_LINES_TOGETHER = 10;
 
 /** Where an item prints in its section. */
 type Place = 'figures' | 'card' | 'passed' | 'gaps' | 'notApplicable';
@@ -54,10 +55,7 @@ function passedList(items: ReportItem[]): Blocks {
   // A label may name a defect, and a tick beside "Flood damage" must not read as having it.
   const aside = t('report.section.faultless', { count: items.length });
   const head = html`<div class="ruled">${heading(t('report.section.passed'), aside)}</div>`;
-  return [
-    whole(head, lines.slice(0, LINES_KEPT_WITH_HEADING)),
-    ...lines.slice(LINES_KEPT_WITH_HEADING),
-  ];
+  return inRuns(head, lines, MOST_LINES_TOGETHER);
 }
 
 /** A section's items, less those that its findings and its gaps show in full. */

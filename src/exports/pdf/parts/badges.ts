@@ -84,8 +84,10 @@ export function flagBadges(wheel: ReportWheel): Html {
   if (status === 'noted') return badge(WHEEL_OUTCOMES.noted, shorten(note, LETTERS_OF_NOTE).text);
   if (status !== 'flagged')
     return badge(WHEEL_OUTCOMES[status], t(`findings.wheelStatus.${status}`));
-  return html`<span class="small">${flags.map(({ title }) => title).join(', ')}</span>
-    ${finding && findingNumberBadge(finding)}`;
+  return html`<div class="line">
+    <p class="grow small">${flags.map(({ title }) => title).join('; ')}</p>
+    ${finding && findingNumberBadge(finding)}
+  </div>`;
 }
 
 /** A finding's number, as its pin shows it. */

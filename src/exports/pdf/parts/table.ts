@@ -26,7 +26,7 @@ const MOST_ROWS_TOGETHER = 20;
  * WebKit does not repeat a table's head. So a page may end only between runs of rows, each of
  * which has the column names.
  */
-function inRuns(head: Html, blocks: Blocks, most: number): Blocks {
+export function inRuns(head: Html, blocks: Blocks, most: number): Blocks {
   const [first, ...rest] = blocks;
   if (!first) return [];
   if (first instanceof Flowing) return [first, ...inRuns(head, rest, most)];
