@@ -1,24 +1,20 @@
 import type { Report } from '../../domain/report/report';
+import { runningHeader } from './front/masthead';
+import { FRONT_STYLES } from './front/styles';
 import { type Html, html } from './html';
-import { logo } from './parts/icons';
-import { vinText } from './parts/identity';
 import { STYLES } from './styles';
 
 /** The running header is printed once, on a page of its own, for `stampPages` to repeat. */
-export function printableDocument({ vehicle }: Report, pages: Html[]): string {
+export function printableDocument(report: Report, pages: Html[]): string {
   return html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="format-detection" content="telephone=no" />
-        ${STYLES}
+        ${STYLES}${FRONT_STYLES}
       </head>
       <body>
-        <header class="running line">
-          ${logo(20)}<b class="grow one-line">${vehicle.title}</b>
-          <span class="muted">${vinText(vehicle)}</span>
-        </header>
-        ${pages}
+        ${runningHeader(report)} ${pages}
       </body>
     </html>`.text;
 }

@@ -1,7 +1,7 @@
 import { isLineOfCodes } from '../../domain/report/sectionContents';
 import { coverPhoto } from '../../domain/report/subjects';
 import { t } from '../../i18n';
-import { cover, findingsOnCover } from './chapters/cover';
+import { frontPages } from './chapters/cover';
 import { gapsChapter } from './chapters/gaps';
 import { addendumChapter, recallsChapter } from './chapters/recalls';
 import { scanChapter } from './chapters/scan';
@@ -10,7 +10,6 @@ import { sectionChapters } from './chapters/sections';
 import { vehicleChapter } from './chapters/vehicle';
 import type { Content, PdfLayout } from './content';
 import { newPage } from './parts/blocks';
-import { allFindings } from './parts/findingsTable';
 
 export const fullReport: PdfLayout = {
   title: t('report.fullTitle'),
@@ -27,17 +26,14 @@ export const fullReport: PdfLayout = {
     const codes = report.breakdown.filter((line) => isLineOfCodes(report, line));
     const checklist = report.breakdown.filter((line) => !codes.includes(line));
     return [
-      cover(content),
-      newPage([
-        ...(report.findings.length > findingsOnCover(content) ? allFindings(report) : []),
-        ...vehicleChapter(content),
-        ...sectionChapters(checklist, content),
-        ...gapsChapter(report),
-        ...sectionChapters(codes, content),
-        ...scanChapter(content),
-        ...recallsChapter(report.recalls, !!addendum?.recalls),
-        ...scoreChapter(content),
-      ]),
+      ...frontPages(content),
+      ...vehicleChapter(content),
+      ...sectionChapters(checklist, content),
+      ...gapsChapter(report),
+      ...sectionChapters(codes, content),
+      ...scanChapter(content),
+      ...recallsChapter(report.recalls, !!addendum?.recalls),
+      ...scoreChapter(content),
       ...(addendum ? [newPage(addendumChapter(addendum))] : []),
     ];
   },

@@ -3,6 +3,7 @@ import { Html } from './html';
 
 /** The print engines fit slightly different amounts on a page. */
 const SHEET_SLACK = 14;
+export const SHEET_HEIGHT = PRINT_AREA.height - SHEET_SLACK;
 
 /**
  * WebKit cuts through flex boxes and table rows at a page's end. So whatever may break is plain
@@ -19,7 +20,6 @@ b { font-weight: 600 }
 svg { display: block; flex: none }
 h1, h2, h3 { color: ${color.navy}; font-weight: 700 }
 h1 { font-size: 32px; line-height: 38px; letter-spacing: -0.5px }
-h1.long { font-size: 22px; line-height: 27px }
 h2 { font-size: 20px; line-height: 26px }
 h3 { font-size: 14px; line-height: 20px }
 
@@ -38,7 +38,7 @@ h3 { font-size: 14px; line-height: 20px }
 .lead-in { padding-bottom: 64px; margin-bottom: -64px }
 .new-page { break-before: page; page-break-before: always }
 .new-page > :first-child .chapter, .sheet > :first-child .heading { margin-top: 0 }
-.sheet { height: ${PRINT_AREA.height - SHEET_SLACK}px; overflow: hidden; display: flex; flex-direction: column }
+.sheet { height: ${SHEET_HEIGHT}px; overflow: hidden; display: flex; flex-direction: column }
 .sheet > * { flex: none }
 .sheet > .elastic { flex: 1 1 0; min-height: 0; overflow: hidden }
 .sheet > .foot { margin-top: auto }
@@ -49,9 +49,6 @@ h3 { font-size: 14px; line-height: 20px }
 .spaced { padding-top: 8px }
 .apart { margin-top: 12px }
 
-.running { height: 32px; padding-bottom: 6px; border-bottom: 2px solid ${color.navy}; font-size: 12px }
-.banner { height: 52px; padding: 0 16px; gap: 12px; border-radius: 10px; background: ${color.navy}; color: ${color.on} }
-.banner b { font-size: 17px }
 .chapter { margin: 24px 0 6px }
 .heading { margin: 14px 0 2px }
 .heading > .small { max-width: 72%; text-align: right }
@@ -114,14 +111,6 @@ figcaption { padding-top: 3px }
 .diagram { display: flex; flex-direction: column; text-align: center }
 .diagram > .fitted { flex: 1 }
 .pin-list { width: 236px; font-size: 12px; display: flex; flex-direction: column; justify-content: center; gap: 2px }
-.masthead { margin-top: 10px; gap: 16px }
-.masthead h1 { -webkit-line-clamp: 1 }
-.cover-facts { width: 206px; display: flex; flex-direction: column; justify-content: space-between; font-size: 12px; line-height: 16px }
-.cover-photo { display: flex; flex-direction: column }
-.cover-photo > .picture { flex: 1; border-radius: 10px }
-.key-figures { gap: 0; justify-content: space-between; white-space: nowrap }
-.figure { padding-left: 14px; border-left: 1px solid ${color.line} }
-.figure > .line { gap: 4px; color: ${color.navy}; font-size: 22px; line-height: 28px; font-weight: 700 }
 .signature { border-bottom: 1px solid ${color.text}; height: 72px; margin-bottom: 4px }
 .fingerprint { font-size: 11px; line-height: 16px; white-space: nowrap }
 </style>`);

@@ -1,138 +1,85 @@
+import { isWorse } from '../../domain/basics/severity';
 import { dotted } from '../../domain/basics/text/phrases';
-import type { Report, ReportPaint } from '../../domain/report/report';
-import type { ScoreLine } from '../../domain/report/scoreSheet';
 import { coverPhoto } from '../../domain/report/subjects';
-import { mayLookClean } from '../../domain/report/unrated';
-import { outlierFlag } from '../../domain/topics/paint/assessPaint';
 import { t } from '../../i18n';
-import { brakesInBrief } from './chapters/brakes';
 import { gapsInBrief } from './chapters/gaps';
-import { paintHeadline } from './chapters/paint';
-import { pinsInBrief } from './chapters/pins';
-import { scanCaution } from './chapters/scan';
-import { reasonInBrief } from './chapters/score';
-import { tiresInBrief } from './chapters/tires';
 import type { Content, PdfLayout } from './content';
+import { rowsThatFit, withinLines } from './front/fitting';
+import { masthead } from './front/masthead';
+import { topline } from './front/pieces';
+import { secondPage } from './front/secondPage';
+import { notesInBrief } from './front/unratedNotes';
+import { reasonText, verdict, wideVerdict } from './front/verdict';
 import { type Html, html, type Part } from './html';
-import { badge, outcomeBadge } from './parts/badges';
-import { heading, inThirds, sheet, small, tile } from './parts/blocks';
-import { topFindings, totalRow } from './parts/findingsTable';
-import { banner, identity } from './parts/identity';
-import { keyFigures } from './parts/keyFigures';
-import { pictureBox, pictureLayers } from './parts/photos';
-import { shortList } from './parts/shorten';
-import { signatureBlock } from './parts/signature';
-import { table } from './parts/table';
-import { frontPageWarnings, latestRecalls, notesInBrief } from './parts/warnings';
+import { isLong, sheet } from './parts/blocks';
+import {
+  briefRows,
+  foremostRows,
+  noFindingsNotice,
+  restInWords,
+  totalRow,
+} from './parts/findingsTable';
+import { identity } from './parts/identity';
+import { alertRow, alertsOf, recordNotices } from './parts/warnings';
 
-const MOST_FINDINGS = 10;
-const PHOTO = { width: 148, height: 104 };
-const OTHER_CHECKS = table(['check', 19], ['result', 81, 'right']);
-const LETTERS_OF_CODES = 42;
+/** More than the emptiest first page has room for. */
+const MOST_FINDINGS = 18;
+/** So few have room for their notes. */
+const FEW_FINDINGS = 3;
+const PHOTO = { width: 168, height: 118 };
 
-function masthead({ report, pictures }: Content): Html {
-  const { vehicle, inspector } = report;
-  const photo = coverPhoto(report);
-  const parties = dotted(
-    vehicle.clientName && t('report.summary.for', { name: vehicle.clientName }),
-    inspector.name && t('report.summary.by', { name: inspector.name }),
-    vehicle.location,
-  );
-  return html`<div class="line masthead">
-    ${photo && pictureBox(PHOTO, pictureLayers(photo, pictures, 'cover'))}
-    <div class="grow">
-      ${identity(report)}
-      <p class="one-line" style="padding-top: 4px; font-size: 12px">${parties}</p>
-    </div>
-  </div>`;
+/** In lines of a long reason. Findings leave it its `share`; only notices take from that. */
+const LINES = { most: 18, share: 6, least: 2, finding: 1.5, notice: 2, alerts: 5 };
+
+/** A long reason gives way to the serious findings, and the lesser findings to it. */
+function linesOfReason(content: Content): number {
+  const { report } = content;
+  const serious = report.findings.filter(({ severity }) => isWorse(severity, 'moderate'));
+  const notices = recordNotices(content).length + notesInBrief(report).length;
+  const wanted =
+    LINES.finding * Math.max(1, serious.length) +
+    LINES.alerts * Math.min(1, alertsOf(content).length);
+  const share = Math.max(LINES.share, LINES.most - wanted);
+  return Math.max(LINES.least, Math.floor(share - LINES.notice * notices));
 }
 
-function sectionStatus({ worst, findingCount, inspected, total }: ScoreLine, clean: boolean): Html {
-  if (worst) return badge(worst, t('findings.count', { count: findingCount }));
-  if (inspected > 0 && !clean) return badge('na', t('report.summary.noPoints'));
-  if (inspected > 0)
-    return badge(inspected < total ? 'na' : 'pass', t('report.summary.noFindings'));
-  return outcomeBadge(total > 0 ? 'notInspected' : 'na');
+function verdictInBrief(content: Content): Html {
+  const { report } = content;
+  const { reason } = report.signoff;
+  if (!isLong(reason)) return verdict(report);
+  const paragraph = reasonText(reason.replace(/\s+/g, ' '));
+  return wideVerdict(report, withinLines(paragraph, linesOfReason(content), t('front.shortened')));
 }
 
-/** What was looked at, where few findings leave `spareRows` of the page for it. */
-function sectionsInBrief(report: Report, spareRows: number): Part {
-  const tiles = report.breakdown.map((line) => {
-    const { title, inspected, total } = line;
-    const count = total > 0 && small(t('findings.inspectedOf', { inspected, total }));
-    return tile(
-      [html`<p class="one-line"><b>${title}</b></p>`, count],
-      sectionStatus(line, mayLookClean(report, title)),
-    );
-  });
-  const rows = inThirds(tiles);
-  return rows.length < spareRows && [heading(t('report.summary.sections')), rows];
+function findingsInBrief(content: Content): Part {
+  const { report } = content;
+  const { findings, signoff } = report;
+  if (findings.length === 0) return noFindingsNotice(report);
+  const others = alertsOf(content).length + recordNotices(content).length;
+  const rows =
+    findings.length + others <= FEW_FINDINGS && !isLong(signoff.reason)
+      ? foremostRows(findings, content, false)
+      : briefRows(findings.slice(0, MOST_FINDINGS), content);
+  return [
+    topline(
+      t('findings.count', { count: findings.length }),
+      dotted(findings.length > 1 && t('front.findings.ranked'), t('front.findings.inFull')),
+    ),
+    rowsThatFit(rows, (shown) => totalRow(report, restInWords(report, shown))),
+  ];
 }
 
 function firstPage(content: Content): Html {
   const { report } = content;
-  const warnings = frontPageWarnings(content);
-  const notes = notesInBrief(content);
-  // Each notice takes the room of one finding.
-  const most = MOST_FINDINGS - [...warnings, notes].filter(Boolean).length;
   return sheet(
-    banner(t('report.summaryTitle'), report),
-    masthead(content),
-    keyFigures(report),
-    warnings,
-    html`<div class="dense">
-      ${topFindings(content, most)} ${report.findings.length > 0 && totalRow(report)}
-      ${sectionsInBrief(report, most - report.findings.length)}
+    masthead(t('report.summaryTitle'), report),
+    recordNotices(content),
+    identity(content, PHOTO, true),
+    verdictInBrief(content),
+    alertRow(content, false),
+    html`<div class="elastic rest-of-page">
+      ${findingsInBrief(content)}${notesInBrief(report)}${gapsInBrief(report)}
     </div>`,
-    notes,
-    gapsInBrief(report),
-  );
-}
-
-function checkRow(name: string, result: string, ...details: string[]): Html {
-  return OTHER_CHECKS.row(html`<b>${name}</b>`, [
-    html`<p class="one-line">${result}</p>`,
-    details.map((detail) => html`<p class="small two-lines">${detail}</p>`),
-  ]);
-}
-
-function paintRow(paint: ReportPaint): Html {
-  const { length: count } = paint.panels.filter(outlierFlag);
-  const outliers = paint.median !== null && t('overview.outliers', { count });
-  return checkRow(t('report.paint.title'), dotted(paintHeadline(paint), outliers), paint.notice);
-}
-
-function otherChecks(content: Content): Part {
-  const { paint, scan } = content.report;
-  const recalls = latestRecalls(content);
-  const codes = shortList([...new Set(scan.codes.map(({ code }) => code))], LETTERS_OF_CODES);
-  const monitors =
-    scan.monitorSummary && t('report.summary.monitors', { summary: scan.monitorSummary });
-  const rows = [
-    ...(paint ? [paintRow(paint)] : []),
-    checkRow(
-      scan.title,
-      scan.headline,
-      dotted(codes, monitors, scan.noScanReason),
-      scanCaution(scan),
-    ),
-    checkRow(t('report.recalls.title'), recalls.headline, recalls.origin),
-  ];
-  return [heading(t('report.summary.others')), OTHER_CHECKS.of(rows)];
-}
-
-function secondPage(content: Content): Html {
-  const { report } = content;
-  const brakes = brakesInBrief(report);
-  return sheet(
-    html`<div class="dense">${tiresInBrief(report)}</div>
-      <div class="beside">
-        ${brakes && html`<div style="width: 290px">${brakes}</div>`}
-        <div class="grow dense">${otherChecks(content)}</div>
-      </div>`,
-    pinsInBrief(report),
-    reasonInBrief(report),
-    html`<div class="foot">${signatureBlock(content)}</div>`,
   );
 }
 

@@ -9,6 +9,7 @@ import { figures } from './figures';
 import { files } from './files';
 import { findings } from './findings';
 import { finish } from './finish';
+import { front } from './front';
 import { inspections } from './inspections';
 import { markup } from './markup';
 import { overview } from './overview';
@@ -37,6 +38,7 @@ export const en = {
   files,
   findings,
   finish,
+  front,
   inspections,
   markup,
   overview,

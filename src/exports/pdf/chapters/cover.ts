@@ -1,79 +1,98 @@
 import { dotted } from '../../../domain/basics/text/phrases';
-import { coverPhoto } from '../../../domain/report/subjects';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
-import { type Html, html, type Part } from '../html';
-import { sheet, small } from '../parts/blocks';
-import { pinnedDrawing } from '../parts/drawings';
-import { topFindings } from '../parts/findingsTable';
-import { banner, identity } from '../parts/identity';
-import { keyFigures } from '../parts/keyFigures';
-import { photoStamp, pictureLayers } from '../parts/photos';
-import { shorten } from '../parts/shorten';
-import { frontPageWarnings, latestRecalls, notesInBrief } from '../parts/warnings';
+import { aboveFoot } from '../front/fitting';
+import { glanceChapter } from '../front/glance';
+import { masthead } from '../front/masthead';
+import { majorTopline, topline } from '../front/pieces';
+import { questionsChapter } from '../front/questions';
+import { whatIsSound } from '../front/sound';
+import { notesInBrief } from '../front/unratedNotes';
+import { reasonText, verdict, wideVerdict } from '../front/verdict';
+import { html } from '../html';
+import { anchor, linkTo, pageOf } from '../navigation';
+import { type Blocks, isLong, under, whole } from '../parts/blocks';
+import { foremostRows, listedRows, noFindingsNotice, totalRow } from '../parts/findingsTable';
+import { identity } from '../parts/identity';
+import { pricedText } from '../parts/keyFigures';
+import { alertRow, alertsOf, recordNotices } from '../parts/warnings';
 import { gapsInBrief } from './gaps';
-import { scanCaution } from './scan';
-import { reasonInBrief } from './score';
 
-const MOST_FINDINGS = 4;
-const ROWS_OF_REASON = 2;
+const WORST = { most: 4, least: 2 };
+/** With no more findings than this, page 1 has room for what is sound. */
+const FEW_FINDINGS = 1;
+const PHOTO = { width: 218, height: 146 };
 
-/** Each warning takes the room of one finding. */
-export function findingsOnCover(content: Content): number {
-  return MOST_FINDINGS - frontPageWarnings(content).length;
-}
-
-/** The whole caption prints under Vehicle. */
-const CAPTION_LETTERS = 40;
-
-function coverPicture(content: Content): Html {
-  const { report, pictures } = content;
-  const photo = coverPhoto(report);
-  if (!photo) {
-    return html`<div class="picture">${pinnedDrawing(report, report.drawings[0])}</div>
-      ${small(t('report.cover.noPhoto'))}`;
-  }
-  // Cropping an upright photo to this wide box would cut off most of the vehicle.
-  const fit = photo.width > photo.height ? 'cover' : 'contain';
-  const name = shorten(photo.caption, CAPTION_LETTERS).text || photo.subjectTitle;
-  return html`<div class="picture">${pictureLayers(photo, pictures, fit)}</div>
-    ${small(dotted(name, photoStamp(photo, content)))}`;
-}
-
-/** Long names are cut short here, and print in full under Vehicle. */
-function coverFact(label: string, value: string, detail = '', lines = 'one-line'): Part {
-  return html`<div>
-    <p class="label">${label}</p>
-    <p class="${lines}"><b>${value || t('report.notRecorded')}</b></p>
-    <p class="small two-lines">${detail}</p>
-  </div>`;
-}
-
-export function cover(content: Content): Html {
+/** A long reason follows the alerts, so that it can run on without pushing them off page 1. */
+function opening(content: Content): Blocks {
   const { report } = content;
-  const { vehicle, inspector, scan } = report;
-  const recalls = latestRecalls(content);
-  const facts = [
-    coverFact(t('report.cover.client'), vehicle.clientName),
-    coverFact(t('report.cover.inspector'), inspector.name, inspector.credentials),
-    coverFact(t('vehicle.location'), vehicle.location),
-    coverFact(t('report.recalls.title'), recalls.headline, recalls.origin, 'two-lines'),
-    coverFact(scan.title, scan.headline, scanCaution(scan), 'two-lines'),
-  ];
-  const most = findingsOnCover(content);
-  return sheet(
-    banner(t('report.fullTitle'), report),
-    html`<div class="apart">${identity(report)}</div>
-      <div class="beside elastic apart" style="max-height: 400px">
-        <div class="grow cover-photo">${coverPicture(content)}</div>
-        <div class="cover-facts">${facts}</div>
-      </div>`,
-    keyFigures(report),
-    frontPageWarnings(content),
-    // The chapters print every note, so findings have first call on the cover's room.
-    content.report.findings.length === 0 && notesInBrief(content),
-    topFindings(content, most),
-    gapsInBrief(report),
-    report.findings.length + ROWS_OF_REASON <= most && reasonInBrief(report),
+  const { reason } = report.signoff;
+  const flows = isLong(reason);
+  const top = whole(
+    masthead(t('report.fullTitle'), report),
+    recordNotices(content),
+    identity(content, PHOTO),
+    flows ? wideVerdict(report) : verdict(report),
+    alertRow(content, true),
+    flows && topline(t('front.reason')),
   );
+  return flows ? [top, html`<div class="spaced">${reasonText(reason)}</div>`] : [top];
+}
+
+/** Fewer on a crowded page, so that their large rows seldom run on to page 2. */
+function worstCount(content: Content): number {
+  const notices = recordNotices(content).length + notesInBrief(content.report).length;
+  const tallAlerts = alertsOf(content).some(({ lines }) => lines.length > 1);
+  return Math.max(WORST.least, WORST.most - notices - Number(tallAlerts));
+}
+
+function worstFindings(content: Content): Blocks {
+  const { findings } = content.report;
+  const { length: total } = findings;
+  if (total === 0) return [whole(noFindingsNotice(content.report))];
+  const shown = worstCount(content);
+  const head =
+    total > shown
+      ? topline(t('front.findings.worst'), [
+          `${t('front.findings.shown', { shown, total })} · `,
+          pageOf('remaining', (page) => t('front.pages.rest', { page })),
+        ])
+      : topline(t('findings.count', { count: total }), total > 1 && t('front.findings.ranked'));
+  const rows = foremostRows(findings.slice(0, shown), content, true);
+  return under(
+    head,
+    rows.map((row) => whole(row)),
+  );
+}
+
+function remainingFindings(content: Content): Blocks {
+  const { report } = content;
+  const rows = listedRows(report.findings.slice(worstCount(content)), content);
+  if (rows.length === 0) return [];
+  const title = t('front.findings.remaining');
+  const scope = dotted(
+    t('front.findings.ofAll', { count: report.findings.length }),
+    pricedText(report),
+  );
+  const total = totalRow(report, html`<span class="muted">${scope}</span>`, true);
+  return under(
+    majorTopline([anchor('remaining', title), title], t('front.findings.ranked')),
+    rows.map((row) => whole(row, row === rows.at(-1) && total)),
+  );
+}
+
+/** Pages 1 and 2 of the full report, as one flow: what page 1 has no room for opens page 2. */
+export function frontPages(content: Content): Blocks {
+  const { report } = content;
+  const foot = [...notesInBrief(report), linkTo('gaps', gapsInBrief(report))];
+  return [
+    aboveFoot(foot, [
+      opening(content),
+      worstFindings(content),
+      report.findings.length <= FEW_FINDINGS && whole(whatIsSound(report)),
+    ]),
+    ...questionsChapter(content),
+    ...glanceChapter(content),
+    ...remainingFindings(content),
+  ];
 }

@@ -3,13 +3,15 @@ import { checkedInPart, type Gap, gapsBySection } from '../../../domain/report/g
 import type { Report } from '../../../domain/report/report';
 import { t } from '../../../i18n';
 import { gapReason } from '../../../i18n/describeGap';
-import { type Html, html } from '../html';
-import { notice } from '../parts/badges';
+import { glyph } from '../front/glyphs';
+import { strip } from '../front/pieces';
+import type { Html } from '../html';
 import { type Blocks, bookmarked, chapter, namesUnder, under, whole } from '../parts/blocks';
+import { icon } from '../parts/icons';
 import { shorten, shortList } from '../parts/shorten';
 
 /** In letters. */
-const TWO_LINES = 185;
+const TWO_LINES = 160;
 const MOST_KEPT_WHOLE = 6;
 
 function withReason(name: string, reason: string): string {
@@ -31,7 +33,7 @@ export function gapsInBrief(report: Report): Html {
   const items = sections.flatMap(({ gaps }) =>
     gaps.map((gap) => withReason(gap.title, gapReason(gap))),
   );
-  if (items.length + inPart.length === 0) return notice('info', t('report.gaps.none'));
+  if (items.length + inPart.length === 0) return strip(icon('check', 16), t('report.gaps.none'));
 
   const counts = sections
     .sort((a, b) => b.gaps.length - a.gaps.length)
@@ -47,14 +49,11 @@ export function gapsInBrief(report: Report): Html {
     ...(shorten(items.join('; '), TWO_LINES).cut ? counts : items),
     ...inPart.map((title) => withReason(title, t('report.gaps.inPart'))),
   ];
-  return notice(
-    'notInspected',
-    dotted(
-      items.length > 0 && t('finish.notInspected', { count: items.length }),
-      inPart.length > 0 && t('report.gaps.checkedInPart', { count: inPart.length }),
-    ),
-    html`<p class="small two-lines">${shortList(names, TWO_LINES)}</p>`,
+  const title = dotted(
+    items.length > 0 && t('finish.notInspected', { count: items.length }),
+    inPart.length > 0 && t('report.gaps.checkedInPart', { count: inPart.length }),
   );
+  return strip(glyph('unseen'), `${title}:`, shortList(names, TWO_LINES));
 }
 
 /** One list for each reason. */

@@ -4,7 +4,7 @@ import type { Report } from '../../../domain/report/report';
 import type { ScoreLine } from '../../../domain/report/scoreSheet';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
-import { type Html, html, type Part } from '../html';
+import { type Html, html } from '../html';
 import { recommendationBadge } from '../parts/badges';
 import {
   type Blocks,
@@ -21,7 +21,6 @@ import {
   whole,
 } from '../parts/blocks';
 import { scoreRing } from '../parts/keyFigures';
-import { shorten } from '../parts/shorten';
 import { signatureBlock } from '../parts/signature';
 import { table } from '../parts/table';
 
@@ -36,7 +35,6 @@ const BREAKDOWN = table(
 
 const MOST_LINES_ON_ONE_PAGE = 14;
 const BRIEF_TERMS = { characters: 1200, lines: 8 };
-const LETTERS_OF_REASON = 420;
 
 function workedSum({ score, breakdown, pointsOff }: Report): string {
   if (score === null) return t('finish.nothingRecorded');
@@ -113,15 +111,6 @@ function signoff(content: Content): Blocks {
   return isLong(reason)
     ? [...flowingCard(parts), whole(signature, kept), ...after]
     : [whole(card(parts), signature, kept), ...after];
-}
-
-/** Four lines at most. */
-export function reasonInBrief(report: Report): Part {
-  const { text, cut } = shorten(report.signoff.reason, LETTERS_OF_REASON);
-  return [
-    heading(t('report.summary.why'), cut && t('report.summary.shortened')),
-    html`<p>${text || t('report.score.noReason')}</p>`,
-  ];
 }
 
 export function scoreChapter(content: Content): Blocks {

@@ -6,14 +6,13 @@ import type { Report, ReportItem } from '../../../domain/report/report';
 import type { ScoreLine } from '../../../domain/report/scoreSheet';
 import { isUntouched, itemsUnder } from '../../../domain/report/sectionContents';
 import { findSubject } from '../../../domain/report/subjects';
-import { mayLookClean } from '../../../domain/report/unrated';
 import type { SectionRole } from '../../../domain/templates/template';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
-import { badge, outcomeBadge } from '../parts/badges';
 import { type Blocks, bookmarked, chapter, under } from '../parts/blocks';
 import { findingCard, type Particulars } from '../parts/evidence';
+import { sectionBadge } from '../parts/sectionBadge';
 import { brakesSurvey } from './brakes';
 import { gapLists, reasonsOf } from './gaps';
 import { itemBlocks, itemParticulars } from './items';
@@ -29,14 +28,6 @@ const SURVEYS: Record<SectionRole, (content: Content) => Blocks> = {
 
 function titleOf({ id, title }: ScoreLine): Part {
   return bookmarked(`section-${id}`, title);
-}
-
-function standing(line: ScoreLine, report: Report): Html {
-  const { worst, findingCount: count, inspected, total, title } = line;
-  if (worst) return badge(worst, t('findings.count', { count }));
-  if (inspected === 0) return outcomeBadge(total > 0 ? 'notInspected' : 'na');
-  if (!mayLookClean(report, title)) return badge('na', t('report.summary.noPoints'));
-  return badge(inspected < total ? 'na' : 'pass', t('report.summary.noFindings'));
 }
 
 function totalsText({ inspected, total, weight, points }: ScoreLine, findings: Finding[]): string {
@@ -64,7 +55,7 @@ function inOneLine(line: ScoreLine, gaps: Gap[], report: Report): Html {
     <div class="line">
       <h3>${titleOf(line)}</h3>
       <p class="grow muted">${words}</p>
-      ${line.total + count > 0 && standing(line, report)}
+      ${line.total + count > 0 && sectionBadge(line, report)}
     </div>
   </div>`;
 }
@@ -80,7 +71,7 @@ function wholeSection(line: ScoreLine, gaps: Gap[], content: Content): Blocks {
   const { report } = content;
   const items = itemsUnder(report, line);
   const findings = report.findings.filter(({ sectionId }) => sectionId === line.id);
-  return under(chapter(titleOf(line), totalsText(line, findings), standing(line, report)), [
+  return under(chapter(titleOf(line), totalsText(line, findings), sectionBadge(line, report)), [
     ...findings.flatMap((finding) =>
       findingCard(finding, content, particularsOf(finding, items, report)),
     ),

@@ -1,6 +1,6 @@
-import { isWorse, SEVERITIES } from '../../../domain/basics/severity';
-import { formatDollars, formatPoints } from '../../../domain/basics/text/numbers';
+import { SEVERITIES } from '../../../domain/basics/severity';
 import { dotted } from '../../../domain/basics/text/phrases';
+import type { Size } from '../../../domain/drawings/paths';
 import type { Finding } from '../../../domain/report/finding';
 import { beyondHeadline } from '../../../domain/report/headline';
 import type { Report, ReportItem } from '../../../domain/report/report';
@@ -9,146 +9,133 @@ import { mayLookClean } from '../../../domain/report/unrated';
 import { t } from '../../../i18n';
 import { measuredWithWorking, namedLimits } from '../../measureWords';
 import type { Content } from '../content';
+import { glyph } from '../front/glyphs';
+import { shortPage } from '../front/pieces';
 import { type Html, html, type Part } from '../html';
+import { linkTo, pageOf } from '../navigation';
 import { findingBadge, notice, numberDisc } from './badges';
-import { type Blocks, chapter, heading, under } from './blocks';
-import { estimateText } from './keyFigures';
+import { priceOf } from './keyFigures';
 import { pictureBox, pictureLayers } from './photos';
 import { shorten } from './shorten';
-import { type Column, table } from './table';
 
-const COST_COLUMNS: Column[] = [
-  ['severity', 13],
-  ['points', 7, 'right'],
-  ['estimate', 13, 'right'],
-];
-const FINDINGS = table(['finding', 52], ['section', 15], ...COST_COLUMNS);
-const HEADLINES = table(['finding', 67], ...COST_COLUMNS);
-/** How many rows of a headline alone take the room of one with a photo. */
-const HEADLINES_A_ROW = 1.5;
-const THUMBNAIL = { width: 56, height: 36 };
-const LETTERS = { besideThumbnail: { headline: 44, more: 53 }, alone: { headline: 55, more: 66 } };
+const THUMBNAILS = {
+  foremost: { width: 80, height: 60 },
+  listed: { width: 54, height: 40 },
+  brief: { width: 34, height: 24 },
+};
+/** About three lines. The finding's card has the whole note. */
+const LETTERS_OF_NOTE = 260;
 
 /** A single figure, unless the headline has it, and whose limit it was held to. */
-function figureWords(item: ReportItem, { title }: Finding, letters: number): string {
+function figureWords(item: ReportItem, { title }: Finding): string {
   const [held] = namedLimits(item);
   if (!item.measured || !held || item.readings[0]?.label) return '';
   const figure = title.includes(item.measured) ? '' : `${measuredWithWorking(item)}.`;
-  const withLimit = `${figure} ${held.name}: ${held.limit}.`;
-  return shorten(withLimit, letters).cut ? figure : withLimit;
+  return `${figure} ${held.name}: ${held.limit}.`;
 }
 
-/** A line on what the headline leaves out. */
-function secondLine(finding: Finding, report: Report, letters: number): string {
+function headline({ title }: Finding): Html {
+  return html`<p class="headline">${title}</p>`;
+}
+
+/** The headline, and what it leaves out. */
+function words(finding: Finding, report: Report): Html {
   const { subject, detail, note } = finding;
   const item = sectionHolding(report, subject)?.items.find((held) => held.subject === subject);
-  const reading = (item && figureWords(item, finding, letters)) || detail;
+  const reading = (item && figureWords(item, finding)) || detail;
   // Without it, a fail beside a figure inside its limit reads as a mistake.
   const call = item?.inspectorsCall ? `${t('section.inspectorsCall')}.` : '';
-  return shorten(beyondHeadline(finding, `${call} ${reading} ${note}`), letters).text;
+  const recorded = beyondHeadline(finding, `${call} ${reading}`);
+  const noted = shorten(beyondHeadline(finding, note), LETTERS_OF_NOTE).text;
+  return html`<div class="grow">
+    ${headline(finding)}
+    <p>${recorded} ${noted}</p>
+  </div>`;
 }
 
-function costCells(finding: Finding): Part[] {
-  const { points, estimate } = finding;
-  return [
-    findingBadge(finding),
-    formatPoints(points),
-    estimate === null
-      ? html`<span class="small">${t('report.findings.notPriced')}</span>`
-      : formatDollars(estimate),
-  ];
+/** Once any of the listed findings has a photo, one with none shows its section's sign. */
+function thumbnails(listed: Finding[], size: Size, { report, pictures }: Content): Html[] {
+  if (listed.every(({ photos }) => photos.length === 0)) return [];
+  return listed.map(({ photos: [photo], sectionId }) => {
+    if (photo) return pictureBox(size, pictureLayers(photo, pictures, 'cover'));
+    const sign = report.sections.find(({ id }) => id === sectionId)?.icon ?? 'list';
+    return pictureBox(size, html`<div class="blank muted">${glyph(sign)}</div>`);
+  });
 }
 
-function linkToCard(finding: Finding, words: Html, thumbnail: Part = ''): Html {
-  return html`<a class="line" href="#finding-${finding.number}">
-    ${thumbnail}${numberDisc(finding)}
-    <div class="grow">${words}</div>
-  </a>`;
+/** Large rows, for the worst. `linked` ones lead to their cards. */
+export function foremostRows(findings: Finding[], content: Content, linked: boolean): Html[] {
+  const pictures = thumbnails(findings, THUMBNAILS.foremost, content);
+  return findings.map((finding, index) => {
+    const id = `finding-${finding.number}`;
+    const where = linked && pageOf(id, (page) => t('front.pages.long', { page }));
+    const row = html`<div class="entry foremost line">
+      ${pictures[index]}${numberDisc(finding)}${words(finding, content.report)}
+      <div class="price">
+        ${findingBadge(finding)}
+        <p>${priceOf([finding])}</p>
+        <p class="small">${where}</p>
+      </div>
+    </div>`;
+    return linked ? linkTo(id, row) : row;
+  });
 }
 
-/** A long headline takes both of the row's lines, since its end is what is wrong. */
-function findingRow(finding: Finding, report: Report, thumbnail: Part = ''): Html {
-  const { title, sectionTitle } = finding;
-  const letters = thumbnail ? LETTERS.besideThumbnail : LETTERS.alone;
-  const words = shorten(title, letters.headline).cut
-    ? html`<p class="two-lines"><b>${title}</b></p>`
-    : html`<p class="one-line"><b>${title}</b></p>
-        <p class="small one-line">${secondLine(finding, report, letters.more)}</p>`;
-  return FINDINGS.row(
-    linkToCard(finding, words, thumbnail),
-    html`<p class="two-lines" style="line-height: 16px">${sectionTitle}</p>`,
-    ...costCells(finding),
+export function listedRows(findings: Finding[], content: Content): Html[] {
+  const pictures = thumbnails(findings, THUMBNAILS.listed, content);
+  return findings.map((finding, index) => {
+    const id = `finding-${finding.number}`;
+    return linkTo(
+      id,
+      html`<div class="entry line">
+        ${pictures[index]}${numberDisc(finding)}${words(finding, content.report)}
+        <div class="grade">${findingBadge(finding)}</div>
+        <p class="price">${priceOf([finding])}</p>
+        <p class="folio">${shortPage(id)}</p>
+      </div>`,
+    );
+  });
+}
+
+/** A headline each. */
+export function briefRows(findings: Finding[], content: Content): Html[] {
+  const pictures = thumbnails(findings, THUMBNAILS.brief, content);
+  return findings.map(
+    (finding, index) =>
+      html`<div class="entry brief line">
+        ${pictures[index]}${numberDisc(finding)}
+        <div class="grow">${headline(finding)}</div>
+        <p class="place small one-line">${finding.sectionTitle}</p>
+        <div class="grade">${findingBadge(finding)}</div>
+        <p class="price">${priceOf([finding])}</p>
+      </div>`,
   );
 }
 
-function headlineRows(findings: Finding[]): Blocks {
-  const rows = findings.map((finding) => {
-    const words = html`<p class="one-line"><b>${finding.title}</b></p>`;
-    return HEADLINES.row(linkToCard(finding, words), ...costCells(finding));
-  });
-  return HEADLINES.of(rows);
+/** The estimate for all findings. `paged` rows end in a column that it leaves empty. */
+export function totalRow(report: Report, remark: Part, paged = false): Html {
+  return html`<div class="entry closing line">
+    <p class="grow">${remark}</p>
+    <b>${t('front.findings.total')}</b>
+    <p class="price">${priceOf(report.findings)}</p>
+    ${paged && html`<p class="folio"></p>`}
+  </div>`;
 }
 
-function picturedRows(findings: Finding[], { report, pictures }: Content): Blocks {
-  const anyPhoto = findings.some(({ photos }) => photos.length > 0);
-  const rows = findings.map((finding) => {
-    const [photo] = finding.photos;
-    const layers = photo
-      ? pictureLayers(photo, pictures, 'cover')
-      : html`<p class="blank small">${t('report.photos.none')}</p>`;
-    return findingRow(finding, report, anyPhoto && pictureBox(THUMBNAIL, layers));
-  });
-  return FINDINGS.of(rows);
-}
-
-export function totalRow(report: Report): Html {
-  const points = html`<p style="white-space: nowrap">${formatPoints(report.pointsOff)}</p>`;
-  return FINDINGS.total(t('report.findings.total'), '', '', points, estimateText(report));
-}
-
-/** Counts, by severity, the findings after the worst `most`. */
-function restRow({ findings }: Report, most: number): Part {
-  const rest = findings.slice(most);
+/** Counts, by severity, the findings after the worst `shown`. */
+export function restInWords({ findings }: Report, shown: number): Part {
+  const rest = findings.slice(shown);
   const counts = [...SEVERITIES].reverse().map((severity) => {
     const { length } = rest.filter((finding) => finding.severity === severity);
     return length > 0 && `${length} ${t(`findings.severity.${severity}`).toLowerCase()}`;
   });
-  const title = t('report.findings.rest', { count: rest.length });
-  return rest.length > 0 && html`<p class="row"><b>${title}:</b> ${dotted(...counts)}</p>`;
+  const title = t('front.findings.rest', { count: rest.length });
+  return rest.length > 0 && html`<b>${title}:</b> ${dotted(...counts)}`;
 }
 
-function noFindingsNotice(report: Report): Html {
+export function noFindingsNotice(report: Report): Html {
   if (!mayLookClean(report)) return notice('na', t('report.findings.noneRated'));
   return report.score === null
     ? notice('notInspected', t('finish.nothingRecorded'))
     : notice('pass', t('report.findings.none'));
-}
-
-/** The worst findings, in the `room` of so many rows. Photos give way to naming the serious ones. */
-export function topFindings(content: Content, room: number): Part {
-  const { report } = content;
-  const { findings } = report;
-  if (findings.length === 0) return noFindingsNotice(report);
-  const serious = findings.filter(({ severity }) => isWorse(severity, 'moderate')).length;
-  const crowded = serious > room;
-  const most = crowded ? Math.floor(room * HEADLINES_A_ROW) : room;
-  const shown = findings.slice(0, most);
-  const cut = findings.length > most;
-  const aside = dotted(
-    cut && t('report.findings.shown', { shown: most, total: findings.length }),
-    t('report.findings.order'),
-  );
-  return [
-    heading(t(cut ? 'report.findings.top' : 'report.findings.title'), aside),
-    crowded ? headlineRows(shown) : picturedRows(shown, content),
-    restRow(report, most),
-  ];
-}
-
-export function allFindings(report: Report): Blocks {
-  const rows = report.findings.map((finding) => findingRow(finding, report));
-  return under(
-    chapter(t('report.findings.all'), t('report.findings.order')),
-    FINDINGS.of([...rows, totalRow(report)]),
-  );
 }

@@ -1,4 +1,3 @@
-import { printColors } from '../../../theme/print';
 import { type Html, html } from '../html';
 
 const DISC = 'M12 2a10 10 0 1 0 0 20a10 10 0 1 0 0-20Z';
@@ -25,21 +24,5 @@ export type IconName = keyof typeof ICONS;
 export function icon(name: IconName, size = 13): Html {
   return html`<svg width="${size}" height="${size}" viewBox="0 0 24 24">
     <path d="${ICONS[name]}" fill="currentColor" fill-rule="evenodd" />
-  </svg>`;
-}
-
-/** The app's icon, with its ring of tread simplified for small sizes. */
-export function logo(size: number): Html {
-  const { primary, on } = printColors;
-  return html`<svg width="${size}" height="${size}" viewBox="0 0 32 32" fill="none">
-    <rect width="32" height="32" rx="7" fill="${primary}" />
-    <circle cx="16" cy="16" r="10.7" stroke="${on}" stroke-width="2.6" stroke-dasharray="2 0.8" />
-    <circle cx="16" cy="16" r="8" fill="${on}" />
-    <path
-      d="M12 16.2l2.9 2.8l5.1-5.6"
-      stroke="${primary}"
-      stroke-width="2.4"
-      stroke-linecap="round"
-    />
   </svg>`;
 }

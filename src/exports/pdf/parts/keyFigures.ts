@@ -1,18 +1,16 @@
 import { formatDollars, formatScore } from '../../../domain/basics/text/numbers';
-import { coveragePercent, type Report } from '../../../domain/report/report';
-import { mayLookClean } from '../../../domain/report/unrated';
+import { estimateOf, type Finding } from '../../../domain/report/finding';
+import type { Report } from '../../../domain/report/report';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
-import { type Html, html, type Part } from '../html';
-import { recommendationBadge } from './badges';
-import { type Blocks, card, DASH, small } from './blocks';
-import { icon } from './icons';
+import { type Html, html } from '../html';
+import { DASH } from './blocks';
 
 const RADIUS = 42;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
 /** In SVG, which prints even where a printer drops backgrounds. */
-export function scoreRing(score: number | null): Html {
+export function scoreRing(score: number | null, size = 88): Html {
   const { line, primary, text, muted } = printColors;
   const arc = html`<circle
     r="${RADIUS}"
@@ -21,34 +19,14 @@ export function scoreRing(score: number | null): Html {
     stroke-dasharray="${((score ?? 0) / 100) * CIRCUMFERENCE} ${CIRCUMFERENCE}"
     transform="rotate(-90)"
   />`;
-  return html`<svg width="88" height="88" viewBox="-46 -46 92 92" text-anchor="middle">
+  return html`<svg width="${size}" height="${size}" viewBox="-46 -46 92 92" text-anchor="middle">
     <g fill="none" stroke-width="7">
       <circle r="${RADIUS}" stroke="${line}" />
       ${!!score && arc}
     </g>
-    <text y="4" font-size="23" font-weight="700" fill="${text}">${formatScore(score)}</text>
-    <text y="21" font-size="12" fill="${muted}">${t('report.keyFigures.outOf')}</text>
+    <text y="4" font-size="24" font-weight="700" fill="${text}">${formatScore(score)}</text>
+    <text y="21" font-size="14" fill="${muted}">${t('report.keyFigures.outOf')}</text>
   </svg>`;
-}
-
-function figure(label: string, value: Part, detail: string): Html {
-  return html`<div class="figure">
-    <p class="label">${label}</p>
-    <div class="line">${value}</div>
-    ${small(detail)}
-  </div>`;
-}
-
-function safetyFigure(report: Report): Html {
-  const { score, safetyCount, findings } = report;
-  const label = t('report.keyFigures.safety');
-  if (score === null) return figure(label, DASH, t('report.notRecorded'));
-  const sign = html`<span style="color: ${printColors.safety}">${icon('octagon', 20)}</span>`;
-  const detail =
-    findings.length > 0 || mayLookClean(report)
-      ? t('report.keyFigures.ofFindings', { count: findings.length })
-      : t('report.keyFigures.noneRated');
-  return figure(label, [safetyCount > 0 && sign, safetyCount], detail);
 }
 
 /** A dash while nothing is priced, since $0 would say that the repairs are free. */
@@ -56,26 +34,13 @@ export function estimateText({ estimate }: Report): string {
   return estimate.pricedCount > 0 ? formatDollars(estimate.total) : DASH;
 }
 
-export function keyFigures(report: Report): Blocks {
-  const { score, signoff, coverage, estimate, findings } = report;
-  const priced = { count: estimate.pricedCount, total: findings.length };
-  const figures = [
-    safetyFigure(report),
-    figure(
-      t('report.keyFigures.coverage'),
-      `${coveragePercent(coverage)}%`,
-      t('findings.inspectedOf', coverage),
-    ),
-    figure(t('findings.estimate'), estimateText(report), t('report.keyFigures.priced', priced)),
-  ];
-  return card([
-    html`<div class="line key-figures">
-      ${scoreRing(score)}
-      <div>
-        <p class="label" style="padding-bottom: 4px">${t('finish.recommendation')}</p>
-        ${recommendationBadge(signoff.recommendation)}
-      </div>
-      ${figures}
-    </div>`,
-  ]);
+export function pricedText({ estimate, findings }: Report): string {
+  return t('report.keyFigures.priced', { count: estimate.pricedCount, total: findings.length });
+}
+
+export function priceOf(findings: Finding[]): Html {
+  const { total, pricedCount } = estimateOf(findings);
+  return pricedCount > 0
+    ? html`<b>${formatDollars(total)}</b>`
+    : html`<span class="muted">${t('front.findings.notPriced')}</span>`;
 }

@@ -1,5 +1,5 @@
 import { dotted } from '../../../domain/basics/text/phrases';
-import { scanShowsTrouble, unratedNotes } from '../../../domain/report/unrated';
+import { scanShowsTrouble } from '../../../domain/report/unrated';
 import {
   type ReportCampaign,
   type ReportRecalls,
@@ -7,13 +7,25 @@ import {
 } from '../../../domain/topics/recalls/reportRecalls';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
-import type { Part } from '../html';
-import { notice } from './badges';
-import { small } from './blocks';
+import { glyph } from '../front/glyphs';
+import { type Html, html, type Part } from '../html';
+import { linkTo, pageOf } from '../navigation';
+import { colorsOf, notice } from './badges';
+import { icon } from './icons';
 import { shortList } from './shorten';
 
 const ONE_LINE = 90;
-const LETTERS_OF_NOTES = 80;
+const MOST_CODES_EXPLAINED = 4;
+const LETTERS_OF_OTHER_CODES = 60;
+
+interface Alert {
+  status: 'fail' | 'advisory';
+  sign: Html;
+  title: string;
+  lines: string[];
+  /** Where the full report says more. */
+  chapter: { id: string; name: string };
+}
 
 /** The newest answer, and where it came from. One that followed the signature says so. */
 export function latestRecalls({ report, addendum }: Content): ReportRecalls & { origin: string } {
@@ -31,15 +43,82 @@ function warningsOf(campaigns: ReportCampaign[]): string {
   return dotted(...new Set(campaigns.flatMap(({ warnings }) => warnings)));
 }
 
-function recallWarning(content: Content): Part {
+/** The anchor of the newest recalls. */
+export function recallsId({ addendum }: Content): string {
+  return addendum?.recalls ? 'addendum' : 'recalls';
+}
+
+function recallAlert(content: Content): Alert | null {
   const { campaigns, similar } = latestRecalls(content);
   const own = warningsOf(campaigns);
   const warnings = own || warningsOf(similar);
-  const key = own ? 'report.cover.urgentRecall' : 'report.cover.urgentSimilar';
+  if (!warnings) return null;
   const known = warningsOf(content.report.recalls[own ? 'campaigns' : 'similar']);
-  const what = t(warnings === known ? 'report.cover.recallWarning' : 'report.cover.lateWarning');
-  const title = t(key, { what, warnings, site: VIN_CHECK_SITE });
-  return warnings && notice(own ? 'safety' : 'advisory', title);
+  const what = t(warnings === known ? 'front.alerts.recall' : 'front.alerts.lateRecall');
+  return {
+    status: own ? 'fail' : 'advisory',
+    sign: icon(own ? 'octagon' : 'triangle', 16),
+    title: t(own ? 'front.alerts.ownModel' : 'front.alerts.similarModel', { what, warnings }),
+    lines: [t('front.alerts.checkVin', { site: VIN_CHECK_SITE })],
+    chapter: { id: recallsId(content), name: t('report.recalls.title') },
+  };
+}
+
+/** They may cost no points, so the findings alone would not name them. */
+function codesAlert({ report }: Content): Alert | null {
+  if (!scanShowsTrouble(report)) return null;
+  const { codes, lampOn, title: name } = report.scan;
+  const meanings = [...new Map(codes.map(({ code, title }) => [code, title]))];
+  const others = meanings.slice(MOST_CODES_EXPLAINED).map(([code]) => code);
+  return {
+    status: lampOn ? 'fail' : 'advisory',
+    sign: glyph('engine'),
+    title: dotted(
+      lampOn && t('report.scan.lampOn'),
+      meanings.length > 0 && t('report.scan.count', { count: meanings.length }),
+    ),
+    lines: [
+      ...meanings.slice(0, MOST_CODES_EXPLAINED).map(([code, title]) => `${code}: ${title}`),
+      ...(others.length > 0 ? [shortList(others, LETTERS_OF_OTHER_CODES)] : []),
+    ],
+    chapter: { id: 'scan', name },
+  };
+}
+
+function resetAlert({ report: { scan } }: Content): Alert | null {
+  if (!scan.clearedTitle) return null;
+  return {
+    status: 'advisory',
+    sign: icon('triangle', 16),
+    title: scan.clearedTitle,
+    // Its first sentence is the evidence.
+    lines: [scan.clearedNotice.replace(/\. .*/, '.')],
+    chapter: { id: 'scan', name: scan.title },
+  };
+}
+
+export function alertsOf(content: Content): Alert[] {
+  return [codesAlert, resetAlert, recallAlert].flatMap((alert) => alert(content) ?? []);
+}
+
+function alertTile({ status, sign, title, lines, chapter }: Alert, linked: boolean): Html {
+  const { ground, ink } = colorsOf(status);
+  const where = pageOf(chapter.id, (page) => t('front.pages.of', { name: chapter.name, page }));
+  const tile = html`<div class="alert line" style="background: ${ground}; color: ${ink}">
+    ${sign}
+    <div class="grow">
+      <b>${title}</b>${[...lines, ...(linked ? [where] : [])].map((line) => html`<p>${line}</p>`)}
+    </div>
+  </div>`;
+  // A list of codes needs more width than one sentence.
+  const share = lines.length > 1 ? 1.6 : 1;
+  return html`<div style="flex-grow: ${share}">${linked ? linkTo(chapter.id, tile) : tile}</div>`;
+}
+
+/** Side by side. `linked` ones lead to their chapters. */
+export function alertRow(content: Content, linked: boolean): Part {
+  const tiles = alertsOf(content).map((alert) => alertTile(alert, linked));
+  return tiles.length > 0 && html`<div class="alerts">${tiles}</div>`;
 }
 
 function photoWarning({ pictures: { damaged } }: Content): Part {
@@ -50,31 +129,8 @@ function photoWarning({ pictures: { damaged } }: Content): Part {
   return damaged.length > 0 && notice('advisory', t('report.photos.damaged', { photos }));
 }
 
-/** They may cost no points, so the findings alone would not name them. */
-function codesWarning({ report }: Content): Part {
-  if (!scanShowsTrouble(report)) return '';
-  const { codes, lampOn } = report.scan;
-  const named = [...new Set(codes.map(({ code, title }) => `${code}: ${title}`))];
-  const title = dotted(
-    named.length > 0 && t('report.scan.count', { count: named.length }),
-    lampOn && t('report.scan.lampOn'),
-  );
-  return notice('advisory', title, small(shortList(named, 2 * ONE_LINE)));
-}
-
-/** No finding names them, yet they can say anything. */
-export function notesInBrief({ report }: Content): Part {
-  const notes = unratedNotes(report).map(
-    ({ title, note }) => `${title}: ${note.replace(/\.$/, '')}`,
-  );
-  const title = t('report.findings.unratedNotes', { notes: shortList(notes, LETTERS_OF_NOTES) });
-  return notes.length > 0 && notice('na', title);
-}
-
-/** What a reader of the first page alone must not miss, in a line each. */
-export function frontPageWarnings(content: Content): Part[] {
+/** What the reader must know of the document itself. They stand under the masthead. */
+export function recordNotices(content: Content): Part[] {
   const altered = content.signed?.altered && notice('safety', t('damage.alteredWarning'));
-  return [altered, recallWarning(content), codesWarning(content), photoWarning(content)].filter(
-    Boolean,
-  );
+  return [altered, photoWarning(content)].filter(Boolean);
 }
