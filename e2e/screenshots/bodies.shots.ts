@@ -15,6 +15,7 @@ for (const [name, ...facts] of [
   ['pickup', 'Pickup', '4WD'],
   ['two-door-pickup', 'Two-door pickup', 'Electric', '4WD'],
   ['van', 'Van', 'Rear'],
+  ['crossover', 'SUV or hatch', 'AWD'],
 ]) {
   test(`the drawings of a ${name}`, async ({ app }) => {
     await app.start();

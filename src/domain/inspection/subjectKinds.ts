@@ -1,7 +1,7 @@
 import { type Assessment, type Coverage, coverageOf } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
 import { remembered } from '../basics/remembered';
-import { idOf, kindOf, type Subject, type SubjectKind } from '../basics/subject';
+import { idOf, kindOf, type SubjectKind } from '../basics/subject';
 import { wallClock } from '../basics/text/dates';
 import { axleOf } from '../basics/wheels';
 import type { Panel } from '../drawings/panels';
