@@ -29,6 +29,7 @@ const FLOORS = [
   'topics/brakes',
   'topics/paint',
   'topics/pins',
+  'topics/questions',
   'topics/codes',
   'topics/photos',
   'topics/recalls',

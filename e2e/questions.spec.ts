@@ -33,7 +33,12 @@ test('pasted questions are answered, corrected, checked at Finish and locked', a
   await expect(app.text('1 of 3 answered')).toBeVisible();
   await app.relaunch();
   await expect(app.group(RUST)).toContainText('Only on the surface.');
-  await expect(app.button(/^Photo/, app.group(RUST))).toBeVisible();
+  await app.tap(`Photo 1 of ${RUST}`);
+  await app.tap('Move');
+  await app.page.getByRole('searchbox').fill('towed');
+  await app.tap(/^Has it towed/);
+  await app.tap('Done');
+  await expect(app.button('Photo 1 of Has it towed?')).toBeVisible();
 
   await app.tap('Done');
   await app.tap('Finish');

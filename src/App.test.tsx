@@ -42,7 +42,7 @@ const LANDMARKS = {
   Paint: 'Hood',
   Diagram: /^Undercarriage/,
   Codes: 'P0456',
-  Questions: 'What does the client want to know?',
+  Questions: 'Is the mileage genuine?',
   Recalls: /^Source/,
   Camera: '1 photo',
   PhotoWalk: /Left front$/,

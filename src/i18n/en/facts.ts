@@ -19,7 +19,7 @@ export const facts = {
   assumedCause: '{{count}} by {{fact}} ({{value}}, assumed)',
   lookupPending: 'Lookup pending',
   vinCheck: 'VIN: {{check}}',
-  moreDetails: 'Make, model, odometer and client',
+  moreDetails: 'Make, model, odometer, price and client',
   ruledOut_one: '{{count}} answered item doesn’t apply',
   ruledOut_other: '{{count}} answered items don’t apply',
   ruledOutDetail: 'What you recorded prints, unless you clear it.',
