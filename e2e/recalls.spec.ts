@@ -8,6 +8,14 @@ async function sharedPages(app: Inspector, button: string | RegExp) {
   return text.map((page) => page.replace(/\s+/g, ' '));
 }
 
+/** From Exports. */
+async function relaunchOnList(app: Inspector) {
+  await app.back();
+  await app.back();
+  await expect(app.heading('Inspections')).toBeVisible();
+  await app.relaunch();
+}
+
 test('an unmatched name is chosen and changed, offline and after signing', async ({ app }) => {
   await app.start('EV', BOLT);
   await expect(recallsTile(app)).toContainText('No match');
@@ -33,7 +41,7 @@ test('an unmatched name is chosen and changed, offline and after signing', async
   const signed = await app.sql('SELECT * FROM signed_records');
   expect((await sharedPages(app, /^Summary/)).join()).toContain('Model name not matched');
 
-  await app.relaunch();
+  await relaunchOnList(app);
   await app.turnKnob('online', true);
   await app.tap(/^2022 Chevrolet Bolt/);
   await expect(recallsTile(app)).toContainText('1 foundafter signing');
@@ -60,8 +68,9 @@ test('a do-not-drive recall after signing prompts until a PDF with it is shared'
   await app.receive(/CSV/);
   await app.tap('See the recall');
   await expect(app.text(/This arrived after signing/)).toBeVisible();
+  await app.tap('Done');
 
-  await app.relaunch();
+  await relaunchOnList(app);
   await app.tap(/Recall after signing: resend/);
   await app.tap('Exports');
   await expect(prompt).toBeVisible();
@@ -71,7 +80,7 @@ test('a do-not-drive recall after signing prompts until a PDF with it is shared'
     await expect(prompt).toBeHidden();
     await expect(app.button(pdf)).toContainText(/\d [kKM]B/);
   }
-  await app.relaunch();
+  await relaunchOnList(app);
   await expect(app.button(/^2003 Honda/)).not.toContainText('resend');
 });
 
