@@ -5,7 +5,7 @@ import { codeTitle } from './meaning';
 import { clearedNotice, type DistanceUnit } from './memoryReset';
 import { MONITOR_IDS, MONITOR_NAMES } from './monitors';
 import { isComplete, type Reading } from './reading';
-import { CODE_KINDS, type CodeKind, type Scan, type TroubleCode } from './scan';
+import { CODE_KINDS, type Scan, type TroubleCode } from './scan';
 import { CODE_TITLES } from './titles';
 
 export interface ReportCode extends TroubleCode {
