@@ -8,6 +8,7 @@ const SHAPES: [table: string, columns: number, start: RegExp][] = [
   ['addenda', 3, /^[\w-]+\n.*\n\{"(decode|recalls)":/],
   ['entries', 3, /^[\w-]+\n.+\n\{/],
   ['lookup_jobs', 4, /^[\w-]+\n\w+\n\d+\n\d+$/],
+  ['chains', 4, /^[\w-]+\n[\w-]+\n-?\d+\n(\d{4}-|$)/],
   ['templates', 2, /^(.+)\n\{"id":"\1"/],
   ['frozen_templates', 2, /^[\w-]+\n\{.*"vehicleClass":/],
   ['preferences', 2, /^\w+\n/],

@@ -1,26 +1,28 @@
-import { DEFAULT_PENALTIES, type Penalties } from './severity';
-import { type Tread, tread } from './tread';
+import { z } from 'zod';
+import { DEFAULT_PENALTIES, SEVERITIES } from './severity';
+import { tread, treadSchema } from './tread';
 
 /** What tires, brakes, paint and pins are judged by. A signed record keeps those of its day. */
-export interface Limits {
+export const limitsSchema = z.object({
   /** For every finding that is not an item's. */
-  penalties: Penalties;
-  treadThreshold: Tread;
+  penalties: z.record(z.enum(SEVERITIES), z.number()),
+  treadThreshold: treadSchema,
   /** At or under this depth a tire is a safety finding. */
-  wornOutTreadMm: number;
-  shoulderGapMm: number;
-  agingTireMonths: number;
-  oldTireMonths: number;
-  lowPadPct: number;
-  wornOutPadPct: number;
+  wornOutTreadMm: z.number(),
+  shoulderGapMm: z.number(),
+  agingTireMonths: z.number(),
+  oldTireMonths: z.number(),
+  lowPadPct: z.number(),
+  wornOutPadPct: z.number(),
   /** A rotor this close to its stamped minimum is flagged. */
-  rotorMarginMm: number;
-  fewestPaintReadings: number;
+  rotorMarginMm: z.number(),
+  fewestPaintReadings: z.number(),
   /** Both are distances from the median. */
-  nearPaintPct: number;
-  outlierPaintPct: number;
-  thickPaintMicrons: number;
-}
+  nearPaintPct: z.number(),
+  outlierPaintPct: z.number(),
+  thickPaintMicrons: z.number(),
+});
+export type Limits = z.infer<typeof limitsSchema>;
 
 /** Tread's own two limits come from the settings and the class of vehicle. */
 export const STANDARD_LIMITS: Omit<Limits, 'treadThreshold' | 'wornOutTreadMm'> = {

@@ -6,7 +6,7 @@ import type { Template } from '../templates/template';
 import { traitsOf } from '../templates/vehicleClasses';
 import type { Photo } from '../topics/photos/photo';
 import { describeVehicle, type Vehicle } from '../topics/vehicle/describeVehicle';
-import { type Entries, entryOrBlank } from './entries';
+import { type Entries, entryOrBlank, findEntry } from './entries';
 
 export interface Draft {
   status: 'draft';
@@ -42,7 +42,9 @@ export function startDraft(
   };
 }
 
-export function limitsOf({ template }: Draft, settings: Settings): Limits {
+export function limitsOf({ template, entries }: Draft, settings: Settings): Limits {
+  const correction = findEntry(entries, 'correction');
+  if (correction) return correction.limits;
   const { thresholdSetting, wornOutTreadMm } = traitsOf(template);
   return { ...STANDARD_LIMITS, treadThreshold: settings[thresholdSetting], wornOutTreadMm };
 }

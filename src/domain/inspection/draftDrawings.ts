@@ -14,7 +14,7 @@ import type { PanelEntry } from '../topics/paint/panelEntry';
 import type { PinEntry } from '../topics/pins/pinEntry';
 import type { Draft } from './draft';
 import { type Edit, patchEntry } from './edits';
-import { entriesOfKind, entryOrBlank } from './entries';
+import { entriesOfKind, entryOrBlank, findEntry } from './entries';
 import { factsOf } from './vehicleFacts';
 
 export function showing(diagram: Diagram, drawings: DrawingId[]): DrawingId | undefined {
@@ -56,9 +56,11 @@ export function ownDrawings(draft: Draft): DrawingIds {
   const held = [...entryOrBlank(entries, 'facts').drawings, ...traitsOf(template).firstDrawings];
   const worked = new Set(entriesOfKind(entries, 'pin').map(([, pin]) => pin.diagram));
   if (hasPaintWork(draft)) worked.add('body');
+  const fitted = findEntry(entries, 'correction')?.fittedDrawings ?? [];
   return fittingDrawings(factsOf(draft)).map((fitting) => {
     const { diagram } = drawingOf(fitting);
-    return (worked.has(diagram) && showing(diagram, held)) || fitting;
+    const holds = worked.has(diagram) || fitted.includes(fitting);
+    return (holds && showing(diagram, held)) || fitting;
   }) as DrawingIds;
 }
 

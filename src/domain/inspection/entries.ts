@@ -13,6 +13,7 @@ import { signoffSchema } from '../topics/signoff/signoff';
 import { tireEntrySchema } from '../topics/tires/tireEntry';
 import { decodeSchema } from '../topics/vehicle/decodeEntry';
 import { chosenFactsSchema, detailsSchema, identitySchema } from '../topics/vehicle/vehicleEntries';
+import { correctionEntrySchema } from './correctionEntry';
 
 const SUBJECT_ENTRIES = {
   question: questionEntrySchema,
@@ -34,6 +35,7 @@ const ENTRY_SCHEMAS = {
   decode: decodeSchema,
   recalls: recallsSchema,
   signoff: signoffSchema,
+  correction: correctionEntrySchema,
   added: addedItemSchema,
   /** Digits on the number pad that do not count yet. */
   pending: z.object({ text: z.string().default('') }),
@@ -63,7 +65,8 @@ export type EntryKey =
   | 'facts'
   | 'decode'
   | 'recalls'
-  | 'signoff';
+  | 'signoff'
+  | 'correction';
 export type Entry<Key extends EntryKey = EntryKey> = EntryOfKind<KindOf<Key>>;
 export type Entries = Readonly<Partial<Record<string, Entry>>>;
 

@@ -98,6 +98,7 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
     // It was signed under no terms, so it gets none.
     business: { name: '', phone: '', email: '', terms: '', logo: null },
     questions: [],
+    correction: null,
     // Their numbers stay as they were signed.
     findings: stored.findings
       .map((finding) => ({ ...finding, title: headlines.get(finding.subject) ?? finding.title }))

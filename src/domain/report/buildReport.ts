@@ -2,7 +2,7 @@ import { SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import { roundTo, sum } from '../basics/text/numbers';
 import { type Draft, limitsOf, vehicleOf } from '../inspection/draft';
 import { paintDrawingOf, shownDrawings } from '../inspection/draftDrawings';
-import { entryOrBlank } from '../inspection/entries';
+import { entryOrBlank, findEntry } from '../inspection/entries';
 import { assessKind, type SubjectResults } from '../inspection/subjectKinds';
 import { printedFactsOf } from '../inspection/vehicleFacts';
 import { businessOf } from '../settings/business';
@@ -42,6 +42,11 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     ]),
   ) as FiledGroups;
   const panels = filed.panel.flat();
+  const correction = findEntry(entries, 'correction');
+  const { name, credentials } = correction?.inspector ?? {
+    name: settings.inspectorName,
+    credentials: settings.inspectorCredentials,
+  };
   return {
     inspectionId: draft.id,
     createdAt: draft.createdAt,
@@ -49,11 +54,8 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     vehicleClass: template.vehicleClass,
     limits,
     drawings: shownDrawings(draft),
-    inspector: {
-      name: settings.inspectorName.trim(),
-      credentials: settings.inspectorCredentials.trim(),
-    },
-    business: businessOf(settings),
+    inspector: { name: name.trim(), credentials: credentials.trim() },
+    business: correction?.business ?? businessOf(settings),
     vehicle: vehicleOf(draft),
     facts: printedFactsOf(draft),
     views: filed.view.flat(),
@@ -78,5 +80,14 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     breakdown: sheet.lines.filter((line) => !sheet.isEmptied(line)),
     ...totals(sheet),
     signoff: entryOrBlank(entries, 'signoff'),
+    correction: correction
+      ? {
+          replacesId: correction.replacesId,
+          replacesFingerprint: correction.replacesFingerprint,
+          replacesSignedAt: correction.replacesSignedAt,
+          reason: correction.reason.trim(),
+          changes: [],
+        }
+      : null,
   };
 }

@@ -42,6 +42,15 @@ export interface ReportSection extends ScoreLine {
   items: ReportItem[];
 }
 
+export interface ReportCorrection {
+  replacesId: string;
+  replacesFingerprint: string;
+  replacesSignedAt: string;
+  reason: string;
+  /** What differs from the report that it replaces. A draft works this out only when it is read. */
+  changes: string[];
+}
+
 /** All that screens and exports show. It is free to change: signing stores a record of its own. */
 export interface Report {
   inspectionId: string;
@@ -78,6 +87,7 @@ export interface Report {
   safetyCount: number;
   estimate: { total: number; pricedCount: number };
   signoff: Signoff;
+  correction: ReportCorrection | null;
 }
 
 /** A signed report's items hold only what prints. */

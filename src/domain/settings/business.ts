@@ -1,14 +1,16 @@
-import type { Logo } from './logo';
+import { z } from 'zod';
+import { logoSchema } from './logo';
 import type { Settings } from './settings';
 
 /** Whose name the report goes out under. What is unset is empty. */
-export interface Business {
-  name: string;
-  phone: string;
-  email: string;
-  terms: string;
-  logo: Logo | null;
-}
+export const businessSchema = z.object({
+  name: z.string(),
+  phone: z.string(),
+  email: z.string(),
+  terms: z.string(),
+  logo: logoSchema.nullable(),
+});
+export type Business = z.infer<typeof businessSchema>;
 
 export const STANDARD_TERMS =
   'This report covers only what could be seen, heard and measured on the day of the inspection. ' +

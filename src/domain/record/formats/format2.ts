@@ -323,6 +323,14 @@ const limits = z.object({
   thickPaintMicrons: number,
 });
 
+const correction = z.object({
+  replacesId: id,
+  replacesFingerprint: text,
+  replacesSignedAt: text,
+  reason: text,
+  changes: texts,
+});
+
 export const format2Schema = z.object({
   format: z.literal(2),
   signedAt: text,
@@ -369,6 +377,7 @@ export const format2Schema = z.object({
       reason: text,
       signature: text.regex(/^[MLQ\d .]*$/),
     }),
+    correction: correction.nullable(),
   }),
 });
 export type Format2 = z.infer<typeof format2Schema>;
