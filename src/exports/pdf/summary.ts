@@ -29,7 +29,7 @@ const FEW_FINDINGS = 3;
 const PHOTO = { width: 168, height: 118 };
 
 /** In lines of a long reason. Findings leave it its `share`; only notices take from that. */
-const LINES = { most: 18, share: 6, least: 2, finding: 1.5, notice: 2, alerts: 5 };
+const LINES = { most: 18, share: 5, least: 2, finding: 1.5, notice: 2, alerts: 5 };
 
 /** A long reason gives way to the serious findings, and the lesser findings to it. */
 function linesOfReason(content: Content): number {

@@ -19,6 +19,7 @@ export const front = {
   pages: {
     short: 'p. {{page}}',
     long: 'Page {{page}}',
+    from: '(from page {{page}})',
     of: '{{name}}, page {{page}}',
     rest: 'The rest are on page {{page}}',
   },
@@ -43,9 +44,11 @@ export const front = {
   },
   questions: {
     title: 'Your questions',
-    askedBy: 'Asked by',
+    askedBy: 'Asked by {{name}}',
     unanswered: 'Not answered',
-    inPhotos: 'Answered in photos',
+    photos: 'Photos for your questions',
+    seePhotos_one: 'See photo {{numbers}}',
+    seePhotos_other: 'See photos {{numbers}}',
   },
   glance: {
     title: 'At a glance',

@@ -5,7 +5,7 @@ import { aboveFoot } from '../front/fitting';
 import { glanceChapter } from '../front/glance';
 import { masthead } from '../front/masthead';
 import { majorTopline, topline } from '../front/pieces';
-import { questionsChapter } from '../front/questions';
+import { questionPhotos, questionsChapter } from '../front/questions';
 import { whatIsSound } from '../front/sound';
 import { notesInBrief } from '../front/unratedNotes';
 import { reasonText, verdict, wideVerdict } from '../front/verdict';
@@ -18,7 +18,7 @@ import { pricedText } from '../parts/keyFigures';
 import { alertRow, alertsOf, recordNotices } from '../parts/warnings';
 import { gapsInBrief } from './gaps';
 
-const WORST = { most: 4, least: 2 };
+const WORST_FINDINGS = 4;
 /** With no more findings than this, page 1 has room for what is sound. */
 const FEW_FINDINGS = 1;
 const PHOTO = { width: 218, height: 146 };
@@ -43,7 +43,8 @@ function opening(content: Content): Blocks {
 function worstCount(content: Content): number {
   const notices = recordNotices(content).length + notesInBrief(content.report).length;
   const tallAlerts = alertsOf(content).some(({ lines }) => lines.length > 1);
-  return Math.max(WORST.least, WORST.most - notices - Number(tallAlerts));
+  // Each takes about half a row.
+  return WORST_FINDINGS - Math.ceil((notices + Number(tallAlerts)) / 2);
 }
 
 function worstFindings(content: Content): Blocks {
@@ -94,5 +95,6 @@ export function frontPages(content: Content): Blocks {
     ...questionsChapter(content),
     ...glanceChapter(content),
     ...remainingFindings(content),
+    ...questionPhotos(content),
   ];
 }

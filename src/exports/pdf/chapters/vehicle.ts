@@ -47,6 +47,7 @@ function vehicleFacts({ report }: Content): Html[] {
     [t('report.cover.client'), vehicle.clientName],
     [t('report.cover.inspector'), inspector.name, inspector.credentials],
     [t('vehicle.location'), vehicle.location],
+    [t('front.stockNumber'), vehicle.stockNumber],
   ];
   return facts.flatMap(([label = '', value, detail]) =>
     value ? [fact(label, value, detail)] : [],

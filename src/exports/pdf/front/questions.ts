@@ -1,43 +1,49 @@
 import type { ReportQuestion } from '../../../domain/report/report';
 import { t } from '../../../i18n';
 import type { Content } from '../content';
-import { html } from '../html';
-import { anchor } from '../navigation';
-import { type Blocks, isLong, leadIn, typed, under, whole } from '../parts/blocks';
-import { photoRows } from '../parts/photos';
+import { html, type Part } from '../html';
+import { anchor, linkTo, pageOf } from '../navigation';
+import { type Blocks, bookmarked, isLong, leadIn, typed, under, whole } from '../parts/blocks';
+import { gallery } from '../parts/photos';
 import { majorTopline } from './pieces';
 
-/** The answer stands beside its question, unless either is long enough to run over pages. */
-function questionBlocks({ title, answer, photos }: ReportQuestion, content: Content): Blocks {
-  const reply = answer
-    ? typed(answer)
-    : html`<span class="muted"
-        >${t(photos.length > 0 ? 'front.questions.inPhotos' : 'front.questions.unanswered')}</span
-      >`;
-  const asked = html`<p class="asked">${typed(title)}</p>`;
-  const words = isLong(title + answer)
-    ? [leadIn(html`<div class="question">${asked}</div>`), html`<div>${reply}</div>`]
-    : [
-        whole(
-          html`<div class="question beside">
-            ${asked}
-            <div class="grow">${reply}</div>
-          </div>`,
-        ),
-      ];
-  const rows = photoRows(photos, content).map(
-    (row) => html`<div class="answer-photos">${row}</div>`,
-  );
-  return words.length > 1 ? [...words, ...rows] : under(html`${words}`, rows);
+const PHOTOS_ID = 'question-photos';
+
+function photosInBrief({ photos }: ReportQuestion): Part {
+  if (photos.length === 0) return '';
+  const numbers = photos.map(({ number }) => number).join(', ');
+  const see = t('front.questions.seePhotos', { count: photos.length, numbers });
+  const where = pageOf(PHOTOS_ID, (page) => t('front.pages.from', { page }));
+  return linkTo(PHOTOS_ID, html`<p class="small">${see} ${where}</p>`);
 }
 
-export function questionsChapter(content: Content): Blocks {
-  const { questions, vehicle } = content.report;
+/** The answer stands beside its question, unless they are long enough to run over pages. */
+function questionBlocks(question: ReportQuestion): Blocks {
+  const { title, answer, photos } = question;
+  const reply =
+    answer || photos.length > 0
+      ? [typed(answer), photosInBrief(question)]
+      : html`<span class="muted">${t('front.questions.unanswered')}</span>`;
+  const asked = html`<p class="asked">${typed(title)}</p>`;
+  const answered = html`<div class="grow">${reply}</div>`;
+  return isLong(title + answer)
+    ? [leadIn(html`<div class="question">${asked}</div>`), answered]
+    : [whole(html`<div class="question beside">${asked}${answered}</div>`)];
+}
+
+export function questionsChapter({ report: { questions, vehicle } }: Content): Blocks {
   if (questions.length === 0) return [];
-  const title = t('front.questions.title');
-  const asker = vehicle.clientName && [t('front.questions.askedBy'), ' ', vehicle.clientName];
+  const asker = vehicle.clientName && t('front.questions.askedBy', { name: vehicle.clientName });
   return under(
-    majorTopline([anchor('questions', title), title], asker),
-    questions.flatMap((question) => questionBlocks(question, content)),
+    majorTopline(bookmarked('questions', t('front.questions.title')), asker),
+    questions.flatMap(questionBlocks),
   );
+}
+
+/** Apart from their answers, so that they cannot crowd the sections off page 2. */
+export function questionPhotos(content: Content): Blocks {
+  const photos = content.report.questions.flatMap((question) => question.photos);
+  if (photos.length === 0) return [];
+  const head = majorTopline([anchor(PHOTOS_ID), t('front.questions.photos')], '');
+  return under(head, gallery(photos, content));
 }

@@ -88,7 +88,6 @@ export const FRONT_STYLES = new Html(`<style>
 .topline + * .question { border: 0 }
 .asked { color: ${color.navy}; font-weight: 700 }
 .beside > .asked { width: 200px }
-.answer-photos { padding-bottom: 8px }
 .glance { display: flex; gap: 6px; padding-top: 6px }
 .glance > * { width: ${(PRINT_AREA.width - 18) / 4}px; display: grid; grid-template-columns: 100% }
 .glance .card { min-height: 58px; height: 100%; padding: 7px 8px; gap: 4px; border: 1px solid ${color.line}; border-radius: 10px;

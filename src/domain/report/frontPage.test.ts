@@ -1,0 +1,30 @@
+import { reportWith } from '../../../test/drafts';
+import { writeOff } from '../../../test/pdf/frontPages';
+import { cleanCar } from '../../../test/pdf/vehicles';
+import { type Edit, patchEntry } from '../inspection/edits';
+import { findingsByBand, odometerFinding, soundSections } from './frontPage';
+
+const wrecked = reportWith(writeOff.edits, writeOff.template);
+const cleanCarWith = (...edits: Edit[]) =>
+  reportWith([...cleanCar.edits, ...edits], cleanCar.template);
+
+it('puts every finding in exactly one band of the estimate', () => {
+  const bands = findingsByBand(wrecked);
+  expect(bands.flatMap(([, findings]) => findings)).toEqual(wrecked.findings);
+  expect(bands[0]![1]).toHaveLength(wrecked.safetyCount);
+});
+
+it('points from the mileage to a finding that doubts it', () => {
+  expect(odometerFinding(wrecked)?.title).toContain('174,200');
+  expect(odometerFinding(cleanCarWith())).toBeUndefined();
+});
+
+it.each([
+  ['a finding', { padPct: 5 }],
+  ['an unrated note', { note: 'Hose is wet' }],
+  ['a part that was not seen', { rotor: null }],
+  ['a gap', { padPct: null, rotor: null }],
+])('calls no section with %s clear', (_, patch) => {
+  const sections = soundSections(cleanCarWith(patchEntry('brake:lf', patch)));
+  expect(sections.filter(({ clear }) => !clear).map(({ title }) => title)).toEqual(['Brakes']);
+});
