@@ -5,6 +5,13 @@ export const SEVERITIES = ['minor', 'moderate', 'major', 'safety'] as const;
 export const severitySchema = z.enum(SEVERITIES);
 export type Severity = z.infer<typeof severitySchema>;
 
+export const SEVERITY_NAMES: Record<Severity, string> = {
+  minor: 'Minor',
+  moderate: 'Moderate',
+  major: 'Major',
+  safety: 'Safety',
+};
+
 export const penaltiesSchema = z.record(severitySchema, z.number().min(0));
 export type Penalties = z.infer<typeof penaltiesSchema>;
 

@@ -1,14 +1,9 @@
+import { SEVERITY_NAMES } from '../../domain/basics/severity';
+import { OUTCOME_NAMES } from '../../domain/topics/items/assessItem';
+import { RECOMMENDATION_NAMES } from '../../domain/topics/signoff/signoff';
+
 export const findings = {
-  outcome: {
-    pass: 'Pass',
-    advisory: 'Advisory',
-    fail: 'Fail',
-    na: 'N/A',
-    recorded: 'Recorded',
-    reference: 'For reference',
-    ungraded: 'Not graded',
-    notInspected: 'Not inspected',
-  },
+  outcome: OUTCOME_NAMES,
   wheelStatus: {
     flagged: 'Flagged',
     noFlags: 'No flags',
@@ -17,8 +12,8 @@ export const findings = {
     notInspected: 'Not inspected',
     notFitted: 'Not fitted',
   },
-  severity: { minor: 'Minor', moderate: 'Moderate', major: 'Major', safety: 'Safety' },
-  recommendation: { proceed: 'Proceed', negotiate: 'Negotiate', walk_away: 'Walk away' },
+  severity: SEVERITY_NAMES,
+  recommendation: RECOMMENDATION_NAMES,
   severityLabel: 'Severity',
   pointsAtWeight: 'Points off at weight ×{{weight}}',
   noSeverity: 'Choose one to make this a finding.',

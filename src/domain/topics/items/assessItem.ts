@@ -29,6 +29,17 @@ import type { Obstacle, OtherFigures } from './otherFigures';
 
 export type Outcome = Result | Grade | 'notInspected';
 
+export const OUTCOME_NAMES: Record<Outcome, string> = {
+  pass: 'Pass',
+  advisory: 'Advisory',
+  fail: 'Fail',
+  na: 'N/A',
+  recorded: 'Recorded',
+  reference: 'For reference',
+  ungraded: 'Not graded',
+  notInspected: 'Not inspected',
+};
+
 /** What prints of an item. Nothing that the inspector withdrew is in it. */
 export interface ItemResult {
   kind: TemplateItem['kind'];
