@@ -8,7 +8,7 @@ import { scanChapter } from './chapters/scan';
 import { scoreChapter } from './chapters/score';
 import { sectionChapters } from './chapters/sections';
 import { vehicleChapter } from './chapters/vehicle';
-import type { Content, PdfLayout } from './content';
+import type { PdfLayout } from './content';
 import { newPage } from './parts/blocks';
 
 export const fullReport: PdfLayout = {

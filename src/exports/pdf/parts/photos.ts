@@ -49,7 +49,7 @@ export function pictureBox({ width, height }: Size, layers: Part): Html {
 }
 
 /** "Photo 14 · 9:38 AM", with the date too if it is not the inspection's. */
-export function photoStamp(photo: ReportPhoto, { report, pictures }: Content): string {
+function photoStamp(photo: ReportPhoto, { report, pictures }: Content): string {
   const sameDay = formatDate(photo.takenAt) === formatDate(report.createdAt);
   const time = (sameDay ? formatTime : formatDateTime)(photo.takenAt);
   const damage = pictures.damaged.find((damaged) => damaged.photo.id === photo.id)?.damage;
