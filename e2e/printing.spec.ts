@@ -37,6 +37,7 @@ async function expectAllToLead(page: Page, { bytes, pages, prints }: Pdf, markup
   const pageIn = (words: string) => Number(words.match(/\d+/g)?.at(-1));
   const { links, bookmarks } = await readNavigation(bytes);
 
+  expect([linked, numbers, bookmarks].map(({ length }) => length)).not.toContain(0);
   expect(links).toHaveLength(linked.length);
   linked.forEach(({ id, text, number }, index) => {
     const link = links[index];

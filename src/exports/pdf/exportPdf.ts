@@ -7,7 +7,6 @@ import { t } from '../../i18n';
 import { partOf } from '../../storage/progress';
 import type { ExportJob, ExportResult } from '../exportJob';
 import type { PdfLayout } from './content';
-import { printableDocument } from './document';
 import { fullReport } from './fullReport';
 import { vinText } from './parts/identity';
 import { loadPictures } from './pictures';
@@ -30,7 +29,7 @@ function standing(signed: SignedInspection | null): { status: string; watermark:
 }
 
 export async function exportPdf(job: ExportJob, layout: PdfLayout): Promise<ExportResult> {
-  const { storage, printer, inspection, report } = job;
+  const { storage, inspection, report } = job;
   const { files } = storage.services;
   const signed = inspection.status === 'signed' ? inspection : null;
   const addendum = signed && reportAddendum(signed.addendum);
