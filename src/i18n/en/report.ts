@@ -17,9 +17,7 @@ export const report = {
   laterAnswer: 'A later answer is in the addendum',
   andMore: 'and {{count}} more',
   columns: {
-    finding: 'Finding',
     section: 'Section',
-    severity: 'Severity',
     points: 'Points',
     estimate: 'Estimate',
     item: 'Item',
