@@ -8,6 +8,7 @@ import { settingsSchema } from '../domain/settings/settings';
 import type { StorageServices } from '../services';
 import type { Query } from '../services/database';
 import { isDamage } from '../storage/damage';
+import { IS_REPLACED } from '../storage/inspections/chains';
 import { type InspectionSource, readDraft } from '../storage/inspections/readDraft';
 import { migrate } from '../storage/migrate';
 import type { Progress } from '../storage/progress';
@@ -67,7 +68,11 @@ async function agrees(query: Query, row: InspectionRow, record: SignedRecord): P
     [row.id],
   );
   const hashes = new Map(photos.map(({ id, sha256 }) => [id, sha256]));
+  const unmarked = await query(`SELECT 1 FROM inspections WHERE id = ? AND NOT ${IS_REPLACED}`, [
+    record.report.correction?.replacesId ?? null,
+  ]);
   return (
+    unmarked.length === 0 &&
     record.signedAt === row.signedAt &&
     JSON.stringify(readJson(summarySchema, row.summary ?? '')) ===
       JSON.stringify(summarySchema.parse(summarize(record.report))) &&

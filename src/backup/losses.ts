@@ -25,6 +25,7 @@ const LOSS_KINDS = [
   'missing',
   'altered',
   'lookups',
+  'chain',
   'strayPhotos',
 ] as const;
 

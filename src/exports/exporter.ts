@@ -11,7 +11,7 @@ import type { Storage } from '../storage/storage';
 import { createTaskQueue } from '../storage/taskQueue';
 import type { ExportJob, ExportResult } from './exportJob';
 import { EXPORT_KINDS, type ExportKind, FORMATS } from './exportKinds';
-import { exportName } from './fileNames';
+import { exportName, nameMark } from './fileNames';
 
 export interface ExportedFile extends Pick<ExportResult, 'lateWarnings'> {
   path: string;
@@ -32,6 +32,7 @@ function printsAlike(one: Inspection, other: Inspection): boolean {
   if (one.status === 'draft' || other.status === 'draft') return one === other;
   return (
     one.record === other.record &&
+    one.replacedAt === other.replacedAt &&
     LOOKUP_TYPES.every((type) => one.addendum[type] === other.addendum[type])
   );
 }
@@ -120,8 +121,8 @@ export class Exporter {
     const { files } = storage.services;
     const { write, mimeType } = FORMATS[kind];
     const folder = `${exportFolder(job.inspection.id)}/${kind}`;
-    const draft = job.inspection.status === 'draft';
-    const basePath = `${folder}/${exportName(job.report, draft, t(`files.kinds.${kind}.title`))}`;
+    const mark = nameMark(job.inspection);
+    const basePath = `${folder}/${exportName(job.report, mark, t(`files.kinds.${kind}.title`))}`;
     try {
       const { paths, lateWarnings, ...result } = await write({
         ...job,

@@ -21,7 +21,7 @@ test('any model and VIN give a name that every file system takes', () => {
         patchEntry('identity', { vin, nonStandard: true }),
         patchEntry('details', { overrides: { model } }),
       ]);
-      const name = exportName(report, true, 'Full-size photos');
+      const name = exportName(report, 'DRAFT', 'Full-size photos');
       expect(name).toMatch(/^DRAFT_[^\p{C}\s<>:"/\\|?*%#.]+$/u);
       expect(Buffer.byteLength(`${name}_Part-1-of-2.zip`)).toBeLessThan(255);
     }),

@@ -1,3 +1,4 @@
+import { type Inspection, isReplaced } from '../domain/record/inspection';
 import type { ReportPhoto } from '../domain/report/finding';
 import type { Report } from '../domain/report/report';
 import { t } from '../i18n';
@@ -12,10 +13,16 @@ export function namePart(text: string): string {
   return [...words.join('-')].slice(0, LONGEST_PART).join('').replace(/-$/, '');
 }
 
+/** What a file's name starts with, unless its report is the one to rely on. */
+export function nameMark(inspection: Inspection): string {
+  if (inspection.status === 'draft') return t('files.csv.draft');
+  return isReplaced(inspection) ? t('corrections.replacedMark') : '';
+}
+
 /** "DRAFT_2019-Honda-Civic_541938_2025-06-15_Full-report", without the extension. */
-export function exportName({ vehicle, createdAt }: Report, draft: boolean, what: string): string {
+export function exportName({ vehicle, createdAt }: Report, mark: string, what: string): string {
   const serial = vehicle.vin.slice(-SERIAL_LENGTH);
-  return [draft ? t('files.csv.draft') : '', vehicle.title, serial, createdAt.slice(0, 10), what]
+  return [mark, vehicle.title, serial, createdAt.slice(0, 10), what]
     .map(namePart)
     .filter(Boolean)
     .join('_');

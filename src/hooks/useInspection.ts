@@ -15,6 +15,7 @@ import { useSettings } from './useSettings';
 export const [OpenInspectionProvider, useOpenInspection] = requiredContext<{
   inspectionId: string;
   locked: boolean;
+  replaced: boolean;
 }>('inspection');
 
 /**

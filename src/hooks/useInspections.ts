@@ -35,15 +35,19 @@ export function useInspectionList(search: string): UseInfiniteQueryResult<Listed
   });
   const client = useQueryClient();
   // On a full disk, a deleted inspection's rows may have to wait for room.
-  const isGone = (id: string): boolean =>
-    beingDeleted.includes(id) || client.getQueryData(inspectionKey(id)) === null;
+  const isLeft = ({ id }: { id: string }): boolean =>
+    !beingDeleted.includes(id) && client.getQueryData(inspectionKey(id)) !== null;
   return useInfiniteQuery({
     queryKey: [...LIST_KEY, search],
     queryFn: ({ pageParam }) =>
       queue.drain().then(() => listInspections(database.query, search, pageParam)),
     initialPageParam: 0,
     getNextPageParam: (last, pages) => (last.length === PAGE_SIZE ? pages.length : null),
-    select: ({ pages }) => pages.flat().filter(({ id }) => !isGone(id)),
+    select: ({ pages }) =>
+      pages
+        .flat()
+        .filter(isLeft)
+        .map((row) => ({ ...row, earlier: row.earlier.filter(isLeft) })),
     placeholderData: keepPreviousData,
     staleTime: 0,
     enabled: useIsFocused(),

@@ -20,8 +20,9 @@ export function describeRow({ row, subject }: Omit<Loss, 'cause'>, report: Repor
 export function describeLoss(loss: Loss, report: Report): { title: string; detail: string } {
   const { row, cause } = loss;
   const rebuilt = row === 'template' ? 'template' : 'photo';
+  const advice = row === 'correction' || row === 'baseline' ? row : cause;
   return {
     title: t(`damage.causes.${cause}`, { name: describeRow(loss, report) }),
-    detail: t(`damage.advice.${cause === 'rebuilt' ? rebuilt : cause}`),
+    detail: t(`damage.advice.${advice === 'rebuilt' ? rebuilt : advice}`),
   };
 }

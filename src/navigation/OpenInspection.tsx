@@ -4,6 +4,7 @@ import { Screen } from '../components/frame/Screen';
 import { DeleteInspectionDialog } from '../components/inspections/DeleteInspectionDialog';
 import { Button } from '../components/ui/Button';
 import { Busy, EmptyState } from '../components/ui/EmptyState';
+import { isReplaced } from '../domain/record/inspection';
 import { DamagedRecordError, NewerRecordError } from '../domain/record/signedRecord';
 import {
   OpenInspectionProvider,
@@ -53,9 +54,10 @@ export function OpenInspection({ inspectionId, children }: Props): ReactNode {
   const navigation = useStack();
   const { isPending, error } = useLoadInspection(inspectionId);
   const status = useCachedInspection(inspectionId, (inspection) => inspection.status);
+  const replaced = !!useCachedInspection(inspectionId, isReplaced);
   const open = useMemo(
-    () => ({ inspectionId, locked: status === 'signed' }),
-    [inspectionId, status],
+    () => ({ inspectionId, locked: status === 'signed', replaced }),
+    [inspectionId, status, replaced],
   );
 
   if (status) return <OpenInspectionProvider value={open}>{children}</OpenInspectionProvider>;

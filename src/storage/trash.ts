@@ -22,9 +22,13 @@ export async function trashDeletedPhotos(query: Query, inspectionId: string | nu
   );
 }
 
-export async function emptyTrash({ database, photoFiles }: Storage): Promise<void> {
+export async function emptyTrash({ database, inspections, photoFiles }: Storage): Promise<void> {
   try {
-    for (const { path } of await database.query<{ path: string }>('SELECT path FROM trash')) {
+    // Queued, because a correction's folder is listed for as long as it is being filled.
+    const listed = await inspections.enqueue(() =>
+      database.query<{ path: string }>('SELECT path FROM trash'),
+    );
+    for (const { path } of listed) {
       // The list can come from a restored backup, which anyone could have written.
       if (isPhotoPath(path)) await photoFiles.remove(path);
       await database.query('DELETE FROM trash WHERE path = ?', [path]);

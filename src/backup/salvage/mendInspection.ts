@@ -47,6 +47,12 @@ async function reattachPhoto(
   );
 }
 
+async function noteLostEntries(query: Query, id: string, lost: LostRow[]): Promise<void> {
+  for (const { table, key } of lost) {
+    if (table === 'entries') await save(query, id, noteLoss(key[1] ?? '', 'unreadable'));
+  }
+}
+
 async function mendDraft(source: InspectionSource, id: string, lost: LostRow[]): Promise<Loss[]> {
   const { query } = source.database;
   const named = (kinds: Loss['kind'][]): Promise<Loss[]> =>
@@ -65,13 +71,13 @@ async function mendDraft(source: InspectionSource, id: string, lost: LostRow[]):
     return losses;
   }
 
+  await noteLostEntries(query, id, lost);
   const signed = await query('SELECT 1 FROM inspections WHERE id = ? AND signed_at NOT NULL', [id]);
   const kinds = new Set<Loss['kind']>(signed.length > 0 ? ['recordLost'] : []);
   for (const {
     table,
     key: [, row = ''],
   } of lost) {
-    if (table === 'entries') await save(query, id, noteLoss(row, 'unreadable'));
     if (table === 'photos') await reattachPhoto(source, id, row);
     if (table === 'signed_records') kinds.add('recordLost');
     if (table === 'inspections') kinds.add('date');
@@ -97,6 +103,8 @@ export async function mendInspection(
     .map((): Loss => ({ kind: 'lookups', inspectionId: id }));
   const stored = await storedRecord(source, id);
   if (stored.state === 'none') return [...lookups, ...(await mendDraft(source, id, lost))];
+  // A correction starts from these rows, and must know which of them are gone.
+  await noteLostEntries(query, id, lost);
   if (stored.state === 'sound') await rebuildFromRecord(query, stored.signed.record);
   await query('UPDATE inspections SET signed_at = coalesce(signed_at, created_at) WHERE id = ?', [
     id,

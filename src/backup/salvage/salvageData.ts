@@ -16,6 +16,7 @@ import type { Loss } from '../losses';
 import { withScratchDatabase } from '../scratchDatabase';
 import { sourceOf } from '../sourceOf';
 import { type Copied, copyRows, type LostRow } from './copyRows';
+import { mendChains } from './mendChains';
 import { mendInspection } from './mendInspection';
 import { openPages, schemaVersion, watched } from './pages';
 
@@ -107,6 +108,7 @@ async function mend(
     lostFrom.delete(id);
     await progress((index + 1) / inspections.length);
   }
+  losses.push(...(await mendChains(query, lostRows)));
   for (const [inspectionId, rows] of lostFrom) {
     // An id that only one index entry knows is damage to that entry, not an inspection.
     if (rows.length > 1) losses.push({ kind: 'inspection', inspectionId });

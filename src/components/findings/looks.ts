@@ -62,10 +62,21 @@ export function damageBadge(damage: 'altered' | 'unopenable'): BadgeProps {
   return { icon: 'file-alert', tone: 'fail', label: t(`damage.${damage}`) };
 }
 
-export function statusBadge(signed: boolean): BadgeProps {
+export interface Standing {
+  signed: boolean;
+  corrects: boolean;
+  replaced: boolean;
+}
+
+export function statusBadge({ signed, corrects, replaced }: Standing): BadgeProps {
+  if (replaced) return { icon: 'history', tone: 'advisory', label: t('corrections.replaced') };
   return signed
-    ? { icon: 'lock', label: t('common.signed') }
-    : { icon: 'pencil', tone: 'primary', label: t('common.draft') };
+    ? { icon: 'lock', label: t(corrects ? 'corrections.corrected' : 'common.signed') }
+    : {
+        icon: 'pencil',
+        tone: 'primary',
+        label: t(corrects ? 'corrections.draftTitle' : 'common.draft'),
+      };
 }
 
 /** "−7.5 · $280" */

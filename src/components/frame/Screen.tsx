@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useColors } from '../../providers/theme';
 import { layout } from '../../theme/layout';
 import { Header, type HeaderProps } from './Header';
+import { ReplacedStrip } from './ReplacedStrip';
 import { ScreenToastPlace } from './ToastPlace';
 import { UnsavedNotice } from './UnsavedNotice';
 
@@ -26,6 +27,7 @@ export function Screen({ children, footer, sheet, ...header }: ScreenFrame): Rea
         style={layout.fill}
       >
         <Header {...header} />
+        <ReplacedStrip />
         <UnsavedNotice />
         <View style={layout.fill}>{children}</View>
         <ScreenToastPlace atBottom={!footer} />

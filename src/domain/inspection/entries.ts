@@ -13,6 +13,7 @@ import { signoffSchema } from '../topics/signoff/signoff';
 import { tireEntrySchema } from '../topics/tires/tireEntry';
 import { decodeSchema } from '../topics/vehicle/decodeEntry';
 import { chosenFactsSchema, detailsSchema, identitySchema } from '../topics/vehicle/vehicleEntries';
+import { baselineSchema } from './baseline';
 import { correctionEntrySchema } from './correctionEntry';
 
 const SUBJECT_ENTRIES = {
@@ -36,6 +37,8 @@ const ENTRY_SCHEMAS = {
   recalls: recallsSchema,
   signoff: signoffSchema,
   correction: correctionEntrySchema,
+  /** Large, so it has a row that no edit rewrites. */
+  baseline: baselineSchema,
   added: addedItemSchema,
   /** Digits on the number pad that do not count yet. */
   pending: z.object({ text: z.string().default('') }),
@@ -66,7 +69,8 @@ export type EntryKey =
   | 'decode'
   | 'recalls'
   | 'signoff'
-  | 'correction';
+  | 'correction'
+  | 'baseline';
 export type Entry<Key extends EntryKey = EntryKey> = EntryOfKind<KindOf<Key>>;
 export type Entries = Readonly<Partial<Record<string, Entry>>>;
 

@@ -37,6 +37,13 @@ export function endJob(type: LookupType): JobChange {
   return { kind: 'job', type, schedule: null };
 }
 
+/** The jobs of the lookups that a copied draft still waits for. */
+export function unfinishedLookups(draft: Draft): JobChange[] {
+  return LOOKUP_TYPES.filter((type) => entryOrBlank(draft.entries, type).state === 'queued')
+    .filter((type) => type === 'decode' || searchOf(draftLookups(draft)))
+    .map(startJob);
+}
+
 export function draftLookups(draft: Draft): Lookups {
   return {
     decode: entryOrBlank(draft.entries, 'decode'),

@@ -4,14 +4,14 @@ import type { Template } from '../templates/template';
 import { traitsOf, type VehicleClass } from '../templates/vehicleClasses';
 import { type Draft, startDraft } from './draft';
 import { applyChanges, type Change, patchEntry } from './edits';
-import { type EntryKey, entryOrBlank } from './entries';
+import { type EntryKey, entryOrBlank, findEntry } from './entries';
 
 /** The kinds of entry and photo that belong to one checklist. The rest belong to the vehicle. */
 const OF_THE_CHECKLIST = ['item', 'added', 'tire', 'brake', 'panel', 'pin'];
 
 /** An answer that was taken back leaves a blank entry. */
 export function isBlank(key: string, entry: unknown): boolean {
-  if (['added', 'pin'].includes(kindOf(key))) return false;
+  if (['added', 'pin', 'correction', 'baseline'].includes(kindOf(key))) return false;
   return JSON.stringify(entry) === JSON.stringify(entryOrBlank({}, key as EntryKey));
 }
 
@@ -52,6 +52,7 @@ function fittingClass({ entries, template }: Draft): VehicleClass {
 export function betterTemplate(draft: Draft, starting: Template[]): Template | null {
   const fitting = fittingClass(draft);
   const { builtIn, vehicleClass } = draft.template;
+  if (findEntry(draft.entries, 'correction')) return null;
   if (!builtIn || fitting === vehicleClass || isChecklistBegun(draft)) return null;
   return starting.find((template) => template.vehicleClass === fitting) ?? null;
 }

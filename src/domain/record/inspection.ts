@@ -19,6 +19,8 @@ export interface SignedInspection {
   fingerprint: string;
   /** The stored text no longer has that fingerprint. */
   altered: boolean;
+  /** When a correction of it was signed. */
+  replacedAt: string | null;
   addendum: Addendum;
   /** There was an addendum, and it can no longer be read. */
   addendumLost: boolean;
@@ -32,8 +34,15 @@ export function isAltered(inspection: Inspection): boolean {
   return inspection.status === 'signed' && inspection.altered;
 }
 
+export function isReplaced(inspection: Inspection): boolean {
+  return inspection.status === 'signed' && !!inspection.replacedAt;
+}
+
+/** A replaced report is not worth sending again. */
 export function resendReasonOf(inspection: Inspection): ResendReason | null {
-  return inspection.status === 'signed' ? resendReason(inspection.addendum) : null;
+  return inspection.status === 'signed' && !inspection.replacedAt
+    ? resendReason(inspection.addendum)
+    : null;
 }
 
 /** By frozen template, which lasts as long as its draft, so each Report frees the one before. */

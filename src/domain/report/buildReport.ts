@@ -11,6 +11,7 @@ import { summarizePaint } from '../topics/paint/assessPaint';
 import { reportRecalls } from '../topics/recalls/reportRecalls';
 import { estimateOf, type Evidence } from './finding';
 import type { Report, ReportPin, ReportScan } from './report';
+import { reportCorrection } from './reportCorrection';
 import { ScoreSheet } from './scoreSheet';
 
 type FiledGroups = { [Kind in SubjectKind]: (SubjectResults[Kind] & Evidence)[][] };
@@ -47,7 +48,7 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     name: settings.inspectorName,
     credentials: settings.inspectorCredentials,
   };
-  return {
+  const report: Report = {
     inspectionId: draft.id,
     createdAt: draft.createdAt,
     templateName: template.name,
@@ -80,14 +81,8 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     breakdown: sheet.lines.filter((line) => !sheet.isEmptied(line)),
     ...totals(sheet),
     signoff: entryOrBlank(entries, 'signoff'),
-    correction: correction
-      ? {
-          replacesId: correction.replacesId,
-          replacesFingerprint: correction.replacesFingerprint,
-          replacesSignedAt: correction.replacesSignedAt,
-          reason: correction.reason.trim(),
-          changes: [],
-        }
-      : null,
+    correction: null,
   };
+  report.correction = reportCorrection(entries, report);
+  return report;
 }

@@ -7,13 +7,11 @@ import type {
   StatedSubject,
   Statement,
   Statements,
-} from './changesBaseline';
+} from '../inspection/baseline';
 import { coverStatements } from './changesCover';
 import { statedSubjects } from './changesSubjects';
 import { OUTCOME_NAMES } from '../topics/items/assessItem';
 import type { Report } from './report';
-
-export { type Baseline, baselineSchema } from './changesBaseline';
 
 /** The signature is no part of it, since a correction always has a new one. */
 export function baselineOf(report: Report): Baseline {

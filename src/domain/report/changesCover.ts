@@ -6,7 +6,7 @@ import { thresholdText } from '../basics/tread';
 import { RECOMMENDATION_NAMES } from '../topics/signoff/signoff';
 import { odometerText, type Vehicle } from '../topics/vehicle/describeVehicle';
 import type { VehicleField } from '../topics/vehicle/vehicleEntries';
-import { allStated, stated, type Statements } from './changesBaseline';
+import { allStated, stated, type Statements } from '../inspection/baseline';
 import type { Report } from './report';
 
 const FIELDS: [VehicleField, string][] = [

@@ -7,7 +7,7 @@ import { treadText } from '../basics/tread';
 import { ROTOR_NAMES } from '../topics/brakes/brakeEntry';
 import { isUnanswered, OUTCOME_NAMES } from '../topics/items/assessItem';
 import { PIN_TYPE_NAMES } from '../topics/pins/pinEntry';
-import { allStated, type Baseline, stated, type Statements } from './changesBaseline';
+import { allStated, type Baseline, stated, type Statements } from '../inspection/baseline';
 import type { Evidence } from './finding';
 import type { Report, ReportBrake, ReportItem, ReportPin, ReportScan, ReportTire } from './report';
 

@@ -28,7 +28,10 @@ function fillBlank(signed: ShownField, late: string | undefined, decode: Decode)
 }
 
 /** A signed answer stands until a later one has come. */
-function newerDecode(signed: Decode, late = signed): Decode {
+export function newerLookup<Lookup extends Decode | Recalls>(
+  signed: Lookup,
+  late = signed,
+): Lookup {
   return late.fetchedAt ? late : { ...signed, state: late.state };
 }
 
@@ -40,7 +43,7 @@ function newerRecalls(signed: ReportRecalls, late?: Recalls): ReportRecalls {
 }
 
 export function latestLookups({ vehicle, recalls }: Report, addendum: Addendum): LatestLookups {
-  const decode = newerDecode(vehicle.decode, addendum.decode);
+  const decode = newerLookup<Decode>(vehicle.decode, addendum.decode);
   const fields: LatestLookups['fields'] = { ...vehicle.fields };
   for (const field of VEHICLE_FIELDS) {
     fields[field] = fillBlank(vehicle.fields[field], addendum.decode?.fields[field], decode);

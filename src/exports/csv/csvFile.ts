@@ -26,5 +26,6 @@ export function csvFile<Column extends string>(
 /** The first column of the CSV and of the manifest. */
 export function statusCell(inspection: Inspection): string {
   if (inspection.status === 'draft') return t('files.csv.draft');
-  return t(inspection.altered ? 'damage.alteredStatus' : 'common.signed');
+  if (inspection.altered) return t('damage.alteredStatus');
+  return t(inspection.replacedAt ? 'corrections.replaced' : 'common.signed');
 }

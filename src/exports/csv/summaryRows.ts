@@ -17,6 +17,9 @@ function signingRows(inspection: Inspection): Row[] {
           detail: t('damage.alteredWarning'),
         }
       : { name: t('finish.fingerprint'), text: inspection.fingerprint },
+    ...(inspection.replacedAt
+      ? [{ name: t('corrections.replacedTitle'), text: inspection.replacedAt }]
+      : []),
   ];
 }
 

@@ -24,6 +24,10 @@ function standing(signed: SignedInspection | null): { status: string; watermark:
   if (signed.altered) {
     return { status: t('damage.alteredStatus'), watermark: t('damage.alteredWatermark') };
   }
+  if (signed.replacedAt) {
+    const status = t('corrections.replacedOn', { date: formatDateTime(signed.replacedAt) });
+    return { status, watermark: t('corrections.replacedMark') };
+  }
   const date = formatDateTime(signed.record.signedAt);
   return { status: t('common.signedOn', { date }), watermark: '' };
 }

@@ -38,6 +38,7 @@ export const backup = {
     missing: 'Photo {{photo}} is missing',
     altered: 'Photo {{photo}} is altered',
     lookups: 'A VIN or recall lookup is lost',
+    chain: 'If a correction of it was deleted, it no longer shows as replaced',
     strayPhotos_one: '1 photo has no record. Backups keep it as a file that a computer can open',
     strayPhotos_other:
       '{{count}} photos have no record. Backups keep them as files that a computer can open',

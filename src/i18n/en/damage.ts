@@ -3,7 +3,7 @@ export const damage = {
   alteredStatus: 'Altered after signing',
   alteredTitle: 'This report was altered after signing',
   alteredDetail:
-    'The stored record no longer matches its fingerprint, so it may not say what was signed. Every file made from it says so. An earlier backup or export holds the original.',
+    'The stored record no longer matches its fingerprint, so it may not say what was signed. Every file made from it says so. It can’t be corrected. An earlier backup or export holds the original.',
   alteredWarning:
     'Altered after signing: this may not be what the inspector signed. Ask for the original.',
   alteredWatermark: 'ALTERED',
@@ -31,6 +31,8 @@ export const damage = {
   advice: {
     unreadable: 'Record it again.',
     unsaved: 'Check that it shows what you found.',
+    correction: 'Delete this draft and correct the report again, or it is signed as a new one.',
+    baseline: 'Delete this draft and correct the report again, or it can’t list what changed.',
     photo: 'Check its place, time and markup.',
     template: 'Your answers are kept. Check its items and units.',
   },
@@ -54,6 +56,8 @@ export const damage = {
     decode: 'The VIN lookup',
     recalls: 'The recall search',
     signoff: 'The recommendation and signature',
+    correction: 'The name of the report that this corrects',
+    baseline: 'What the original report said',
     addendum: 'A lookup made after signing',
   },
 };

@@ -2,6 +2,7 @@ import { backup } from './backup';
 import { brakes } from './brakes';
 import { codes } from './codes';
 import { common } from './common';
+import { corrections } from './corrections';
 import { damage } from './damage';
 import { diagram } from './diagram';
 import { facts } from './facts';
@@ -31,6 +32,7 @@ export const en = {
   brakes,
   codes,
   common,
+  corrections,
   damage,
   diagram,
   facts,

@@ -4,6 +4,7 @@ import {
   damageBadge,
   recommendationBadge,
   safetyBadge,
+  type Standing,
   statusBadge,
 } from '../../components/findings/looks';
 import { ScoreRing } from '../../components/findings/ScoreRing';
@@ -15,7 +16,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { formatDateTime } from '../../domain/basics/text/dates';
 import { coverPhoto } from '../../domain/report/subjects';
-import { useAltered, useReport, useSignedAt } from '../../hooks/useInspection';
+import { useAltered, useOpenInspection, useReport, useSignedAt } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
@@ -35,7 +36,8 @@ function Cover(): ReactNode {
   );
 }
 
-function headline(signed: boolean, client: string): string {
+function headline({ signed, replaced }: Standing, client: string): string {
+  if (replaced) return t('corrections.filesSaySo');
   if (signed) return client ? t('files.readyFor', { client }) : t('files.ready');
   return client ? t('files.draftFor', { client }) : t('files.draft');
 }
@@ -51,6 +53,8 @@ export function CoverCard(): ReactNode {
   }));
   const altered = useAltered();
   const signed = signedAt !== null;
+  const corrects = useReport(({ correction }) => !!correction);
+  const standing = { signed, corrects, replaced: useOpenInspection().replaced };
   return (
     <Card style={styles.card}>
       <Cover />
@@ -59,7 +63,7 @@ export function CoverCard(): ReactNode {
           <ScoreRing score={score} />
           <View style={layout.fill}>
             <Text variant="item" numberOfLines={2}>
-              {altered ? t('damage.alteredStatus') : headline(signed, client)}
+              {altered ? t('damage.alteredStatus') : headline(standing, client)}
             </Text>
             {signed && (
               <Text variant="meta" color="muted">
@@ -72,7 +76,7 @@ export function CoverCard(): ReactNode {
           </View>
         </View>
         <View style={layout.badges}>
-          <Badge {...(altered ? damageBadge('altered') : statusBadge(signed))} />
+          <Badge {...(altered ? damageBadge('altered') : statusBadge(standing))} />
           {signed && recommendation && <Badge {...recommendationBadge(recommendation)} />}
           <Badge {...safetyBadge(safetyCount)} />
         </View>

@@ -4,6 +4,7 @@ import { ScorePill } from '../../components/findings/ScorePill';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
+import { CorrectionNotice } from '../../components/inspections/CorrectionNotice';
 import { DamageNotices } from '../../components/inspections/DamageNotices';
 import { Button } from '../../components/ui/Button';
 import { useReport, useSignedAt } from '../../hooks/useInspection';
@@ -43,6 +44,7 @@ export function FinishScreen({ navigation, route }: ScreenProps<'Finish'>): Reac
     >
       <ScrollBody>
         <DamageNotices />
+        <CorrectionNotice />
         <SigningChecks />
         <FindingsReview />
         <RecommendationCard />

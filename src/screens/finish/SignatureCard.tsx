@@ -34,6 +34,11 @@ export function SignatureCard(): ReactNode {
   const colors = useColors();
   const edit = useEdit();
   const changeSettings = useChangeSettings();
+  const corrects = useReport(({ correction }) => !!correction);
+  const rename = (name: string): unknown =>
+    corrects
+      ? edit(patchEntry('correction', { inspector: { ...inspector, name } }))
+      : changeSettings({ inspectorName: name });
   const wordsMissing = FEWEST_REASON_WORDS - countWords(signoff.reason);
 
   if (wordsMissing > 0) {
@@ -57,7 +62,7 @@ export function SignatureCard(): ReactNode {
         label={t('finish.inspectorName')}
         autoCapitalize="words"
         value={inspector.name}
-        onChangeText={(inspectorName) => changeSettings({ inspectorName })}
+        onChangeText={rename}
       />
       <View style={layout.spread}>
         <Heading flush title={t('finish.signature')} />

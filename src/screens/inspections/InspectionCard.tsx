@@ -4,6 +4,7 @@ import {
   damageBadge,
   recommendationBadge,
   safetyBadge,
+  type Standing,
   statusBadge,
 } from '../../components/findings/looks';
 import { ScoreRing } from '../../components/findings/ScoreRing';
@@ -19,13 +20,14 @@ import { layout } from '../../theme/layout';
 interface Props {
   summary: Summary;
   createdAt: string;
-  signed: boolean;
+  standing: Standing;
   damage: 'altered' | 'unopenable' | null;
   /** A recall warning came after signing, and no shared PDF has held it. */
   resend: boolean;
 }
 
-export function InspectionCard({ summary, createdAt, signed, damage, resend }: Props): ReactNode {
+export function InspectionCard({ summary, createdAt, standing, damage, resend }: Props): ReactNode {
+  const { signed } = standing;
   const progress = { done: summary.coverage.inspected, total: summary.coverage.total };
   return (
     <>
@@ -44,7 +46,7 @@ export function InspectionCard({ summary, createdAt, signed, damage, resend }: P
         <ScoreRing score={summary.score} />
       </View>
       <View style={layout.wrap}>
-        <Badge {...(damage ? damageBadge(damage) : statusBadge(signed))} />
+        <Badge {...(damage ? damageBadge(damage) : statusBadge(standing))} />
         {signed && summary.recommendation && (
           <Badge {...recommendationBadge(summary.recommendation)} />
         )}

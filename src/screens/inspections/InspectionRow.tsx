@@ -17,6 +17,7 @@ import { describeError } from '../../i18n/describeError';
 import type { Listed } from '../../storage/inspections/listing';
 import { layout } from '../../theme/layout';
 import { InspectionCard } from './InspectionCard';
+import { ReplacedRows } from './ReplacedRows';
 import { SwipeToDelete } from './SwipeToDelete';
 
 function Unread({ error }: { error: Error | null }): ReactNode {
@@ -34,7 +35,7 @@ export const InspectionRow = memo(function InspectionRow({
 }: {
   listed: Listed;
 }): ReactNode {
-  const { id, createdAt } = listed;
+  const { id, createdAt, corrects, replaced, earlier } = listed;
   const settings = useSettings();
   const suspect = useFailsFingerprint(id, !!listed.summary);
   const { error } = useLoadInspection(id, !listed.summary || suspect);
@@ -61,7 +62,7 @@ export const InspectionRow = memo(function InspectionRow({
           <InspectionCard
             summary={summary}
             createdAt={createdAt}
-            signed={signed}
+            standing={{ signed, corrects, replaced }}
             damage={damage}
             resend={!!resend}
           />
@@ -69,6 +70,7 @@ export const InspectionRow = memo(function InspectionRow({
           <Unread error={error} />
         )}
       </SwipeToDelete>
+      {earlier.length > 0 && <ReplacedRows earlier={earlier} />}
       {asking && (
         <DeleteInspectionDialog
           vehicle={summary}

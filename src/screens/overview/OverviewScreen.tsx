@@ -5,13 +5,12 @@ import { TemplateOffer } from '../../components/facts/TemplateOffer';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { Screen } from '../../components/frame/Screen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
+import { CorrectionNotice } from '../../components/inspections/CorrectionNotice';
 import { DamageNotices } from '../../components/inspections/DamageNotices';
 import { DeleteInspectionDialog } from '../../components/inspections/DeleteInspectionDialog';
 import { toolsOf } from '../../components/inspections/tools';
 import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
-import { formatDateTime } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
 import { reportOf } from '../../domain/record/inspection';
 import { firstStep } from '../../domain/report/firstSteps';
@@ -31,6 +30,7 @@ import { QuestionsCard } from './QuestionsCard';
 import { RecallsTile } from './RecallsTile';
 import { ScoreCard } from './ScoreCard';
 import { SectionList } from './SectionList';
+import { SignedNotice } from './SignedNotice';
 import { ToolTile } from './ToolTile';
 
 export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): ReactNode {
@@ -132,13 +132,8 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
     >
       <ScrollBody>
         <DamageNotices />
-        {signedAt && !altered && (
-          <Notice
-            icon="lock-outline"
-            title={t('common.signedOn', { date: formatDateTime(signedAt) })}
-            detail={t('common.lockedDetail')}
-          />
-        )}
+        {signedAt && !altered && <SignedNotice signedAt={signedAt} />}
+        <CorrectionNotice />
         <ScoreCard />
         <FactsCard onPress={openFacts} />
         <TemplateOffer />

@@ -10,8 +10,9 @@ import type { Vehicle } from '../../domain/topics/vehicle/describeVehicle';
 import type { Query } from '../../services/database';
 import { ifDamaged } from '../damagedRows';
 import type { Write } from '../writeQueue';
+import { type ChainPlace, readPlaces, UNCHAINED } from './chains';
 
-export interface Listed {
+export interface Listed extends ChainPlace {
   id: string;
   createdAt: string;
   signed: boolean;
@@ -24,6 +25,15 @@ export const PAGE_SIZE = 20;
 const MOST_SEARCH_WORDS = 20;
 /** One signed with no signal has its model only in the addendum. */
 const HOLDS_WORD = " AND instr(concat_ws(' ', inspections.search_text, addenda.search_text), ?)";
+
+/** The newest signed report of its chain, whose card stands for a replaced one, or else itself. */
+const CARD_ID = `coalesce((
+  SELECT newer.id FROM chains own
+  JOIN chains later ON later.chain_id = own.chain_id AND later.place > own.place
+  JOIN inspections newer ON newer.id = later.inspection_id AND newer.signed_at NOT NULL
+  WHERE own.inspection_id = inspections.id ORDER BY later.place DESC
+), inspections.id)`;
+const SEARCHED = 'inspections LEFT JOIN addenda ON inspection_id = id';
 
 const COLUMNS = `id, created_at AS createdAt, signed_at AS signedAt, summary,
   inspections.search_text AS searchText`;
@@ -38,11 +48,11 @@ interface Row {
   addendum?: string | null;
 }
 
-function listed({ id, createdAt, signedAt, summary, addendum }: Row): Listed {
+function listed({ id, createdAt, signedAt, summary, addendum }: Row, place = UNCHAINED): Listed {
   const card = summary ? readJson(summarySchema, summary) : null;
   const later = addendum ? readJson(addendumSchema, addendum) : null;
-  const resend = resendReason(later ?? {});
-  return { id, createdAt, signed: !!signedAt, resend, summary: card ?? null };
+  const resend = place.replaced ? null : resendReason(later ?? {});
+  return { id, createdAt, signed: !!signedAt, resend, summary: card ?? null, ...place };
 }
 
 /** All that the two indexes know of each inspection, for when the table has an unreadable page. */
@@ -91,9 +101,13 @@ export async function listInspections(
 ): Promise<Listed[]> {
   const words = searchWords(search).slice(0, MOST_SEARCH_WORDS);
   const first = page * PAGE_SIZE;
+  const shown =
+    words.length > 0
+      ? `id IN (SELECT ${CARD_ID} FROM ${SEARCHED} WHERE true ${HOLDS_WORD.repeat(words.length)})`
+      : `id = ${CARD_ID}`;
   const rows = await query<Row>(
-    `SELECT ${COLUMNS}, addendum FROM inspections LEFT JOIN addenda ON inspection_id = id
-     WHERE true ${HOLDS_WORD.repeat(words.length)} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE} OFFSET ?`,
+    `SELECT ${COLUMNS}, addendum FROM ${SEARCHED}
+     WHERE ${shown} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE} OFFSET ?`,
     [...words, first],
   ).catch(
     ifDamaged(async () =>
@@ -102,7 +116,11 @@ export async function listInspections(
         .slice(first, first + PAGE_SIZE),
     ),
   );
-  return rows.map(listed);
+  const places = await readPlaces(
+    query,
+    rows.map(({ id }) => id),
+  );
+  return rows.map((row) => listed(row, places.get(row.id)));
 }
 
 export function affectsSearch(change: Change): boolean {

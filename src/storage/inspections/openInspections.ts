@@ -84,6 +84,13 @@ export class OpenInspections {
     });
   }
 
+  /** Brings a report that is already open up to date with the signing of its correction. */
+  noteReplaced(id: string, replacedAt: string): void {
+    const report = this.cache.get(id);
+    if (report?.status === 'signed' && !report.replacedAt)
+      this.cache.set(id, { ...report, replacedAt });
+  }
+
   /** Tells of each lookup job as it is queued, put off or ended. Returns the way to stop. */
   onJobChange(listener: JobListener): () => void {
     this.jobListeners.add(listener);

@@ -15,6 +15,7 @@ import {
 import type { StorageServices } from '../../services';
 import type { Query } from '../../services/database';
 import { ifDamaged, readOwnRows } from '../damagedRows';
+import { readReplacedAt } from './chains';
 import { readListedRow } from './listing';
 import { type InspectionSource, readDraft } from './readDraft';
 
@@ -71,6 +72,7 @@ export async function readSigned(
     id,
     record,
     ...checked,
+    replacedAt: await readReplacedAt(query, id),
     addendum: addendum ?? {},
     addendumLost: !addendum,
     nameChoice: await readNameChoice(query, id),

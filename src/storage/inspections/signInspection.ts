@@ -11,6 +11,7 @@ import { nameChoiceOf } from '../../domain/topics/recalls/recallsEntry';
 import type { DamagedPhoto } from '../photos/photoFiles';
 import type { Storage } from '../storage';
 import { emptyTrash, trashDeletedPhotos } from '../trash';
+import { leaveChain, markReplaced } from './chains';
 import { fingerprintOf } from './readInspection';
 
 export class DamagedPhotosError extends UserError {
@@ -50,6 +51,7 @@ export async function signInspection(
     // Reading it back proves that the record will open again, before it becomes the only truth.
     const record = readRecord(recordJson);
     const fingerprint = await fingerprintOf(services, recordJson);
+    const replacesId = report.correction?.replacesId;
     await database.transaction(async (query) => {
       await trashDeletedPhotos(query, id);
       await query(
@@ -61,10 +63,13 @@ export async function signInspection(
         JSON.stringify(summarize(report)),
         id,
       ]);
+      // A correction that has lost the name of its original replaces nothing.
+      await (replacesId ? markReplaced(query, replacesId, signedAt) : leaveChain(query, id));
     });
+    if (replacesId) storage.inspections.noteReplaced(replacesId, signedAt);
     // The record holds whatever was set aside.
     queue.forget(`${id}/`);
-    const intact = { altered: false, addendum: {}, addendumLost: false };
+    const intact = { altered: false, replacedAt: null, addendum: {}, addendumLost: false };
     const nameChoice = nameChoiceOf(entryOrBlank(draft.entries, 'recalls'));
     return { status: 'signed', id, record, recordJson, fingerprint, nameChoice, ...intact };
   });

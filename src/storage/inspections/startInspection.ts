@@ -1,12 +1,41 @@
 import { timestamp } from '../../domain/basics/text/dates';
 import { type Draft, startDraft } from '../../domain/inspection/draft';
-import { entryOrBlank } from '../../domain/inspection/entries';
+import type { Change } from '../../domain/inspection/edits';
+import type { EntryKey } from '../../domain/inspection/entries';
 import { forSameClient } from '../../domain/inspection/otherVin';
 import type { Settings } from '../../domain/settings/settings';
 import type { Template } from '../../domain/templates/template';
 import type { Identity } from '../../domain/topics/vehicle/vehicleEntries';
+import type { Query } from '../../services/database';
 import type { Storage } from '../storage';
 import { writeChange } from './writeChange';
+
+/** Writes every row of a draft that has none yet. */
+export async function insertDraft(
+  query: Query,
+  draft: Draft,
+  createdMs = Date.parse(draft.createdAt),
+): Promise<void> {
+  const { id, createdAt, template, entries, photos } = draft;
+  await query('INSERT INTO inspections (id, created_at, created_ms) VALUES (?, ?, ?)', [
+    id,
+    createdAt,
+    createdMs,
+  ]);
+  await query('INSERT INTO frozen_templates (inspection_id, template) VALUES (?, ?)', [
+    id,
+    JSON.stringify(template),
+  ]);
+  const rows = [
+    ...(Object.keys(entries) as EntryKey[]).map((key): Change => ({
+      kind: 'entry',
+      key,
+      entry: entries[key] ?? null,
+    })),
+    ...photos.map((photo): Change => ({ kind: 'photo', photo })),
+  ];
+  for (const [, write] of rows.map((row) => writeChange(id, row))) await write(query);
+}
 
 /** Returns the new draft's id. */
 export async function startInspection(
@@ -14,27 +43,13 @@ export async function startInspection(
   template: Template,
   settings: Settings,
 ): Promise<string> {
-  const now = services.clock.now();
   const id = services.hashes.newId();
+  const now = services.clock.now();
   const draft = startDraft(id, timestamp(now), template, settings);
-  const entry = entryOrBlank(draft.entries, 'details');
-  const [, writeDetails] = writeChange(id, { kind: 'entry', key: 'details', entry });
-
-  await inspections.replace(id, () =>
-    database.transaction(async (query) => {
-      await query('INSERT INTO inspections (id, created_at, created_ms) VALUES (?, ?, ?)', [
-        id,
-        draft.createdAt,
-        now.getTime(),
-      ]);
-      await query('INSERT INTO frozen_templates (inspection_id, template) VALUES (?, ?)', [
-        id,
-        JSON.stringify(draft.template),
-      ]);
-      await writeDetails(query);
-      return draft;
-    }),
-  );
+  await inspections.replace(id, async () => {
+    await database.transaction((query) => insertDraft(query, draft, now.getTime()));
+    return draft;
+  });
   return id;
 }
 

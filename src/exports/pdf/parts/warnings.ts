@@ -1,3 +1,4 @@
+import { formatDateTime } from '../../../domain/basics/text/dates';
 import { dotted } from '../../../domain/basics/text/phrases';
 import { scanShowsTrouble } from '../../../domain/report/unrated';
 import {
@@ -129,8 +130,13 @@ function photoWarning({ pictures: { damaged } }: Content): Part {
   return damaged.length > 0 && notice('advisory', t('report.photos.damaged', { photos }));
 }
 
+function replacedWarning({ signed }: Content): Part {
+  const date = signed?.replacedAt && formatDateTime(signed.replacedAt);
+  return !!date && notice('fail', t('corrections.replacedWarning', { date }));
+}
+
 /** What the reader must know of the document itself. They stand under the masthead. */
 export function recordNotices(content: Content): Part[] {
   const altered = content.signed?.altered && notice('safety', t('damage.alteredWarning'));
-  return [altered, photoWarning(content)].filter(Boolean);
+  return [altered, replacedWarning(content), photoWarning(content)].filter(Boolean);
 }

@@ -1,0 +1,33 @@
+import { renameClient, signAgain, WHY } from '../support/corrections';
+import { openSample } from '../support/sample';
+import { expect, test } from '../support/test';
+import { shoot } from './shoot';
+
+test('correcting a signed report', async ({ app }) => {
+  await openSample(app, 'signed');
+  await app.tap('Correct');
+  await app.field(WHY).fill('The client’s name was mistyped. No finding has changed.');
+  await shoot(app, 'correction-why');
+  await app.turnKnob('disk', 'slow');
+  await app.tap('Start correction');
+  await expect(app.dialog).toContainText(/[1-9]\d?%/);
+  await shoot(app, 'correction-copying');
+  await app.turnKnob('disk', 'sound');
+  await expect(app.button('Finish')).toBeVisible();
+  await renameClient(app, 'Dana Whitfield');
+  await shoot(app, 'correction-draft');
+  await app.tap('Finish');
+  await app.tap('Review');
+  await shoot(app, 'correction-review');
+  await app.tap('Done');
+  await signAgain(app);
+  await app.back();
+  await app.back();
+  await expect(app.button(/^Replaced/)).toBeVisible();
+  await shoot(app, 'correction-list');
+  await app.tap(/^Replaced/);
+  await expect(app.button('Open')).toBeVisible();
+  await shoot(app, 'correction-replaced');
+  await app.tap('Exports');
+  await shoot(app, 'correction-replaced-exports');
+});
