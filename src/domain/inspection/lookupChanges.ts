@@ -2,6 +2,7 @@ import { isSameName } from '../topics/recalls/nameWords';
 import { isSameVehicle, type RecallSearch, recallSearch } from '../topics/recalls/recallSearch';
 import {
   type Addendum,
+  addToEarlier,
   allFound,
   hasCampaigns,
   type Recalls,
@@ -20,6 +21,8 @@ type LookupStates = Pick<Addendum, LookupType>;
 export interface Lookups extends Required<LookupStates> {
   /** A finished lookup is not asked again. */
   answersStand: boolean;
+  /** What the signed record holds, which a later reply can only add to. */
+  signedRecalls?: RecallsAnswer;
   vehicleWith(decode: Decode): Vehicle;
   save(states: LookupStates): Change[];
 }
@@ -164,14 +167,16 @@ export function takeDecode(lookups: Lookups, answer: DecodeAnswer, at: string): 
 
 /** Campaigns are never withdrawn, so none for a name that had some is no answer. */
 export function takeRecalls(lookups: Lookups, answer: RecallsAnswer, at: string): Change[] {
-  const { recalls } = lookups;
-  const [answeredFor = ''] = recalls.searched;
+  const { recalls, signedRecalls = recalls } = lookups;
+  const earlier = recalls.fetchedAt ? recalls : signedRecalls;
+  const known = allFound(earlier);
+  const [answeredFor = ''] = known.searched;
   const askedAgain = answer.searched.some((name) => isSameName(name, answeredFor));
-  const stands = askedAgain && hasCampaigns(allFound(recalls)) && !hasCampaigns(allFound(answer));
-  return endRecalls(lookups, {
-    ...(stands ? recalls : { ...answer, fetchedAt: at }),
-    state: 'done',
-  });
+  if (askedAgain && hasCampaigns(known) && !hasCampaigns(allFound(answer))) {
+    return endRecalls(lookups, { ...recalls, state: 'done' });
+  }
+  const whole = askedAgain && !recalls.setAside ? addToEarlier(answer, earlier) : answer;
+  return endRecalls(lookups, { ...whole, fetchedAt: at, state: 'done' });
 }
 
 export function giveUp(lookups: Lookups, type: LookupType): Change[] {

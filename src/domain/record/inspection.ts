@@ -5,8 +5,17 @@ import { buildReport } from '../report/buildReport';
 import type { Report } from '../report/report';
 import type { Settings } from '../settings/settings';
 import type { Template } from '../templates/template';
-import { type ResendReason, resendReason } from '../topics/recalls/lateWarnings';
-import type { Addendum, NameChoice } from '../topics/recalls/recallsEntry';
+import {
+  type ResendReason,
+  resendReason,
+  withSignedWarnings,
+} from '../topics/recalls/lateWarnings';
+import {
+  type Addendum,
+  type NameChoice,
+  type Recalls,
+  recallsSchema,
+} from '../topics/recalls/recallsEntry';
 import type { SignedRecord } from './signedRecord';
 
 export interface SignedInspection {
@@ -58,20 +67,32 @@ export function reportOf(inspection: Inspection, settings: Settings): Report {
   return report;
 }
 
-/** A signed inspection's lookups go on from their state at signing, without the signed answers. */
+/** The signed answer as an entry. What a chosen name found goes with that choice. */
+function signedAnswer({ record, nameChoice }: SignedInspection, now: Recalls): Recalls | undefined {
+  const found = record.report.recalls;
+  const model = found.chosenModel;
+  if (model && model !== now.chosen?.model) return undefined;
+  return recallsSchema.parse({ ...nameChoice, ...(model ? { chosen: { model, found } } : found) });
+}
+
+/** A signed inspection's lookups go on from their state at signing, apart from the signed answers. */
 export function lookupsOf(inspection: Inspection): Lookups {
   if (inspection.status === 'draft') return draftLookups(inspection);
   const { addendum } = inspection;
-  const { vehicle, recalls } = inspection.record.report;
+  const { vehicle, recalls: signed } = inspection.record.report;
+  const recalls = addendum.recalls ?? {
+    ...entryOrBlank({}, 'recalls'),
+    ...inspection.nameChoice,
+    state: signed.state,
+  };
   return {
     decode: addendum.decode ?? { ...entryOrBlank({}, 'decode'), state: vehicle.decode.state },
-    recalls: addendum.recalls ?? {
-      ...entryOrBlank({}, 'recalls'),
-      ...inspection.nameChoice,
-      state: recalls.state,
-    },
+    recalls,
     answersStand: true,
+    signedRecalls: signedAnswer(inspection, recalls),
     vehicleWith: () => vehicle,
-    save: (states) => [{ kind: 'addendum', addendum: { ...addendum, ...states } }],
+    save: (states) => [
+      { kind: 'addendum', addendum: withSignedWarnings({ ...addendum, ...states }, signed) },
+    ],
   };
 }

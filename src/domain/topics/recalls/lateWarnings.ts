@@ -1,10 +1,12 @@
-import { type Addendum, allFound, type Campaign } from './recallsEntry';
+import { type Addendum, allFound, type Campaign, type FoundCampaigns } from './recallsEntry';
+
+function warningsIn({ campaigns, similar }: FoundCampaigns): Campaign[] {
+  return [...campaigns, ...similar].filter((one) => one.doNotDrive || one.parkOutside);
+}
 
 /** Campaigns found after signing that the buyer must hear of. A similar name may be this model. */
 export function lateWarnings({ recalls }: Addendum): Campaign[] {
-  if (!recalls) return [];
-  const { campaigns, similar } = allFound(recalls);
-  return [...campaigns, ...similar].filter((one) => one.doNotDrive || one.parkOutside);
+  return recalls ? warningsIn(allFound(recalls)) : [];
 }
 
 export type ResendReason = 'doNotDrive' | 'parkOutside';
@@ -21,4 +23,10 @@ export function resendReason(addendum: Addendum): ResendReason | null {
 export function withSharedWarnings(addendum: Addendum, campaigns: Campaign[]): Addendum {
   const numbers = [...(addendum.sharedWarnings ?? []), ...campaigns.map((one) => one.campaign)];
   return { ...addendum, sharedWarnings: [...new Set(numbers)] };
+}
+
+/** Every PDF of a signed record holds that record's warnings, so they call for no resend. */
+export function withSignedWarnings(addendum: Addendum, signed: FoundCampaigns): Addendum {
+  const known = warningsIn(signed);
+  return known.length > 0 ? withSharedWarnings(addendum, known) : addendum;
 }

@@ -51,7 +51,8 @@ export type Recalls = z.infer<typeof recallsSchema>;
 export type RecallsAnswer = Omit<Recalls, 'state' | 'fetchedAt' | 'setAside'>;
 
 function distinctCampaigns(all: Campaign[]): Campaign[] {
-  return all.filter((row) => all.find(({ campaign }) => campaign === row.campaign) === row);
+  const numbers = all.map(({ campaign }) => campaign);
+  return all.filter(({ campaign }, index) => numbers.indexOf(campaign) === index);
 }
 
 /** Each name and campaign once. A campaign that is the vehicle's own is not also a similar one. */
@@ -69,6 +70,20 @@ export function allFound(answer: RecallsAnswer): FoundCampaigns {
 
 export function hasCampaigns({ campaigns, similar }: FoundCampaigns): boolean {
   return campaigns.length + similar.length > 0;
+}
+
+/** A search is one request for each name, and any of them may come back empty by mistake. */
+export function addToEarlier(answer: RecallsAnswer, earlier: RecallsAnswer): RecallsAnswer {
+  const { source, unmatchedAmong: names, chosen } = answer;
+  const found = mergeFound([answer, earlier]);
+  if (!names || found.campaigns.length > 0) return { source, ...found };
+  const byChoice = [chosen, earlier.chosen].flatMap((choice) => choice?.found ?? []);
+  return {
+    source,
+    ...found,
+    unmatchedAmong: names.length > 0 ? names : (earlier.unmatchedAmong ?? names),
+    chosen: chosen && { ...chosen, found: mergeFound(byChoice) },
+  };
 }
 
 export type NameChoice = Pick<Recalls, 'unmatchedAmong' | 'chosen'>;
