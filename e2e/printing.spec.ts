@@ -88,9 +88,11 @@ test('420 photos, most of one finding, are printed in parts with every photo the
     for (const { id, number } of report.photos) {
       const copies = ([480, 800] as const).map(async (size) => {
         const path = await storage.photoFiles.copy(report.inspectionId, id, size);
-        return full.bytes.includes(Buffer.from(await storage.services.files.read(path)));
+        const jpeg = Buffer.from(await storage.services.files.read(path));
+        const at = full.bytes.indexOf(jpeg);
+        return at >= 0 && !full.bytes.includes(jpeg, at + 1);
       });
-      expect(await Promise.all(copies), `photo ${number}`).toContain(true);
+      expect(await Promise.all(copies), `photo ${number}, stored once`).toContain(true);
     }
     const { length } = full.pages;
     full.pages.forEach((text, index) => expect(text).toContain(`Page${index + 1}of${length}`));

@@ -5,6 +5,7 @@ import { CACHE_FOLDER, type Files } from '../../services/files';
 import type { ExportJob } from '../exportJob';
 import { printableDocument } from './document';
 import { type Html, html } from './html';
+import { mergeRepeats } from './mergeRepeats';
 import { addNavigation, anchorPlaces } from './outline';
 import { fitsOnePrint, inVolumes, planParts, type PrintPart } from './planParts';
 import { type Place, printProof, type Proof } from './proof';
@@ -125,6 +126,7 @@ export async function printPages(job: ExportJob, pieces: Html[]): Promise<PDFDoc
   let joined: PDFDocument | undefined;
   for (const [index, part] of parts.entries()) joined = await withPart(part, index, joined);
   if (!joined) throw new UserError(t('files.blankPrint'));
+  if (parts.length > 1) await mergeRepeats(joined);
   await addNavigation(joined, places);
   return joined;
 }
