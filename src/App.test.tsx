@@ -23,6 +23,7 @@ jest.mock('expo-camera', () => ({
 /** Something that each screen must show. */
 const LANDMARKS = {
   TemplatePicker: 'Starting templates',
+  ExportList: 'Last 7 days',
   TemplateEditor: 'Engine bay',
   SectionEditor: 'Section weight',
   TrimTemplate: 'History',
@@ -141,7 +142,7 @@ it('renders the tabs and every screen outside an inspection', () =>
     fireEvent.press(screen.getByRole('tab', { name: /Settings/ }));
     expect(await screen.findByText('Tread unit')).toBeOnTheScreen();
     await expectEach(
-      ['TemplatePicker', ...Object.keys({ ...templateScreens, ...settingsScreens })],
+      ['TemplatePicker', 'ExportList', ...Object.keys({ ...templateScreens, ...settingsScreens })],
       open,
     );
   }));

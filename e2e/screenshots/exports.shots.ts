@@ -53,3 +53,18 @@ test('exports of an empty draft', async ({ app }) => {
   await expect(app.text('The file was not made')).toBeVisible();
   await shoot(app, 'exports-failed');
 });
+
+test('exporting the list', async ({ app }) => {
+  await app.turnKnob('today', '2025-06-15');
+  await app.start();
+  await app.back();
+  await app.turnKnob('today', '2025-06-17');
+  await app.page.getByLabel(/^Search VIN/).fill('Honda');
+  await shoot(app, 'list-searched');
+  await app.tap('Export list');
+  await expect(app.button(/^Last 30 days/)).toContainText('1 inspection');
+  await shoot(app, 'list-export');
+  await app.turnKnob('disk', 'slow');
+  await app.tap(/^Last 30 days/);
+  await shoot(app, 'list-export-busy');
+});

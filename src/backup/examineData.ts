@@ -3,7 +3,8 @@ import { readJson } from '../domain/basics/storedJson';
 import { kindOf } from '../domain/basics/subject';
 import { uncheckedLosses } from '../domain/inspection/losses';
 import type { SignedRecord } from '../domain/record/signedRecord';
-import { summarize, summarySchema } from '../domain/report/summary';
+import { listLineOf, listLineSchema } from '../domain/report/listLine';
+import { summarySchema } from '../domain/report/summary';
 import { settingsSchema } from '../domain/settings/settings';
 import type { StorageServices } from '../services';
 import type { Query } from '../services/database';
@@ -71,11 +72,13 @@ async function agrees(query: Query, row: InspectionRow, record: SignedRecord): P
   const unmarked = await query(`SELECT 1 FROM inspections WHERE id = ? AND NOT ${IS_REPLACED}`, [
     record.report.correction?.replacesId ?? null,
   ]);
+  const summary = row.summary ?? '';
+  const schema = readJson(listLineSchema, summary) ? listLineSchema : summarySchema;
   return (
     unmarked.length === 0 &&
     record.signedAt === row.signedAt &&
-    JSON.stringify(readJson(summarySchema, row.summary ?? '')) ===
-      JSON.stringify(summarySchema.parse(summarize(record.report))) &&
+    JSON.stringify(readJson(schema, summary)) ===
+      JSON.stringify(schema.parse(listLineOf(record.report))) &&
     record.report.photos.every(({ id, sha256 }) => hashes.get(id) === sha256)
   );
 }

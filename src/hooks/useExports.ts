@@ -1,15 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
 import { withSharedWarnings } from '../domain/topics/recalls/lateWarnings';
 import { type Exported, type ExportedFile, Exporter } from '../exports/exporter';
 import type { ExportKind } from '../exports/exportKinds';
 import { t } from '../i18n';
 import { useServices, useStorage } from '../providers/services';
-import { progressOf } from '../storage/progress';
 import type { Storage } from '../storage/storage';
 import { useFailureToast } from './useFailureToast';
+import { type FileMaker, useFileMaker } from './useFileMaker';
 import { useInspection, useOpenInspection } from './useInspection';
-import { usePlanGate } from './usePlan';
 
 export type Destination = 'share' | 'preview';
 
@@ -30,48 +28,10 @@ export function useExported(kind: ExportKind): Exported | null {
   return useInspection((inspection) => exporter.current(inspection, kind));
 }
 
-interface ExportMaker {
-  making: { kind: ExportKind; percent: number } | null;
-  /** Asks for a plan first, if there is none. */
-  make(kind: ExportKind, onMade: (exported: Exported) => void): void;
-  cancel(): void;
-}
-
-/** Leaving the screen cancels. */
-export function useExportMaker(): ExportMaker {
+export function useExportMaker(): FileMaker<ExportKind, Exported> {
   const exporter = useExporter();
   const { inspectionId } = useOpenInspection();
-  const gate = usePlanGate();
-  const showFailure = useFailureToast(t('files.failed'));
-  const [making, setMaking] = useState<ExportMaker['making']>(null);
-  const running = useRef<AbortController>(null);
-  useEffect(() => () => running.current?.abort(), []);
-
-  async function run(kind: ExportKind, onMade: (exported: Exported) => void): Promise<void> {
-    running.current?.abort();
-    running.current = new AbortController();
-    const { signal } = running.current;
-    const onProgress = (fraction: number): void =>
-      setMaking({ kind, percent: Math.floor(fraction * 100) });
-    onProgress(0);
-    try {
-      const exported = await exporter.make(inspectionId, kind, progressOf({ signal, onProgress }));
-      if (!signal.aborted) onMade(exported);
-    } catch (error) {
-      if (!signal.aborted) showFailure(error);
-    }
-    if (!signal.aborted) setMaking(null);
-  }
-
-  return {
-    making,
-    make: (kind, onMade) => gate('export', () => void run(kind, onMade)),
-    // The screen is free at once, though a print under way can only be thrown away when it ends.
-    cancel() {
-      running.current?.abort();
-      setMaking(null);
-    },
-  };
+  return useFileMaker((kind, progress) => exporter.make(inspectionId, kind, progress));
 }
 
 /** Opens the share sheet or the print preview. Android refuses a second while one is open. */

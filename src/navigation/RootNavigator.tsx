@@ -11,6 +11,7 @@ import type { ScreenProps, StackParams } from '../hooks/useStack';
 import { useStorage } from '../providers/services';
 import { useColors } from '../providers/theme';
 import { useToast } from '../providers/toasts';
+import { ExportListScreen } from '../screens/exports/ExportListScreen';
 import { TemplatePickerScreen } from '../screens/start/TemplatePickerScreen';
 import { navigationTheme } from '../theme/libraryThemes';
 import { type InInspection, inspectionScreens } from './inspectionScreens';
@@ -24,6 +25,7 @@ declare global {
   interface StackRoutes {
     Tabs: undefined;
     TemplatePicker: undefined;
+    ExportList: { search?: string } | undefined;
   }
 }
 
@@ -64,7 +66,11 @@ export function RootNavigator(): ReactNode {
     >
       {/* Every screen is a card: a native modal would cover dialogs and notices. */}
       <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
-        {stackScreens({ Tabs: MainTabs, TemplatePicker: TemplatePickerScreen })}
+        {stackScreens({
+          Tabs: MainTabs,
+          TemplatePicker: TemplatePickerScreen,
+          ExportList: ExportListScreen,
+        })}
         {stackScreens(templateScreens)}
         {stackScreens(settingsScreens)}
         <Stack.Group

@@ -6,3 +6,6 @@ export const EXPORTS_FOLDER = `${CACHE_FOLDER}/exports`;
 export function exportFolder(inspectionId: string): string {
   return `${EXPORTS_FOLDER}/${inspectionId}`;
 }
+
+/** Holds the list's CSV, which may name any inspection. */
+export const LIST_FOLDER = `${CACHE_FOLDER}/list`;

@@ -2,7 +2,7 @@ import { idSchema } from '../../domain/basics/id';
 import type { Change } from '../../domain/inspection/edits';
 import { noteLoss } from '../../domain/inspection/losses';
 import type { SignedRecord } from '../../domain/record/signedRecord';
-import { summarize } from '../../domain/report/summary';
+import { listLineOf } from '../../domain/report/listLine';
 import type { Query } from '../../services/database';
 import { searchTextOf, writeSearchText } from '../../storage/inspections/listing';
 import type { InspectionSource } from '../../storage/inspections/readDraft';
@@ -19,7 +19,7 @@ function save(query: Query, id: string, change: Change): Promise<unknown> {
 
 async function rebuildFromRecord(query: Query, { report, signedAt }: SignedRecord): Promise<void> {
   const { inspectionId: id, createdAt } = report;
-  const summary = JSON.stringify(summarize(report));
+  const summary = JSON.stringify(listLineOf(report));
   await query(
     `UPDATE inspections
      SET created_at = ?, created_ms = ?, search_text = ?, signed_at = ?, summary = ? WHERE id = ?`,

@@ -13,13 +13,15 @@ import { UnsavedNotice } from './UnsavedNotice';
 
 interface Props {
   title: string;
+  /** Beside the title. */
+  action?: ReactNode;
   /** Under the title, such as a search field. */
   strip?: ReactNode;
   fab?: ReactNode;
   children: ReactNode;
 }
 
-export function TabScreen({ title, strip, fab, children }: Props): ReactNode {
+export function TabScreen({ title, action, strip, fab, children }: Props): ReactNode {
   const colors = useColors();
   const focused = useIsFocused();
   const paddingTop = useSafeAreaInsets().top;
@@ -33,9 +35,12 @@ export function TabScreen({ title, strip, fab, children }: Props): ReactNode {
         ]}
       >
         <View style={[layout.column, styles.title]}>
-          <Text role="heading" variant="tabTitle">
-            {title}
-          </Text>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="tabTitle">
+              {title}
+            </Text>
+            <View style={styles.action}>{action}</View>
+          </View>
           {strip}
         </View>
       </View>
@@ -49,6 +54,15 @@ export function TabScreen({ title, strip, fab, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   aboveFab: { marginBottom: FAB_CLEARANCE - SPACE.gutter },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: SPACE.gap,
+  },
+  // Its target is taller than the title, which stays where the other tabs have theirs.
+  action: { marginVertical: -SPACE.gap, marginRight: -SPACE.gap },
   header: { borderBottomWidth: 1 },
   title: { padding: SPACE.sheet, paddingBottom: SPACE.gutter, gap: SPACE.gutter },
 });

@@ -20,7 +20,11 @@ export interface LatestLookups {
   searchGaps: SearchField[];
 }
 
-function fillBlank(signed: ShownField, late: string | undefined, decode: Decode): LatestField {
+export function fillBlank(
+  signed: ShownField,
+  late: string | undefined,
+  decode: Decode,
+): LatestField {
   if (signed.origin === 'edited' || signed.origin === 'fetched') return signed;
   if (late) return { ...signed, value: late, origin: 'addendum' };
   if (decode.state === 'queued') return { ...signed, origin: 'pending' };

@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import type { Inspection } from '../../domain/record/inspection';
 import { t } from '../../i18n';
 
 /** Pass figures as numbers. Every string is treated as text. */
@@ -14,17 +13,38 @@ const BYTE_ORDER_MARK = '\uFEFF';
  */
 const MISREAD_AS_INPUT = /^\s*[=+\-@＝＋－＠]|^[\t\r]|^\d[\d.,:/eE-]*$/;
 
+function encode(cells: unknown[][], start = ''): Uint8Array {
+  const text = Papa.unparse(cells, { escapeFormulae: MISREAD_AS_INPUT });
+  return new TextEncoder().encode(`${start}${text}\r\n`);
+}
+
+function cellsOf<Column extends string>(
+  columns: readonly Column[],
+  rows: CsvRow<Column>[],
+): unknown[][] {
+  return rows.map((row) => columns.map((column) => row[column]));
+}
+
 export function csvFile<Column extends string>(
   columns: readonly Column[],
   rows: CsvRow<Column>[],
 ): Uint8Array {
-  const cells = rows.map((row) => columns.map((column) => row[column]));
-  const text = Papa.unparse([columns, ...cells], { escapeFormulae: MISREAD_AS_INPUT });
-  return new TextEncoder().encode(`${BYTE_ORDER_MARK}${text}\r\n`);
+  return encode([[...columns], ...cellsOf(columns, rows)], BYTE_ORDER_MARK);
 }
 
+/** More rows for a file that `csvFile` began. */
+export function csvLines<Column extends string>(
+  columns: readonly Column[],
+  rows: CsvRow<Column>[],
+): Uint8Array {
+  return encode(cellsOf(columns, rows));
+}
+
+type Standing =
+  { status: 'draft' } | { status: 'signed'; altered: boolean; replacedAt?: string | null };
+
 /** The first column of the CSV and of the manifest. */
-export function statusCell(inspection: Inspection): string {
+export function statusCell(inspection: Standing): string {
   if (inspection.status === 'draft') return t('files.csv.draft');
   if (inspection.altered) return t('damage.alteredStatus');
   return t(inspection.replacedAt ? 'corrections.replaced' : 'common.signed');

@@ -4,6 +4,7 @@ import type { Report } from '../../domain/report/report';
 import { t } from '../../i18n';
 import { describeFactValue, describeLeftOut } from '../../i18n/describeFacts';
 import { describeVin } from '../../i18n/describeVin';
+import { changeLines, replacesText } from '../correctionWords';
 import type { Row } from './columns';
 
 function signingRows(inspection: Inspection): Row[] {
@@ -20,6 +21,20 @@ function signingRows(inspection: Inspection): Row[] {
     ...(inspection.replacedAt
       ? [{ name: t('corrections.replacedTitle'), text: inspection.replacedAt }]
       : []),
+  ];
+}
+
+function correctionRows({ status }: Inspection, { correction }: Report): Row[] {
+  if (!correction) return [];
+  return [
+    {
+      name: t('files.correction.replacedReport'),
+      text: correction.replacesSignedAt,
+      detail: replacesText(correction, status === 'signed'),
+    },
+    { name: t('files.correction.replacedFingerprint'), text: correction.replacesFingerprint },
+    { name: t('files.correction.wholeReason'), text: correction.reason },
+    ...changeLines(correction).map((text) => ({ name: t('files.correction.change'), text })),
   ];
 }
 
@@ -65,6 +80,7 @@ export function summaryRows(inspection: Inspection, report: Report): Row[] {
     },
     { name: t('files.csv.started'), text: report.createdAt },
     ...signingRows(inspection),
+    ...correctionRows(inspection, report),
     {
       name: t('findings.score'),
       figure: report.score,

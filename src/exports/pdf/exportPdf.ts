@@ -29,7 +29,8 @@ function standing(signed: SignedInspection | null): { status: string; watermark:
     return { status, watermark: t('corrections.replacedMark') };
   }
   const date = formatDateTime(signed.record.signedAt);
-  return { status: t('common.signedOn', { date }), watermark: '' };
+  const words = signed.record.report.correction ? 'files.correction.signedOn' : 'common.signedOn';
+  return { status: t(words, { date }), watermark: '' };
 }
 
 export async function exportPdf(job: ExportJob, layout: PdfLayout): Promise<ExportResult> {

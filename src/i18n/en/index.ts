@@ -12,6 +12,7 @@ import { findings } from './findings';
 import { finish } from './finish';
 import { front } from './front';
 import { inspections } from './inspections';
+import { listExport } from './listExport';
 import { markup } from './markup';
 import { overview } from './overview';
 import { paint } from './paint';
@@ -42,6 +43,7 @@ export const en = {
   finish,
   front,
   inspections,
+  listExport,
   markup,
   overview,
   paint,

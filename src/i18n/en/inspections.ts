@@ -4,7 +4,7 @@ export const inspections = {
   emptyDetail:
     'Measure, photograph and sign at the vehicle. It works with no signal, and everything is saved as you go.',
   noMatchTitle: 'Nothing matches',
-  noMatchDetail: 'Try part of the VIN, the make or the client’s name.',
+  noMatchDetail: 'Try part of the VIN, the make, the client’s name or the stock number.',
   listFailed: 'The list could not be read',
   new: 'New',
   newInspection: 'New inspection',

@@ -38,7 +38,7 @@ export function ExportsScreen(): ReactNode {
       footer={
         <BottomBar
           reason={
-            making ? t(`files.kinds.${making.kind}.making`, { percent: making.percent }) : undefined
+            making ? t(`files.kinds.${making.what}.making`, { percent: making.percent }) : undefined
           }
         >
           <Button
@@ -68,7 +68,7 @@ export function ExportsScreen(): ReactNode {
             <FileRow
               key={kind}
               kind={kind}
-              percent={making?.kind === kind ? making.percent : null}
+              percent={making?.what === kind ? making.percent : null}
               disabled={busy}
               onPress={() => send(kind, 'share')}
             />

@@ -121,6 +121,17 @@ export function InspectionsScreen(): ReactNode {
     <TabScreen
       fab={!firstRun && <Fab label={t('inspections.new')} onPress={start} />}
       title={t('common.tabs.Inspections')}
+      action={
+        !firstRun && (
+          <Button
+            compact
+            look="plain"
+            icon="export-variant"
+            label={t('listExport.open')}
+            onPress={() => navigation.navigate('ExportList', { search })}
+          />
+        )
+      }
       strip={
         !firstRun && (
           <SearchField label={t('inspections.search')} value={search} onChangeText={setSearch} />

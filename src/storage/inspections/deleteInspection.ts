@@ -1,5 +1,5 @@
 import { failureKind } from '../../domain/basics/failures';
-import { exportFolder } from '../exportFolders';
+import { exportFolder, LIST_FOLDER } from '../exportFolders';
 import { photoFolders } from '../photos/paths';
 import type { Storage } from '../storage';
 import { emptyTrash, moveToTrash } from '../trash';
@@ -45,7 +45,7 @@ async function deleteFilesFirst(storage: Storage, id: string): Promise<null> {
 export async function deleteInspection(storage: Storage, id: string): Promise<void> {
   await storage.inspections.replace(id, async () => {
     await storage.queue.drain();
-    await storage.services.files.remove(exportFolder(id));
+    for (const path of [exportFolder(id), LIST_FOLDER]) await storage.services.files.remove(path);
     await storage.database.transaction(dropRows(id)).catch(async (error: unknown) => {
       if (failureKind(error) !== 'fullDisk') throw error;
       await markDeleted(storage, id);

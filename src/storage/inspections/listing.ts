@@ -10,7 +10,7 @@ import type { Vehicle } from '../../domain/topics/vehicle/describeVehicle';
 import type { Query } from '../../services/database';
 import { ifDamaged } from '../damagedRows';
 import type { Write } from '../writeQueue';
-import { type ChainPlace, readPlaces, UNCHAINED } from './chains';
+import { type ChainPlace, IS_REPLACED, readPlaces, readReplacedAt, UNCHAINED } from './chains';
 
 export interface Listed extends ChainPlace {
   id: string;
@@ -94,27 +94,35 @@ export async function readListedRow(query: Query, id: string): Promise<Listed | 
   return row ? listed(row) : null;
 }
 
+function wordsOf(search: string): string[] {
+  return searchWords(search).slice(0, MOST_SEARCH_WORDS);
+}
+
+/** For a WHERE, which takes the words as its parameters. */
+function isShown(words: string[]): string {
+  return words.length > 0
+    ? `id IN (SELECT ${CARD_ID} FROM ${SEARCHED} WHERE true ${HOLDS_WORD.repeat(words.length)})`
+    : `id = ${CARD_ID}`;
+}
+
+async function survivingMatches(query: Query, words: string[]): Promise<Row[]> {
+  const rows = await survivingRows(query);
+  return rows.filter(({ searchText = '' }) => words.every((word) => searchText.includes(word)));
+}
+
 export async function listInspections(
   query: Query,
   search: string,
   page: number,
 ): Promise<Listed[]> {
-  const words = searchWords(search).slice(0, MOST_SEARCH_WORDS);
+  const words = wordsOf(search);
   const first = page * PAGE_SIZE;
-  const shown =
-    words.length > 0
-      ? `id IN (SELECT ${CARD_ID} FROM ${SEARCHED} WHERE true ${HOLDS_WORD.repeat(words.length)})`
-      : `id = ${CARD_ID}`;
   const rows = await query<Row>(
     `SELECT ${COLUMNS}, addendum FROM ${SEARCHED}
-     WHERE ${shown} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE} OFFSET ?`,
+     WHERE ${isShown(words)} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE} OFFSET ?`,
     [...words, first],
   ).catch(
-    ifDamaged(async () =>
-      (await survivingRows(query))
-        .filter(({ searchText = '' }) => words.every((word) => searchText.includes(word)))
-        .slice(first, first + PAGE_SIZE),
-    ),
+    ifDamaged(async () => (await survivingMatches(query, words)).slice(first, first + PAGE_SIZE)),
   );
   const places = await readPlaces(
     query,
@@ -123,12 +131,30 @@ export async function listInspections(
   return rows.map((row) => listed(row, places.get(row.id)));
 }
 
+export type Dated = Pick<Listed, 'id' | 'createdAt'>;
+
+/** All of the list at once, less the reports that a correction has replaced. */
+export function listStanding(query: Query, search: string): Promise<Dated[]> {
+  const words = wordsOf(search);
+  return query<Dated>(
+    `SELECT id, created_at AS createdAt FROM inspections
+     WHERE ${isShown(words)} AND NOT ${IS_REPLACED} ${NEWEST_FIRST}`,
+    words,
+  ).catch(
+    ifDamaged(async () => {
+      const rows = await survivingMatches(query, words);
+      const replaced = await Promise.all(rows.map(({ id }) => readReplacedAt(query, id)));
+      return rows.filter((_, index) => !replaced[index]);
+    }),
+  );
+}
+
 export function affectsSearch(change: Change): boolean {
   return change.kind === 'entry' && ['identity', 'details', 'decode'].includes(change.key);
 }
 
-export function searchTextOf({ vin, title, clientName, location }: Vehicle): string {
-  return foldForSearch([vin, title, clientName, location].join(' '));
+export function searchTextOf({ vin, title, clientName, location, stockNumber }: Vehicle): string {
+  return foldForSearch([vin, title, clientName, location, stockNumber].join(' '));
 }
 
 export function writeSearchText(draft: Draft): Write {

@@ -5,7 +5,7 @@ import { uncheckedLosses } from '../../domain/inspection/losses';
 import { readRecord, writeRecord } from '../../domain/record/signedRecord';
 import { buildReport } from '../../domain/report/buildReport';
 import { signingNeed } from '../../domain/report/readiness';
-import { summarize } from '../../domain/report/summary';
+import { listLineOf } from '../../domain/report/listLine';
 import type { Settings } from '../../domain/settings/settings';
 import { nameChoiceOf } from '../../domain/topics/recalls/recallsEntry';
 import type { DamagedPhoto } from '../photos/photoFiles';
@@ -60,7 +60,7 @@ export async function signInspection(
       );
       await query('UPDATE inspections SET signed_at = ?, summary = ? WHERE id = ?', [
         signedAt,
-        JSON.stringify(summarize(report)),
+        JSON.stringify(listLineOf(report)),
         id,
       ]);
       // A correction that has lost the name of its original replaces nothing.

@@ -21,6 +21,7 @@ import {
   whole,
 } from '../parts/blocks';
 import { scoreRing } from '../parts/keyFigures';
+import { correctionBlocks } from '../parts/correction';
 import { signatureBlock } from '../parts/signature';
 import { table } from '../parts/table';
 
@@ -107,7 +108,11 @@ function signoff(content: Content): Blocks {
   ];
   const signature = signatureBlock(content);
   const terms = termsBlocks(content.report);
-  const [kept, after] = areBrief(content.report.business.terms) ? [terms, []] : [[], terms];
+  const [correction, runOn] = correctionBlocks(content);
+  const [kept, after] =
+    areBrief(content.report.business.terms) && runOn.length === 0
+      ? [[...correction, ...terms], []]
+      : [correction, [...runOn, ...terms]];
   return isLong(reason)
     ? [...flowingCard(parts), whole(signature, kept), ...after]
     : [whole(card(parts), signature, kept), ...after];
@@ -122,6 +127,7 @@ export function scoreChapter(content: Content): Blocks {
   ];
   const fits =
     report.breakdown.length <= MOST_LINES_ON_ONE_PAGE &&
+    !report.correction &&
     !isLong(report.signoff.reason) &&
     areBrief(report.business.terms);
   return fits ? [whole(blocks)] : blocks;

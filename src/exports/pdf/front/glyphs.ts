@@ -6,7 +6,7 @@ function ring(x: number, y: number, radius: number): string {
   return `M${x - radius} ${y}${half} ${2 * radius} 0${half} ${-2 * radius} 0`;
 }
 
-export type GlyphName = SectionIcon | 'camera' | 'recall' | 'unseen' | 'signature';
+export type GlyphName = SectionIcon | 'camera' | 'copy' | 'recall' | 'unseen' | 'signature';
 
 /** Outlines in a 24-unit box. */
 const GLYPHS: Record<GlyphName, string> = {
@@ -33,6 +33,7 @@ const GLYPHS: Record<GlyphName, string> = {
   tools: 'M8 3a6 6 0 0 1 6.5 8l7 7l-3.5 3.5l-7-7A6 6 0 0 1 3 8l4 2l3-3Z',
   list: 'M3 7l2 2l3-4M3 17l2 2l3-4M12 7h9M12 17h9',
   camera: `M3 7h4l2-3h6l2 3h4v13H3Z${ring(12, 13, 3.5)}`,
+  copy: 'M8 7h13v15H8ZM4 17V3h12M11 14.5h7M15 11.5l3 3l-3 3',
   recall: 'M3 9h6l8-5v16l-8-5H3ZM7 15v5M21 10v4',
   unseen: `M2 12c4-9 16-9 20 0c-4 9-16 9-20 0ZM4 3l16 18${ring(12, 12, 2.5)}`,
   signature: 'M3 16C13 6 8 1 6 6s1 14 5 8c2-3 2 2 4 1s2-2 6-1M3 21h18',

@@ -10,6 +10,7 @@ import { tiresInBrief } from '../chapters/tires';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
 import { heading, isLong, sheet } from '../parts/blocks';
+import { correctionInBrief } from '../parts/correction';
 import { shortList } from '../parts/shorten';
 import { signatureBlock } from '../parts/signature';
 import { table } from '../parts/table';
@@ -68,6 +69,8 @@ export function secondPage(content: Content): Html {
         <div class="grow dense">${otherChecks(content)}</div>
       </div>`,
     pinsInBrief(report),
-    html`<div class="foot">${termsInBrief(report)}${signatureBlock(content)}</div>`,
+    html`<div class="foot">
+      ${correctionInBrief(content)}${termsInBrief(report)}${signatureBlock(content)}
+    </div>`,
   );
 }

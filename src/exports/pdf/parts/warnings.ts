@@ -12,6 +12,7 @@ import { glyph } from '../front/glyphs';
 import { type Html, html, type Part } from '../html';
 import { linkTo, pageOf } from '../navigation';
 import { colorsOf, notice } from './badges';
+import { correctionNotices } from './correction';
 import { icon } from './icons';
 import { shortList } from './shorten';
 
@@ -138,5 +139,10 @@ function replacedWarning({ signed }: Content): Part {
 /** What the reader must know of the document itself. They stand under the masthead. */
 export function recordNotices(content: Content): Part[] {
   const altered = content.signed?.altered && notice('safety', t('damage.alteredWarning'));
-  return [altered, replacedWarning(content), photoWarning(content)].filter(Boolean);
+  return [
+    altered,
+    replacedWarning(content),
+    ...correctionNotices(content),
+    photoWarning(content),
+  ].filter(Boolean);
 }
