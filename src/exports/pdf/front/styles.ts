@@ -52,7 +52,7 @@ export const FRONT_STYLES = new Html(`<style>
 
 .topline { padding: 12px 0 4px; align-items: baseline; border-bottom: 1px solid ${color.navy} }
 /* WebKit would keep room in a sheet for a break that never comes. */
-.sheet .whole { break-inside: auto; page-break-inside: auto }
+.sheet { contain: strict }
 .sheet > .topline:first-child { padding-top: 0 }
 .topline.major { padding-top: 0; margin-top: 18px }
 .entry { padding: 4px 0; border-bottom: 1px solid ${color.line}; font-size: 12px; line-height: 16px }
@@ -68,6 +68,8 @@ export const FRONT_STYLES = new Html(`<style>
 .entry.brief { min-height: ${HEIGHTS.briefRow}px; padding: 2px 0 }
 .entry.closing { height: ${HEIGHTS.briefRow}px; padding: 0; border: 0 }
 
+/* If its foot hung out of it, WebKit would set page 2 beside the foot and shrink every page. */
+.first-page { display: flow-root }
 .first-page .whole { display: flow-root; width: 100% }
 .page-foot { float: left; clear: left; width: 100%; display: flex; flex-direction: column; justify-content: flex-end }
 /* Uncontained, the rows out of sight would make Chromium shrink the page to take them in. */
