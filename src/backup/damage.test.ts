@@ -281,7 +281,7 @@ test('what only the log holds survives the emptying of its database', async () =
   expect(losses).toEqual([]);
   expect(await restored.inspections.open(signed)).toEqual(await storage.inspections.open(signed));
   expect(await restored.inspections.open(draft)).toMatchObject(
-    await storage.inspections.open(draft),
+    JSON.parse(JSON.stringify(await storage.inspections.open(draft))),
   );
 });
 

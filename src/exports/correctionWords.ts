@@ -9,7 +9,3 @@ export function replacesText({ replacesSignedAt }: Correction, signed: boolean):
   const date = formatDateTime(replacesSignedAt);
   return t(signed ? 'files.correction.replaces' : 'files.correction.willReplace', { date });
 }
-
-export function changeLines({ changes }: Correction): string[] {
-  return changes.length > 0 ? changes : [t('corrections.noChanges')];
-}

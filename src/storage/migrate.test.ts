@@ -1,4 +1,7 @@
+import { RELEASED_IDS, upgradedPhone } from '../../test/releases';
+import { relaunch, zeroLeaf } from '../../test/rowDamage';
 import { startWith, testStorage } from '../../test/testStorage';
+import { listInspections } from './inspections/listing';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 
@@ -29,4 +32,23 @@ it('refuses data from a newer release', async () => {
   const { database } = await testStorage();
   await database.query('PRAGMA user_version = 99');
   await expect(migrate(database)).rejects.toThrow('newer release');
+});
+
+async function withOrphan(storage) {
+  await storage.database.query('PRAGMA foreign_keys = OFF');
+  await storage.database.query("INSERT INTO entries VALUES ('nobody', 'details', '{}')");
+  return relaunch(storage);
+}
+
+it.each([
+  ['an unreadable page', (storage) => zeroLeaf(storage, 'entries')],
+  ['an unreadable index', (storage) => zeroLeaf(storage, 'sqlite_autoindex_entries_1')],
+  ['a row without its inspection', withOrphan],
+])('upgrades a release-1 database that has %s', async (_what, damage) => {
+  const old = await upgradedPhone('format-1');
+  await old.database.query('DROP TABLE chains');
+  await old.database.query('PRAGMA user_version = 1');
+  const { query } = (await damage(old)).database;
+  expect(await query('SELECT * FROM chains')).toEqual([]);
+  expect(await listInspections(query, '', 0)).toHaveLength(RELEASED_IDS.length);
 });

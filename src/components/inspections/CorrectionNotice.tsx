@@ -7,6 +7,7 @@ import { useEdit } from '../../hooks/useEdit';
 import { useInspection, useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useSettings } from '../../hooks/useSettings';
 import { t } from '../../i18n';
+import { changeLines } from '../../i18n/describeChanges';
 import { layout } from '../../theme/layout';
 import { Dialog } from '../ui/Dialog';
 import { Heading } from '../ui/Heading';
@@ -21,7 +22,7 @@ function Review({ onClose }: { onClose: () => void }): ReactNode {
   const settings = useSettings();
   // As it was on opening, so that typing never repeats the comparison.
   const [opened] = useState(() => reportOf(inspection, settings).correction);
-  const { reason = '', changes = [] } = opened ?? {};
+  const reason = opened?.reason ?? '';
   const [typed, setTyped] = useState(reason);
   const type = (text: string): void => {
     setTyped(text);
@@ -41,10 +42,7 @@ function Review({ onClose }: { onClose: () => void }): ReactNode {
       )}
       <View role="group" aria-label={t('corrections.changes')} style={layout.stack}>
         <Heading flush title={t('corrections.changes')} />
-        {changes.length === 0 && <Text color="muted">{t('corrections.noChanges')}</Text>}
-        {changes.map((change, index) => (
-          <Text key={index}>{change}</Text>
-        ))}
+        {opened && changeLines(opened).map((change, index) => <Text key={index}>{change}</Text>)}
       </View>
     </Dialog>
   );

@@ -19,7 +19,7 @@ export function ReasonField({ missing, ...field }: Props): ReactNode {
       <TextField
         {...field}
         multiline
-        tall
+        numberOfLines={3}
         label={t('corrections.why')}
         limit={SIZE_LIMITS.labelCharacters}
         error={missing ? t('corrections.whyMissing') : undefined}

@@ -10,6 +10,7 @@ export const correctionEntrySchema = z.object({
   replacesFingerprint: z.string(),
   replacesSignedAt: z.string(),
   reason: z.string(),
+  takesInAddendum: z.boolean().default(false),
   limits: limitsSchema,
   inspector: z.object({ name: z.string(), credentials: z.string() }),
   business: businessSchema,

@@ -22,7 +22,8 @@ import { addPin } from '../inspection/pinEdits';
 import { newItem } from '../templates/template';
 import type { Mark } from '../topics/photos/marks';
 import { buildReport } from './buildReport';
-import { baselineOf, baselineSchema, changesSince } from './changes';
+import { baselineSchema } from '../inspection/baseline';
+import { baselineOf, changesSince } from './changes';
 import type { Report } from './report';
 
 const ARROW: Mark = { shape: 'arrow', color: 'red', from: { x: 0, y: 0 }, to: { x: 1, y: 1 } };

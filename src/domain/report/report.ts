@@ -49,6 +49,8 @@ export interface ReportCorrection {
   reason: string;
   /** What differs from the report that it replaces. A draft works this out only when it is read. */
   changes: string[];
+  /** The original's addendum is now under the signature, which `changes` does not count. */
+  takesInAddendum: boolean;
 }
 
 /** All that screens and exports show. It is free to change: signing stores a record of its own. */

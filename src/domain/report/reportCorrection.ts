@@ -16,6 +16,7 @@ export function reportCorrection(entries: Entries, report: Report): ReportCorrec
     replacesFingerprint,
     replacesSignedAt,
     reason: reason.trim(),
+    takesInAddendum: entry.takesInAddendum,
     // Every tap builds a Report, and hardly any needs the comparison.
     get changes() {
       return (changes ??= baseline ? changesSince(baseline, report) : [NOT_COMPARED]);

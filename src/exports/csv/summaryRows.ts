@@ -2,9 +2,10 @@ import { dotted } from '../../domain/basics/text/phrases';
 import type { Inspection } from '../../domain/record/inspection';
 import type { Report } from '../../domain/report/report';
 import { t } from '../../i18n';
+import { changeLines } from '../../i18n/describeChanges';
 import { describeFactValue, describeLeftOut } from '../../i18n/describeFacts';
 import { describeVin } from '../../i18n/describeVin';
-import { changeLines, replacesText } from '../correctionWords';
+import { replacesText } from '../correctionWords';
 import type { Row } from './columns';
 
 function signingRows(inspection: Inspection): Row[] {

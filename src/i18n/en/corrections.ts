@@ -27,6 +27,7 @@ export const corrections = {
   reviewTitle: 'This correction',
   changes: 'What changed',
   noChanges: 'Nothing differs from the original.',
+  takesInAddendum: 'Lookups that arrived after the original was signed are now part of the report.',
   signedDetail: 'Replaces the report signed {{date}}.',
   corrected: 'Corrected',
   replaced: 'Replaced',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   damageBadge,
   recommendationBadge,
@@ -52,7 +52,7 @@ export function InspectionCard({ summary, createdAt, standing, damage, resend }:
         )}
         {summary.safetyCount > 0 && <Badge {...safetyBadge(summary.safetyCount)} />}
         <View style={layout.fill}>{!signed && <ProgressBar {...progress} />}</View>
-        <Text variant="meta" color="muted" tabular>
+        <Text variant="meta" color="muted" tabular style={styles.count}>
           {t('common.countOf', progress)}
         </Text>
       </View>
@@ -62,3 +62,5 @@ export function InspectionCard({ summary, createdAt, standing, damage, resend }:
     </>
   );
 }
+
+const styles = StyleSheet.create({ count: { marginLeft: 'auto' } });

@@ -82,6 +82,7 @@ it('changes nothing in a format-1 report, whatever the settings have become', as
   });
   for (const id of RELEASED_IDS.filter((name) => name.endsWith('signed'))) {
     const original = await storage.inspections.open(id);
+    const hadAddendum = printedHtml(original).includes('Addendum of');
     const copy = await begin(storage, id);
     await expect(signInspection(storage, copy, today)).rejects.toThrow('no signature');
     const corrected = await report(storage, await sign(storage, copy, [], today));
@@ -92,7 +93,10 @@ it('changes nothing in a format-1 report, whatever the settings have become', as
       replacesSignedAt: original.record.signedAt,
       reason: 'A typo',
       changes: [],
+      takesInAddendum: hadAddendum,
     });
+    const printed = printedHtml(await storage.inspections.open(copy));
+    expect(printed.includes('now part of the report')).toBe(hadAddendum);
     const replaced = { ...original, replacedAt: expect.any(String) };
     expect(await readInspection(storage, id)).toEqual(replaced);
   }
@@ -103,7 +107,13 @@ it('takes in the addendum, and goes on with a lookup that never finished', async
   const fields = { year: '2019', make: 'Honda', model: 'Civic' };
   const fetchedAt = '2025-06-15T12:00:00-04:00';
   const addendum = {
-    decode: { ...entryOrBlank({}, 'decode'), state: 'done', fetchedAt, fields },
+    decode: {
+      ...entryOrBlank({}, 'decode'),
+      state: 'done',
+      fetchedAt,
+      fields,
+      facts: { body: 'sedan', power: 'diesel' },
+    },
     recalls: { ...entryOrBlank({}, 'recalls'), state: 'queued' },
   };
   await storage.inspections.update(signed, () => [{ kind: 'addendum', addendum }]);
@@ -111,6 +121,9 @@ it('takes in the addendum, and goes on with a lookup that never finished', async
   storage.inspections.onJobChange(told);
   const id = await begin(storage, signed);
   expect((await report(storage, id)).vehicle.title).toBe('2019 Honda Civic');
+  expect((await report(storage, id)).correction.changes).toContainEqual(
+    expect.stringContaining('Diesel'),
+  );
   expect(told.mock.calls).toMatchObject([[id, { type: 'recalls' }]]);
   const draft = await readInspection(storage, id);
   expect(draft).toEqual(await storage.inspections.open(id));

@@ -329,6 +329,7 @@ const correction = z.object({
   replacesSignedAt: text,
   reason: text,
   changes: texts,
+  takesInAddendum: yesNo,
 });
 
 export const format2Schema = z.object({

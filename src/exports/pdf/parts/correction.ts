@@ -1,7 +1,8 @@
 import { formatDateTime } from '../../../domain/basics/text/dates';
 import { t } from '../../../i18n';
+import { changeLines } from '../../../i18n/describeChanges';
 import { printColors } from '../../../theme/print';
-import { changeLines, replacesText } from '../../correctionWords';
+import { replacesText } from '../../correctionWords';
 import type { Content } from '../content';
 import { glyph } from '../front/glyphs';
 import { type Html, html, type Part } from '../html';
