@@ -78,8 +78,7 @@ test('inspecting', async ({ app }) => {
 
 test('each kind of item', async ({ app }) => {
   await startAt(app, 'Fluids');
-  await app.option('OK', app.group('Engine oil')).click();
-  await app.option('Clean', app.group('Engine oil')).click();
+  await app.tap('OK, clean', app.group('Engine oil'));
   await app.option('Contaminated', app.group('Coolant')).click();
   await shoot(app, 'section-fluids');
   await app.tap('Skip the rest');

@@ -49,13 +49,14 @@ export function useUndoableEdit(): (
   notice: string | Pick<Toast, 'title' | 'detail'>,
   edit: Edit,
   undo?: Edit,
+  afterUndo?: () => void,
 ) => boolean {
   const apply = useSettledEdit();
   const toast = useToast();
-  return (notice, edit, undo) => {
+  return (notice, edit, undo, afterUndo) => {
     const settled = apply(edit);
     const words = typeof notice === 'string' ? { title: notice } : notice;
-    if (settled) toast({ ...words, undo: () => apply(undo ?? settled.undo) });
+    if (settled) toast({ ...words, undo: () => apply(undo ?? settled.undo) && afterUndo?.() });
     return settled !== null;
   };
 }

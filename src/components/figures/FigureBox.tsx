@@ -47,7 +47,10 @@ export function FigureBox({
   const pad = usePad();
   const colors = useColors();
   const { locked } = useOpenInspection();
-  const active = useStore(pad.state, (state) => state.fieldId === fieldId);
+  const offered = useStore(pad.state, (state) =>
+    state.fieldId === fieldId ? state.offered : null,
+  );
+  const active = offered !== null;
   const typed = useStore(pad.state, (state) => (state.fieldId === fieldId ? state.typed : null));
   const willBeReplaced = useStore(
     pad.state,
@@ -63,7 +66,7 @@ export function FigureBox({
   const long = shown.length > LONGEST_LARGE;
   return (
     <Touch
-      ref={useKeptInView(active, shown)}
+      ref={useKeptInView(active && !offered, shown)}
       aria-label={`${label}: ${shown ? withUnit(prefix + shown, unit) : t('figures.blank')}`}
       ground={tint}
       edge={active ? 'primary' : restingEdge}

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -12,7 +13,7 @@ import { IconButton } from '../ui/IconButton';
 import { KeyCatcher } from '../ui/KeyCatcher';
 import { fieldBeside, type FigureField } from './figureField';
 import { GridKeys } from './GridKeys';
-import { KeyBed } from './Key';
+import { KeyBed, useKeyHeight } from './Key';
 import { NumberKeys } from './NumberKeys';
 import { PadCaption } from './PadCaption';
 import { usePad } from './padController';
@@ -21,6 +22,15 @@ interface Props {
   fields: FigureField[];
   /** The bottom bar, whose place the pad takes. */
   whenClosed: ReactNode;
+}
+
+const KEY_ROWS = 4;
+const TALL_CAPTION = 110;
+
+/** About how much of the window the pad will take. */
+export function usePadHeight(): number {
+  const keys = KEY_ROWS * (useKeyHeight() + SPACE.tight) + useSafeAreaInsets().bottom;
+  return keys + TALL_CAPTION * useWindowDimensions().fontScale;
 }
 
 export function FigurePad({ fields, whenClosed }: Props): ReactNode {

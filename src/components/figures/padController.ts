@@ -7,6 +7,8 @@ import { fieldBeside, type FigureField } from './figureField';
 
 interface PadState {
   fieldId: string | null;
+  /** It came up unasked and is still untouched, so nothing scrolls for it. */
+  offered: boolean;
   /** Null until a key is pressed. */
   typed: string | null;
   /**
@@ -28,6 +30,7 @@ export interface PadHost {
 
 const CLOSED: PadState = {
   fieldId: null,
+  offered: false,
   typed: null,
   restart: '',
   refusal: '',
@@ -46,16 +49,23 @@ export class PadController {
   }
 
   open(fieldId: string, typed: string | null = null): void {
-    if (fieldId === this.state.getState().fieldId || !this.host.edit(() => [])) return;
+    const now = this.state.getState();
+    if ((fieldId === now.fieldId && !now.offered) || !this.host.edit(() => [])) return;
     this.leave(() => {
       this.state.setState({ fieldId, typed, restart: typed === null ? '' : null });
       this.host.onFocus(fieldId);
     });
   }
 
+  offer(fieldId: string): void {
+    if (this.state.getState().fieldId === null) this.state.setState({ fieldId, offered: true });
+  }
+
   type(text: string): void {
     const field = this.field();
     if (!field) return;
+    // Takes up an offer.
+    this.open(field.id);
     if (text.length > LONGEST_TYPED) {
       this.state.setState({ refusal: t('common.tooLong', { most: LONGEST_TYPED }) });
       return;

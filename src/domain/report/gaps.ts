@@ -39,6 +39,11 @@ function roleGaps({ tires, brakes, paint }: Report, role: SectionRole | null): G
     : [];
 }
 
+/** Whether the role's tires, brakes or paint are still to be measured. */
+export function isSurveyWaiting(report: Report, role: SectionRole | null): boolean {
+  return roleGaps(report, role).some(({ reason }) => reason === '');
+}
+
 /** What was not inspected, by section, in walking order. */
 export function gapsBySection(report: Report): SectionGaps[] {
   return report.breakdown

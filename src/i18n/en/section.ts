@@ -2,6 +2,13 @@ export const section = {
   weight: 'Weight ×{{weight}}',
   resultOf: 'Result of {{title}}',
   passRemaining: 'Pass remaining checks',
+  passAndGoOn: 'Pass remaining\nand go on',
+  passAndFinish: 'Pass remaining\nand finish',
+  stillToMeasure: {
+    body: 'Paint still to measure',
+    tires: 'Tires still to measure',
+    brakes: 'Brakes still to measure',
+  },
   answerEach: 'Answer these one by one',
   noChecksLeft: 'No checks remaining',
   passed_one: '{{count}} check passed',
@@ -33,6 +40,7 @@ export const section = {
   clearResult: 'Clear my result',
   textPlaceholder: 'Type what you read',
   fluidOrder: 'Level, then condition',
+  soundFluid: 'OK, clean',
   levelOf: 'Level of {{title}}',
   conditionOf: 'Condition of {{title}}',
   fluid: {

@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { FigureBox } from '../../components/figures/FigureBox';
 import { usePad } from '../../components/figures/padController';
-import { OUTCOME_LOOKS } from '../../components/findings/looks';
+import { OUTCOME_LOOKS, outcomeBadge } from '../../components/findings/looks';
+import { buzz } from '../../components/haptics';
+import { Badge } from '../../components/ui/Badge';
 import { type Choice, ChoiceRow } from '../../components/ui/ChoiceRow';
-import type { IconName } from '../../components/ui/Icon';
+import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
+import { Touch } from '../../components/ui/Touch';
 import { entryOrBlank } from '../../domain/inspection/entries';
 import {
   canPass,
@@ -17,11 +20,12 @@ import {
 } from '../../domain/inspection/itemEdits';
 import { figureId } from '../../domain/report/figureIds';
 import type { DraftItem } from '../../domain/report/report';
+import { isUnanswered } from '../../domain/topics/items/assessItem';
 import { FLUID_CONDITIONS, FLUID_LEVELS, type FluidState } from '../../domain/topics/items/fluids';
 import { type Result, RESULTS } from '../../domain/topics/items/itemEntry';
 import { useEdit } from '../../hooks/useEdit';
 import { t } from '../../i18n';
-import { layout, SPACE } from '../../theme/layout';
+import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
 import type { Tone } from '../../theme/tones';
 import { itemFigureFields } from './itemFigures';
 
@@ -109,6 +113,32 @@ export function FluidButtons({ item: { title, definition, answer } }: Props): Re
   );
 }
 
+/** Sets both rows at once. It then gives way to the result, so a stray tap erases no finding. */
+export function SoundFluidButton({ item }: Props): ReactNode {
+  const edit = useEdit();
+  const pad = usePad();
+  const record = (): void => {
+    buzz('pass');
+    edit(recordFluid(item.definition, { level: 'ok', condition: 'clean' }));
+  };
+  return (
+    <View style={styles.soundSlot}>
+      {isUnanswered(item) ? (
+        <Touch
+          edge="outline"
+          style={[layout.centered, styles.sound]}
+          onPress={() => pad.leave(record)}
+        >
+          <Icon name="check" size={20} />
+          <Text variant="metaStrong">{t('section.soundFluid')}</Text>
+        </Touch>
+      ) : (
+        !item.finding && <Badge {...outcomeBadge(item.outcome)} />
+      )}
+    </View>
+  );
+}
+
 export function TextAnswer({ item }: Props): ReactNode {
   const edit = useEdit();
   return (
@@ -161,5 +191,13 @@ export function LabelledReadings({ item }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   fluid: { gap: SPACE.tight },
+  // Its width stays, so that the label does not wrap anew and move the rows under it.
+  soundSlot: { minWidth: 80, flexDirection: 'row', justifyContent: 'flex-end' },
+  sound: {
+    flexGrow: 1,
+    minHeight: TARGET.result,
+    paddingHorizontal: SPACE.tight,
+    borderRadius: RADIUS.field,
+  },
   reading: { flexGrow: 1, flexBasis: '40%', maxWidth: '50%', gap: 2 },
 });

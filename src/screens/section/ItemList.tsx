@@ -17,9 +17,8 @@ import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
 import { ItemRow } from './ItemRow';
 import { Hairline } from './RowFrame';
-import { SectionCaution } from './SectionCaution';
 import { SectionEnd } from './SectionEnd';
-import { SectionTools } from './SectionTools';
+import { SectionLead } from './SectionLead';
 import { SignedItemRow } from './SignedItemRow';
 
 const SPACING = { ...cardList(), ItemSeparatorComponent: Hairline };
@@ -27,12 +26,14 @@ const SPACING = { ...cardList(), ItemSeparatorComponent: Hairline };
 export interface ItemListHandle {
   /** Scrolls to the row unless some of it is in sight already. */
   bringIntoView(index: number): void;
+  showTop(): void;
 }
 
 interface Props {
   section: ReportSection;
   /** The item to start at. */
   focus?: Subject;
+  offersPad: boolean;
   onOpen: (subject: Subject) => void;
   ref: Ref<ItemListHandle>;
 }
@@ -45,7 +46,7 @@ function keyOf(item: ReportItem): string {
   return item.subject;
 }
 
-export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
+export function ItemList({ section, focus, offersPad, onOpen, ref }: Props): ReactNode {
   const { locked } = useOpenInspection();
   const list = useRef<FlatList<ReportItem>>(null);
   const inSight = useRef<ViewToken[]>([]);
@@ -69,6 +70,7 @@ export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
   );
 
   useImperativeHandle(ref, () => ({
+    showTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
     bringIntoView(index) {
       if (index >= 0 && !inSight.current.some((row) => row.index === index)) scrollToRow(index);
     },
@@ -100,12 +102,7 @@ export function ItemList({ section, focus, onOpen, ref }: Props): ReactNode {
             list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
             setTimeout(() => scrollToRow(index), ROW_DRAWING_MS);
           }}
-          ListHeaderComponent={
-            <>
-              <SectionCaution sectionId={section.id} />
-              {section.role && <SectionTools role={section.role} />}
-            </>
-          }
+          ListHeaderComponent={<SectionLead section={section} offersPad={offersPad} />}
           ListEmptyComponent={
             <Text color="muted" centered>
               {t('section.empty')}

@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { usePad } from '../../components/figures/padController';
 import { EvidenceStrip } from '../../components/findings/EvidenceStrip';
-import { outcomeBadge } from '../../components/findings/looks';
 import { QuickNotes } from '../../components/findings/QuickNotes';
 import { CameraButton } from '../../components/photos/CameraButton';
-import { Badge } from '../../components/ui/Badge';
 import { Caution } from '../../components/ui/Caution';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
@@ -25,6 +23,7 @@ import {
   ItemFigure,
   LabelledReadings,
   ResultButtons,
+  SoundFluidButton,
   TextAnswer,
 } from './ItemControls';
 import { rowCaption } from './itemWords';
@@ -79,9 +78,7 @@ export const ItemRow = memo(function ItemRow({ item, onOpen, first, last }: Prop
         {kind === 'measure' && readings.length === 0 && (
           <ItemFigure item={item} style={styles.figure} />
         )}
-        {kind === 'fluid' && !isUnanswered(item) && !item.finding && (
-          <Badge {...outcomeBadge(item.outcome)} />
-        )}
+        {kind === 'fluid' && <SoundFluidButton item={item} />}
         {kind === 'fluid' && <CameraButton evidence={item} />}
       </View>
       <Caution text={item.definition.caution} />

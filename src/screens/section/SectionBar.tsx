@@ -1,22 +1,38 @@
 import type { ReactNode } from 'react';
+import { usePad } from '../../components/figures/padController';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { buzz } from '../../components/haptics';
 import { Button } from '../../components/ui/Button';
 import { answerAll, remainingChecks } from '../../domain/inspection/itemEdits';
+import { isSurveyWaiting } from '../../domain/report/gaps';
 import { isDraftItem, type ReportSection } from '../../domain/report/report';
 import { isWaiting } from '../../domain/topics/items/assessItem';
 import { useUndoableEdit } from '../../hooks/useEdit';
-import { useOpenInspection } from '../../hooks/useInspection';
+import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 
+export type Departure = 'unfinished' | 'finished' | 'bulkPass';
+
 interface Props {
   section: ReportSection;
-  /** Left out on the last section. */
-  onNext?: () => void;
+  isLast: boolean;
+  justMovedOn: boolean;
+  onMoveOn: (from: Departure) => void;
+  /** Undo has taken back a pass that moved on. */
+  onComeBack: () => void;
+  onShowTools: () => void;
 }
 
-export function SectionBar({ section, onNext }: Props): ReactNode {
+export function SectionBar({
+  section,
+  isLast,
+  justMovedOn,
+  onMoveOn,
+  onComeBack,
+  onShowTools,
+}: Props): ReactNode {
+  const pad = usePad();
   const navigation = useStack();
   const { inspectionId, locked } = useOpenInspection();
   const editWithUndo = useUndoableEdit();
@@ -24,10 +40,25 @@ export function SectionBar({ section, onNext }: Props): ReactNode {
   const noneToPass = section.items.some((item) => item.kind === 'check' && isWaiting(item))
     ? 'section.answerEach'
     : 'section.noChecksLeft';
+  const waiting = section.items.filter(isWaiting).length;
+  const toolsWait = useReport((report) => isSurveyWaiting(report, section.role));
+  const onlyChecksWait = waiting === checks.length;
+  const movesOn = onlyChecksWait && !toolsWait;
+  const passAndLeave = isLast ? 'section.passAndFinish' : 'section.passAndGoOn';
+  const pass = movesOn ? passAndLeave : 'section.passRemaining';
   const passRemaining = (): void => {
     const { apply, undo } = answerAll(checks, 'result', 'pass');
     buzz('pass');
-    editWithUndo(t('section.passed', { count: checks.length }), apply, undo);
+    const title = t('section.passed', { count: checks.length });
+    if (movesOn) {
+      editWithUndo({ title, detail: section.title }, apply, undo, () => pad.leave(onComeBack));
+      onMoveOn('bulkPass');
+    } else if (onlyChecksWait && section.role) {
+      editWithUndo({ title, detail: t(`section.stillToMeasure.${section.role}`) }, apply, undo);
+      onShowTools();
+    } else {
+      editWithUndo(title, apply, undo);
+    }
   };
   return (
     <BottomBar>
@@ -45,8 +76,8 @@ export function SectionBar({ section, onNext }: Props): ReactNode {
           tone="pass"
           grow={1}
           icon="check-all"
-          label={t(checks.length > 0 ? 'section.passRemaining' : noneToPass)}
-          disabled={checks.length === 0}
+          label={t(checks.length > 0 ? pass : noneToPass)}
+          disabled={checks.length === 0 || justMovedOn}
           onPress={passRemaining}
         />
       )}
@@ -54,8 +85,8 @@ export function SectionBar({ section, onNext }: Props): ReactNode {
         compact={!locked}
         grow={1}
         trailingIcon="arrow-right"
-        label={t(onNext ? 'section.nextSection' : locked ? 'overview.signoff' : 'overview.finish')}
-        onPress={onNext ?? (() => navigation.popTo('Finish', { inspectionId }))}
+        label={t(!isLast ? 'section.nextSection' : locked ? 'overview.signoff' : 'overview.finish')}
+        onPress={() => onMoveOn(waiting > 0 ? 'unfinished' : 'finished')}
       />
     </BottomBar>
   );

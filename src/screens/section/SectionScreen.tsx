@@ -13,8 +13,9 @@ import { ItemList, type ItemListHandle } from './ItemList';
 import { ItemSheet } from './ItemSheet';
 import { LeftOutSection } from './LeftOutSection';
 import { makersFields } from './makersFigures';
-import { SectionBar } from './SectionBar';
+import { type Departure, SectionBar } from './SectionBar';
 import { SectionStrip } from './SectionStrip';
+import { useJustMovedOn } from './useJustMovedOn';
 import { useOnAnswer } from './useOnAnswer';
 
 export function SectionScreen(props: ScreenProps<'Section'>): ReactNode {
@@ -36,7 +37,7 @@ export function SectionScreen(props: ScreenProps<'Section'>): ReactNode {
 type Props = ScreenProps<'Section'> & { section: ReportSection; nextId?: string };
 
 function ListedSection({ navigation, route, section, nextId }: Props): ReactNode {
-  const { sectionId, focus, sheet, answering } = route.params;
+  const { inspectionId, sectionId, focus, sheet, answering } = route.params;
   const signedAt = useSignedAt();
   const saveFailure = useSaveFailure();
   const list = useRef<ItemListHandle>(null);
@@ -49,10 +50,27 @@ function ListedSection({ navigation, route, section, nextId }: Props): ReactNode
     (subject?: Subject) => navigation.setParams({ sheet: subject, focus: undefined }),
     [navigation],
   );
+  // The list that was reached by finishing the one before. Browsing never brings up the pad.
+  const [walkedTo, setWalkedTo] = useState('');
+  const [justMovedOn, noteMovedOn] = useJustMovedOn();
+  const listKey = (id: string): string => `${id} ${arrival.count}`;
   const showSection = useCallback(
-    (id: string) => navigation.setParams({ sectionId: id, focus: undefined, answering: undefined }),
+    (id: string) => {
+      setWalkedTo('');
+      navigation.setParams({ sectionId: id, focus: undefined, answering: undefined });
+    },
     [navigation],
   );
+  const moveOn = (from: Departure): void => {
+    if (nextId === undefined) return navigation.popTo('Finish', { inspectionId });
+    showSection(nextId);
+    if (from !== 'unfinished') setWalkedTo(listKey(nextId));
+    if (from === 'bulkPass') noteMovedOn();
+  };
+  const comeBack = (): void => {
+    const { key, params = {} } = navigation.getState().routes.at(-1) ?? {};
+    if (key === route.key && !('sheet' in params && params.sheet)) showSection(sectionId);
+  };
 
   const noteAnswering = (subject: Subject | undefined): void => {
     if (subject !== answering) navigation.setParams({ answering: subject, focus: undefined });
@@ -89,16 +107,21 @@ function ListedSection({ navigation, route, section, nextId }: Props): ReactNode
         <SectionBar
           key={sectionId}
           section={section}
-          onNext={nextId === undefined ? undefined : () => showSection(nextId)}
+          isLast={nextId === undefined}
+          justMovedOn={justMovedOn}
+          onMoveOn={moveOn}
+          onComeBack={comeBack}
+          onShowTools={() => list.current?.showTop()}
         />
       }
       sheet={sheetItem && <ItemSheet section={section} item={sheetItem} onShow={leaveSheet} />}
     >
       <ItemList
-        key={`${sectionId} ${arrival.count}`}
+        key={listKey(sectionId)}
         ref={list}
         section={section}
         focus={focus}
+        offersPad={walkedTo === listKey(sectionId)}
         onOpen={showSheet}
       />
     </InspectionScreen>
