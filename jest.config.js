@@ -9,7 +9,10 @@ module.exports = {
       roots: ROOTS,
       testMatch: ['**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/seedProperties.ts'],
-      transformIgnorePatterns: ['/node_modules/(?!modern-tar|expo/virtual)'],
+      transform: { '\\.[jt]sx?$': '<rootDir>/test/transformForNode.js' },
+      transformIgnorePatterns: ['/node_modules/(?!modern-tar)'],
+      // Looking up a global is slow in Jest's sandbox, and the property tests do little else.
+      sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String', 'Uint8Array'],
     },
     ...['ios', 'android'].map((platform) => ({
       displayName: platform,
