@@ -18,6 +18,15 @@ export async function storedTemplates(app: Inspector): Promise<Template[]> {
   return rows.map(({ template }) => JSON.parse(template));
 }
 
+export async function storedSection(app: Inspector, title: string) {
+  const [template] = await storedTemplates(app);
+  return template!.sections.find((section) => section.title === title)!;
+}
+
+export async function fillFields(app: Inspector, fields: Record<string, string>) {
+  for (const [label, text] of Object.entries(fields)) await app.field(label).fill(text);
+}
+
 /** Writes the row behind the app's back, then relaunches. */
 export async function storeTemplateRow(app: Inspector, id: string, json: string) {
   await app.page.evaluate(
