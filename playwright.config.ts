@@ -5,28 +5,26 @@ export default defineConfig<{ crawled: boolean }>({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  // A test that needs its retry is still listed as flaky.
-  retries: process.env.CI ? 1 : 0,
+  // A retry would hide a fault that depends on timing, such as a double tap's.
+  retries: 0,
   workers: 2,
   expect: { timeout: 15_000 },
   reporter: [['list'], ['./e2e/crawl/reporter.ts']],
   use: {
     ...PHONE,
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions(
+      // A test's tab joins the process that `WarmBrowser` keeps.
+      '--process-per-site',
+      // A test ends before optimized code has paid for itself.
+      '--js-flags=--disable-optimizing-compilers',
+    ),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.ts', timeout: 180_000 },
     { name: 'screenshots', testMatch: '*.shots.ts', timeout: 600_000 },
-    // A retry would find its controls already pressed, and pass.
-    {
-      name: 'crawl',
-      testMatch: '*.shots.ts',
-      timeout: 1_800_000,
-      retries: 0,
-      use: { crawled: true },
-    },
+    { name: 'crawl', testMatch: '*.shots.ts', timeout: 1_800_000, use: { crawled: true } },
     { name: 'soak', testMatch: '*.soak.ts', timeout: 3_600_000 },
   ],
 });

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import sirv from 'sirv';
 import { nhtsaStandIn } from '../../test/nhtsa/standIn';
-import { printPdf } from './printPdf';
+import { printPdf, stopPrinter } from './printPdf';
 
 export interface Host {
   url: string;
@@ -24,7 +24,8 @@ async function print(request: IncomingMessage, response: ServerResponse): Promis
 
 /** What the browser preview needs from this computer, on a free loopback port. */
 export async function startHost(staticFolder?: string): Promise<Host> {
-  const serveFile = staticFolder ? sirv(staticFolder, { dev: true, etag: true }) : null;
+  // Each host has a port of its own, so what a browser keeps is never from an older build.
+  const serveFile = staticFolder ? sirv(staticFolder, { maxAge: 3600, immutable: true }) : null;
   const answerAsNhtsa = nhtsaStandIn();
   const server = createServer((request, response) => {
     const { origin } = request.headers;
@@ -37,6 +38,9 @@ export async function startHost(staticFolder?: string): Promise<Host> {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    close: () => server.close().closeAllConnections(),
+    close() {
+      server.close().closeAllConnections();
+      void stopPrinter();
+    },
   };
 }

@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { startHost } from '../../dev/host/server';
 import { installCrawler } from '../crawl/install';
 import { Inspector } from './inspector';
+import { WarmBrowser } from './warmBrowser';
 
 export const test = base.extend<
   {
@@ -10,7 +11,7 @@ export const test = base.extend<
     expectedErrors: RegExp | null;
     crawled: boolean;
   },
-  { appUrl: string }
+  { appUrl: string; warmBrowser: WarmBrowser }
 >({
   /** The exported preview, or the running `npm run dev` that APP_URL names. */
   appUrl: [
@@ -21,6 +22,13 @@ export const test = base.extend<
     },
     { scope: 'worker' },
   ],
+  warmBrowser: [
+    ({ browser, appUrl }, provide) => provide(new WarmBrowser(browser, appUrl)),
+    { scope: 'worker' },
+  ],
+  page: ({ warmBrowser, hasTouch, permissions, viewport }, provide) =>
+    warmBrowser.withTab({ hasTouch, permissions, viewport }, provide),
+  context: ({ page }, provide) => provide(page.context()),
   /** How the stand-ins start. */
   knobs: [{}, { option: true }],
   /** Any other console error fails the test. */

@@ -1,0 +1,2 @@
+<!doctype html>
+<title>The browser tests keep a tab open here</title>
