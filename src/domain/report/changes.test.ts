@@ -13,16 +13,19 @@ import {
 import { RELEASED_IDS, upgradedPhone } from '../../../test/releases';
 import { readDraft } from '../../storage/inspections/readDraft';
 import { readSigned } from '../../storage/inspections/readInspection';
+import { DEFECT_SEVERITIES } from '../basics/defects';
 import { SEVERITIES } from '../basics/severity';
 import type { Subject } from '../basics/subject';
 import { tread } from '../basics/tread';
-import { type Edit, patchEntry, patchPhoto, removeSubject } from '../inspection/edits';
+import { settle } from '../inspection/consequences';
+import { applyChanges, type Edit, patchEntry, patchPhoto, removeSubject } from '../inspection/edits';
 import { addOneOffItem, patchAnswer, recordFigure } from '../inspection/itemEdits';
 import { addPin } from '../inspection/pinEdits';
+import { writeRecord } from '../record/signedRecord';
 import { newItem } from '../templates/template';
+import { baselineSchema } from '../inspection/baseline';
 import type { Mark } from '../topics/photos/marks';
 import { buildReport } from './buildReport';
-import { baselineSchema } from '../inspection/baseline';
 import { baselineOf, changesSince } from './changes';
 import type { Report } from './report';
 
@@ -128,10 +131,11 @@ it('lists lookups that were taken in, and another inspector', () => {
 
 it('finds no change between each of release 1’s records and its own entries', async () => {
   const storage = await upgradedPhone('format-1');
+  const asSigned = { ...storage.preferences.getState().settings, businessTerms: '' };
   for (const id of RELEASED_IDS.filter((one) => one.endsWith('signed'))) {
     const { report } = (await readSigned(storage, id))!.record;
     const draft = await readDraft(storage, id, report.createdAt);
-    const copy = buildReport(draft, storage.preferences.getState().settings);
+    const copy = buildReport(draft, asSigned);
     expect([id, changesSince(stored(report), copy)]).toEqual([id, []]);
   }
 });
@@ -141,6 +145,7 @@ const words = one('', 'Worn.', 'Bent.');
 const figures = one(null, 8, 12.2, 90);
 const remarks = { note: words, estimate: one(null, 0, 90) };
 const flagged = {
+  defects: fc.subarray(Object.keys(DEFECT_SEVERITIES).slice(0, 3)),
   ...remarks,
   severityChoice: one(
     null,
@@ -227,17 +232,24 @@ const anyEdit = fc.oneof(
   ),
 );
 
+function issued(draft: ReturnType<typeof draftWith>) {
+  const report = buildReport(draft, settings);
+  return { report, record: writeRecord(report, LATER) };
+}
+
 it('lists a change exactly when an edit alters the record', () => {
   fc.assert(
     fc.property(fc.array(anyEdit, { minLength: 10, maxLength: 25 }), (edits) => {
-      let before = onceSigned(reportWith(ORIGINAL));
-      edits.forEach((_, index) => {
-        const after = onceSigned(reportWith([...ORIGINAL, ...edits.slice(0, index + 1)]));
-        const changes = changesSince(stored(before), after);
-        if (changes.length === 0) expect(after).toEqual(before);
-        else expect(JSON.stringify(after)).not.toBe(JSON.stringify(before));
+      let draft = draftWith(ORIGINAL);
+      let before = issued(draft);
+      for (const edit of edits) {
+        draft = applyChanges(draft, settle(draft, edit, settings).changes);
+        const after = issued(draft);
+        const changes = changesSince(baselineOf(before.report), after.report);
+        if (after.record === before.record) expect(changes).toEqual([]);
+        else if (changes.length === 0) expect(JSON.parse(after.record)).toEqual(JSON.parse(before.record));
         before = after;
-      });
+      }
     }),
     { numRuns: 40 },
   );

@@ -43,7 +43,7 @@ function paired<Part>(
 }
 
 /** Users' sentences, which would run into ours. */
-const QUOTED = ['note', 'answer', 'reason', 'skipReason', 'terms', 'caption', 'name'];
+const QUOTED = ['note', 'answer', 'reason', 'skipReason', 'terms', 'caption', 'name', 'headline'];
 
 function arrow(key: string, before = '', after = ''): string {
   const [was, now] = whereTheyDiffer(before, after).map((text) => {
@@ -79,6 +79,7 @@ function subjectChange([subject, was, now]: Pair<StatedSubject>): SubjectChange[
   const whole = !(was && now) && (kindOf(subject) === 'pin' || 'name' in latest.says);
   const details = found
     .filter(({ key }) => !(lone && key === 'severity'))
+    .filter(({ key }) => key !== 'headline' || found.length === 1)
     .map(({ label, text }) => `${label} ${text}`.trim())
     .join('; ');
 

@@ -1,3 +1,4 @@
+import { type Flagged, isDefect } from '../basics/flags';
 import { SEVERITY_NAMES } from '../basics/severity';
 import { SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import { formatDateTime } from '../basics/text/dates';
@@ -8,7 +9,7 @@ import { ROTOR_NAMES } from '../topics/brakes/brakeEntry';
 import { isUnanswered, OUTCOME_NAMES } from '../topics/items/assessItem';
 import { PIN_TYPE_NAMES } from '../topics/pins/pinEntry';
 import { allStated, type Baseline, stated, type Statements } from '../inspection/baseline';
-import type { Evidence } from './finding';
+import { type Evidence, hasOwnSeverity } from './finding';
 import type { Report, ReportBrake, ReportItem, ReportPin, ReportScan, ReportTire } from './report';
 
 function figure(
@@ -89,6 +90,17 @@ function scanSays({ state, headline, adapter, codes, noScanReason }: ReportScan)
   ];
 }
 
+/**
+ * Its wording is not compared. Two choices show nowhere else: tapped defects, and a severity that
+ * was raised to what the figures now give, which puts the note before them.
+ */
+function headlineSays(part: Evidence & Partial<Flagged>): Statements {
+  const { finding, flags = [] } = part;
+  const defects = flags.filter(isDefect).map(({ code }) => code);
+  const noteLeads = flags.length > 0 && !hasOwnSeverity(part) && finding?.title.includes('; ');
+  return stated('headline', 'headline', finding?.title, [defects, noteLeads]);
+}
+
 function remarks({ finding, note }: Evidence): Statements[] {
   const estimate = finding?.estimate ?? null;
   return [
@@ -132,7 +144,7 @@ export function statedSubjects(report: Report): Baseline['subjects'] {
     const state = {
       title: uses.get(part.title) === 1 ? part.title : `${part.title} (${sectionTitle})`,
       ...(finding && { finding: { headline: finding.title, severity: finding.severity } }),
-      says: allStated([...own, ...remarks(part)]),
+      says: allStated([...own, ...remarks(part), headlineSays(part)]),
     };
     return [subject, state] as const;
   });

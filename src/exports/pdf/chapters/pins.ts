@@ -11,7 +11,8 @@ import { numberDisc } from '../parts/badges';
 import { heading, small, whole } from '../parts/blocks';
 import { pinnedDrawing } from '../parts/drawings';
 
-const MOST_PINS_LISTED = 5;
+/** A correction's changes take some of the page. */
+const MOST_PINS_LISTED = { usual: 5, corrected: 3 };
 
 function pinFindings({ findings }: Report): Finding[] {
   return findings.filter(({ subject }) => kindOf(subject) === 'pin');
@@ -34,8 +35,8 @@ function diagrams(report: Report, pinScale = 1): Html[] {
   });
 }
 
-function pinList(findings: Finding[]): Html {
-  const lines = findings.slice(0, MOST_PINS_LISTED).map(
+function pinList(findings: Finding[], most: number): Html {
+  const lines = findings.slice(0, most).map(
     (finding) =>
       html`<div class="line">
         ${numberDisc(finding)}
@@ -52,12 +53,13 @@ function pinList(findings: Finding[]): Html {
 /** For a `sheet`: the drawings take whatever height the page has left. */
 export function pinsInBrief(report: Report): Part {
   const findings = pinFindings(report);
+  const most = MOST_PINS_LISTED[report.correction ? 'corrected' : 'usual'];
   // Two drawings side by side are small, so their pins are enlarged to stay readable.
   const pinScale = report.drawings.length > 1 ? 1.4 : 1;
   return [
     heading(t('report.damage.title'), orientation(report)),
     html`<div class="beside elastic" style="max-height: 290px; gap: 0">
-      ${diagrams(report, pinScale)}${findings.length > 0 && pinList(findings)}
+      ${diagrams(report, pinScale)}${findings.length > 0 && pinList(findings, most)}
     </div>`,
   ];
 }
