@@ -57,7 +57,8 @@ it('prints the working, with the limit in the figure’s own unit', () => {
   const { full, brief, rows } = exported(type('rating', [750]), type('amps', [430]));
   expect(full).toContain('430 A, 57% of the 750 A rating');
   expect(brief.match(/430 A, 57% of the 750 A rating/g)).toHaveLength(1);
-  expect(full).toContain('Min 563 A');
+  expect(full).toContain('To pass: Min 563 A');
+  expect(full).not.toContain('Typical limit');
   expect(full).toContain('For reference');
   expect(rows('rating')).toMatchObject([{ result: 'For reference', typical_limit: '' }]);
 });

@@ -1,7 +1,13 @@
 import { isOpen } from '../domain/basics/bands';
 import { midSentence } from '../domain/basics/text/phrases';
 import type { ReportItem } from '../domain/report/report';
-import { byReading, failLimitText, limitText, rangeText } from '../domain/topics/items/figureWords';
+import {
+  byReading,
+  failLimitText,
+  limitText,
+  rangeText,
+  readingName,
+} from '../domain/topics/items/figureWords';
 import { type GradedReading, isFault, passingBand } from '../domain/topics/items/grade';
 import { t } from '../i18n';
 
@@ -22,7 +28,8 @@ function hasMakersLimit({ makersLimit }: GradedReading): boolean {
 }
 
 /** What every export says of an item's limits, or of those of some of its readings. */
-export function limitWords(item: ReportItem, readings = item.readings): LimitWords {
+export function limitWords(item: ReportItem, some = item.readings): LimitWords {
+  const readings = some.map((reading) => ({ ...reading, label: readingName(reading.label) }));
   const passing = (reading: GradedReading): string => limitText(item, passingBand(reading));
   const failing = (reading: GradedReading): string => failLimitText(item, reading);
   const typed = (reading: GradedReading): string => rangeText(item, reading.makersLimit);
@@ -51,10 +58,13 @@ export function limitWords(item: ReportItem, readings = item.readings): LimitWor
 
 /** Each limit that held, under the name of whose it is. */
 export function namedLimits(item: ReportItem): { name: string; limit: string }[] {
-  const words = limitWords(item);
-  return (['makers', 'typical'] as const)
-    .filter((whose) => words[whose])
-    .map((whose) => ({ name: t(`report.limits.${whose}`), limit: words[whose] }));
+  const { makers, typical } = limitWords(item);
+  // One that follows from this vehicle's own figures is not typical of others.
+  const compared = item.readings.some(({ base }) => base !== null);
+  return [
+    { name: t('report.limits.makers'), limit: makers },
+    { name: t(`report.limits.${compared ? 'compared' : 'typical'}`), limit: typical },
+  ].filter(({ limit }) => limit);
 }
 
 /** "430 A, 57% of the 750 A rating". Of several readings, the one that decides shows its working. */

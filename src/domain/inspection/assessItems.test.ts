@@ -92,7 +92,7 @@ it('never passes against a blank, zero or withdrawn figure', () => {
 it('takes each reading against its own match', () => {
   expect(resultOf(pressure, type(placard, 60, 80), type(pressure, 60, 60, 60, 80))).toMatchObject({
     outcome: 'fail',
-    working: 'LR: 75% of the 80 psi placard',
+    working: 'Left rear: 75% of the 80 psi placard',
     limit: 'LF, RF: Min 51 psi; LR, RR: Min 68 psi',
   });
   expect(resultOf(pressure, type(placard, 35), type(pressure, 26.5)).outcome).toBe('advisory');

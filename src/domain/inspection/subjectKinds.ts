@@ -27,7 +27,7 @@ import { brakeTypeOf } from './drumAxles';
 import { hasDualRear } from './dualRear';
 import { entriesOfKind, entryOrBlank } from './entries';
 import { type LeftOut, leftOutNamer, standingsOf } from './listedItems';
-import { factsOf } from './vehicleFacts';
+import { factsOf, hasComputer } from './vehicleFacts';
 
 /** Subjects of one kind that print and count together. */
 export interface SubjectGroup<Result> {
@@ -168,10 +168,12 @@ const KINDS: {
     return [{ under: { role: 'body' }, subjects }];
   },
 
-  scan({ entries, photos }) {
+  scan(draft) {
+    const { entries, photos } = draft;
     const { odometerUnit } = entryOrBlank(entries, 'details');
     const hasPhotos = photos.some(({ subject, deleted }) => subject === 'scan' && !deleted);
-    const subjects = [assessScan(entryOrBlank(entries, 'scan'), odometerUnit, hasPhotos)];
+    const circumstances = { odometerUnit, hasPhotos, hasComputer: hasComputer(draft) };
+    const subjects = [assessScan(entryOrBlank(entries, 'scan'), circumstances)];
     return [{ under: { heading: 'Codes' }, subjects }];
   },
 

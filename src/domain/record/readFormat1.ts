@@ -45,7 +45,16 @@ function readingsOf({ definition, answer }: StoredItem): GradedReading[] {
   return labels.map((label, index) => {
     const figure = answer.figures[index] ?? null;
     const grade = kind === 'measure' && figure !== null ? gradeFigure(definition, figure) : null;
-    return { label, figure, grade, working: '', makersLimit: OPEN_BAND, pass, failOutside };
+    return {
+      label,
+      figure,
+      grade,
+      working: '',
+      base: null,
+      makersLimit: OPEN_BAND,
+      pass,
+      failOutside,
+    };
   });
 }
 
@@ -63,6 +72,7 @@ function readItem(stored: StoredItem): UnlinkedReport['sections'][number]['items
     kind,
     readings,
     working: '',
+    checksOdometer: false,
     whyUngraded: '',
     makersLimit: null,
     decimals: kind === 'measure' ? definition.decimals : 0,

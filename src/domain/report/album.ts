@@ -5,6 +5,7 @@ import type { ReportPhoto } from './finding';
 
 /** A draft's photos by subject. */
 export interface Album {
+  has(subject: Subject): boolean;
   /** The same array as last time, unless the numbers or titles have changed. */
   numbered(
     subject: Subject,
@@ -14,7 +15,7 @@ export interface Album {
   ): ReportPhoto[];
 }
 
-const NO_PHOTOS: ReportPhoto[] = [];
+export const NO_PHOTOS: ReportPhoto[] = [];
 
 function createAlbum(photos: Photo[]): Album {
   const shelves = new Map<Subject, { taken: Photo[]; numbered: ReportPhoto[] }>();
@@ -25,6 +26,7 @@ function createAlbum(photos: Photo[]): Album {
     else shelves.set(photo.subject, { taken: [photo], numbered: NO_PHOTOS });
   }
   return {
+    has: (subject) => shelves.has(subject),
     numbered(subject, first, subjectTitle, sectionTitle) {
       const shelf = shelves.get(subject);
       if (!shelf) return NO_PHOTOS;

@@ -77,7 +77,7 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     codes: filed.code.flat(),
     recalls: reportRecalls(entryOrBlank(entries, 'recalls')),
     findings: sheet.rankedFindings(),
-    photos: sheet.photos,
+    photos: sheet.numberedPhotos(),
     breakdown: sheet.lines.filter((line) => !sheet.isEmptied(line)),
     ...totals(sheet),
     signoff: entryOrBlank(entries, 'signoff'),

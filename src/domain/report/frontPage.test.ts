@@ -1,7 +1,10 @@
-import { reportWith } from '../../../test/drafts';
+import { onceSigned, reportWith } from '../../../test/drafts';
 import { writeOff } from '../../../test/pdf/frontPages';
-import { cleanCar } from '../../../test/pdf/vehicles';
+import { cleanCar, itemsOf } from '../../../test/pdf/vehicles';
 import { type Edit, patchEntry } from '../inspection/edits';
+import { patchAnswer } from '../inspection/itemEdits';
+import { section, startingTemplate } from '../templates/starting/assemble';
+import { newItem } from '../templates/template';
 import { findingsByBand, odometerFinding, soundSections } from './frontPage';
 
 const wrecked = reportWith(writeOff.edits, writeOff.template);
@@ -17,6 +20,26 @@ it('puts every finding in exactly one band of the estimate', () => {
 it('points from the mileage to a finding that doubts it', () => {
   expect(odometerFinding(wrecked)?.title).toContain('174,200');
   expect(odometerFinding(cleanCarWith())).toBeUndefined();
+});
+
+it('knows that finding by its comparison, whatever the items are called', () => {
+  const papers = itemsOf(cleanCar.template).find(
+    (item) => item.comparison?.with.kind === 'odometer',
+  );
+  const invoice = { ...papers, label: 'Last invoice' };
+  const economy = newItem({ id: 'economy', label: 'Gas mileage display', kind: 'check' });
+  const template = startingTemplate('sedan', 'Own', [
+    section('All', 'list', 1, [economy, invoice]),
+  ]);
+  const doubt = (figure) => {
+    const edits = [
+      patchEntry('details', { odometer: 50_000 }),
+      patchAnswer(economy, { result: 'fail' }),
+      patchAnswer(invoice, { figures: [figure] }),
+    ];
+    return odometerFinding(onceSigned(reportWith(edits, template)))?.subject;
+  };
+  expect([doubt(40_000), doubt(90_000)]).toEqual([undefined, `item:${invoice.id}`]);
 });
 
 it.each([

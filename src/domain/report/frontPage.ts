@@ -17,11 +17,11 @@ export function findingsByBand({ findings }: Report): [Band, Finding[]][] {
   });
 }
 
-/** The worst finding on an item named for the odometer, which the mileage must not print without. */
+/** The worst finding that doubts the odometer, which the mileage must not print without. */
 export function odometerFinding({ sections }: Report): Finding | undefined {
   return sections
     .flatMap(({ items }) => items)
-    .flatMap(({ title, finding }) => (finding && /odometer|mileage/i.test(title) ? finding : []))
+    .flatMap(({ checksOdometer, finding }) => (checksOdometer && finding) || [])
     .sort((a, b) => a.number - b.number)[0];
 }
 

@@ -9,9 +9,10 @@ import type { Draft } from '../inspection/draft';
 import type { SubjectGroup } from '../inspection/subjectKinds';
 import { factsOf } from '../inspection/vehicleFacts';
 import type { SectionRole } from '../templates/template';
-import { type Album, albumOf } from './album';
+import { type Album, albumOf, NO_PHOTOS } from './album';
 import type { Evidence, Finding, ReportPhoto } from './finding';
 import { headline } from './headline';
+import { inPrintOrder, type Placed } from './printOrder';
 import { byRank } from './ranking';
 
 /** One line of the score's breakdown. */
@@ -55,13 +56,13 @@ function blankLine({
   return { id, title, role, weight, worst: null, ...totals };
 }
 
-/** Numbers photos, charges findings and keeps the totals, as subjects are filed in report order. */
+/** Charges findings and keeps the totals as subjects are filed, then numbers findings and photos. */
 export class ScoreSheet {
   readonly lines: ScoreLine[];
   readonly findings: Finding[] = [];
-  readonly photos: ReportPhoto[] = [];
   readonly leftOut: LeftOutItem[] = [];
   private readonly filled = new Set<ScoreLine>();
+  private readonly photographed: Placed[] = [];
   private readonly album: Album;
 
   constructor(
@@ -89,17 +90,16 @@ export class ScoreSheet {
     line.total += coverage?.total ?? 0;
     return subjects.map((assessment) => {
       const { subject, title, result, remarks, fault } = assessment;
-      const photos = this.album.numbered(subject, this.photos.length + 1, title, line.title);
-      if (photos.length > 0) this.photos.push(...photos);
       const note = remarks ? printedNote(remarks, !!fault) : '';
       const evidence: Evidence = {
         subject,
         title,
         sectionTitle: line.title,
         note,
-        photos,
+        photos: NO_PHOTOS,
         finding: null,
       };
+      if (this.album.has(subject)) this.photographed.push({ evidence, line });
       if (fault) {
         const headed = { ...evidence, title: headline(assessment, fault, note) };
         evidence.finding = this.charge(headed, line, fault, remarks?.estimate ?? null);
@@ -112,6 +112,18 @@ export class ScoreSheet {
   rankedFindings(): Finding[] {
     this.findings.sort(byRank).forEach((finding, index) => (finding.number = index + 1));
     return this.findings;
+  }
+
+  /** Gives each subject its photos, once the findings are ranked. */
+  numberedPhotos(): ReportPhoto[] {
+    const all: ReportPhoto[] = [];
+    for (const evidence of inPrintOrder(this.photographed, this.lines)) {
+      const { subject, title, sectionTitle, finding } = evidence;
+      evidence.photos = this.album.numbered(subject, all.length + 1, title, sectionTitle);
+      if (finding) finding.photos = evidence.photos;
+      all.push(...evidence.photos);
+    }
+    return all;
   }
 
   /** Whether the vehicle's facts have left nothing in a section, once all is filed. */

@@ -1,5 +1,5 @@
 import type { Draft } from '../inspection/draft';
-import { askedFactsOf, factsOf } from '../inspection/vehicleFacts';
+import { askedFactsOf, hasComputer } from '../inspection/vehicleFacts';
 import { isAnswered } from '../topics/questions/questionEntry';
 import { isUnnamed } from '../topics/vehicle/describeVehicle';
 import { isAssumed, type KnownFact } from '../topics/vehicle/knownFacts';
@@ -49,7 +49,6 @@ export function signingChecks(report: Report, draft: Draft): SigningCheck[] {
   const questions = report.questions
     .filter((question) => !isAnswered(question))
     .map(({ subject, title }) => ({ subject, title }));
-  const hasComputer = factsOf(draft).modelYear !== 'before1975';
   const forThisModel = recalls.campaigns.some(({ doNotDrive }) => doNotDrive);
   const checks: (SigningCheck | false)[] = [
     hasDoNotDriveRecall(report) && { kind: forThisModel ? 'doNotDrive' : 'similarDoNotDrive' },
@@ -65,7 +64,7 @@ export function signingChecks(report: Report, draft: Draft): SigningCheck[] {
     figures.length > 0 && { kind: 'neededFigures', figures },
     count > 0 && { kind: 'noPhoto', count },
     sections.length > 0 && { kind: 'notInspected', sections },
-    scan.state === 'notRecorded' && hasComputer && { kind: 'noScan' },
+    scan.state === 'notRecorded' && hasComputer(draft) && { kind: 'noScan' },
     vehicle.odometer === null && { kind: 'noOdometer' },
     !coverPhoto(report) && { kind: 'noCover' },
   ];

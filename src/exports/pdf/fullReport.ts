@@ -9,6 +9,7 @@ import { scoreChapter } from './chapters/score';
 import { sectionChapters } from './chapters/sections';
 import { vehicleChapter } from './chapters/vehicle';
 import type { PdfLayout } from './content';
+import { questionPhotos } from './front/questions';
 import { newPage } from './parts/blocks';
 
 export const fullReport: PdfLayout = {
@@ -28,6 +29,7 @@ export const fullReport: PdfLayout = {
     return [
       ...frontPages(content),
       ...vehicleChapter(content),
+      ...questionPhotos(content),
       ...sectionChapters(checklist, content),
       ...gapsChapter(report),
       ...sectionChapters(codes, content),

@@ -1,7 +1,8 @@
 import { readyToSign, reportWith, smallTemplate, voltage } from '../../../test/drafts';
-import { cleanCar, depths, itemsOf, RECALLS } from '../../../test/pdf/vehicles';
+import { CAMPAIGN, cleanCar, depths, itemsOf, RECALLS } from '../../../test/pdf/vehicles';
 import { type Edit, patchEntry } from '../../domain/inspection/edits';
 import { patchAnswer, recordFigure } from '../../domain/inspection/itemEdits';
+import { reportAddendum } from '../../domain/report/reportAddendum';
 import { readingSchema } from '../../domain/topics/codes/reading';
 import type { Content } from './content';
 import { fullReport } from './fullReport';
@@ -113,6 +114,27 @@ describe.each([fullReport, summary])('$title', ({ pages }) => {
     const { first } = soundCarWith(patchEntry('tire:lf', { note: 'Cords showing' }));
     expect(first).toContain('Left front tire: Cords showing');
     expect(first).not.toContain('No findings in what was inspected');
+  });
+
+  it('tells a late do-not-drive campaign from a signed one with the same warning', () => {
+    const late = { ...CAMPAIGN, campaign: '00V000009' };
+    const firstPage = (known, found) => {
+      const report = reportWith([patchEntry('recalls', { ...RECALLS, campaigns: known })]);
+      const addendum = reportAddendum({ recalls: { ...RECALLS, campaigns: found } });
+      return pages({ ...signed, report, addendum })[0]!.text;
+    };
+    expect(firstPage([CAMPAIGN], [CAMPAIGN])).not.toContain('after signing');
+    expect(firstPage([CAMPAIGN], [CAMPAIGN, late])).toContain('1 more found after signing');
+    expect(firstPage([], [late])).toContain('Recall found after signing');
+  });
+
+  it('misses no scan on a car that is too old for one, yet prints a typed code', () => {
+    const classic = patchEntry('details', { overrides: { year: '1969' } });
+    const { all } = soundCarWith(classic);
+    expect(all).toContain('Too old for a code scan');
+    expect(all).not.toMatch(/scan (was )?recorded/);
+    const typed = patchEntry('scan', { typed: [{ code: 'P0301', kind: 'stored' }] });
+    expect(soundCarWith(classic, typed).all).toContain('1 code typed');
   });
 
   it('gives the tread limits in the unit of the readings too', () => {

@@ -26,6 +26,7 @@ export const front = {
   alerts: {
     recall: 'Recall warning',
     lateRecall: 'Recall found after signing',
+    someLate: '{{count}} more found after signing: {{warnings}}.',
     ownModel: '{{what}} for this model: {{warnings}}',
     similarModel: '{{what}} under a similar name: {{warnings}}',
     checkVin: 'Check this VIN at {{site}}.',
@@ -68,7 +69,7 @@ export const front = {
     noCodes: 'No codes',
     scan: {
       notRecorded: 'Not recorded',
-      noScan: 'Not done',
+      noScan: 'No scan',
       typed: 'Typed',
       cleanElsewhere: 'Other scan tool',
       partial: 'Partial',

@@ -43,6 +43,7 @@ export const report = {
   },
   limits: {
     typical: 'Typical limit',
+    compared: 'To pass',
     makers: 'Maker’s limit, typed by the inspector',
     passes: 'To pass: {{limit}}',
     noMakers: 'Maker’s figure not entered',

@@ -25,7 +25,11 @@ function Limits({ item }: { item: DraftItem }): ReactNode {
     const whose =
       sharing.length < texts.length
         ? sharing.map(({ label }) => label).join(', ')
-        : t(item.makersLimit ? 'section.makers.gradedBy' : 'section.typicalLimit');
+        : t(
+            item.makersLimit || bands.base !== null
+              ? 'section.makers.gradedBy'
+              : 'section.typicalLimit',
+          );
     return (
       <View key={index} style={layout.stack}>
         <LimitBar

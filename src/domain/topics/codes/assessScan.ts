@@ -91,6 +91,12 @@ function reportMonitors({ reading }: Scan): Pick<ScanResult, 'monitors' | 'monit
 type Summary = Pick<ScanResult, 'state' | 'headline' | 'statements'> &
   Partial<Pick<ScanResult, 'bySource'>>;
 
+interface Circumstances {
+  odometerUnit: DistanceUnit;
+  hasPhotos: boolean;
+  hasComputer: boolean;
+}
+
 function countCodes({ length }: ReportCode[]): string {
   return `${length} ${length === 1 ? 'code' : 'codes'}`;
 }
@@ -129,7 +135,7 @@ function summarizeReading(reading: Reading, codes: ReportCode[]): Summary {
 function summarizeScan(
   { reading, cleanElsewhere, noScanReason }: Scan,
   codes: ReportCode[],
-  hasPhotos: boolean,
+  { hasPhotos, hasComputer }: Circumstances,
 ): Summary {
   if (reading) return summarizeReading(reading, codes);
   if (codes.length > 0) {
@@ -152,18 +158,19 @@ function summarizeScan(
     const statements = ['The inspector added photos only. This app did not read the vehicle.'];
     return { state: 'notRecorded', headline: 'Photos only', statements };
   }
+  if (!hasComputer) {
+    const statements = ['A vehicle built before 1975 stores no trouble codes.'];
+    return { state: 'noScan', headline: 'Too old for a code scan', statements };
+  }
   const statements = ['No code scan was recorded.'];
   return { state: 'notRecorded', headline: 'No scan recorded', statements };
 }
 
-export function assessScan(
-  scan: Scan,
-  odometerUnit: DistanceUnit,
-  hasPhotos: boolean,
-): Assessment<ScanResult> {
+export function assessScan(scan: Scan, circumstances: Circumstances): Assessment<ScanResult> {
+  const { odometerUnit } = circumstances;
   const { reading, noScanReason } = scan;
   const codes = reportCodes(scan);
-  const summary = summarizeScan(scan, codes, hasPhotos);
+  const summary = summarizeScan(scan, codes, circumstances);
   const listsWhole = CODE_KINDS.every((kind) => reading?.[kind]?.extent === 'whole');
   const notice = reading ? clearedNotice(reading, odometerUnit) : '';
   const result = {

@@ -50,8 +50,10 @@ export interface ItemResult {
   measured: string;
   /** A single figure has one, with no label. On any item but a measure it is optional. */
   readings: GradedReading[];
-  /** That of the reading which decides: "LR: 63% of the 65 psi placard". */
+  /** That of the reading which decides: "Left rear: 63% of the 65 psi placard". */
   working: string;
+  /** It is compared with the odometer, so a finding on it puts the mileage in doubt. */
+  checksOdometer: boolean;
   /** Why its rule could not be applied: "Needs the placard pressure". */
   whyUngraded: string;
   unit: string;
@@ -146,6 +148,7 @@ function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigu
     readings,
     absentReadings,
     working: worst ? labelled(worst, worst.working) : '',
+    checksOdometer: item.comparison?.with.kind === 'odometer',
     whyUngraded: unmet?.reason ?? '',
     needs: unmet?.needs,
     unit: item.unit,
@@ -163,6 +166,7 @@ function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigu
 const NO_RULE = {
   absentReadings: [],
   working: '',
+  checksOdometer: false,
   whyUngraded: '',
   needs: undefined,
   limit: '',
@@ -184,7 +188,15 @@ function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation 
       .filter(Boolean)
       .join('; '),
     readings: [
-      { label: '', figure, grade: null, working: '', makersLimit: OPEN_BAND, ...NO_BANDS },
+      {
+        label: '',
+        figure,
+        grade: null,
+        working: '',
+        base: null,
+        makersLimit: OPEN_BAND,
+        ...NO_BANDS,
+      },
     ],
     unit,
     decimals: 0,

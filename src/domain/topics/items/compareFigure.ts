@@ -10,6 +10,8 @@ import { lookUp, type Obstacle, otherFigureOf, type OtherFigures } from './other
 interface Compared {
   /** The comparison's limits, in the figure's own unit. */
   bands?: Bands;
+  /** The other figure, in that unit too. */
+  base?: number;
   /** The percentage or the difference. */
   value?: number;
   working?: string;
@@ -69,7 +71,7 @@ export function compareFigure(
   const base = convertFigure(other.figure, other.unit, item.unit);
   const bands = bandsAround(base);
   if (figure === null || (ownHighest && index === figures.lastIndexOf(other.figure)))
-    return { bands };
+    return { bands, base };
 
   const value = roundTo(comparison.as === 'percent' ? (figure * 100) / base : figure - base, 6);
   const named = `the ${withUnit(formatNumber(other.figure), other.unit)} ${comparison.name || midSentence(other.label)}`;
@@ -85,5 +87,5 @@ export function compareFigure(
           reason: `The odometer reads in ${other.unit}, and this figure may be in ${other.unit} too`,
         },
       }
-    : { bands, value, working };
+    : { bands, base, value, working };
 }

@@ -2,7 +2,7 @@ import type { Fault } from '../../basics/assessment';
 import { formatFigure, roundTo, withUnit } from '../../basics/text/numbers';
 import { midSentence } from '../../basics/text/phrases';
 import type { TemplateItem } from '../../templates/template';
-import { asFineAs, figureText, type Format, labelled, namedEnds } from './figureWords';
+import { asFineAs, figureText, type Format, labelled, namedEnds, readingName } from './figureWords';
 import { type Bands, type GradedReading, overshoot } from './grade';
 
 type Measure = Format & Partial<Pick<TemplateItem, 'comparison'>>;
@@ -53,6 +53,6 @@ export function figureFault(
   const figure = figureText(item, reading.figure ?? 0);
   return {
     detail: labelled(reading, sentence),
-    problem: `${midSentence(reading.label)} ${figure}, ${against}`.trim(),
+    problem: `${midSentence(readingName(reading.label))} ${figure}, ${against}`.trim(),
   };
 }

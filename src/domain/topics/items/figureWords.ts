@@ -7,6 +7,7 @@ import {
   withUnit,
 } from '../../basics/text/numbers';
 import { dotted } from '../../basics/text/phrases';
+import { type Wheel, WHEEL_NAMES } from '../../basics/wheels';
 import type { TemplateItem } from '../../templates/template';
 import { type Bands, type GradedReading, passingBand } from './grade';
 
@@ -80,6 +81,11 @@ export function bandsText(format: Format, bands: Bands): string {
   );
 }
 
+/** A label as the buyer reads it: the trade's "LF" is spelled out. */
+export function readingName(label: string): string {
+  return label.replace(/\b[LR][FR]\b/g, (corner) => WHEEL_NAMES[corner.toLowerCase() as Wheel]);
+}
+
 /** One text where the readings agree, or else "LF, RF: Min 28 psi; LR, RR: Min 55 psi". */
 export function byReading<Reading extends { label: string }>(
   readings: Reading[],
@@ -121,13 +127,13 @@ export function readingsText(
   const readings = item.readings.flatMap((label, index) => {
     if (absent.includes(label)) return [];
     const figure = figures[index] ?? null;
-    return `${label}: ${figure === null ? 'not measured' : said(figure)}`;
+    return `${readingName(label)}: ${figure === null ? 'not measured' : said(figure)}`;
   });
   return readings.join(', ') + spreadText(item, taken);
 }
 
 export function labelled({ label }: GradedReading, text: string): string {
-  return label && text ? `${label}: ${text}` : text;
+  return label && text ? `${readingName(label)}: ${text}` : text;
 }
 
 /** The ends of the passing band, as the words name them. */

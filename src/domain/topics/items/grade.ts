@@ -47,6 +47,8 @@ export interface GradedReading extends Bands {
   grade: Grade | null;
   /** "57% of the 750 A rating"; empty unless it was compared. */
   working: string;
+  /** What it was compared with, in its own unit. */
+  base: number | null;
   /** As the inspector typed it, and open until then. */
   makersLimit: Band;
 }

@@ -87,6 +87,7 @@ function gradeReading(
     label: item.readings[index] ?? '',
     figure,
     working: compared?.working ?? '',
+    base: compared?.base ?? null,
     makersLimit: makersLimitFor(item, answer, index),
     ...bands,
   };

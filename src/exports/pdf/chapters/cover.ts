@@ -5,7 +5,7 @@ import { aboveFoot } from '../front/fitting';
 import { glanceChapter } from '../front/glance';
 import { masthead } from '../front/masthead';
 import { majorTopline, topline } from '../front/pieces';
-import { questionPhotos, questionsChapter } from '../front/questions';
+import { questionsChapter } from '../front/questions';
 import { whatIsSound } from '../front/sound';
 import { notesInBrief } from '../front/unratedNotes';
 import { reasonText, verdict, wideVerdict } from '../front/verdict';
@@ -95,6 +95,5 @@ export function frontPages(content: Content): Blocks {
     ...questionsChapter(content),
     ...glanceChapter(content),
     ...remainingFindings(content),
-    ...questionPhotos(content),
   ];
 }

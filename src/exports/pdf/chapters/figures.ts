@@ -1,7 +1,7 @@
 import { dotted } from '../../../domain/basics/text/phrases';
 import type { ReportItem } from '../../../domain/report/report';
 import { presentReadings } from '../../../domain/topics/items/assessItem';
-import { figureText, spreadIn } from '../../../domain/topics/items/figureWords';
+import { figureText, readingName, spreadIn } from '../../../domain/topics/items/figureWords';
 import { type GradedReading, isFault, isVerdict } from '../../../domain/topics/items/grade';
 import { t } from '../../../i18n';
 import { limitWords, measuredWithWorking, namedLimits, whyUngradedText } from '../../measureWords';
@@ -83,7 +83,7 @@ function itemRow(grid: Table, item: ReportItem, content: Content): Blocks {
 
 function readingRow(item: ReportItem, reading: GradedReading): Html {
   const { label, figure, grade, working } = reading;
-  const name = html`<b>${label}</b>`;
+  const name = html`<b>${readingName(label)}</b>`;
   if (figure === null) return READINGS.row(name, '', small(t('report.section.notMeasured')));
   return READINGS.row(
     name,

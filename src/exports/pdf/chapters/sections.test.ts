@@ -1,10 +1,13 @@
-import { onceSigned, reportWith } from '../../../../test/drafts';
+import { draftWith, onceSigned, reportWith, settings } from '../../../../test/drafts';
 import { cleanCar, itemsOf, wreck } from '../../../../test/pdf/vehicles';
 import { patchEntry } from '../../../domain/inspection/edits';
 import { patchAnswer } from '../../../domain/inspection/itemEdits';
+import { buildReport } from '../../../domain/report/buildReport';
+import { findSubject } from '../../../domain/report/subjects';
 import { fullReport } from '../fullReport';
 import { html } from '../html';
 import { anchor } from '../navigation';
+import { limitBar } from '../parts/limitBar';
 import { sectionChapters } from './sections';
 
 function contentOf(edits, template = cleanCar.template) {
@@ -65,9 +68,9 @@ it('gives each reading its working and result, unless the inspector overrules th
     wordsOf('Tires', contentOf([...cleanCar.edits, patchAnswer(pressure, answer)]));
   const figures = [32, null, 16, 32];
   expect(tires({ figures })).toContain(
-    'LF 32 psi, 100% of the 32 psi placard Pass RF Not measured LR 16 psi, 50% of the 32 psi placard Finding 1',
+    'Left front 32 psi, 100% of the 32 psi placard Pass Right front Not measured Left rear 16 psi, 50% of the 32 psi placard Finding 1',
   );
-  expect(tires({ figures, result: 'pass' })).toMatch(/LR: 16 psi.* Pass Inspector’s call/);
+  expect(tires({ figures, result: 'pass' })).toMatch(/Left rear: 16 psi.* Pass Inspector’s call/);
 });
 
 it('gives one line to a section with nothing in it, and more once it holds anything', () => {
@@ -79,4 +82,26 @@ it('gives one line to a section with nothing in it, and more once it holds anyth
   expect(wordsOf('Tires', contentOf([patchEntry('tire:lf', { dot: '1023' })]))).toContain('Wk 10');
   const noted = contentOf([patchEntry('panel:hood', { note: 'Wrapped' })]);
   expect(wordsOf('Body', noted)).toContain('Wrapped');
+});
+
+it('ticks the placard on each pressure bar', () => {
+  const content = contentOf([...cleanCar.edits, patchAnswer(pressure, { figures: [32, 16] })]);
+  const { readings } = findSubject(content.report, `item:${pressure.id}`);
+  const [right, low] = readings.slice(0, 2).map((reading) => {
+    const bar = limitBar(reading, readings, 100).text;
+    return { tick: Number(/d="M([\d.]+)/.exec(bar)[1]), dot: Number(/cx="(.+?)"/.exec(bar)[1]) };
+  });
+  expect([right.dot, low.tick]).toEqual([right.tick, right.tick]);
+  expect(low.dot).toBeLessThan(low.tick);
+});
+
+it('numbers photos upward through the pages', () => {
+  const draft = draftWith(wreck.edits, wreck.template);
+  const photos = [...wreck.photos, { subject: 'code:P0301' }].map(({ subject }, sequence) => ({
+    ...{ id: `photo-${sequence}`, subject, sequence, takenAt: draft.createdAt },
+    ...{ width: 4, height: 3, marks: [], caption: '' },
+  }));
+  const report = buildReport({ ...draft, photos }, settings);
+  const { text } = html`${fullReport.pages({ ...contentOf([]), report })}`;
+  expect(text.match(/Photo \d+/g)).toEqual(photos.map((_, index) => `Photo ${index + 1}`));
 });

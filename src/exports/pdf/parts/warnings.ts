@@ -45,23 +45,38 @@ function warningsOf(campaigns: ReportCampaign[]): string {
   return dotted(...new Set(campaigns.flatMap(({ warnings }) => warnings)));
 }
 
+function isUrgent({ warnings }: ReportCampaign): boolean {
+  return warnings.length > 0;
+}
+
+function isSameWarning(one: ReportCampaign, other: ReportCampaign): boolean {
+  return one.campaign === other.campaign && warningsOf([one]) === warningsOf([other]);
+}
+
 /** The anchor of the newest recalls. */
 export function recallsId({ addendum }: Content): string {
   return addendum?.recalls ? 'addendum' : 'recalls';
 }
 
 function recallAlert(content: Content): Alert | null {
-  const { campaigns, similar } = latestRecalls(content);
-  const own = warningsOf(campaigns);
-  const warnings = own || warningsOf(similar);
-  if (!warnings) return null;
-  const known = warningsOf(content.report.recalls[own ? 'campaigns' : 'similar']);
-  const what = t(warnings === known ? 'front.alerts.recall' : 'front.alerts.lateRecall');
+  const latest = latestRecalls(content);
+  const own = latest.campaigns.some(isUrgent);
+  const urgent = (own ? latest.campaigns : latest.similar).filter(isUrgent);
+  if (urgent.length === 0) return null;
+  const signed = content.report.recalls[own ? 'campaigns' : 'similar'];
+  const late = urgent.filter((found) => !signed.some((known) => isSameWarning(known, found)));
+  const allLate = late.length === urgent.length;
+  const what = t(allLate ? 'front.alerts.lateRecall' : 'front.alerts.recall');
+  const warnings = warningsOf(urgent);
+  const someLate = t('front.alerts.someLate', { count: late.length, warnings: warningsOf(late) });
   return {
     status: own ? 'fail' : 'advisory',
     sign: icon(own ? 'octagon' : 'triangle', 16),
     title: t(own ? 'front.alerts.ownModel' : 'front.alerts.similarModel', { what, warnings }),
-    lines: [t('front.alerts.checkVin', { site: VIN_CHECK_SITE })],
+    lines: [
+      ...(late.length > 0 && !allLate ? [someLate] : []),
+      t('front.alerts.checkVin', { site: VIN_CHECK_SITE }),
+    ],
     chapter: { id: recallsId(content), name: t('report.recalls.title') },
   };
 }
