@@ -98,23 +98,33 @@ test('the summary has two pages with no findings', () =>
 
 test('with everything at its limit, the summary has two pages and the report loses nothing', () =>
   withPrintJob(overflowing, async (job) => {
-    const { findings, photos, vehicle, inspector } = job.report;
+    const { findings, photos, vehicle, inspector, business, questions } = job.report;
     expect(findings.length).toBeGreaterThan(150);
     const summary = await readPdf(job, exportSummaryPdf);
     expect(summary.pages).toHaveLength(2);
-    expect(
-      summary.lacks(['more findings', 'items not inspected', 'WHY1000', 'Shortened'], 0),
-    ).toEqual([]);
+    const onFirstPage = [
+      findings[0]!.title.slice(0, 20),
+      'more findings',
+      'items not inspected',
+      'WHY1000',
+      'Shortened',
+    ];
+    expect(summary.lacks(onFirstPage, 0)).toEqual([]);
+    const inspection = { ...job.inspection, altered: true, replacedAt: job.report.createdAt };
+    const warned = await readPdf({ ...job, inspection }, exportSummaryPdf);
+    const warnings = ['Ask for the original', 'Ask for the newer report'];
+    expect(warned.lacks([...warnings, ...onFirstPage], 0)).toEqual([]);
     const { fingerprint } = job.inspection as SignedInspection;
     expect(summary.lacks(['and 9 more', fingerprint], 1)).toEqual([]);
 
     const full = await readPdf(job, exportFullPdf);
     full.pages.forEach((text) => expect(text).toContain(vehicle.vin));
     const recorded = [
-      ...['fault', 'sound', 'WHY'].flatMap(longestNote),
+      ...['fault', 'sound', 'WHY', 'term', 'answer'].flatMap(longestNote),
       ...photos.map(({ number }) => `Photo ${number} ·`),
       ...[vehicle.clientName, vehicle.location, inspector.name, inspector.credentials],
-      ...findings.map(({ title }) => title),
+      business.name,
+      ...[...findings, ...questions].map(({ title }) => title),
       `Note ${AWKWARD} Second line`,
     ];
     expect(full.lacks(recorded)).toEqual([]);

@@ -47,10 +47,12 @@ const KEPT_COLUMNS = [
   'photos',
 ];
 
-/** Only signing freezes a finding's number. A draft's go by today's rank. */
+/** Only signing freezes the numbers of findings and photos. A draft's go by today's order. */
 function keptCells(rows) {
   const cell = (row, column) =>
-    column === 'finding' && row.status === 'DRAFT' ? !!row.finding : row[column];
+    ['finding', 'photos'].includes(column) && row.status === 'DRAFT'
+      ? row[column].replace(/\d+/g, '#')
+      : row[column];
   return rows.map((row) => KEPT_COLUMNS.map((column) => cell(row, column)).join(' | '));
 }
 

@@ -7,6 +7,7 @@ import { section, startingTemplate } from '../../src/domain/templates/starting/a
 import { newItem } from '../../src/domain/templates/template';
 import { traitsOf } from '../../src/domain/templates/vehicleClasses';
 import { readyToSign } from '../drafts';
+import { BUSINESS } from './frontPages';
 import type { Scenario } from './printJob';
 import { depths, photosOf, RECALLS, troubledScan } from './vehicles';
 
@@ -39,7 +40,11 @@ export const overflowing: Scenario = {
   settings: {
     inspectorName: longestLabel('Inspector'),
     inspectorCredentials: longestLabel('Credentials'),
+    ...BUSINESS,
+    businessName: longestLabel('Business'),
+    businessTerms: longestNote('term').join(' '),
   },
+  logo: true,
   edits: [
     readyToSign,
     patchEntry('identity', { vin: '車台-WWWWWWWWWWWWWWWWWWWW/1', nonStandard: true }),
@@ -76,9 +81,18 @@ export const overflowing: Scenario = {
     ...(['lf', 'rf', 'lr', 'rr'] as const).map((corner) =>
       patchEntry(`brake:${corner}`, { rotor: 'lightWear', rotorMm: 23.45 }),
     ),
+    patchEntry('brake:lf', { note: longestLabel('Unrated') }),
+    patchEntry('question:longest', {
+      text: `Question ${AWKWARD} `.padEnd(SIZE_LIMITS.questionCharacters, 'W'),
+      answer: longestNote('answer').join(' '),
+    }),
     troubledScan,
     patchEntry('recalls', RECALLS),
     patchEntry('signoff', { reason: longestNote('WHY').join(' ') }),
   ],
-  photos: [{ subject: 'view:front-left' }, ...photosOf('item:item-7', 30)],
+  photos: [
+    { subject: 'view:front-left' },
+    { subject: 'question:longest' },
+    ...photosOf('item:item-7', 30),
+  ],
 };

@@ -27,7 +27,7 @@ import { brakeTypeOf } from './drumAxles';
 import { hasDualRear } from './dualRear';
 import { entriesOfKind, entryOrBlank } from './entries';
 import { type LeftOut, leftOutNamer, standingsOf } from './listedItems';
-import { factsOf, hasComputer } from './vehicleFacts';
+import { factsOf } from './vehicleFacts';
 
 /** Subjects of one kind that print and count together. */
 export interface SubjectGroup<Result> {
@@ -172,8 +172,10 @@ const KINDS: {
     const { entries, photos } = draft;
     const { odometerUnit } = entryOrBlank(entries, 'details');
     const hasPhotos = photos.some(({ subject, deleted }) => subject === 'scan' && !deleted);
-    const circumstances = { odometerUnit, hasPhotos, hasComputer: hasComputer(draft) };
-    const subjects = [assessScan(entryOrBlank(entries, 'scan'), circumstances)];
+    const tooOld = factsOf(draft).modelYear === 'before1975';
+    const subjects = [
+      assessScan(entryOrBlank(entries, 'scan'), { odometerUnit, hasPhotos, tooOld }),
+    ];
     return [{ under: { heading: 'Codes' }, subjects }];
   },
 

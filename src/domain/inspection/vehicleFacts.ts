@@ -90,8 +90,3 @@ export function printedFactsOf(draft: Draft): KnownFact[] {
   const assumes = factsThatDecide(draft.template).size > 0;
   return askedFactsOf(draft).filter((known) => assumes || !isAssumed(known));
 }
-
-/** Whether it can store trouble codes. */
-export function hasComputer(draft: Draft): boolean {
-  return factsOf(draft).modelYear !== 'before1975';
-}

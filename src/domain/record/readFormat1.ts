@@ -129,7 +129,7 @@ export function readFormat1({ tires, paint, ...stored }: Stored): UnlinkedReport
     leftOut: [],
     // Its scan lists the codes, which took no note, photo or severity.
     codes: [],
-    scan: { ...stored.scan, bySource: [] },
+    scan: { ...stored.scan, bySource: [], tooOld: false },
     recalls: { ...stored.recalls, chosenModel: '' },
     tires: tires.tires.map(readFlags),
     brakes: stored.brakes.map((brake) => ({

@@ -25,6 +25,12 @@ export function odometerFinding({ sections }: Report): Finding | undefined {
     .sort((a, b) => a.number - b.number)[0];
 }
 
+/** Nothing is known of its codes, though it could hold some. */
+export function lacksScan({ scan }: Report): boolean {
+  const blank = scan.state === 'notRecorded' && scan.photos.length === 0;
+  return !scan.tooOld && (blank || scan.state === 'noScan');
+}
+
 /** All of it was inspected in full, with no finding and no unrated note. */
 export function isClear(report: Report, { title, inspected, total, worst }: ScoreLine): boolean {
   return (

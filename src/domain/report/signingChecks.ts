@@ -1,5 +1,5 @@
 import type { Draft } from '../inspection/draft';
-import { askedFactsOf, hasComputer } from '../inspection/vehicleFacts';
+import { askedFactsOf } from '../inspection/vehicleFacts';
 import { isAnswered } from '../topics/questions/questionEntry';
 import { isUnnamed } from '../topics/vehicle/describeVehicle';
 import { isAssumed, type KnownFact } from '../topics/vehicle/knownFacts';
@@ -64,7 +64,7 @@ export function signingChecks(report: Report, draft: Draft): SigningCheck[] {
     figures.length > 0 && { kind: 'neededFigures', figures },
     count > 0 && { kind: 'noPhoto', count },
     sections.length > 0 && { kind: 'notInspected', sections },
-    scan.state === 'notRecorded' && hasComputer(draft) && { kind: 'noScan' },
+    scan.state === 'notRecorded' && !scan.tooOld && { kind: 'noScan' },
     vehicle.odometer === null && { kind: 'noOdometer' },
     !coverPhoto(report) && { kind: 'noCover' },
   ];

@@ -137,6 +137,12 @@ describe.each([fullReport, summary])('$title', ({ pages }) => {
     expect(soundCarWith(classic, typed).all).toContain('1 code typed');
   });
 
+  it('says on the first page that codes and recalls are unknown, until they are known', () => {
+    expect(soundCarWith().first).toContain('No code scan · Recalls unknown');
+    const known = [patchEntry('scan', { cleanElsewhere: true }), patchEntry('recalls', RECALLS)];
+    expect(soundCarWith(...known).first).not.toMatch(/No code scan|Recalls unknown/);
+  });
+
   it('gives the tread limits in the unit of the readings too', () => {
     expect(soundCarWith().all).toContain('below 4/32 and worn out at 2/32');
     expect(soundCarWith(patchEntry('tire:lf', depths(5, 5, 5, 'mm'))).all).toContain(

@@ -5,7 +5,7 @@ import { t } from '../../i18n';
 import { gapsInBrief } from './chapters/gaps';
 import type { Content, PdfLayout } from './content';
 import { rowsThatFit, withinLines } from './front/fitting';
-import { masthead } from './front/masthead';
+import { pageHead } from './front/pageHead';
 import { topline } from './front/pieces';
 import { secondPage } from './front/secondPage';
 import { notesInBrief } from './front/unratedNotes';
@@ -19,7 +19,6 @@ import {
   restInWords,
   totalRow,
 } from './parts/findingsTable';
-import { identity } from './parts/identity';
 import { alertRow, alertsOf, recordNotices } from './parts/warnings';
 
 /** More than the emptiest first page has room for. */
@@ -72,13 +71,11 @@ function findingsInBrief(content: Content): Part {
 function firstPage(content: Content): Html {
   const { report } = content;
   return sheet(
-    masthead(t('report.summaryTitle'), report),
-    recordNotices(content),
-    identity(content, PHOTO, true),
+    pageHead(t('report.summaryTitle'), content, PHOTO, true),
     verdictInBrief(content),
     alertRow(content, false),
     html`<div class="elastic rest-of-page">
-      ${findingsInBrief(content)}${notesInBrief(report)}${gapsInBrief(report)}
+      ${findingsInBrief(content)}${notesInBrief(report)}${gapsInBrief(content)}
     </div>`,
   );
 }

@@ -69,7 +69,7 @@ export const front = {
     noCodes: 'No codes',
     scan: {
       notRecorded: 'Not recorded',
-      noScan: 'No scan',
+      noScan: 'Not done',
       typed: 'Typed',
       cleanElsewhere: 'Other scan tool',
       partial: 'Partial',

@@ -173,6 +173,8 @@ export const report = {
       'What was not seen counts neither for nor against the score. Its condition is unknown.',
     none: 'Every checklist item that applies was inspected',
     noReason: 'No reason given',
+    noScan: 'No code scan',
+    noRecalls: 'Recalls unknown',
     inPart: 'in part',
     checkedInPart_one: '{{count}} item checked only in part',
     checkedInPart_other: '{{count}} items checked only in part',

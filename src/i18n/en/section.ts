@@ -23,6 +23,7 @@ export const section = {
   unit: 'Unit',
   noLimit: 'No set limit',
   typicalLimit: 'Typical limit',
+  comparedLimit: 'For this vehicle',
   ungraded: 'Not graded: {{reason}}',
   makers: {
     enter: 'Enter the maker’s limit',

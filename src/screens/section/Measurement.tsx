@@ -22,14 +22,11 @@ function Limits({ item }: { item: DraftItem }): ReactNode {
     const limits = texts[index];
     if (!limits || texts.indexOf(limits) < index) return null;
     const sharing = item.readings.filter((_, at) => texts[at] === limits);
+    const usual = bands.base === null ? 'section.typicalLimit' : 'section.comparedLimit';
     const whose =
       sharing.length < texts.length
         ? sharing.map(({ label }) => label).join(', ')
-        : t(
-            item.makersLimit || bands.base !== null
-              ? 'section.makers.gradedBy'
-              : 'section.typicalLimit',
-          );
+        : t(item.makersLimit ? 'section.makers.gradedBy' : usual);
     return (
       <View key={index} style={layout.stack}>
         <LimitBar

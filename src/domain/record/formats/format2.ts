@@ -238,6 +238,7 @@ const scan = evidence.extend({
   lampOn: yesNo.nullable(),
   noCodes: yesNo,
   noScanReason: text,
+  tooOld: yesNo,
 });
 
 const campaign = z.object({

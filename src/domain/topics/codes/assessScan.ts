@@ -49,6 +49,8 @@ export interface ScanResult {
   /** The scan is complete with both lists whole, and no code was read or typed. */
   noCodes: boolean;
   noScanReason: string;
+  /** The vehicle has no computer to store codes in. */
+  tooOld: boolean;
 }
 
 const KIND_LABELS = { stored: 'Stored', pending: 'Pending' };
@@ -94,7 +96,7 @@ type Summary = Pick<ScanResult, 'state' | 'headline' | 'statements'> &
 interface Circumstances {
   odometerUnit: DistanceUnit;
   hasPhotos: boolean;
-  hasComputer: boolean;
+  tooOld: boolean;
 }
 
 function countCodes({ length }: ReportCode[]): string {
@@ -135,7 +137,7 @@ function summarizeReading(reading: Reading, codes: ReportCode[]): Summary {
 function summarizeScan(
   { reading, cleanElsewhere, noScanReason }: Scan,
   codes: ReportCode[],
-  { hasPhotos, hasComputer }: Circumstances,
+  { hasPhotos, tooOld }: Circumstances,
 ): Summary {
   if (reading) return summarizeReading(reading, codes);
   if (codes.length > 0) {
@@ -158,16 +160,16 @@ function summarizeScan(
     const statements = ['The inspector added photos only. This app did not read the vehicle.'];
     return { state: 'notRecorded', headline: 'Photos only', statements };
   }
-  if (!hasComputer) {
+  if (tooOld) {
     const statements = ['A vehicle built before 1975 stores no trouble codes.'];
-    return { state: 'noScan', headline: 'Too old for a code scan', statements };
+    return { state: 'notRecorded', headline: 'Too old for a code scan', statements };
   }
   const statements = ['No code scan was recorded.'];
   return { state: 'notRecorded', headline: 'No scan recorded', statements };
 }
 
 export function assessScan(scan: Scan, circumstances: Circumstances): Assessment<ScanResult> {
-  const { odometerUnit } = circumstances;
+  const { odometerUnit, tooOld } = circumstances;
   const { reading, noScanReason } = scan;
   const codes = reportCodes(scan);
   const summary = summarizeScan(scan, codes, circumstances);
@@ -185,6 +187,7 @@ export function assessScan(scan: Scan, circumstances: Circumstances): Assessment
     lampOn: reading?.readiness?.mil ?? null,
     noCodes: summary.state === 'complete' && listsWhole && codes.length === 0,
     noScanReason,
+    tooOld,
   };
   return { subject: 'scan', title: 'Code scan', result };
 }

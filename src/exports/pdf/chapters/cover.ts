@@ -3,7 +3,7 @@ import { t } from '../../../i18n';
 import type { Content } from '../content';
 import { aboveFoot } from '../front/fitting';
 import { glanceChapter } from '../front/glance';
-import { masthead } from '../front/masthead';
+import { pageHead } from '../front/pageHead';
 import { majorTopline, topline } from '../front/pieces';
 import { questionsChapter } from '../front/questions';
 import { whatIsSound } from '../front/sound';
@@ -13,14 +13,13 @@ import { html } from '../html';
 import { anchor, linkTo, pageOf } from '../navigation';
 import { type Blocks, isLong, under, whole } from '../parts/blocks';
 import { foremostRows, listedRows, noFindingsNotice, totalRow } from '../parts/findingsTable';
-import { identity } from '../parts/identity';
 import { pricedText } from '../parts/keyFigures';
 import { alertRow, alertsOf, recordNotices } from '../parts/warnings';
 import { gapsInBrief } from './gaps';
 
 const WORST_FINDINGS = 4;
-/** With no more findings than this, page 1 has room for what is sound. */
-const FEW_FINDINGS = 1;
+/** What is sound takes the room of so many. */
+const ROWS_OF_SOUND = 2;
 const PHOTO = { width: 218, height: 146 };
 
 /** A long reason follows the alerts, so that it can run on without pushing them off page 1. */
@@ -29,9 +28,7 @@ function opening(content: Content): Blocks {
   const { reason } = report.signoff;
   const flows = isLong(reason);
   const top = whole(
-    masthead(t('report.fullTitle'), report),
-    recordNotices(content),
-    identity(content, PHOTO),
+    pageHead(t('report.fullTitle'), content, PHOTO),
     flows ? wideVerdict(report) : verdict(report),
     alertRow(content, true),
     flows && topline(t('front.reason')),
@@ -85,12 +82,12 @@ function remainingFindings(content: Content): Blocks {
 /** Pages 1 and 2 of the full report, as one flow: what page 1 has no room for opens page 2. */
 export function frontPages(content: Content): Blocks {
   const { report } = content;
-  const foot = [...notesInBrief(report), linkTo('gaps', gapsInBrief(report))];
+  const foot = [...notesInBrief(report), linkTo('gaps', gapsInBrief(content))];
   return [
     aboveFoot(foot, [
       opening(content),
       worstFindings(content),
-      report.findings.length <= FEW_FINDINGS && whole(whatIsSound(report)),
+      report.findings.length + ROWS_OF_SOUND <= worstCount(content) && whole(whatIsSound(report)),
     ]),
     ...questionsChapter(content),
     ...glanceChapter(content),

@@ -121,6 +121,8 @@ export function figureTables(items: ReportItem[], content: Content): Blocks {
   const rows = inRows.flatMap((item) => itemRow(grid, item, content));
   return [
     ...items.filter(hasOwnTable).flatMap((item) => readingsTable(item, content)),
-    ...(rows.length > 0 ? under(heading(title), grid.of(rows, MOST_FIGURES_TOGETHER)) : []),
+    ...(inRows[0]
+      ? under(heading(title, inRows[0].sectionTitle), grid.of(rows, MOST_FIGURES_TOGETHER))
+      : []),
   ];
 }

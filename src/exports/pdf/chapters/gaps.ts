@@ -1,14 +1,17 @@
 import { dotted } from '../../../domain/basics/text/phrases';
+import { lacksScan } from '../../../domain/report/frontPage';
 import { checkedInPart, type Gap, gapsBySection } from '../../../domain/report/gaps';
 import type { Report } from '../../../domain/report/report';
 import { t } from '../../../i18n';
 import { gapReason } from '../../../i18n/describeGap';
+import type { Content } from '../content';
 import { glyph } from '../front/glyphs';
 import { strip } from '../front/pieces';
 import type { Html } from '../html';
 import { type Blocks, bookmarked, chapter, namesUnder, under, whole } from '../parts/blocks';
 import { icon } from '../parts/icons';
 import { shorten, shortList } from '../parts/shorten';
+import { latestRecalls } from '../parts/warnings';
 
 /** In letters. */
 const TWO_LINES = 160;
@@ -26,14 +29,29 @@ function titlesInPart(report: Report): string[] {
   return checkedInPart(report).map(({ title }) => title);
 }
 
+/** They count in no coverage, so a full one must not seem to vouch for them. */
+function lookupGaps(content: Content): string {
+  const { outcome } = latestRecalls(content);
+  return dotted(
+    lacksScan(content.report) && t('report.gaps.noScan'),
+    outcome !== 'found' && outcome !== 'noneFound' && t('report.gaps.noRecalls'),
+  );
+}
+
 /** Names each item if they all fit, and otherwise counts them by section, the largest first. */
-export function gapsInBrief(report: Report): Html {
+export function gapsInBrief(content: Content): Html {
+  const { report } = content;
+  const unknown = lookupGaps(content);
   const sections = gapsBySection(report);
   const inPart = titlesInPart(report);
   const items = sections.flatMap(({ gaps }) =>
     gaps.map((gap) => withReason(gap.title, gapReason(gap))),
   );
-  if (items.length + inPart.length === 0) return strip(icon('check', 16), t('report.gaps.none'));
+  if (items.length + inPart.length === 0) {
+    return unknown
+      ? strip(glyph('unseen'), `${unknown} ·`, t('report.gaps.none'))
+      : strip(icon('check', 16), t('report.gaps.none'));
+  }
 
   const counts = sections
     .sort((a, b) => b.gaps.length - a.gaps.length)
@@ -45,15 +63,17 @@ export function gapsInBrief(report: Report): Html {
       });
       return withReason(name, others.length > 0 ? '' : reason);
     });
+  const room = TWO_LINES - unknown.length;
   const names = [
-    ...(shorten(items.join('; '), TWO_LINES).cut ? counts : items),
+    ...(shorten(items.join('; '), room).cut ? counts : items),
     ...inPart.map((title) => withReason(title, t('report.gaps.inPart'))),
   ];
   const title = dotted(
+    unknown,
     items.length > 0 && t('finish.notInspected', { count: items.length }),
     inPart.length > 0 && t('report.gaps.checkedInPart', { count: inPart.length }),
   );
-  return strip(glyph('unseen'), `${title}:`, shortList(names, TWO_LINES));
+  return strip(glyph('unseen'), `${title}:`, shortList(names, room));
 }
 
 /** One list for each reason. */

@@ -48,12 +48,15 @@ function tick({ title, measured, oneOff }: ReportItem): Html {
 }
 
 function passedList(items: ReportItem[]): Blocks {
-  if (items.length === 0) return [];
+  if (!items[0]) return [];
   const lines = items.flatMap((_, index) =>
     index % 2 ? [] : html`<div class="whole">${items.slice(index, index + 2).map(tick)}</div>`,
   );
   // A label may name a defect, and a tick beside "Flood damage" must not read as having it.
-  const aside = t('report.section.faultless', { count: items.length });
+  const aside = dotted(
+    items[0].sectionTitle,
+    t('report.section.faultless', { count: items.length }),
+  );
   const head = html`<div class="ruled">${heading(t('report.section.passed'), aside)}</div>`;
   return inRuns(head, lines, MOST_LINES_TOGETHER);
 }

@@ -31,7 +31,7 @@ function originText({ origin, value, fallback }: ShownField): string {
 }
 
 function vehicleFacts({ report }: Content): Html[] {
-  const { vehicle, inspector } = report;
+  const { vehicle, inspector, business } = report;
   const { vin, fields, fromVin } = vehicle;
   const { verified, check, source } = describeVin(vehicle);
   const facts = [
@@ -45,7 +45,7 @@ function vehicleFacts({ report }: Content): Html[] {
     ]),
     [t('report.vehicle.template'), report.templateName, formatDateTime(report.createdAt)],
     [t('report.cover.client'), vehicle.clientName],
-    [t('report.cover.inspector'), inspector.name, inspector.credentials],
+    [t('report.cover.inspector'), inspector.name, dotted(inspector.credentials, business.name)],
     [t('vehicle.location'), vehicle.location],
     [t('front.stockNumber'), vehicle.stockNumber],
   ];

@@ -40,6 +40,7 @@ function scanState(report: Report): Html {
     return badge(worst?.severity ?? (scan.lampOn ? 'fail' : 'advisory'), label);
   }
   if (scan.clearedTitle) return badge('advisory', t('front.glance.reset'));
+  if (scan.tooOld && scan.state === 'notRecorded') return badge('na', t('findings.outcome.na'));
   return scan.noCodes
     ? badge('pass', t('front.glance.noCodes'))
     : badge('notInspected', t(`front.glance.scan.${scan.state}`));

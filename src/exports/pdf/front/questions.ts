@@ -42,8 +42,11 @@ export function questionsChapter({ report: { questions, vehicle } }: Content): B
 
 /** Apart from their answers, so that they cannot crowd the sections off page 2. */
 export function questionPhotos(content: Content): Blocks {
-  const photos = content.report.questions.flatMap((question) => question.photos);
-  if (photos.length === 0) return [];
+  const blocks = content.report.questions
+    .filter(({ photos }) => photos.length > 0)
+    .flatMap(({ title, photos }) =>
+      under(html`<p class="asked spaced">${typed(title)}</p>`, gallery(photos, content, false)),
+    );
   const head = majorTopline([anchor(PHOTOS_ID), t('front.questions.photos')], '');
-  return under(head, gallery(photos, content));
+  return blocks.length > 0 ? under(head, blocks) : [];
 }

@@ -32,6 +32,11 @@ export const FRONT_STYLES = new Html(`<style>
 .particulars > :last-child { flex: 1 1 0; min-width: 0 }
 .particulars b { color: ${color.navy}; font-size: 16px; line-height: 22px; font-weight: 700 }
 
+.crowded .two-lines { -webkit-line-clamp: 1 }
+.crowded .letterhead { min-height: 0; padding-top: 4px; padding-bottom: 4px }
+.crowded .notice { margin-top: 3px; padding: 2px 12px; border-radius: 7px; line-height: 16px }
+.crowded .notice svg { margin-top: 0 }
+
 .verdict { margin-top: 10px; padding: 11px 14px 8px; border: 1px solid ${color.line}; border-radius: 10px }
 .verdict .call { flex: none; min-width: 146px; max-width: 180px }
 .verdict .call .badge { display: flex; justify-content: center; margin: 3px 0 }
@@ -57,7 +62,7 @@ export const FRONT_STYLES = new Html(`<style>
 .topline.major { padding-top: 0; margin-top: 18px }
 .entry { padding: 4px 0; border-bottom: 1px solid ${color.line}; font-size: 12px; line-height: 16px }
 .entry .headline { color: ${color.navy}; font-size: 13px; line-height: 17px; font-weight: 600; text-align: left }
-.entry .place { width: 84px }
+.entry .place { width: 84px; line-height: 12px }
 .entry .grade { width: 88px }
 .entry .price { min-width: 66px; text-align: right; white-space: nowrap }
 .entry .price b { font-size: 13px }

@@ -25,6 +25,8 @@ const THUMBNAILS = {
 };
 /** About three lines. The finding's card has the whole note. */
 const LETTERS_OF_NOTE = 260;
+/** A longer headline could keep itself, and all after it, off the summary. */
+const LONGEST_IN_BRIEF = 180;
 
 /** A single figure, unless the headline has it, and whose limit it was held to. */
 function figureWords(item: ReportItem, { title }: Finding): string {
@@ -34,8 +36,8 @@ function figureWords(item: ReportItem, { title }: Finding): string {
   return `${figure} ${held.name}: ${held.limit}.`;
 }
 
-function headline({ title }: Finding): Html {
-  return html`<p class="headline">${title}</p>`;
+function headline({ title }: Finding, cut = false): Html {
+  return html`<p class="headline ${cut && 'two-lines'}">${title}</p>`;
 }
 
 /** The headline, and what it leaves out. */
@@ -104,8 +106,8 @@ export function briefRows(findings: Finding[], content: Content): Html[] {
     (finding, index) =>
       html`<div class="entry brief line">
         ${pictures[index]}${numberDisc(finding)}
-        <div class="grow">${headline(finding)}</div>
-        <p class="place small one-line">${finding.sectionTitle}</p>
+        <div class="grow">${headline(finding, finding.title.length > LONGEST_IN_BRIEF)}</div>
+        <p class="place small two-lines">${finding.sectionTitle}</p>
         <div class="grade">${findingBadge(finding)}</div>
         <p class="price">${priceOf([finding])}</p>
       </div>`,

@@ -6,7 +6,7 @@ import type { Report } from '../../../domain/report/report';
 import { coverPhoto } from '../../../domain/report/subjects';
 import { odometerText, type Vehicle } from '../../../domain/topics/vehicle/describeVehicle';
 import { t } from '../../../i18n';
-import { describeFacts } from '../../../i18n/describeFacts';
+import { describeFacts, describeFactValue } from '../../../i18n/describeFacts';
 import { describeVin } from '../../../i18n/describeVin';
 import type { Content } from '../content';
 import { type Html, html, type Part } from '../html';
@@ -39,9 +39,11 @@ function description({ vehicle: { fields }, facts, leftOut }: Report): Html {
     fields.body.origin === 'fetched' &&
     facts.some((known) => known.fact === 'body' && known.origin === 'chosen');
   const count = leftOut.length;
-  const about = dotted(describeFacts(facts), count > 0 && t('facts.leftOut', { count }));
+  const body = !superseded && fields.body.value;
+  const unsaid = facts.filter(({ value }) => describeFactValue(value) !== body);
+  const about = dotted(describeFacts(unsaid), count > 0 && t('facts.leftOut', { count }));
   return html`<p class="one-line">
-      <b>${dotted(!superseded && fields.body.value, fields.engine.value)}</b>
+      <b>${dotted(body, fields.engine.value)}</b>
     </p>
     <p class="small">${about}</p>`;
 }

@@ -90,7 +90,7 @@ export function photoRows(
     return html`<figure style="width: ${size.width}px">
       ${pictureBox(size, pictureLayers(photo, content.pictures, 'contain'))}
       <figcaption>
-        ${named && html`<p class="small one-line"><b>${photo.subjectTitle}</b></p>`}
+        ${named && html`<p class="small two-lines"><b>${photo.subjectTitle}</b></p>`}
         ${photo.caption && html`<p class="caption">${photo.caption}</p>`}
         ${small(photoStamp(photo, content))}
       </figcaption>
@@ -99,9 +99,9 @@ export function photoRows(
   return rows.map((row) => html`<div class="whole photos">${row.map(figure)}</div>`);
 }
 
-/** Photos that stand on their own, each under its subject's name. */
-export function gallery(photos: ReportPhoto[], content: Content): Html[] {
-  return photoRows(photos, content, true, PRINT_AREA.width).map(
+/** Photos that stand on their own, across the page. */
+export function gallery(photos: ReportPhoto[], content: Content, named = true): Html[] {
+  return photoRows(photos, content, named, PRINT_AREA.width).map(
     (row) => html`<div class="whole spaced">${row}</div>`,
   );
 }
