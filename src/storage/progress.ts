@@ -15,7 +15,7 @@ export class CancelledError extends UserError {
 }
 
 /** Each pause can cost a frame, which is too much to pay for every one of a thousand files. */
-const WORK_BETWEEN_PAUSES_MS = 50;
+const WORK_BETWEEN_PAUSES_MS = 25;
 
 export function progressOf({ signal, onProgress }: Watcher): Progress {
   let resumedAt = -Infinity;

@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { backUp, restore } from '../../../test/backups';
 import { exporting, HOSTILE_TEXTS } from '../../../test/exporting';
+import { phoneImmediate } from '../../../test/phoneImmediate';
 import { readZip, sha256 } from '../../../test/readExports';
 import { takePhoto, testStorage } from '../../../test/testStorage';
 import { patchEntry, patchPhoto } from '../../domain/inspection/edits';
 import { section, startingTemplate } from '../../domain/templates/starting/assemble';
 import { newItem } from '../../domain/templates/template';
+import { CancelledError } from '../../storage/progress';
 
 test('originals are filed by section under their numbers in the report', async () => {
   const { storage, id, bytesOf } = await exporting([patchEntry('item:gasket', { result: 'fail' })]);
@@ -121,6 +123,35 @@ test('each photo is on disk before the next is read', async () => {
   storage.services.beforeWrite = (path) => path.endsWith('.zip') && steps.push('write');
   await exporter.make(id, 'photos');
   expect(steps.join(' ')).toContain('read write read write read write');
+});
+
+test('with a phone’s setImmediate, packing can be cancelled in the middle of a photo', async () => {
+  const { storage, exporter, id, bytesOf, namesOnDisk } = await exporting();
+  const original = randomBytes(1e6);
+  await takePhoto(storage, id, 'scan', original);
+  const immediate = jest.spyOn(globalThis, 'setImmediate').mockImplementation(phoneImmediate);
+  try {
+    const written: string[] = [];
+    const { files } = storage.services;
+    const { openWriter } = files;
+    files.openWriter = async (path) => {
+      const writer = await openWriter(path);
+      storage.services.beforeWrite = (to) => to === path && written.push(to);
+      return writer;
+    };
+    let pauses = 0;
+    const making = exporter.make(id, 'photos', async () => {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      if (++pauses === 4) throw new CancelledError();
+    });
+    await expect(making).rejects.toThrow(CancelledError);
+    expect([written, namesOnDisk()]).toEqual([[], []]);
+
+    const zip = await readZip(await bytesOf('photos'));
+    expect(Object.values(zip.files).map(sha256)).toEqual([sha256(original)]);
+  } finally {
+    immediate.mockRestore();
+  }
 });
 
 test('a photo that cannot be read fails the export and leaves no file', async () => {

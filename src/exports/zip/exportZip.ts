@@ -1,5 +1,6 @@
 import { timestamp } from '../../domain/basics/text/dates';
 import { t } from '../../i18n';
+import { partOf } from '../../storage/progress';
 import type { ExportJob, ExportResult } from '../exportJob';
 import { namePart, pathInZip } from '../fileNames';
 import { manifest, type Packed, type PackedPhoto, RECORD_NAME } from './manifest';
@@ -35,13 +36,12 @@ async function examine(job: ExportJob, content: Uint8Array, recorded: string): P
 
 /** Reading the entry fills in `packed`, ready for the manifest at the archive's end. */
 function photoEntry(job: ExportJob, packed: PackedPhoto): ZipEntry {
-  const { storage, report, progress } = job;
+  const { storage, report } = job;
   const { photo } = packed;
   return {
     name: pathInZip(report, photo),
     modifiedAt: photo.takenAt,
     async read() {
-      await progress((photo.number - 1) / report.photos.length);
       const path = storage.photoFiles.original(report.inspectionId, photo.id);
       const content = await storage.services.files.read(path);
       Object.assign(packed, await examine(job, content, photo.sha256));
@@ -72,7 +72,7 @@ async function writePart(job: ExportJob, path: string, photos: PackedPhoto[]): P
   });
 
   const writer = await files.openWriter(path);
-  await writeZip(writer, entries).finally(() => writer.close());
+  await writeZip(writer, entries, job.progress).finally(() => writer.close());
 }
 
 export async function exportZip(job: ExportJob): Promise<ExportResult> {
@@ -81,7 +81,12 @@ export async function exportZip(job: ExportJob): Promise<ExportResult> {
   for (const photos of parts) {
     const which = namePart(t('files.part', { part: paths.length + 1, total: parts.length }));
     const path = parts.length > 1 ? `${job.basePath}_${which}.zip` : `${job.basePath}.zip`;
-    await writePart(job, path, photos);
+    const progress = partOf(
+      job.progress,
+      paths.length / parts.length,
+      (paths.length + 1) / parts.length,
+    );
+    await writePart({ ...job, progress }, path, photos);
     paths.push(path);
   }
   const damaged = parts.flat().flatMap(({ photo, damage }) => (damage ? [{ photo, damage }] : []));

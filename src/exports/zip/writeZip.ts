@@ -1,5 +1,6 @@
 import JSZip from 'jszip';
 import type { FileWriter } from '../../services/files';
+import type { Progress } from '../../storage/progress';
 
 export interface ZipEntry {
   /** Unique within the archive. */
@@ -21,11 +22,30 @@ function joined(chunks: Uint8Array[]): Uint8Array {
   return whole;
 }
 
+/** jszip checksums 16 KB at each turn of setImmediate. */
+const TURNS_IN_A_SPELL = 6;
+
+/**
+ * Lets jszip work for a few milliseconds. On a phone its turns are microtasks, so left running it
+ * would keep every tap and frame waiting until the photo's end.
+ */
+async function workASpell(stream: JSZip.JSZipStreamHelper<Uint8Array>): Promise<void> {
+  stream.resume();
+  for (let turn = 0; turn < TURNS_IN_A_SPELL; turn++) {
+    await new Promise<void>((resolve) => setImmediate(resolve));
+  }
+  stream.pause();
+}
+
 /**
  * Holds one entry in memory at a time. jszip wants all entries before it starts, so each goes in
  * as a pending promise, and is fed only when its turn comes.
  */
-export async function writeZip(writer: FileWriter, entries: ZipEntry[]): Promise<void> {
+export async function writeZip(
+  writer: FileWriter,
+  entries: ZipEntry[],
+  progress: Progress,
+): Promise<void> {
   const zip = new JSZip();
   const feeds: ((bytes: Uint8Array) => void)[] = [];
   for (const { name, modifiedAt } of entries) {
@@ -39,24 +59,25 @@ export async function writeZip(writer: FileWriter, entries: ZipEntry[]): Promise
   for (const { name } of entries) zip.remove(name);
 
   const chunks: Uint8Array[] = [];
-  let waiting: { resolve(): void; reject(error: Error): void } | undefined;
-  const ended = new Promise<void>((resolve) => stream.on('end', resolve));
-  stream.on('error', (error) => waiting?.reject(error));
-  // jszip hands over an entry's chunks together, once it has their checksum.
-  stream.on('data', (chunk) => {
-    chunks.push(chunk);
-    waiting?.resolve();
-  });
-  stream.resume();
+  let ended = false;
+  let failure: Error | undefined;
+  stream.on('data', (chunk) => chunks.push(chunk));
+  stream.on('end', () => (ended = true));
+  stream.on('error', (error) => (failure = error));
 
-  for (const entry of entries) {
-    const bytes = await entry.read();
-    await new Promise<void>((resolve, reject) => {
-      waiting = { resolve, reject };
-      feeds.shift()?.(bytes);
-    });
-    await writer.write(joined(chunks.splice(0)));
+  async function writeOnce(isReady: () => boolean, fraction: number): Promise<void> {
+    while (!isReady()) {
+      await workASpell(stream);
+      if (failure) throw failure;
+      await progress(fraction);
+    }
+    if (chunks.length > 0) await writer.write(joined(chunks.splice(0)));
   }
-  await ended;
-  if (chunks.length > 0) await writer.write(joined(chunks));
+
+  for (const [index, entry] of entries.entries()) {
+    feeds.shift()?.(await entry.read());
+    // jszip hands over an entry's chunks together, once it has their checksum.
+    await writeOnce(() => chunks.length > 0, index / entries.length);
+  }
+  await writeOnce(() => ended, 1);
 }
