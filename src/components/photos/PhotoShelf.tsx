@@ -7,10 +7,14 @@ import { t } from '../../i18n';
 import { layout, RADIUS } from '../../theme/layout';
 import { Heading } from '../ui/Heading';
 import { Icon, type IconName } from '../ui/Icon';
+import { ShowMore, useBatches } from '../ui/ShowMore';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { useOpenCamera } from './CameraButton';
 import { Thumbnail } from './Thumbnail';
+
+/** With the two sources, three rows on most phones. */
+const LATEST_SHOWN = 10;
 
 function SourceTile({
   icon,
@@ -36,6 +40,8 @@ export function PhotoShelf({ evidence: { subject, photos } }: { evidence: Eviden
   const { locked } = useOpenInspection();
   const openCamera = useOpenCamera(subject);
   const library = useLibraryImport(subject);
+  // From the end, so that a photo just taken is always in sight.
+  const { shown, next, showMore } = useBatches([...photos].reverse(), LATEST_SHOWN);
   if (locked && photos.length === 0) return null;
   return (
     <View style={layout.stack}>
@@ -44,8 +50,11 @@ export function PhotoShelf({ evidence: { subject, photos } }: { evidence: Eviden
         title={t('photos.heading')}
         aside={library.isPending ? t('photos.saving') : undefined}
       />
+      {next.length > 0 && (
+        <ShowMore count={next.length} words="photos.showEarlier" onPress={showMore} />
+      )}
       <View style={layout.wrap}>
-        {photos.map((photo) => (
+        {[...shown].reverse().map((photo) => (
           <Thumbnail key={photo.id} photo={photo} style={styles.tile} />
         ))}
         {!locked && (

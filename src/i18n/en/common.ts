@@ -7,6 +7,7 @@ export const common = {
   dismiss: 'Dismiss',
   undo: 'Undo',
   more: 'More',
+  showMore: 'Show {{count}} more',
   retry: 'Try again',
   loading: 'Loading',
   clearSearch: 'Clear search',

@@ -49,7 +49,6 @@ export const finish = {
   findings: 'Findings',
   worstFirst: 'Worst first, as in the report',
   notPriced: 'Not priced',
-  showMore: 'Show {{count}} more',
   pricedOf: '{{priced}} of {{count}} priced',
   recommendation: 'Recommendation',
   reason: 'Reason',

@@ -2,6 +2,7 @@ export const photos = {
   heading: 'Photos',
   camera: 'Camera',
   library: 'Library',
+  showEarlier: 'Show {{count}} earlier',
   add: 'Add photo',
   photograph: 'Photograph {{title}}',
   photoOf: 'Photo {{number}} of {{title}}',

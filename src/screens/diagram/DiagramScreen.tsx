@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMeasuredSize } from '../../components/diagrams/useMeasuredSize';
 import { BottomBar } from '../../components/frame/BottomBar';
@@ -56,9 +56,10 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
 
   const drawing = drawingOf(shown);
   const shownPins = pinsOn({ pins }, shown);
-  const open = ({ subject }: { subject: Subject }): void => {
-    navigation.setParams({ sheet: subject, focus: subject });
-  };
+  const open = useCallback(
+    ({ subject }: { subject: Subject }) => navigation.setParams({ sheet: subject, focus: subject }),
+    [navigation],
+  );
   const add = (target: PinTarget): void => {
     const id = services.hashes.newId();
     if (!edit(addPin(id, shown, target))) return;

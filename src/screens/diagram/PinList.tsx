@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findingBadge } from '../../components/findings/looks';
 import { CameraButton } from '../../components/photos/CameraButton';
@@ -6,6 +6,7 @@ import { Thumbnail } from '../../components/photos/Thumbnail';
 import { Badge } from '../../components/ui/Badge';
 import { RowCard } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
+import { ShowMore, useBatches } from '../../components/ui/ShowMore';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { formatDollars, formatPoints } from '../../domain/basics/text/numbers';
@@ -17,7 +18,10 @@ import { t } from '../../i18n';
 import { layout, SPACE, TARGET } from '../../theme/layout';
 import { PinDisc } from './PinDisc';
 
-function PinRow({ pin, onPress }: { pin: ReportPin; onPress: () => void }): ReactNode {
+const PinRow = memo(function PinRow({
+  pin,
+  onOpen,
+}: Pick<Props, 'onOpen'> & { pin: ReportPin }): ReactNode {
   const { locked } = useOpenInspection();
   const { finding } = pin;
   const [photo] = pin.photos;
@@ -28,7 +32,7 @@ function PinRow({ pin, onPress }: { pin: ReportPin; onPress: () => void }): Reac
   );
   return (
     <View style={layout.row}>
-      <Touch style={[layout.fill, layout.row, styles.summary]} onPress={onPress}>
+      <Touch style={[layout.fill, layout.row, styles.summary]} onPress={() => onOpen(pin)}>
         <PinDisc finding={finding} />
         <View style={layout.fill}>
           <View style={[layout.badges, styles.apart]}>
@@ -51,7 +55,7 @@ function PinRow({ pin, onPress }: { pin: ReportPin; onPress: () => void }): Reac
       )}
     </View>
   );
-}
+});
 
 interface Props {
   pins: ReportPin[];
@@ -61,6 +65,8 @@ interface Props {
 /** The pins of one drawing, in words, worst first. */
 export function PinList({ pins, onOpen }: Props): ReactNode {
   const { locked } = useOpenInspection();
+  const ranked = [...pins].sort((a, b) => a.finding.number - b.finding.number);
+  const { shown, next, showMore } = useBatches(ranked);
   if (pins.length === 0) {
     return (
       <Notice
@@ -70,13 +76,13 @@ export function PinList({ pins, onOpen }: Props): ReactNode {
       />
     );
   }
-  const ranked = [...pins].sort((a, b) => a.finding.number - b.finding.number);
   return (
     <>
       <RowCard role="group" aria-label={t('diagram.pins')}>
-        {ranked.map((pin) => (
-          <PinRow key={pin.id} pin={pin} onPress={() => onOpen(pin)} />
+        {shown.map((pin) => (
+          <PinRow key={pin.id} pin={pin} onOpen={onOpen} />
         ))}
+        {next.length > 0 && <ShowMore count={next.length} onPress={showMore} />}
       </RowCard>
       {!locked && (
         <Text variant="meta" color="muted" centered>

@@ -1,10 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowCard } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
-import { Icon } from '../../components/ui/Icon';
+import { ShowMore, useBatches } from '../../components/ui/ShowMore';
 import { Text } from '../../components/ui/Text';
-import { Touch } from '../../components/ui/Touch';
 import { formatDollars } from '../../domain/basics/text/numbers';
 import { estimateOf } from '../../domain/report/finding';
 import { useReport } from '../../hooks/useInspection';
@@ -13,8 +12,6 @@ import { layout, SPACE } from '../../theme/layout';
 import { FindingRow } from './FindingRow';
 
 const SHOWN_AT_FIRST = 4;
-/** Each row loads a photo, so hundreds come in batches. */
-const SHOWN_AT_A_TAP = 50;
 
 /** The ranked findings and what they will cost. */
 export function FindingsReview(): ReactNode {
@@ -22,32 +19,25 @@ export function FindingsReview(): ReactNode {
     findings: report.findings,
     estimate: report.estimate,
   }));
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const { shown, next, showMore } = useBatches(findings, SHOWN_AT_FIRST);
   const count = findings.length;
   if (count === 0) return null;
-  const next = findings.slice(shown, shown + SHOWN_AT_A_TAP);
   const ofNext = estimateOf(next);
   return (
     <>
       <Heading title={t('findings.count', { count })} aside={t('finish.worstFirst')} />
       <RowCard role="group" aria-label={t('finish.findings')}>
-        {findings.slice(0, shown).map((finding) => (
+        {shown.map((finding) => (
           <FindingRow key={finding.subject} finding={finding} />
         ))}
         {next.length > 0 && (
-          <Touch style={layout.spread} onPress={() => setShown(shown + SHOWN_AT_A_TAP)}>
-            <View style={layout.row}>
-              <Text variant="bodyStrong" color="primary">
-                {t('finish.showMore', { count: next.length })}
-              </Text>
-              <Icon name="chevron-down" size={20} color="primary" />
-            </View>
+          <ShowMore count={next.length} onPress={showMore}>
             {ofNext.pricedCount > 0 && (
               <Text variant="bodyStrong" tabular>
                 {formatDollars(ofNext.total)}
               </Text>
             )}
-          </Touch>
+          </ShowMore>
         )}
         <View style={[layout.row, styles.total]}>
           <View style={layout.fill}>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ui/ListRow';
+import { ShowMore, useBatches } from '../../components/ui/ShowMore';
 
 interface Props {
   leading: ReactNode;
@@ -14,6 +15,7 @@ interface Props {
 /** A row that unfolds into several links. */
 export function LinkGroup({ links, children, ...row }: Props): ReactNode {
   const [expanded, setExpanded] = useState(false);
+  const { shown, next, showMore } = useBatches(links);
   return (
     <>
       <ListRow
@@ -24,9 +26,10 @@ export function LinkGroup({ links, children, ...row }: Props): ReactNode {
       />
       {expanded && (
         <View style={styles.links}>
-          {links.map((link, index) => (
+          {shown.map((link, index) => (
             <ListRow key={index} {...link} />
           ))}
+          {next.length > 0 && <ShowMore count={next.length} onPress={showMore} />}
           {children}
         </View>
       )}
