@@ -44,6 +44,8 @@ export class Exporter {
     ExportKind,
     { inspection: Inspection; report: Report; exported: Exported }
   >();
+  /** Read again, the inspection would no longer be the one that its files were made from. */
+  private releaseLatest: (() => void) | undefined;
 
   constructor(
     private readonly storage: Storage,
@@ -63,6 +65,8 @@ export class Exporter {
     const { photoFiles, inspections, queue } = this.storage;
     return this.enqueue(async () => {
       await progress(0);
+      this.releaseLatest?.();
+      this.releaseLatest = inspections.hold(inspectionId);
       await photoFiles.saved();
       const inspection = await inspections.enqueue(() => inspections.open(inspectionId));
       if (!inspection) throw new UserError(t('common.inspectionGone'));

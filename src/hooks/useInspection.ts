@@ -8,7 +8,8 @@ import type { KnownFact } from '../domain/topics/vehicle/knownFacts';
 import { requiredContext } from '../providers/requiredContext';
 import { useStorage } from '../providers/services';
 import { checkRecord } from '../storage/inspections/readInspection';
-import { inspectionKey } from './queryClient';
+import { inspectionKey, loadKey } from './queryClient';
+import { useHold } from './useHold';
 import { useSettings } from './useSettings';
 
 /** Provided around every screen of an inspection, once that inspection has been read. */
@@ -19,13 +20,14 @@ export const [OpenInspectionProvider, useOpenInspection] = requiredContext<{
 }>('inspection');
 
 /**
- * Reads an inspection into the cache. Its data is false when there is no such inspection.
+ * Reads an inspection into the cache and holds it there. Its data is false when there is none.
  * When not `enabled`, it only tells how an earlier reading ended.
  */
 export function useLoadInspection(id: string, enabled = true): UseQueryResult<boolean> {
   const { inspections } = useStorage();
+  useHold(id, enabled);
   return useQuery({
-    queryKey: ['inspection-load', id],
+    queryKey: loadKey(id),
     queryFn: async () => (await inspections.open(id)) !== null,
     enabled,
   });

@@ -15,6 +15,7 @@ import { useServices, useStorage } from '../providers/services';
 import { useToast } from '../providers/toasts';
 import { importPicked } from '../storage/photos/importPicked';
 import type { CopySize } from '../storage/photos/paths';
+import { photosKey } from './queryClient';
 import { useFailureToast } from './useFailureToast';
 import { useOpenInspection } from './useInspection';
 
@@ -23,7 +24,7 @@ export function usePhotoUri(photoId: string, size: CopySize | 'original'): UseQu
   const { photoFiles, services } = useStorage();
   const { inspectionId } = useOpenInspection();
   return useQuery({
-    queryKey: ['photo', inspectionId, photoId, size],
+    queryKey: [...photosKey(inspectionId), photoId, size],
     async queryFn() {
       const path =
         size === 'original'

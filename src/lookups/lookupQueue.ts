@@ -71,7 +71,9 @@ export class LookupQueue {
     for (const job of this.jobs.values()) {
       const wait = waitLeftMs(job, this.nowMs());
       if (wait > 0) soonest = Math.min(soonest, wait);
-      else if (!this.running.has(job) && this.running.size < MOST_AT_ONCE) void this.run(job);
+      else if (!this.running.has(job) && this.running.size < MOST_AT_ONCE) {
+        void this.storage.inspections.holding(job.inspectionId, () => this.run(job));
+      }
     }
     if (soonest < Infinity) this.timer = setTimeout(() => this.runDue(), soonest);
   }

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Screen } from '../components/frame/Screen';
 import { DeleteInspectionDialog } from '../components/inspections/DeleteInspectionDialog';
 import { Button } from '../components/ui/Button';
@@ -15,6 +15,8 @@ import { useDeleteInspection } from '../hooks/useInspections';
 import { useStack } from '../hooks/useStack';
 import { t } from '../i18n';
 import { describeError } from '../i18n/describeError';
+import { useStorage } from '../providers/services';
+import { type Toast, ToastProvider, useToast } from '../providers/toasts';
 
 interface Props {
   inspectionId: string;
@@ -48,6 +50,18 @@ function DeleteUnopenable({ inspectionId }: { inspectionId: string }): ReactNode
   );
 }
 
+/** Undo can be tapped after the inspection's last screen has closed, so its notices hold it too. */
+function HoldingToasts({ inspectionId, children }: Props): ReactNode {
+  const { inspections } = useStorage();
+  const show = useToast();
+  const showHolding = useCallback(
+    (toast: Toast | null) =>
+      show(toast && { ...toast, hold: () => inspections.hold(inspectionId) }),
+    [show, inspections, inspectionId],
+  );
+  return <ToastProvider value={showHolding}>{children}</ToastProvider>;
+}
+
 /** Wraps every screen of an inspection, which can then count on it being in the cache. */
 export function OpenInspection({ inspectionId, children }: Props): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -60,7 +74,13 @@ export function OpenInspection({ inspectionId, children }: Props): ReactNode {
     [inspectionId, status, replaced],
   );
 
-  if (status) return <OpenInspectionProvider value={open}>{children}</OpenInspectionProvider>;
+  if (status) {
+    return (
+      <OpenInspectionProvider value={open}>
+        <HoldingToasts inspectionId={inspectionId}>{children}</HoldingToasts>
+      </OpenInspectionProvider>
+    );
+  }
   return (
     <Screen title={t('common.inspection')}>
       {isPending ? (

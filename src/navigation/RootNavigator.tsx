@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useMemo, useRef, useState } from 'react';
+import { useLetGoOfClosed } from '../hooks/useHold';
 import { useLookupQueue } from '../hooks/useLookupQueue';
 import { useRecoverPickedPhotos } from '../hooks/usePhotos';
 import type { ScreenProps, StackParams } from '../hooks/useStack';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactNode {
   const [initialState] = useState(() => resumedState(preferences.getState().openScreens));
   useRecoverPickedPhotos();
   useLookupQueue();
+  useLetGoOfClosed();
 
   const toast = useToast();
   const depth = useRef(initialState.routes.length);

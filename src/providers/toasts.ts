@@ -6,6 +6,8 @@ export interface Toast {
   detail?: string;
   icon?: 'lock' | 'alert-circle';
   undo?: () => void;
+  /** Keeps what `undo` needs while the notice shows, and returns the way to release it. */
+  hold?: () => () => void;
 }
 
 export const [ToastProvider, useToast] = requiredContext<(toast: Toast | null) => void>('toast');

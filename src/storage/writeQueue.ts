@@ -56,12 +56,16 @@ export class WriteQueue {
 
   /** Drops the writes of rows that no longer exist, or can no longer change. */
   forget(rowPrefix: string): void {
-    for (const row of [...this.waiting.keys(), ...this.aside.keys()]) {
-      if (!row.startsWith(rowPrefix)) continue;
+    for (const row of this.rowsUnder(rowPrefix)) {
       this.waiting.delete(row);
       this.aside.delete(row);
       this.dismiss(row);
     }
+  }
+
+  /** Whether any such row is waiting, or was set aside. */
+  hasUnwritten(rowPrefix: string): boolean {
+    return this.rowsUnder(rowPrefix).length > 0;
   }
 
   /** Stops naming a write that was set aside. */
@@ -97,6 +101,10 @@ export class WriteQueue {
     await this.drain();
     this.stopped = true;
     clearTimeout(this.retry);
+  }
+
+  private rowsUnder(prefix: string): string[] {
+    return [...this.waiting.keys(), ...this.aside.keys()].filter((row) => row.startsWith(prefix));
   }
 
   private async writeWaiting(): Promise<void> {

@@ -13,6 +13,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const waits = openDialogs.useAny() && !!toast?.undo;
 
   useAnnounce(toast && dotted(toast.title, toast.detail));
+  useEffect(() => toast?.hold?.(), [toast]);
   useEffect(() => {
     if (!toast || waits) return;
     const kind = toast.undo ? 'undo' : (toast.icon ?? 'plain');

@@ -4,6 +4,7 @@ import { DeleteInspectionDialog } from '../../components/inspections/DeleteInspe
 import { Text } from '../../components/ui/Text';
 import { isAltered, reportOf, resendReasonOf } from '../../domain/record/inspection';
 import { summarize } from '../../domain/report/summary';
+import { useHold } from '../../hooks/useHold';
 import {
   useCachedInspection,
   useFailsFingerprint,
@@ -46,6 +47,8 @@ export const InspectionRow = memo(function InspectionRow({
     damage: isAltered(inspection) ? ('altered' as const) : null,
   }));
   const { summary, signed, resend } = opened ?? listed;
+  // A late recall is known only to the open inspection until the list is next read.
+  useHold(id, resend !== listed.resend);
   const damage = error ? 'unopenable' : (opened?.damage ?? null);
   const navigation = useStack();
   const deletion = useDeleteInspection();

@@ -18,15 +18,18 @@ export interface InspectionCache {
   /** Null once it is known not to exist. */
   get(id: string): Inspection | null | undefined;
   set(id: string, inspection: Inspection | null): unknown;
+  delete(id: string): unknown;
 }
 
 type JobListener = (inspectionId: string, change: JobChange) => void;
 
-/** An inspection is read once. After that, every change patches cache and database together. */
+/** An inspection is read once. Until it is let go, every change patches cache and database together. */
 export class OpenInspections {
   /** Signing, deleting, backing up and results that arrive late run one at a time. */
   readonly enqueue = createTaskQueue();
   private readonly frozen = new Set<string>();
+  /** How many screens and jobs need each inspection that may be in the cache. */
+  private readonly holds = new Map<string, number>();
   private readonly jobListeners = new Set<JobListener>();
 
   constructor(
@@ -37,7 +40,7 @@ export class OpenInspections {
 
   async open(id: string): Promise<Inspection | null> {
     if (this.cache.get(id) === undefined) {
-      const stored = await readInspection(this.source, id);
+      const stored = await this.holding(id, () => readInspection(this.source, id));
       // Another reader may have finished first, and its copy may have been edited since.
       if (this.cache.get(id) === undefined) {
         this.cache.set(id, stored);
@@ -45,6 +48,27 @@ export class OpenInspections {
       }
     }
     return this.cache.get(id) ?? null;
+  }
+
+  /** Keeps the inspection from being let go, until the function that it returns is called. */
+  hold(id: string): () => void {
+    const count = (step: number): void => void this.holds.set(id, (this.holds.get(id) ?? 0) + step);
+    count(1);
+    return () => count(-1);
+  }
+
+  holding<Result>(id: string, work: () => Promise<Result>): Promise<Result> {
+    const release = this.hold(id);
+    return work().finally(release);
+  }
+
+  /** Frees each inspection that nothing holds and that is wholly saved. A deleted one stays known. */
+  letGoOfClosed(): void {
+    for (const [id, count] of this.holds) {
+      if (count > 0 || this.queue.hasUnwritten(`${id}/`)) continue;
+      this.holds.delete(id);
+      if (this.cache.get(id)) this.cache.delete(id);
+    }
   }
 
   /** Edits an open draft at once. Null when it is signed, being signed or gone. */
@@ -61,7 +85,7 @@ export class OpenInspections {
    * under way, opens the inspection if need be, and does nothing if that has been deleted.
    */
   update(id: string, work: (inspection: Inspection) => Change[]): Promise<void> {
-    return this.enqueue(async () => {
+    return this.inTurn(id, async () => {
       await this.open(id);
       const inspection = this.cache.get(id);
       if (inspection) this.commit(inspection, work(inspection));
@@ -73,7 +97,7 @@ export class OpenInspections {
     id: string,
     work: (current: Inspection | null) => Promise<Inspection | null>,
   ): Promise<void> {
-    return this.enqueue(async () => {
+    return this.inTurn(id, async () => {
       this.frozen.add(id);
       try {
         // One that cannot be read must still be deletable.
@@ -95,6 +119,10 @@ export class OpenInspections {
   onJobChange(listener: JobListener): () => void {
     this.jobListeners.add(listener);
     return () => this.jobListeners.delete(listener);
+  }
+
+  private inTurn(id: string, task: () => Promise<void>): Promise<void> {
+    return this.holding(id, () => this.enqueue(task));
   }
 
   private settings(): Settings {

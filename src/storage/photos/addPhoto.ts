@@ -85,12 +85,20 @@ async function fileAndRecord(
   return id;
 }
 
+/** The draft is held meanwhile, because its screens may close before the photo is recorded. */
+function saveInTurn(
+  storage: Storage,
+  { inspectionId }: PhotoTarget,
+  save: () => Promise<string>,
+): Promise<string> {
+  return storage.inspections.holding(inspectionId, () =>
+    storage.photoFiles.enqueueSave(() => refuseIfFull(storage, inspectionId).then(save)),
+  );
+}
+
 /** Files a picture from the camera. Returns the photo's id. */
 export function addPhoto(storage: Storage, target: PhotoTarget, picture: Picture): Promise<string> {
-  return storage.photoFiles.enqueueSave(async () => {
-    await refuseIfFull(storage, target.inspectionId);
-    return fileAndRecord(storage, target, picture, false);
-  });
+  return saveInTurn(storage, target, () => fileAndRecord(storage, target, picture, false));
 }
 
 /** Files a library photo, re-encoded before hashing so that it carries no location. */
@@ -99,8 +107,7 @@ export async function importPhoto(
   target: PhotoTarget,
   picked: PickedPhoto,
 ): Promise<string> {
-  return storage.photoFiles.enqueueSave(async () => {
-    await refuseIfFull(storage, target.inspectionId);
+  return saveInTurn(storage, target, async () => {
     const picture = await encodePicked(storage.services.images, picked, {
       quality: IMPORT_QUALITY,
     });
