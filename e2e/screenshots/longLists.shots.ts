@@ -18,7 +18,7 @@ test('long lists come in batches', async ({ app }) => {
   await app.button(/^Show 5 more/).scrollIntoViewIfNeeded();
   await shoot(app, 'pins-many');
   await app.tap(/^Show 5 more/);
-  await expect(app.button(/^25 Dent/)).toBeVisible();
+  await expect(app.button(/^25 Hood/)).toBeVisible();
 
   await app.tap(/^Pin 1:/);
   await app.button('Library').hover();

@@ -31,7 +31,7 @@ const PinRow = memo(function PinRow({
     beyondHeadline(finding, pin.note),
   );
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.row]}>
       <Touch style={[layout.fill, layout.row, styles.summary]} onPress={() => onOpen(pin)}>
         <PinDisc finding={finding} />
         <View style={layout.fill}>
@@ -94,6 +94,7 @@ export function PinList({ pins, onOpen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  row: { minHeight: TARGET.result + 2 * SPACE.tight },
   summary: { paddingVertical: SPACE.gutter },
   apart: { justifyContent: 'space-between' },
   photo: { width: TARGET.result, height: TARGET.result },
