@@ -14,6 +14,6 @@ it('gives each signed fact with its source, and what does not apply in one row',
   ]);
   const naming = rows.filter(({ name, text }) => `${name} ${text}`.includes('Engine oil'));
   expect(naming).toMatchObject([
-    { type: 'summary', name: 'Left out, on what was assumed: checks for other vehicles' },
+    { type: 'summary', name: 'Left out: checks for other vehicles' },
   ]);
 });
