@@ -12,7 +12,7 @@ it('gives each signed fact with its source, and what does not apply in one row',
     ['Power', 'Electric', 'Set by the inspector'],
     ['Drive', 'Front-wheel drive', 'Assumed'],
   ]);
-  const naming = rows.filter(({ name, text }) => `${name} ${text}`.includes('Engine oil'));
+  const naming = rows.filter((row) => Object.values(row).join().includes('Engine oil'));
   expect(naming).toMatchObject([
     { type: 'summary', name: 'Left out: checks for other vehicles' },
   ]);
