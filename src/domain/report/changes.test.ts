@@ -18,7 +18,13 @@ import { SEVERITIES } from '../basics/severity';
 import type { Subject } from '../basics/subject';
 import { tread } from '../basics/tread';
 import { settle } from '../inspection/consequences';
-import { applyChanges, type Edit, patchEntry, patchPhoto, removeSubject } from '../inspection/edits';
+import {
+  applyChanges,
+  type Edit,
+  patchEntry,
+  patchPhoto,
+  removeSubject,
+} from '../inspection/edits';
 import { addOneOffItem, patchAnswer, recordFigure } from '../inspection/itemEdits';
 import { addPin } from '../inspection/pinEdits';
 import { writeRecord } from '../record/signedRecord';
@@ -247,7 +253,8 @@ it('lists a change exactly when an edit alters the record', () => {
         const after = issued(draft);
         const changes = changesSince(baselineOf(before.report), after.report);
         if (after.record === before.record) expect(changes).toEqual([]);
-        else if (changes.length === 0) expect(JSON.parse(after.record)).toEqual(JSON.parse(before.record));
+        else if (changes.length === 0)
+          expect(JSON.parse(after.record)).toEqual(JSON.parse(before.record));
         before = after;
       }
     }),

@@ -13,7 +13,5 @@ it('gives each signed fact with its source, and what does not apply in one row',
     ['Drive', 'Front-wheel drive', 'Assumed'],
   ]);
   const naming = rows.filter((row) => Object.values(row).join().includes('Engine oil'));
-  expect(naming).toMatchObject([
-    { type: 'summary', name: 'Left out: checks for other vehicles' },
-  ]);
+  expect(naming).toMatchObject([{ type: 'summary', name: 'Left out: checks for other vehicles' }]);
 });
