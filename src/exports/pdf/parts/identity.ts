@@ -39,8 +39,8 @@ function description({ vehicle: { fields }, facts, leftOut }: Report): Html {
     fields.body.origin === 'fetched' &&
     facts.some((known) => known.fact === 'body' && known.origin === 'chosen');
   const count = leftOut.length;
-  const body = !superseded && fields.body.value;
-  const unsaid = facts.filter(({ value }) => describeFactValue(value) !== body);
+  const body = superseded ? '' : fields.body.value;
+  const unsaid = facts.filter(({ value }) => !body.split('/').includes(describeFactValue(value)));
   const about = dotted(describeFacts(unsaid), count > 0 && t('facts.leftOut', { count }));
   return html`<p class="one-line">
       <b>${dotted(body, fields.engine.value)}</b>
