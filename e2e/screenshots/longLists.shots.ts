@@ -21,7 +21,7 @@ test('long lists come in batches', async ({ app }) => {
   await expect(app.button(/^25 Hood/)).toBeVisible();
 
   await app.tap(/^Pin 1:/);
-  await app.button('Library').hover();
+  await app.button(/^Show \d earlier/).hover();
   await shoot(app, 'photos-many');
   await app.tap(/^Show \d earlier/);
   await expect(app.button(/^Photo \d+ of/, app.dialog)).toHaveCount(12);
