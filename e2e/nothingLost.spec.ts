@@ -66,3 +66,20 @@ test('a full disk is said clearly, and the answer is saved once there is room', 
   await app.page.reload();
   await expect(app.score).toHaveAccessibleName(/Score 97\.0, 2 of/);
 });
+
+test('an update that first opens on a full disk asks for room, then opens whole', async ({
+  app,
+}) => {
+  await app.start();
+  await app.back();
+  await app.sql('DROP TABLE chains');
+  await app.sql('PRAGMA user_version = 1');
+  await app.turnKnob('disk', 'full');
+  await app.page.reload();
+  await app.tap('Try again');
+  await expect(app.heading('The phone’s storage is full')).toBeVisible();
+  await expect(app.text(/damaged|Rescue/)).toHaveCount(0);
+  await app.turnKnob('disk', 'sound');
+  await app.tap('Try again');
+  await expect(app.button(/^2019 Honda/)).toBeVisible();
+});

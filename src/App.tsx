@@ -7,6 +7,7 @@ import { Appearance } from './components/frame/Appearance';
 import { ErrorBoundary } from './components/frame/ErrorBoundary';
 import { Button } from './components/ui/Button';
 import { Busy, EmptyState } from './components/ui/EmptyState';
+import { failureKind } from './domain/basics/failures';
 import { usePlanChecks } from './hooks/usePlan';
 import { useSession } from './hooks/useSession';
 import { useSettings } from './hooks/useSettings';
@@ -47,17 +48,29 @@ function OpenApp({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Damage can pass for a newer release or a failing disk, so the rescue is always on offer. */
+/** Damage can pass for any failure but a full disk, so the others offer the rescue. */
 function Unopened({ failure }: { failure: unknown }): ReactNode {
   const reopen = useReopen();
   const startRescue = useStartRescue();
+  const retry = <Button label={t('common.retry')} onPress={reopen} />;
+  if (failureKind(failure) === 'fullDisk') {
+    return (
+      <EmptyState
+        icon="database-alert-outline"
+        title={t('common.noRoomToOpen')}
+        detail={t('common.noRoomAdvice')}
+      >
+        {retry}
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
       icon="database-alert-outline"
       title={t('common.openFailed')}
       detail={`${describeError(failure)} ${t('backup.rescue.offer')}`}
     >
-      <Button label={t('common.retry')} onPress={reopen} />
+      {retry}
       <Button compact look="plain" label={t('backup.rescue.title')} onPress={startRescue} />
     </EmptyState>
   );

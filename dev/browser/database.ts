@@ -42,7 +42,7 @@ export const browserDatabases: Databases = {
     const query = queryOn(database);
     return {
       async query(sql, params) {
-        if (/^\s*(INSERT|UPDATE|DELETE)/.test(sql)) await beforeWrite();
+        if (/^\s*(INSERT|UPDATE|DELETE|CREATE)/.test(sql)) await beforeWrite();
         return query(sql, params);
       },
       snapshot: async (path) => browserFiles.write(path, await database.serializeAsync()),

@@ -1,6 +1,8 @@
+import { everythingIn } from '../../test/backups';
 import { RELEASED_IDS, upgradedPhone } from '../../test/releases';
 import { relaunch, zeroLeaf } from '../../test/rowDamage';
 import { startWith, testStorage } from '../../test/testStorage';
+import { failureKind } from '../domain/basics/failures';
 import { listInspections } from './inspections/listing';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
@@ -51,4 +53,26 @@ it.each([
   const { query } = (await damage(old)).database;
   expect(await query('SELECT * FROM chains')).toEqual([]);
   expect(await listInspections(query, '', 0)).toHaveLength(RELEASED_IDS.length);
+});
+
+it('loses nothing when the upgrade finds no room, and opens once there is some', async () => {
+  const old = await upgradedPhone('format-1');
+  const { services } = old;
+  const before = await everythingIn(old);
+  for (const sql of ['DROP TABLE chains', 'PRAGMA user_version = 1', 'VACUUM'])
+    await old.database.query(sql);
+  const [{ page_count: pages }] = (await old.database.query('PRAGMA page_count')) as any;
+  await old.close();
+
+  // SQLite itself runs out: at once, and then between the upgrade's statements.
+  for (const spare of [0, 2]) {
+    const open = async (folder) => {
+      const connection = await services.databases.open(folder);
+      await connection.query(`PRAGMA max_page_count = ${pages + spare}`);
+      return connection;
+    };
+    const cramped = { ...services, databases: { ...services.databases, open } };
+    expect(await testStorage(cramped).then(() => 'opened', failureKind)).toBe('fullDisk');
+  }
+  expect(await everythingIn(await testStorage(services))).toEqual(before);
 });

@@ -34,6 +34,9 @@ export const common = {
   crashDetail: 'Everything that was saved is still on this phone.',
   crashAction: 'Back to inspections',
   openFailed: 'Treadmark could not open its data',
+  noRoomToOpen: 'The phone’s storage is full',
+  noRoomAdvice:
+    'Treadmark needs a little room to open. Your inspections are safe. Free some space, then try again. Don’t delete this app or clear its data: that would erase them.',
   inspectionFailed: 'This inspection could not be opened',
   inspectionGone: 'It is no longer on this phone.',
   inspection: 'Inspection',
