@@ -84,18 +84,18 @@ it('counts whole days, today among them', async () => {
   expect(name).toBe('Inspections_2025-06-09_2025-06-15.csv');
 });
 
-it('leaves a report out once its correction is signed, and for good', async () => {
+it('gives a corrected vehicle one row, the original’s until the correction is signed', async () => {
   const storage = await testStorage();
   const original = await signedWith(storage, [patchEntry('details', { clientName: 'Whitfeild' })]);
   const { id } = await startCorrection(storage, original, 'A typo.', progressOf({}));
   storage.inspections.edit(id, patchEntry('details', { clientName: 'Whitfield' }));
-  expect(await rowsOf(storage)).toMatchObject([
+  expect(await rowsOf(storage)).toMatchObject([{ status: 'Signed', client: 'Whitfeild' }]);
+  expect(await rowsOf(storage, { kind: 'search', search: 'Whitfield' })).toMatchObject([
     {
       status: 'DRAFT',
       client: 'Whitfield',
       note: expect.stringMatching(/^An unsigned correction/),
     },
-    { status: 'Signed', client: 'Whitfeild' },
   ]);
   storage.inspections.edit(id, readyToSign);
   await signInspection(storage, id, settings);

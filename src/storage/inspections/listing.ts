@@ -133,12 +133,14 @@ export async function listInspections(
 
 export type Dated = Pick<Listed, 'id' | 'createdAt'>;
 
-/** All of the list at once, less the reports that a correction has replaced. */
+/** All of the list at once, each vehicle once: a report stands until its correction is signed. */
 export function listStanding(query: Query, search: string): Promise<Dated[]> {
   const words = wordsOf(search);
   return query<Dated>(
-    `SELECT id, created_at AS createdAt FROM inspections
-     WHERE ${isShown(words)} AND NOT ${IS_REPLACED} ${NEWEST_FIRST}`,
+    `SELECT id, created_at AS createdAt, min(place)
+     FROM inspections LEFT JOIN chains ON inspection_id = id
+     WHERE ${isShown(words)} AND NOT ${IS_REPLACED}
+     GROUP BY coalesce(chain_id, id) ${NEWEST_FIRST}`,
     words,
   ).catch(
     ifDamaged(async () => {
