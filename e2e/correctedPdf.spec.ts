@@ -3,6 +3,7 @@ import { exportCsv } from '../src/exports/csv/exportCsv';
 import type { ExportJob } from '../src/exports/exportJob';
 import { exportFullPdf, exportSummaryPdf } from '../src/exports/pdf/exportPdf';
 import { tradeIn, writeOff } from '../test/pdf/frontPages';
+import { overflowing } from '../test/pdf/overflowing';
 import { withPrintJob } from '../test/pdf/printJob';
 import { readPdf } from '../test/pdf/readPdf';
 import { readCsv } from '../test/readExports';
@@ -52,9 +53,23 @@ test('a long reason and many changes print whole, and leave the summary two page
     const job = corrected(original, words.join(' '), changes);
     const full = await readPdf(job, exportFullPdf);
     expect(full.lacks([...words, ...changes, '70 changes'])).toEqual([]);
+    expect(full.lacks([`${job.report.findings.length} in all, ranked`], 0)).toEqual([]);
 
     const summary = await readPdf(job, exportSummaryPdf);
     expect(summary.pages).toHaveLength(2);
     expect(summary.lacks([REPLACES, 'Do not drive', job.report.findings[0]!.title], 0)).toEqual([]);
     expect(summary.lacks([FINGERPRINT, changes[0]!, '67 more in the full report'], 1)).toEqual([]);
   }));
+
+test('a crowded summary lists the pins that fit above its changes, and counts the rest', () =>
+  withPrintJob(
+    { ...overflowing, settings: writeOff.settings, signed: true, photos: [] },
+    async (original) => {
+      const job = corrected(original, 'A typo.', ['First', 'Second', 'Third']);
+      const { pages } = await readPdf(job, exportSummaryPdf);
+      const listed = pages[1]!.match(/:damageMinor/g)!.length;
+      const [, rest] = /Minorand(\d+)more/.exec(pages[1]!)!;
+      expect(listed).toBeLessThan(5);
+      expect(listed + Number(rest)).toBe(job.report.pins.length);
+    },
+  ));

@@ -110,7 +110,6 @@ figcaption { padding-top: 3px }
 
 .diagram { display: flex; flex-direction: column; text-align: center }
 .diagram > .fitted { flex: 1 }
-.pin-list { width: 236px; font-size: 12px; display: flex; flex-direction: column; justify-content: center; gap: 2px }
 .signature { border-bottom: 1px solid ${color.text}; height: 72px; margin-bottom: 4px }
 .fingerprint { font-size: 11px; line-height: 16px; white-space: nowrap }
 </style>`);

@@ -35,7 +35,7 @@ export const front = {
     worst: 'Worst findings',
     remaining: 'Remaining findings',
     ranked: 'Ranked by severity',
-    shown: '{{shown}} of {{total}}, ranked by severity',
+    inAll: '{{total}} in all, ranked by severity',
     inFull: 'Notes and photos are in the full report',
     notPriced: 'Not priced',
     rest_one: '{{count}} more finding in the full report',

@@ -49,10 +49,11 @@ function worstFindings(content: Content): Blocks {
   const { length: total } = findings;
   if (total === 0) return [whole(noFindingsNotice(content.report))];
   const shown = worstCount(content);
+  // Only the printer knows how many rows stay on page 1, so the heading does not count them.
   const head =
     total > shown
       ? topline(t('front.findings.worst'), [
-          `${t('front.findings.shown', { shown, total })} · `,
+          `${t('front.findings.inAll', { total })} · `,
           pageOf('remaining', (page) => t('front.pages.rest', { page })),
         ])
       : topline(t('findings.count', { count: total }), total > 1 && t('front.findings.ranked'));

@@ -6,13 +6,13 @@ import type { Report } from '../../../domain/report/report';
 import { pinsOn } from '../../../domain/report/subjects';
 import { t } from '../../../i18n';
 import { drawingName } from '../../../i18n/drawingName';
+import { rowsThatFit } from '../front/fitting';
 import { type Html, html, type Part } from '../html';
 import { numberDisc } from '../parts/badges';
 import { heading, small, whole } from '../parts/blocks';
 import { pinnedDrawing } from '../parts/drawings';
 
-/** A correction's changes take some of the page. */
-const MOST_PINS_LISTED = { usual: 5, corrected: 3 };
+const MOST_PINS_LISTED = 5;
 
 function pinFindings({ findings }: Report): Finding[] {
   return findings.filter(({ subject }) => kindOf(subject) === 'pin');
@@ -35,8 +35,8 @@ function diagrams(report: Report, pinScale = 1): Html[] {
   });
 }
 
-function pinList(findings: Finding[], most: number): Html {
-  const lines = findings.slice(0, most).map(
+function pinList(findings: Finding[]): Html {
+  const lines = findings.slice(0, MOST_PINS_LISTED).map(
     (finding) =>
       html`<div class="line">
         ${numberDisc(finding)}
@@ -44,22 +44,22 @@ function pinList(findings: Finding[], most: number): Html {
         >${small(t(`findings.severity.${finding.severity}`))}
       </div>`,
   );
-  const count = findings.length - lines.length;
-  return html`<div class="pin-list">
-    ${lines}${count > 0 && small(t('report.andMore', { count }))}
-  </div>`;
+  const rest = (shown: number): Html => {
+    const count = findings.length - shown;
+    return html`${count > 0 && small(t('report.andMore', { count }))}`;
+  };
+  return html`<div class="pin-list rest-of-page">${rowsThatFit(lines, rest)}</div>`;
 }
 
 /** For a `sheet`: the drawings take whatever height the page has left. */
 export function pinsInBrief(report: Report): Part {
   const findings = pinFindings(report);
-  const most = MOST_PINS_LISTED[report.correction ? 'corrected' : 'usual'];
   // Two drawings side by side are small, so their pins are enlarged to stay readable.
   const pinScale = report.drawings.length > 1 ? 1.4 : 1;
   return [
     heading(t('report.damage.title'), orientation(report)),
     html`<div class="beside elastic" style="max-height: 290px; gap: 0">
-      ${diagrams(report, pinScale)}${findings.length > 0 && pinList(findings, most)}
+      ${diagrams(report, pinScale)}${findings.length > 0 && pinList(findings)}
     </div>`,
   ];
 }

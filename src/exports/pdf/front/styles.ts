@@ -3,6 +3,7 @@ import { Html } from '../html';
 
 /** In pixels. */
 export const HEIGHTS = { reasonLine: 19, briefRow: 29, strip: 48 };
+const PIN_LIST_WIDTH = 236;
 
 export const FRONT_STYLES = new Html(`<style>
 .running-head { height: 32px; padding-bottom: 6px; border-bottom: 2px solid ${color.navy}; font-size: 12px }
@@ -88,6 +89,10 @@ export const FRONT_STYLES = new Html(`<style>
 .carried, .carried > div, .hung { position: absolute; width: 100% }
 .carried { height: 100%; margin-left: -${PRINT_AREA.width}px }
 .carried > div { top: 100% }
+.pin-list { flex: none; width: ${PIN_LIST_WIDTH}px; font-size: 12px; justify-content: center }
+.pin-list > .fitting { padding-bottom: 18px }
+.pin-list .line { padding-bottom: 2px }
+.pin-list .carried { margin-left: -${PIN_LIST_WIDTH}px }
 
 .strip { margin-top: 6px; padding: 5px 10px; min-height: 32px; border-radius: 10px; background: ${color.fill}; font-size: 12px; line-height: 16px }
 

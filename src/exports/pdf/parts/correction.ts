@@ -46,8 +46,9 @@ export function correctionNotices({ report: { correction }, signed }: Content): 
 export function correctionBlocks({ report: { correction }, signed }: Content): [Blocks, Blocks] {
   if (!correction) return [[], []];
   const { reason, changes, replacesFingerprint } = correction;
-  const rows = changeLines(correction).map((line) =>
-    whole(html`<p class="entry">${typed(line)}</p>`),
+  // What follows the counted changes is a remark, and must not pass for one more.
+  const rows = changeLines(correction).map((line, index) =>
+    whole(html`<p class="${index < changes.length ? 'entry' : 'small spaced'}">${typed(line)}</p>`),
   );
   const kept = [
     heading(replacesText(correction, !!signed)),
