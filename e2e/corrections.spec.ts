@@ -1,12 +1,6 @@
-import { extractText } from 'unpdf';
-import { renameClient, signAgain, startCorrecting, WHY } from './support/corrections';
+import { pagesOf, renameClient, signAgain, startCorrecting, WHY } from './support/corrections';
 import { openSample } from './support/sample';
 import { expect, test } from './support/test';
-
-async function pagesOf({ bytes }) {
-  const { text } = await extractText(new Uint8Array(bytes));
-  return text.map((page) => page.replace(/\s+/g, ' '));
-}
 
 test('a typo in the client’s name is corrected, signed and shared in at most 15 taps', async ({
   app,

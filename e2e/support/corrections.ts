@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { extractText } from 'unpdf';
 import type { Inspector } from './inspector';
 
 export const WHY = 'Why are you correcting it?';
@@ -24,4 +25,9 @@ export async function signAgain(app: Inspector) {
   await app.drag(app.group('Signature pad'), [0.1, 0.7], [0.25, 0.2], [0.4, 0.7], [0.8, 0.4]);
   await app.signAndLock();
   await expect(app.heading('Exports')).toBeVisible();
+}
+
+export async function pagesOf({ bytes }) {
+  const { text } = await extractText(new Uint8Array(bytes));
+  return text.map((page) => page.replace(/\s+/g, ' '));
 }

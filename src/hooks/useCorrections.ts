@@ -4,7 +4,12 @@ import { useEffect } from 'react';
 import { t } from '../i18n';
 import { useStorage } from '../providers/services';
 import { useToast } from '../providers/toasts';
-import { readSuccessors, type Successor } from '../storage/inspections/chains';
+import {
+  readSides,
+  readSuccessors,
+  type Side,
+  type Successor,
+} from '../storage/inspections/chains';
 import { startCorrection, type StartedCorrection } from '../storage/inspections/startCorrection';
 import { useOpenInspection } from './useInspection';
 import { type LongJob, useLongJob } from './useLongJob';
@@ -22,6 +27,16 @@ export function useSuccessor(): Successor | undefined {
     gcTime: 0,
     enabled: useIsFocused(),
   }).data;
+}
+
+export function useChainSides(inspectionId: string): Side[] {
+  const { database } = useStorage();
+  const { data = [] } = useQuery({
+    queryKey: ['chainSides', inspectionId],
+    queryFn: () => readSides(database.query, inspectionId),
+    gcTime: 0,
+  });
+  return data;
 }
 
 /** The correction takes the open report's place on the screen. It never asks for a plan. */

@@ -38,6 +38,7 @@ function DeleteUnopenable({ inspectionId }: { inspectionId: string }): ReactNode
       />
       {asking && (
         <DeleteInspectionDialog
+          inspectionId={inspectionId}
           signed
           onClose={() => setAsking(false)}
           onDelete={() => {

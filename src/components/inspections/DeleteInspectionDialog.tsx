@@ -2,12 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { formatDateTime } from '../../domain/basics/text/dates';
 import type { Summary } from '../../domain/report/summary';
+import { useChainSides } from '../../hooks/useCorrections';
 import { t } from '../../i18n';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 interface Props {
+  inspectionId: string;
   /** What tells it from a like vehicle. An inspection that cannot be read has less. */
   vehicle?: Pick<Summary, 'title' | 'vin' | 'clientName'> | null;
   createdAt?: string;
@@ -17,6 +19,7 @@ interface Props {
 }
 
 export function DeleteInspectionDialog({
+  inspectionId,
   vehicle,
   createdAt,
   signed,
@@ -24,6 +27,7 @@ export function DeleteInspectionDialog({
   onClose,
 }: Props): ReactNode {
   const [typed, setTyped] = useState('');
+  const sides = useChainSides(inspectionId);
   return (
     <Dialog
       title={t(signed ? 'inspections.deleteSignedTitle' : 'inspections.deleteDraftTitle')}
@@ -58,6 +62,9 @@ export function DeleteInspectionDialog({
           )}
         </View>
       )}
+      {sides.map((side) => (
+        <Text key={side}>{t(`corrections.outlives.${signed ? side : 'original'}`)}</Text>
+      ))}
       {signed && (
         <TextField
           label={t('inspections.typeDelete')}

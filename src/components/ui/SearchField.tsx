@@ -10,12 +10,20 @@ import { IconButton } from './IconButton';
 
 interface Props {
   label: string;
+  /** Where the label would not fit a small phone. */
+  placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChangeText, autoFocus }: Props): ReactNode {
+export function SearchField({
+  label,
+  placeholder = label,
+  value,
+  onChangeText,
+  autoFocus,
+}: Props): ReactNode {
   const colors = useColors();
   return (
     <View style={[layout.row, styles.field, { backgroundColor: colors.fill }]}>
@@ -23,7 +31,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: Props): R
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChangeText}

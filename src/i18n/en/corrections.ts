@@ -29,6 +29,11 @@ export const corrections = {
   noChanges: 'Nothing differs from the original.',
   takesInAddendum: 'Lookups that arrived after the original was signed are now part of the report.',
   signedDetail: 'Replaces the report signed {{date}}.',
+  outlives: {
+    original: 'Only this correction goes. The signed report stays as it was, with its photos.',
+    earlier: 'The report that it replaced stays, with its photos, and still counts as replaced.',
+    later: 'Its correction stays, with its own photos.',
+  },
   corrected: 'Corrected',
   replaced: 'Replaced',
   replacedMark: 'REPLACED',

@@ -1,5 +1,6 @@
 export const inspections = {
-  search: 'Search VIN, vehicle or client',
+  search: 'Search VIN, vehicle, client or stock number',
+  searchHint: 'VIN, vehicle, client, stock no.',
   emptyTitle: 'No inspections yet',
   emptyDetail:
     'Measure, photograph and sign at the vehicle. It works with no signal, and everything is saved as you go.',

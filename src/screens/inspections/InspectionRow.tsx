@@ -76,6 +76,7 @@ export const InspectionRow = memo(function InspectionRow({
       {earlier.length > 0 && <ReplacedRows earlier={earlier} />}
       {asking && (
         <DeleteInspectionDialog
+          inspectionId={id}
           vehicle={summary}
           createdAt={createdAt}
           signed={signed}

@@ -134,7 +134,12 @@ export function InspectionsScreen(): ReactNode {
       }
       strip={
         !firstRun && (
-          <SearchField label={t('inspections.search')} value={search} onChangeText={setSearch} />
+          <SearchField
+            label={t('inspections.search')}
+            placeholder={t('inspections.searchHint')}
+            value={search}
+            onChangeText={setSearch}
+          />
         )
       }
     >

@@ -150,6 +150,7 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
       </ScrollBody>
       {deleting && (
         <DeleteInspectionDialog
+          inspectionId={inspectionId}
           vehicle={vehicle}
           createdAt={createdAt}
           signed={signedAt !== null}

@@ -61,6 +61,19 @@ export function readSuccessors(query: Query, id: string): Promise<Successor[]> {
   );
 }
 
+export type Side = 'earlier' | 'later';
+
+/** On which sides of a report others of its chain are still on the phone. */
+export async function readSides(query: Query, id: string): Promise<Side[]> {
+  const rows = await query<{ side: Side }>(
+    `SELECT DISTINCT iif(other.place < own.place, 'earlier', 'later') AS side FROM chains own
+     JOIN chains other ON other.chain_id = own.chain_id AND other.place != own.place
+     WHERE own.inspection_id = ? ORDER BY side`,
+    [id],
+  );
+  return rows.map(({ side }) => side);
+}
+
 export interface ChainPlace {
   corrects: boolean;
   replaced: boolean;
