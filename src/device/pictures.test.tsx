@@ -1,6 +1,9 @@
 import { nativeError } from '../../test/native/expoModules';
 import { disk, namesIn, outside, putFile, putInCache } from '../../test/native/fileSystem';
 import { decode, imagePicker, jpeg, manipulator, png, readLines } from '../../test/native/pictures';
+import { CACHE_FOLDER } from '../services/files';
+import { pickLogo } from '../storage/photos/pickLogo';
+import { consume, phoneFiles } from './files';
 import { phoneImages } from './images';
 import { phonePhotoLibrary } from './photoLibrary';
 import { phoneTextRecognition } from './textRecognition';
@@ -82,6 +85,37 @@ describe('the photo library', () => {
     }
     expect(namesIn('Caches')).toEqual([]);
     expect(namesIn('outside')).toEqual(['own.jpg']);
+  });
+});
+
+describe('a logo', () => {
+  const services = { images: phoneImages, files: phoneFiles, hashes: { newId: () => 'new' } };
+
+  function pick(uri: string) {
+    imagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri }] });
+    return pickLogo(services, phonePhotoLibrary);
+  }
+
+  afterEach(async () => {
+    expect(namesIn('Caches').filter((name) => name !== CACHE_FOLDER)).toEqual([]);
+    expect(await phoneFiles.list(CACHE_FOLDER)).toEqual([]);
+  });
+
+  it('is picked alone, shrunk and laid on white', async () => {
+    const { base64, ...size } = await pick(png({ width: 1000, height: 50, colour: [0, 0, 0, 0] }));
+    expect(size).toEqual({ width: 400, height: 20 });
+    const printed = putInCache(Buffer.from(base64, 'base64'));
+    expect(await consume(printed, async (uri) => decode(uri))).toEqual({
+      ...size,
+      colour: [255, 255, 255, 255],
+    });
+    expect(imagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ allowsMultipleSelection: false }),
+    );
+  });
+
+  it('is refused when it is no picture', async () => {
+    await expect(pick(putInCache('words'))).rejects.toThrow('could not be read as a picture');
   });
 });
 

@@ -12,6 +12,13 @@ export function fakeNativeHalf<Fake extends object>(name: string, fake: Fake): F
   return fake;
 }
 
+/** The same for a library's native view. */
+export function fakeNativeView(name: string, view: unknown): void {
+  const fromPreset = core.requireNativeViewManager;
+  core.requireNativeViewManager = (...asked: string[]) =>
+    asked[0] === name ? view : fromPreset(...asked);
+}
+
 export function nativeError(code: string, message = code) {
   return Object.assign(new Error(message), { code });
 }
