@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLiveRegion } from '../../components/frame/useLiveRegion';
 import { Card } from '../../components/ui/Card';
 import type { IconName } from '../../components/ui/Icon';
 import { IconDisc } from '../../components/ui/ListRow';
@@ -17,11 +18,12 @@ interface Props {
 
 /** The first card of the screen, which says where a backup or restore stands. */
 export function Lead({ icon, tone, title, detail, children }: Props): ReactNode {
+  const live = useLiveRegion(title);
   return (
     <Card>
       <View style={styles.top}>
         <IconDisc icon={icon} tone={tone} />
-        <View aria-live="polite" style={[layout.fill, styles.words]}>
+        <View {...live} style={[layout.fill, styles.words]}>
           <Text role="heading" variant="item">
             {title}
           </Text>

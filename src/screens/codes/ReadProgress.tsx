@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useLiveRegion } from '../../components/frame/useLiveRegion';
 import { Card } from '../../components/ui/Card';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
@@ -16,12 +17,14 @@ export function ReadProgress({
 }): ReactNode {
   const done = READ_STEPS.indexOf(step);
   const total = READ_STEPS.length;
+  const position = t('codes.stepOf', { step: done + 1, total });
+  const live = useLiveRegion(position);
   return (
     <>
       <AdapterCard name={adapterName} badge={{ tone: 'primary', label: t('codes.reading') }} />
       <Card>
-        <Text variant="metaStrong" color="muted" aria-live="polite">
-          {t('codes.stepOf', { step: done + 1, total })}
+        <Text variant="metaStrong" color="muted" {...live}>
+          {position}
         </Text>
         <ProgressBar done={done} total={total} />
         {READ_STEPS.map((name, at) => (

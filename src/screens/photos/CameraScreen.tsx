@@ -3,6 +3,7 @@ import type { CameraView } from 'expo-camera';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findingBadge } from '../../components/findings/looks';
+import { useLiveRegion } from '../../components/frame/useLiveRegion';
 import { Thumbnail } from '../../components/photos/Thumbnail';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
@@ -37,6 +38,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
     if (unsaved > 0) return t('photos.unsaved', { count: unsaved });
     return t(takenCount > 0 && count > 0 ? 'photos.savedHere' : 'photos.count', { count });
   };
+  const live = useLiveRegion(status());
   const replace = (oldId: string, photoId: string): NavigationAction => {
     editWithUndo(t('photos.replaced'), replacePhoto(oldId, photoId), replacePhoto(photoId, oldId));
     return StackActions.popTo('Photo', { inspectionId, photoId, replaced: oldId });
@@ -54,7 +56,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
       {({ ready }) =>
         replacing ? (
           <>
-            <Text aria-live="polite" color="muted" centered>
+            <Text {...live} color="muted" centered>
               {status()}
             </Text>
             <ShutterRow
@@ -69,7 +71,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
               {photos.slice(-LATEST_SHOWN).map((photo) => (
                 <Thumbnail key={photo.id} photo={photo} disabled={saving} />
               ))}
-              <Text aria-live="polite" color="muted" style={layout.fill}>
+              <Text {...live} color="muted" style={layout.fill}>
                 {status()}
               </Text>
               <Button

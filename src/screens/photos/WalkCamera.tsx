@@ -1,6 +1,7 @@
 import type { CameraView } from 'expo-camera';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLiveRegion } from '../../components/frame/useLiveRegion';
 import { Thumbnail } from '../../components/photos/Thumbnail';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
@@ -42,14 +43,16 @@ function Guidance({ stops, stop, saving }: AtStop & { saving: boolean }): ReactN
     .flatMap(({ photos }) => photos)
     .at(-1);
   const hint = guide?.frame || finding?.detail || t('photos.walk.showFault');
+  const lead = guide?.stand ?? title;
+  const live = useLiveRegion(dotted(lead, hint));
   return (
     <View style={[layout.row, styles.guidance]}>
       {guide && (
         <StandMap guide={guide} taken={stops.filter(hasPhoto).flatMap((one) => one.guide ?? [])} />
       )}
-      <View aria-live="polite" style={layout.fill}>
+      <View {...live} style={layout.fill}>
         <Text variant="bodyStrong" numberOfLines={3}>
-          {guide?.stand ?? title}
+          {lead}
         </Text>
         <Text variant="meta" color="muted" numberOfLines={3}>
           {saving ? t('photos.saving') : hint}

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type BarcodeSettings, CameraView } from 'expo-camera';
 import { type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useLiveRegion } from '../../components/frame/useLiveRegion';
 import { TorchButton } from '../../components/photos/TorchButton';
 import { cameraZoom, type ZoomLevel, ZoomToggle } from '../../components/photos/Zoom';
 import { Icon, type IconName } from '../../components/ui/Icon';
@@ -46,6 +47,7 @@ export function Viewfinder({
   const [torch, setTorch] = useState(false);
   const [zoom, setZoom] = useState<ZoomLevel>(1);
   const focused = useIsFocused();
+  const live = useLiveRegion(status);
   const borderColor = darkColors[found ? 'pass' : 'text'];
   return (
     <ColorsProvider value={darkColors}>
@@ -73,7 +75,7 @@ export function Viewfinder({
         </View>
         <View style={[layout.row, styles.bar]}>
           <Icon name={icon} size={20} />
-          <Text aria-live="polite" variant="metaStrong" style={layout.fill}>
+          <Text {...live} variant="metaStrong" style={layout.fill}>
             {status}
           </Text>
           <ZoomToggle zoom={zoom} onChange={setZoom} />

@@ -1,0 +1,24 @@
+import { render, renderHook, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { ColorsProvider } from '../../providers/theme';
+import { lightColors } from '../../theme/colors';
+import { JobProgress } from '../ui/JobProgress';
+import { useLiveRegion } from './useLiveRegion';
+
+it('tells VoiceOver each change of a live region, and leaves TalkBack to notice it', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const { result, rerender } = renderHook(useLiveRegion, { initialProps: 'Saving' });
+  rerender('Saving');
+  rerender('Saved');
+  expect(result.current).toEqual({ 'aria-live': 'polite' });
+  expect(announce.mock.calls.flat()).toEqual(Platform.OS === 'ios' ? ['Saving', 'Saved'] : []);
+});
+
+it('gives progress with its range, without which VoiceOver reads no value', () => {
+  render(
+    <ColorsProvider value={lightColors}>
+      <JobProgress label="Backing up" fraction={0.425} />
+    </ColorsProvider>,
+  );
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ min: 0, max: 100, now: 42 });
+});
