@@ -1,5 +1,4 @@
 import { idSchema } from '../../domain/basics/id';
-import type { Change } from '../../domain/inspection/edits';
 import { noteLoss } from '../../domain/inspection/losses';
 import type { SignedRecord } from '../../domain/record/signedRecord';
 import { listLineOf } from '../../domain/report/listLine';
@@ -7,15 +6,10 @@ import type { Query } from '../../services/database';
 import { searchTextOf, writeSearchText } from '../../storage/inspections/listing';
 import type { InspectionSource } from '../../storage/inspections/readDraft';
 import { readInspection } from '../../storage/inspections/readInspection';
-import { writeChange } from '../../storage/inspections/writeChange';
+import { saveChanges } from '../../storage/inspections/writeChange';
 import { type Loss, nameLosses } from '../losses';
 import { storedRecord } from '../storedRecord';
 import type { LostRow } from './copyRows';
-
-function save(query: Query, id: string, change: Change): Promise<unknown> {
-  const [, write] = writeChange(id, change);
-  return write(query);
-}
 
 async function rebuildFromRecord(query: Query, { report, signedAt }: SignedRecord): Promise<void> {
   const { inspectionId: id, createdAt } = report;
@@ -27,7 +21,9 @@ async function rebuildFromRecord(query: Query, { report, signedAt }: SignedRecor
   );
   for (const { number, subjectTitle: _, sectionTitle: __, ...file } of report.photos) {
     await query('DELETE FROM photos WHERE inspection_id = ? AND id = ?', [id, file.id]);
-    await save(query, id, { kind: 'photo', photo: { ...file, sequence: number, deleted: false } });
+    await saveChanges(query, id, [
+      { kind: 'photo', photo: { ...file, sequence: number, deleted: false } },
+    ]);
   }
 }
 
@@ -49,7 +45,7 @@ async function reattachPhoto(
 
 async function noteLostEntries(query: Query, id: string, lost: LostRow[]): Promise<void> {
   for (const { table, key } of lost) {
-    if (table === 'entries') await save(query, id, noteLoss(key[1] ?? '', 'unreadable'));
+    if (table === 'entries') await saveChanges(query, id, [noteLoss(key[1] ?? '', 'unreadable')]);
   }
 }
 

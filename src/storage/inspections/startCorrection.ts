@@ -11,7 +11,7 @@ import { joinChain, readSuccessors } from './chains';
 import { writeSearchText } from './listing';
 import { readDraft } from './readDraft';
 import { insertDraft } from './startInspection';
-import { writeChange } from './writeChange';
+import { saveChanges } from './writeChange';
 
 export interface StartedCorrection {
   id: string;
@@ -71,7 +71,7 @@ export async function startCorrection(
       );
       await insertDraft(query, draft, listed?.ms);
       await writeSearchText(draft)(query);
-      for (const job of unfinishedLookups(draft)) await writeChange(id, job)[1](query);
+      await saveChanges(query, id, unfinishedLookups(draft));
       await joinChain(query, { id, replacesId });
       await query('DELETE FROM trash WHERE path = ?', [folder]);
     });

@@ -8,7 +8,7 @@ import type { Template } from '../../domain/templates/template';
 import type { Identity } from '../../domain/topics/vehicle/vehicleEntries';
 import type { Query } from '../../services/database';
 import type { Storage } from '../storage';
-import { writeChange } from './writeChange';
+import { freezeTemplate, saveChanges } from './writeChange';
 
 /** Writes every row of a draft that has none yet. */
 export async function insertDraft(
@@ -22,10 +22,7 @@ export async function insertDraft(
     createdAt,
     createdMs,
   ]);
-  await query('INSERT INTO frozen_templates (inspection_id, template) VALUES (?, ?)', [
-    id,
-    JSON.stringify(template),
-  ]);
+  await freezeTemplate(query, id, template);
   const rows = [
     ...(Object.keys(entries) as EntryKey[]).map((key): Change => ({
       kind: 'entry',
@@ -34,7 +31,7 @@ export async function insertDraft(
     })),
     ...photos.map((photo): Change => ({ kind: 'photo', photo })),
   ];
-  for (const [, write] of rows.map((row) => writeChange(id, row))) await write(query);
+  await saveChanges(query, id, rows);
 }
 
 /** Returns the new draft's id. */

@@ -3,7 +3,7 @@ import { isChecklistBegun, onTemplate } from '../../domain/inspection/otherTempl
 import type { Settings } from '../../domain/settings/settings';
 import type { Template } from '../../domain/templates/template';
 import type { Storage } from '../storage';
-import { writeChange } from './writeChange';
+import { freezeTemplate, saveChanges } from './writeChange';
 
 /** Keeps the VIN, lookups, details, facts, code scan and photos. */
 export async function switchTemplate(
@@ -21,11 +21,8 @@ export async function switchTemplate(
     }
     const { moved, changes } = onTemplate(draft, template, settings);
     await database.transaction(async (query) => {
-      await query('REPLACE INTO frozen_templates (inspection_id, template) VALUES (?, ?)', [
-        id,
-        JSON.stringify(moved.template),
-      ]);
-      for (const [, write] of changes.map((change) => writeChange(id, change))) await write(query);
+      await freezeTemplate(query, id, moved.template);
+      await saveChanges(query, id, changes);
     });
     return moved;
   });

@@ -1,8 +1,10 @@
 import { foldForSearch } from '../../domain/basics/text/search';
 import type { Change } from '../../domain/inspection/edits';
 import type { Entry, EntryKey } from '../../domain/inspection/entries';
+import type { Template } from '../../domain/templates/template';
 import type { Photo } from '../../domain/topics/photos/photo';
 import type { Addendum } from '../../domain/topics/recalls/recallsEntry';
+import type { Query } from '../../services/database';
 import { writeLookupJob } from '../lookupJobs';
 import type { Write } from '../writeQueue';
 
@@ -52,4 +54,17 @@ export function writeChange(inspectionId: string, change: Change): [row: string,
     case 'job':
       return [`job:${change.type}`, writeLookupJob(inspectionId, change)];
   }
+}
+
+/** Past the queue, for work that has a transaction of its own. */
+export async function saveChanges(query: Query, id: string, changes: Change[]): Promise<void> {
+  for (const [, write] of changes.map((change) => writeChange(id, change))) await write(query);
+}
+
+export async function freezeTemplate(query: Query, id: string, template: Template): Promise<void> {
+  await query(
+    `INSERT INTO frozen_templates (inspection_id, template) VALUES (?, ?)
+     ON CONFLICT DO UPDATE SET template = excluded.template`,
+    [id, JSON.stringify(template)],
+  );
 }
