@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { isEstimate, LARGEST_ESTIMATE } from '../../domain/basics/remarks';
 import { dollarDecimals, formatDollars } from '../../domain/basics/text/numbers';
 import { patchEntry } from '../../domain/inspection/edits';
 import type { FindingSubject } from '../../domain/inspection/entries';
@@ -16,8 +17,6 @@ import { Heading } from '../ui/Heading';
 import { Text } from '../ui/Text';
 import { QuickNotes } from './QuickNotes';
 
-const LARGEST_ESTIMATE = 1_000_000;
-
 /** Give these to the Sheet that holds a FindingEditor. */
 export function estimateFields(evidence: Evidence): FigureField[] {
   if (!evidence.finding) return [];
@@ -30,7 +29,7 @@ export function estimateFields(evidence: Evidence): FigureField[] {
       decimals: dollarDecimals(evidence.finding.estimate),
       mostDecimals: 2,
       judge: (estimate) =>
-        estimate !== null && (estimate < 0 || estimate > LARGEST_ESTIMATE)
+        estimate !== null && !isEstimate(estimate)
           ? { refusal: t('findings.estimateRange', { most: formatDollars(LARGEST_ESTIMATE) }) }
           : { edit: patchEntry(evidence.subject as FindingSubject, { estimate }) },
     }),

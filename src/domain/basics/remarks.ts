@@ -10,6 +10,12 @@ export const remarksSchema = z.object({
 });
 export type Remarks = z.infer<typeof remarksSchema>;
 
+export const LARGEST_ESTIMATE = 1_000_000;
+
+export function isEstimate(dollars: number): boolean {
+  return dollars >= 0 && dollars <= LARGEST_ESTIMATE;
+}
+
 function asSentence(phrase: string): string {
   return /[.!?]$/.test(phrase) ? phrase : `${phrase}.`;
 }

@@ -15,6 +15,12 @@ import { dollarDecimals, formatDollars, formatNumber } from '../../domain/basics
 import { dotted } from '../../domain/basics/text/phrases';
 import { patchEntry } from '../../domain/inspection/edits';
 import { ODOMETER_ID } from '../../domain/report/figureIds';
+import {
+  HIGHEST_ODOMETER,
+  HIGHEST_PRICE,
+  isAskingPrice,
+  isOdometerReading,
+} from '../../domain/topics/vehicle/vehicleEntries';
 import { useEdit, useLockedNotice } from '../../hooks/useEdit';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
@@ -23,8 +29,6 @@ import { describeVin } from '../../i18n/describeVin';
 import { layout } from '../../theme/layout';
 import { VehicleFields } from './VehicleFields';
 
-const HIGHEST_ODOMETER = 1_999_999;
-const HIGHEST_PRICE = 99_999_999;
 const ODOMETER_UNITS = (['mi', 'km'] as const).map((value) => ({ value, label: value }));
 
 function odometerField(value: number | null, unit: string): FigureField {
@@ -35,7 +39,7 @@ function odometerField(value: number | null, unit: string): FigureField {
     unit,
     mostDecimals: 1,
     judge: (odometer) =>
-      odometer !== null && (odometer < 0 || odometer > HIGHEST_ODOMETER)
+      odometer !== null && !isOdometerReading(odometer)
         ? { refusal: t('vehicle.odometerRange', { most: formatNumber(HIGHEST_ODOMETER) }) }
         : { edit: patchEntry('details', { odometer }) },
   });
@@ -51,7 +55,7 @@ function priceField(value: number | null): FigureField {
     decimals: dollarDecimals(value),
     mostDecimals: 2,
     judge: (askingPrice) =>
-      askingPrice !== null && (askingPrice <= 0 || askingPrice > HIGHEST_PRICE)
+      askingPrice !== null && !isAskingPrice(askingPrice)
         ? { refusal: t('vehicle.priceRange', { most: formatDollars(HIGHEST_PRICE) }) }
         : { edit: patchEntry('details', { askingPrice }) },
   });

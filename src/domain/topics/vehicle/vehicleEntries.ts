@@ -37,6 +37,17 @@ export const detailsSchema = z.object({
 });
 export type Details = z.infer<typeof detailsSchema>;
 
+export const HIGHEST_ODOMETER = 1_999_999;
+export const HIGHEST_PRICE = 99_999_999;
+
+export function isOdometerReading(figure: number): boolean {
+  return figure >= 0 && figure <= HIGHEST_ODOMETER;
+}
+
+export function isAskingPrice(dollars: number): boolean {
+  return dollars > 0 && dollars <= HIGHEST_PRICE;
+}
+
 export const chosenFactsSchema = z.object({
   chosen: factsSchema.default({}),
   /** Those that pins and paint readings were last made on or moved to. */
