@@ -2,16 +2,10 @@ import { drawingOf } from '../../domain/drawings/drawings';
 import type { ReportPaint, ReportPanel, ReportPin } from '../../domain/report/report';
 import { PIN_TYPE_NAMES } from '../../domain/topics/pins/pinEntry';
 import { t } from '../../i18n';
+import { againstMedian } from '../../i18n/describePaint';
 import { type Row, subjectRows } from './columns';
 
 const MICRONS = 'µm';
-
-function againstMedian(percentOff: number): string {
-  if (percentOff === 0) return t('paint.atMedian');
-  return t(percentOff > 0 ? 'paint.overMedian' : 'paint.underMedian', {
-    percent: Math.abs(percentOff),
-  });
-}
 
 function panelRows(panel: ReportPanel): Row[] {
   const { finding, microns, percentOff } = panel;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Badge } from '../../components/ui/Badge';
 import { RowCard } from '../../components/ui/Card';
 import { IconDisc, ListRow } from '../../components/ui/ListRow';
 import { hasPhoto, viewStops } from '../../domain/report/photoWalk';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
+import { CountBadge } from './CountBadge';
 
 export function PhotosCard({ onPress }: { onPress: () => void }): ReactNode {
   const { locked } = useOpenInspection();
@@ -12,14 +12,13 @@ export function PhotosCard({ onPress }: { onPress: () => void }): ReactNode {
     const stops = viewStops(report);
     return { done: stops.filter(hasPhoto).length, total: stops.length };
   });
-  const look = progress.done === progress.total && ({ tone: 'pass', icon: 'check' } as const);
   return (
     <RowCard>
       <ListRow
         title={t('photos.walk.views')}
         detail={locked ? undefined : t('photos.walk.purpose')}
         leading={<IconDisc icon="camera-outline" />}
-        badge={<Badge label={t('common.countOf', progress)} {...look} />}
+        badge={<CountBadge {...progress} />}
         onPress={onPress}
       />
     </RowCard>

@@ -22,6 +22,7 @@ import {
   USUAL_MICRONS,
 } from '../../domain/topics/paint/readings';
 import { t } from '../../i18n';
+import { againstMedian } from '../../i18n/describePaint';
 
 export function panelFieldId(panel: Panel): string {
   return `panel:${panel}/microns`;
@@ -30,11 +31,7 @@ export function panelFieldId(panel: Panel): string {
 /** How a reading stands against the median. */
 function readingBadge({ percentOff, flags }: Comparison): Required<Omit<BadgeProps, 'solid'>> {
   if (percentOff === null) return { ...OUTCOME_LOOKS.recorded, label: t('paint.recorded') };
-  const percent = formatNumber(Math.abs(percentOff));
-  const label =
-    percentOff === 0
-      ? t('paint.atMedian')
-      : t(percentOff > 0 ? 'paint.overMedian' : 'paint.underMedian', { percent });
+  const label = againstMedian(percentOff);
   return outlierFlag({ percentOff, flags })
     ? { ...OUTCOME_LOOKS.advisory, label }
     : { tone: 'pass', icon: 'check-circle', label };
