@@ -3,8 +3,15 @@ import type { Databases, Query, SqlValue } from '../services/database';
 import { DATABASE_NAME, databaseFiles, refuseIfCutShort, removeLog } from './databaseFiles';
 import { emptyFileAt, fileAt, folderAt, phoneFiles } from './files';
 
+const TRANSACTION_STEP = /^(BEGIN|COMMIT|ROLLBACK)\b/;
+
 export function queryOn(database: SQLiteDatabase): Query {
   return async <Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> => {
+    if (TRANSACTION_STEP.test(sql)) {
+      // One call to the native side, where a prepared statement takes four.
+      await database.execAsync(sql);
+      return [];
+    }
     const statement = await database.prepareAsync(sql);
     try {
       const result = await statement.executeAsync<Row>(params);

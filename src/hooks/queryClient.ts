@@ -45,6 +45,8 @@ function forget(client: QueryClient, id: string): void {
 }
 
 export function inspectionCache(client: QueryClient): InspectionCache {
+  // An edit already shares what it left alone.
+  client.setQueryDefaults([INSPECTION], { structuralSharing: false });
   return {
     get: (id) => client.getQueryData<Inspection | null>(inspectionKey(id)),
     set: (id, inspection) => client.setQueryData(inspectionKey(id), inspection),

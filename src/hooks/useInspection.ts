@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { replaceEqualDeep, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
 import type { Limits } from '../domain/basics/limits';
 import { askedFactsOf } from '../domain/inspection/vehicleFacts';
 import { type Inspection, isAltered, reportOf } from '../domain/record/inspection';
@@ -8,7 +9,8 @@ import type { KnownFact } from '../domain/topics/vehicle/knownFacts';
 import { requiredContext } from '../providers/requiredContext';
 import { useStorage } from '../providers/services';
 import { checkRecord } from '../storage/inspections/readInspection';
-import { inspectionKey, loadKey } from './queryClient';
+import { InspectionWatch } from './inspectionWatch';
+import { loadKey } from './queryClient';
 import { useHold } from './useHold';
 import { useSettings } from './useSettings';
 
@@ -45,22 +47,18 @@ export function useFailsFingerprint(id: string, enabled: boolean): boolean {
   return !!data;
 }
 
+const UNWATCHED = () => () => undefined;
+
 /** Null until it is loaded, and once it is deleted. */
 export function useCachedInspection<Selected>(
   id: string,
   select: (inspection: Inspection) => Selected,
 ): Selected | null {
-  const { data } = useQuery({
-    queryKey: inspectionKey(id),
-    // Only storage writes this key: the result of a fetch could land on top of a newer edit.
-    queryFn: skipToken,
-    select: (inspection: Inspection | null) => [inspection && select(inspection)],
-    // Only the selection, in its array, is compared: an edit already shares what it left alone.
-    structuralSharing: (old, next) => (Array.isArray(next) ? replaceEqualDeep(old, next) : next),
-    // Screens under the top one catch up when they return, so a tap never pays for them.
-    subscribed: useIsFocused(),
-  });
-  return data?.[0] ?? null;
+  const client = useQueryClient();
+  const watch = useMemo(() => new InspectionWatch<Selected>(client, id), [client, id]);
+  // Screens under the top one catch up when they return, so a tap never pays for them.
+  const subscribe = useIsFocused() ? watch.subscribe : UNWATCHED;
+  return useSyncExternalStore(subscribe, () => watch.read(select));
 }
 
 /** Parts of the result that did not change keep their identity, so memoised rows stay put. */

@@ -1,4 +1,4 @@
-import { createInstance } from 'i18next';
+import { createInstance, type ParseKeys, type TOptions } from 'i18next';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -16,4 +16,12 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const t = i18n.getFixedT('en');
+const translate = i18n.getFixedT('en');
+const fixedWords = new Map<ParseKeys, string>();
+
+/** Words with nothing to fill in are looked up once, since a row asks for a dozen at each drawing. */
+export const t = ((key: ParseKeys, options?: TOptions) => {
+  if (options) return translate(key, options);
+  if (!fixedWords.has(key)) fixedWords.set(key, translate(key));
+  return fixedWords.get(key);
+}) as typeof translate;

@@ -1,15 +1,15 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatScore } from '../../domain/basics/text/numbers';
 import { useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
-import { useColors } from '../../providers/theme';
+import { usePaints } from '../../providers/theme';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** The running score in a header, with the coverage and safety count that qualify it. */
-export function ScorePill(): ReactNode {
+export const ScorePill = memo(function ScorePill(): ReactNode {
   const totals = useReport(({ score, coverage, safetyCount }) => ({
     score: formatScore(score),
     ...coverage,
@@ -20,7 +20,7 @@ export function ScorePill(): ReactNode {
       accessible
       role="img"
       aria-label={t('findings.scoreSpoken', totals)}
-      style={[layout.centered, styles.pill, { backgroundColor: useColors().headerChip }]}
+      style={[layout.centered, styles.pill, usePaints().ground.headerChip]}
     >
       <View style={styles.line}>
         <Text variant="metaStrong" color="onHeader">
@@ -45,7 +45,7 @@ export function ScorePill(): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: { minHeight: TARGET.least, minWidth: 96, paddingHorizontal: 10, borderRadius: RADIUS.card },

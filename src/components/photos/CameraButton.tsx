@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Subject } from '../../domain/basics/subject';
 import type { Evidence } from '../../domain/report/finding';
@@ -26,11 +26,9 @@ export function useOpenCamera(subject: Subject): () => void {
   return pad ? () => pad.leave(open) : open;
 }
 
-export function CameraButton({
-  evidence: { subject, title, photos },
-}: {
-  evidence: Evidence;
-}): ReactNode {
+type FaceProps = Pick<Evidence, 'subject' | 'title'> & { count: number };
+
+const CameraFace = memo(function CameraFace({ subject, title, count }: FaceProps): ReactNode {
   const colors = useColors();
   return (
     <Touch
@@ -39,16 +37,21 @@ export function CameraButton({
       style={[layout.centered, styles.button]}
       onPress={useOpenCamera(subject)}
     >
-      <Icon name={photos.length > 0 ? 'camera' : 'camera-outline'} color="primary" />
-      {photos.length > 0 && (
+      <Icon name={count > 0 ? 'camera' : 'camera-outline'} color="primary" />
+      {count > 0 && (
         <View style={[layout.centered, styles.count, { backgroundColor: colors.primary }]}>
           <Text variant="metaStrong" color="on">
-            {photos.length}
+            {count}
           </Text>
         </View>
       )}
     </Touch>
   );
+});
+
+export function CameraButton({ evidence }: { evidence: Evidence }): ReactNode {
+  const { subject, title, photos } = evidence;
+  return <CameraFace subject={subject} title={title} count={photos.length} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import type { ReportPhoto } from '../../domain/report/finding';
 import { useOpenInspection } from '../../hooks/useInspection';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Opens the viewer. */
-export function Thumbnail({ photo, disabled, style }: Props): ReactNode {
+export const Thumbnail = memo(function Thumbnail({ photo, disabled, style }: Props): ReactNode {
   const navigation = useStack();
   const { inspectionId } = useOpenInspection();
   return (
@@ -29,6 +29,6 @@ export function Thumbnail({ photo, disabled, style }: Props): ReactNode {
       <PhotoImage photo={photo} size={480} />
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({ thumbnail: { borderRadius: RADIUS.photo, overflow: 'hidden' } });

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../providers/theme';
+import { usePaints } from '../../providers/theme';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { type Tone, toneColors } from '../../theme/tones';
 import { Icon, type IconName } from './Icon';
@@ -13,17 +13,22 @@ export interface BadgeProps {
   solid?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon, solid = false }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  solid = false,
+}: BadgeProps): ReactNode {
   const { ground, ink } = toneColors(tone, solid);
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[ground] }]}>
+    <View style={[styles.badge, usePaints().ground[ground]]}>
       {icon && <Icon name={icon} size={14} color={ink} />}
       <Text variant="metaStrong" color={ink} style={layout.shrink}>
         {label}
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

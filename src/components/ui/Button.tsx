@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useHandler } from '../../hooks/useHandler';
 import { useColors } from '../../providers/theme';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
 import { type Tone, toneColors } from '../../theme/tones';
@@ -23,7 +24,7 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+const ButtonFace = memo(function ButtonFace({
   label,
   onPress,
   look = 'solid',
@@ -67,6 +68,10 @@ export function Button({
       {trailingIcon && <Icon name={trailingIcon} size={20} color={ink} />}
     </Touch>
   );
+});
+
+export function Button(props: ButtonProps): ReactNode {
+  return <ButtonFace {...props} onPress={useHandler(props.onPress)} />;
 }
 
 const styles = StyleSheet.create({

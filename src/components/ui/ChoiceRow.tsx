@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useHandler } from '../../hooks/useHandler';
 import type { ColorName } from '../../theme/colors';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
 import { type Tone, toneColors } from '../../theme/tones';
@@ -37,6 +38,71 @@ function leastWidth(label: string): number {
   return Math.max(TARGET.least, letters * LETTER_WIDTH * PixelRatio.getFontScale() + edges);
 }
 
+const OUTLINED = { ground: 'surface', ink: 'text' } as const;
+
+interface OptionProps extends Choice<string | number> {
+  look: 'outlined' | 'chosen' | 'receded';
+  inThirds?: boolean;
+  onChoose(value: string | number): void;
+}
+
+const Option = memo(function Option({
+  value,
+  label,
+  icon,
+  detail,
+  tone = 'primary',
+  look,
+  inThirds,
+  onChoose,
+}: OptionProps): ReactNode {
+  const checked = look === 'chosen';
+  const { ground, ink } =
+    look === 'outlined' ? OUTLINED : toneColors(checked ? tone : 'neutral', checked);
+  const tick = checked && <Icon name="check-bold" size={14} color={ink} />;
+  const name = (
+    <Text
+      variant="metaStrong"
+      color={ink}
+      centered
+      style={label.includes(' ') ? styles.twoWords : layout.shrink}
+    >
+      {label}
+    </Text>
+  );
+  return (
+    <Touch
+      role="radio"
+      aria-checked={checked}
+      ground={ground}
+      edge={look === 'outlined' ? 'outline' : ground}
+      style={[layout.centered, styles.choice, { minWidth: inThirds ? '30%' : leastWidth(label) }]}
+      onPress={() => {
+        buzz(tone);
+        onChoose(value);
+      }}
+    >
+      {typeof icon === 'function' ? icon(ink) : icon && <Icon name={icon} size={20} color={ink} />}
+      {icon || detail ? (
+        name
+      ) : (
+        <View style={styles.name}>
+          {tick}
+          {name}
+        </View>
+      )}
+      {!!detail && (
+        <View style={styles.name}>
+          {tick}
+          <Text variant="item" color={ink} tabular>
+            {detail}
+          </Text>
+        </View>
+      )}
+    </Touch>
+  );
+});
+
 /** Options are outlined until one is chosen; then it is solid and the rest recede. */
 export function ChoiceRow<Value extends string | number>({
   label,
@@ -46,55 +112,19 @@ export function ChoiceRow<Value extends string | number>({
   inThirds,
   style,
 }: Props<Value>): ReactNode {
-  const rest =
-    chosen === null ? ({ ground: 'surface', ink: 'text' } as const) : toneColors('neutral', false);
+  const choose = useHandler(onChoose);
+  const rest = chosen === null ? 'outlined' : 'receded';
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
-      {choices.map(({ value, label: name, icon, detail, tone = 'primary' }) => {
-        const checked = value === chosen;
-        const { ground, ink } = checked ? toneColors(tone, true) : rest;
-        return (
-          <Touch
-            key={value}
-            role="radio"
-            aria-checked={checked}
-            ground={ground}
-            edge={chosen === null ? 'outline' : ground}
-            style={[
-              layout.centered,
-              styles.choice,
-              { minWidth: inThirds ? '30%' : leastWidth(name) },
-            ]}
-            onPress={() => {
-              buzz(tone);
-              onChoose(value);
-            }}
-          >
-            {typeof icon === 'function'
-              ? icon(ink)
-              : icon && <Icon name={icon} size={20} color={ink} />}
-            <View style={styles.name}>
-              {checked && !icon && !detail && <Icon name="check-bold" size={14} color={ink} />}
-              <Text
-                variant="metaStrong"
-                color={ink}
-                centered
-                style={[layout.shrink, name.includes(' ') && styles.twoWords]}
-              >
-                {name}
-              </Text>
-            </View>
-            {!!detail && (
-              <View style={styles.name}>
-                {checked && <Icon name="check-bold" size={14} color={ink} />}
-                <Text variant="item" color={ink} tabular>
-                  {detail}
-                </Text>
-              </View>
-            )}
-          </Touch>
-        );
-      })}
+      {choices.map((choice) => (
+        <Option
+          key={choice.value}
+          {...choice}
+          look={choice.value === chosen ? 'chosen' : rest}
+          inThirds={inThirds}
+          onChoose={choose}
+        />
+      ))}
     </View>
   );
 }
@@ -107,7 +137,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.tight,
     borderRadius: RADIUS.field,
   },
-  twoWords: { paddingHorizontal: 3 },
+  twoWords: { flexShrink: 1, paddingHorizontal: 3 },
   name: {
     alignSelf: 'stretch',
     flexDirection: 'row',

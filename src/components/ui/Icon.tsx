@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useColors } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
 
@@ -12,6 +12,6 @@ interface Props {
 }
 
 /** Decorative: the word or label beside it carries the meaning. */
-export function Icon({ name, size = 24, color = 'text' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 24, color = 'text' }: Props): ReactNode {
   return <MaterialCommunityIcons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

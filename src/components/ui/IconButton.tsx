@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHandler } from '../../hooks/useHandler';
 import type { ColorName } from '../../theme/colors';
 import { layout, RADIUS } from '../../theme/layout';
 import { Icon, type IconName } from './Icon';
@@ -16,7 +17,7 @@ interface Props {
   repeats?: Repeats;
 }
 
-export function IconButton({
+const IconFace = memo(function IconFace({
   icon,
   label,
   onPress,
@@ -37,6 +38,10 @@ export function IconButton({
       <Icon name={icon} color={color} />
     </Touch>
   );
+});
+
+export function IconButton(props: Props): ReactNode {
+  return <IconFace {...props} onPress={useHandler(props.onPress)} />;
 }
 
 const styles = StyleSheet.create({

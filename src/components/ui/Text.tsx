@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useColors } from '../../providers/theme';
+import { usePaints } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
 import { TYPE } from '../../theme/typography';
 
@@ -12,7 +12,7 @@ interface Props extends TextProps {
   tabular?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   centered,
@@ -20,12 +20,12 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const colors = useColors();
+  const { ink } = usePaints();
   return (
     <NativeText
       style={[
         TYPE[variant],
-        { color: colors[color] },
+        ink[color],
         centered && styles.centered,
         tabular && styles.tabular,
         style,
@@ -33,7 +33,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },

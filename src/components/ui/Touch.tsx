@@ -7,7 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import { useColors } from '../../providers/theme';
+import { usePaints } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
 import { TARGET } from '../../theme/layout';
 import { noteKeyGone, type Repeats, takePress } from './secondTouch';
@@ -23,17 +23,17 @@ interface Props extends Omit<PressableProps, 'style'> {
 
 /** Anything that can be tapped: big enough for a glove, deaf to its bounce, dimmed while pressed. */
 export function Touch({ ground, edge, repeats, style, onPress, ...rest }: Props): ReactNode {
-  const colors = useColors();
+  const paints = usePaints();
   const key = useId();
   useLayoutEffect(() => repeats && (() => noteKeyGone(key)), [key, repeats]);
-  const paint = { backgroundColor: ground && colors[ground], borderColor: edge && colors[edge] };
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [
         styles.target,
         edge && styles.edged,
-        paint,
+        edge && paints.edge[edge],
+        ground && paints.ground[ground],
         style,
         pressed && styles.pressed,
       ]}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../providers/theme';
+import { usePaints } from '../../providers/theme';
 import { RADIUS, SPACE } from '../../theme/layout';
 
 export interface RowPlace {
@@ -25,7 +25,7 @@ export function RowFrame({ title, first, last, slim, children }: Props): ReactNo
         slim && styles.slim,
         first && styles.first,
         last && styles.last,
-        { backgroundColor: useColors().surface },
+        usePaints().ground.surface,
       ]}
     >
       {children}
@@ -35,8 +35,8 @@ export function RowFrame({ title, first, last, slim, children }: Props): ReactNo
 
 /** Its side borders inset it, which saves a view for each row. */
 export function Hairline(): ReactNode {
-  const { fill, surface } = useColors();
-  return <View style={[styles.hairline, { backgroundColor: fill, borderColor: surface }]} />;
+  const { ground, edge } = usePaints();
+  return <View style={[styles.hairline, ground.fill, edge.surface]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,12 @@
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 import { usePad } from '../../components/figures/padController';
 import { HeaderTabs } from '../../components/frame/HeaderTabs';
 import { IconButton } from '../../components/ui/IconButton';
+import { remembered } from '../../domain/basics/remembered';
+import type { ReportSection } from '../../domain/report/report';
 import { sectionProgress } from '../../domain/report/sectionProgress';
+import { useHandler } from '../../hooks/useHandler';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -18,7 +21,9 @@ interface Props {
 /** How much of the previous tab stays in sight, where the chosen one leaves room. */
 const LEAD_IN = 56;
 
-export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
+const countOf = remembered((section: ReportSection) => describeProgress(sectionProgress(section)));
+
+export const SectionStrip = memo(function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
   const navigation = useStack();
   const pad = usePad();
   const { inspectionId } = useOpenInspection();
@@ -26,7 +31,7 @@ export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
     sections.map((section) => ({
       value: section.id,
       label: section.title,
-      count: describeProgress(sectionProgress(section)),
+      count: countOf(section),
     })),
   );
   const choose = useCallback((id: string) => pad.leave(() => onChoose(id)), [pad, onChoose]);
@@ -40,13 +45,10 @@ export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
     const leadIn = Math.min(LEAD_IN, Math.max(0, stripWidth.current - place.width));
     scroller.current?.scrollTo({ x: Math.max(0, place.x - leadIn), animated: false });
   }, [sectionId]);
-  const notePlace = useCallback(
-    (id: string, place: LayoutRectangle) => {
-      places.current.set(id, place);
-      if (id === sectionId) showChosen();
-    },
-    [sectionId, showChosen],
-  );
+  const notePlace = useHandler((id: string, place: LayoutRectangle) => {
+    places.current.set(id, place);
+    if (id === sectionId) showChosen();
+  });
   useEffect(showChosen, [showChosen]);
 
   return (
@@ -73,7 +75,7 @@ export function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: SPACE.gap },
