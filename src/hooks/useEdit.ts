@@ -1,7 +1,8 @@
 import { useCallback } from 'react';
 import type { SettledEdit } from '../domain/inspection/consequences';
-import type { Edit } from '../domain/inspection/edits';
+import { answeredItem, type Edit } from '../domain/inspection/edits';
 import { t } from '../i18n';
+import { answering } from '../providers/answering';
 import { useStorage } from '../providers/services';
 import { type Toast, useToast } from '../providers/toasts';
 import { useOpenInspection } from './useInspection';
@@ -24,6 +25,8 @@ function useSettledEdit(): (edit: Edit) => SettledEdit | null {
     (edit) => {
       const settled = inspections.edit(inspectionId, edit);
       if (!settled) showLocked();
+      const item = settled && answeredItem(settled.changes);
+      if (item) answering.setState(item);
       const [lapse] = settled?.lapses ?? [];
       if (lapse) {
         toast({

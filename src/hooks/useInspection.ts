@@ -10,7 +10,7 @@ import { requiredContext } from '../providers/requiredContext';
 import { useStorage } from '../providers/services';
 import { checkRecord } from '../storage/inspections/readInspection';
 import { InspectionWatch } from './inspectionWatch';
-import { loadKey } from './queryClient';
+import { inspectionKey, loadKey } from './queryClient';
 import { useHold } from './useHold';
 import { useSettings } from './useSettings';
 
@@ -70,6 +70,17 @@ export function useInspection<Selected>(select: (inspection: Inspection) => Sele
 export function useReport<Selected>(select: (report: Report) => Selected): Selected {
   const settings = useSettings();
   return useInspection((inspection) => select(reportOf(inspection, settings)));
+}
+
+/** For what a press needs and nothing shows, so that its changes redraw nothing. */
+export function useReadReport(): () => Report | null {
+  const client = useQueryClient();
+  const settings = useSettings();
+  const { inspectionId } = useOpenInspection();
+  return () => {
+    const inspection = client.getQueryData<Inspection | null>(inspectionKey(inspectionId));
+    return inspection ? reportOf(inspection, settings) : null;
+  };
 }
 
 export function useLimits(): Limits {

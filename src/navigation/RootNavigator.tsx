@@ -2,13 +2,16 @@ import {
   NavigationContainer,
   type NavigationState,
   type ParamListBase,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { useHandler } from '../hooks/useHandler';
 import { useLetGoOfClosed } from '../hooks/useHold';
 import { useLookupQueue } from '../hooks/useLookupQueue';
 import { useRecoverPickedPhotos } from '../hooks/usePhotos';
 import type { ScreenProps, StackParams } from '../hooks/useStack';
+import { answering } from '../providers/answering';
 import { useStorage } from '../providers/services';
 import { useColors } from '../providers/theme';
 import { useToast } from '../providers/toasts';
@@ -49,10 +52,16 @@ export function RootNavigator(): ReactNode {
   useLookupQueue();
   useLetGoOfClosed();
 
+  const navigator = useNavigationContainerRef();
+  const keepPlace = useHandler(() =>
+    preferences.setState({ openScreens: openScreensOf(navigator.getRootState()) }),
+  );
+  useEffect(() => answering.subscribe(keepPlace), [keepPlace]);
+
   const toast = useToast();
   const depth = useRef(initialState.routes.length);
   const noteChange = (state: NavigationState | undefined): void => {
-    preferences.setState({ openScreens: openScreensOf(state) });
+    keepPlace();
     // A notice follows the way back, where its Undo still makes sense, but not the way in.
     const newDepth = state?.routes.length ?? 0;
     if (newDepth > depth.current) toast(null);
@@ -61,6 +70,7 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer
+      ref={navigator}
       theme={theme}
       documentTitle={{ enabled: false }}
       initialState={initialState}

@@ -51,8 +51,6 @@ declare global {
     Questions: AtSubject;
     Section: AtSubject & {
       sectionId: string;
-      /** The item last worked on, where a restart reopens the list. */
-      answering?: Subject;
     };
     FindItem: InInspection;
     Tires: AtSubject;

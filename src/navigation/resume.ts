@@ -1,5 +1,6 @@
 import type { InitialState, NavigationState } from '@react-navigation/native';
 import type { StackParams } from '../hooks/useStack';
+import { answering } from '../providers/answering';
 import type { PreferenceValues } from '../storage/preferences';
 import { type InInspection, inspectionScreens } from './inspectionScreens';
 
@@ -16,9 +17,10 @@ function isResumable({ name }: { name: string }): boolean {
 /** A section reopens at the item that was being photographed or answered. */
 function paramsToResume({ name, params }: Route, above: Route | undefined): InInspection {
   if (name !== 'Section') return params as InInspection;
-  const { answering, ...section } = params as StackParams['Section'];
+  const section = { ...(params as StackParams['Section']) };
   const camera = above?.name === 'Camera' ? (above.params as StackParams['Camera']) : undefined;
-  section.focus = camera?.subject ?? section.sheet ?? section.focus ?? answering;
+  section.focus =
+    camera?.subject ?? section.sheet ?? section.focus ?? answering.getState() ?? undefined;
   return section;
 }
 

@@ -36,6 +36,9 @@ class NativeDatabase {
   async initAsync() {
     this.connection = new Sqlite(pathOf(this.uri));
   }
+  async execAsync(sql: string) {
+    this.connection.exec(sql);
+  }
   async prepareAsync(statement: NativeStatement, sql: string) {
     statement.prepared = this.connection.prepare(sql);
   }

@@ -46,7 +46,11 @@ function restoreMemory({ queries, preferences, plan }: AppMoment) {
   const cache = client.getQueryCache();
   for (const query of cache.getAll()) {
     const known = queries.some(({ queryHash }) => queryHash === query.queryHash);
-    if (!known && query.getObserversCount() === 0) cache.remove(query);
+    // An open inspection has its observers on the queries under its key.
+    const watched = cache
+      .findAll({ queryKey: query.queryKey })
+      .some((one) => one.getObserversCount());
+    if (!known && !watched) cache.remove(query);
   }
   for (const { queryKey, state } of queries) {
     const query = cache.build(client, { queryKey });

@@ -85,6 +85,16 @@ export function removeSubject(subject: FindingSubject | Subject<'question'>): Ed
   ]);
 }
 
+/** The item that the changes answer. An edit of many at once is about none of them. */
+export function answeredItem(changes: Change[]): Subject | undefined {
+  const [item, another] = new Set(
+    changes.flatMap((change) =>
+      change.kind === 'entry' && kindOf(change.key) === 'item' ? (change.key as Subject) : [],
+    ),
+  );
+  return another ? undefined : item;
+}
+
 /** The edit that puts back the rows which `changes` are about to overwrite. */
 export function reversal(before: Draft, changes: Change[]): Edit {
   const restored = changes.flatMap((change): Change[] => {

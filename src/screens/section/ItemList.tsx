@@ -1,4 +1,5 @@
 import {
+  memo,
   type ReactNode,
   type Ref,
   useCallback,
@@ -11,26 +12,27 @@ import { RevealArea } from '../../components/frame/reveal';
 import { cardList } from '../../components/ui/cardList';
 import { Text } from '../../components/ui/Text';
 import type { Subject } from '../../domain/basics/subject';
-import { isDraftItem, type ReportItem, type ReportSection } from '../../domain/report/report';
+import { isDraftItem, type ReportSection } from '../../domain/report/report';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
 import { ItemRow } from './ItemRow';
-import { Hairline } from './RowFrame';
+import { Hairline, type RowPlace } from './RowFrame';
 import { SectionEnd } from './SectionEnd';
 import { SectionLead } from './SectionLead';
 import { SignedItemRow } from './SignedItemRow';
+import { type SectionHead, useSection } from './useSection';
 
 const SPACING = { ...cardList(), ItemSeparatorComponent: Hairline };
 
 export interface ItemListHandle {
   /** Scrolls to the row unless some of it is in sight already. */
-  bringIntoView(index: number): void;
+  bringIntoView(subject: Subject): void;
   showTop(): void;
 }
 
 interface Props {
-  section: ReportSection;
+  section: SectionHead;
   /** The item to start at. */
   focus?: Subject;
   offersPad: boolean;
@@ -42,13 +44,33 @@ const ROW_DRAWING_MS = 60;
 /** Spread, because FlatList's TypeScript types leave this prop out. */
 const REDRAW_CHANGED_ROWS_ONLY = { strictMode: true };
 
-function keyOf(item: ReportItem): string {
-  return item.subject;
+function subjectsOf({ items }: ReportSection): Subject[] {
+  return items.map(({ subject }) => subject);
 }
 
-export function ItemList({ section, focus, offersPad, onOpen, ref }: Props): ReactNode {
+type RowProps = RowPlace & Pick<Props, 'onOpen'> & { sectionId: string; subject: Subject };
+
+/** Each row reads its own item, so an answer never redraws the list. */
+function Row({ sectionId, subject, onOpen, ...place }: RowProps): ReactNode {
+  const item = useSection(sectionId, ({ items }) => items.find((one) => one.subject === subject));
+  if (!item) return null;
+  return isDraftItem(item) ? (
+    <ItemRow item={item} onOpen={onOpen} {...place} />
+  ) : (
+    <SignedItemRow item={item} {...place} />
+  );
+}
+
+export const ItemList = memo(function ItemList({
+  section,
+  focus,
+  offersPad,
+  onOpen,
+  ref,
+}: Props): ReactNode {
   const { locked } = useOpenInspection();
-  const list = useRef<FlatList<ReportItem>>(null);
+  const list = useRef<FlatList<Subject>>(null);
+  const subjects = useSection(section.id, subjectsOf) ?? [];
   const inSight = useRef<ViewToken[]>([]);
   const scrollToRow = useCallback((index: number) => {
     list.current?.scrollToIndex({ index, animated: false, viewOffset: SPACE.gap });
@@ -56,26 +78,28 @@ export function ItemList({ section, focus, offersPad, onOpen, ref }: Props): Rea
   const noteInSight = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
     inSight.current = viewableItems;
   }, []);
-  const lastIndex = section.items.length - 1;
-  const renderItem = useCallback<ListRenderItem<ReportItem>>(
-    ({ item, index }) => {
-      const place = { first: index === 0, last: index === lastIndex };
-      return isDraftItem(item) ? (
-        <ItemRow item={item} onOpen={onOpen} {...place} />
-      ) : (
-        <SignedItemRow item={item} {...place} />
-      );
-    },
-    [onOpen, lastIndex],
+  const lastIndex = subjects.length - 1;
+  const renderItem = useCallback<ListRenderItem<Subject>>(
+    ({ item, index }) => (
+      <Row
+        sectionId={section.id}
+        subject={item}
+        first={index === 0}
+        last={index === lastIndex}
+        onOpen={onOpen}
+      />
+    ),
+    [section.id, onOpen, lastIndex],
   );
 
   useImperativeHandle(ref, () => ({
     showTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    bringIntoView(index) {
+    bringIntoView(subject) {
+      const index = subjects.indexOf(subject);
       if (index >= 0 && !inSight.current.some((row) => row.index === index)) scrollToRow(index);
     },
   }));
-  const focusIndex = section.items.findIndex((item) => item.subject === focus);
+  const focusIndex = focus ? subjects.indexOf(focus) : -1;
   useEffect(() => {
     if (focusIndex > 0) scrollToRow(focusIndex);
   }, [focusIndex, scrollToRow]);
@@ -87,8 +111,8 @@ export function ItemList({ section, focus, offersPad, onOpen, ref }: Props): Rea
           {...scrollProps}
           {...REDRAW_CHANGED_ROWS_ONLY}
           ref={list}
-          data={section.items}
-          keyExtractor={keyOf}
+          data={subjects}
+          keyExtractor={String}
           renderItem={renderItem}
           initialNumToRender={6}
           windowSize={5}
@@ -113,4 +137,4 @@ export function ItemList({ section, focus, offersPad, onOpen, ref }: Props): Rea
       )}
     </RevealArea>
   );
-}
+});

@@ -11,17 +11,31 @@ import { useUndoableEdit } from '../../hooks/useEdit';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { type SectionHead, useReadItems, useSection } from './useSection';
 
 export type Departure = 'unfinished' | 'finished' | 'bulkPass';
 
 interface Props {
-  section: ReportSection;
+  section: SectionHead;
   isLast: boolean;
   justMovedOn: boolean;
   onMoveOn: (from: Departure) => void;
   /** Undo has taken back a pass that moved on. */
   onComeBack: () => void;
   onShowTools: () => void;
+}
+
+type Waiting = Record<'anyWaits' | 'checkWaits' | 'canPass' | 'onlyChecksWait', boolean>;
+
+function waitingIn({ items }: ReportSection): Waiting {
+  const waiting = items.filter(isWaiting);
+  const checks = remainingChecks(waiting.filter(isDraftItem));
+  return {
+    anyWaits: waiting.length > 0,
+    checkWaits: waiting.some(({ kind }) => kind === 'check'),
+    canPass: checks.length > 0,
+    onlyChecksWait: waiting.length === checks.length,
+  };
 }
 
 export function SectionBar({
@@ -36,17 +50,15 @@ export function SectionBar({
   const navigation = useStack();
   const { inspectionId, locked } = useOpenInspection();
   const editWithUndo = useUndoableEdit();
-  const checks = remainingChecks(section.items.filter(isDraftItem));
-  const noneToPass = section.items.some((item) => item.kind === 'check' && isWaiting(item))
-    ? 'section.answerEach'
-    : 'section.noChecksLeft';
-  const waiting = section.items.filter(isWaiting).length;
+  const { anyWaits, checkWaits, canPass, onlyChecksWait } = useSection(section.id, waitingIn) ?? {};
+  const readItems = useReadItems(section.id);
+  const noneToPass = checkWaits ? 'section.answerEach' : 'section.noChecksLeft';
   const toolsWait = useReport((report) => isSurveyWaiting(report, section.role));
-  const onlyChecksWait = waiting === checks.length;
   const movesOn = onlyChecksWait && !toolsWait;
   const passAndLeave = isLast ? 'section.passAndFinish' : 'section.passAndGoOn';
   const pass = movesOn ? passAndLeave : 'section.passRemaining';
   const passRemaining = (): void => {
+    const checks = remainingChecks(readItems());
     const { apply, undo } = answerAll(checks, 'result', 'pass');
     buzz('pass');
     const title = t('section.passed', { count: checks.length });
@@ -76,8 +88,8 @@ export function SectionBar({
           tone="pass"
           grow={1}
           icon="check-all"
-          label={t(checks.length > 0 ? pass : noneToPass)}
-          disabled={checks.length === 0 || justMovedOn}
+          label={t(canPass ? pass : noneToPass)}
+          disabled={!canPass || justMovedOn}
           onPress={passRemaining}
         />
       )}
@@ -86,7 +98,7 @@ export function SectionBar({
         grow={1}
         trailingIcon="arrow-right"
         label={t(!isLast ? 'section.nextSection' : locked ? 'overview.signoff' : 'overview.finish')}
-        onPress={() => onMoveOn(waiting > 0 ? 'unfinished' : 'finished')}
+        onPress={() => onMoveOn(anyWaits ? 'unfinished' : 'finished')}
       />
     </BottomBar>
   );

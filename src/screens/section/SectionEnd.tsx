@@ -4,7 +4,7 @@ import { LeftOutItems } from '../../components/facts/LeftOutItems';
 import { usePad } from '../../components/figures/padController';
 import { Button } from '../../components/ui/Button';
 import { addOneOffItem, answerAll } from '../../domain/inspection/itemEdits';
-import { isDraftItem, type ReportSection } from '../../domain/report/report';
+import type { ReportItem } from '../../domain/report/report';
 import { newItem } from '../../domain/templates/template';
 import { isUnanswered, isWaiting } from '../../domain/topics/items/assessItem';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
@@ -12,20 +12,27 @@ import { t } from '../../i18n';
 import { useServices } from '../../providers/services';
 import { layout, SPACE, TARGET } from '../../theme/layout';
 import { AddItemDialog, SkipRestDialog } from './SectionDialogs';
+import { type SectionHead, useReadItems, useSection } from './useSection';
+
+/** An item's own reason is left alone, unless every unanswered item already has one. */
+function skippableAmong<Item extends ReportItem>(items: Item[]): Item[] {
+  const unanswered = items.filter(isUnanswered);
+  return unanswered.some(isWaiting) ? unanswered.filter(isWaiting) : unanswered;
+}
 
 /** The buttons under a draft section's last item. */
-export function SectionEnd({ section }: { section: ReportSection }): ReactNode {
+export function SectionEnd({ section }: { section: SectionHead }): ReactNode {
   const { hashes } = useServices();
   const edit = useEdit();
   const editWithUndo = useUndoableEdit();
   const pad = usePad();
   const [dialog, setDialog] = useState<'add' | 'skip' | null>(null);
   const close = (): void => setDialog(null);
-  const items = section.items.filter(isDraftItem);
-  // An item's own reason is left alone, unless every unanswered item already has one.
-  const skippable = items.filter(items.some(isWaiting) ? isWaiting : isUnanswered);
+  const readItems = useReadItems(section.id);
+  const count = useSection(section.id, ({ items }) => skippableAmong(items).length) ?? 0;
 
   const skip = (reason: string | null): void => {
+    const skippable = skippableAmong(readItems());
     const { apply, undo } =
       reason === null
         ? answerAll(skippable, 'result', 'na')
@@ -43,7 +50,7 @@ export function SectionEnd({ section }: { section: ReportSection }): ReactNode {
           label={t('section.addItem')}
           onPress={() => pad.leave(() => setDialog('add'))}
         />
-        {skippable.length > 0 && (
+        {count > 0 && (
           <Button
             compact
             look="tint"
@@ -63,9 +70,7 @@ export function SectionEnd({ section }: { section: ReportSection }): ReactNode {
           }
         />
       )}
-      {dialog === 'skip' && (
-        <SkipRestDialog count={skippable.length} onSkip={skip} onClose={close} />
-      )}
+      {dialog === 'skip' && <SkipRestDialog count={count} onSkip={skip} onClose={close} />}
     </View>
   );
 }

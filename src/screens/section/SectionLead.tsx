@@ -2,18 +2,18 @@ import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { usePadHeight } from '../../components/figures/FigurePad';
 import { usePad } from '../../components/figures/padController';
-import { isDraftItem, type ReportSection } from '../../domain/report/report';
 import { isWaiting } from '../../domain/topics/items/assessItem';
 import { TARGET } from '../../theme/layout';
 import { itemFigureFields } from './itemFigures';
 import { SectionCaution } from './SectionCaution';
 import { SectionTools } from './SectionTools';
+import { type SectionHead, useReadItems } from './useSection';
 
 /** For an Undo notice, and the top of the first row. */
 const ROOM_ABOVE_PAD = 2 * TARGET.main;
 
 interface Props {
-  section: ReportSection;
+  section: SectionHead;
   /** A blank first figure gets the pad, if the caution and the tools stay in sight above it. */
   offersPad: boolean;
 }
@@ -21,11 +21,12 @@ interface Props {
 /** What stands above a section's first item. */
 export function SectionLead({ section, offersPad }: Props): ReactNode {
   const pad = usePad();
+  const readItems = useReadItems(section.id);
   const lead = useRef<View>(null);
   const lowestEdge = useWindowDimensions().height - usePadHeight() - ROOM_ABOVE_PAD;
   const offerPad = useEffectEvent(() => {
-    const [item] = section.items;
-    if (!item || !isDraftItem(item) || item.kind !== 'measure' || !isWaiting(item)) return;
+    const [item] = readItems();
+    if (item?.kind !== 'measure' || !isWaiting(item)) return;
     const [field] = itemFigureFields(item);
     const edge = lead.current?.getBoundingClientRect().bottom ?? Infinity;
     if (field && edge <= lowestEdge) pad.offer(field.id);

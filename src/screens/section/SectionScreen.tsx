@@ -1,13 +1,19 @@
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import type { Subject } from '../../domain/basics/subject';
 import { formatDate } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
-import { isDraftItem, type Report, type ReportSection } from '../../domain/report/report';
+import {
+  type DraftItem,
+  isDraftItem,
+  type Report,
+  type ReportSection,
+} from '../../domain/report/report';
 import { useReport, useSignedAt } from '../../hooks/useInspection';
 import { useSaveFailure } from '../../hooks/useSaveFailure';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
+import { answering } from '../../providers/answering';
 import { itemFigureFields } from './itemFigures';
 import { ItemList, type ItemListHandle } from './ItemList';
 import { ItemSheet } from './ItemSheet';
@@ -16,28 +22,41 @@ import { makersFields } from './makersFigures';
 import { type Departure, SectionBar } from './SectionBar';
 import { SectionStrip } from './SectionStrip';
 import { useJustMovedOn } from './useJustMovedOn';
-import { useOnAnswer } from './useOnAnswer';
+import type { SectionHead } from './useSection';
 
-export function SectionScreen(props: ScreenProps<'Section'>): ReactNode {
-  const { sectionId } = props.route.params;
-  const { section, nextId } = useReport(
-    // A new function each time would compare the whole section twice for every tap.
-    useCallback(
-      ({ sections }: Report) => {
-        const index = sections.findIndex(({ id }) => id === sectionId);
-        return { section: sections[index], nextId: sections[index + 1]?.id };
-      },
-      [sectionId],
-    ),
-  );
-  if (!section) return <LeftOutSection sectionId={sectionId} />;
-  return <ListedSection {...props} section={section} nextId={nextId} />;
+/** All that the frame needs. The rows, the strip and the bar follow the answers by themselves. */
+interface Outline {
+  section: SectionHead;
+  nextId?: string;
+  measures: DraftItem[];
+  /** Only while an item's sheet is up. */
+  whole?: ReportSection;
 }
 
-type Props = ScreenProps<'Section'> & { section: ReportSection; nextId?: string };
+function outlineOf({ sections }: Report, sectionId: string, hasSheet: boolean): Outline | null {
+  const index = sections.findIndex(({ id }) => id === sectionId);
+  const whole = sections[index];
+  if (!whole) return null;
+  const { id, title, role, weight, items } = whole;
+  return {
+    section: { id, title, role, weight },
+    nextId: sections[index + 1]?.id,
+    measures: items.filter(({ kind }) => kind === 'measure').filter(isDraftItem),
+    whole: hasSheet ? whole : undefined,
+  };
+}
 
-function ListedSection({ navigation, route, section, nextId }: Props): ReactNode {
-  const { inspectionId, sectionId, focus, sheet, answering } = route.params;
+export function SectionScreen(props: ScreenProps<'Section'>): ReactNode {
+  const { sectionId, sheet } = props.route.params;
+  const outline = useReport((report) => outlineOf(report, sectionId, !!sheet));
+  if (!outline) return <LeftOutSection sectionId={sectionId} />;
+  return <ListedSection {...props} {...outline} />;
+}
+
+type Props = ScreenProps<'Section'> & Outline;
+
+function ListedSection({ navigation, route, section, nextId, measures, whole }: Props): ReactNode {
+  const { inspectionId, sectionId, focus, sheet } = route.params;
   const signedAt = useSignedAt();
   const saveFailure = useSaveFailure();
   const list = useRef<ItemListHandle>(null);
@@ -57,7 +76,7 @@ function ListedSection({ navigation, route, section, nextId }: Props): ReactNode
   const showSection = useCallback(
     (id: string) => {
       setWalkedTo('');
-      navigation.setParams({ sectionId: id, focus: undefined, answering: undefined });
+      navigation.setParams({ sectionId: id, focus: undefined });
     },
     [navigation],
   );
@@ -72,15 +91,17 @@ function ListedSection({ navigation, route, section, nextId }: Props): ReactNode
     if (key === route.key && !('sheet' in params && params.sheet)) showSection(sectionId);
   };
 
-  const noteAnswering = (subject: Subject | undefined): void => {
-    if (subject !== answering) navigation.setParams({ answering: subject, focus: undefined });
-  };
-  useOnAnswer(section.items, noteAnswering);
+  useLayoutEffect(() => answering.setState(null), [sectionId, arrival.count]);
+  // Once an item is answered, the list reopens there and no longer at the one that it arrived at.
+  useLayoutEffect(
+    () =>
+      focus && answering.subscribe((item) => item && navigation.setParams({ focus: undefined })),
+    [focus, navigation],
+  );
 
-  const items = section.items.filter(isDraftItem);
-  const sheetItem = items.find((item) => item.subject === sheet);
+  const sheetItem = whole?.items.filter(isDraftItem).find((item) => item.subject === sheet);
   const leaveSheet = (next?: Subject): void => {
-    list.current?.bringIntoView(items.findIndex((item) => item.subject === next));
+    if (next) list.current?.bringIntoView(next);
     showSheet(next);
   };
   return (
@@ -95,17 +116,15 @@ function ListedSection({ navigation, route, section, nextId }: Props): ReactNode
             )
       }
       strip={<SectionStrip sectionId={sectionId} onChoose={showSection} />}
-      figures={items
-        .filter((item) => item.kind === 'measure')
-        .flatMap((item) => [...itemFigureFields(item), ...makersFields(item)])}
+      figures={measures.flatMap((item) => [...itemFigureFields(item), ...makersFields(item)])}
       onFigureFocus={(fieldId) => {
-        const index = items.findIndex((item) => fieldId.startsWith(`${item.subject}/`));
-        list.current?.bringIntoView(index);
-        noteAnswering(items[index]?.subject);
+        const item = measures.find(({ subject }) => fieldId.startsWith(`${subject}/`));
+        if (!item) return;
+        list.current?.bringIntoView(item.subject);
+        answering.setState(item.subject);
       }}
       footer={
         <SectionBar
-          key={sectionId}
           section={section}
           isLast={nextId === undefined}
           justMovedOn={justMovedOn}
@@ -114,7 +133,9 @@ function ListedSection({ navigation, route, section, nextId }: Props): ReactNode
           onShowTools={() => list.current?.showTop()}
         />
       }
-      sheet={sheetItem && <ItemSheet section={section} item={sheetItem} onShow={leaveSheet} />}
+      sheet={
+        whole && sheetItem && <ItemSheet section={whole} item={sheetItem} onShow={leaveSheet} />
+      }
     >
       <ItemList
         key={listKey(sectionId)}
