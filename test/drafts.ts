@@ -1,6 +1,6 @@
 import { settle } from '../src/domain/inspection/consequences';
 import { type Draft, startDraft } from '../src/domain/inspection/draft';
-import { applyChanges, type Edit, patchEntry, together } from '../src/domain/inspection/edits';
+import { type Edit, patchEntry, together } from '../src/domain/inspection/edits';
 import { readRecord, writeRecord } from '../src/domain/record/signedRecord';
 import { buildReport } from '../src/domain/report/buildReport';
 import type { Report } from '../src/domain/report/report';
@@ -35,10 +35,7 @@ export const smallTemplate = startingTemplate('sedan', 'Small', [
 
 export function draftWith(edits: Edit[] = [], template: Template = smallTemplate): Draft {
   const blank = startDraft('sample', '2025-06-15T10:30:00-04:00', template, settings);
-  return edits.reduce(
-    (draft, edit) => applyChanges(draft, settle(draft, edit, settings).changes),
-    blank,
-  );
+  return edits.reduce((draft, edit) => settle(draft, edit, settings).draft, blank);
 }
 
 export function reportWith(edits: Edit[] = [], template: Template = smallTemplate) {

@@ -10,15 +10,34 @@ export function remembered<Key extends object, Value>(
   };
 }
 
+function sameInputs(before: unknown[], now: unknown[]): boolean {
+  return before.length === now.length && before.every((input, index) => input === now[index]);
+}
+
 /** Runs a pure function again only when an argument differs from last time. */
 export function rememberedLast<Inputs extends unknown[], Value>(
   work: (...inputs: Inputs) => Value,
 ): (...inputs: Inputs) => Value {
   let last: { inputs: Inputs; value: Value } | undefined;
   return (...inputs) => {
-    if (!last?.inputs.every((input, index) => input === inputs[index])) {
+    if (!last || !sameInputs(last.inputs, inputs)) {
       last = { inputs, value: work(...inputs) };
     }
     return last.value;
+  };
+}
+
+/** `inputs` must name all that `work` reads, other than the owner itself. */
+type Keeper = <Value>(owner: object, inputs: unknown[], work: () => Value) => Value;
+
+/** Keeps the latest result of one piece of work for each owner, until an input differs. */
+export function keeper(): Keeper {
+  const kept = new WeakMap<object, { inputs: unknown[]; value: unknown }>();
+  return <Value>(owner: object, inputs: unknown[], work: () => Value) => {
+    const last = kept.get(owner);
+    if (last && sameInputs(last.inputs, inputs)) return last.value as Value;
+    const value = work();
+    kept.set(owner, { inputs, value });
+    return value;
   };
 }

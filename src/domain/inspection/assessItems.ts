@@ -1,5 +1,5 @@
 import type { Assessment } from '../basics/assessment';
-import { remembered, rememberedLast } from '../basics/remembered';
+import { keeper, remembered, rememberedLast } from '../basics/remembered';
 import { sourcesOf } from '../templates/measureRules';
 import { itemsOf, type Template, type TemplateItem } from '../templates/template';
 import { assessItem, type DraftItemResult } from '../topics/items/assessItem';
@@ -25,7 +25,25 @@ function sourceIds(item: TemplateItem): string[] {
   return sourcesOf(item).flatMap((source) => (source.kind === 'item' ? source.itemId : []));
 }
 
-/** Every figure that some measure is judged by. Each stays the same object until it changes. */
+type Gather = (
+  odometer: OtherFigures['odometer'],
+  modelYear: OtherFigures['modelYear'],
+  drumAxles: OtherFigures['drumAxles'],
+  ...figures: (OtherFigure | undefined)[]
+) => OtherFigures;
+
+function gathererOf(ids: string[]): Gather {
+  return rememberedLast<Parameters<Gather>, OtherFigures>(
+    (odometer, modelYear, drumAxles, ...figures) => ({
+      items: Object.fromEntries(ids.map((id, index) => [id, figures[index]])),
+      odometer,
+      modelYear,
+      drumAxles,
+    }),
+  );
+}
+
+/** Every figure that some measure is judged by. It and each of them stay the same object until they change. */
 const figureGathererOf = remembered((template: Template) => {
   const items = itemsOf(template);
   const ids = new Set(items.flatMap(sourceIds));
@@ -35,16 +53,15 @@ const figureGathererOf = remembered((template: Template) => {
       id: item.id,
       read: remembered((answer: ItemEntry) => otherFigureOf(item, answer)),
     }));
+  const gather = gathererOf(sources.map(({ id }) => id));
   return (draft: Draft): OtherFigures => {
     const { odometer, odometerUnit, fields } = vehicleOf(draft);
-    return {
-      items: Object.fromEntries(
-        sources.map(({ id, read }) => [id, read(entryOrBlank(draft.entries, `item:${id}`))]),
-      ),
-      odometer: odometerFigure(odometer, odometerUnit),
-      modelYear: Number(fields.year.value) || undefined,
-      drumAxles: entryOrBlank(draft.entries, 'facts').drumAxles,
-    };
+    return gather(
+      odometerFigure(odometer, odometerUnit),
+      Number(fields.year.value) || undefined,
+      entryOrBlank(draft.entries, 'facts').drumAxles,
+      ...sources.map(({ id, read }) => read(entryOrBlank(draft.entries, `item:${id}`))),
+    );
   };
 });
 
@@ -54,19 +71,7 @@ function figurePicker(item: TemplateItem): (all: OtherFigures) => OtherFigures {
   const byAxle = item.padAxles.length + item.rotorAxles.length > 0;
   if (kinds.size === 0 && !byAxle) return () => NO_OTHER_FIGURES;
   const ids = sourceIds(item);
-  const gather = rememberedLast(
-    (
-      odometer: OtherFigures['odometer'],
-      modelYear: OtherFigures['modelYear'],
-      drumAxles: OtherFigures['drumAxles'],
-      ...figures: (OtherFigure | undefined)[]
-    ): OtherFigures => ({
-      items: Object.fromEntries(ids.map((id, index) => [id, figures[index]])),
-      odometer,
-      modelYear,
-      drumAxles,
-    }),
-  );
+  const gather = gathererOf(ids);
   return ({ items, odometer, modelYear, drumAxles }) =>
     gather(
       kinds.has('odometer') ? odometer : undefined,
@@ -76,19 +81,23 @@ function figurePicker(item: TemplateItem): (all: OtherFigures) => OtherFigures {
     );
 }
 
+type ItemAssessor = (item: TemplateItem, answer: ItemEntry) => Assessment<DraftItemResult>;
+
+const pickerOf = remembered(figurePicker);
+const keepAssessment = keeper();
+
 /** A tap changes one answer, so every item that it does not bear on keeps its assessment. */
-const assessorOf = remembered((item: TemplateItem) => ({
-  subject: `item:${item.id}` as const,
-  pick: figurePicker(item),
-  assess: remembered((others: OtherFigures) =>
-    remembered((answer: ItemEntry) => assessItem(item, answer, others)),
-  ),
-}));
+const assessorWith = remembered((all: OtherFigures): ItemAssessor => (item, answer) => {
+  const others = pickerOf(item)(all);
+  return keepAssessment(item, [answer, others], () => assessItem(item, answer, others));
+});
+
+/** The same function until a figure that judges some measure changes. */
+export function answerAssessor(draft: Draft): ItemAssessor {
+  return assessorWith(figureGathererOf(draft.template)(draft));
+}
 
 export function itemAssessor(draft: Draft): (item: TemplateItem) => Assessment<DraftItemResult> {
-  const all = figureGathererOf(draft.template)(draft);
-  return (item) => {
-    const { subject, pick, assess } = assessorOf(item);
-    return assess(pick(all))(entryOrBlank(draft.entries, subject));
-  };
+  const assess = answerAssessor(draft);
+  return (item) => assess(item, entryOrBlank(draft.entries, `item:${item.id}`));
 }

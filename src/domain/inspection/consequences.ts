@@ -11,7 +11,7 @@ import { type Draft, limitsOf } from './draft';
 import { holdingDrawings } from './draftDrawings';
 import { applyChanges, type Change, type Edit, patchEntry, reversal } from './edits';
 import type { Entry, FindingSubject } from './entries';
-import { assessKind, type SubjectResults } from './subjectKinds';
+import { assessKind, type SubjectGroup, type SubjectResults } from './subjectKinds';
 
 /** Something of the inspector's that an edit took away. They are told, and can have it back. */
 export interface Lapse {
@@ -23,6 +23,8 @@ export interface Lapse {
 export interface SettledEdit {
   /** The edit's own, then those that follow from it. They are saved as one. */
   changes: Change[];
+  /** With all of them applied. */
+  draft: Draft;
   undo: Edit;
   lapses: Lapse[];
 }
@@ -112,10 +114,13 @@ function stepsBetween(draft: Draft, edited: Draft, keys: string[], limits: Limit
   const kinds = SUBJECT_KINDS.filter((kind) =>
     keys.some((key) => (BEARS_ON[key] ?? kindOf(key)) === kind),
   );
-  const assess = (state: Draft): Assessed[] =>
-    kinds.flatMap((kind) => assessKind(kind, state, limits)).flatMap(({ subjects }) => subjects);
-  const earlier = new Map(assess(draft).map((before) => [before.subject, before]));
-  return assess(edited).flatMap((after) => {
+  const groupsOf = (state: Draft): SubjectGroup<Assessed['result']>[] =>
+    kinds.flatMap((kind) => assessKind(kind, state, limits));
+  const [was, is] = [groupsOf(draft), groupsOf(edited)];
+  const regraded = (groups: typeof was, others: typeof was): Assessed[] =>
+    groups.filter((group) => !others.includes(group)).flatMap(({ subjects }) => subjects);
+  const earlier = new Map(regraded(was, is).map((before) => [before.subject, before]));
+  return regraded(is, was).flatMap((after) => {
     const { subject, remarks } = after;
     const before = earlier.get(subject);
     return before && before !== after && remarks
@@ -143,6 +148,7 @@ export function settle(draft: Draft, edit: Edit, settings: Settings): SettledEdi
   const undo = reversal(draft, all);
   return {
     changes: all,
+    draft: applyChanges(edited, followed),
     undo,
     // A call can come back over the new figure. The rest belong to the finding as it was.
     lapses: lapsed.map((lapse) => ({

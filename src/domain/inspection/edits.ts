@@ -16,6 +16,7 @@ export type Change =
 export type Edit = (draft: Draft) => Change[];
 
 export function applyChanges(draft: Draft, changes: Change[]): Draft {
+  if (changes.length === 0) return draft;
   const entries = { ...draft.entries };
   let { photos } = draft;
   for (const change of changes) {

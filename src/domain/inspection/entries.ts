@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type FlaggedEntry, flaggedEntrySchema } from '../basics/flags';
 import type { Remarks } from '../basics/remarks';
+import { remembered } from '../basics/remembered';
 import { idOf, type KindOf, kindOf, type Subject, type SubjectKind } from '../basics/subject';
 import { brakeEntrySchema } from '../topics/brakes/brakeEntry';
 import { scanSchema } from '../topics/codes/scan';
@@ -91,15 +92,18 @@ export function entryOrBlank<Key extends EntryKey>(entries: Entries, key: Key): 
   return (entries[key] ?? (blanks[kindOf(key)] ??= parseEntry(key, {}))) as Entry<Key>;
 }
 
+/** Nearly every entry is an item's answer, so the others are picked out once. */
+export const keysBesideAnswers = remembered((entries: Entries) =>
+  Object.keys(entries).filter((key) => !key.startsWith('item:')),
+);
+
 /** Every entry of one kind, as [id, entry]. */
-export function entriesOfKind<Kind extends EntryKind>(
+export function entriesOfKind<Kind extends Exclude<EntryKind, 'item'>>(
   entries: Entries,
   kind: Kind,
 ): [string, EntryOfKind<Kind>][] {
   const prefix = `${kind}:`;
-  const found: [string, EntryOfKind<Kind>][] = [];
-  for (const key in entries) {
-    if (key.startsWith(prefix)) found.push([idOf(key), entries[key] as EntryOfKind<Kind>]);
-  }
-  return found;
+  return keysBesideAnswers(entries)
+    .filter((key) => key.startsWith(prefix))
+    .map((key) => [idOf(key), entries[key] as EntryOfKind<Kind>]);
 }

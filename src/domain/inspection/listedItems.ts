@@ -1,6 +1,6 @@
 import { isOpen } from '../basics/bands';
 import { applies, type Cause, causeAgainst, type Facts } from '../basics/facts';
-import { remembered } from '../basics/remembered';
+import { keeper, remembered } from '../basics/remembered';
 import type { Subject } from '../basics/subject';
 import { itemsOf, type Template, type TemplateItem } from '../templates/template';
 import type { Draft } from './draft';
@@ -41,7 +41,9 @@ function ownStanding({ entries, photos }: Draft, id: string, beingTyped: string[
   return work.some(Boolean) ? 'kept' : 'leftOut';
 }
 
-/** Where each of the template's items stands on this draft's list. */
+const keepStandings = keeper();
+
+/** Where each of the template's items stands on this draft's list: the same function until one moves. */
 export function standingsOf(draft: Draft): (item: TemplateItem) => Standing {
   const { compared, ruledOutBy } = sortedOf(draft.template);
   const beingTyped = entriesOfKind(draft.entries, 'pending').map(([fieldId]) => fieldId);
@@ -56,7 +58,8 @@ export function standingsOf(draft: Draft): (item: TemplateItem) => Standing {
     compared.filter(({ id }) => id === source).forEach(listSource);
   };
   compared.forEach(listSource);
-  return ({ id }) => standings.get(id) ?? 'applies';
+  const standingOf = ({ id }: TemplateItem): Standing => standings.get(id) ?? 'applies';
+  return keepStandings(draft.template, [...standings].flat(), () => standingOf);
 }
 
 export interface LeftOut {

@@ -1,6 +1,6 @@
 import { type Assessment, type Coverage, coverageOf } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
-import { remembered } from '../basics/remembered';
+import { keeper, remembered } from '../basics/remembered';
 import { idOf, kindOf, type SubjectKind } from '../basics/subject';
 import { wallClock } from '../basics/text/dates';
 import { axleOf } from '../basics/wheels';
@@ -12,21 +12,19 @@ import { viewsFor } from '../templates/views';
 import { assessBrake, type BrakeResult } from '../topics/brakes/assessBrake';
 import { assessCode, type CodeResult } from '../topics/codes/assessCode';
 import { assessScan, reportCodes, type ScanResult } from '../topics/codes/assessScan';
-import { assessItem, type DraftItemResult, isUnanswered } from '../topics/items/assessItem';
-import { NO_OTHER_FIGURES } from '../topics/items/otherFigures';
+import type { DraftItemResult } from '../topics/items/assessItem';
 import { assessPanel, type PanelResult, summarizePaint } from '../topics/paint/assessPaint';
 import type { PanelEntry } from '../topics/paint/panelEntry';
 import { assessPins, type PinResult } from '../topics/pins/assessPins';
 import type { QuestionResult } from '../topics/questions/questionEntry';
 import { assessTire, type TireResult } from '../topics/tires/assessTire';
-import { itemAssessor } from './assessItems';
-import { countPadsOnce } from './countPadsOnce';
-import type { Draft } from './draft';
+import { assessSections } from './assessSections';
+import { type Draft, withoutAnswers } from './draft';
 import { paintDrawingOf, paintedPanels, pinsOf, shownDrawings } from './draftDrawings';
 import { brakeTypeOf } from './drumAxles';
 import { hasDualRear } from './dualRear';
 import { entriesOfKind, entryOrBlank } from './entries';
-import { type LeftOut, leftOutNamer, standingsOf } from './listedItems';
+import type { LeftOut } from './listedItems';
 import { factsOf } from './vehicleFacts';
 
 /** Subjects of one kind that print and count together. */
@@ -51,23 +49,6 @@ export interface SubjectResults {
   scan: ScanResult;
   code: CodeResult;
 }
-
-function assessBrakes(draft: Draft, limits: Limits): Assessment<BrakeResult>[] {
-  const { template, entries } = draft;
-  return traitsOf(template).brakes.map((corner) =>
-    assessBrake(
-      corner,
-      brakeTypeOf(draft, axleOf(corner)),
-      entryOrBlank(entries, `brake:${corner}`),
-      limits,
-    ),
-  );
-}
-
-const asRuledOut = remembered((assessed: Assessment<DraftItemResult>) => ({
-  ...assessed,
-  result: { ...assessed.result, ruledOut: true },
-}));
 
 /** For each kind: which subjects a draft has, and its topic's rules applied to their entries. */
 const KINDS: {
@@ -98,32 +79,8 @@ const KINDS: {
   },
 
   item(draft, limits) {
-    const { template, entries } = draft;
-    const assess = itemAssessor(draft);
-    const standingOf = standingsOf(draft);
-    const leftOutOf = leftOutNamer(draft, standingOf);
-    const brakes = assessBrakes(draft, limits).map(({ result }) => result);
-    const oneOffs = entriesOfKind(entries, 'added')
-      .map(([, added]) => added)
-      .sort((a, b) => a.item.order - b.item.order);
-    return template.sections.map(({ id, items }) => {
-      const subjects = [
-        ...items
-          .filter((item) => standingOf(item) !== 'leftOut')
-          .map((item) => {
-            const assessed = countPadsOnce(assess(item), brakes);
-            return standingOf(item) === 'kept' ? asRuledOut(assessed) : assessed;
-          }),
-        ...oneOffs
-          .filter(({ sectionId }) => sectionId === id)
-          .map(({ item }) =>
-            assessItem(item, entryOrBlank(entries, `item:${item.id}`), NO_OTHER_FIGURES, true),
-          ),
-      ];
-      const counted = subjects.filter(({ result }) => result.outcome !== 'na');
-      const coverage = coverageOf(counted.map(({ result }) => !isUnanswered(result)));
-      return { under: { sectionId: id }, subjects, coverage, leftOut: leftOutOf(items) };
-    });
+    const [brakes] = assessOnce('brake', draft, limits);
+    return assessSections(draft, brakes?.subjects ?? []);
   },
 
   tire(draft, limits) {
@@ -144,7 +101,14 @@ const KINDS: {
   },
 
   brake(draft, limits) {
-    const subjects = assessBrakes(draft, limits);
+    const subjects = traitsOf(draft.template).brakes.map((corner) =>
+      assessBrake(
+        corner,
+        brakeTypeOf(draft, axleOf(corner)),
+        entryOrBlank(draft.entries, `brake:${corner}`),
+        limits,
+      ),
+    );
     const coverage = coverageOf(subjects.map(({ result }) => result.inspected));
     return [{ under: { role: 'brakes' }, subjects, coverage }];
   },
@@ -198,10 +162,23 @@ const KINDS: {
   },
 };
 
+const keeperFor = remembered(keeper);
+
+/** Only items are shown the items' answers, so an answer regrades no other kind. */
+function assessOnce<Kind extends SubjectKind>(
+  kind: Kind,
+  draft: Draft,
+  limits: Limits,
+): SubjectGroup<SubjectResults[Kind]>[] {
+  const assess = KINDS[kind];
+  const shown = kind === 'item' ? draft : withoutAnswers(draft);
+  return keeperFor(assess)(shown, [limits], () => assess(shown, limits));
+}
+
 export function assessKind<Kind extends SubjectKind>(
   kind: Kind,
   draft: Draft,
   limits: Limits,
 ): SubjectGroup<SubjectResults[Kind]>[] {
-  return leavesOut(draft.template, kind) ? [] : KINDS[kind](draft, limits);
+  return leavesOut(draft.template, kind) ? [] : assessOnce(kind, draft, limits);
 }

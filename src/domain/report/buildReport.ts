@@ -1,3 +1,4 @@
+import { keeper } from '../basics/remembered';
 import { SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import { roundTo, sum } from '../basics/text/numbers';
 import { type Draft, limitsOf, vehicleOf } from '../inspection/draft';
@@ -9,7 +10,8 @@ import { businessOf } from '../settings/business';
 import type { Settings } from '../settings/settings';
 import { summarizePaint } from '../topics/paint/assessPaint';
 import { reportRecalls } from '../topics/recalls/reportRecalls';
-import { estimateOf, type Evidence } from './finding';
+import { estimateOf, type Evidence, type Finding } from './finding';
+import { numberSheet } from './numbering';
 import type { Report, ReportPin, ReportScan } from './report';
 import { reportCorrection } from './reportCorrection';
 import { ScoreSheet } from './scoreSheet';
@@ -18,7 +20,7 @@ type FiledGroups = { [Kind in SubjectKind]: (SubjectResults[Kind] & Evidence)[][
 
 type Totals = Pick<Report, 'coverage' | 'pointsOff' | 'score' | 'safetyCount' | 'estimate'>;
 
-function totals({ lines, findings }: ScoreSheet): Totals {
+function totals({ lines }: ScoreSheet, findings: Finding[]): Totals {
   const inspected = sum(lines.map((line) => line.inspected));
   const pointsOff = sum(lines.map((line) => line.points));
   const anythingRecorded = inspected > 0 || findings.length > 0;
@@ -31,16 +33,19 @@ function totals({ lines, findings }: ScoreSheet): Totals {
   };
 }
 
+const keepSection = keeper();
+
 export function buildReport(draft: Draft, settings: Settings): Report {
   const { template, entries } = draft;
   const paintDrawing = paintDrawingOf(draft);
   const limits = limitsOf(draft, settings);
   const sheet = new ScoreSheet(draft, limits);
+  const kinds = SUBJECT_KINDS.map(
+    (kind) => [kind, assessKind(kind, draft, limits).map((group) => sheet.file(group))] as const,
+  );
+  const { findings, photos, evidenceOf } = numberSheet(sheet, draft.photos);
   const filed = Object.fromEntries(
-    SUBJECT_KINDS.map((kind) => [
-      kind,
-      assessKind(kind, draft, limits).map((group) => sheet.file(group)),
-    ]),
+    kinds.map(([kind, groups]) => [kind, groups.map(evidenceOf)]),
   ) as FiledGroups;
   const panels = filed.panel.flat();
   const correction = findEntry(entries, 'correction');
@@ -63,7 +68,9 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     questions: filed.question.flat(),
     sections: template.sections.flatMap(({ id, icon }, index) => {
       const line = sheet.lineFor({ sectionId: id });
-      return sheet.isEmptied(line) ? [] : { ...line, icon, items: filed.item[index] ?? [] };
+      const items = filed.item[index] ?? [];
+      if (sheet.isEmptied(line)) return [];
+      return keepSection(items, [icon, ...Object.values(line)], () => ({ ...line, icon, items }));
     }),
     leftOut: sheet.leftOut,
     tires: filed.tire.flat(),
@@ -76,10 +83,10 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     scan: filed.scan.flat()[0] as ReportScan,
     codes: filed.code.flat(),
     recalls: reportRecalls(entryOrBlank(entries, 'recalls')),
-    findings: sheet.rankedFindings(),
-    photos: sheet.numberedPhotos(),
+    findings,
+    photos,
     breakdown: sheet.lines.filter((line) => !sheet.isEmptied(line)),
-    ...totals(sheet),
+    ...totals(sheet, findings),
     signoff: entryOrBlank(entries, 'signoff'),
     correction: null,
   };

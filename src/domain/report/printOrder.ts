@@ -1,30 +1,26 @@
-import { kindOf, type SubjectKind } from '../basics/subject';
-import type { Evidence } from './finding';
-
-/** A subject, with the line of the score's breakdown that it prints under. */
-export interface Placed {
-  evidence: Evidence;
-  line: { id: string };
-}
+import { kindOf, type Subject, type SubjectKind } from '../basics/subject';
 
 const BEFORE_SECTIONS: SubjectKind[] = ['view', 'question'];
 const AFTER_SECTIONS: SubjectKind[] = ['scan', 'code'];
+const LAST = Number.MAX_SAFE_INTEGER;
 
 /** As the full report runs: by section, each with its findings, then its survey, then its items. */
-export function inPrintOrder(filed: Placed[], lines: Placed['line'][]): Evidence[] {
+export function inPrintOrder<Placed extends { subject: Subject; lineIndex: number }>(
+  filed: Placed[],
+  ranks: Map<Subject, number>,
+): Placed[] {
   return filed
-    .map(({ evidence, line }) => {
-      const { subject, finding } = evidence;
-      const kind = kindOf(subject);
-      const last = !finding && AFTER_SECTIONS.includes(kind);
-      const section = last ? lines.length : lines.indexOf(line);
+    .map((placed) => {
+      const kind = kindOf(placed.subject);
+      const rank = ranks.get(placed.subject) ?? LAST;
+      const section = rank === LAST && AFTER_SECTIONS.includes(kind) ? LAST : placed.lineIndex;
       return {
-        evidence,
+        placed,
         chapter: BEFORE_SECTIONS.includes(kind) ? -1 : section,
-        rank: finding?.number ?? Number.MAX_SAFE_INTEGER,
+        rank,
         listed: Number(kind === 'item'),
       };
     })
     .sort((a, b) => a.chapter - b.chapter || a.rank - b.rank || a.listed - b.listed)
-    .map(({ evidence }) => evidence);
+    .map(({ placed }) => placed);
 }

@@ -1,7 +1,8 @@
-import type { Coverage, Fault } from '../basics/assessment';
+import type { Assessment, Coverage, Fault } from '../basics/assessment';
 import { type Cause, titleFor } from '../basics/facts';
 import type { Limits } from '../basics/limits';
 import { printedNote } from '../basics/remarks';
+import { keeper } from '../basics/remembered';
 import { isWorse, type Severity } from '../basics/severity';
 import type { Subject } from '../basics/subject';
 import { roundTo } from '../basics/text/numbers';
@@ -9,11 +10,8 @@ import type { Draft } from '../inspection/draft';
 import type { SubjectGroup } from '../inspection/subjectKinds';
 import { factsOf } from '../inspection/vehicleFacts';
 import type { SectionRole } from '../templates/template';
-import { type Album, albumOf, NO_PHOTOS } from './album';
-import type { Evidence, Finding, ReportPhoto } from './finding';
+import type { Finding } from './finding';
 import { headline } from './headline';
-import { inPrintOrder, type Placed } from './printOrder';
-import { byRank } from './ranking';
 
 /** One line of the score's breakdown. */
 export interface ScoreLine extends Coverage {
@@ -36,6 +34,15 @@ export interface LeftOutItem {
   cause: Cause;
 }
 
+/** A finding before it is numbered. */
+type Charge = Omit<Finding, 'number' | 'photos'>;
+
+export interface Filed<Result> {
+  line: ScoreLine;
+  subjects: Assessment<Result>[];
+  charges: Charge[];
+}
+
 const ROLE_TITLES: Record<SectionRole, [usual: string, ifTaken: string]> = {
   body: ['Body', 'Paint and damage'],
   tires: ['Tires', 'Tread and tire age'],
@@ -56,14 +63,56 @@ function blankLine({
   return { id, title, role, weight, worst: null, ...totals };
 }
 
-/** Charges findings and keeps the totals as subjects are filed, then numbers findings and photos. */
+export function noteOf({ remarks, fault }: Assessment<unknown>): string {
+  return remarks ? printedNote(remarks, !!fault) : '';
+}
+
+function charge(
+  assessment: Assessment<unknown>,
+  fault: Fault,
+  line: ScoreLine,
+  limits: Limits,
+): Charge {
+  const { severity, detail, advisory = false, penalties = limits.penalties } = fault;
+  const note = noteOf(assessment);
+  return {
+    subject: assessment.subject,
+    title: headline(assessment, fault, note),
+    detail,
+    note,
+    sectionId: line.id,
+    sectionTitle: line.title,
+    severity,
+    advisory,
+    penalty: penalties[severity],
+    weight: line.weight,
+    points: weigh(penalties[severity], line.weight),
+    estimate: assessment.remarks?.estimate ?? null,
+  };
+}
+
+const keepCharges = keeper();
+const keepCharge = keeper();
+
+function chargesOf(subjects: Assessment<unknown>[], line: ScoreLine, limits: Limits): Charge[] {
+  const terms = [line.id, line.title, line.weight, limits];
+  return keepCharges(subjects, terms, () => {
+    const charges: Charge[] = [];
+    for (const assessment of subjects) {
+      const { fault } = assessment;
+      if (fault)
+        charges.push(keepCharge(assessment, terms, () => charge(assessment, fault, line, limits)));
+    }
+    return charges;
+  });
+}
+
+/** Charges findings and keeps the totals, as subjects are filed. */
 export class ScoreSheet {
   readonly lines: ScoreLine[];
-  readonly findings: Finding[] = [];
+  readonly filed: Filed<unknown>[] = [];
   readonly leftOut: LeftOutItem[] = [];
   private readonly filled = new Set<ScoreLine>();
-  private readonly photographed: Placed[] = [];
-  private readonly album: Album;
 
   constructor(
     draft: Draft,
@@ -72,15 +121,9 @@ export class ScoreSheet {
     this.lines = draft.template.sections.map((section) =>
       blankLine({ ...section, title: titleFor(section, factsOf(draft)) }),
     );
-    this.album = albumOf(draft.photos);
   }
 
-  file<Result>({
-    under,
-    subjects,
-    coverage,
-    leftOut = [],
-  }: SubjectGroup<Result>): (Result & Evidence)[] {
+  file<Result>({ under, subjects, coverage, leftOut = [] }: SubjectGroup<Result>): Filed<Result> {
     const line = this.lineFor(under);
     if ('heading' in under && subjects.some(({ fault }) => fault)) this.lines.push(line);
     for (const item of leftOut)
@@ -88,42 +131,16 @@ export class ScoreSheet {
     if (subjects.length > 0) this.filled.add(line);
     line.inspected += coverage?.inspected ?? 0;
     line.total += coverage?.total ?? 0;
-    return subjects.map((assessment) => {
-      const { subject, title, result, remarks, fault } = assessment;
-      const note = remarks ? printedNote(remarks, !!fault) : '';
-      const evidence: Evidence = {
-        subject,
-        title,
-        sectionTitle: line.title,
-        note,
-        photos: NO_PHOTOS,
-        finding: null,
-      };
-      if (this.album.has(subject)) this.photographed.push({ evidence, line });
-      if (fault) {
-        const headed = { ...evidence, title: headline(assessment, fault, note) };
-        evidence.finding = this.charge(headed, line, fault, remarks?.estimate ?? null);
-      }
-      return Object.assign(evidence, result);
-    });
-  }
-
-  /** Numbers the findings, once all are filed. */
-  rankedFindings(): Finding[] {
-    this.findings.sort(byRank).forEach((finding, index) => (finding.number = index + 1));
-    return this.findings;
-  }
-
-  /** Gives each subject its photos, once the findings are ranked. */
-  numberedPhotos(): ReportPhoto[] {
-    const all: ReportPhoto[] = [];
-    for (const evidence of inPrintOrder(this.photographed, this.lines)) {
-      const { subject, title, sectionTitle, finding } = evidence;
-      evidence.photos = this.album.numbered(subject, all.length + 1, title, sectionTitle);
-      if (finding) finding.photos = evidence.photos;
-      all.push(...evidence.photos);
+    const charges = chargesOf(subjects, line, this.limits);
+    for (const { penalty, severity } of charges) {
+      line.findingCount += 1;
+      line.penalties = roundTo(line.penalties + penalty, 4);
+      line.points = weigh(line.penalties, line.weight);
+      if (!line.worst || isWorse(severity, line.worst)) line.worst = severity;
     }
-    return all;
+    const filed = { line, subjects, charges };
+    this.filed.push(filed);
+    return filed;
   }
 
   /** Whether the vehicle's facts have left nothing in a section, once all is filed. */
@@ -147,36 +164,5 @@ export class ScoreSheet {
     const line = blankLine({ id: `role-${role}`, title: taken ? ifTaken : usual, role, weight: 1 });
     this.lines.push(line);
     return line;
-  }
-
-  private charge(
-    { subject, title, note, photos }: Evidence,
-    line: ScoreLine,
-    { severity, detail, advisory = false, penalties = this.limits.penalties }: Fault,
-    estimate: number | null,
-  ): Finding {
-    const penalty = penalties[severity];
-    line.findingCount += 1;
-    line.penalties = roundTo(line.penalties + penalty, 4);
-    line.points = weigh(line.penalties, line.weight);
-    if (!line.worst || isWorse(severity, line.worst)) line.worst = severity;
-    const finding = {
-      number: 0,
-      subject,
-      title,
-      detail,
-      note,
-      sectionId: line.id,
-      sectionTitle: line.title,
-      severity,
-      advisory,
-      penalty,
-      weight: line.weight,
-      points: weigh(penalty, line.weight),
-      estimate,
-      photos,
-    };
-    this.findings.push(finding);
-    return finding;
   }
 }

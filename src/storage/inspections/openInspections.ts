@@ -1,4 +1,5 @@
 import { settle, type SettledEdit } from '../../domain/inspection/consequences';
+import type { Draft } from '../../domain/inspection/draft';
 import { applyChanges, type Change, type Edit } from '../../domain/inspection/edits';
 import type { JobChange } from '../../domain/inspection/lookupJobs';
 import { holdsWork, noteLoss, subjectOfRow, uncheckedLosses } from '../../domain/inspection/losses';
@@ -76,7 +77,7 @@ export class OpenInspections {
     const draft = this.cache.get(id);
     if (draft?.status !== 'draft' || this.frozen.has(id)) return null;
     const settled = settle(draft, edit, this.settings());
-    this.commit(draft, settled.changes);
+    this.commit(draft, settled.changes, settled.draft);
     return settled;
   }
 
@@ -155,7 +156,7 @@ export class OpenInspections {
     });
   }
 
-  private commit(before: Inspection, changes: Change[]): void {
+  private commit(before: Inspection, changes: Change[], edited?: Draft): void {
     // Lookup jobs aside, a signed inspection takes only an addendum, and a draft never has one.
     const signed = before.status === 'signed';
     const allowed = changes.filter(
@@ -167,7 +168,7 @@ export class OpenInspections {
     const addendum = allowed.findLast((change) => change.kind === 'addendum')?.addendum;
     const after = signed
       ? { ...before, ...(addendum && { addendum, addendumLost: false }) }
-      : applyChanges(before, allowed);
+      : (edited ?? applyChanges(before, allowed));
     for (const change of allowed) this.save(after, change);
     if (after.status === 'draft' && allowed.some(affectsSearch)) {
       this.queue.put(`${id}/search`, writeSearchText(after));
