@@ -2,8 +2,8 @@ export const section = {
   weight: 'Weight ×{{weight}}',
   resultOf: 'Result of {{title}}',
   passRemaining: 'Pass remaining checks',
-  passAndGoOn: 'Pass remaining\nand go on',
-  passAndFinish: 'Pass remaining\nand finish',
+  passAndGoOn: 'Pass remaining and\u00a0go\u00a0on',
+  passAndFinish: 'Pass remaining and\u00a0finish',
   stillToMeasure: {
     body: 'Paint still to measure',
     tires: 'Tires still to measure',
