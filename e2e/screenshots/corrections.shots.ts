@@ -28,6 +28,10 @@ test('correcting a signed report', async ({ app }) => {
   await app.tap(/^Replaced/);
   await expect(app.button('Open')).toBeVisible();
   await shoot(app, 'correction-replaced');
+  await app.openFromMenu('Delete inspection');
+  await expect(app.dialog).toContainText('Its correction stays');
+  await shoot(app, 'correction-delete');
+  await app.tap('Cancel');
   await app.tap('Exports');
   await shoot(app, 'correction-replaced-exports');
 });

@@ -61,3 +61,12 @@ test('damage in an app that opens', async ({ app }) => {
   await expect(app.button('Rescue your data')).toBeVisible();
   await shoot(app, 'newer-data');
 });
+
+test('an update with no room to open', async ({ app }) => {
+  await app.sql('DROP TABLE chains');
+  await app.sql('PRAGMA user_version = 1');
+  await app.turnKnob('disk', 'full');
+  await app.page.reload();
+  await expect(app.heading('The phone’s storage is full')).toBeVisible();
+  await shoot(app, 'no-room-to-open');
+});
