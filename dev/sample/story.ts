@@ -66,7 +66,11 @@ export const ANSWERS: Record<string, Partial<ItemEntry>> = {
   'engine.ratedAmps': { figures: [500] },
   'engine.measuredAmps': { figures: [385] },
   'engine.batteryAge': { figures: [52] },
-  'engine.valveCover': { result: 'fail', note: 'Oil leaking at the front corner.', estimate: 280 },
+  'engine.valveCover': {
+    result: 'fail',
+    note: 'Oil dripping. It leaks at the front corner and runs down the block.',
+    estimate: 280,
+  },
   'fluids.oil': { level: 'ok', condition: 'dark', note: 'Due for a change.', estimate: 70 },
   'fluids.steering': { result: 'na', note: 'Electric steering.' },
   'fluids.freezePoint': { figures: [-34] },
@@ -78,7 +82,7 @@ export const ANSWERS: Record<string, Partial<ItemEntry>> = {
   'wheels.padLining': { figures: [5, 7] },
   'wheels.brakeHoses': {
     result: 'fail',
-    note: 'Left front hose is cracked through to the braid.',
+    note: 'Hose cracked. The left front hose is split through to the braid, and could burst in a hard stop.',
     estimate: 160,
   },
   'underside.floor': { skipReason: 'Hidden by the undertrays' },
