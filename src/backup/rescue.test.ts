@@ -48,6 +48,25 @@ test('a database that opens but refuses writes is rescued, with the work that it
   expect(rescued.database.damaged.getState()).toBe(false);
 });
 
+test('a kill between removing the damaged database and moving the rescued one loses nothing', async () => {
+  const { storage, signed } = await phoneInUse();
+  const { services } = storage;
+  const rescue = await openRescue(services, storage);
+  const { adopt } = services.databases;
+  const killed = jest
+    .spyOn(services.databases, 'adopt')
+    .mockImplementation(async (path, folder) => {
+      if (folder !== storage.folder) return adopt(path, folder);
+      await services.databases.remove(folder);
+      throw new Error('Killed');
+    });
+  await expect(rescue.carryOn(unwatched)).rejects.toThrow('Killed');
+  killed.mockRestore();
+  const relaunched = await testStorage(services);
+  expect(await relaunched.inspections.open(signed)).toMatchObject({ altered: false });
+  expect((await everythingIn(relaunched)).damage).toEqual([null, null]);
+});
+
 test('a version number that damage raised costs nothing', async () => {
   const { storage } = await phoneInUse();
   const sound = await everythingIn(storage);

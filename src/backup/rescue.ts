@@ -2,7 +2,13 @@ import type { StorageServices } from '../services';
 import type { BackupSource, BackupTarget } from '../services/backupPickers';
 import { CACHE_FOLDER } from '../services/files';
 import { keepDamagedDatabase } from '../storage/damagedCopies';
-import { currentFolder, markDamaged, SNAPSHOT_PATH } from '../storage/dataFolders';
+import {
+  currentFolder,
+  finishRescue,
+  markDamaged,
+  rescuedPath,
+  SNAPSHOT_PATH,
+} from '../storage/dataFolders';
 import type { Progress } from '../storage/progress';
 import type { Storage } from '../storage/storage';
 import { countInFolder, type StoredCounts } from '../storage/storedCounts';
@@ -54,7 +60,8 @@ export class Rescue {
       await services.files.remove(SNAPSHOT_PATH);
       await database.snapshot(SNAPSHOT_PATH);
       await keepDamagedDatabase(services, folder);
-      await services.databases.adopt(SNAPSHOT_PATH, folder);
+      await services.files.adopt(await services.files.uri(SNAPSHOT_PATH), rescuedPath(folder));
+      await finishRescue(services, folder);
     });
   }
 

@@ -52,6 +52,18 @@ export async function nextFolder(files: Files, current: string): Promise<string>
   return `${PREFIX}${numberOf(newest) + 1}`;
 }
 
+/** Where a rescued database waits, since replacing a file takes two steps and a kill can part them. */
+export function rescuedPath(folder: string): string {
+  return `${folder}/rescued.db`;
+}
+
+export async function finishRescue(
+  { files, databases }: StorageServices,
+  folder: string,
+): Promise<void> {
+  if (await files.size(rescuedPath(folder))) await databases.adopt(rescuedPath(folder), folder);
+}
+
 export async function removeFolder(services: StorageServices, folder: string): Promise<void> {
   await services.databases.remove(folder);
   await services.files.remove(folder);

@@ -1,7 +1,7 @@
 import type { StorageServices } from '../services';
 import { DamagedDataError, isDamage, refuseIfEmptied } from './damage';
 import { type Database, queueDatabase } from './database';
-import { currentFolder, removeLeftovers } from './dataFolders';
+import { currentFolder, finishRescue, removeLeftovers } from './dataFolders';
 import { finishDeletions } from './inspections/deleteInspection';
 import { type InspectionCache, OpenInspections } from './inspections/openInspections';
 import { migrate } from './migrate';
@@ -76,6 +76,7 @@ export async function openStorage(
   cache: InspectionCache,
 ): Promise<Storage> {
   const folder = await currentFolder(services.files);
+  await finishRescue(services, folder);
   return openFolder(services, folder, cache).catch((error: unknown) => {
     throw isDamage(error) ? new DamagedDataError(error) : error;
   });
