@@ -10,6 +10,7 @@ import {
   rotorWorking,
   whyRotorUngraded,
 } from '../../domain/topics/brakes/rotorThickness';
+import { withoutDotPrefix } from '../../domain/topics/tires/dot';
 import { t } from '../../i18n';
 import { treadLimitText } from '../treadLimit';
 import { blankReading, type Row, subjectRows } from './columns';
@@ -24,7 +25,7 @@ function ageReading({ dot, made, madeBefore2000 }: ReportTire): Row {
     figure: made?.ageMonths,
     unit: made && t('files.csv.months'),
     text: dotted(
-      t('files.csv.dot', { code: dot.replace(/^\s*DOT/i, '').trim() }),
+      t('files.csv.dot', { code: withoutDotPrefix(dot) }),
       made && t('files.csv.made', made),
       madeBefore2000 && t('files.csv.madeBefore2000'),
     ),

@@ -78,3 +78,8 @@ export function readDotCode(text: string, inspectedOn: Date): DotReading {
   if (!mayBeUndated(groupsOf(text).join(''))) return date;
   return date.status === 'ok' ? { ...date, doubtful: true } : { status: 'no-date' };
 }
+
+/** The number as it was typed, less the word before it on the sidewall. */
+export function withoutDotPrefix(text: string): string {
+  return text.replace(/^\s*DOT/i, '').trim();
+}

@@ -4,6 +4,7 @@ import { dotted } from '../../../domain/basics/text/phrases';
 import { type Tread, treadText } from '../../../domain/basics/tread';
 import type { Report, ReportTire } from '../../../domain/report/report';
 import { isWheelRecorded } from '../../../domain/report/sectionContents';
+import { withoutDotPrefix } from '../../../domain/topics/tires/dot';
 import { treadProfile } from '../../../domain/topics/tires/profile';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
@@ -87,7 +88,7 @@ export function tiresInBrief({ tires, limits }: Report): Part {
 
 function footnote({ name, dot, dotDate, notice }: ReportTire): Part {
   // The table already holds all that a bare date code says.
-  const number = dot === dotDate ? '' : dot.replace(/^\s*DOT/i, '').trim();
+  const number = dot === dotDate ? '' : withoutDotPrefix(dot);
   const text = dotted(number && t('report.tires.dot', { dot: number }), notice);
   return small(text && html`<b>${name}:</b> ${text}`);
 }
