@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { findingBadge, findingCost, outcomeBadge } from '../../components/findings/looks';
 import { Thumbnail } from '../../components/photos/Thumbnail';
 import { Badge } from '../../components/ui/Badge';
+import { ShowMore, useBatches } from '../../components/ui/ShowMore';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { dotted } from '../../domain/basics/text/phrases';
@@ -14,12 +15,15 @@ import { makersNote, skipNote } from './itemWords';
 import { Working } from './MeasureParts';
 import { RowFrame, type RowPlace } from './RowFrame';
 
+const PHOTOS_AT_FIRST = 10;
+
 export const SignedItemRow = memo(function SignedItemRow({
   item,
   ...place
 }: RowPlace & { item: ReportItem }): ReactNode {
   const showLocked = useLockedNotice();
   const { finding, photos, note, measured } = item;
+  const { shown, next, showMore } = useBatches(photos, PHOTOS_AT_FIRST);
   const context = dotted(
     item.whyUngraded,
     item.limit,
@@ -44,11 +48,12 @@ export const SignedItemRow = memo(function SignedItemRow({
       </Touch>
       {photos.length > 0 && (
         <View style={layout.wrap}>
-          {photos.map((photo) => (
+          {shown.map((photo) => (
             <Thumbnail key={photo.id} photo={photo} style={styles.photo} />
           ))}
         </View>
       )}
+      {next.length > 0 && <ShowMore count={next.length} onPress={showMore} />}
       {(finding || note !== '') && (
         <View style={layout.spread}>
           <Text style={layout.fill}>{note || (item.kind === 'measure' && finding?.detail)}</Text>
