@@ -8,6 +8,7 @@ import { reportOf } from '../domain/record/inspection';
 import { templateSchema } from '../domain/templates/template';
 import { anchor } from '../exports/pdf/navigation';
 import { listInspections } from '../storage/inspections/listing';
+import { readTemplates } from '../storage/templates';
 
 it('opens the sample inspection of format 1, signed and as a draft', async () => {
   const storage = await restore(await testStorage(), unzipped('format-1'));
@@ -62,10 +63,12 @@ function withCodesApart(row) {
   return mixed ? { ...row, result: '1 code typed · Adapter: 2 stored, 1 pending' } : row;
 }
 
-describe.each([
+const OPENINGS = [
   ['in place', upgradedPhone],
   ['restored', async (format) => restore(await testStorage(), unzipped(`${format}/backup`))],
-])('format 1, %s', (_how, open) => {
+];
+
+describe.each(OPENINGS)('format 1, %s', (_how, open) => {
   it('gives the score, figures and finding numbers that release 1 gave', async () => {
     const storage = await open('format-1');
     for (const id of RELEASED_IDS) {
@@ -100,5 +103,25 @@ describe.each([
           expect(headline.toLowerCase()).toContain(part);
       }
     }
+  });
+});
+
+describe.each(OPENINGS)('format 2, %s', (_how, open) => {
+  it('gives the figures that release 2 gave, and each record under its fingerprint', async () => {
+    const storage = await open('format-2');
+    for (const id of [...RELEASED_IDS, 'correction-signed', 'correction-draft']) {
+      const then = readCsv(readFileSync(`test/releases/format-2/${id}.csv`));
+      const now = readCsv(await exported(storage, id, 'data'));
+      expect([id, ...keptCells(now)]).toEqual([id, ...keptCells(then)]);
+      const { files, manifest } = await readZip(await exported(storage, id, 'photos'));
+      const captioned = manifest.filter(({ caption }) => caption);
+      expect(captioned.map(({ condition }) => condition)).toEqual(Array(6).fill('intact'));
+      if (id.endsWith('draft')) continue;
+      const fingerprint = then.find(({ name }) => name.startsWith('Fingerprint')).text;
+      expect(sha256(files['record.json'])).toBe(fingerprint);
+      expect(printedHtml(await storage.inspections.open(id))).toContain(fingerprint);
+    }
+    expect((await everythingIn(storage)).settings.businessLogo).toMatchObject({ width: 16 });
+    expect(await readTemplates(storage)).toMatchObject({ templates: [{ name: 'Own list' }] });
   });
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 // Release 2's signed record: what prints, with the limits and drawings that it was judged by.
-// It shares nothing with other formats or with the app, so that no change to those can reach it.
+// It is released, so this file never changes, and shares nothing with the app or other formats.
 
 const text = z.string();
 const texts = z.array(text);
