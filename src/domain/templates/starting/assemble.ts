@@ -29,7 +29,7 @@ export function section(
   return {
     id,
     title,
-    titleIfElectric,
+    ...(titleIfElectric && { titleIfElectric }),
     icon,
     weight,
     role,
