@@ -81,7 +81,7 @@ test('remaining checks pass with Undo, and the rest can be skipped with a reason
   await app.tap('Undo');
   await expect(chosen(app, MOUNTS)).toHaveCount(0);
 
-  await app.tap('Skip the rest');
+  await app.tapAtEnd('Skip the rest');
   await app.dialog.getByRole('checkbox', { name: 'Seller refused' }).click();
   await app.tap('Save reason');
   await expect(app.group(MOUNTS)).toContainText('Not inspected: Seller refused');
@@ -89,7 +89,7 @@ test('remaining checks pass with Undo, and the rest can be skipped with a reason
 });
 
 test('a one-off item takes a figure and is found by name from another section', async ({ app }) => {
-  await app.tap('Add an item');
+  await app.tapAtEnd('Add an item');
   await app.tap('Add');
   await expect(app.dialog).toContainText('Give the item a name.');
   await app.field('What to inspect').fill('Winch current');

@@ -156,7 +156,8 @@ test('acceptance 10: a signed inspection is locked, and its template no longer r
   await app.field('Section weight').fill('3');
   await openRows(app, 'Engine mounts');
   await fillFields(app, { 'Item label': 'Motor mounts', Moderate: '9' });
-  expect((await storedSection(app, 'Engine bay')).items[5]!.label).toBe('Motor mounts');
+  const { items } = await storedSection(app, 'Engine bay');
+  expect(items.find(({ id }) => id === 'engine.mounts')!.label).toBe('Motor mounts');
   await app.tap('Done');
   await app.tap('Done');
 

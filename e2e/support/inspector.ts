@@ -81,6 +81,20 @@ export class Inspector {
     return this.button(name, within).click();
   }
 
+  /** For a button under a list, which moves down for as long as scrolling draws further rows. */
+  async tapAtEnd(name: string | RegExp) {
+    await this.button(name).evaluate(async (button: HTMLElement) => {
+      // Turns of the page's own loop, so that a busy machine slows them as it slows the list.
+      for (let stillTurns = 0; stillTurns < 4; stillTurns++) {
+        button.scrollIntoView();
+        const { top } = button.getBoundingClientRect();
+        await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 50)));
+        if (button.getBoundingClientRect().top !== top) stillTurns = 0;
+      }
+    });
+    await this.tap(name);
+  }
+
   option(name: string | RegExp, within: Page | Locator = this.page) {
     return within.getByRole('radio', { name, exact: true });
   }
