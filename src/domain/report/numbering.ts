@@ -15,7 +15,7 @@ interface Numbers {
   photos: ReportPhoto[];
 }
 
-export interface Numbered {
+interface Numbered {
   /** Worst first. */
   findings: Finding[];
   photos: ReportPhoto[];

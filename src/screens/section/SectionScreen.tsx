@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
+import { remembered } from '../../domain/basics/remembered';
 import type { Subject } from '../../domain/basics/subject';
 import { formatDate } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
@@ -33,6 +34,9 @@ interface Outline {
   whole?: ReportSection;
 }
 
+/** A new finding renumbers other items' findings and photos, and the pad shows neither. */
+const forPad = remembered((item: DraftItem): DraftItem => ({ ...item, finding: null, photos: [] }));
+
 function outlineOf({ sections }: Report, sectionId: string, hasSheet: boolean): Outline | null {
   const index = sections.findIndex(({ id }) => id === sectionId);
   const whole = sections[index];
@@ -41,7 +45,10 @@ function outlineOf({ sections }: Report, sectionId: string, hasSheet: boolean): 
   return {
     section: { id, title, role, weight },
     nextId: sections[index + 1]?.id,
-    measures: items.filter(({ kind }) => kind === 'measure').filter(isDraftItem),
+    measures: items
+      .filter(({ kind }) => kind === 'measure')
+      .filter(isDraftItem)
+      .map(forPad),
     whole: hasSheet ? whole : undefined,
   };
 }
