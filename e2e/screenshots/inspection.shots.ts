@@ -66,7 +66,7 @@ test('inspecting', async ({ app }) => {
   await app.openItem(BATTERY);
   await shoot(app, 'section-sheet');
   await app.figure('Repair estimate').click();
-  await app.press('-5');
+  await app.page.keyboard.type('-5');
   await app.tap('Next');
   await shoot(app, 'section-sheet-refused');
   await app.tap('Hide the number pad');
