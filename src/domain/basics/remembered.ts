@@ -28,16 +28,29 @@ export function rememberedLast<Inputs extends unknown[], Value>(
 }
 
 /** `inputs` must name all that `work` reads, other than the owner itself. */
-type Keeper = <Value>(owner: object, inputs: unknown[], work: () => Value) => Value;
+type Keeper<Owner> = <Value>(owner: Owner, inputs: unknown[], work: () => Value) => Value;
 
-/** Keeps the latest result of one piece of work for each owner, until an input differs. */
-export function keeper(): Keeper {
-  const kept = new WeakMap<object, { inputs: unknown[]; value: unknown }>();
-  return <Value>(owner: object, inputs: unknown[], work: () => Value) => {
+type Kept = { inputs: unknown[]; value: unknown };
+
+function keeperIn<Owner>(kept: {
+  get(owner: Owner): Kept | undefined;
+  set(owner: Owner, latest: Kept): unknown;
+}): Keeper<Owner> {
+  return <Value>(owner: Owner, inputs: unknown[], work: () => Value) => {
     const last = kept.get(owner);
     if (last && sameInputs(last.inputs, inputs)) return last.value as Value;
     const value = work();
     kept.set(owner, { inputs, value });
     return value;
   };
+}
+
+/** Keeps the latest result of one piece of work for each owner, until an input differs. */
+export function keeper(): Keeper<object> {
+  return keeperIn(new WeakMap());
+}
+
+/** The same for a whole's many named parts, since weak keys are slow to collect. */
+export function keeperOfParts(): Keeper<string> {
+  return keeperIn(new Map());
 }

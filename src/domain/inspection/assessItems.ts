@@ -1,5 +1,5 @@
 import type { Assessment } from '../basics/assessment';
-import { keeper, remembered, rememberedLast } from '../basics/remembered';
+import { keeperOfParts, remembered, rememberedLast } from '../basics/remembered';
 import { sourcesOf } from '../templates/measureRules';
 import { itemsOf, type Template, type TemplateItem } from '../templates/template';
 import { assessItem, type DraftItemResult } from '../topics/items/assessItem';
@@ -84,17 +84,19 @@ function figurePicker(item: TemplateItem): (all: OtherFigures) => OtherFigures {
 type ItemAssessor = (item: TemplateItem, answer: ItemEntry) => Assessment<DraftItemResult>;
 
 const pickerOf = remembered(figurePicker);
-const keepAssessment = keeper();
 
 /** A tap changes one answer, so every item that it does not bear on keeps its assessment. */
-const assessorWith = remembered((all: OtherFigures): ItemAssessor => (item, answer) => {
-  const others = pickerOf(item)(all);
-  return keepAssessment(item, [answer, others], () => assessItem(item, answer, others));
+const assessorOf = remembered(() => {
+  const keep = keeperOfParts();
+  return rememberedLast((all: OtherFigures): ItemAssessor => (item, answer) => {
+    const others = item.kind === 'measure' ? pickerOf(item)(all) : NO_OTHER_FIGURES;
+    return keep(item.id, [item, answer, others], () => assessItem(item, answer, others));
+  });
 });
 
 /** The same function until a figure that judges some measure changes. */
 export function answerAssessor(draft: Draft): ItemAssessor {
-  return assessorWith(figureGathererOf(draft.template)(draft));
+  return assessorOf(draft.template)(figureGathererOf(draft.template)(draft));
 }
 
 export function itemAssessor(draft: Draft): (item: TemplateItem) => Assessment<DraftItemResult> {

@@ -43,7 +43,7 @@ export function buildReport(draft: Draft, settings: Settings): Report {
   const kinds = SUBJECT_KINDS.map(
     (kind) => [kind, assessKind(kind, draft, limits).map((group) => sheet.file(group))] as const,
   );
-  const { findings, photos, evidenceOf } = numberSheet(sheet, draft.photos);
+  const { findings, photos, evidenceOf } = numberSheet(sheet, draft);
   const filed = Object.fromEntries(
     kinds.map(([kind, groups]) => [kind, groups.map(evidenceOf)]),
   ) as FiledGroups;

@@ -1,7 +1,7 @@
 import type { Assessment } from '../basics/assessment';
-import { keeper } from '../basics/remembered';
+import { keeper, keeperOfParts, remembered } from '../basics/remembered';
 import type { Subject } from '../basics/subject';
-import type { Photo } from '../topics/photos/photo';
+import type { Draft } from '../inspection/draft';
 import { type Album, albumOf, NO_PHOTOS } from './album';
 import type { Evidence, Finding, ReportPhoto } from './finding';
 import { inPrintOrder } from './printOrder';
@@ -26,7 +26,7 @@ const keepNames = keeper();
 const keepNumbers = keeper();
 const keepFinding = keeper();
 const keepGroup = keeper();
-const keepEvidence = keeper();
+const evidenceKeeperOf = remembered(keeperOfParts);
 
 /** The same object until a finding changes rank, or a photo its place or name. */
 function numbersOf({ filed, lines }: ScoreSheet, ranked: Subject[], album: Album): Numbers {
@@ -56,10 +56,11 @@ function numbersOf({ filed, lines }: ScoreSheet, ranked: Subject[], album: Album
 }
 
 /** Numbers the findings and photos of a full sheet. What an edit left alone stays the same object. */
-export function numberSheet(sheet: ScoreSheet, taken: Photo[]): Numbered {
+export function numberSheet(sheet: ScoreSheet, draft: Draft): Numbered {
+  const keepEvidence = evidenceKeeperOf(draft.template);
   const charges = sheet.filed.flatMap((group) => group.charges).sort(byRank);
   const ranked = charges.map(({ subject }) => subject);
-  const numbers = numbersOf(sheet, ranked, albumOf(taken));
+  const numbers = numbersOf(sheet, ranked, albumOf(draft.photos));
   const photosOf = (subject: Subject): ReportPhoto[] => numbers.photosOf.get(subject) ?? NO_PHOTOS;
   const findings = charges.map((charge, rank) => {
     const photos = photosOf(charge.subject);
@@ -74,7 +75,7 @@ export function numberSheet(sheet: ScoreSheet, taken: Photo[]): Numbered {
     const rank = numbers.ranks.get(subject);
     const finding = (rank !== undefined && findings[rank]) || null;
     const photos = photosOf(subject);
-    return keepEvidence(assessment, [finding, photos, sectionTitle], () =>
+    return keepEvidence(subject, [assessment, finding, photos, sectionTitle], () =>
       Object.assign(
         { subject, title, sectionTitle, note: noteOf(assessment), photos, finding },
         result,

@@ -49,7 +49,8 @@ export const MOST_DECIMALS = 6;
 
 /** As many decimals as the figure has, and at least `fewest`. */
 export function decimalsOf(value: number | null, fewest: number): number {
-  const [, fraction = ''] = String(Number(value?.toFixed(MOST_DECIMALS))).split('.');
+  if (value === null || Number.isInteger(value)) return fewest;
+  const [, fraction = ''] = String(Number(value.toFixed(MOST_DECIMALS))).split('.');
   return Math.max(fewest, fraction.length);
 }
 

@@ -163,17 +163,6 @@ function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigu
   };
 }
 
-const NO_RULE = {
-  absentReadings: [],
-  working: '',
-  checksOdometer: false,
-  whyUngraded: '',
-  needs: undefined,
-  limit: '',
-  failLimit: '',
-  makersLimit: null,
-};
-
 function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation {
   const fluidGrade = kind === 'fluid' ? gradeFluid(answer) : null;
   const typed = kind === 'text' ? answer.text.trim() : '';
@@ -181,7 +170,14 @@ function observeInWords({ kind }: TemplateItem, answer: ItemEntry): Observation 
   const figure = answer.figures[0] ?? null;
   const unit = figure === null ? '' : answer.figureUnit.trim();
   return {
-    ...NO_RULE,
+    absentReadings: [],
+    working: '',
+    checksOdometer: false,
+    whyUngraded: '',
+    needs: undefined,
+    limit: '',
+    failLimit: '',
+    makersLimit: null,
     grade: fluidGrade ?? (typed ? 'recorded' : null),
     shown: fluidGrade ? { detail: `${words}.`, problem: fluidProblem(answer) } : { detail: '' },
     measured: [words, figure !== null && withUnit(formatFigure(figure), unit)]
@@ -236,7 +232,8 @@ export function assessItem(
   oneOff = false,
 ): Assessment<DraftItemResult> {
   const observe = item.kind === 'measure' ? observeMeasure : observeInWords;
-  const { grade, shown, ...observed } = observe(item, answer, others);
+  const observed = observe(item, answer, others);
+  const { grade, shown } = observed;
   const outcome = answer.result ?? grade ?? 'notInspected';
   const gradesItself = item.kind === 'fluid' ? grade !== null : isVerdict(grade);
   return {
@@ -245,8 +242,21 @@ export function assessItem(
     remarks: answer,
     quickNotes: item.quickNotes,
     fault: faultOf(item, answer, outcome, shown),
+    // Spelled out: with no JIT, a spread here takes longer than all the grading.
     result: {
-      ...observed,
+      measured: observed.measured,
+      readings: observed.readings,
+      absentReadings: observed.absentReadings,
+      working: observed.working,
+      checksOdometer: observed.checksOdometer,
+      whyUngraded: observed.whyUngraded,
+      needs: observed.needs,
+      unit: observed.unit,
+      decimals: observed.decimals,
+      words: observed.words,
+      limit: observed.limit,
+      failLimit: observed.failLimit,
+      makersLimit: observed.makersLimit,
       kind: item.kind,
       outcome,
       inspectorsCall: gradesItself && grade !== outcome,

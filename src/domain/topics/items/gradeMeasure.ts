@@ -86,12 +86,13 @@ function gradeReading(
   const reading = {
     label: item.readings[index] ?? '',
     figure,
+    grade: null,
     working: compared?.working ?? '',
     base: compared?.base ?? null,
     makersLimit: makersLimitFor(item, answer, index),
     ...bands,
   };
-  if (figure === null) return [{ ...reading, grade: null }, null];
+  if (figure === null) return [reading, null];
   if (item.reference) return [{ ...reading, ...NO_BANDS, grade: 'reference' }, null];
 
   const invalid = brokenCondition(item, (source) => {
