@@ -53,9 +53,11 @@ export function RootNavigator(): ReactNode {
   useLetGoOfClosed();
 
   const navigator = useNavigationContainerRef();
-  const keepPlace = useHandler(() =>
-    preferences.setState({ openScreens: openScreensOf(navigator.getRootState()) }),
-  );
+  const keepPlace = useHandler(() => {
+    // A screen also reports while the app mounts or unmounts, when there is no stack to read.
+    if (!navigator.isReady()) return;
+    preferences.setState({ openScreens: openScreensOf(navigator.getRootState()) });
+  });
   useEffect(() => answering.subscribe(keepPlace), [keepPlace]);
 
   const toast = useToast();
