@@ -1,6 +1,6 @@
 import type { Inspector } from './inspector';
 
-export const PASTED = '1. Is the mileage genuine?\n2. Is there rust on the frame? Has it towed?';
+const PASTED = '1. Is the mileage genuine?\n2. Is there rust on the frame? Has it towed?';
 
 export function openQuestions(app: Inspector) {
   return app.tap(/^Client’s questions/);

@@ -13,7 +13,7 @@ const weighSources = rememberedLast((chosen: Facts, lookup: Facts, assumed: Fact
   knownFacts({ chosen, lookup, assumed }),
 );
 
-export function knownFactsOf({ entries, template }: Draft): KnownFact[] {
+function knownFactsOf({ entries, template }: Draft): KnownFact[] {
   return weighSources(
     entryOrBlank(entries, 'facts').chosen,
     entryOrBlank(entries, 'decode').facts ?? NO_FACTS,
