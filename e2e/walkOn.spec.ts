@@ -26,6 +26,16 @@ test('a pass that leaves nothing moves on, once, and Undo comes back', async ({ 
   await expect(app.heading('Underside')).toBeVisible();
   await expect(app.score).toHaveAccessibleName(/, 0 of/);
 
+  // The next section is prepared unseen, and catches up with what changed meanwhile.
+  await app.tap(PASS_ON);
+  await showSection(app, 'Brakes');
+  const frameRails = app.page.getByLabel('Result of Frame rails');
+  await expect(frameRails.locator('[aria-checked=true]')).toBeAttached();
+  await expect(app.group('Frame rails')).toHaveCount(0);
+  await app.tap('Undo');
+  await expect(frameRails).toBeInViewport();
+  await expect(frameRails.getByRole('radio', { checked: true })).toHaveCount(0);
+
   // The brakes themselves are unmeasured, so it stays and shows their tool.
   await showSection(app, 'Brakes');
   await app

@@ -1,4 +1,11 @@
-import { type ReactNode, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import { remembered } from '../../domain/basics/remembered';
 import type { Subject } from '../../domain/basics/subject';
@@ -21,6 +28,7 @@ import { ItemSheet } from './ItemSheet';
 import { LeftOutSection } from './LeftOutSection';
 import { makersFields } from './makersFigures';
 import { type Departure, SectionBar } from './SectionBar';
+import { SectionPager } from './SectionPager';
 import { SectionStrip } from './SectionStrip';
 import { useJustMovedOn } from './useJustMovedOn';
 import type { SectionHead } from './useSection';
@@ -28,7 +36,7 @@ import type { SectionHead } from './useSection';
 /** All that the frame needs. The rows, the strip and the bar follow the answers by themselves. */
 interface Outline {
   section: SectionHead;
-  nextId?: string;
+  next?: SectionHead;
   measures: DraftItem[];
   /** Only while an item's sheet is up. */
   whole?: ReportSection;
@@ -37,15 +45,19 @@ interface Outline {
 /** A new finding renumbers other items' findings and photos, and the pad shows neither. */
 const forPad = remembered((item: DraftItem): DraftItem => ({ ...item, finding: null, photos: [] }));
 
+function headOf({ id, title, role, weight }: ReportSection): SectionHead {
+  return { id, title, role, weight };
+}
+
 function outlineOf({ sections }: Report, sectionId: string, hasSheet: boolean): Outline | null {
   const index = sections.findIndex(({ id }) => id === sectionId);
   const whole = sections[index];
   if (!whole) return null;
-  const { id, title, role, weight, items } = whole;
+  const next = sections[index + 1];
   return {
-    section: { id, title, role, weight },
-    nextId: sections[index + 1]?.id,
-    measures: items
+    section: headOf(whole),
+    next: next && headOf(next),
+    measures: whole.items
       .filter(({ kind }) => kind === 'measure')
       .filter(isDraftItem)
       .map(forPad),
@@ -62,7 +74,7 @@ export function SectionScreen(props: ScreenProps<'Section'>): ReactNode {
 
 type Props = ScreenProps<'Section'> & Outline;
 
-function ListedSection({ navigation, route, section, nextId, measures, whole }: Props): ReactNode {
+function ListedSection({ navigation, route, section, next, measures, whole }: Props): ReactNode {
   const { inspectionId, sectionId, focus, sheet } = route.params;
   const signedAt = useSignedAt();
   const saveFailure = useSaveFailure();
@@ -88,9 +100,9 @@ function ListedSection({ navigation, route, section, nextId, measures, whole }: 
     [navigation],
   );
   const moveOn = (from: Departure): void => {
-    if (nextId === undefined) return navigation.popTo('Finish', { inspectionId });
-    showSection(nextId);
-    if (from !== 'unfinished') setWalkedTo(listKey(nextId));
+    if (!next) return navigation.popTo('Finish', { inspectionId });
+    showSection(next.id);
+    if (from !== 'unfinished') setWalkedTo(listKey(next.id));
     if (from === 'bulkPass') noteMovedOn();
   };
   const comeBack = (): void => {
@@ -107,10 +119,20 @@ function ListedSection({ navigation, route, section, nextId, measures, whole }: 
   );
 
   const sheetItem = whole?.items.filter(isDraftItem).find((item) => item.subject === sheet);
-  const leaveSheet = (next?: Subject): void => {
-    if (next) list.current?.bringIntoView(next);
-    showSheet(next);
+  const leaveSheet = (subject?: Subject): void => {
+    if (subject) list.current?.bringIntoView(subject);
+    showSheet(subject);
   };
+  const listOf = (head: SectionHead, startAt?: Subject): ReactElement => (
+    <ItemList
+      key={listKey(head.id)}
+      ref={list}
+      section={head}
+      focus={startAt}
+      offersPad={walkedTo === listKey(head.id)}
+      onOpen={showSheet}
+    />
+  );
   return (
     <InspectionScreen
       title={section.title}
@@ -133,7 +155,7 @@ function ListedSection({ navigation, route, section, nextId, measures, whole }: 
       footer={
         <SectionBar
           section={section}
-          isLast={nextId === undefined}
+          isLast={!next}
           justMovedOn={justMovedOn}
           onMoveOn={moveOn}
           onComeBack={comeBack}
@@ -144,14 +166,7 @@ function ListedSection({ navigation, route, section, nextId, measures, whole }: 
         whole && sheetItem && <ItemSheet section={whole} item={sheetItem} onShow={leaveSheet} />
       }
     >
-      <ItemList
-        key={listKey(sectionId)}
-        ref={list}
-        section={section}
-        focus={focus}
-        offersPad={walkedTo === listKey(sectionId)}
-        onOpen={showSheet}
-      />
+      <SectionPager shown={listOf(section, focus)} next={next && listOf(next)} />
     </InspectionScreen>
   );
 }
