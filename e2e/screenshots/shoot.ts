@@ -41,19 +41,40 @@ async function seriousViolations(page: Page) {
     );
 }
 
+/** Waits until no control has moved for a few frames: a sheet glides to each new height. */
+function settle(page: Page) {
+  return page.evaluate(async () => {
+    const deadline = performance.now() + 3000;
+    let last = '';
+    for (let still = 0; still < 8 && performance.now() < deadline;) {
+      await new Promise(requestAnimationFrame);
+      const places = [...document.querySelectorAll('button')]
+        .map((control) => control.getBoundingClientRect().top.toFixed(1))
+        .join();
+      still = places === last ? still + 1 : 0;
+      last = places;
+    }
+  });
+}
+
+/** One change at a time: in the frame of a resize, the page can miss a change of appearance. */
+async function show(page: Page, size: typeof PHONE.viewport, colorScheme: 'light' | 'dark') {
+  await page.setViewportSize(size);
+  await settle(page);
+  await page.emulateMedia({ colorScheme });
+  await settle(page);
+}
+
 /** Captures the screen in each size and appearance (or those in VIEWS), and checks its access. */
 async function capture({ page }: Inspector, name: string) {
   for (const view of (process.env.VIEWS ?? ALL_VIEWS).split(',')) {
     const [width, colorScheme] = view.split('-') as [string, 'light' | 'dark'];
-    await page.setViewportSize(SIZES[width]);
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(350);
+    await show(page, SIZES[width], colorScheme);
     await page.screenshot({ path: `screenshots/${view}/${name}.png` });
     expect.soft(await smallTargets(page), `${name} ${view}: targets under 48`).toEqual([]);
     if (width === '390') expect.soft(await seriousViolations(page), `${name} ${view}`).toEqual([]);
   }
-  await page.setViewportSize(PHONE.viewport);
-  await page.emulateMedia({ colorScheme: 'light' });
+  await show(page, PHONE.viewport, 'light');
 }
 
 /** Names a state of the app: `npm run screenshots` captures it, and `npm run crawl` crawls it. */
