@@ -25,7 +25,9 @@ export function PadCaption({ field, text, refusal }: Props): ReactNode {
   const typed = field.judge(text);
   // A lone sign or point is no figure yet, and the limits still hold.
   const check = 'edit' in typed ? typed : field.judge('');
-  const { badge, working, limits } = 'edit' in check && !refusal ? check : {};
+  const { badge, working, limits, question } = 'edit' in check && !refusal ? check : {};
+  // A likely slip, such as 121 V, must not look sound.
+  const falseComfort = !!question && badge?.tone === 'pass';
   // It takes the limits' room until there is a figure to judge.
   const caution = text === '' ? field.caution : '';
   const remark = !refusal && (working || field.hint);
@@ -36,7 +38,7 @@ export function PadCaption({ field, text, refusal }: Props): ReactNode {
           <Text variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
             {field.label}
           </Text>
-          {badge && <Badge {...badge} />}
+          {badge && !falseComfort && <Badge {...badge} />}
         </View>
         <FieldProblem text={refusal} />
         <Caution text={caution} />
@@ -68,6 +70,6 @@ export function PadCaption({ field, text, refusal }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { minHeight: 26 },
+  title: { minHeight: 26, flexWrap: 'wrap', rowGap: 0, alignContent: 'center' },
   skip: { paddingHorizontal: SPACE.gap, borderRadius: RADIUS.field },
 });

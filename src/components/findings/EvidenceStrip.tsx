@@ -7,11 +7,10 @@ import { t } from '../../i18n';
 import { layout, RADIUS, SPACE, TARGET } from '../../theme/layout';
 import { useOpenCamera } from '../photos/CameraButton';
 import { Thumbnail } from '../photos/Thumbnail';
-import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
-import { findingBadge, findingCost } from './looks';
+import { FindingGrade } from './FindingGrade';
 
 interface Props {
   evidence: Evidence;
@@ -47,12 +46,7 @@ export function EvidenceStrip({ evidence, noteOnly, onPress }: Props): ReactNode
         onPress={onPress}
       >
         <View style={[layout.fill, styles.words]}>
-          {finding && (
-            <View style={layout.badges}>
-              <Badge {...findingBadge(finding)} />
-              <Text variant="metaStrong">{findingCost(finding)}</Text>
-            </View>
-          )}
+          {finding && <FindingGrade finding={finding} />}
           <Text variant="meta" color="muted" numberOfLines={2}>
             {(noteOnly ? note : wordsUnderName(evidence)) || t('findings.noNote')}
           </Text>

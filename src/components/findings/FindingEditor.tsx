@@ -7,6 +7,7 @@ import type { FindingSubject } from '../../domain/inspection/entries';
 import { rewriteNote } from '../../domain/inspection/findingEdits';
 import type { Evidence } from '../../domain/report/finding';
 import { useEdit } from '../../hooks/useEdit';
+import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
 import { FigureBox } from '../figures/FigureBox';
@@ -44,6 +45,7 @@ interface Props {
 /** The note, photos and estimate of an item, a tire, a brake corner, a panel or a pin. */
 export function FindingEditor({ evidence, quickNotes }: Props): ReactNode {
   const edit = useEdit();
+  const { locked } = useOpenInspection();
   const [estimate] = estimateFields(evidence);
   return (
     <>
@@ -65,9 +67,11 @@ export function FindingEditor({ evidence, quickNotes }: Props): ReactNode {
         <View style={layout.row}>
           <View style={layout.fill}>
             <Text variant="bodyStrong">{t('findings.estimate')}</Text>
-            <Text variant="meta" color="muted">
-              {t('findings.estimateHint')}
-            </Text>
+            {!locked && (
+              <Text variant="meta" color="muted">
+                {t('findings.estimateHint')}
+              </Text>
+            )}
           </View>
           <FigureBox
             fieldId={estimate.id}

@@ -53,7 +53,11 @@ export function Dialog({
             }}
             contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
           >
-            <View role="dialog" aria-label={title} style={styles.content}>
+            <View
+              role="dialog"
+              aria-label={title}
+              style={[styles.content, { borderColor: colors.line }]}
+            >
               <ScrollView contentContainerStyle={styles.words} keyboardShouldPersistTaps="handled">
                 <Text role="heading" variant="title">
                   {title}
@@ -76,6 +80,13 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: '100%', borderRadius: RADIUS.sheet },
-  content: { flexShrink: 1, padding: SPACE.sheet, gap: SPACE.sheet },
+  // In the dark, only its edge tells a dialog from the cards under the scrim.
+  content: {
+    flexShrink: 1,
+    padding: SPACE.sheet - 1,
+    gap: SPACE.sheet,
+    borderWidth: 1,
+    borderRadius: RADIUS.sheet,
+  },
   words: { gap: SPACE.gutter },
 });

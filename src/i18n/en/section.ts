@@ -82,5 +82,5 @@ export const section = {
   find: 'Find an item',
   findPlaceholder: 'Item or section name',
   nothingFound: 'No item by that name',
-  nothingFoundDetail: 'Try a shorter word. A section’s last button adds a one-off item.',
+  nothingFoundDetail: 'Try a shorter word, or tap “Add an item” at the end of a section.',
 };

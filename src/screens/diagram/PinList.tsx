@@ -1,16 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findingBadge } from '../../components/findings/looks';
+import { FindingGrade } from '../../components/findings/FindingGrade';
 import { CameraButton } from '../../components/photos/CameraButton';
 import { Thumbnail } from '../../components/photos/Thumbnail';
-import { Badge } from '../../components/ui/Badge';
 import { RowCard } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { ShowMore, useBatches } from '../../components/ui/ShowMore';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
-import { formatDollars, formatPoints } from '../../domain/basics/text/numbers';
-import { dotted } from '../../domain/basics/text/phrases';
 import { beyondHeadline } from '../../domain/report/headline';
 import type { ReportPin } from '../../domain/report/report';
 import { useOpenInspection } from '../../hooks/useInspection';
@@ -25,24 +22,16 @@ const PinRow = memo(function PinRow({
   const { locked } = useOpenInspection();
   const { finding } = pin;
   const [photo] = pin.photos;
-  const badge = findingBadge(finding);
-  const remarks = dotted(
-    finding.estimate !== null && formatDollars(finding.estimate),
-    beyondHeadline(finding, pin.note),
-  );
+  const remarks = beyondHeadline(finding, pin.note);
   return (
     <View style={[layout.row, styles.row]}>
       <Touch style={[layout.fill, layout.row, styles.summary]} onPress={() => onOpen(pin)}>
         <PinDisc finding={finding} />
-        <View style={layout.fill}>
-          <View style={[layout.badges, styles.apart]}>
-            <View style={layout.shrink}>
-              <Text variant="bodyStrong">{finding.title}</Text>
-            </View>
-            <Badge {...badge} label={`${badge.label} ${formatPoints(finding.points)}`} />
-          </View>
+        <View style={[layout.fill, styles.words]}>
+          <Text variant="bodyStrong">{finding.title}</Text>
+          <FindingGrade finding={finding} />
           {remarks !== '' && (
-            <Text variant="meta" numberOfLines={2}>
+            <Text variant="meta" color="muted" numberOfLines={2}>
               {remarks}
             </Text>
           )}
@@ -95,7 +84,7 @@ export function PinList({ pins, onOpen }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: TARGET.result + 2 * SPACE.tight },
-  summary: { paddingVertical: SPACE.gutter },
-  apart: { justifyContent: 'space-between' },
+  summary: { paddingVertical: SPACE.gap },
+  words: { gap: 2 },
   photo: { width: TARGET.result, height: TARGET.result },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { resendReasonOf } from '../../domain/record/inspection';
@@ -25,8 +26,11 @@ export function ResendNotice(): ReactNode {
         tone="fail"
         trailingIcon="chevron-right"
         label={t('recalls.resend.open')}
+        style={styles.action}
         onPress={() => navigation.navigate('Recalls', { inspectionId })}
       />
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ action: { alignSelf: 'flex-end' } });

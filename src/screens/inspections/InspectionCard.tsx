@@ -15,7 +15,7 @@ import { formatTime } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
 import type { Summary } from '../../domain/report/summary';
 import { t } from '../../i18n';
-import { layout } from '../../theme/layout';
+import { layout, SPACE } from '../../theme/layout';
 
 interface Props {
   summary: Summary;
@@ -45,22 +45,31 @@ export function InspectionCard({ summary, createdAt, standing, damage, resend }:
         </View>
         <ScoreRing score={summary.score} />
       </View>
-      <View style={layout.wrap}>
+      <View style={layout.badges}>
         <Badge {...(damage ? damageBadge(damage) : statusBadge(standing))} />
         {signed && summary.recommendation && (
           <Badge {...recommendationBadge(summary.recommendation)} />
         )}
         {summary.safetyCount > 0 && <Badge {...safetyBadge(summary.safetyCount)} />}
-        <View style={layout.fill}>{!signed && <ProgressBar {...progress} />}</View>
+        {!signed && (
+          <View style={[layout.fill, styles.progress]}>
+            <ProgressBar {...progress} />
+          </View>
+        )}
         <Text variant="meta" color="muted" tabular style={styles.count}>
           {t('common.countOf', progress)}
         </Text>
       </View>
       {resend && (
-        <Badge solid tone="safety" icon="alert-octagon" label={t('recalls.resend.badge')} />
+        <View style={layout.badges}>
+          <Badge solid tone="safety" icon="alert-octagon" label={t('recalls.resend.badge')} />
+        </View>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ count: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({
+  progress: { marginHorizontal: SPACE.tight },
+  count: { marginLeft: 'auto' },
+});

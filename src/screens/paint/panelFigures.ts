@@ -34,7 +34,7 @@ function readingBadge({ percentOff, flags }: Comparison): Required<Omit<BadgePro
   const label = againstMedian(percentOff);
   return outlierFlag({ percentOff, flags })
     ? { ...OUTCOME_LOOKS.advisory, label }
-    : { tone: 'pass', icon: 'check-circle', label };
+    : { ...OUTCOME_LOOKS.pass, label };
 }
 
 /** A good reading does not make a panel with a finding or a note look clean. */

@@ -78,6 +78,7 @@ export function QuestionsScreen({ navigation, route }: ScreenProps<'Questions'>)
       sheet={inSheet && <QuestionSheet questions={questions} question={inSheet} onShow={show} />}
       footer={
         <BottomBar>
+          {isEmpty && <DoneButton look="tint" grow={1} />}
           {!locked && (
             <Button
               look={isEmpty ? 'solid' : 'tint'}
@@ -87,7 +88,7 @@ export function QuestionsScreen({ navigation, route }: ScreenProps<'Questions'>)
               onPress={() => setAdding(true)}
             />
           )}
-          <DoneButton look={isEmpty ? 'tint' : 'solid'} grow={1} />
+          {!isEmpty && <DoneButton grow={1} />}
         </BottomBar>
       }
     >

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { usePad } from '../../components/figures/padController';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { buzz } from '../../components/haptics';
@@ -27,6 +28,9 @@ interface Props {
 
 type Waiting = Record<'anyWaits' | 'checkWaits' | 'canPass' | 'onlyChecksWait', boolean>;
 
+/** The same for every label, so that the longest does not squeeze the button beside it. */
+const PASS_WIDTH = 208;
+
 function waitingIn({ items }: ReportSection): Waiting {
   const waiting = items.filter(isWaiting);
   const checks = remainingChecks(waiting.filter(isDraftItem));
@@ -48,6 +52,7 @@ export function SectionBar({
 }: Props): ReactNode {
   const pad = usePad();
   const navigation = useStack();
+  const { fontScale } = useWindowDimensions();
   const { inspectionId, locked } = useOpenInspection();
   const editWithUndo = useUndoableEdit();
   const { anyWaits, checkWaits, canPass, onlyChecksWait } = useSection(section.id, waitingIn) ?? {};
@@ -90,6 +95,7 @@ export function SectionBar({
           icon="check-all"
           label={t(canPass ? pass : noneToPass)}
           disabled={!canPass || justMovedOn}
+          style={{ flexBasis: PASS_WIDTH * fontScale }}
           onPress={passRemaining}
         />
       )}

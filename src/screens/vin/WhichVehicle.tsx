@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RowCard } from '../../components/ui/Card';
+import { View } from 'react-native';
 import { Dialog } from '../../components/ui/Dialog';
 import { ListRow } from '../../components/ui/ListRow';
 import { t } from '../../i18n';
@@ -21,7 +21,7 @@ export function WhichVehicle({ oldVin, typed, onAnswer, onCancel }: Props): Reac
       detail={t('vin.which.detail', { vin: oldVin })}
       onDismiss={onCancel}
     >
-      <RowCard>
+      <View>
         <ListRow
           title={t('vin.which.same')}
           detail={t(typed ? 'vin.which.dropsTyped' : 'vin.which.keepsWork', { typed })}
@@ -39,7 +39,7 @@ export function WhichVehicle({ oldVin, typed, onAnswer, onCancel }: Props): Reac
           detail={t('vin.which.startsAnother')}
           onPress={() => onAnswer('another')}
         />
-      </RowCard>
+      </View>
     </Dialog>
   );
 }
