@@ -25,6 +25,10 @@ export function ScoreRing({ score, large, caption }: Props): ReactNode {
     fill: 'none',
     strokeWidth,
   };
+  // “100.0” would touch the ring.
+  const [usual, smaller] = large
+    ? (['figure', 'title'] as const)
+    : (['item', 'bodyStrong'] as const);
   const around = 2 * Math.PI * ring.r;
   return (
     <View
@@ -46,7 +50,7 @@ export function ScoreRing({ score, large, caption }: Props): ReactNode {
           )}
         </Svg>
       </View>
-      <Text variant={large ? 'figure' : 'item'} maxFontSizeMultiplier={1.1}>
+      <Text variant={score === 100 ? smaller : usual} maxFontSizeMultiplier={1.1}>
         {formatScore(score)}
       </Text>
       {!!caption && (

@@ -68,7 +68,7 @@ export const CornerCard = memo(function CornerCard({ brake, open, onOpen }: Prop
 });
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.gap, gap: SPACE.tight, borderRadius: RADIUS.card },
+  card: { flexGrow: 1, padding: SPACE.gap, gap: SPACE.tight, borderRadius: RADIUS.card },
   open: { borderWidth: 2, padding: SPACE.gap - 1 },
   pad: { minHeight: 30, gap: 0 },
   rotor: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight, marginTop: SPACE.tight },

@@ -59,7 +59,7 @@ export function CornerMap({ walk: { wheels, open, goTo }, wheelLayout }: Props):
 
 const styles = StyleSheet.create({
   sides: { flexDirection: 'row', gap: 6 },
-  column: { justifyContent: 'space-between', gap: SPACE.gap },
+  column: { gap: SPACE.gap },
   car: { width: '27%', maxWidth: 120, alignSelf: 'center' },
   motorcycle: { width: '75%', maxWidth: 320, alignSelf: 'center' },
 });

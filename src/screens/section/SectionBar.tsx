@@ -26,7 +26,7 @@ interface Props {
   onShowTools: () => void;
 }
 
-type Waiting = Record<'anyWaits' | 'checkWaits' | 'canPass' | 'onlyChecksWait', boolean>;
+type Waiting = Record<'anyWaits' | 'canPass' | 'onlyChecksWait', boolean>;
 
 /** The same for every label, so that the longest does not squeeze the button beside it. */
 const PASS_WIDTH = 208;
@@ -36,7 +36,6 @@ function waitingIn({ items }: ReportSection): Waiting {
   const checks = remainingChecks(waiting.filter(isDraftItem));
   return {
     anyWaits: waiting.length > 0,
-    checkWaits: waiting.some(({ kind }) => kind === 'check'),
     canPass: checks.length > 0,
     onlyChecksWait: waiting.length === checks.length,
   };
@@ -55,9 +54,9 @@ export function SectionBar({
   const { fontScale } = useWindowDimensions();
   const { inspectionId, locked } = useOpenInspection();
   const editWithUndo = useUndoableEdit();
-  const { anyWaits, checkWaits, canPass, onlyChecksWait } = useSection(section.id, waitingIn) ?? {};
+  const { anyWaits, canPass, onlyChecksWait } = useSection(section.id, waitingIn) ?? {};
   const readItems = useReadItems(section.id);
-  const noneToPass = checkWaits ? 'section.answerEach' : 'section.noChecksLeft';
+  const noneToPass = anyWaits ? 'section.answerEach' : 'section.noChecksLeft';
   const toolsWait = useReport((report) => isSurveyWaiting(report, section.role));
   const movesOn = onlyChecksWait && !toolsWait;
   const passAndLeave = isLast ? 'section.passAndFinish' : 'section.passAndGoOn';
