@@ -15,6 +15,7 @@ test('questions', async ({ app }) => {
   await app.tap('Camera');
   await app.tap('Take photo');
   await app.tap('Done');
+  await app.button('Edit question').waitFor();
   await shoot(app, 'questions-sheet');
   await app.tap('Edit question');
   await shoot(app, 'questions-edit');

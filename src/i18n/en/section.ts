@@ -9,7 +9,7 @@ export const section = {
     tires: 'Tires still to measure',
     brakes: 'Brakes still to measure',
   },
-  answerEach: 'Answer these one by one',
+  answerEach: 'Answer one by one',
   noChecksLeft: 'No checks remaining',
   passed_one: '{{count}} check passed',
   passed_other: '{{count}} checks passed',
