@@ -33,17 +33,32 @@ export function usePadHeight(): number {
   return keys + TALL_CAPTION * useWindowDimensions().fontScale;
 }
 
-export function FigurePad({ fields, whenClosed }: Props): ReactNode {
+/** Going back leaves the field too. A sheet sees to that for its own pad. */
+function LeaveOnBack(): null {
   const pad = usePad();
-  const colors = useColors();
   const navigation = useStack();
   const inSheet = use(InSheet);
-  const { fieldId, typed, restart, refusal, question } = useStore(pad.state);
-  // Going back leaves the field too. A sheet sees to that for its own pad.
-  usePreventRemove(typed !== null && !inSheet, ({ data }) =>
+  const isTyping = useStore(pad.state, ({ typed }) => typed !== null);
+  usePreventRemove(isTyping && !inSheet, ({ data }) =>
     pad.leave(() => navigation.dispatch(data.action)),
   );
+  return null;
+}
 
+/** In two parts, since guarding the way back redraws whatever asked for it. */
+export function FigurePad(props: Props): ReactNode {
+  return (
+    <>
+      <DockedPad {...props} />
+      <LeaveOnBack />
+    </>
+  );
+}
+
+function DockedPad({ fields, whenClosed }: Props): ReactNode {
+  const pad = usePad();
+  const colors = useColors();
+  const { fieldId, typed, restart, refusal, question } = useStore(pad.state);
   const field = fields.find(({ id }) => id === fieldId);
   if (!field) return whenClosed;
 

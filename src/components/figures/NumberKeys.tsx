@@ -1,6 +1,6 @@
 import { getStringAsync } from 'expo-clipboard';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { t } from '../../i18n';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,15 +19,18 @@ interface Props {
 const ROWS = ['123', '456', '789'];
 const GAP = 6;
 
-export const NumberKeys = memo(function NumberKeys({
+function useRowStyle(): StyleProp<ViewStyle> {
+  return [styles.row, { minHeight: useKeyHeight() }];
+}
+
+/** These stay as they are from one field to the next. */
+const TypingKeys = memo(function TypingKeys({
   isCode,
   signed,
-  hasPrevious,
-  nextLabel,
-}: Props): ReactNode {
+}: Pick<Props, 'isCode' | 'signed'>): ReactNode {
   const pad = usePad();
   const spoken: Record<string, string> = { '.': t('figures.decimal'), '±': t('figures.minus') };
-  const row = [styles.row, { minHeight: useKeyHeight() }];
+  const row = useRowStyle();
   const typingKey = (key: string): ReactNode => (
     <Key
       key={key}
@@ -39,31 +42,44 @@ export const NumberKeys = memo(function NumberKeys({
     </Key>
   );
   return (
-    <View style={styles.keys}>
-      <View style={styles.digits}>
-        {ROWS.map((keys) => (
-          <View key={keys} style={row}>
-            {[...keys].map(typingKey)}
-          </View>
-        ))}
-        <View style={row}>
-          {isCode ? (
-            <WordKey icon="eraser" label={t('figures.clear')} onPress={() => pad.clear()} />
-          ) : (
-            typingKey('.')
-          )}
-          {typingKey('0')}
-          {signed ? (
-            typingKey('±')
-          ) : (
-            <WordKey
-              icon="content-paste"
-              label={t('figures.paste')}
-              onPress={async () => pad.paste(await getStringAsync().catch(() => ''))}
-            />
-          )}
+    <View style={styles.digits}>
+      {ROWS.map((keys) => (
+        <View key={keys} style={row}>
+          {[...keys].map(typingKey)}
         </View>
+      ))}
+      <View style={row}>
+        {isCode ? (
+          <WordKey icon="eraser" label={t('figures.clear')} onPress={() => pad.clear()} />
+        ) : (
+          typingKey('.')
+        )}
+        {typingKey('0')}
+        {signed ? (
+          typingKey('±')
+        ) : (
+          <WordKey
+            icon="content-paste"
+            label={t('figures.paste')}
+            onPress={async () => pad.paste(await getStringAsync().catch(() => ''))}
+          />
+        )}
       </View>
+    </View>
+  );
+});
+
+export const NumberKeys = memo(function NumberKeys({
+  isCode,
+  signed,
+  hasPrevious,
+  nextLabel,
+}: Props): ReactNode {
+  const pad = usePad();
+  const row = useRowStyle();
+  return (
+    <View style={styles.keys}>
+      <TypingKeys isCode={isCode} signed={signed} />
       <View style={styles.actions}>
         <View style={row}>
           <Key

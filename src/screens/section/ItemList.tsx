@@ -51,7 +51,7 @@ function subjectsOf({ items }: ReportSection): Subject[] {
 type RowProps = RowPlace & Pick<Props, 'onOpen'> & { sectionId: string; subject: Subject };
 
 /** Each row reads its own item, so an answer never redraws the list. */
-function Row({ sectionId, subject, onOpen, ...place }: RowProps): ReactNode {
+const Row = memo(function Row({ sectionId, subject, onOpen, ...place }: RowProps): ReactNode {
   const item = useSection(sectionId, ({ items }) => items.find((one) => one.subject === subject));
   if (!item) return null;
   return isDraftItem(item) ? (
@@ -59,7 +59,7 @@ function Row({ sectionId, subject, onOpen, ...place }: RowProps): ReactNode {
   ) : (
     <SignedItemRow item={item} {...place} />
   );
-}
+});
 
 export const ItemList = memo(function ItemList({
   section,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePaints } from '../../providers/theme';
 import { RADIUS, SPACE } from '../../theme/layout';
@@ -34,10 +34,10 @@ export function RowFrame({ title, first, last, slim, children }: Props): ReactNo
 }
 
 /** Its side borders inset it, which saves a view for each row. */
-export function Hairline(): ReactNode {
+export const Hairline = memo(function Hairline(): ReactNode {
   const { ground, edge } = usePaints();
   return <View style={[styles.hairline, ground.fill, edge.surface]} />;
-}
+});
 
 const styles = StyleSheet.create({
   row: { padding: SPACE.gutter, gap: SPACE.gap },

@@ -29,7 +29,11 @@ export function SectionEnd({ section }: { section: SectionHead }): ReactNode {
   const [dialog, setDialog] = useState<'add' | 'skip' | null>(null);
   const close = (): void => setDialog(null);
   const readItems = useReadItems(section.id);
-  const count = useSection(section.id, ({ items }) => skippableAmong(items).length) ?? 0;
+  const canSkip = useSection(section.id, ({ items }) => items.some(isUnanswered));
+  // Only the dialog shows it, and it changes with every answer.
+  const count =
+    useSection(section.id, ({ items }) => (dialog === 'skip' ? skippableAmong(items).length : 0)) ??
+    0;
 
   const skip = (reason: string | null): void => {
     const skippable = skippableAmong(readItems());
@@ -50,7 +54,7 @@ export function SectionEnd({ section }: { section: SectionHead }): ReactNode {
           label={t('section.addItem')}
           onPress={() => pad.leave(() => setDialog('add'))}
         />
-        {count > 0 && (
+        {canSkip && (
           <Button
             compact
             look="tint"

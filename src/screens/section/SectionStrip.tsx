@@ -21,19 +21,24 @@ interface Props {
 /** How much of the previous tab stays in sight, where the chosen one leaves room. */
 const LEAD_IN = 56;
 
-const countOf = remembered((section: ReportSection) => describeProgress(sectionProgress(section)));
+const tabOf = remembered((section: ReportSection) => ({
+  value: section.id,
+  label: section.title,
+  count: describeProgress(sectionProgress(section)),
+}));
+
+type TabsProps = Props & { onPlaced: (sectionId: string, place: LayoutRectangle) => void };
+
+/** Follows the counts by itself, so that an answer does not redraw the scroller around it. */
+function SectionTabs({ sectionId, ...handlers }: TabsProps): ReactNode {
+  const tabs = useReport(({ sections }) => sections.map((section) => tabOf(section)));
+  return <HeaderTabs tabs={tabs} chosen={sectionId} {...handlers} />;
+}
 
 export const SectionStrip = memo(function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
   const navigation = useStack();
   const pad = usePad();
   const { inspectionId } = useOpenInspection();
-  const tabs = useReport(({ sections }) =>
-    sections.map((section) => ({
-      value: section.id,
-      label: section.title,
-      count: countOf(section),
-    })),
-  );
   const choose = useCallback((id: string) => pad.leave(() => onChoose(id)), [pad, onChoose]);
 
   const scroller = useRef<ScrollView>(null);
@@ -64,7 +69,7 @@ export const SectionStrip = memo(function SectionStrip({ sectionId, onChoose }: 
           showChosen();
         }}
       >
-        <HeaderTabs tabs={tabs} chosen={sectionId} onChoose={choose} onPlaced={notePlace} />
+        <SectionTabs sectionId={sectionId} onChoose={choose} onPlaced={notePlace} />
       </ScrollView>
       <IconButton
         icon="magnify"
