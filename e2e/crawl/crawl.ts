@@ -48,6 +48,8 @@ export async function crawl(app: Inspector, state: string, choice: Choice) {
     const key = named.get(control)!;
     const where = `${state}: ${control}${how.twice ? ', twice' : ''}`;
     await bringBack(key);
+    // A list that was mounted anew may not draw the row where the survey saw it.
+    if (!(await visit.handle.evaluate((inPage, name) => inPage.aimAt(name), key))) await relaunch();
     expect.soft(app.errors.splice(0), `${where}: errors on the way back to it`).toEqual([]);
     const outcome = await visit.handle
       .evaluate((inPage, asked) => inPage.press(asked.key, asked.how), { key, how })

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { openSample } from '../support/sample';
 import { test } from '../support/test';
 import { shoot } from './shoot';
@@ -19,6 +19,7 @@ test('the sample inspection, as the README shows it', async ({ app }) => {
   await app.back();
   await openSample(app, 'signed');
   await app.tap('Exports');
+  mkdirSync('screenshots', { recursive: true });
   writeFileSync('screenshots/sample-report.pdf', (await app.receive('Share full report')).bytes);
   await shoot(app, 'sample-exports');
 });

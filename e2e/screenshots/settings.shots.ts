@@ -28,8 +28,12 @@ test('paywall', async ({ app }) => {
   await shoot(app, 'paywall');
   await app.turnKnob('online', false);
   await shoot(app, 'paywall-offline');
+});
+
+test('buying a plan', async ({ app }) => {
   await app.turnKnob('store', 'unreachable');
-  await app.turnKnob('online', true);
+  await openSettings(app, 'Plan and purchases');
+  await expect(app.button('Try again')).toBeVisible();
   await shoot(app, 'paywall-unreachable');
   await app.turnKnob('store', 'refused');
   await app.turnKnob('plan', 'expired');
@@ -60,11 +64,12 @@ test('backup and restore', async ({ app }) => {
   await app.tap('Choose a folder');
   await shoot(app, 'backup-failed');
   await app.turnKnob('disk', 'slow');
-  const receiving = app.receive('Choose a folder');
+  await app.tap('Choose a folder');
   await expect(app.heading('Backing up')).toBeVisible();
   await shoot(app, 'backup-running');
+  await app.tap('Cancel');
   await app.turnKnob('disk', 'sound');
-  const { bytes } = await receiving;
+  const { bytes } = await app.receive('Choose a folder');
   await expect(app.heading('Backup saved')).toBeVisible();
   await shoot(app, 'backup-saved');
   await app.tap('Done');

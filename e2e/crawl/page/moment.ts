@@ -108,7 +108,9 @@ export async function rewind(moment: Moment, renewed: Renewed = 'nothing') {
   if (!app) return;
   const { key, name } = app.stack.routes.at(-1)!;
   if (renewed === 'screen') newKeys.set(key, `${name}-${++mounts}`);
-  if (renewed === 'app' || !appIsOpen() || !(await restoreScreens(app))) {
+  // The rescue has closed the storage that `reopen` would close again.
+  if (!appIsOpen()) throw new Error('Only a relaunch leads back');
+  if (renewed === 'app' || !(await restoreScreens(app))) {
     await reopen();
     if (appIsOpen()) await restoreScreens(app);
   }

@@ -20,8 +20,8 @@ export function shown(selector: string) {
 }
 
 export function nameOf(element: Element) {
-  // Icons are letters of a private range.
-  return (element.ariaLabel ?? element.textContent).replace(/\p{Co}/gu, '').trim();
+  // Icons are letters of a private range, and a time differs after a relaunch.
+  return (element.ariaLabel ?? element.textContent).replace(/\p{Co}|\d+:\d\d\s[AP]M/gu, '').trim();
 }
 
 function describe(element: Element) {
