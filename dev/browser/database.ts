@@ -42,7 +42,8 @@ export const browserDatabases: Databases = {
     const query = queryOn(database);
     return {
       async query(sql, params) {
-        if (/^\s*(INSERT|UPDATE|DELETE|CREATE)/.test(sql)) await beforeWrite();
+        // A migration reaches the disk once, so its last statement stands for it all.
+        if (/^\s*(INSERT|UPDATE|DELETE|PRAGMA user_version =)/.test(sql)) await beforeWrite();
         return query(sql, params);
       },
       snapshot: async (path) => browserFiles.write(path, await database.serializeAsync()),
