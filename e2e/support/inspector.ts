@@ -187,8 +187,15 @@ export class Inspector {
     await this.tap('Hide the number pad');
   }
 
-  async photograph(title: string, shots = 1) {
+  /** In a browser a list reads its place 100 ms after a scroll, and a covered one reads 0. */
+  async openCamera(title: string) {
+    await this.button(`Photograph ${title}`).scrollIntoViewIfNeeded();
+    await this.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 150)));
     await this.tap(`Photograph ${title}`);
+  }
+
+  async photograph(title: string, shots = 1) {
+    await this.openCamera(title);
     for (let shot = 0; shot < shots; shot++) await this.tap('Take photo');
     await this.tap('Done');
     await expect(this.button('Take photo')).toBeHidden();
