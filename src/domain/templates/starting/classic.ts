@@ -12,6 +12,8 @@ import { underside } from '../catalogue/underside';
 import { againstPlacard, wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 import { CAUTIONS } from './cautions';
+import { runs } from './runs';
+import { hotRecheck, testDrive } from './sharedSections';
 
 export const classic = startingTemplate('classic', 'Classic', [
   section('Provenance', 'papers', 2, [
@@ -75,11 +77,7 @@ export const classic = startingTemplate('classic', 'Classic', [
     engine.coldTemperature,
     period.fuelHoses,
     engine.mounts,
-    engine.valveCover,
-    engine.belt,
-    engine.hoses,
-    engine.radiator,
-    engine.oilCoolantMix,
+    ...runs.gasketsAndCooling,
     period.ignition,
     period.tank,
   ]),
@@ -107,11 +105,7 @@ export const classic = startingTemplate('classic', 'Classic', [
       wheels.padLining,
       period.hoseAge,
       period.masterCylinder,
-      wheels.brakeHoses,
-      wheels.drumHoses,
-      period.drums,
-      wheels.pedal,
-      wheels.parkingBrake,
+      ...runs.brakeWorks,
       underside.steeringBox,
       underside.joints,
       underside.dampers,
@@ -146,18 +140,13 @@ export const classic = startingTemplate('classic', 'Classic', [
   section('Cabin and wiring', 'cabin', 0.75, [
     period.loom,
     cabin.gauges,
-    body.headlamps,
-    body.signalLamps,
-    body.wipers,
+    ...runs.lampsAndWipers,
     period.heaterCore,
     period.belts,
     cabin.seats,
     cabin.windows,
   ]),
-  section(
-    'Test drive',
-    'drive',
-    1.25,
+  testDrive(
     [
       period.walkingStop,
       drive.power,
@@ -171,25 +160,13 @@ export const classic = startingTemplate('classic', 'Classic', [
       drive.distance,
       drive.topSpeed,
     ],
-    CAUTIONS.drive,
-  ),
-  section(
-    'Hot recheck',
-    'recheck',
     1.25,
-    [
-      wheels.brakeHeat,
-      running.oilPressure,
-      running.gaugeTemperature,
-      running.idleSpeed,
-      running.vacuum,
-      running.engagementDelay,
-      cabin.hotVent,
-      // A sound prewar engine makes far less than a modern one.
-      { ...running.compression, pass: band([40, null]) },
-      running.freshLeaks,
-      running.hotRestart,
-    ],
-    CAUTIONS.hot,
   ),
+  hotRecheck([
+    ...runs.hotByGauge,
+    // A sound prewar engine makes far less than a modern one.
+    { ...running.compression, pass: band([40, null]) },
+    running.freshLeaks,
+    running.hotRestart,
+  ]),
 ]);

@@ -1,6 +1,5 @@
 import { body } from '../catalogue/body';
 import { cabin } from '../catalogue/cabin';
-import { classic } from '../catalogue/classic';
 import { drive } from '../catalogue/drive';
 import { electric } from '../catalogue/electric';
 import { engine } from '../catalogue/engine';
@@ -9,12 +8,12 @@ import { imported } from '../catalogue/imported';
 import { papers } from '../catalogue/papers';
 import { running } from '../catalogue/running';
 import { traction } from '../catalogue/traction';
-import { truck } from '../catalogue/truck';
 import { underside } from '../catalogue/underside';
 import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 import { CAUTIONS } from './cautions';
-import { charging, tractionBattery } from './highVoltage';
+import { runs } from './runs';
+import { charging, testDrive, tractionBattery } from './sharedSections';
 
 export const ev = startingTemplate('ev', 'EV, PHEV', [
   section('History', 'papers', 2, [
@@ -74,16 +73,9 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     electric.handles,
     electric.sensors,
     electric.glassRoof,
-    body.trunk,
-    truck.cargoFloor,
-    truck.tailgate,
-    truck.cargoDoors,
-    body.topOperation,
-    body.topFabric,
+    ...runs.cargoAndTop,
     body.glassDates,
-    body.headlamps,
-    body.signalLamps,
-    body.wipers,
+    ...runs.lampsAndWipers,
     body.mirrors,
   ]),
   section('Tires', 'tires', 1, [
@@ -94,15 +86,7 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     wheels.rims,
     wheels.jack,
   ]),
-  section('Brakes', 'brakes', 1.25, [
-    wheels.padLining,
-    electric.discRust,
-    wheels.brakeHoses,
-    wheels.drumHoses,
-    classic.drums,
-    wheels.pedal,
-    wheels.parkingBrake,
-  ]),
+  section('Brakes', 'brakes', 1.25, [wheels.padLining, electric.discRust, ...runs.brakeWorks]),
   section(
     'Underside and pack',
     'underside',
@@ -148,30 +132,24 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
     cabin.screens,
     electric.software,
   ]),
-  section(
-    'Test drive',
-    'drive',
-    1.5,
-    [
-      electric.pedestrianSound,
-      electric.power,
-      electric.handover,
-      electric.chargeSwing,
-      drive.clutch,
-      electric.regeneration,
-      electric.frictionBraking,
-      electric.driveNoise,
-      drive.tracking,
-      drive.vibration,
-      drive.bumps,
-      drive.bearings,
-      imported.allWheelDrive,
-      drive.aids,
-      drive.distance,
-      drive.topSpeed,
-      electric.consumption,
-    ],
-    CAUTIONS.drive,
-  ),
+  testDrive([
+    electric.pedestrianSound,
+    electric.power,
+    electric.handover,
+    electric.chargeSwing,
+    drive.clutch,
+    electric.regeneration,
+    electric.frictionBraking,
+    electric.driveNoise,
+    drive.tracking,
+    drive.vibration,
+    drive.bumps,
+    drive.bearings,
+    imported.allWheelDrive,
+    drive.aids,
+    drive.distance,
+    drive.topSpeed,
+    electric.consumption,
+  ]),
   section('Recheck', 'recheck', 1.25, [wheels.brakeHeat, electric.newAlerts, electric.freshLeaks]),
 ]);

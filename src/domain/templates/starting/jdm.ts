@@ -1,6 +1,5 @@
 import { body } from '../catalogue/body';
 import { cabin } from '../catalogue/cabin';
-import { classic } from '../catalogue/classic';
 import { diesel } from '../catalogue/diesel';
 import { drive } from '../catalogue/drive';
 import { engine } from '../catalogue/engine';
@@ -13,6 +12,8 @@ import { underside } from '../catalogue/underside';
 import { againstPlacard, wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 import { CAUTIONS } from './cautions';
+import { runs } from './runs';
+import { brakes, hotRecheck, testDrive } from './sharedSections';
 
 export const jdm = startingTemplate('import', 'Import, JDM', [
   section('Import history', 'papers', 2, [
@@ -39,11 +40,7 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
       hint: 'From an invoice or the cover’s sticker, which may give a Japanese era year. N/A with a chain.',
     },
     imported.engineCode,
-    engine.valveCover,
-    engine.belt,
-    engine.hoses,
-    engine.radiator,
-    engine.oilCoolantMix,
+    ...runs.gasketsAndCooling,
     imported.turbo,
     imported.towers,
     engine.aprons,
@@ -90,17 +87,10 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     body.finish,
     body.rust,
     body.doors,
-    body.trunk,
-    truck.cargoFloor,
-    truck.tailgate,
-    truck.cargoDoors,
-    body.topOperation,
-    body.topFabric,
+    ...runs.cargoAndTop,
     imported.aero,
     imported.beam,
-    body.headlamps,
-    body.signalLamps,
-    body.wipers,
+    ...runs.lampsAndWipers,
   ]),
   section('Tires', 'tires', 1, [
     imported.placardPressure,
@@ -113,14 +103,7 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     wheels.sidewalls,
     imported.fitment,
   ]),
-  section('Brakes', 'brakes', 1.25, [
-    wheels.padLining,
-    wheels.brakeHoses,
-    wheels.drumHoses,
-    classic.drums,
-    wheels.pedal,
-    wheels.parkingBrake,
-  ]),
+  brakes,
   section(
     'Underside',
     'underside',
@@ -155,43 +138,25 @@ export const jdm = startingTemplate('import', 'Import, JDM', [
     cabin.windows,
     cabin.gauges,
   ]),
-  section(
-    'Test drive',
-    'drive',
-    1.5,
-    [
-      drive.power,
-      drive.shifting,
-      drive.clutch,
-      drive.braking,
-      drive.tracking,
-      drive.bearings,
-      imported.allWheelDrive,
-      truck.fourWheelDrive,
-      imported.rearSteering,
-      imported.boost,
-      drive.distance,
-      drive.topSpeed,
-    ],
-    CAUTIONS.drive,
-  ),
-  section(
-    'Hot recheck',
-    'recheck',
-    1.25,
-    [
-      wheels.brakeHeat,
-      running.oilPressure,
-      running.gaugeTemperature,
-      running.idleSpeed,
-      running.vacuum,
-      running.engagementDelay,
-      cabin.hotVent,
-      running.compression,
-      truck.blowBy,
-      running.freshLeaks,
-      running.hotRestart,
-    ],
-    CAUTIONS.hot,
-  ),
+  testDrive([
+    drive.power,
+    drive.shifting,
+    drive.clutch,
+    drive.braking,
+    drive.tracking,
+    drive.bearings,
+    imported.allWheelDrive,
+    truck.fourWheelDrive,
+    imported.rearSteering,
+    imported.boost,
+    drive.distance,
+    drive.topSpeed,
+  ]),
+  hotRecheck([
+    ...runs.hotByGauge,
+    running.compression,
+    truck.blowBy,
+    running.freshLeaks,
+    running.hotRestart,
+  ]),
 ]);

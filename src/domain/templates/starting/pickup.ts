@@ -1,6 +1,5 @@
 import { body } from '../catalogue/body';
 import { cabin } from '../catalogue/cabin';
-import { classic } from '../catalogue/classic';
 import { diesel } from '../catalogue/diesel';
 import { drive } from '../catalogue/drive';
 import { electric } from '../catalogue/electric';
@@ -9,7 +8,6 @@ import { fluids } from '../catalogue/fluids';
 import { has } from '../catalogue/has';
 import { imported } from '../catalogue/imported';
 import { papers } from '../catalogue/papers';
-import { running } from '../catalogue/running';
 import { towing } from '../catalogue/towing';
 import { traction } from '../catalogue/traction';
 import { truck } from '../catalogue/truck';
@@ -17,7 +15,15 @@ import { underside } from '../catalogue/underside';
 import { wheels } from '../catalogue/wheels';
 import { section, startingTemplate } from './assemble';
 import { CAUTIONS } from './cautions';
-import { charging, tractionBattery } from './highVoltage';
+import { runs } from './runs';
+import {
+  brakes,
+  charging,
+  coldStart,
+  hotRecheck,
+  testDrive,
+  tractionBattery,
+} from './sharedSections';
 
 export const pickup = startingTemplate('pickup', 'Pickup, van', [
   section('History', 'papers', 2, [
@@ -43,11 +49,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     engine.measuredAmps,
     engine.batteryAge,
     engine.mounts,
-    engine.valveCover,
-    engine.belt,
-    engine.hoses,
-    engine.radiator,
-    engine.oilCoolantMix,
+    ...runs.gasketsAndCooling,
     traction.orangeCables,
   ]),
   section('Fluids', 'fluids', 1, [electric.coolant, ...Object.values(fluids)]),
@@ -60,25 +62,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     diesel.tuner,
     diesel.preheat,
   ]),
-  section(
-    'Cold start',
-    'start',
-    1.25,
-    [
-      running.crankingVoltage,
-      running.chargingVoltage,
-      electric.converter,
-      running.engineLamp,
-      running.airbagLamp,
-      running.absLamp,
-      running.pressureLamp,
-      running.otherLamps,
-      running.coldStart,
-      running.noise,
-      running.smoke,
-    ],
-    CAUTIONS.running,
-  ),
+  coldStart,
   tractionBattery,
   charging,
   section('Body and cargo', 'body', 0.75, [
@@ -97,9 +81,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     body.topOperation,
     body.topFabric,
     truck.upfit,
-    body.headlamps,
-    body.signalLamps,
-    body.wipers,
+    ...runs.lampsAndWipers,
     body.mirrors,
   ]),
   section('Tires', 'tires', 1.25, [
@@ -114,14 +96,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     truck.spareWinch,
     { ...wheels.jack, appliesTo: has.noSpare },
   ]),
-  section('Brakes', 'brakes', 1.25, [
-    wheels.padLining,
-    wheels.brakeHoses,
-    wheels.drumHoses,
-    classic.drums,
-    wheels.pedal,
-    wheels.parkingBrake,
-  ]),
+  brakes,
   section(
     'Frame and axles',
     'underside',
@@ -142,12 +117,7 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
       underside.axles,
       truck.transferCase,
       truck.axleOil,
-      underside.lines,
-      underside.brakeLines,
-      underside.exhaust,
-      underside.converter,
-      traction.packCase,
-      electric.driveUnits,
+      ...runs.pipesAndPack,
     ],
     CAUTIONS.underneath,
   ),
@@ -163,59 +133,17 @@ export const pickup = startingTemplate('pickup', 'Pickup, van', [
     electric.heat,
     cabin.cooling,
     cabin.heating,
-    cabin.belts,
-    cabin.airbags,
-    cabin.wear,
-    cabin.seats,
-    cabin.rearCompartment,
-    electric.batteryFan,
-    cabin.windows,
-    cabin.gauges,
-    cabin.blower,
-    cabin.screens,
+    ...runs.seatsAndControls,
   ]),
-  section(
-    'Test drive',
-    'drive',
-    1.5,
-    [
-      drive.power,
-      electric.power,
-      drive.shifting,
-      drive.clutch,
-      electric.handover,
-      electric.chargeSwing,
-      electric.regeneration,
-      drive.braking,
-      drive.tracking,
-      drive.vibration,
-      truck.shimmy,
-      drive.axleNoise,
-      drive.bearings,
-      truck.fourWheelDrive,
-      imported.allWheelDrive,
-      drive.distance,
-      drive.topSpeed,
-    ],
-    CAUTIONS.drive,
-  ),
-  section(
-    'Hot recheck',
-    'recheck',
-    1.25,
-    [
-      wheels.brakeHeat,
-      running.idleSpeed,
-      running.coolantTemperature,
-      running.fuelTrim,
-      running.engagementDelay,
-      cabin.hotVent,
-      truck.blowBy,
-      running.freshLeaks,
-      running.hotRestart,
-      running.newLamps,
-      electric.newAlerts,
-    ],
-    CAUTIONS.hot,
-  ),
+  testDrive([
+    ...runs.pullingAndStopping,
+    truck.shimmy,
+    drive.axleNoise,
+    drive.bearings,
+    truck.fourWheelDrive,
+    imported.allWheelDrive,
+    drive.distance,
+    drive.topSpeed,
+  ]),
+  hotRecheck([...runs.hotByScanTool, ...runs.lastLook]),
 ]);
