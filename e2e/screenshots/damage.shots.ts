@@ -62,7 +62,7 @@ test('a draft with many losses', async ({ app }) => {
   await shoot(app, 'losses-signing');
   await app.tap('Cancel', app.dialog);
   await app.back();
-  await app.tap('Show all 14');
+  await app.tap('Show 11 more');
   await app.tap('I have checked them');
   await expect(app.text('14 things to check again')).toBeHidden();
 });

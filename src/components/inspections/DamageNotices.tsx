@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { acceptLosses } from '../../domain/inspection/losses';
 import { useEdit } from '../../hooks/useEdit';
@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
+import { ShowMore, useBatches } from '../ui/ShowMore';
 import { Text } from '../ui/Text';
 
 /** One lost page can cost dozens of answers, which would bury the screen under them. */
@@ -30,7 +31,7 @@ export function LossRow({ title, detail, open }: ShownLoss): ReactNode {
 function Losses(): ReactNode {
   const edit = useEdit();
   const losses = useLosses();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const { shown, next, showMore } = useBatches(losses, SHOWN_AT_FIRST);
   const count = losses.length;
   if (count === 0) return null;
   const title = t('damage.lossesTitle', { count });
@@ -38,19 +39,13 @@ function Losses(): ReactNode {
     <>
       <Notice tone="advisory" icon="alert" title={title} detail={t('damage.lossesDetail')} />
       <RowCard role="group" aria-label={title}>
-        {losses.slice(0, shown).map((loss) => (
+        {shown.map((loss) => (
           <LossRow key={loss.row} {...loss} />
         ))}
-        <View style={styles.row}>
-          {count > shown ? (
-            <Button
-              compact
-              look="plain"
-              trailingIcon="chevron-down"
-              label={t('backup.showAllLost', { count })}
-              onPress={() => setShown(Infinity)}
-            />
-          ) : (
+        {next.length > 0 ? (
+          <ShowMore count={next.length} onPress={showMore} />
+        ) : (
+          <View style={styles.row}>
             <Button
               compact
               look="tint"
@@ -58,8 +53,8 @@ function Losses(): ReactNode {
               label={t('damage.accept', { count })}
               onPress={() => edit(acceptLosses)}
             />
-          )}
-        </View>
+          </View>
+        )}
       </RowCard>
     </>
   );

@@ -17,7 +17,6 @@ export const backup = {
   shortFile: 'That folder did not keep the whole file. Choose another, such as one on this phone.',
   lost: 'Some data was already damaged',
   lostDetail: 'Everything else is in the backup.',
-  showAllLost: 'Show all {{count}}',
   unknownVehicle: 'Unknown vehicle',
   otherData: 'Other data',
   loss: {

@@ -1,14 +1,31 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeLosses, type Loss } from '../../backup/losses';
 import { RowCard } from '../../components/ui/Card';
-import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
+import { ShowMore, useBatches } from '../../components/ui/ShowMore';
 import { Text } from '../../components/ui/Text';
 import { t } from '../../i18n';
 import { SPACE } from '../../theme/layout';
 
 const SHOWN_AT_FIRST = { inspections: 4, lossesEach: 3 };
+
+function OwnLosses({ title, details }: { title: string; details: string[] }): ReactNode {
+  const { shown, next, showMore } = useBatches(details, SHOWN_AT_FIRST.lossesEach);
+  return (
+    <>
+      <View accessible style={[styles.row, next.length > 0 && styles.cutShort]}>
+        <Text variant="bodyStrong">{title}</Text>
+        {shown.map((words, line) => (
+          <Text key={line} variant="meta" color="muted">
+            {words}
+          </Text>
+        ))}
+      </View>
+      {next.length > 0 && <ShowMore count={next.length} onPress={showMore} />}
+    </>
+  );
+}
 
 interface Props {
   losses: Loss[];
@@ -22,36 +39,22 @@ export function LossList({
   title = t('backup.lost'),
   detail = t('backup.lostDetail'),
 }: Props): ReactNode {
-  const [showingAll, setShowingAll] = useState(false);
+  const { shown, next, showMore } = useBatches(describeLosses(losses), SHOWN_AT_FIRST.inspections);
   if (losses.length === 0) return null;
-  const most = showingAll ? undefined : SHOWN_AT_FIRST;
-  const shown = describeLosses(losses)
-    .slice(0, most?.inspections)
-    .map((group) => ({ ...group, details: group.details.slice(0, most?.lossesEach) }));
   return (
     <>
       <Notice tone="advisory" icon="file-alert-outline" title={title} detail={detail} />
       <RowCard>
-        {shown.map(({ inspectionId, title: owner, details }) => (
-          <View key={inspectionId} accessible style={styles.row}>
-            <Text variant="bodyStrong">{owner}</Text>
-            {details.map((words, line) => (
-              <Text key={line} variant="meta" color="muted">
-                {words}
-              </Text>
-            ))}
-          </View>
+        {shown.map((group) => (
+          <OwnLosses key={group.inspectionId} {...group} />
         ))}
-        {shown.flatMap(({ details }) => details).length < losses.length && (
-          <ListRow
-            title={t('backup.showAllLost', { count: losses.length })}
-            endIcon="chevron-down"
-            onPress={() => setShowingAll(true)}
-          />
-        )}
+        {next.length > 0 && <ShowMore count={next.length} onPress={showMore} />}
       </RowCard>
     </>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACE.gutter, gap: SPACE.tight } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.gutter, gap: SPACE.tight },
+  cutShort: { paddingBottom: 0 },
+});

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
+import { SwitchOffer } from '../../components/facts/SwitchOffer';
 import type { DrawingId } from '../../domain/drawings/drawings';
 import { followFacts, isHeldBack } from '../../domain/inspection/factEdits';
 import { redrawnBy } from '../../domain/inspection/pinEdits';
@@ -9,7 +7,6 @@ import { useUndoableEdit } from '../../hooks/useEdit';
 import { useInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { describeRedrawn } from '../../i18n/describeFacts';
-import { SPACE } from '../../theme/layout';
 
 /** Shown where a late lookup or an upgrade has left work on another vehicle's drawing. */
 export function DrawingOffer({ drawing }: { drawing: DrawingId }): ReactNode {
@@ -23,15 +20,11 @@ export function DrawingOffer({ drawing }: { drawing: DrawingId }): ReactNode {
     editWithUndo({ title: t('diagram.offer.done'), detail }, followFacts);
   };
   return (
-    <Notice
-      icon="swap-horizontal"
-      tone="advisory"
+    <SwitchOffer
       title={t('diagram.offer.title')}
       detail={t('diagram.offer.detail')}
-    >
-      <Button compact label={t('diagram.offer.action')} style={styles.action} onPress={redraw} />
-    </Notice>
+      label={t('diagram.offer.action')}
+      onPress={redraw}
+    />
   );
 }
-
-const styles = StyleSheet.create({ action: { marginTop: SPACE.gap } });
