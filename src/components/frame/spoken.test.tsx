@@ -1,8 +1,10 @@
-import { render, renderHook, screen } from '@testing-library/react-native';
+import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { ColorsProvider } from '../../providers/theme';
 import { lightColors } from '../../theme/colors';
 import { JobProgress } from '../ui/JobProgress';
+import { Stepper } from '../ui/Stepper';
 import { useLiveRegion } from './useLiveRegion';
 
 it('tells VoiceOver each change of a live region, and leaves TalkBack to notice it', () => {
@@ -12,6 +14,22 @@ it('tells VoiceOver each change of a live region, and leaves TalkBack to notice 
   rerender('Saved');
   expect(result.current).toEqual({ 'aria-live': 'polite' });
   expect(announce.mock.calls.flat()).toEqual(Platform.OS === 'ios' ? ['Saving', 'Saved'] : []);
+});
+
+it('tells VoiceOver a stepper’s value after a step, and not when its screen opens', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  function Decimals() {
+    const [count, setCount] = useState(1);
+    const onStep = (by: number) => setCount(count + by);
+    return <Stepper canDecrease canIncrease label="Decimals" value={`${count}`} onStep={onStep} />;
+  }
+  render(
+    <ColorsProvider value={lightColors}>
+      <Decimals />
+    </ColorsProvider>,
+  );
+  fireEvent.press(screen.getAllByRole('button')[1]);
+  expect(announce.mock.calls.flat()).toEqual(Platform.OS === 'ios' ? ['2'] : []);
 });
 
 it('gives progress with its range, without which VoiceOver reads no value', () => {

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
+import { useLiveRegion } from '../frame/useLiveRegion';
 import { buzz } from '../haptics';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -11,11 +12,22 @@ interface Props {
   onStep: (by: 1 | -1) => void;
   canDecrease: boolean;
   canIncrease: boolean;
-  /** The value: plain text, or an element such as a text field. */
-  children: ReactNode;
+  value: string;
+  /** Shows the value in another way, such as in a text field. */
+  children?: ReactNode;
 }
 
-export function Stepper({ label, onStep, canDecrease, canIncrease, children }: Props): ReactNode {
+export function Stepper({
+  label,
+  onStep,
+  canDecrease,
+  canIncrease,
+  value,
+  children,
+}: Props): ReactNode {
+  // Opening a screen must not read out its steppers.
+  const [stepped, setStepped] = useState(false);
+  const live = useLiveRegion(stepped ? value : '');
   const button = (by: 1 | -1): ReactNode => (
     <IconButton
       icon={by > 0 ? 'plus' : 'minus'}
@@ -26,6 +38,7 @@ export function Stepper({ label, onStep, canDecrease, canIncrease, children }: P
       disabled={by > 0 ? !canIncrease : !canDecrease}
       onPress={() => {
         buzz();
+        setStepped(true);
         onStep(by);
       }}
     />
@@ -33,12 +46,10 @@ export function Stepper({ label, onStep, canDecrease, canIncrease, children }: P
   return (
     <View role="group" aria-label={label} style={styles.stepper}>
       {button(-1)}
-      <View aria-live="polite" style={[layout.centered, styles.value]}>
-        {typeof children === 'object' ? (
-          children
-        ) : (
+      <View {...live} style={[layout.centered, styles.value]}>
+        {children ?? (
           <Text variant="title" tabular>
-            {children}
+            {value}
           </Text>
         )}
       </View>

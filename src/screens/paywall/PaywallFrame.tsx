@@ -95,7 +95,7 @@ export function PaywallFrame({ action, notice, footer, children }: Props): React
         </View>
       </ScrollView>
       <ScreenToastPlace />
-      <View aria-live="polite">{!!notice && <View style={layout.page}>{notice}</View>}</View>
+      {notice}
       {footer ?? (
         <BottomBar>
           <Button grow={1} label={t('common.done')} onPress={navigation.goBack} />

@@ -15,7 +15,7 @@ import { PaywallFrame } from './PaywallFrame';
 import { PlanOption } from './PlanOption';
 import { PlanStatus } from './PlanStatus';
 import { RestoreButton } from './RestoreButton';
-import { StoreNotice } from './StoreNotice';
+import { LiveStoreNotice, StoreNotice } from './StoreNotice';
 
 interface Props {
   billing: Billing;
@@ -68,7 +68,7 @@ export function Shop({ billing, need }: Props): ReactNode {
           onPress={() => request.mutate('restore')}
         />
       }
-      notice={setback && <StoreNotice about={setback} />}
+      notice={<LiveStoreNotice about={setback} />}
       footer={
         chosen && (
           <BottomBar reason={termsOf(chosen, owned)}>

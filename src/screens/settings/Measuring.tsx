@@ -46,16 +46,18 @@ function ThresholdRow({ name }: { name: ThresholdName }): ReactNode {
   const label = t(`settings.${name}`);
   const lower = steppedThreshold(settings, name, -1);
   const higher = steppedThreshold(settings, name, 1);
+  const value = thresholdText(settings[name]);
   return (
     <ControlRow label={label}>
       <Stepper
         label={label}
+        value={value}
         canDecrease={lower !== null}
         canIncrease={higher !== null}
         onStep={(by) => change({ [name]: (by > 0 ? higher : lower) ?? settings[name] })}
       >
         <Text variant="item" tabular>
-          {thresholdText(settings[name])}
+          {value}
         </Text>
       </Stepper>
     </ControlRow>

@@ -111,12 +111,11 @@ export function MeasureFields({ warning, ...props }: Props): ReactNode {
           <Text variant="bodyStrong">{t('templates.decimals')}</Text>
           <Stepper
             label={t('templates.decimals')}
+            value={String(typed.decimals)}
             canDecrease={typed.decimals > 0}
             canIncrease={typed.decimals < MAX_DECIMALS}
             onStep={(by) => enter({ ...typed, decimals: typed.decimals + by })}
-          >
-            {typed.decimals}
-          </Stepper>
+          />
         </View>
         <CheckedField
           label={t('templates.readings')}

@@ -51,6 +51,7 @@ function WeightField({ section: { weight }, onPatch }: Props): ReactNode {
         </View>
         <Stepper
           label={t('templates.weight')}
+          value={input.typed}
           canDecrease={weight > 0}
           canIncrease={weight < MAX_SECTION_WEIGHT}
           onStep={(by) => input.enter(String(stepWeight(weight, by)))}
