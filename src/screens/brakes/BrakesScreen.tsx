@@ -4,9 +4,9 @@ import { ScrollBody } from '../../components/frame/ScrollBody';
 import { useWheelWalk } from '../../components/wheels/useWheelWalk';
 import { WheelCard } from '../../components/wheels/WheelCard';
 import { WheelScreen } from '../../components/wheels/WheelScreen';
-import type { ReportBrake } from '../../domain/report/report';
 import { traitsOf } from '../../domain/templates/vehicleClasses';
 import { BRAKE_NOTES } from '../../domain/topics/brakes/brakeTypes';
+import { takesThickness } from '../../domain/topics/brakes/rotorThickness';
 import { useLimits, useOpenInspection, useReport } from '../../hooks/useInspection';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
@@ -27,9 +27,6 @@ export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
   const { open } = walk;
   const done = brakes.filter(({ inspected }) => inspected).length;
   const total = brakes.length;
-  // A motorcycle's rotors are in plain reach, so its checklist measures them.
-  const takesThickness = ({ type }: ReportBrake): boolean =>
-    type === 'disc' && wheelLayout === 'corners';
   return (
     <WheelScreen
       title={t('brakes.title')}
@@ -37,7 +34,7 @@ export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
       walk={walk}
       figures={brakes.flatMap((brake) => [
         padField(brake, limits),
-        ...(takesThickness(brake) ? rotorFields(brake, limits) : []),
+        ...(takesThickness(brake.type, wheelLayout) ? rotorFields(brake, limits) : []),
       ])}
       quickNotes={BRAKE_NOTES[open.type]}
     >
@@ -49,7 +46,7 @@ export function BrakesScreen({ route }: ScreenProps<'Brakes'>): ReactNode {
         >
           {!locked && <AxleType brake={open} />}
           {locked ? <SignedBrake brake={open} /> : <BrakeControls brake={open} />}
-          {takesThickness(open) && <RotorThickness brake={open} />}
+          {takesThickness(open.type, wheelLayout) && <RotorThickness brake={open} />}
           <FlagNotices flags={open.flags} />
         </WheelCard>
       </ScrollBody>

@@ -3,6 +3,7 @@ import { onceSigned, reportWith } from '../../../../test/drafts';
 import { setPad, setRotorFigures } from '../../inspection/brakeEdits';
 import { chooseFlagSeverity } from '../../inspection/findingEdits';
 import { wheelStatus } from '../../report/wheelStatus';
+import { takesThickness } from './rotorThickness';
 
 const rotor = (rotorMm, rotorMinMm) => setRotorFigures('lf', { rotorMm, rotorMinMm });
 const leftFront = (...edits) => onceSigned(reportWith(edits)).brakes[0];
@@ -37,4 +38,10 @@ it('puts a thin rotor ahead of a low pad, even one whose severity was lowered', 
         'The rotor is 21.6 mm, 0.4 mm below the 22.0 mm stamped minimum. Pad at 20%; typical minimum 25%.',
     },
   });
+});
+
+it('asks for the thickness of a car’s discs, and not of a drum or a motorcycle’s disc', () => {
+  expect(takesThickness('disc', 'corners')).toBe(true);
+  expect(takesThickness('drum', 'corners')).toBe(false);
+  expect(takesThickness('disc', 'inLine')).toBe(false);
 });

@@ -2,13 +2,20 @@ import type { Band } from '../../basics/bands';
 import type { FoundFlag } from '../../basics/flags';
 import type { Limits } from '../../basics/limits';
 import { formatFigure, MOST_DECIMALS, roundTo, withUnit } from '../../basics/text/numbers';
+import type { ClassTraits } from '../../templates/vehicleClasses';
 import type { BrakeEntry } from './brakeEntry';
+import type { BrakeType } from './brakeTypes';
 
 export type RotorFigures = Pick<BrakeEntry, 'rotorMm' | 'rotorMinMm'>;
 
 export const ROTOR_FORMAT = { unit: 'mm', decimals: 1 };
 /** Outside it lie a dropped point, inches and a drum's diameter. */
 export const PLAUSIBLE_ROTOR_MM: Band = { min: 5, max: 50 };
+
+/** A motorcycle's rotors are in plain reach, so its checklist measures them. */
+export function takesThickness(type: BrakeType, wheelLayout: ClassTraits['wheelLayout']): boolean {
+  return type === 'disc' && wheelLayout === 'corners';
+}
 
 function mmToSpare({ rotorMm, rotorMinMm }: RotorFigures): number | null {
   if (rotorMm === null || rotorMinMm === null) return null;
