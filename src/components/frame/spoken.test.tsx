@@ -16,7 +16,7 @@ it('tells VoiceOver each change of a live region, and leaves TalkBack to notice 
   expect(announce.mock.calls.flat()).toEqual(Platform.OS === 'ios' ? ['Saving', 'Saved'] : []);
 });
 
-it('tells VoiceOver a stepper’s value after a step, and not when its screen opens', () => {
+it('tells VoiceOver a stepper’s value after a step, and not when its screen opens', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
   function Decimals() {
     const [count, setCount] = useState(1);
@@ -28,7 +28,7 @@ it('tells VoiceOver a stepper’s value after a step, and not when its screen op
       <Decimals />
     </ColorsProvider>,
   );
-  fireEvent.press(screen.getAllByRole('button')[1]);
+  fireEvent.press((await screen.findAllByRole('button'))[1]);
   expect(announce.mock.calls.flat()).toEqual(Platform.OS === 'ios' ? ['2'] : []);
 });
 
