@@ -10,6 +10,7 @@ export type Material =
   | 'trim'
   | 'frame'
   | 'rubber'
+  | 'fabric'
   | 'glass'
   | 'headlamp'
   | 'tailLamp'
@@ -33,6 +34,8 @@ export interface Shape {
   /** What a pin on this shape is on: one of the fourteen panels, or a part in words. */
   panel?: Panel;
   part?: string;
+  /** On a callout's leader: the part that it points to. */
+  callsOut?: string;
 }
 
 /** Semibold text, with `y` at its baseline. */
@@ -43,6 +46,7 @@ export interface Label extends Point {
   fill: Material;
   /** The point that the words are about. A touch on them is a touch there. */
   about?: Point;
+  callsOut?: string;
 }
 
 /** The screen and the PDF both draw the shapes in order, then the labels. */
@@ -58,8 +62,8 @@ const HALF_CAP_HEIGHT = 0.36;
 
 /** Text whose middle is at the height `y`. */
 export function label(text: string, x: number, y: number, look: Partial<Label> = {}): Label {
-  const { size = 23, anchor = 'middle', fill = 'label', about } = look;
-  return { text, x, y: Math.round(y + size * HALF_CAP_HEIGHT), size, anchor, fill, about };
+  const { size = 23, anchor = 'middle', fill = 'label', ...rest } = look;
+  return { ...rest, text, x, y: Math.round(y + size * HALF_CAP_HEIGHT), size, anchor, fill };
 }
 
 /** Of an average character, as a share of the type size. */

@@ -73,7 +73,7 @@ describe('the heat map', () => {
   const edits = Object.entries(readings).map(([panel, microns]) =>
     patchEntry(`panel:${panel}`, { microns }),
   );
-  const map = heatMap(reportWith(edits).paint!, STANDARD_LIMITS);
+  const map = heatMap(reportWith(edits).paint!, { unseen: [], foldingTop: false }, STANDARD_LIMITS);
 
   test('fills only the panels that were measured', () => {
     const fillOf = (panel: string) =>

@@ -1,16 +1,27 @@
 import { type DrawingId, drawingOf } from './drawings';
+import { type Equipment, equipped } from './equipment';
 import { isPlace, nearestShape, spotNamedAt } from './nearestShape';
 import { distance } from './outlines';
 import { fractionOf, type Point, scaled } from './paths';
+import type { VehicleDrawing } from './vehicleDrawing';
 
 /** A panel or part, and a fraction of the drawing that lies on it. */
 export interface Place extends Point {
   name: string;
 }
 
+/** A fraction of a drawing. With the equipment that was shown, it cannot land on an undrawn part. */
+export interface Touched extends Point {
+  equipment?: Equipment;
+}
+
+function asTouched(id: DrawingId, { equipment }: Touched): VehicleDrawing {
+  return equipment ? equipped(drawingOf(id), equipment) : drawingOf(id);
+}
+
 /** Names the panel or part nearest to a fraction of the drawing. */
-export function placeAt(id: DrawingId, fraction: Point): string {
-  const drawing = drawingOf(id);
+export function placeAt(id: DrawingId, fraction: Touched): string {
+  const drawing = asTouched(id, fraction);
   const shape = nearestShape(drawing, fraction, isPlace);
   // Both rockers share one paint reading, but damage is on one side.
   if (shape?.panel === 'rockers') return fraction.x < 0.5 ? 'Left rocker' : 'Right rocker';
@@ -56,7 +67,7 @@ function freeSpotOn(place: Place, id: DrawingId, pins: Point[]): Point {
 }
 
 /** Where a pin goes: under the finger, or on the place that was picked or whose name was touched. */
-export function spotFor(target: Point | Place, id: DrawingId, pins: Point[]): Point {
-  const named = 'name' in target ? target : spotNamedAt(drawingOf(id), target);
+export function spotFor(target: Touched | Place, id: DrawingId, pins: Point[]): Touched {
+  const named = 'name' in target ? target : spotNamedAt(asTouched(id, target), target);
   return named ? freeSpotOn({ ...named, name: placeAt(id, named) }, id, pins) : target;
 }

@@ -157,23 +157,26 @@ const SHAPES: Shape[] = [
 ];
 
 /** A name in the margin at height `row`, with a leader to the point that it names. */
-export type Callout = [text: string, row: number, x: number, y: number];
+export type Callout = [text: string, row: number, x: number, y: number, part?: string];
 
 /** `margin` is the room for the names on each side. */
 export function withCallouts(shapes: Shape[], callouts: Callout[], margin = 132): Drawing {
-  const leaders = callouts.flatMap(([, row, x, y]) => [
-    crease(
-      x < 300
-        ? `M${margin},${row} L146,${row} L${x},${y}`
-        : `M${600 - margin},${row} L454,${row} L${x},${y}`,
-    ),
-    solid('label', oval(x, y, 2.5), 0),
-  ]);
-  const labels = callouts.map(([text, row, x, y]) =>
+  const leaders = callouts.flatMap(([, row, x, y, callsOut]) =>
+    [
+      crease(
+        x < 300
+          ? `M${margin},${row} L146,${row} L${x},${y}`
+          : `M${600 - margin},${row} L454,${row} L${x},${y}`,
+      ),
+      solid('label', oval(x, y, 2.5), 0),
+    ].map((shape) => ({ ...shape, callsOut })),
+  );
+  const labels = callouts.map(([text, row, x, y, callsOut]) =>
     label(text, x < 300 ? margin - 4 : 606 - margin, row, {
       size: 19,
       anchor: x < 300 ? 'end' : 'start',
       about: { x, y },
+      callsOut,
     }),
   );
   // Someone who looks up at a real underside sees the sides swapped, so the drawing names them.

@@ -82,7 +82,9 @@ function underside(
   return {
     ...withCallouts(
       layers.flatMap(({ shapes }) => shapes).filter((shape) => !without?.test(shape.part ?? '')),
-      layers.flatMap(({ callouts }) => kept(callouts)).map(([, callout]) => callout),
+      layers
+        .flatMap(({ callouts }) => kept(callouts))
+        .map(([name, [text, row, x, y]]) => [text, row, x, y, name]),
       MARGIN,
     ),
     diagram: 'under',

@@ -1,8 +1,7 @@
 import type { Fact } from '../basics/facts';
 import { type DrawingId, drawingOf } from '../drawings/drawings';
 import { CHOSEN_BY, fittingDrawings } from '../drawings/fittingDrawings';
-import type { Point } from '../drawings/paths';
-import { type Place, placeAt, spotFor } from '../drawings/places';
+import { type Place, placeAt, spotFor, type Touched } from '../drawings/places';
 import { samePlaceOn } from '../drawings/samePlace';
 import type { PinResult } from '../topics/pins/assessPins';
 import type { PinEntry } from '../topics/pins/pinEntry';
@@ -13,7 +12,7 @@ import { entriesOfKind, findEntry } from './entries';
 import { factsOf } from './vehicleFacts';
 
 /** A fraction of the drawing that was touched, or a place that was picked from the list. */
-export type PinTarget = Point | Place;
+export type PinTarget = Touched | Place;
 
 function locate(
   draft: Draft,
@@ -25,8 +24,8 @@ function locate(
   const others = pinsOf(draft)
     .filter(([otherId, pin]) => otherId !== id && pin.drawing === drawing)
     .map(([, pin]) => pin);
-  const { x, y } = spotFor(target, drawing, others);
-  return { diagram, drawing, x, y, place: placeAt(drawing, { x, y }) };
+  const spot = spotFor(target, drawing, others);
+  return { diagram, drawing, x: spot.x, y: spot.y, place: placeAt(drawing, spot) };
 }
 
 /** A new pin is "other" and minor, the least that it can claim, until the inspector says more. */

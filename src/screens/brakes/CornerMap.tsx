@@ -1,11 +1,11 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DrawingView } from '../../components/diagrams/DrawingView';
+import { useVehicleDrawing } from '../../components/diagrams/useVehicleDrawing';
 import { Card } from '../../components/ui/Card';
 import type { WheelWalk } from '../../components/wheels/useWheelWalk';
 import type { Wheel } from '../../domain/basics/wheels';
 import type { Drawing } from '../../domain/drawings/drawing';
-import { drawingOf } from '../../domain/drawings/drawings';
 import { TOP_VIEW, topViewOf } from '../../domain/drawings/topView';
 import type { ReportBrake } from '../../domain/report/report';
 import type { ClassTraits } from '../../domain/templates/vehicleClasses';
@@ -26,7 +26,7 @@ function FromAbove({ body }: { body: Drawing }): ReactNode {
 
 /** Each brake's card, beside its wheel on the vehicle. */
 export function CornerMap({ walk: { wheels, open, goTo }, wheelLayout }: Props): ReactNode {
-  const drawing = drawingOf(useReport((report) => report.drawings[0]));
+  const { drawing } = useVehicleDrawing(useReport((report) => report.drawings[0]));
   const column = (...corners: Wheel[]): ReactNode => (
     <View style={[layout.fill, styles.column]}>
       {wheels

@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useMeasuredSize } from '../../components/diagrams/useMeasuredSize';
+import { useVehicleDrawing } from '../../components/diagrams/useVehicleDrawing';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { DoneButton } from '../../components/frame/DoneButton';
 import { HeaderTabs } from '../../components/frame/HeaderTabs';
@@ -54,7 +55,7 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
   const short = useWindowDimensions().height < LEAST_HEIGHT_FOR_HALF_SHEET;
   const sheetHeight = short ? '66%' : '52%';
 
-  const drawing = drawingOf(shown);
+  const { drawing, equipment } = useVehicleDrawing(shown);
   const shownPins = pinsOn({ pins }, shown);
   const open = useCallback(
     ({ subject }: { subject: Subject }) => navigation.setParams({ sheet: subject, focus: subject }),
@@ -66,11 +67,16 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
     buzz();
     open({ subject: `pin:${id}` });
   };
-  const drop = (pin: ReportPin, to: Point): void => {
+  const drop = (pin: ReportPin, point: Point): void => {
     const { subject, x, y } = pin;
+    const to = { ...point, equipment };
     const place = placeAt(shown, to).toLowerCase();
     buzz();
-    editWithUndo(t('diagram.moved', { place }), movePin(pin, to), movePin(pin, { x, y }));
+    editWithUndo(
+      t('diagram.moved', { place }),
+      movePin(pin, to),
+      movePin(pin, { x, y, equipment }),
+    );
     navigation.setParams({ focus: subject });
   };
 
@@ -141,7 +147,7 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
             pins={shownPins}
             selected={selected}
             room={sheetPin && body?.height}
-            onAdd={add}
+            onAdd={(point) => add({ ...point, equipment })}
             onOpen={open}
             onDrop={drop}
           />

@@ -7,10 +7,11 @@ import { Text } from '../../components/ui/Text';
 import { formatNumber } from '../../domain/basics/text/numbers';
 import { nearestPanel } from '../../domain/drawings/nearestShape';
 import type { Panel } from '../../domain/drawings/panels';
+import { equipmentOf } from '../../domain/report/equipmentOf';
 import type { ReportPaint } from '../../domain/report/report';
 import { outlierFlag } from '../../domain/topics/paint/assessPaint';
 import { heatMap } from '../../domain/topics/paint/heatMap';
-import { useLimits, useOpenInspection } from '../../hooks/useInspection';
+import { useLimits, useOpenInspection, useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { HEAT_FILLS } from '../../theme/drawing';
@@ -25,7 +26,11 @@ interface Props {
 
 export function HeatMap({ paint, active, onChoose }: Props): ReactNode {
   const limits = useLimits();
-  const drawing = useMemo(() => heatMap(paint, limits, active), [paint, limits, active]);
+  const equipment = useReport((report) => equipmentOf(report, paint.drawing));
+  const drawing = useMemo(
+    () => heatMap(paint, equipment, limits, active),
+    [paint, equipment, limits, active],
+  );
   return (
     <TappableDrawing
       drawing={drawing}

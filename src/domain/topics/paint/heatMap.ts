@@ -10,6 +10,7 @@ import {
   solid,
 } from '../../drawings/drawing';
 import type { BodyDrawingId } from '../../drawings/drawings';
+import { type Equipment, equipped } from '../../drawings/equipment';
 import type { Panel } from '../../drawings/panels';
 import { box } from '../../drawings/paths';
 import type { Spot } from '../../drawings/spots';
@@ -27,10 +28,11 @@ function pill(fill: Material, text: string, [x, y]: Spot): Shape {
 /** The body, with each measured panel filled by its band and showing its figure. `active` is ringed. */
 export function heatMap(
   { drawing, panels }: { drawing: BodyDrawingId; panels: PanelResult[] },
+  equipment: Equipment,
   limits: Limits,
   active?: Panel,
 ): Drawing {
-  const body = BODY_DRAWINGS[drawing];
+  const body = equipped(BODY_DRAWINGS[drawing], equipment);
   const bands = new Map(panels.map((panel) => [panel.panel, heatBand(panel, limits)]));
   const shapes = body.shapes.map((shape): Shape => {
     const fill = shape.fill && shape.panel && bands.get(shape.panel);

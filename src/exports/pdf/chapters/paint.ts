@@ -1,6 +1,7 @@
 import type { Limits } from '../../../domain/basics/limits';
 import { formatNumber } from '../../../domain/basics/text/numbers';
-import type { ReportPaint, ReportPanel } from '../../../domain/report/report';
+import { equipmentOf } from '../../../domain/report/equipmentOf';
+import type { Report, ReportPaint, ReportPanel } from '../../../domain/report/report';
 import { outlierFlag } from '../../../domain/topics/paint/assessPaint';
 import { heatMap } from '../../../domain/topics/paint/heatMap';
 import { t } from '../../../i18n';
@@ -46,25 +47,27 @@ function legend({ nearPaintPct: near, outlierPaintPct: far }: Limits): Html {
   </div>`;
 }
 
-function readingsAndMap(paint: ReportPaint, limits: Limits): Html {
+function readingsAndMap(paint: ReportPaint, report: Report): Html {
+  const { limits } = report;
+  const map = heatMap(paint, equipmentOf(report, paint.drawing), limits);
   return html`<div class="beside" style="align-items: center">
     <div class="grow dense">${PANELS.of(paint.panels.map(panelRow))}</div>
     <div class="grow">
-      <div class="fitted" style="height: 340px">${drawingSvg(heatMap(paint, limits))}</div>
+      <div class="fitted" style="height: 340px">${drawingSvg(map)}</div>
       ${paint.median !== null && legend(limits)}
     </div>
   </div>`;
 }
 
 export function paintSurvey(content: Content): Blocks {
-  const { paint, limits } = content.report;
+  const { paint } = content.report;
   if (!paint) return [];
   const notes = unratedEvidence(paint.panels, content);
   if (paint.measuredCount === 0) return notes;
   return [
     whole(
       heading(t('report.paint.survey'), paintHeadline(paint)),
-      readingsAndMap(paint, limits),
+      readingsAndMap(paint, content.report),
       paint.notice && notice('info', paint.notice),
     ),
     ...notes,

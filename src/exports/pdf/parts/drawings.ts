@@ -1,7 +1,9 @@
 import type { Drawing, Label, Shape } from '../../../domain/drawings/drawing';
 import { type DrawingId, drawingOf } from '../../../domain/drawings/drawings';
+import { equipped } from '../../../domain/drawings/equipment';
 import { type Point, scaled } from '../../../domain/drawings/paths';
 import { spreadPins } from '../../../domain/drawings/spreadPins';
+import { equipmentOf } from '../../../domain/report/equipmentOf';
 import type { Report, ReportPin } from '../../../domain/report/report';
 import { pinsOn } from '../../../domain/report/subjects';
 import { lightDrawing } from '../../../theme/drawing';
@@ -65,5 +67,6 @@ export function drawingSvg(drawing: Drawing, pins: ReportPin[] = [], pinScale = 
 }
 
 export function pinnedDrawing(report: Report, id: DrawingId, pinScale = 1): Html {
-  return drawingSvg(drawingOf(id), pinsOn(report, id), pinScale);
+  const drawing = equipped(drawingOf(id), equipmentOf(report, id));
+  return drawingSvg(drawing, pinsOn(report, id), pinScale);
 }
