@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import type { Coverage } from '../../domain/basics/assessment';
 import { formatScore } from '../../domain/basics/text/numbers';
+import { isPartialScore } from '../../domain/report/coverage';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
 import { layout } from '../../theme/layout';
@@ -9,13 +11,18 @@ import { Text } from '../ui/Text';
 
 interface Props {
   score: number | null;
+  coverage: Coverage;
   large?: boolean;
   caption?: string;
 }
 
-/** Always blue: the score is not the recommendation. */
-export function ScoreRing({ score, large, caption }: Props): ReactNode {
+const DASHES = 20;
+
+/** Blue, since the score is not the recommendation. A partial score's ring is broken and empty. */
+export function ScoreRing({ score, coverage, large, caption }: Props): ReactNode {
   const colors = useColors();
+  const partial = isPartialScore({ score, coverage });
+  const words = caption ?? (large && partial && t('findings.partial'));
   const size = large ? 92 : 66;
   const strokeWidth = large ? 6 : 5;
   const ring = {
@@ -30,6 +37,7 @@ export function ScoreRing({ score, large, caption }: Props): ReactNode {
     ? (['figure', 'title'] as const)
     : (['item', 'bodyStrong'] as const);
   const around = 2 * Math.PI * ring.r;
+  const dash = around / DASHES / 2;
   return (
     <View
       accessible
@@ -39,8 +47,17 @@ export function ScoreRing({ score, large, caption }: Props): ReactNode {
     >
       <View style={[StyleSheet.absoluteFill, styles.fromTheTop]}>
         <Svg width={size} height={size}>
-          <Circle {...ring} stroke={colors.line} />
-          {!!score && (
+          {partial ? (
+            <Circle
+              {...ring}
+              stroke={colors.outline}
+              strokeWidth={2}
+              strokeDasharray={[dash, dash]}
+            />
+          ) : (
+            <Circle {...ring} stroke={colors.line} />
+          )}
+          {!!score && !partial && (
             <Circle
               {...ring}
               stroke={colors.primary}
@@ -50,7 +67,11 @@ export function ScoreRing({ score, large, caption }: Props): ReactNode {
           )}
         </Svg>
       </View>
-      <Text variant={score === 100 ? smaller : usual} maxFontSizeMultiplier={1.1}>
+      <Text
+        variant={score === 100 ? smaller : usual}
+        color={partial ? 'muted' : 'text'}
+        maxFontSizeMultiplier={1.1}
+      >
         {formatScore(score)}
       </Text>
       {!!caption && (

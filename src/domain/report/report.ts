@@ -96,8 +96,3 @@ export interface Report {
 export function isDraftItem(item: ReportItem): item is DraftItem {
   return 'definition' in item;
 }
-
-/** Rounded down, so that 100 means everything. */
-export function coveragePercent({ inspected, total }: Coverage): number {
-  return total === 0 ? 100 : Math.floor((inspected * 100) / total);
-}

@@ -1,6 +1,6 @@
 import { formatDateTime } from '../../domain/basics/text/dates';
 import { fillBlank, type LatestField } from '../../domain/report/latestLookups';
-import { coveragePercent } from '../../domain/report/report';
+import { coveragePercent } from '../../domain/report/coverage';
 import type { Summary } from '../../domain/report/summary';
 import type { ShownField } from '../../domain/topics/vehicle/describeVehicle';
 import { t } from '../../i18n';

@@ -36,6 +36,8 @@ export const findings = {
   score: 'Score',
   scoreSpoken: 'Score {{score}}, {{inspected}} of {{total}} inspected, {{safety}} safety',
   soFar: 'so far',
+  partial: 'partial',
+  onlyInspected: 'Only {{inspected}} of {{total}} inspected',
   inspectedOf: '{{inspected}} of {{total}} inspected',
   safetyCount: '{{count}} safety',
   count_one: '{{count}} finding',

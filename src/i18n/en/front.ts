@@ -12,6 +12,8 @@ export const front = {
   score: {
     title: 'Condition score',
     meaning: 'Starts at 100. Each finding takes points off, more for worse ones.',
+    partial: 'Partial score',
+    partialMeaning: 'It says nothing of what was not inspected.',
     covered: '{{percent}}% covered',
     items: '{{inspected}} of {{total}} items',
   },
@@ -34,6 +36,7 @@ export const front = {
   findings: {
     worst: 'Worst findings',
     remaining: 'Remaining findings',
+    continued: 'Remaining findings, continued',
     ranked: 'Ranked by severity',
     inAll: '{{total}} in all, ranked by severity',
     inFull: 'Notes and photos are in the full report',
@@ -88,6 +91,7 @@ export const front = {
     items_other: '{{count}} items',
     signature: 'Score and signature',
     score: '{{score}} of 100',
+    partialScore: '{{score}}, partial',
   },
   sound: {
     title: 'What is sound',

@@ -60,7 +60,7 @@ export function CoverCard(): ReactNode {
       <Cover />
       <View style={styles.keyFigures}>
         <View style={[layout.row, styles.scoreRow]}>
-          <ScoreRing score={score} />
+          <ScoreRing score={score} coverage={coverage} />
           <View style={layout.fill}>
             <Text variant="item" numberOfLines={2}>
               {altered ? t('damage.alteredStatus') : headline(standing, client)}

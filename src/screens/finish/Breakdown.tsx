@@ -39,7 +39,7 @@ export function Breakdown(): ReactNode {
       <Heading title={t('finish.breakdown')} />
       <RowCard role="group" aria-label={t('finish.breakdown')}>
         <View style={[layout.row, styles.total]}>
-          <ScoreRing large score={score} />
+          <ScoreRing large score={score} coverage={coverage} />
           <View style={[layout.fill, styles.sum]}>
             <Text variant="item">{sum}</Text>
             <Text variant="meta" color="muted">

@@ -13,6 +13,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
 import { formatTime } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
+import { isPartialScore } from '../../domain/report/coverage';
 import type { Summary } from '../../domain/report/summary';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
@@ -28,6 +29,8 @@ interface Props {
 
 export function InspectionCard({ summary, createdAt, standing, damage, resend }: Props): ReactNode {
   const { signed } = standing;
+  // A draft's bar says the same.
+  const partial = signed && isPartialScore(summary);
   const progress = { done: summary.coverage.inspected, total: summary.coverage.total };
   return (
     <>
@@ -43,7 +46,7 @@ export function InspectionCard({ summary, createdAt, standing, damage, resend }:
             {dotted(summary.clientName || summary.templateName, formatTime(createdAt))}
           </Text>
         </View>
-        <ScoreRing score={summary.score} />
+        <ScoreRing score={summary.score} coverage={summary.coverage} />
       </View>
       <View style={layout.badges}>
         <Badge {...(damage ? damageBadge(damage) : statusBadge(standing))} />
@@ -56,10 +59,21 @@ export function InspectionCard({ summary, createdAt, standing, damage, resend }:
             <ProgressBar {...progress} />
           </View>
         )}
-        <Text variant="meta" color="muted" tabular style={styles.count}>
-          {t('common.countOf', progress)}
-        </Text>
+        {!partial && (
+          <Text variant="meta" color="muted" tabular style={styles.count}>
+            {t('common.countOf', progress)}
+          </Text>
+        )}
       </View>
+      {partial && (
+        <View style={layout.badges}>
+          <Badge
+            tone="advisory"
+            icon="eye-off-outline"
+            label={t('findings.onlyInspected', summary.coverage)}
+          />
+        </View>
+      )}
       {resend && (
         <View style={layout.badges}>
           <Badge solid tone="safety" icon="alert-octagon" label={t('recalls.resend.badge')} />

@@ -5,7 +5,7 @@ import { ScoreRing } from '../../components/findings/ScoreRing';
 import { Card } from '../../components/ui/Card';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
-import { coveragePercent } from '../../domain/report/report';
+import { coveragePercent } from '../../domain/report/coverage';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { t } from '../../i18n';
 import { layout, SPACE } from '../../theme/layout';
@@ -20,7 +20,12 @@ export function ScoreCard(): ReactNode {
   return (
     <Card>
       <View style={[layout.row, styles.top]}>
-        <ScoreRing large score={score} caption={locked ? undefined : t('findings.soFar')} />
+        <ScoreRing
+          large
+          score={score}
+          coverage={coverage}
+          caption={locked ? undefined : t('findings.soFar')}
+        />
         <View style={[layout.fill, layout.stack]}>
           <View style={[layout.badges, styles.coverage]}>
             <Text variant="item">

@@ -54,7 +54,7 @@ function formula(report: Report): Html {
     t('report.score.safety', { count: report.safetyCount }),
   );
   return html`<div class="line" style="gap: 18px">
-    ${scoreRing(report.score)}
+    ${scoreRing(report)}
     <div class="grow">
       <h3>${t('report.score.formula')}</h3>
       <p><b>${workedSum(report)}</b></p>

@@ -1,6 +1,7 @@
 import { worstOf } from '../../../domain/basics/severity';
 import { formatScore } from '../../../domain/basics/text/numbers';
 import { dotted } from '../../../domain/basics/text/phrases';
+import { isPartialScore } from '../../../domain/report/coverage';
 import type { Report } from '../../../domain/report/report';
 import { isLineOfCodes } from '../../../domain/report/sectionContents';
 import { scanShowsTrouble } from '../../../domain/report/unrated';
@@ -63,7 +64,8 @@ function tiles(content: Content): Html[] {
   const photos = t('front.glance.photos', { count: views.flatMap((view) => view.photos).length });
   const lines = report.breakdown.filter((line) => !isLineOfCodes(report, line));
   const unseen = coverage.total - coverage.inspected;
-  const scored = score !== null && t('front.glance.score', { score: formatScore(score) });
+  const words = isPartialScore(report) ? 'front.glance.partialScore' : 'front.glance.score';
+  const scored = score !== null && t(words, { score: formatScore(score) });
   const gaps = tile(
     'gaps',
     'unseen',

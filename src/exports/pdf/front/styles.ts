@@ -45,6 +45,7 @@ export const FRONT_STYLES = new Html(`<style>
 .reason { font-size: 13.5px; line-height: ${HEIGHTS.reasonLine}px }
 .cut-note { position: absolute; width: 100%; max-height: ${HEIGHTS.reasonLine}px; overflow: hidden; background: ${color.on}; font-weight: 600 }
 .measures { margin-top: 9px; padding-top: 7px; gap: 12px; border-top: 1px solid ${color.line}; font-size: 12px; line-height: 16px }
+.measures .shortfall { font-size: 14px; line-height: 20px; font-weight: 700 }
 .measures .sum { min-width: 128px; padding-left: 14px; border-left: 1px solid ${color.line} }
 .measures .sum b { color: ${color.navy}; font-size: 22px; line-height: 30px; font-weight: 700 }
 .measures .bands { min-width: 226px; line-height: 21px; white-space: nowrap }

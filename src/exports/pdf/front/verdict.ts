@@ -1,6 +1,7 @@
+import { coveragePercent, isPartialScore } from '../../../domain/report/coverage';
 import type { Finding } from '../../../domain/report/finding';
 import { type Band, findingsByBand } from '../../../domain/report/frontPage';
-import { coveragePercent, type Report } from '../../../domain/report/report';
+import type { Report } from '../../../domain/report/report';
 import { t } from '../../../i18n';
 import { printColors } from '../../../theme/print';
 import { type Html, html, type Part } from '../html';
@@ -25,16 +26,24 @@ function bandLine([band, findings]: [Band, Finding[]]): Html {
   </div>`;
 }
 
-function measures(report: Report): Html {
-  const { score, coverage } = report;
+function scoreWords(report: Report): Html {
+  const { coverage } = report;
+  if (isPartialScore(report)) {
+    return html`<p class="label">${t('front.score.partial')}</p>
+      <p class="advisory shortfall">${t('findings.onlyInspected', coverage)}</p>
+      <p>${t('front.score.partialMeaning')}</p>`;
+  }
   const covered = t('front.score.covered', { percent: coveragePercent(coverage) });
+  return html`<p class="label">${t('front.score.title')}</p>
+    <p>${t('front.score.meaning')}</p>
+    <p><b>${covered}</b> <span class="muted">· ${t('front.score.items', coverage)}</span></p>`;
+}
+
+function measures(report: Report): Html {
+  const { score } = report;
   return html`<div class="measures line">
-    ${scoreRing(score, 72)}
-    <div class="grow">
-      <p class="label">${t('front.score.title')}</p>
-      <p>${t('front.score.meaning')}</p>
-      <p><b>${covered}</b> <span class="muted">· ${t('front.score.items', coverage)}</span></p>
-    </div>
+    ${scoreRing(report, 72)}
+    <div class="grow">${scoreWords(report)}</div>
     <div class="sum">
       <p class="label">${t('findings.estimate')}</p>
       <b>${estimateText(report)}</b>

@@ -1,6 +1,7 @@
 import { SEVERITIES } from '../../../domain/basics/severity';
 import { dotted } from '../../../domain/basics/text/phrases';
 import type { Size } from '../../../domain/drawings/paths';
+import { isPartialScore } from '../../../domain/report/coverage';
 import type { Finding } from '../../../domain/report/finding';
 import { beyondHeadline } from '../../../domain/report/headline';
 import type { Report, ReportItem } from '../../../domain/report/report';
@@ -139,5 +140,5 @@ export function noFindingsNotice(report: Report): Html {
   if (!mayLookClean(report)) return notice('na', t('report.findings.noneRated'));
   return report.score === null
     ? notice('notInspected', t('finish.nothingRecorded'))
-    : notice('pass', t('report.findings.none'));
+    : notice(isPartialScore(report) ? 'notInspected' : 'pass', t('report.findings.none'));
 }

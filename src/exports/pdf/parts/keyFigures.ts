@@ -1,4 +1,5 @@
 import { formatDollars, formatScore } from '../../../domain/basics/text/numbers';
+import { isPartialScore } from '../../../domain/report/coverage';
 import { estimateOf, type Finding } from '../../../domain/report/finding';
 import type { Report } from '../../../domain/report/report';
 import { t } from '../../../i18n';
@@ -8,10 +9,20 @@ import { DASH } from './blocks';
 
 const RADIUS = 42;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const DASHES = 20;
 
-/** In SVG, which prints even where a printer drops backgrounds. */
-export function scoreRing(score: number | null, size = 88): Html {
-  const { line, primary, text, muted } = printColors;
+/** In SVG, which prints even where a printer drops backgrounds. A partial score's is broken. */
+export function scoreRing(report: Report, size = 88): Html {
+  const { score } = report;
+  const partial = isPartialScore(report);
+  const { line, outline, primary, text, muted } = printColors;
+  const track = html`<circle r="${RADIUS}" stroke="${line}" />`;
+  const broken = html`<circle
+    r="${RADIUS}"
+    stroke="${outline}"
+    stroke-width="3"
+    stroke-dasharray="${CIRCUMFERENCE / DASHES / 2}"
+  />`;
   const arc = html`<circle
     r="${RADIUS}"
     stroke="${primary}"
@@ -19,13 +30,12 @@ export function scoreRing(score: number | null, size = 88): Html {
     stroke-dasharray="${((score ?? 0) / 100) * CIRCUMFERENCE} ${CIRCUMFERENCE}"
     transform="rotate(-90)"
   />`;
+  const ink = partial ? muted : text;
+  const caption = t(partial ? 'findings.partial' : 'report.keyFigures.outOf');
   return html`<svg width="${size}" height="${size}" viewBox="-46 -46 92 92" text-anchor="middle">
-    <g fill="none" stroke-width="7">
-      <circle r="${RADIUS}" stroke="${line}" />
-      ${!!score && arc}
-    </g>
-    <text y="4" font-size="24" font-weight="700" fill="${text}">${formatScore(score)}</text>
-    <text y="21" font-size="14" fill="${muted}">${t('report.keyFigures.outOf')}</text>
+    <g fill="none" stroke-width="7">${partial ? broken : [track, !!score && arc]}</g>
+    <text y="4" font-size="24" font-weight="700" fill="${ink}">${formatScore(score)}</text>
+    <text y="21" font-size="14" fill="${muted}">${caption}</text>
   </svg>`;
 }
 
