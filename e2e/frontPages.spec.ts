@@ -33,6 +33,14 @@ test('the buyer can decide from page 1 of either PDF', () =>
     const titles = sections.map(({ title }) => title);
     expect(full.lacks(['Is the mileage genuine?', 'Not answered', ...titles], 1)).toEqual([]);
 
+    // The list of the rest is headed once on each page that it runs on to.
+    const first = full.pages.findIndex((page) => page.includes('Remainingfindings'));
+    const last = full.pages.findIndex((page) => page.includes(`Forall${findings.length}findings`));
+    expect(last).toBeGreaterThan(first + 1);
+    expect(full.pages.map((page) => page.split('Remainingfindings,continued').length - 1)).toEqual(
+      full.pages.map((_, page) => Number(page > first && page <= last)),
+    );
+
     // Whatever fits, the summary names the worst and counts exactly the rest, once.
     const unnamed = summary.lacks(headlines, 0);
     expect(unnamed).toEqual(headlines.slice(-unnamed.length));

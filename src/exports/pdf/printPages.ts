@@ -10,6 +10,7 @@ import { addNavigation, anchorPlaces } from './outline';
 import { fitsOnePrint, inVolumes, planParts, type PrintPart } from './planParts';
 import { type Place, printProof, type Proof } from './proof';
 import { queuePrint } from './queuePrint';
+import { rowsOpeningPages } from './runOn';
 import { cutAtSlots, filled, type Slot, slotsOf, type Slotted } from './slots';
 
 interface Part extends PrintPart {
@@ -84,14 +85,17 @@ async function plan(job: ExportJob, pieces: Html[]): Promise<Plan> {
 async function partHtml(
   files: Files,
   { document, photos }: Part,
-  anchors: Map<string, Place>,
+  places: Map<Slot, Place>,
 ): Promise<string> {
+  const anchors = anchorPlaces(places);
+  const opening = rowsOpeningPages(places);
   const images = new Map<Slot, string>();
   for (const photo of photos) {
     const source = `data:image/jpeg;base64,${await files.readBase64(photo.path)}`;
     images.set(photo, `<img style="object-fit: ${photo.fit}" src="${source}">`);
   }
   return filled(document, (slot) => {
+    if (slot.kind === 'runOn' && opening.has(slot)) return html`${slot.heading}`.text;
     if (slot.kind !== 'page') return images.get(slot);
     const place = anchors.get(slot.id);
     return place && html`${slot.before}${place.page}${slot.after}`.text;
@@ -105,12 +109,11 @@ async function partHtml(
  */
 export async function printPages(job: ExportJob, pieces: Html[]): Promise<PDFDocument> {
   const { parts, places } = await plan(job, pieces);
-  const anchors = anchorPlaces(places);
 
   // A function of its own, so that one part's memory is free before the next is loaded.
   async function withPart(part: Part, index: number, earlier?: PDFDocument): Promise<PDFDocument> {
     const done = PROVED + ((1 - PROVED) * index) / parts.length;
-    const pdf = await print(job, await partHtml(job.storage.services.files, part, anchors), done);
+    const pdf = await print(job, await partHtml(job.storage.services.files, part, places), done);
     if (part.pages && pdf.getPageCount() - 1 !== part.pages) {
       throw new UserError(t('files.unfinishedPrint'));
     }

@@ -8,6 +8,7 @@ export type Slot =
   | { kind: 'photo'; path: string; bytes: number; fit: string }
   | { kind: 'anchor'; id: string; bookmark: string }
   | { kind: 'link'; id: string }
+  | { kind: 'runOn'; heading: string }
   | { kind: 'page'; id: string; before: string; after: string };
 
 /** Markup, cut at its slots. */

@@ -36,6 +36,9 @@ h3 { font-size: 14px; line-height: 20px }
 
 .whole { break-inside: avoid; page-break-inside: avoid }
 .lead-in { padding-bottom: 64px; margin-bottom: -64px }
+.run-on { position: relative; margin-top: -30px; padding-top: 30px }
+.run-on > h3 { position: absolute; top: 4px; width: 100%; height: 26px }
+.run-on > h3:not(:empty) { border-bottom: 1px solid ${color.navy} }
 .new-page { break-before: page; page-break-before: always }
 .new-page > :first-child .chapter, .sheet > :first-child .heading { margin-top: 0 }
 .sheet { height: ${SHEET_HEIGHT}px; overflow: hidden; display: flex; flex-direction: column }

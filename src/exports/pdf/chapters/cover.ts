@@ -15,6 +15,7 @@ import { type Blocks, isLong, under, whole } from '../parts/blocks';
 import { foremostRows, listedRows, noFindingsNotice, totalRow } from '../parts/findingsTable';
 import { pricedText } from '../parts/keyFigures';
 import { alertRow, alertsOf, recordNotices } from '../parts/warnings';
+import { runOnRow } from '../runOn';
 import { gapsInBrief } from './gaps';
 
 const WORST_FINDINGS = 4;
@@ -76,7 +77,7 @@ function remainingFindings(content: Content): Blocks {
   const total = totalRow(report, html`<span class="muted">${scope}</span>`, true);
   return under(
     majorTopline([anchor('remaining', title), title], t('front.findings.ranked')),
-    rows.map((row) => whole(row, row === rows.at(-1) && total)),
+    rows.map((row) => runOnRow(t('front.findings.continued'), row, row === rows.at(-1) && total)),
   );
 }
 

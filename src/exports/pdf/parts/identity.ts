@@ -33,19 +33,17 @@ function vinLine(vehicle: Vehicle): Html {
   </div>`;
 }
 
-function description({ vehicle: { fields }, facts, leftOut }: Report): Html {
+function description({ vehicle: { fields }, facts }: Report): Html {
   // The inspector may have corrected the lookup's body.
   const superseded =
     fields.body.origin === 'fetched' &&
     facts.some((known) => known.fact === 'body' && known.origin === 'chosen');
-  const count = leftOut.length;
   const body = superseded ? '' : fields.body.value;
   const unsaid = facts.filter(({ value }) => !body.split('/').includes(describeFactValue(value)));
-  const about = dotted(describeFacts(unsaid), count > 0 && t('facts.leftOut', { count }));
   return html`<p class="one-line">
       <b>${dotted(body, fields.engine.value)}</b>
     </p>
-    <p class="small">${about}</p>`;
+    <p class="small">${describeFacts(unsaid)}</p>`;
 }
 
 function particular(label: string, value: string, aside: Part = ''): Part {
