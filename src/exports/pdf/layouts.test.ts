@@ -35,6 +35,18 @@ describe.each([fullReport, summary])('$title', ({ pages }) => {
     return { first: printed[0]!.text, all: html`${printed}`.text };
   }
 
+  it('does not let one pass look like a perfect car', () => {
+    const report = reportWith([readyToSign], cleanCar.template);
+    const { text } = html`${pages({ ...draft, report })}`;
+    expect(text).toMatch(/100\.0.*Partial score.*Only 1 of \d+ inspected/s);
+    expect(text).not.toMatch(/of 100|% covered/);
+    expect(soundCarWith().first).toMatch(/of 100.*Condition score/s);
+  });
+
+  it('keeps the checks for other vehicles off page 1', () => {
+    expect(soundCarWith().first).not.toMatch(/n’t apply|Left out/);
+  });
+
   it('names no pad or rotor on a vehicle with drums', () => {
     const report = reportWith([
       patchEntry('facts', { drumAxles: ['front', 'rear'] }),
