@@ -36,6 +36,25 @@ for (const [name, ...facts] of [
   });
 }
 
+test('a folding top, and a van’s window that only a pin brings', async ({ app }) => {
+  await app.start();
+  await describeVehicle(app, 'Two-door', 'Convertible');
+  await app.tap('Done', app.dialog);
+  await app.openTool('Diagram');
+  await shoot(app, 'convertible-body');
+  await app.back();
+  await describeVehicle(app, 'Fixed', 'Van');
+  await app.tap('Done', app.dialog);
+  await app.openTool('Diagram');
+  await tapAt(picture(app, 'Body drawing'), 0.75, 0.58);
+  await describePin(app, 'Dent');
+  await expect(app.text('Right side door: dent')).toBeVisible();
+  await app.tap('Add by panel');
+  await app.tap('Left side door window');
+  await describePin(app, 'Crack');
+  await shoot(app, 'van-window-pinned');
+});
+
 test('a pin that another body has no place for', async ({ app }) => {
   await app.start();
   await describeVehicle(app, 'Pickup');

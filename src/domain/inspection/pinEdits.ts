@@ -49,6 +49,12 @@ export function movePin(
   };
 }
 
+/** Undoes a move. The place is not worked out again, since a part may be drawn there by now. */
+export function putPinBack({ id, drawing, x, y, place }: PinResult): Edit {
+  const back = patchEntry(`pin:${id}`, { drawing, x, y, place });
+  return (draft) => (findEntry(draft.entries, `pin:${id}`) ? back(draft) : []);
+}
+
 /**
  * The inspector's `choice` of these facts, with the drawings that they bear on. Each pin moves to
  * the same place on the new drawing, or stays on its own where the new one lacks that place.

@@ -6,7 +6,7 @@ import { placeAt, placesOf } from '../drawings/places';
 import { patchEntry } from '../inspection/edits';
 import { chooseFact } from '../inspection/factEdits';
 import { patchAnswer } from '../inspection/itemEdits';
-import { addPin } from '../inspection/pinEdits';
+import { addPin, movePin, putPinBack } from '../inspection/pinEdits';
 import { towing } from '../templates/catalogue/towing';
 import { wheels } from '../templates/catalogue/wheels';
 import { pickup } from '../templates/starting/pickup';
@@ -83,6 +83,14 @@ describe.each([
     const tapped = drawn(id, [choice, addPin('a', id, { x, y, equipment })]);
     expect(tapped.pins).toMatchObject([{ x, y, place: beneath }]);
     expect(partsOf(tapped)).not.toContain(part);
+  });
+
+  test('does not take over a pin whose move is undone', () => {
+    const { equipment } = drawn(id, [choice]);
+    const tap = addPin('a', id, { x, y, equipment });
+    const [pin] = drawn(id, [choice, tap]).pins;
+    const edits = [addPin('b', id, place), movePin(pin, { x: 0.5, y: 0.1 }), putPinBack(pin)];
+    expect(drawn(id, [choice, tap, ...edits]).pins[0]).toMatchObject({ x, y, place: beneath });
   });
 
   test('is drawn under a pin that names it', () => {

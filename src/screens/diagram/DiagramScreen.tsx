@@ -15,7 +15,7 @@ import { drawingOf } from '../../domain/drawings/drawings';
 import type { Point } from '../../domain/drawings/paths';
 import { placeAt } from '../../domain/drawings/places';
 import { showing } from '../../domain/inspection/draftDrawings';
-import { addPin, movePin, type PinTarget } from '../../domain/inspection/pinEdits';
+import { addPin, movePin, type PinTarget, putPinBack } from '../../domain/inspection/pinEdits';
 import type { ReportPin } from '../../domain/report/report';
 import { pinsOn } from '../../domain/report/subjects';
 import { useEdit, useUndoableEdit } from '../../hooks/useEdit';
@@ -68,16 +68,11 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
     open({ subject: `pin:${id}` });
   };
   const drop = (pin: ReportPin, point: Point): void => {
-    const { subject, x, y } = pin;
     const to = { ...point, equipment };
     const place = placeAt(shown, to).toLowerCase();
     buzz();
-    editWithUndo(
-      t('diagram.moved', { place }),
-      movePin(pin, to),
-      movePin(pin, { x, y, equipment }),
-    );
-    navigation.setParams({ focus: subject });
+    editWithUndo(t('diagram.moved', { place }), movePin(pin, to), putPinBack(pin));
+    navigation.setParams({ focus: pin.subject });
   };
 
   return (
