@@ -1,6 +1,6 @@
 import { finishWithContradictions } from '../support/finish';
 import { openSample } from '../support/sample';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 import { shoot } from './shoot';
 
 test('the review', async ({ app }) => {
@@ -30,4 +30,12 @@ test('a hurried inspection', async ({ app }) => {
   await app.back();
   await app.tap('Finish');
   await shoot(app, 'finish-hurried');
+  await app.back();
+  await app.sign();
+  await shoot(app, 'exports-partial');
+  await app.back();
+  await shoot(app, 'overview-partial');
+  await app.back();
+  await expect(app.text(/^Only 1 of \d+ inspected/)).toBeVisible();
+  await shoot(app, 'list-partial');
 });
