@@ -74,9 +74,9 @@ export function ScoreRing({ score, coverage, large, caption }: Props): ReactNode
       >
         {formatScore(score)}
       </Text>
-      {!!caption && (
+      {!!words && (
         <Text variant="meta" color="muted" maxFontSizeMultiplier={1.1}>
-          {caption}
+          {words}
         </Text>
       )}
     </View>
