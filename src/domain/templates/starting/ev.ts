@@ -17,9 +17,7 @@ import { charging, testDrive, tractionBattery } from './sharedSections';
 
 export const ev = startingTemplate('ev', 'EV, PHEV', [
   section('History', 'papers', 2, [
-    papers.documentedOdometer,
-    papers.keys,
-    papers.airTemperature,
+    ...runs.firstFigures,
     electric.warrantyMonths,
     electric.warrantyDistance,
     papers.vinMatch,
@@ -64,11 +62,7 @@ export const ev = startingTemplate('ev', 'EV, PHEV', [
   ]),
   charging,
   section('Body', 'body', 1, [
-    body.windshieldDamage,
-    body.gaps,
-    body.finish,
-    body.rust,
-    body.bumpers,
+    ...runs.outerPanels,
     body.doors,
     electric.handles,
     electric.sensors,

@@ -27,9 +27,7 @@ import {
 
 export const pickup = startingTemplate('pickup', 'Pickup, van', [
   section('History', 'papers', 2, [
-    papers.documentedOdometer,
-    papers.keys,
-    papers.airTemperature,
+    ...runs.firstFigures,
     truck.weightRating,
     truck.engineHours,
     truck.idleHours,

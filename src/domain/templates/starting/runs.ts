@@ -4,6 +4,7 @@ import { classic } from '../catalogue/classic';
 import { drive } from '../catalogue/drive';
 import { electric } from '../catalogue/electric';
 import { engine } from '../catalogue/engine';
+import { papers } from '../catalogue/papers';
 import { running } from '../catalogue/running';
 import { traction } from '../catalogue/traction';
 import { truck } from '../catalogue/truck';
@@ -91,4 +92,13 @@ export const runs = {
     body.topFabric,
   ],
   lampsAndWipers: [body.headlamps, body.signalLamps, body.wipers],
+  firstFigures: [papers.documentedOdometer, papers.keys, papers.airTemperature],
+  outerPanels: [body.windshieldDamage, body.gaps, body.finish, body.rust, body.bumpers],
+  drivelineAndPipes: [
+    underside.driveshafts,
+    underside.axles,
+    underside.lines,
+    underside.brakeLines,
+    underside.exhaust,
+  ],
 };

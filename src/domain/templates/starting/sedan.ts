@@ -26,9 +26,7 @@ import {
 
 export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
   section('History', 'papers', 2, [
-    papers.documentedOdometer,
-    papers.keys,
-    papers.airTemperature,
+    ...runs.firstFigures,
     papers.vinMatch,
     papers.title,
     papers.ownership,
@@ -60,11 +58,7 @@ export const sedan = startingTemplate('sedan', 'Sedan, hatch, SUV', [
   tractionBattery,
   charging,
   section('Body', 'body', 1, [
-    body.windshieldDamage,
-    body.gaps,
-    body.finish,
-    body.rust,
-    body.bumpers,
+    ...runs.outerPanels,
     body.hood,
     body.doors,
     ...runs.cargoAndTop,
