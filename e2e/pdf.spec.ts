@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import type { SignedInspection } from '../src/domain/record/inspection';
 import { beyondHeadline } from '../src/domain/report/headline';
 import { AFTER_SIGNING } from '../src/domain/report/reportAddendum';
+import { limitOf, measuredOf } from '../src/domain/report/itemTexts';
 import { allSubjects } from '../src/domain/report/subjects';
 import { exportFullPdf, exportSummaryPdf } from '../src/exports/pdf/exportPdf';
 import { REASON, VIN } from '../test/drafts';
@@ -37,10 +38,10 @@ test('a signed report prints all that was recorded, with every photo', () =>
     const items = report.sections.flatMap((section) => section.items);
     const recorded = [
       // Labelled readings have a row each.
-      ...items.flatMap(({ title, measured, limit, readings }) => [
-        title,
-        limit,
-        ...(readings.length > 1 ? measured.split(/[,;:] /) : [measured]),
+      ...items.flatMap((item) => [
+        item.title,
+        limitOf(item),
+        ...(item.readings.length > 1 ? measuredOf(item).split(/[,;:] /) : [measuredOf(item)]),
       ]),
       ...allSubjects(report).map(({ note, finding }) =>
         finding ? beyondHeadline(finding, note) : note,

@@ -1,5 +1,6 @@
 import { isOpen } from '../domain/basics/bands';
-import { midSentence } from '../domain/basics/text/phrases';
+import { both, midSentence } from '../domain/basics/text/phrases';
+import { failLimitOf, limitOf, measuredOf } from '../domain/report/itemTexts';
 import type { ReportItem } from '../domain/report/report';
 import {
   byReading,
@@ -36,7 +37,7 @@ export function limitWords(item: ReportItem, some = item.readings): LimitWords {
   // A limit that all readings share keeps the words that it was signed with.
   const shared = (textOf: typeof passing, words: string): typeof passing =>
     new Set(item.readings.map(textOf)).size === 1 ? () => words : textOf;
-  const typical = shared(passing, item.limit);
+  const typical = shared(passing, limitOf(item));
   const takesMakers = item.makersLimit !== null && item.outcome !== 'na';
   return {
     typical: byReading(readings, (reading) => (hasMakersLimit(reading) ? '' : typical(reading))),
@@ -47,7 +48,7 @@ export function limitWords(item: ReportItem, some = item.readings): LimitWords {
         ? t('report.limits.passes', { limit })
         : '';
     }),
-    fails: byReading(readings, shared(failing, item.failLimit)),
+    fails: byReading(readings, shared(failing, failLimitOf(item))),
     noMakers: byReading(readings, (reading) =>
       takesMakers && reading.grade === 'pass' && !hasMakersLimit(reading)
         ? t('report.limits.noMakers')
@@ -68,8 +69,8 @@ export function namedLimits(item: ReportItem): { name: string; limit: string }[]
 }
 
 /** "430 A, 57% of the 750 A rating". Of several readings, the one that decides shows its working. */
-export function measuredWithWorking({ measured, working, readings }: ReportItem): string {
-  return [measured, working].filter(Boolean).join(readings[0]?.label ? '; ' : ', ');
+export function measuredWithWorking(item: ReportItem): string {
+  return both(measuredOf(item), item.readings[0]?.label ? '; ' : ', ', item.working);
 }
 
 /** A fixed limit can fault a figure whose comparison could not be made. */

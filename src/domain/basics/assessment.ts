@@ -1,4 +1,4 @@
-import type { Remarks } from './remarks';
+import { printedNote, type Remarks } from './remarks';
 import type { Penalties, Severity } from './severity';
 import type { Subject } from './subject';
 
@@ -31,6 +31,10 @@ export interface Assessment<Result> {
   /** Those that are offered for it. */
   quickNotes?: string[];
   fault?: Fault | null;
+}
+
+export function noteOf({ remarks, fault }: Assessment<unknown>): string {
+  return remarks?.note ? printedNote(remarks, !!fault) : '';
 }
 
 export type Coverage = Record<'inspected' | 'total', number>;

@@ -35,9 +35,11 @@ export function snapBand(band: Band, decimals: number): Band {
   );
 }
 
+function tighter(one: number | null, other: number | null, pick: typeof Math.min): number | null {
+  return one === null || other === null ? (one ?? other) : pick(one, other);
+}
+
 /** What lies inside both. */
 export function overlap(one: Band, other: Band): Band {
-  const tighter = (a: number | null, b: number | null, pick: typeof Math.min): number | null =>
-    a === null || b === null ? (a ?? b) : pick(a, b);
   return { min: tighter(one.min, other.min, Math.max), max: tighter(one.max, other.max, Math.min) };
 }

@@ -48,9 +48,10 @@ export interface Cause {
 
 /** A fact that this class of vehicle does not have rules nothing out. */
 export function causeAgainst(appliesTo: AppliesTo, facts: Facts): Cause | null {
-  for (const [fact, values] of Object.entries(appliesTo) as [Fact, FactValue[]][]) {
+  let fact: Fact;
+  for (fact in appliesTo) {
     const value = facts[fact];
-    if (value && !values.includes(value)) return { fact, value };
+    if (value && !(appliesTo[fact] as FactValue[]).includes(value)) return { fact, value };
   }
   return null;
 }

@@ -28,7 +28,8 @@ function sentenceIndex(note: string, phrase: string): number {
 }
 
 export function hasQuickNote(note: string, phrase: string): boolean {
-  return sentenceIndex(note, phrase) >= 0;
+  // Few notes hold the phrase at all, and its first letter rules out most.
+  return note.includes(phrase.charAt(0)) && sentenceIndex(note, phrase) >= 0;
 }
 
 /** Appends the phrase as a sentence, or takes it out again if it is there. */
@@ -44,11 +45,10 @@ export function quickNotesIn(note: string, phrases: string[]): string[] {
 }
 
 export function withoutQuickNotes(note: string, phrases: string[]): string {
+  if (phrases.length === 0) return note;
   return quickNotesIn(note, [...new Set(phrases)]).reduce(toggleQuickNote, note);
 }
 
 export function printedNote({ note, findingNotes }: Remarks, isFinding: boolean): string {
-  return (
-    isFinding || findingNotes.length === 0 ? note : withoutQuickNotes(note, findingNotes)
-  ).trim();
+  return (isFinding ? note : withoutQuickNotes(note, findingNotes)).trim();
 }

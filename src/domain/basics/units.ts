@@ -22,6 +22,7 @@ export const ONE_WAY_PAIRS = [
 
 /** Unchanged when the two are no pair. */
 export function convertFigure(value: number, from: string, to: string): number {
+  if (from === to) return value;
   for (const { us, metric, factor, offset } of [...UNIT_PAIRS, ...ONE_WAY_PAIRS]) {
     if (from === us && to === metric) return (value - offset) * factor;
     if (from === metric && to === us) return value / factor + offset;

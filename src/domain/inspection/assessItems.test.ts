@@ -3,7 +3,7 @@ import { draftWith, onceSigned, reportWith } from '../../../test/drafts';
 import { convertTemplate } from '../templates/convertTemplate';
 import { section, startingTemplate } from '../templates/starting/assemble';
 import { newItem } from '../templates/template';
-import { itemAssessor } from './assessItems';
+import { assessItems } from './assessItems';
 import { patchEntry } from './edits';
 import { chooseResult, recordFigure, recordMakersLimit } from './itemEdits';
 
@@ -171,8 +171,7 @@ it('gives the same results in any order of entry', () => {
 });
 
 it('assesses again only the measures that a changed figure judges', () => {
-  const assessed = (edits) =>
-    template.sections[0].items.map(itemAssessor({ ...draftWith(edits, template), template }));
+  const assessed = (edits) => assessItems({ ...draftWith(edits, template), template })[0];
   const before = assessed([]);
   const changed = assessed(type(rating, 750)).filter((each, index) => each !== before[index]);
   expect(changed.map(({ title }) => title)).toEqual(['Rating', 'Amps']);

@@ -1,32 +1,57 @@
-import { type Assessment, type Coverage, coverageOf } from '../basics/assessment';
+import type { Assessment, Coverage } from '../basics/assessment';
+import { renewed } from '../basics/lists';
 import { keeper, remembered } from '../basics/remembered';
-import type { Template } from '../templates/template';
+import type { TemplateItem } from '../templates/template';
 import type { BrakeResult } from '../topics/brakes/assessBrake';
-import { assessItem, type DraftItemResult, isUnanswered } from '../topics/items/assessItem';
+import { assessItem, type JudgedItem } from '../topics/items/assessItem';
 import { NO_OTHER_FIGURES } from '../topics/items/otherFigures';
-import { answerAssessor } from './assessItems';
+import { assessItems } from './assessItems';
 import { countPadsOnce } from './countPadsOnce';
 import type { Draft } from './draft';
-import { entriesOfKind, entryOrBlank, findEntry } from './entries';
-import { type LeftOut, leftOutNamer, standingsOf } from './listedItems';
-import { factsOf } from './vehicleFacts';
+import { type Entries, entriesOfKind, entryOrBlank } from './entries';
+import { type LeftOut, type Listing, listingOf } from './listedItems';
+
+type Assessed = Assessment<JudgedItem>;
 
 interface AssessedSection {
   under: { sectionId: string };
-  subjects: Assessment<DraftItemResult>[];
+  subjects: Assessed[];
   coverage: Coverage;
   leftOut: LeftOut[];
 }
 
-const asRuledOut = remembered((assessed: Assessment<DraftItemResult>) => ({
-  ...assessed,
-  result: { ...assessed.result, ruledOut: true },
-}));
+function marked(assessed: Assessed, mark: Partial<JudgedItem>): Assessed {
+  return { ...assessed, result: { ...assessed.result, ...mark } };
+}
 
-const readBy = remembered(({ items }: Template['sections'][number]) => ({
-  keys: items.map(({ id }) => `item:${id}` as const),
-  brakes: items.some(({ padAxles }) => padAxles.length > 0),
-}));
+const asRuledOut = remembered((assessed: Assessed) => marked(assessed, { ruledOut: true }));
+
+function listed(items: Assessed[], { standings }: Listing): Assessed[] {
+  if (standings.size === 0) return items;
+  return items
+    .filter(({ result }) => standings.get(result.definition.id) !== 'leftOut')
+    .map((item) => (standings.get(item.result.definition.id) === 'kept' ? asRuledOut(item) : item));
+}
+
+const keepOneOff = keeper();
+
+function assessOneOff(item: TemplateItem, entries: Entries): Assessed {
+  const subject = `item:${item.id}` as const;
+  const answer = entryOrBlank(entries, subject);
+  return keepOneOff(item, [answer], () =>
+    marked(assessItem(subject, item, answer, NO_OTHER_FIGURES), { oneOff: true }),
+  );
+}
+
+function itemCoverage(subjects: Assessed[]): Coverage {
+  const coverage = { inspected: 0, total: 0 };
+  subjects.forEach(({ result: { outcome } }) => {
+    if (outcome === 'na') return;
+    coverage.total += 1;
+    if (outcome !== 'notInspected') coverage.inspected += 1;
+  });
+  return coverage;
+}
 
 const keepSection = keeper();
 
@@ -36,39 +61,27 @@ export function assessSections(
   corners: Assessment<BrakeResult>[],
 ): AssessedSection[] {
   const { template, entries } = draft;
-  const assess = answerAssessor(draft);
-  const standingOf = standingsOf(draft);
-  const leftOutOf = leftOutNamer(draft, standingOf);
-  const brakes = corners.map(({ result }) => result);
+  const assessed = assessItems(draft);
+  const listing = listingOf(draft);
   const added = entriesOfKind(entries, 'added')
     .map(([, oneOff]) => oneOff)
     .sort((a, b) => a.item.order - b.item.order);
-  const blank = entryOrBlank({}, 'item:');
 
-  return template.sections.map((section) => {
-    const read = readBy(section);
-    const answers = read.keys.map((key) => findEntry(entries, key));
+  return template.sections.map((section, index) => {
+    const items = assessed[index] ?? [];
     const oneOffs = added
       .filter(({ sectionId }) => sectionId === section.id)
-      .map(({ item }) => [item, entryOrBlank(entries, `item:${item.id}`)] as const);
-    const rules = [assess, standingOf, factsOf(draft), read.brakes && corners];
+      .map(({ item }) => assessOneOff(item, entries));
 
-    return keepSection(section, [...rules, ...answers, ...oneOffs.flat()], () => {
-      const subjects: Assessment<DraftItemResult>[] = [];
-      section.items.forEach((item, index) => {
-        const standing = standingOf(item);
-        if (standing === 'leftOut') return;
-        const assessed = countPadsOnce(assess(item, answers[index] ?? blank), brakes);
-        subjects.push(standing === 'kept' ? asRuledOut(assessed) : assessed);
-      });
-      for (const [item, answer] of oneOffs)
-        subjects.push(assessItem(item, answer, NO_OTHER_FIGURES, true));
-      const counted = subjects.filter(({ result }) => result.outcome !== 'na');
+    const inputs = [items, listing, corners, ...oneOffs];
+    return keepSection<AssessedSection>(section, inputs, (outdated) => {
+      const counted = items.map((item) => (item.fault ? countPadsOnce(item, corners) : item));
+      const subjects = listed(counted, listing).concat(oneOffs);
       return {
         under: { sectionId: section.id },
-        subjects,
-        coverage: coverageOf(counted.map(({ result }) => !isUnanswered(result))),
-        leftOut: leftOutOf(section.items),
+        subjects: renewed(outdated?.subjects, subjects),
+        coverage: itemCoverage(subjects),
+        leftOut: listing.leftOut[index] ?? [],
       };
     });
   });

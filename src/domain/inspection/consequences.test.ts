@@ -63,7 +63,7 @@ describe('the inspector’s call on a figure', () => {
   it('comes back with Undo, over the new figure', () => {
     expect(lapsesOf('item:voltage', [volts(12.2), call('pass'), volts(11.6)])).toMatchObject([
       ['call'],
-      { outcome: 'pass', inspectorsCall: true, measured: '11.6 V' },
+      { outcome: 'pass', inspectorsCall: true, readings: [{ figure: 11.6 }] },
     ]);
   });
 

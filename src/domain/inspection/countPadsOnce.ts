@@ -1,7 +1,8 @@
 import type { Assessment } from '../basics/assessment';
+import { keeper } from '../basics/remembered';
 import { isWorse, type Penalties, SEVERITIES, type Severity, worstOf } from '../basics/severity';
 import { type Axle, AXLE_BRAKES } from '../basics/wheels';
-import type { DraftItemResult } from '../topics/items/assessItem';
+import type { JudgedItem } from '../topics/items/assessItem';
 import { isFault } from '../topics/items/grade';
 import type { BrakeResult } from '../topics/brakes/assessBrake';
 
@@ -14,11 +15,11 @@ function hasPadFlag(brakes: BrakeResult[], axle: Axle, atLeast: Severity): boole
 
 /** At this severity: the axles that a brake finding counts, and what the others cost. */
 function waiver(
-  { readings, definition, grade: worst }: DraftItemResult,
+  { observed, definition, grade: worst }: JudgedItem,
   brakes: BrakeResult[],
   chosen: Severity,
 ): { axles: string; whole: boolean; penalty: number } {
-  const thin = readings
+  const thin = (observed?.readings ?? [])
     .filter(({ grade }) => isFault(grade))
     .map(({ label, grade }) => {
       const severity = grade === worst ? chosen : 'minor';
@@ -30,26 +31,27 @@ function waiver(
   return { axles, whole: !rest, penalty: rest ? definition.penalty[rest] : 0 };
 }
 
+const keepCounted = keeper();
+
 /**
  * A thin lining and a low pad on one axle are one fault. The lining stays a finding, and costs only
  * what its readings on other axles would cost by themselves.
  */
 export function countPadsOnce(
-  item: Assessment<DraftItemResult>,
-  brakes: BrakeResult[],
-): Assessment<DraftItemResult> {
+  item: Assessment<JudgedItem>,
+  corners: Assessment<BrakeResult>[],
+): Assessment<JudgedItem> {
   const { fault, result } = item;
   if (!fault || result.definition.padAxles.length === 0) return item;
-  const penalties = Object.fromEntries(
-    SEVERITIES.map((severity) => [severity, waiver(result, brakes, severity).penalty]),
-  ) as Penalties;
-  const { axles, whole } = waiver(result, brakes, fault.severity);
-  const waived = whole ? 'No points' : `No points for the ${axles} lining`;
-  const parts = brakes.some(({ type }) => type === 'drum') ? 'linings' : 'pads';
-  const why = axles && ` ${waived}: the ${axles} ${parts} already count in a brake finding.`;
-  return {
-    ...item,
-    result: { ...result, penalties },
-    fault: { ...fault, detail: fault.detail + why, penalties },
-  };
+  return keepCounted(item, [corners], () => {
+    const brakes = corners.map((corner) => corner.result);
+    const penalties = Object.fromEntries(
+      SEVERITIES.map((severity) => [severity, waiver(result, brakes, severity).penalty]),
+    ) as Penalties;
+    const { axles, whole } = waiver(result, brakes, fault.severity);
+    const waived = whole ? 'No points' : `No points for the ${axles} lining`;
+    const parts = brakes.some(({ type }) => type === 'drum') ? 'linings' : 'pads';
+    const why = axles && ` ${waived}: the ${axles} ${parts} already count in a brake finding.`;
+    return { ...item, fault: { ...fault, detail: fault.detail + why, penalties } };
+  });
 }

@@ -13,6 +13,7 @@ import { settle } from './consequences';
 import { setBrakeType } from './drumAxles';
 import { applyChanges, type Edit, patchEntry } from './edits';
 import { recordFigure } from './itemEdits';
+import { inWords } from '../report/itemTexts';
 
 const rearDrums = setBrakeType('rear', 'drum');
 const worn = [
@@ -79,7 +80,7 @@ describe('an axle with drums', () => {
         .find(({ subject }) => subject === `item:${item.id}`)!;
     expect(after().partlyChecked).toBe(true);
     expect(after(rearDrums)).toMatchObject({ partlyChecked: false, absentReadings: ['Rear'] });
-    expect(after(rearDrums).measured).not.toContain('Rear');
-    expect(after(recordFigure(item, 1, 4), rearDrums).measured).toContain('Rear: 4');
+    expect(inWords(after(rearDrums)).measured).not.toContain('Rear');
+    expect(inWords(after(recordFigure(item, 1, 4), rearDrums)).measured).toContain('Rear: 4');
   });
 });

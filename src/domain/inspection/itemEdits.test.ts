@@ -11,8 +11,9 @@ import {
   remainingChecks,
   removeOneOffItem,
 } from './itemEdits';
+import { inWords } from '../report/itemTexts';
 
-const itemsAfter = (...edits) => reportWith(edits).sections[0].items;
+const itemsAfter = (...edits) => reportWith(edits).sections[0].items.map(inWords);
 const after = (item, ...edits) =>
   itemsAfter(...edits).find(({ definition }) => definition.id === item.id);
 const figure = (value) => recordFigure(voltage, 0, value);

@@ -5,10 +5,11 @@ import type { TemplateItem } from '../templates/template';
 import { type DraftItemResult, isWaiting } from '../topics/items/assessItem';
 import { type FluidState, gradeFluid } from '../topics/items/fluids';
 import { type ItemEntry, type Result, RESULTS } from '../topics/items/itemEntry';
-import { itemAssessor } from './assessItems';
+import { observeItem } from '../topics/items/observeItem';
 import type { Draft } from './draft';
 import { type Edit, patchEntry, putEntry, removeSubject, together } from './edits';
-import { entriesOfKind } from './entries';
+import { entriesOfKind, entryOrBlank } from './entries';
+import { judgingFigures } from './judgingFigures';
 
 type AnswerPatch = Partial<ItemEntry> | ((answer: ItemEntry) => Partial<ItemEntry>);
 
@@ -33,7 +34,8 @@ function withoutBaselessPass(item: TemplateItem, answer: ItemEntry): ItemEntry {
 
 /** Agreeing with the grade is no call, so the item goes on grading itself. */
 function callFor(item: TemplateItem, draft: Draft, result: Result | null): Result | null {
-  const { answer, grade } = itemAssessor(draft)(item).result;
+  const answer = entryOrBlank(draft.entries, `item:${item.id}`);
+  const grade = observeItem(item, answer, judgingFigures(draft))?.grade;
   return result !== answer.result && result === grade ? null : result;
 }
 

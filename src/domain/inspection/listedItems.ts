@@ -2,26 +2,25 @@ import { isOpen } from '../basics/bands';
 import { applies, type Cause, causeAgainst, type Facts } from '../basics/facts';
 import { keeper, remembered } from '../basics/remembered';
 import type { Subject } from '../basics/subject';
+import { outlineOf } from '../templates/outline';
 import { itemsOf, type Template, type TemplateItem } from '../templates/template';
 import type { Draft } from './draft';
 import { entriesOfKind, findEntry } from './entries';
 import { factsOf } from './vehicleFacts';
 
 /** `kept` does not apply, and is on the list only because it holds the inspector's work. */
-export type Standing = 'applies' | 'kept' | 'leftOut';
+type Standing = 'applies' | 'kept' | 'leftOut';
 
 function comparedWith({ comparison }: TemplateItem): string | null {
   return comparison?.with.kind === 'item' ? comparison.with.itemId : null;
 }
 
 const sortedOf = remembered((template: Template) => {
-  const items = itemsOf(template);
-  const varied = new Set(items.map(({ variantOf }) => variantOf));
+  const { measures, conditional } = outlineOf(template);
   return {
-    variants: items.filter(({ id, variantOf }) => variantOf || varied.has(id)),
-    compared: items.filter(comparedWith),
+    compared: measures.filter(comparedWith),
     ruledOutBy: remembered((facts: Facts) =>
-      items.filter(({ appliesTo }) => !applies(appliesTo, facts)),
+      conditional.filter(({ appliesTo }) => !applies(appliesTo, facts)),
     ),
   };
 });
@@ -41,10 +40,10 @@ function ownStanding({ entries, photos }: Draft, id: string, beingTyped: string[
   return work.some(Boolean) ? 'kept' : 'leftOut';
 }
 
-const keepStandings = keeper();
+/** By item id. An item that is not among them applies. */
+type Standings = Map<string, Standing>;
 
-/** Where each of the template's items stands on this draft's list: the same function until one moves. */
-export function standingsOf(draft: Draft): (item: TemplateItem) => Standing {
+function standingsOf(draft: Draft): Standings {
   const { compared, ruledOutBy } = sortedOf(draft.template);
   const beingTyped = entriesOfKind(draft.entries, 'pending').map(([fieldId]) => fieldId);
   const standings = new Map(
@@ -58,8 +57,7 @@ export function standingsOf(draft: Draft): (item: TemplateItem) => Standing {
     compared.filter(({ id }) => id === source).forEach(listSource);
   };
   compared.forEach(listSource);
-  const standingOf = ({ id }: TemplateItem): Standing => standings.get(id) ?? 'applies';
-  return keepStandings(draft.template, [...standings].flat(), () => standingOf);
+  return standings;
 }
 
 export interface LeftOut {
@@ -68,21 +66,42 @@ export interface LeftOut {
   cause: Cause;
 }
 
-/** What a section leaves out. A check that is asked in other words is not left out. */
-export function leftOutNamer(
-  draft: Draft,
-  standingOf: (item: TemplateItem) => Standing,
-): (items: TemplateItem[]) => LeftOut[] {
+/** What each section leaves out. A check that is asked in other words is not left out. */
+function leftOutBySection(template: Template, facts: Facts, standings: Standings): LeftOut[][] {
+  if (standings.size === 0) return [];
   const checkOf = ({ id, variantOf }: TemplateItem): string => variantOf ?? id;
-  const isListed = (item: TemplateItem): boolean => standingOf(item) !== 'leftOut';
-  const asked = new Set(sortedOf(draft.template).variants.filter(isListed).map(checkOf));
-  return (items) => {
+  const isLeftOut = ({ id }: TemplateItem): boolean => standings.get(id) === 'leftOut';
+  const unlisted = template.sections.map(({ items }) => items.filter(isLeftOut));
+  const dropped = new Set(unlisted.flat().map(checkOf));
+  const asked = itemsOf(template)
+    .filter((item) => dropped.has(checkOf(item)) && !isLeftOut(item))
+    .map(checkOf);
+  return unlisted.map((items, index) => {
     // An emptied section can only be reached through what it leaves out.
-    const emptied = !items.some(isListed);
+    const emptied = items.length === template.sections[index]?.items.length;
     return items.flatMap((item) => {
-      if (isListed(item) || (!emptied && asked.has(checkOf(item)))) return [];
-      const cause = causeAgainst(item.appliesTo, factsOf(draft));
+      if (!emptied && asked.includes(checkOf(item))) return [];
+      const cause = causeAgainst(item.appliesTo, facts);
       return cause ? { subject: `item:${item.id}` as const, title: item.label, cause } : [];
     });
-  };
+  });
+}
+
+export interface Listing {
+  standings: Standings;
+  /** By section. */
+  leftOut: LeftOut[][];
+}
+
+const keepListing = keeper();
+
+/** Where the template's items stand on this draft's list: the same object until one moves. */
+export function listingOf(draft: Draft): Listing {
+  const { template } = draft;
+  const facts = factsOf(draft);
+  const standings = standingsOf(draft);
+  return keepListing(template, [facts, ...standings.keys(), ...standings.values()], () => ({
+    standings,
+    leftOut: leftOutBySection(template, facts, standings),
+  }));
 }

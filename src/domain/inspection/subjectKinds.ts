@@ -1,7 +1,7 @@
 import { type Assessment, type Coverage, coverageOf } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
 import { keeper, remembered } from '../basics/remembered';
-import { idOf, kindOf, type SubjectKind } from '../basics/subject';
+import { idOf, type SubjectKind } from '../basics/subject';
 import { wallClock } from '../basics/text/dates';
 import { axleOf } from '../basics/wheels';
 import type { Panel } from '../drawings/panels';
@@ -12,7 +12,7 @@ import { viewsFor } from '../templates/views';
 import { assessBrake, type BrakeResult } from '../topics/brakes/assessBrake';
 import { assessCode, type CodeResult } from '../topics/codes/assessCode';
 import { assessScan, reportCodes, type ScanResult } from '../topics/codes/assessScan';
-import type { DraftItemResult } from '../topics/items/assessItem';
+import type { JudgedItem } from '../topics/items/assessItem';
 import { assessPanel, type PanelResult, summarizePaint } from '../topics/paint/assessPaint';
 import type { PanelEntry } from '../topics/paint/panelEntry';
 import { assessPins, type PinResult } from '../topics/pins/assessPins';
@@ -41,7 +41,7 @@ export interface SubjectGroup<Result> {
 export interface SubjectResults {
   view: Record<never, never>;
   question: QuestionResult;
-  item: DraftItemResult;
+  item: JudgedItem;
   tire: TireResult;
   brake: BrakeResult;
   panel: PanelResult;
@@ -50,15 +50,23 @@ export interface SubjectResults {
   code: CodeResult;
 }
 
+function photographed({ photos }: Draft, kind: SubjectKind): string[] {
+  const prefix = `${kind}:`;
+  return photos
+    .filter((photo) => photo.subject.startsWith(prefix) && !photo.deleted)
+    .map(({ subject }) => idOf(subject));
+}
+
 /** For each kind: which subjects a draft has, and its topic's rules applied to their entries. */
 const KINDS: {
   [Kind in SubjectKind]: (draft: Draft, limits: Limits) => SubjectGroup<SubjectResults[Kind]>[];
 } = {
   view(draft) {
-    const photographed = draft.photos.flatMap(({ subject, deleted }) =>
-      !deleted && kindOf(subject) === 'view' ? idOf(subject) : [],
+    const views = viewsFor(
+      traitsOf(draft.template).views,
+      factsOf(draft),
+      photographed(draft, 'view'),
     );
-    const views = viewsFor(traitsOf(draft.template).views, factsOf(draft), photographed);
     const subjects = views.map(({ id, title }) => ({
       subject: `view:${id}` as const,
       title,
@@ -143,7 +151,8 @@ const KINDS: {
     return [{ under: { heading: 'Codes' }, subjects }];
   },
 
-  code({ entries, photos }) {
+  code(draft) {
+    const { entries } = draft;
     const scanned = reportCodes(entryOrBlank(entries, 'scan'));
     // A code that the inspector worked on outlives the read that found it.
     const codes = new Set([
@@ -151,9 +160,7 @@ const KINDS: {
       ...entriesOfKind(entries, 'code').flatMap(([code, { note, severityChoice }]) =>
         note.trim() || severityChoice ? code : [],
       ),
-      ...photos.flatMap(({ subject, deleted }) =>
-        !deleted && kindOf(subject) === 'code' ? idOf(subject) : [],
-      ),
+      ...photographed(draft, 'code'),
     ]);
     const subjects = [...codes].map((code) =>
       assessCode(code, entryOrBlank(entries, `code:${code}`), scanned),

@@ -1,6 +1,6 @@
 import type { AskedFact, Facts } from '../basics/facts';
-import { remembered, rememberedLast } from '../basics/remembered';
-import { itemsOf, type Template } from '../templates/template';
+import { keeper, remembered } from '../basics/remembered';
+import { outlineOf } from '../templates/outline';
 import { traitsOf } from '../templates/vehicleClasses';
 import { isAssumed, type KnownFact, knownFacts, valuesOf } from '../topics/vehicle/knownFacts';
 import { type Draft, vehicleOf } from './draft';
@@ -9,15 +9,13 @@ import { entryOrBlank } from './entries';
 
 const NO_FACTS: Facts = {};
 
-const weighSources = rememberedLast((chosen: Facts, lookup: Facts, assumed: Facts) =>
-  knownFacts({ chosen, lookup, assumed }),
-);
+const keepKnown = keeper();
 
 function knownFactsOf({ entries, template }: Draft): KnownFact[] {
-  return weighSources(
-    entryOrBlank(entries, 'facts').chosen,
-    entryOrBlank(entries, 'decode').facts ?? NO_FACTS,
-    traitsOf(template).usual,
+  const { chosen } = entryOrBlank(entries, 'facts');
+  const lookup = entryOrBlank(entries, 'decode').facts ?? NO_FACTS;
+  return keepKnown(template, [chosen, lookup], () =>
+    knownFacts({ chosen, lookup, assumed: traitsOf(template).usual }),
   );
 }
 
@@ -26,14 +24,16 @@ function eraOf(year: number): Facts['modelYear'] {
   return year < 2008 ? 'before2008' : 'from2008';
 }
 
-const gatherFacts = rememberedLast(
-  (
-    known: KnownFact[],
-    noSpare: boolean,
-    dual: boolean,
-    drumAxles: number,
-    modelYear: Facts['modelYear'],
-  ): Facts => {
+const keepFacts = keeper();
+
+/** The same object until one of them changes. */
+export const factsOf = remembered((draft: Draft): Facts => {
+  const known = knownFactsOf(draft);
+  const noSpare = entryOrBlank(draft.entries, 'tire:spare').notFitted;
+  const dual = hasDualRear(draft);
+  const drumAxles = entryOrBlank(draft.entries, 'facts').drumAxles.length;
+  const modelYear = eraOf(parseFloat(vehicleOf(draft).fields.year.value.slice(-4)));
+  return keepFacts(draft.template, [known, noSpare, dual, drumAxles, modelYear], (): Facts => {
     const values = valuesOf(known);
     return {
       ...values,
@@ -44,42 +44,28 @@ const gatherFacts = rememberedLast(
       brakes: (['discs', 'discsAndDrums', 'drums'] as const)[drumAxles],
       modelYear,
     };
-  },
-);
+  });
+});
 
-/** The same object until one of them changes. */
-export const factsOf = remembered((draft: Draft): Facts =>
-  gatherFacts(
-    knownFactsOf(draft),
-    entryOrBlank(draft.entries, 'tire:spare').notFitted,
-    hasDualRear(draft),
-    entryOrBlank(draft.entries, 'facts').drumAxles.length,
-    eraOf(parseFloat(vehicleOf(draft).fields.year.value.slice(-4))),
-  ),
-);
-
-const factsThatDecide = remembered(
-  (template: Template) =>
-    new Set(itemsOf(template).flatMap(({ appliesTo }) => Object.keys(appliesTo))),
-);
+function decides(fact: AskedFact, { template }: Draft): boolean {
+  return outlineOf(template).conditional.some(({ appliesTo }) => fact in appliesTo);
+}
 
 /** Those that are worth a question for this vehicle. */
 export function askedFactsOf(draft: Draft): KnownFact[] {
   const { body, power, roof } = factsOf(draft);
-  const deciding = factsThatDecide(draft.template);
-  const matters: Partial<Record<AskedFact, boolean>> = {
-    transmission: power !== 'electric',
-    roof: roof === 'convertible' || (body === 'twoDoor' && deciding.has('roof')),
-    voltage: deciding.has('voltage'),
-    finalDrive: deciding.has('finalDrive'),
-  };
-  return knownFactsOf(draft).filter(({ fact }) => matters[fact] ?? true);
+  return knownFactsOf(draft).filter(({ fact }) => {
+    if (fact === 'transmission') return power !== 'electric';
+    if (fact === 'roof')
+      return roof === 'convertible' || (body === 'twoDoor' && decides(fact, draft));
+    return fact === 'voltage' || fact === 'finalDrive' ? decides(fact, draft) : true;
+  });
 }
 
 /** The sheet also lets an SUV say that its top folds. So few do that none has to answer. */
 export function offeredFactsOf(draft: Draft): KnownFact[] {
   const asked = askedFactsOf(draft);
-  const mayFold = factsOf(draft).body === 'suv' && factsThatDecide(draft.template).has('roof');
+  const mayFold = factsOf(draft).body === 'suv' && decides('roof', draft);
   return knownFactsOf(draft).filter(
     (known) => asked.includes(known) || (mayFold && known.fact === 'roof'),
   );
@@ -87,6 +73,6 @@ export function offeredFactsOf(draft: Draft): KnownFact[] {
 
 /** A checklist that is the same for every vehicle, as release 1's are, assumes nothing. */
 export function printedFactsOf(draft: Draft): KnownFact[] {
-  const assumes = factsThatDecide(draft.template).size > 0;
+  const assumes = outlineOf(draft.template).conditional.length > 0;
   return askedFactsOf(draft).filter((known) => assumes || !isAssumed(known));
 }

@@ -4,13 +4,13 @@ import type {
   CodeEvidence,
   Report,
   ReportBrake,
-  ReportItem,
   ReportPaint,
   ReportPanel,
   ReportPin,
   ReportQuestion,
   ReportScan,
   ReportTire,
+  SignedItem,
 } from '../report/report';
 import type { ScoreLine } from '../report/scoreSheet';
 import { sectionIconSchema } from '../templates/template';
@@ -20,7 +20,7 @@ type Unlinked<Part> = Omit<Part, 'photos' | 'finding'>;
 interface StoredSubjects {
   views: Unlinked<Evidence>[];
   questions: Unlinked<ReportQuestion>[];
-  sections: (ScoreLine & { icon: string; items: Unlinked<ReportItem>[] })[];
+  sections: (ScoreLine & { icon: string; items: Unlinked<SignedItem>[] })[];
   tires: Unlinked<ReportTire>[];
   brakes: Unlinked<ReportBrake>[];
   paint: (Omit<ReportPaint, 'panels'> & { panels: Unlinked<ReportPanel>[] }) | null;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { UserError } from '../basics/userError';
+import { inWords } from '../report/itemTexts';
 import type { Report } from '../report/report';
 import { format1Schema } from './formats/format1';
 import { type Format2, format2Schema } from './formats/format2';
@@ -30,7 +31,11 @@ export class DamagedRecordError extends UserError {
 
 /** Done once, at signing. This text is stored, hashed and exported, and never rewritten. */
 export function writeRecord(report: Report, signedAt: string): string {
-  const record: Format2 = { format: NEWEST_FORMAT, signedAt, report };
+  const sections = report.sections.map((section) => ({
+    ...section,
+    items: section.items.map(inWords),
+  }));
+  const record: Format2 = { format: NEWEST_FORMAT, signedAt, report: { ...report, sections } };
   // Parsing drops whatever the format does not name.
   return JSON.stringify(format2Schema.parse(record));
 }

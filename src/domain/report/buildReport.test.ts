@@ -7,6 +7,7 @@ import { section, startingTemplate } from '../templates/starting/assemble';
 import { newItem } from '../templates/template';
 import { RESULTS } from '../topics/items/itemEntry';
 import { gapsBySection, nextGap } from './gaps';
+import { inWords } from './itemTexts';
 
 it('has no score until something is recorded', () => {
   expect(reportWith().score).toBeNull();
@@ -121,9 +122,9 @@ it('follows the formula, accounts for every item and survives storing, for any a
         ...report,
         sections: report.sections.map((section) => ({
           ...section,
-          items: section.items.map(
-            ({ definition, answer, grade, others, needs, penalties, ...printed }) => printed,
-          ),
+          items: section.items
+            .map(inWords)
+            .map(({ definition, answer, grade, others, needs, penalties, ...printed }) => printed),
         })),
       });
     }),

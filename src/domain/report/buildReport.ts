@@ -12,11 +12,13 @@ import { summarizePaint } from '../topics/paint/assessPaint';
 import { reportRecalls } from '../topics/recalls/reportRecalls';
 import { estimateOf, type Evidence, type Finding } from './finding';
 import { numberSheet } from './numbering';
-import type { Report, ReportPin, ReportScan } from './report';
+import type { DraftItem, Report, ReportPin, ReportScan } from './report';
 import { reportCorrection } from './reportCorrection';
 import { ScoreSheet } from './scoreSheet';
 
-type FiledGroups = { [Kind in SubjectKind]: (SubjectResults[Kind] & Evidence)[][] };
+type InReport = {
+  [Kind in SubjectKind]: Kind extends 'item' ? DraftItem : SubjectResults[Kind] & Evidence;
+};
 
 type Totals = Pick<Report, 'coverage' | 'pointsOff' | 'score' | 'safetyCount' | 'estimate'>;
 
@@ -40,14 +42,15 @@ export function buildReport(draft: Draft, settings: Settings): Report {
   const paintDrawing = paintDrawingOf(draft);
   const limits = limitsOf(draft, settings);
   const sheet = new ScoreSheet(draft, limits);
-  const kinds = SUBJECT_KINDS.map(
-    (kind) => [kind, assessKind(kind, draft, limits).map((group) => sheet.file(group))] as const,
-  );
-  const { findings, photos, evidenceOf } = numberSheet(sheet, draft);
-  const filed = Object.fromEntries(
-    kinds.map(([kind, groups]) => [kind, groups.map(evidenceOf)]),
-  ) as FiledGroups;
-  const panels = filed.panel.flat();
+  for (const kind of SUBJECT_KINDS)
+    for (const group of assessKind(kind, draft, limits)) sheet.file(kind, group);
+  const { findings, photos, groups } = numberSheet(sheet, draft);
+  const filed = <Kind extends SubjectKind>(kind: Kind): InReport[Kind][][] =>
+    groups
+      .filter((_, place) => sheet.filed[place]?.kind === kind)
+      .map(({ evidence }) => evidence as InReport[Kind][]);
+  const itemsBySection = filed('item');
+  const panels = filed('panel').flat();
   const correction = findEntry(entries, 'correction');
   const { name, credentials } = correction?.inspector ?? {
     name: settings.inspectorName,
@@ -64,24 +67,24 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     business: correction?.business ?? businessOf(settings),
     vehicle: vehicleOf(draft),
     facts: printedFactsOf(draft),
-    views: filed.view.flat(),
-    questions: filed.question.flat(),
+    views: filed('view').flat(),
+    questions: filed('question').flat(),
     sections: template.sections.flatMap(({ id, icon }, index) => {
       const line = sheet.lineFor({ sectionId: id });
-      const items = filed.item[index] ?? [];
+      const items = itemsBySection[index] ?? [];
       if (sheet.isEmptied(line)) return [];
       return keepSection(items, [icon, ...Object.values(line)], () => ({ ...line, icon, items }));
     }),
     leftOut: sheet.leftOut,
-    tires: filed.tire.flat(),
-    brakes: filed.brake.flat(),
+    tires: filed('tire').flat(),
+    brakes: filed('brake').flat(),
     paint:
       paintDrawing && panels.length > 0
         ? { drawing: paintDrawing, ...summarizePaint(panels, limits), panels }
         : null,
-    pins: filed.pin.flat() as ReportPin[],
-    scan: filed.scan.flat()[0] as ReportScan,
-    codes: filed.code.flat(),
+    pins: filed('pin').flat() as ReportPin[],
+    scan: filed('scan').flat()[0] as ReportScan,
+    codes: filed('code').flat(),
     recalls: reportRecalls(entryOrBlank(entries, 'recalls')),
     findings,
     photos,

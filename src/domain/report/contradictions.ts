@@ -4,6 +4,7 @@ import { entryOrBlank } from '../inspection/entries';
 import { patchAnswer } from '../inspection/itemEdits';
 import { recentReset } from '../topics/codes/memoryReset';
 import type { Evidence } from './finding';
+import { measuredOf } from './itemTexts';
 import { type DraftItem, isDraftItem, type Report } from './report';
 
 /** Checks marked Pass, and the one thing that speaks against them. */
@@ -30,9 +31,12 @@ function scanObjection({ scan }: Report, { entries }: Draft): Objection | null {
 /** The measure's own condition says how warm is too warm, in whatever unit it has. */
 function warmthObjection(temperature: DraftItem | undefined): Objection | null {
   if (!temperature) return null;
-  const { subject, title, working, measured, definition, whyUngraded } = temperature;
+  const { subject, title, working, definition, whyUngraded } = temperature;
   return definition.validWhen.some(({ otherwise }) => otherwise === whyUngraded)
-    ? { kind: 'alreadyWarm', against: { subject, title, shows: working || measured } }
+    ? {
+        kind: 'alreadyWarm',
+        against: { subject, title, shows: working || measuredOf(temperature) },
+      }
     : null;
 }
 

@@ -29,8 +29,8 @@ function hasHitch(report: Report): boolean {
 function hasSpare(report: Report): boolean {
   const spare = report.tires.find(({ position }) => position === 'spare');
   if (spare?.notFitted) return false;
-  const pressure = answerTo(report, wheels.sparePressure)?.measured;
-  return !!(pressure || spare?.dot || spare?.points.some(({ depth }) => depth));
+  const pressure = answerTo(report, wheels.sparePressure)?.readings[0]?.figure ?? null;
+  return pressure !== null || !!(spare?.dot || spare?.points.some(({ depth }) => depth));
 }
 
 function carriesPassengers({ vehicle }: Report): boolean {

@@ -1,7 +1,7 @@
 import type { Assessment, Fault } from '../basics/assessment';
 import { DEFECT_SEVERITIES } from '../basics/defects';
 import { quickNotesIn, withoutQuickNotes } from '../basics/remarks';
-import { midSentence } from '../basics/text/phrases';
+import { both, midSentence } from '../basics/text/phrases';
 import type { Evidence, Finding } from './finding';
 
 type Cause = Omit<Fault, 'severity' | 'detail'>;
@@ -10,9 +10,10 @@ const LONGEST_EXCERPT = 60;
 
 /** The note's first sentence, or as many of its words as fit. */
 function excerpt(note: string): string {
-  const [sentence = ''] = note.split(/[.!?](?:\s+(?=[\p{Lu}\p{Lo}])|$)|[\n。]/u);
-  const letters = [...sentence.trim()];
-  if (letters.length <= LONGEST_EXCERPT) return letters.join('');
+  const end = note.search(/[.!?](?:\s+(?=[\p{Lu}\p{Lo}])|$)|[\n。]/u);
+  const sentence = (end < 0 ? note : note.slice(0, end)).trim();
+  const letters = [...sentence];
+  if (letters.length <= LONGEST_EXCERPT) return sentence;
   return `${letters
     .slice(0, LONGEST_EXCERPT)
     .join('')
@@ -25,15 +26,13 @@ function whatIsWrong(fault: Cause, wholeNote: string, offered: string[]): string
   const note = withoutQuickNotes(wholeNote, asides);
   const defects = fault.defects?.length ? fault.defects : null;
   const tapped = (defects ?? quickNotesIn(note, offered)).slice(0, 2).map(midSentence).join(', ');
+  if (fault.problem && !defects && !fault.raised) return both(fault.problem, '; ', tapped);
   const said = tapped || midSentence(excerpt(note));
-  const join = (parts: string[], separator: string): string =>
-    parts.filter(Boolean).join(separator);
-  if (fault.problem)
-    return join(defects || fault.raised ? [said, fault.problem] : [fault.problem, tapped], '; ');
+  if (fault.problem) return both(said, '; ', fault.problem);
   if (tapped && !fault.titleMayReassure) return tapped;
   // A typed note can say anything, so it never stands in for the result.
   const failed = fault.advisory === false;
-  return join([failed ? 'failed' : 'needs attention', said], ', ');
+  return both(failed ? 'failed' : 'needs attention', ', ', said);
 }
 
 function lead(name: string): string {

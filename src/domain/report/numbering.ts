@@ -1,94 +1,131 @@
-import type { Assessment } from '../basics/assessment';
-import { keeper, keeperOfParts, remembered } from '../basics/remembered';
-import type { Subject } from '../basics/subject';
+import { type Assessment, noteOf } from '../basics/assessment';
+import { joined, renewed, sameElements } from '../basics/lists';
+import { keeper } from '../basics/remembered';
 import type { Draft } from '../inspection/draft';
-import { type Album, albumOf, NO_PHOTOS } from './album';
+import { type Album, albumOf } from './album';
+import { joinerFor } from './evidence';
 import type { Evidence, Finding, ReportPhoto } from './finding';
+import { headline } from './headline';
 import { inPrintOrder } from './printOrder';
 import { byRank } from './ranking';
-import { type Filed, noteOf, type ScoreSheet } from './scoreSheet';
+import type { Charge, Filed, ScoreLine, ScoreSheet } from './scoreSheet';
 
-interface Numbers {
-  /** From 0. */
-  ranks: Map<Subject, number>;
-  photosOf: Map<Subject, ReportPhoto[]>;
+interface NumberedGroup {
+  /** All that it was made from. */
+  inputs: unknown[];
+  subjects: Assessment<unknown>[];
+  /** One for each subject. */
+  evidence: Evidence[];
+  /** Those of the subjects that are no finding. */
   photos: ReportPhoto[];
 }
 
-interface Numbered {
+interface NumberedSheet {
   /** Worst first. */
   findings: Finding[];
   photos: ReportPhoto[];
-  evidenceOf<Result>(group: Filed<Result>): (Result & Evidence)[];
+  /** As they were filed. */
+  groups: NumberedGroup[];
 }
 
-const keepNames = keeper();
-const keepNumbers = keeper();
-const keepFinding = keeper();
-const keepGroup = keeper();
-const evidenceKeeperOf = remembered(keeperOfParts);
+function evidenceOf(
+  { subjects, evidence }: NumberedGroup,
+  assessment: Assessment<unknown>,
+  likelyIndex: number,
+): Evidence | undefined {
+  return evidence[
+    subjects[likelyIndex] === assessment ? likelyIndex : subjects.indexOf(assessment)
+  ];
+}
 
-/** The same object until a finding changes rank, or a photo its place or name. */
-function numbersOf({ filed, lines }: ScoreSheet, ranked: Subject[], album: Album): Numbers {
-  const photographed = ({ subjects }: Filed<unknown>): Assessment<unknown>[] =>
-    subjects.filter(({ subject }) => album.has(subject));
-  const places = filed.flatMap(({ line }) => [lines.indexOf(line), line.title]);
-  const names = filed.map((group) =>
-    keepNames(group.subjects, [album], () =>
-      JSON.stringify(photographed(group).map(({ subject, title }) => [subject, title])),
-    ),
-  );
-  return keepNumbers(album, [...places, ...names, ...ranked], () => {
-    const ranks = new Map(ranked.map((subject, rank) => [subject, rank]));
-    const placed = filed.flatMap((group) => {
-      const { line } = group;
-      const lineIndex = lines.indexOf(line);
-      return photographed(group).map(({ subject, title }) => ({ subject, title, line, lineIndex }));
-    });
-    const numbers: Numbers = { ranks, photosOf: new Map(), photos: [] };
-    for (const { subject, title, line } of inPrintOrder(placed, ranks)) {
-      const photos = album.numbered(subject, numbers.photos.length + 1, title, line.title);
-      numbers.photosOf.set(subject, photos);
-      numbers.photos.push(...photos);
-    }
-    return numbers;
+function numberGroup(
+  { kind, line: { title: sectionTitle }, subjects, charges }: Filed,
+  findings: Map<Assessment<unknown>, Finding>,
+  album: Album,
+  first: number,
+  outdated: NumberedGroup | undefined,
+): NumberedGroup {
+  const ownFindings = charges.map(({ faulted }) => findings.get(faulted));
+  const inputs = [subjects, sectionTitle, album, first, ...ownFindings];
+  if (outdated && sameElements(outdated.inputs, inputs)) return outdated;
+
+  const join = joinerFor(kind);
+  const numbered: ReportPhoto[] = [];
+  const evidence = subjects.map((assessment, index) => {
+    const { subject, title, fault } = assessment;
+    const finding = (fault && findings.get(assessment)) ?? null;
+    const photos = finding?.photos ?? album(subject, first + numbered.length, title, sectionTitle);
+    if (!finding && photos.length > 0) numbered.push(...photos);
+    const before = outdated && evidenceOf(outdated, assessment, index);
+    const holds = before?.photos === photos && before.finding === finding;
+    return holds && before.sectionTitle === sectionTitle
+      ? before
+      : join(assessment, sectionTitle, photos, finding);
+  });
+  return { inputs, subjects, evidence: renewed(outdated?.evidence, evidence), photos: numbered };
+}
+
+const keepFinding = keeper();
+
+function findingOf(
+  { faulted, sectionId, severity, penalty, points }: Charge,
+  { title: sectionTitle, weight }: ScoreLine,
+  number: number,
+  photos: ReportPhoto[],
+): Finding {
+  const inputs = [number, photos, sectionId, sectionTitle, penalty, weight];
+  return keepFinding<Finding>(faulted, inputs, (outdated) => {
+    const { subject, fault, remarks } = faulted;
+    const note = noteOf(faulted);
+    return {
+      number,
+      subject,
+      title: outdated?.title ?? headline(faulted, fault, note),
+      detail: fault.detail,
+      note,
+      sectionId,
+      sectionTitle,
+      severity,
+      advisory: fault.advisory ?? false,
+      penalty,
+      weight,
+      points,
+      estimate: remarks?.estimate ?? null,
+      photos,
+    };
   });
 }
+
+function numberAll(sheet: ScoreSheet, album: Album, outdated?: NumberedSheet): NumberedSheet {
+  const ranked = joined(sheet.filed.map(({ charges }) => charges)).sort(byRank);
+  const numbered: NumberedSheet = { findings: [], photos: [], groups: [] };
+  const findings = new Map<Assessment<unknown>, Finding>();
+  for (const { line, groups } of inPrintOrder(sheet)) {
+    ranked.forEach((charge, rank) => {
+      if (charge.sectionId !== line?.id) return;
+      const { subject, title } = charge.faulted;
+      const photos = album(subject, numbered.photos.length + 1, title, line.title);
+      const finding = findingOf(charge, line, rank + 1, photos);
+      findings.set(charge.faulted, finding);
+      numbered.findings[rank] = finding;
+      numbered.photos.push(...photos);
+    });
+    for (const filed of groups) {
+      const place = sheet.filed.indexOf(filed);
+      const first = numbered.photos.length + 1;
+      const group = numberGroup(filed, findings, album, first, outdated?.groups[place]);
+      numbered.groups[place] = group;
+      numbered.photos.push(...group.photos);
+    }
+  }
+  return numbered;
+}
+
+const keepSheet = keeper();
 
 /** Numbers the findings and photos of a full sheet. What an edit left alone stays the same object. */
-export function numberSheet(sheet: ScoreSheet, draft: Draft): Numbered {
-  const keepEvidence = evidenceKeeperOf(draft.template);
-  const charges = sheet.filed.flatMap((group) => group.charges).sort(byRank);
-  const ranked = charges.map(({ subject }) => subject);
-  const numbers = numbersOf(sheet, ranked, albumOf(draft.photos));
-  const photosOf = (subject: Subject): ReportPhoto[] => numbers.photosOf.get(subject) ?? NO_PHOTOS;
-  const findings = charges.map((charge, rank) => {
-    const photos = photosOf(charge.subject);
-    return keepFinding(charge, [rank, photos], () => ({ number: rank + 1, ...charge, photos }));
-  });
-
-  function withEvidence<Result>(
-    assessment: Assessment<Result>,
-    sectionTitle: string,
-  ): Result & Evidence {
-    const { subject, title, result } = assessment;
-    const rank = numbers.ranks.get(subject);
-    const finding = (rank !== undefined && findings[rank]) || null;
-    const photos = photosOf(subject);
-    return keepEvidence(subject, [assessment, finding, photos, sectionTitle], () =>
-      Object.assign(
-        { subject, title, sectionTitle, note: noteOf(assessment), photos, finding },
-        result,
-      ),
-    );
-  }
-
-  return {
-    findings,
-    photos: numbers.photos,
-    evidenceOf: ({ subjects, line, charges: own }) =>
-      keepGroup(subjects, [numbers, own, line.title], () =>
-        subjects.map((assessment) => withEvidence(assessment, line.title)),
-      ),
-  };
+export function numberSheet(sheet: ScoreSheet, { template, photos }: Draft): NumberedSheet {
+  return keepSheet<NumberedSheet>(template, [sheet, photos], (outdated) =>
+    numberAll(sheet, albumOf(photos), outdated),
+  );
 }

@@ -108,3 +108,16 @@ it('rebuilds only what an answer touched', () => {
     renewed(({ tires, brakes, paint, vehicle }) => [...tires, ...brakes, ...paint.panels, vehicle]),
   ).toEqual([]);
 });
+
+it('keeps the items around one that joins the list, a one-off and a thin lining among them', () => {
+  const lining = itemsOf(sedan).find(({ padAxles }) => padAxles.length > 0);
+  const { id } = sedan.sections.find(({ items }) => items.includes(lining));
+  const draft = draftWith([recordFigure(lining, 0, 1), addOneOffItem(id, oneOff)], sedan);
+  const itemsIn = (state) => buildReport(state, settings).sections.flatMap(({ items }) => items);
+  const before = itemsIn(draft);
+  const { subject } = buildReport(draft, settings).leftOut.find(
+    ({ sectionId }) => sectionId === id,
+  );
+  const after = itemsIn(settle(draft, patchEntry(subject, { broughtBack: true }), settings).draft);
+  expect(after.filter((item) => !before.includes(item))).toMatchObject([{ subject }]);
+});

@@ -19,8 +19,10 @@ import type { KnownFact } from '../topics/vehicle/knownFacts';
 import type { Evidence, Finding, ReportPhoto } from './finding';
 import type { LeftOutItem, ScoreLine } from './scoreSheet';
 
-export type ReportItem = ItemResult & Evidence;
 export type DraftItem = DraftItemResult & Evidence;
+/** Its figures and limits keep the words that they were signed with. */
+export type SignedItem = ItemResult & Evidence & Record<'measured' | 'limit' | 'failLimit', string>;
+export type ReportItem = DraftItem | SignedItem;
 export type ReportTire = TireResult & Evidence;
 export type ReportBrake = BrakeResult & Evidence;
 export type ReportPanel = PanelResult & Evidence;

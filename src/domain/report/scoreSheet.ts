@@ -1,17 +1,15 @@
 import type { Assessment, Coverage, Fault } from '../basics/assessment';
 import { type Cause, titleFor } from '../basics/facts';
 import type { Limits } from '../basics/limits';
-import { printedNote } from '../basics/remarks';
 import { keeper } from '../basics/remembered';
 import { isWorse, type Severity } from '../basics/severity';
-import type { Subject } from '../basics/subject';
+import type { Subject, SubjectKind } from '../basics/subject';
 import { roundTo } from '../basics/text/numbers';
 import type { Draft } from '../inspection/draft';
 import type { SubjectGroup } from '../inspection/subjectKinds';
 import { factsOf } from '../inspection/vehicleFacts';
 import type { SectionRole } from '../templates/template';
 import type { Finding } from './finding';
-import { headline } from './headline';
 
 /** One line of the score's breakdown. */
 export interface ScoreLine extends Coverage {
@@ -34,12 +32,17 @@ export interface LeftOutItem {
   cause: Cause;
 }
 
-/** A finding before it is numbered. */
-type Charge = Omit<Finding, 'number' | 'photos'>;
+type Faulted = Assessment<unknown> & { fault: Fault };
 
-export interface Filed<Result> {
+/** What a fault costs, before it is numbered and worded. */
+export interface Charge extends Pick<Finding, 'sectionId' | 'severity' | 'penalty' | 'points'> {
+  faulted: Faulted;
+}
+
+export interface Filed {
+  kind: SubjectKind;
   line: ScoreLine;
-  subjects: Assessment<Result>[];
+  subjects: Assessment<unknown>[];
   charges: Charge[];
 }
 
@@ -63,54 +66,30 @@ function blankLine({
   return { id, title, role, weight, worst: null, ...totals };
 }
 
-export function noteOf({ remarks, fault }: Assessment<unknown>): string {
-  return remarks ? printedNote(remarks, !!fault) : '';
-}
-
-function charge(
-  assessment: Assessment<unknown>,
-  fault: Fault,
-  line: ScoreLine,
-  limits: Limits,
-): Charge {
-  const { severity, detail, advisory = false, penalties = limits.penalties } = fault;
-  const note = noteOf(assessment);
-  return {
-    subject: assessment.subject,
-    title: headline(assessment, fault, note),
-    detail,
-    note,
-    sectionId: line.id,
-    sectionTitle: line.title,
-    severity,
-    advisory,
-    penalty: penalties[severity],
-    weight: line.weight,
-    points: weigh(penalties[severity], line.weight),
-    estimate: assessment.remarks?.estimate ?? null,
-  };
+function isFaulted(assessment: Assessment<unknown>): assessment is Faulted {
+  return !!assessment.fault;
 }
 
 const keepCharges = keeper();
-const keepCharge = keeper();
 
-function chargesOf(subjects: Assessment<unknown>[], line: ScoreLine, limits: Limits): Charge[] {
-  const terms = [line.id, line.title, line.weight, limits];
-  return keepCharges(subjects, terms, () => {
-    const charges: Charge[] = [];
-    for (const assessment of subjects) {
-      const { fault } = assessment;
-      if (fault)
-        charges.push(keepCharge(assessment, terms, () => charge(assessment, fault, line, limits)));
-    }
-    return charges;
-  });
+function chargesOf(
+  subjects: Assessment<unknown>[],
+  { id: sectionId, weight }: ScoreLine,
+  limits: Limits,
+): Charge[] {
+  return keepCharges(subjects, [sectionId, weight, limits], () =>
+    subjects.filter(isFaulted).map((faulted) => {
+      const { severity, penalties = limits.penalties } = faulted.fault;
+      const penalty = penalties[severity];
+      return { faulted, sectionId, severity, penalty, points: weigh(penalty, weight) };
+    }),
+  );
 }
 
 /** Charges findings and keeps the totals, as subjects are filed. */
 export class ScoreSheet {
   readonly lines: ScoreLine[];
-  readonly filed: Filed<unknown>[] = [];
+  readonly filed: Filed[] = [];
   readonly leftOut: LeftOutItem[] = [];
   private readonly filled = new Set<ScoreLine>();
 
@@ -123,9 +102,12 @@ export class ScoreSheet {
     );
   }
 
-  file<Result>({ under, subjects, coverage, leftOut = [] }: SubjectGroup<Result>): Filed<Result> {
+  file(
+    kind: SubjectKind,
+    { under, subjects, coverage, leftOut = [] }: SubjectGroup<unknown>,
+  ): void {
     const line = this.lineFor(under);
-    if ('heading' in under && subjects.some(({ fault }) => fault)) this.lines.push(line);
+    if ('heading' in under && subjects.some(isFaulted)) this.lines.push(line);
     for (const item of leftOut)
       this.leftOut.push({ ...item, sectionId: line.id, sectionTitle: line.title });
     if (subjects.length > 0) this.filled.add(line);
@@ -138,9 +120,7 @@ export class ScoreSheet {
       line.points = weigh(line.penalties, line.weight);
       if (!line.worst || isWorse(severity, line.worst)) line.worst = severity;
     }
-    const filed = { line, subjects, charges };
-    this.filed.push(filed);
-    return filed;
+    this.filed.push({ kind, line, subjects, charges });
   }
 
   /** Whether the vehicle's facts have left nothing in a section, once all is filed. */

@@ -1,5 +1,6 @@
 import type { SectionRole } from '../templates/template';
 import { hasWork } from './finding';
+import { measuredOf } from './itemTexts';
 import type { Report, ReportItem } from './report';
 import type { ScoreLine } from './scoreSheet';
 import { type ReportWheel, wheelStatus } from './wheelStatus';
@@ -16,7 +17,7 @@ export function isLineOfCodes({ codes }: Report, { id }: ScoreLine): boolean {
 
 /** It holds nothing but its result, if that. */
 export function isBare(item: ReportItem): boolean {
-  return item.measured === '' && !hasWork(item);
+  return measuredOf(item) === '' && !hasWork(item);
 }
 
 export function isWheelRecorded(wheel: ReportWheel): boolean {

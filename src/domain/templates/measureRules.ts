@@ -60,8 +60,9 @@ export function sourcesOf(rules: {
   comparison: Comparison | null;
   validWhen: Condition[];
 }): FigureSource[] {
-  const conditions = rules.validWhen.flatMap(({ anyOf }) => anyOf.map(({ figure }) => figure));
-  return rules.comparison ? [rules.comparison.with, ...conditions] : conditions;
+  const sources: FigureSource[] = rules.comparison ? [rules.comparison.with] : [];
+  rules.validWhen.forEach(({ anyOf }) => anyOf.forEach(({ figure }) => sources.push(figure)));
+  return sources;
 }
 
 /** A comparison with no limits still tests something where a condition bounds it. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { bandSchema, OPEN_BAND } from '../basics/bands';
 import { appliesToSchema } from '../basics/facts';
+import { joined } from '../basics/lists';
 import { DEFAULT_PENALTIES, penaltiesSchema, severitySchema } from '../basics/severity';
 import { AXLES } from '../basics/wheels';
 import { comparisonSchema, conditionSchema, makersRuleSchema } from './measureRules';
@@ -165,7 +166,7 @@ export function inOrder<Ordered extends { order: number }>(list: Ordered[]): Ord
 }
 
 export function itemsOf({ sections }: Template): TemplateItem[] {
-  return sections.flatMap(({ items }) => items);
+  return joined(sections.map(({ items }) => items));
 }
 
 export function countItems(template: Template): number {

@@ -11,6 +11,7 @@ import { Touch } from '../../components/ui/Touch';
 import { isOpen } from '../../domain/basics/bands';
 import type { Subject } from '../../domain/basics/subject';
 import { patchAnswer } from '../../domain/inspection/itemEdits';
+import { limitOf } from '../../domain/report/itemTexts';
 import type { DraftItem } from '../../domain/report/report';
 import { isUnanswered } from '../../domain/topics/items/assessItem';
 import { isMarkedUnchecked } from '../../domain/topics/items/fluids';
@@ -67,7 +68,7 @@ export const ItemRow = memo(function ItemRow({ item, onOpen, first, last }: Prop
             <Text
               variant="meta"
               color="muted"
-              numberOfLines={kind === 'measure' && (item.grade || item.limit) ? undefined : 2}
+              numberOfLines={kind === 'measure' && (item.grade || limitOf(item)) ? undefined : 2}
               style={mayWait && styles.roomForWorking}
             >
               {item.working !== '' && <Working item={item} />}

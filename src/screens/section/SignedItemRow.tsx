@@ -7,6 +7,7 @@ import { ShowMore, useBatches } from '../../components/ui/ShowMore';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { dotted } from '../../domain/basics/text/phrases';
+import { limitOf, measuredOf } from '../../domain/report/itemTexts';
 import type { ReportItem } from '../../domain/report/report';
 import { useLockedNotice } from '../../hooks/useEdit';
 import { t } from '../../i18n';
@@ -22,11 +23,12 @@ export const SignedItemRow = memo(function SignedItemRow({
   ...place
 }: RowPlace & { item: ReportItem }): ReactNode {
   const showLocked = useLockedNotice();
-  const { finding, photos, note, measured } = item;
+  const { finding, photos, note } = item;
+  const measured = measuredOf(item);
   const { shown, next, showMore } = useBatches(photos, PHOTOS_AT_FIRST);
   const context = dotted(
     item.whyUngraded,
-    item.limit,
+    limitOf(item),
     makersNote(item),
     item.inspectorsCall && t('section.inspectorsCall'),
     skipNote(item),

@@ -1,4 +1,5 @@
 import { dotted, midSentence } from '../../domain/basics/text/phrases';
+import { limitOf, measuredOf } from '../../domain/report/itemTexts';
 import type { DraftItem, ReportItem } from '../../domain/report/report';
 import { isVerdict } from '../../domain/topics/items/grade';
 import { t } from '../../i18n';
@@ -22,14 +23,15 @@ export function makersNote({ makersLimit: limit, readings }: ReportItem): string
 }
 
 function measureCaption(item: DraftItem): string {
-  const { definition, outcome, limit } = item;
+  const { definition, outcome } = item;
   if (definition.reference) return outcome === 'na' ? t('findings.outcome.na') : '';
   if (outcome === 'recorded') return t('findings.outcome.recorded');
   // Alone it fits the room kept for the working, so no row moves.
   if (outcome === 'ungraded') return ungradedNote(item);
   const limitToCome = definition.comparison ?? definition.makersRule;
   return (
-    dotted(ungradedNote(item), limit) || (limitToCome ? definition.hint : t('section.noLimit'))
+    dotted(ungradedNote(item), limitOf(item)) ||
+    (limitToCome ? definition.hint : t('section.noLimit'))
   );
 }
 
@@ -40,5 +42,5 @@ export function rowCaption(item: DraftItem): string {
   if (item.skipReason) return skipNote(item);
   if (kind === 'fluid') return dotted(t('section.fluidOrder'), call);
   if (kind === 'measure') return dotted(measureCaption(item), call);
-  return dotted(kind === 'check' && item.measured, hint);
+  return dotted(kind === 'check' && measuredOf(item), hint);
 }

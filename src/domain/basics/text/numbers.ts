@@ -1,5 +1,5 @@
 export function roundTo(value: number, decimals: number): number {
-  if (value > 0 && value % 1 === 0) return value;
+  if (value > 0 && Number.isInteger(value)) return value;
   const scale = 10 ** decimals;
   // The nudge makes 1.005 round as it is written, not as the float just below it.
   const rounded = Math.round(Math.abs(value) * scale * (1 + Number.EPSILON)) / scale;
@@ -49,7 +49,7 @@ export const MOST_DECIMALS = 6;
 
 /** As many decimals as the figure has, and at least `fewest`. */
 export function decimalsOf(value: number | null, fewest: number): number {
-  if (value === null || Number.isInteger(value)) return fewest;
+  if (value === null || roundTo(value, fewest) === value) return fewest;
   const [, fraction = ''] = String(Number(value.toFixed(MOST_DECIMALS))).split('.');
   return Math.max(fewest, fraction.length);
 }

@@ -3,6 +3,11 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
+/** The separator stands only where neither is empty. */
+export function both(first: string, separator: string, second: string): string {
+  return first && second ? first + separator + second : first || second;
+}
+
 /** So that no line ends between "450" and "A". */
 export function keepUnitsWithFigures(text: string): string {
   return text.replace(/(\d) /g, '$1\u00a0');
@@ -14,5 +19,6 @@ export function countWords(text: string): number {
 
 /** Drops the capital of an ordinary first word, and leaves those of "ABS" and "A/C". */
 export function midSentence(text: string): string {
-  return text.replace(/^(\p{Lu}(?=\p{Ll}+(?!\p{L}))|A(?= ))/u, (capital) => capital.toLowerCase());
+  const capital = /^(?:\p{Lu}(?=\p{Ll}+(?!\p{L}))|A(?= ))/u.exec(text)?.[0];
+  return capital ? capital.toLowerCase() + text.slice(capital.length) : text;
 }

@@ -14,6 +14,7 @@ import { convertTemplate } from '../convertTemplate';
 import { sourcesOf } from '../measureRules';
 import { itemsOf } from '../template';
 import { startingTemplates } from '.';
+import { inWords } from '../../report/itemTexts';
 
 const measuresOf = (template) => itemsOf(template).filter(({ kind }) => kind === 'measure');
 const ids = (items) => items.map(({ id }) => id);
@@ -216,6 +217,6 @@ test('a classic may run radials above its placard, and have low but even compres
 });
 
 test('a count and a single month read as they are spoken', () => {
-  expect(resultOf('sedan', { 'papers.keys': [2] }).measured).toBe('2');
-  expect(resultOf('sedan', { 'engine.batteryAge': [1] }).measured).toBe('1 month');
+  expect(inWords(resultOf('sedan', { 'papers.keys': [2] })).measured).toBe('2');
+  expect(inWords(resultOf('sedan', { 'engine.batteryAge': [1] })).measured).toBe('1 month');
 });

@@ -14,9 +14,7 @@ const WORD_OR_COUNT = /^$|[\p{Ll}(]{4}/u;
 function faultWords(item: Measure, reading: GradedReading, fixed: Bands): [string, string] {
   const [end, outward] = overshoot(reading) < 0 ? (['min', -1] as const) : (['max', 1] as const);
   // A working that shows nothing wrong would make a puzzling headline.
-  const fixedDecides =
-    overshoot({ ...reading, pass: fixed.pass, failOutside: fixed.failOutside }) ===
-    overshoot(reading);
+  const fixedDecides = overshoot(reading, fixed) === overshoot(reading);
   // The buyer reads the maker's figure beside it, so a distance is from that and not from a margin.
   const makers = fixedDecides ? reading.makersLimit[end] : null;
   const limit = makers ?? namedEnds(asFineAs(item, [reading.figure]), reading)[end] ?? 0;

@@ -1,10 +1,10 @@
-import { reportWith } from '../../../../test/drafts';
+import { onceSigned, reportWith } from '../../../../test/drafts';
 import { patchEntry } from '../../inspection/edits';
 import { motorcycle } from '../../templates/starting/motorcycle';
 import { sedan } from '../../templates/starting/sedan';
 
 function printed(id, answer, template = sedan) {
-  return reportWith([patchEntry(`item:${id}`, answer)], template)
+  return onceSigned(reportWith([patchEntry(`item:${id}`, answer)], template))
     .sections.flatMap(({ items }) => items)
     .find(({ subject }) => subject === `item:${id}`);
 }

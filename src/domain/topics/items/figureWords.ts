@@ -6,7 +6,7 @@ import {
   roundTo,
   withUnit,
 } from '../../basics/text/numbers';
-import { dotted } from '../../basics/text/phrases';
+import { both, dotted } from '../../basics/text/phrases';
 import { type Wheel, WHEEL_NAMES } from '../../basics/wheels';
 import type { TemplateItem } from '../../templates/template';
 import { type Bands, type GradedReading, passingBand } from './grade';
@@ -21,23 +21,21 @@ export function figureText({ unit, decimals }: Format, value: number): string {
 function wholesShutOut({ decimals }: Format, band: Band): Band | null {
   if (decimals === 0 || isOpen(band)) return null;
   const wholes = mapBand(band, (limit, outward) => roundTo(limit + outward * 10 ** -decimals, 6));
-  return [wholes.min, wholes.max].every((end) => Number.isInteger(end ?? 0)) ? wholes : null;
+  return Number.isInteger(wholes.min ?? 0) && Number.isInteger(wholes.max ?? 0) ? wholes : null;
 }
 
 /** "Over 3 mm" would be untrue of a minimum of 3.1 beside a figure of 3.05. */
 export function asFineAs({ unit, decimals }: Format, figures: (number | null)[]): Format {
   return {
     unit,
-    decimals: Math.max(decimals, ...figures.map((each) => decimalsOf(each, decimals))),
+    decimals: figures.reduce<number>((finest, figure) => decimalsOf(figure, finest), decimals),
   };
 }
 
 function endsText({ min, max }: Band, low: string, high: string, joiner: string): string {
-  const ends = [
-    min !== null && `${low} ${formatNumber(min)}`,
-    max !== null && `${high} ${formatNumber(max)}`,
-  ];
-  return ends.filter(Boolean).join(joiner);
+  const from = min === null ? '' : `${low} ${formatNumber(min)}`;
+  const to = max === null ? '' : `${high} ${formatNumber(max)}`;
+  return both(from, joiner, to);
 }
 
 /** The ends as they were typed: "Min 12.4 V", "Max 50 °F" or "13.5 to 14.9 V"; empty with none. */
@@ -45,7 +43,8 @@ export function rangeText({ unit }: Format, band: Band): string {
   const { min, max } = band;
   if (isOpen(band)) return '';
   if (min === null || max === null) return withUnit(endsText(band, 'Min', 'Max', ''), unit);
-  return withUnit([...new Set([min, max])].map((end) => formatNumber(end)).join(' to '), unit);
+  const from = min === max ? '' : `${formatNumber(min)} to `;
+  return withUnit(from + formatNumber(max), unit);
 }
 
 /** The band's range, or "Over 3 mm" or "Under 2%" where that reads better. */
@@ -60,9 +59,9 @@ export function limitText(format: Format, band: Band): string {
 function outsideText(format: Format, band: Band): string {
   const wholes = wholesShutOut(format, band);
   if (!wholes) return withUnit(endsText(band, 'under', 'over', ' or '), format.unit);
-  const from = (end: number | null, onward: string): string[] =>
-    end === null ? [] : [`${withUnit(formatNumber(end), format.unit)} or ${onward}`];
-  return `at ${[...from(wholes.min, 'less'), ...from(wholes.max, 'more')].join(', or ')}`;
+  const from = (end: number | null, onward: string): string =>
+    end === null ? '' : `${withUnit(formatNumber(end), format.unit)} or ${onward}`;
+  return `at ${both(from(wholes.min, 'less'), ', or ', from(wholes.max, 'more'))}`;
 }
 
 export function failLimitText(format: Format, { failOutside }: Bands): string {
@@ -91,12 +90,13 @@ export function byReading<Reading extends { label: string }>(
   readings: Reading[],
   textOf: (reading: Reading, index: number) => string,
 ): string {
+  if (readings.length === 1) return textOf(readings[0]!, 0);
   const texts = readings.map(textOf);
-  const distinct = [...new Set(texts)];
-  if (distinct.length <= 1) return distinct.join('');
+  const first = texts[0] ?? '';
+  if (texts.every((text) => text === first)) return first;
   const labels = (text: string): string =>
     readings.flatMap(({ label }, index) => (texts[index] === text ? label : [])).join(', ');
-  return distinct.flatMap((text) => (text ? `${labels(text)}: ${text}` : [])).join('; ');
+  return [...new Set(texts)].flatMap((text) => (text ? `${labels(text)}: ${text}` : [])).join('; ');
 }
 
 /** A spread means something among three or more like readings that are judged each by itself. */
@@ -111,6 +111,10 @@ export function spreadIn(measured: string): string {
   return /; (spread [^;]+)$/.exec(measured)?.[1] ?? '';
 }
 
+function takenText(item: TemplateItem, figure: number): string {
+  return figure === 0 && item.zeroIsNone ? 'None' : figureText(item, figure);
+}
+
 /** A single figure, or every labelled reading. */
 export function readingsText(
   item: TemplateItem,
@@ -118,18 +122,16 @@ export function readingsText(
   absent: string[] = [],
 ): string {
   const single = figures[0] ?? null;
-  const said = (figure: number): string =>
-    figure === 0 && item.zeroIsNone ? 'None' : figureText(item, figure);
-  if (item.readings.length === 0) return single === null ? '' : said(single);
+  if (item.readings.length === 0) return single === null ? '' : takenText(item, single);
   const taken = figures.filter((figure) => figure !== null);
   if (taken.length === 0) return '';
 
-  const readings = item.readings.flatMap((label, index) => {
-    if (absent.includes(label)) return [];
+  const readings = item.readings.map((label, index) => {
+    if (absent.includes(label)) return '';
     const figure = figures[index] ?? null;
-    return `${readingName(label)}: ${figure === null ? 'not measured' : said(figure)}`;
+    return `${readingName(label)}: ${figure === null ? 'not measured' : takenText(item, figure)}`;
   });
-  return readings.join(', ') + spreadText(item, taken);
+  return readings.filter(Boolean).join(', ') + spreadText(item, taken);
 }
 
 export function labelled({ label }: GradedReading, text: string): string {

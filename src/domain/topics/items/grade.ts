@@ -22,7 +22,8 @@ export type Bands = Record<'pass' | 'failOutside', Band>;
 export const NO_BANDS: Bands = { pass: OPEN_BAND, failOutside: OPEN_BAND };
 
 /** Grades every figure as the worse of the two would. */
-export function tightest(one: Bands, other = NO_BANDS): Bands {
+export function tightest(one: Bands, other?: Bands): Bands {
+  if (!other) return one;
   return {
     pass: overlap(one.pass, other.pass),
     failOutside: overlap(one.failOutside, other.failOutside),
@@ -54,7 +55,8 @@ export interface GradedReading extends Bands {
 }
 
 /** How far the figure lies outside the passing band: negative below it, positive above. */
-export function overshoot({ figure, ...bands }: GradedReading): number {
+export function overshoot(reading: GradedReading, bands: Bands = reading): number {
+  const { figure } = reading;
   const { min, max } = passingBand(bands);
   if (figure === null) return 0;
   if (min !== null && figure < min) return figure - min;

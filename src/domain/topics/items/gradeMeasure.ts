@@ -1,10 +1,12 @@
 import { type Band, isInside, isOpen, mapBand, OPEN_BAND, snapBand } from '../../basics/bands';
 import { decimalsOf } from '../../basics/text/numbers';
 import { boundsComparison, type Requirement } from '../../templates/measureRules';
+import { readingsOf } from '../../templates/ruleChoices';
 import type { TemplateItem } from '../../templates/template';
 import { compareFigure } from './compareFigure';
 import {
   type Bands,
+  type Grade,
   type GradedReading,
   gradeFigure,
   isFault,
@@ -79,21 +81,22 @@ function gradeReading(
   answer: Answer,
   others: OtherFigures,
   index: number,
-): [GradedReading, Obstacle | null] {
+): { reading: GradedReading; obstacle?: Obstacle } {
   const figure = answer.figures[index] ?? null;
   const compared = compareFigure(item, answer.figures, index, others);
   const bands = tightest(fixedBands(item, answer, index), compared?.bands);
-  const reading = {
+  const gradedAs = (grade: Grade | null, { pass, failOutside } = bands): GradedReading => ({
     label: item.readings[index] ?? '',
     figure,
-    grade: null,
+    grade,
     working: compared?.working ?? '',
     base: compared?.base ?? null,
     makersLimit: makersLimitFor(item, answer, index),
-    ...bands,
-  };
-  if (figure === null) return [reading, null];
-  if (item.reference) return [{ ...reading, ...NO_BANDS, grade: 'reference' }, null];
+    pass,
+    failOutside,
+  });
+  if (figure === null) return { reading: gradedAs(null) };
+  if (item.reference) return { reading: gradedAs('reference', NO_BANDS) };
 
   const invalid = brokenCondition(item, (source) => {
     if (source.kind === 'own') return figure;
@@ -102,17 +105,17 @@ function gradeReading(
       ? (others.modelYear ?? null)
       : (lookUp(source, index, others)?.figure ?? null);
   });
-  if (invalid) return [{ ...reading, ...NO_BANDS, grade: 'ungraded' }, invalid];
+  if (invalid) return { reading: gradedAs('ungraded', NO_BANDS), obstacle: invalid };
 
   const grade = gradeFigure(bands, figure);
   const awaitsMaker = grade === 'recorded' && item.makersRule && !compared;
-  const obstacle: Obstacle | null = awaitsMaker
+  const obstacle: Obstacle | undefined = awaitsMaker
     ? { reason: 'Needs the maker’s limit', needs: `item:${item.id}` }
-    : (compared?.obstacle ?? null);
+    : compared?.obstacle;
   // A fixed limit can fault a figure by itself, but only every test together can pass it.
-  if (obstacle) return [{ ...reading, grade: isFault(grade) ? grade : 'ungraded' }, obstacle];
+  if (obstacle) return { reading: gradedAs(isFault(grade) ? grade : 'ungraded'), obstacle };
   const withinCondition = compared && grade === 'recorded' && boundsComparison(item);
-  return [{ ...reading, grade: withinCondition ? 'pass' : grade }, null];
+  return { reading: gradedAs(withinCondition ? 'pass' : grade) };
 }
 
 export function worseReading(
@@ -132,13 +135,11 @@ export function gradeMeasure(
   answer: Answer,
   others: OtherFigures,
 ): GradedMeasure {
-  const graded = Array.from({ length: Math.max(1, item.readings.length) }, (_, index) =>
-    gradeReading(item, answer, others, index),
-  );
-  const readings = graded.map(([reading]) => reading);
+  const graded = readingsOf(item).map((_, index) => gradeReading(item, answer, others, index));
+  const readings = graded.map(({ reading }) => reading);
   return {
     readings,
     worst: readings.reduce(worseReading, null),
-    obstacle: graded.find(([, obstacle]) => obstacle)?.[1] ?? null,
+    obstacle: graded.find(({ obstacle }) => obstacle)?.obstacle ?? null,
   };
 }

@@ -41,10 +41,11 @@ export function lookUp(
   source: FigureSource,
   index: number,
   others: OtherFigures,
-): (OtherFigure & { figure: number | null }) | null {
+): (Omit<OtherFigure, 'readings' | 'figures'> & { figure: number | null }) | null {
   const other = source.kind === 'item' ? others.items[source.itemId] : others.odometer;
   if (!other) return null;
   const paired =
     source.kind === 'item' && other.readings.length > 0 ? (source.readings[index] ?? index) : 0;
-  return { ...other, figure: other.figures[paired] ?? null };
+  const { place, label, unit } = other;
+  return { place, label, unit, figure: other.figures[paired] ?? null };
 }

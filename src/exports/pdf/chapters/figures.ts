@@ -1,4 +1,5 @@
 import { dotted } from '../../../domain/basics/text/phrases';
+import { measuredOf } from '../../../domain/report/itemTexts';
 import type { ReportItem } from '../../../domain/report/report';
 import { presentReadings } from '../../../domain/topics/items/assessItem';
 import { figureText, readingName, spreadIn } from '../../../domain/topics/items/figureWords';
@@ -66,7 +67,8 @@ function worked(figure: string, working: string, result: string | null): Html {
 }
 
 function itemRow(grid: Table, item: ReportItem, content: Content): Blocks {
-  const { measured, readings, outcome, skipReason: reason } = item;
+  const { readings, outcome, skipReason: reason } = item;
+  const measured = measuredOf(item);
   const { figure, text } = splitMeasured(item);
   const bars = readings.map((reading) => limitBar(reading, readings, BAR_WIDTH.figure));
   const row = grid.row(
@@ -108,7 +110,7 @@ function readingsTable(item: ReportItem, content: Content): Blocks {
     const row = readingRow(item, reading);
     return index === length - 1 ? withRemarks(row, item, content) : row;
   });
-  const aside = dotted(limitsText(item), spreadIn(item.measured));
+  const aside = dotted(limitsText(item), spreadIn(measuredOf(item)));
   return under(heading(item.title, aside), READINGS.of(rows));
 }
 

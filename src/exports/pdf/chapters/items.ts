@@ -1,5 +1,6 @@
 import { dotted } from '../../../domain/basics/text/phrases';
 import { hasWork } from '../../../domain/report/finding';
+import { measuredOf } from '../../../domain/report/itemTexts';
 import type { ReportItem } from '../../../domain/report/report';
 import { isBare } from '../../../domain/report/sectionContents';
 import { isUnanswered } from '../../../domain/topics/items/assessItem';
@@ -40,7 +41,9 @@ export function itemParticulars(item: ReportItem): Particulars {
   };
 }
 
-function tick({ title, measured, oneOff }: ReportItem): Html {
+function tick(item: ReportItem): Html {
+  const { title, oneOff } = item;
+  const measured = measuredOf(item);
   const aside = dotted(measured, oneOff && t('report.section.oneOff'));
   return html`<div class="tick">
     ${icon('check', 14)}${title} ${aside && html`<span class="small">${aside}</span>`}

@@ -4,6 +4,7 @@ import type { Size } from '../../../domain/drawings/paths';
 import { isPartialScore } from '../../../domain/report/coverage';
 import type { Finding } from '../../../domain/report/finding';
 import { beyondHeadline } from '../../../domain/report/headline';
+import { measuredOf } from '../../../domain/report/itemTexts';
 import type { Report, ReportItem } from '../../../domain/report/report';
 import { sectionHolding } from '../../../domain/report/subjects';
 import { mayLookClean } from '../../../domain/report/unrated';
@@ -32,8 +33,9 @@ const LONGEST_IN_BRIEF = 180;
 /** A single figure, unless the headline has it, and whose limit it was held to. */
 function figureWords(item: ReportItem, { title }: Finding): string {
   const [held] = namedLimits(item);
-  if (!item.measured || !held || item.readings[0]?.label) return '';
-  const figure = title.includes(item.measured) ? '' : `${measuredWithWorking(item)}.`;
+  const measured = measuredOf(item);
+  if (!measured || !held || item.readings[0]?.label) return '';
+  const figure = title.includes(measured) ? '' : `${measuredWithWorking(item)}.`;
   return `${figure} ${held.name}: ${held.limit}.`;
 }
 
