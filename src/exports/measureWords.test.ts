@@ -92,7 +92,7 @@ it('never calls a maker’s limit typical, and says when a pass had none', () =>
   );
   const { full, rows } = exported(type('pumps', [20, 12], [band(15)]));
   expect(rows('pumps')).toMatchObject([
-    { typical_limit: '', makers_limit: 'Min 15 psi', grading_note: 'To pass: Min 17 psi' },
+    { typical_limit: '', makers_limit: 'Min 15 psi', grading_note: 'To pass: Min 18 psi' },
     { typical_limit: 'Min 10 psi', makers_limit: '', grading_note: 'Maker’s figure not entered' },
   ]);
   expect(full).toContain('Rear: Maker’s figure not entered');

@@ -6,6 +6,10 @@ export const bandSchema = z.object({ min: z.number().nullable(), max: z.number()
 export type Band = z.infer<typeof bandSchema>;
 export const OPEN_BAND: Band = { min: null, max: null };
 
+/** As a template states it. The ends of a strict one are outside it: "2 mm or less fails". */
+export const limitBandSchema = bandSchema.extend({ strict: z.boolean().optional() });
+export type LimitBand = z.infer<typeof limitBandSchema>;
+
 export function isInside(value: number, { min, max }: Band): boolean {
   return (min === null || value >= min) && (max === null || value <= max);
 }
@@ -20,19 +24,28 @@ export function isBackwards(band: Band): band is Record<keyof Band, number> {
 
 /** `outward` is the direction that leaves the band at that end. */
 export function mapBand(
-  { min, max }: Band,
+  { min, max, strict }: LimitBand,
   change: (limit: number, outward: 1 | -1) => number,
-): Band {
-  return { min: min === null ? null : change(min, -1), max: max === null ? null : change(max, 1) };
+): LimitBand {
+  const ends = {
+    min: min === null ? null : change(min, -1),
+    max: max === null ? null : change(max, 1),
+  };
+  return strict ? { ...ends, strict } : ends;
 }
 
 /** Limits that print with these decimals, and admit exactly the same figures of that fineness. */
-export function snapBand(band: Band, decimals: number): Band {
+export function snapBand({ min, max, strict }: LimitBand, decimals: number): Band {
   const scale = 10 ** decimals;
-  return mapBand(
-    band,
-    (limit, outward) => (outward * Math.floor(roundTo(outward * limit * scale, 5))) / scale || 0,
-  );
+  return mapBand({ min, max }, (limit, outward) => {
+    const steps = roundTo(outward * limit * scale, 5);
+    return (outward * (strict ? Math.ceil(steps) - 1 : Math.floor(steps))) / scale || 0;
+  });
+}
+
+/** With both ends inside it, for figures of this fineness: over 2 is from 2.1, or from 2.01. */
+export function closedBand(band: LimitBand, decimals: number): Band {
+  return band.strict ? snapBand(band, decimals) : band;
 }
 
 function tighter(one: number | null, other: number | null, pick: typeof Math.min): number | null {

@@ -1,12 +1,13 @@
 import type { Assessment, Coverage } from '../basics/assessment';
-import { renewed } from '../basics/lists';
+import { joined, renewed } from '../basics/lists';
 import { keeper, remembered } from '../basics/remembered';
-import type { TemplateItem } from '../templates/template';
+import type { Template, TemplateItem } from '../templates/template';
 import type { BrakeResult } from '../topics/brakes/assessBrake';
 import { assessItem, type JudgedItem } from '../topics/items/assessItem';
 import { NO_OTHER_FIGURES } from '../topics/items/otherFigures';
 import { assessItems } from './assessItems';
 import { countPadsOnce } from './countPadsOnce';
+import { countTwinsOnce } from './countTwinsOnce';
 import type { Draft } from './draft';
 import { type Entries, entriesOfKind, entryOrBlank } from './entries';
 import { type LeftOut, type Listing, listingOf } from './listedItems';
@@ -53,6 +54,27 @@ function itemCoverage(subjects: Assessed[]): Coverage {
   return coverage;
 }
 
+const faultedAmong = remembered((items: Assessed[]) => items.filter(({ fault }) => fault));
+
+/** The findings that may cost less, because another counts the same fault. By their definitions. */
+function countedOnce(
+  { sections }: Template,
+  assessed: Assessed[][],
+  corners: Assessment<BrakeResult>[],
+): Map<TemplateItem, Assessed> {
+  const findings = joined(
+    sections.map(({ weight }, index) =>
+      faultedAmong(assessed[index] ?? []).map((item) => ({ item, weight })),
+    ),
+  );
+  const linings = findings.filter(({ item }) => item.result.definition.padAxles.length > 0);
+  const counted = [
+    ...linings.map(({ item }) => countPadsOnce(item, corners)),
+    ...countTwinsOnce(findings),
+  ];
+  return new Map(counted.map((item) => [item.result.definition, item]));
+}
+
 const keepSection = keeper();
 
 /** A section stays the same object until something that bears on it changes. */
@@ -62,6 +84,7 @@ export function assessSections(
 ): AssessedSection[] {
   const { template, entries } = draft;
   const assessed = assessItems(draft);
+  const recounted = countedOnce(template, assessed, corners);
   const listing = listingOf(draft);
   const added = entriesOfKind(entries, 'added')
     .map(([, oneOff]) => oneOff)
@@ -73,9 +96,11 @@ export function assessSections(
       .filter(({ sectionId }) => sectionId === section.id)
       .map(({ item }) => assessOneOff(item, entries));
 
-    const inputs = [items, listing, corners, ...oneOffs];
+    const inputs = [items, listing, ...recounted.values(), ...oneOffs];
     return keepSection<AssessedSection>(section, inputs, (outdated) => {
-      const counted = items.map((item) => (item.fault ? countPadsOnce(item, corners) : item));
+      const counted = items.map(
+        (item) => (item.fault && recounted.get(item.result.definition)) ?? item,
+      );
       const subjects = listed(counted, listing).concat(oneOffs);
       return {
         under: { sectionId: section.id },

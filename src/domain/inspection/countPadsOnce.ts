@@ -42,7 +42,7 @@ export function countPadsOnce(
   corners: Assessment<BrakeResult>[],
 ): Assessment<JudgedItem> {
   const { fault, result } = item;
-  if (!fault || result.definition.padAxles.length === 0) return item;
+  if (!fault) return item;
   return keepCounted(item, [corners], () => {
     const brakes = corners.map((corner) => corner.result);
     const penalties = Object.fromEntries(

@@ -29,9 +29,9 @@ const photograph = (sequence, subject, deleted) => () => [
 /** On a few items at a time, so that the edits meet. */
 function editsOf(template) {
   const all = itemsOf(template);
-  const linings = all.filter(({ padAxles }) => padAxles.length > 0);
+  const countedOnce = all.filter(({ id }) => /padLining|hotVent|heating/.test(id));
   return fc.shuffledSubarray(all, { minLength: 6, maxLength: 6 }).chain((few) => {
-    const item = any(...few, ...linings, oneOff);
+    const item = any(...few, ...countedOnce, oneOff);
     const others = any('view:front', 'tire:lf', 'brake:lf', 'panel:roof', 'pin:a', 'scan');
     const subject = fc.oneof(
       item.map(({ id }) => `item:${id}`),

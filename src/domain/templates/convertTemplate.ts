@@ -64,6 +64,7 @@ function convertItem(
       ...makersRule,
       advisoryPast: pastMaker(makersRule.advisoryPast),
       failPast: pastMaker(makersRule.failPast),
+      advisoryOver: pastMaker(makersRule.advisoryOver ?? null) ?? undefined,
     },
   };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bandSchema } from '../basics/bands';
+import { bandSchema, limitBandSchema } from '../basics/bands';
 
 const otherItemSchema = z.object({
   kind: z.literal('item'),
@@ -18,8 +18,8 @@ export const comparisonSchema = z.object({
   as: relationSchema,
   /** What the working calls the other figure, such as "rating". Empty takes its label. */
   name: z.string(),
-  pass: bandSchema,
-  failOutside: bandSchema,
+  pass: limitBandSchema,
+  failOutside: limitBandSchema,
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
 
@@ -50,6 +50,8 @@ export const makersRuleSchema = z.object({
   /** How far past the maker's figure each result starts. Negative is short of it; null is never. */
   advisoryPast: z.number().nullable(),
   failPast: z.number().nullable(),
+  /** The advisory's margin above the maker's figure, where it differs from the one below. */
+  advisoryOver: z.number().optional(),
 });
 export type MakersRule = z.infer<typeof makersRuleSchema>;
 

@@ -168,6 +168,8 @@ export function copyItems(items: TemplateItem[], newId: () => string): TemplateI
   return items.map(({ comparison, validWhen, contradictedBy, ...item }) => ({
     ...item,
     id: idOf(item.id),
+    // A copy made without its check is likely to be reworded for another part.
+    sameFaultAs: ids.get(item.sameFaultAs ?? '') ?? null,
     contradictedBy: contradictedBy && repoint(contradictedBy),
     comparison: comparison && { ...comparison, with: repoint(comparison.with) },
     validWhen: validWhen.map((condition) => ({

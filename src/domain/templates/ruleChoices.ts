@@ -139,3 +139,12 @@ export function firstMakersRule({ pass }: TemplateItem): MakersRule {
   const gives = pass.max === null ? 'min' : withMax;
   return { gives, perReading: false, as: 'difference', ...FIRST_MARGINS };
 }
+
+/** The editor has one advisory margin, so a new one holds on both sides of the maker's figure. */
+export function patchMakersRule(rule: MakersRule, fields: Partial<MakersRule>): MakersRule {
+  const patched = { ...rule, ...fields };
+  const sameTerms = (['gives', 'as', 'advisoryPast'] as const).every(
+    (key) => patched[key] === rule[key],
+  );
+  return sameTerms ? patched : { ...patched, advisoryOver: undefined };
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bandSchema, OPEN_BAND } from '../basics/bands';
+import { bandSchema, limitBandSchema, OPEN_BAND } from '../basics/bands';
 import { appliesToSchema } from '../basics/facts';
 import { joined } from '../basics/lists';
 import { DEFAULT_PENALTIES, penaltiesSchema, severitySchema } from '../basics/severity';
@@ -39,9 +39,9 @@ export const templateItemSchema = z.object({
   decimals: z.number().int().min(0).max(MAX_DECIMALS),
   /** A figure outside it is probably a slip, so the pad asks first. */
   plausible: bandSchema,
-  pass: bandSchema,
+  pass: limitBandSchema,
   /** A figure outside it fails. Between this and the pass band lies Advisory. */
-  failOutside: bandSchema,
+  failOutside: limitBandSchema,
   /** Labels of separate readings, such as one per tire. Empty for a single figure. */
   readings: z.array(z.string()),
   /** A figure that others are judged by, or that only informs. It has no result. */
@@ -55,6 +55,8 @@ export const templateItemSchema = z.object({
   padAxles: axleReadingsSchema,
   /** Those that measure its rotor. An axle with drums has neither. */
   rotorAxles: axleReadingsSchema,
+  /** The id of a check that finds the same fault with no gauge. Only one of the two costs points. */
+  sameFaultAs: z.string().nullable().default(null),
   /** What can put a Pass in doubt: the code scan, or a temperature that breaks its condition. */
   contradictedBy: z
     .union([
@@ -154,6 +156,7 @@ export function newItem(
     makersRule: null,
     padAxles: [],
     rotorAxles: [],
+    sameFaultAs: null,
     contradictedBy: null,
     zeroIsNone: false,
     ...fields,

@@ -1,4 +1,4 @@
-import { type Band, isOpen, OPEN_BAND } from '../basics/bands';
+import { type Band, closedBand, isOpen, OPEN_BAND } from '../basics/bands';
 import { type FigureFormat, readFigure } from '../basics/text/typedFigure';
 import type { RuleFormat } from './ruleChoices';
 import { MAX_DECIMALS } from './template';
@@ -12,11 +12,25 @@ export type TypedLimits<Name extends BandName> = Record<`${Name}.${keyof Band}`,
 export function showLimits<Name extends BandName>(
   names: readonly Name[],
   bands: Record<Name, Band>,
+  decimals: number,
 ): TypedLimits<Name> {
   const fields = names.flatMap((name) =>
-    ENDS.map((end) => [`${name}.${end}`, String(bands[name][end] ?? '')]),
+    ENDS.map((end) => [`${name}.${end}`, String(closedBand(bands[name], decimals)[end] ?? '')]),
   );
   return Object.fromEntries(fields);
+}
+
+/** The form cannot say that a band is strict, so one that is left as it was shown stays as it was. */
+export function keepUntouched<Name extends BandName>(
+  read: Record<Name, Band>,
+  before: Record<NoInfer<Name>, Band>,
+  decimals: number,
+): Record<Name, Band> {
+  const kept = (Object.keys(read) as Name[]).map((name) => {
+    const shown = closedBand(before[name], decimals);
+    return [name, ENDS.every((end) => read[name][end] === shown[end]) ? before[name] : read[name]];
+  });
+  return Object.fromEntries(kept);
 }
 
 function ascends(...ends: (number | null)[]): boolean {
@@ -68,9 +82,11 @@ export function readRuleLimits<Name extends BandName>(
   names: readonly Name[],
   typed: TypedLimits<NoInfer<Name>>,
   { unit, decimals }: RuleFormat,
+  before: Record<NoInfer<Name>, Band>,
 ): Checked<Record<Name, Band>> {
   const limits = readLimits(names, typed, { unit, decimals, mostDecimals: MAX_DECIMALS });
+  if (!limits.problem) return { value: keepUntouched(limits.value, before, decimals) };
   const { problem } = limits;
-  const unreadable = problem?.cause === 'notANumber' || problem?.cause === 'tooPrecise';
+  const unreadable = problem.cause === 'notANumber' || problem.cause === 'tooPrecise';
   return unreadable ? { problem: { ...problem, cause: 'ruleNumber' } } : limits;
 }

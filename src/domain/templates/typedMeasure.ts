@@ -2,7 +2,7 @@ import { type Band, OPEN_BAND } from '../basics/bands';
 import type { Grading } from './ruleChoices';
 import type { TemplateItem } from './template';
 import type { Checked } from './typedFields';
-import { ENDS, readLimits, showLimits } from './typedLimits';
+import { ENDS, keepUntouched, readLimits, showLimits } from './typedLimits';
 
 const BANDS = ['pass', 'failOutside', 'plausible'] as const;
 type BandName = (typeof BANDS)[number];
@@ -18,7 +18,11 @@ export function measureOf(item: TemplateItem): Measure {
 }
 
 export function showMeasure(measure: Measure): TypedMeasure {
-  return { ...showLimits(BANDS, measure), unit: measure.unit, decimals: measure.decimals };
+  return {
+    ...showLimits(BANDS, measure, measure.decimals),
+    unit: measure.unit,
+    decimals: measure.decimals,
+  };
 }
 
 export function readMeasure<Saved extends Measure>(
@@ -31,7 +35,8 @@ export function readMeasure<Saved extends Measure>(
   if (limits.problem) return limits;
   // A unit that the user typed is theirs, and never converts.
   const fixedUnit = before.fixedUnit || unit !== before.unit;
-  return { value: { ...before, ...limits.value, unit, fixedUnit, decimals } };
+  const bands = keepUntouched(limits.value, before, before.decimals);
+  return { value: { ...before, ...bands, unit, fixedUnit, decimals } };
 }
 
 type Ruled = Measure & Partial<Grading>;

@@ -40,7 +40,7 @@ function judgeFigure(
   const figures = readings.map(({ figure }, at) => (at === index ? value : figure));
   const graded = gradeMeasure(item, { ...answer, figures }, others);
   const reading = graded.readings[index];
-  const limits = reading && bandsText(asFineAs(item, [value]), reading);
+  const limits = reading && bandsText(asFineAs(item, figures), reading);
   if (!reading?.grade) return { edit, limits };
   const { grade, working } = reading;
   return {

@@ -58,8 +58,8 @@ export function LimitFields<Name extends RuleBand>({
   >({
     label,
     saved,
-    show: (bands) => showLimits(names, bands),
-    read: (text) => readRuleLimits(names, text, format),
+    show: (bands) => showLimits(names, bands, format.decimals),
+    read: (text, before) => readRuleLimits(names, text, format, before),
     onSave,
   });
   return names.map((name) => (

@@ -54,6 +54,10 @@ export function decimalsOf(value: number | null, fewest: number): number {
   return Math.max(fewest, fraction.length);
 }
 
+export function finestDecimals(values: (number | null)[], fewest: number): number {
+  return values.reduce<number>((finest, value) => decimalsOf(value, finest), fewest);
+}
+
 /** A figure with every decimal that it has, and at least `decimals`. Empty for a blank. */
 export function formatFigure(value: number | null, decimals = 0): string {
   return value === null ? '' : formatNumber(value, decimalsOf(value, decimals));

@@ -1,4 +1,4 @@
-import type { Band } from '../../basics/bands';
+import type { LimitBand } from '../../basics/bands';
 import type { AppliesTo } from '../../basics/facts';
 import type { Severity } from '../../basics/severity';
 import type { Comparison, Condition, MakersRule, Relation, Requirement } from '../measureRules';
@@ -22,8 +22,8 @@ interface Guidance extends Common {
 }
 
 interface Limits {
-  pass?: Ends;
-  failOutside?: Ends;
+  pass?: Ends | LimitBand;
+  failOutside?: Ends | LimitBand;
 }
 
 interface FigureOptions extends Common {
@@ -40,14 +40,20 @@ interface MeasureOptions extends FigureOptions, Limits, Pick<Guidance, 'severity
   comparison?: Comparison;
   validWhen?: Condition[];
   zeroIsNone?: boolean;
+  sameFaultAs?: string;
   padAxles?: TemplateItem['padAxles'];
   rotorAxles?: TemplateItem['rotorAxles'];
   /** Margins are in the item's unit unless `as` says otherwise. A result with none never comes. */
   maker?: Pick<MakersRule, 'gives'> & Partial<MakersRule>;
 }
 
-export function band([min, max]: Ends = [null, null]): Band {
-  return { min, max };
+export function band(ends: Ends | LimitBand = [null, null]): LimitBand {
+  return Array.isArray(ends) ? { min: ends[0], max: ends[1] } : ends;
+}
+
+/** A figure exactly at an end is already outside. */
+export function strictly(ends: Ends): LimitBand {
+  return { ...band(ends), strict: true };
 }
 
 export function check(label: string, quickNotes: string[], guidance: Guidance = {}): Definition {
@@ -99,6 +105,7 @@ export function measure(label: string, unit: string, options: MeasureOptions): D
     comparison: options.comparison ?? null,
     validWhen: options.validWhen ?? [],
     zeroIsNone: options.zeroIsNone ?? false,
+    sameFaultAs: options.sameFaultAs ?? null,
     padAxles: options.padAxles ?? [],
     rotorAxles: options.rotorAxles ?? [],
     makersRule: options.maker

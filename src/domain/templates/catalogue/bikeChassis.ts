@@ -6,6 +6,7 @@ import {
   OWN_HIGHEST,
   PADS_BY_AXLE,
   reference,
+  strictly,
 } from './authoring';
 import { has } from './has';
 import { againstPlacard } from './wheels';
@@ -74,7 +75,7 @@ export const bikeChassis = catalogue('bikeChassis', {
     plausible: [0, 10],
     ...PADS_BY_AXLE,
     pass: [2, null],
-    failOutside: [1.1, null],
+    failOutside: strictly([1, null]),
     severity: 'safety',
     hint: 'Lining alone, on the thinnest pad of each wheel that has pads.',
     notes: ['Wear grooves gone', 'Worn unevenly', 'Down to the metal'],
@@ -85,7 +86,7 @@ export const bikeChassis = catalogue('bikeChassis', {
     plausible: [1, 10],
     readings: PADS_BY_AXLE.readings,
     rotorAxles: PADS_BY_AXLE.padAxles,
-    maker: { gives: 'min', perReading: true, advisoryPast: -0.11, failPast: 0 },
+    maker: { gives: 'min', perReading: true, advisoryPast: -0.1, failPast: 0 },
     severity: 'safety',
     hint: 'Micrometer, at the thinnest swept spot. The maker’s minimum is stamped on the rotor.',
     notes: ['Lipped', 'Scored', 'Blued by heat'],

@@ -14,6 +14,7 @@ export const cabin = catalogue('cabin', {
     validWhen: [ungraded('Too cold to test the A/C', outside(AIR, [65, null]))],
     hint: 'Center vent, recirculating, after five minutes.',
     notes: ['Compressor does not engage', 'Slow to cool'],
+    sameFaultAs: 'cabin.cooling',
     searchTerms: ['A/C', 'air conditioning', 'air conditioner', 'freon'],
   }),
   hotVent: measure('Vent temperature, full heat', '°F', {
@@ -23,6 +24,7 @@ export const cabin = catalogue('cabin', {
     validWhen: HEATER_WEATHER,
     hint: 'Center vent, after the drive, with the engine fully warm.',
     notes: ['Lukewarm', 'Smells of coolant'],
+    sameFaultAs: 'cabin.heating',
     only: [has.engine],
     searchTerms: ['heater'],
   }),

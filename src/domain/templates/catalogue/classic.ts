@@ -1,4 +1,4 @@
-import { band, catalogue, check, measure, text } from './authoring';
+import { band, catalogue, check, measure, strictly, text } from './authoring';
 import { cabin } from './cabin';
 import { engine } from './engine';
 import { has } from './has';
@@ -128,7 +128,7 @@ export const classic = catalogue('classic', {
     decimals: 2,
     plausible: [0, 9],
     pass: [6.2, null],
-    failOutside: [6.01, null],
+    failOutside: strictly([6, null]),
     severity: 'minor',
     hint: 'Switched off for an hour or more. Leave out any minus sign.',
     notes: ['Slow crank', 'Corroded posts'],
@@ -177,7 +177,7 @@ export const classic = catalogue('classic', {
   ),
   hoseAge: measure('Age of the rubber brake hoses', 'years', {
     plausible: [0, 100],
-    pass: [null, 9],
+    pass: strictly([null, 10]),
     hint: 'The oldest, from its printed date or an invoice.',
     notes: ['No date found', 'Look original'],
   }),

@@ -109,6 +109,7 @@ export const electric = catalogue('electric', {
     validWhen: HEATER_WEATHER,
     hint: 'Center vent, full heat, recirculating, after ten minutes.',
     notes: ['No heat', 'Heat pump loud', 'Slow to warm'],
+    sameFaultAs: 'cabin.heating',
     only: [has.chargePort],
     variantOf: 'cabin.hotVent',
     searchTerms: ['heater'],

@@ -9,6 +9,7 @@ import {
   outside,
   percentOf,
   reference,
+  strictly,
   ungraded,
 } from './authoring';
 import { has } from './has';
@@ -28,7 +29,7 @@ export const engine = catalogue('engine', {
     decimals: 2,
     plausible: [0, 17],
     pass: [12.4, null],
-    failOutside: [12.01, null],
+    failOutside: strictly([12, null]),
     severity: 'minor',
     hint: '12 V lead-acid, switched off for an hour or more. It shows charge, not health.',
     notes: ['Needed a jump start', 'Corroded posts', 'Swollen case'],

@@ -1,4 +1,4 @@
-import { catalogue, fluid, measure } from './authoring';
+import { catalogue, fluid, measure, strictly } from './authoring';
 import { has } from './has';
 
 export const fluids = catalogue('fluids', {
@@ -28,8 +28,8 @@ export const fluids = catalogue('fluids', {
   brakeMoisture: measure('Brake fluid moisture', '%', {
     decimals: 1,
     plausible: [0, 10],
-    pass: [null, 1.9],
-    failOutside: [null, 2.9],
+    pass: strictly([null, 2]),
+    failOutside: strictly([null, 3]),
     hint: 'Tester in the reservoir. Not for silicone DOT 5.',
     notes: ['Flush due', 'No change on record'],
   }),

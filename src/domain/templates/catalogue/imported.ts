@@ -170,7 +170,7 @@ export const imported = catalogue('import', {
     decimals: 1,
     plausible: [0, 70],
     pass: [2, null],
-    maker: { gives: 'target', as: 'percent', advisoryPast: 30 },
+    maker: { gives: 'target', as: 'percent', advisoryPast: 30, advisoryOver: 25 },
     hint: 'Warm, full throttle, middle gear. Multiply bar by 14.5 for psi or by 100 for kPa. N/A with no turbo.',
     notes: ['Above stock', 'Spikes', 'Slow to build'],
     only: [has.engine],

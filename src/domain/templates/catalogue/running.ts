@@ -6,6 +6,7 @@ import {
   outside,
   OWN_HIGHEST,
   percentOf,
+  strictly,
   ungraded,
 } from './authoring';
 import { has } from './has';
@@ -112,7 +113,7 @@ export const running = catalogue('running', {
     decimals: 1,
     plausible: [-100, 100],
     pass: [-10, 10],
-    failOutside: [-24.9, 24.9],
+    failOutside: strictly([-25, 25]),
     hint: 'At warm idle, from a scan tool. Enter the bank farthest from zero.',
     notes: ['Running lean', 'Running rich', 'Banks differ'],
     only: [has.sparkPlugs, has.modernEquipment],

@@ -7,6 +7,7 @@ import {
   PADS_BY_AXLE,
   percentOf,
   reference,
+  strictly,
 } from './authoring';
 import { has } from './has';
 
@@ -21,7 +22,7 @@ export function againstPlacard({
 }: { placard?: string; axles?: number[]; upTo?: number | null } = {}): Comparison {
   return percentOf(figureOf(placard, axles), 'placard', {
     pass: [85, upTo],
-    failOutside: [75.01, null],
+    failOutside: strictly([75, null]),
   });
 }
 
@@ -58,8 +59,8 @@ export const wheels = catalogue('wheels', {
     decimals: 1,
     plausible: [0, 20],
     ...PADS_BY_AXLE,
-    pass: [3.1, null],
-    failOutside: [2.1, null],
+    pass: strictly([3, null]),
+    failOutside: strictly([2, null]),
     severity: 'safety',
     hint: 'Lining alone, on the thinnest pad of each axle that has pads.',
     notes: ['Inner pad thinner', 'Wear indicator touching', 'Down to the metal'],

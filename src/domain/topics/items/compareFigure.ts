@@ -1,5 +1,5 @@
 import { type Band, mapBand, snapBand } from '../../basics/bands';
-import { decimalsOf, formatNumber, roundTo, withUnit } from '../../basics/text/numbers';
+import { finestDecimals, formatNumber, roundTo, withUnit } from '../../basics/text/numbers';
 import { midSentence } from '../../basics/text/phrases';
 import { convertFigure } from '../../basics/units';
 import type { Comparison } from '../../templates/measureRules';
@@ -58,13 +58,14 @@ export function compareFigure(
   }
 
   const figure = figures[index] ?? null;
+  const decimals = finestDecimals(figures, item.decimals);
   const bandsAround = (base: number): Bands => {
     const resolve = (band: Band): Band =>
       snapBand(
         mapBand(band, (limit) =>
           comparison.as === 'percent' ? (base * limit) / 100 : base + limit,
         ),
-        decimalsOf(figure, item.decimals),
+        decimals,
       );
     return { pass: resolve(comparison.pass), failOutside: resolve(comparison.failOutside) };
   };

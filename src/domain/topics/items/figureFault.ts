@@ -6,18 +6,25 @@ import { asFineAs, figureText, type Format, labelled, namedEnds, readingName } f
 import { type Bands, type GradedReading, overshoot } from './grade';
 
 type Measure = Format & Partial<Pick<TemplateItem, 'comparison'>>;
+/** All of the item's, since its limits are as fine as the finest. */
+type Figures = (number | null)[];
 
 /** Such a unit reads "over the limit of 9 years". */
 const WORD_OR_COUNT = /^$|[\p{Ll}(]{4}/u;
 
 /** The finding's sentence, then the words that follow the figure in its headline. */
-function faultWords(item: Measure, reading: GradedReading, fixed: Bands): [string, string] {
+function faultWords(
+  item: Measure,
+  reading: GradedReading,
+  fixed: Bands,
+  figures: Figures,
+): [string, string] {
   const [end, outward] = overshoot(reading) < 0 ? (['min', -1] as const) : (['max', 1] as const);
   // A working that shows nothing wrong would make a puzzling headline.
   const fixedDecides = overshoot(reading, fixed) === overshoot(reading);
   // The buyer reads the maker's figure beside it, so a distance is from that and not from a margin.
   const makers = fixedDecides ? reading.makersLimit[end] : null;
-  const limit = makers ?? namedEnds(asFineAs(item, [reading.figure]), reading)[end] ?? 0;
+  const limit = makers ?? namedEnds(asFineAs(item, figures), reading)[end] ?? 0;
   const amount = withUnit(formatFigure(limit), item.unit);
   const [name, named] =
     makers === null
@@ -46,8 +53,9 @@ export function figureFault(
   item: Measure,
   reading: GradedReading,
   fixed: Bands,
+  figures: Figures = [reading.figure],
 ): Required<Pick<Fault, 'detail' | 'problem'>> {
-  const [sentence, against] = faultWords(item, reading, fixed);
+  const [sentence, against] = faultWords(item, reading, fixed, figures);
   const figure = figureText(item, reading.figure ?? 0);
   return {
     detail: labelled(reading, sentence),

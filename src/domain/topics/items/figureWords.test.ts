@@ -12,11 +12,20 @@ function printed(id, answer, template = sedan) {
 it.each([
   [1.5, 'Over 3 mm', 'Front: 1.5 mm below the limit.', 'under the 3 mm limit'],
   [3, 'Over 3 mm', 'Front: At the limit.', 'at the 3 mm limit'],
-  [3.05, 'Min 3.1 mm', 'Front: 0.05 mm below the limit.', 'under the 3.1 mm limit'],
+  [2.05, 'Over 3 mm', 'Front: 0.95 mm below the limit.', 'under the 3 mm limit'],
 ])('measures a lining of %d mm from the limit that it prints', (figure, limit, detail, title) => {
   expect(printed('wheels.padLining', { figures: [figure] })).toMatchObject({
     limit,
     finding: { detail, title: expect.stringContaining(title) },
+  });
+});
+
+it('names one limit for readings of unlike fineness', () => {
+  expect(printed('wheels.padLining', { figures: [1.5, 3.05] })).toMatchObject({
+    limit: 'Over 3 mm',
+    failLimit: 'Fails at 2 mm or less',
+    readings: [{ grade: 'fail' }, { grade: 'pass' }],
+    finding: { detail: 'Front: 1.5 mm below the limit.' },
   });
 });
 

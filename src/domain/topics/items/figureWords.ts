@@ -1,6 +1,6 @@
 import { type Band, isOpen, mapBand } from '../../basics/bands';
 import {
-  decimalsOf,
+  finestDecimals,
   formatFigure,
   formatNumber,
   roundTo,
@@ -26,10 +26,7 @@ function wholesShutOut({ decimals }: Format, band: Band): Band | null {
 
 /** "Over 3 mm" would be untrue of a minimum of 3.1 beside a figure of 3.05. */
 export function asFineAs({ unit, decimals }: Format, figures: (number | null)[]): Format {
-  return {
-    unit,
-    decimals: figures.reduce<number>((finest, figure) => decimalsOf(figure, finest), decimals),
-  };
+  return { unit, decimals: finestDecimals(figures, decimals) };
 }
 
 function endsText({ min, max }: Band, low: string, high: string, joiner: string): string {

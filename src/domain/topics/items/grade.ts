@@ -1,4 +1,4 @@
-import { type Band, isInside, isOpen, OPEN_BAND, overlap } from '../../basics/bands';
+import { type Band, closedBand, isInside, isOpen, OPEN_BAND, overlap } from '../../basics/bands';
 
 /** From best to worst. A figure with no rule is only recorded; one whose rule cannot be applied is ungraded. */
 const GRADES = ['reference', 'recorded', 'pass', 'ungraded', 'advisory', 'fail'] as const;
@@ -20,6 +20,10 @@ export function isVerdict(grade: Grade | null): grade is 'pass' | 'advisory' | '
 /** A figure passes inside the first, fails outside the second, and is an advisory between them. */
 export type Bands = Record<'pass' | 'failOutside', Band>;
 export const NO_BANDS: Bands = { pass: OPEN_BAND, failOutside: OPEN_BAND };
+
+export function closedBands({ pass, failOutside }: Bands, decimals: number): Bands {
+  return { pass: closedBand(pass, decimals), failOutside: closedBand(failOutside, decimals) };
+}
 
 /** Grades every figure as the worse of the two would. */
 export function tightest(one: Bands, other?: Bands): Bands {

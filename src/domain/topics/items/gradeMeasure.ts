@@ -1,11 +1,20 @@
-import { type Band, isInside, isOpen, mapBand, OPEN_BAND, snapBand } from '../../basics/bands';
-import { decimalsOf } from '../../basics/text/numbers';
-import { boundsComparison, type Requirement } from '../../templates/measureRules';
+import {
+  type Band,
+  isInside,
+  isOpen,
+  type LimitBand,
+  mapBand,
+  OPEN_BAND,
+  snapBand,
+} from '../../basics/bands';
+import { finestDecimals } from '../../basics/text/numbers';
+import { boundsComparison, type Relation, type Requirement } from '../../templates/measureRules';
 import { readingsOf } from '../../templates/ruleChoices';
 import type { TemplateItem } from '../../templates/template';
 import { compareFigure } from './compareFigure';
 import {
   type Bands,
+  closedBands,
   type Grade,
   type GradedReading,
   gradeFigure,
@@ -36,30 +45,33 @@ export function makersLimitFor(
   return (rule && answer.makersLimits[rule.perReading ? index : 0]) ?? OPEN_BAND;
 }
 
+/** Where a result starts. One that starts short of the maker's figure takes in that point. */
+function pastMaker(typed: Band, as: Relation, margin: number | null): LimitBand {
+  if (margin === null) return OPEN_BAND;
+  return mapBand(
+    { ...typed, strict: margin < 0 },
+    (limit, outward) =>
+      limit + outward * (as === 'percent' ? (Math.abs(limit) * margin) / 100 : margin),
+  );
+}
+
 /** The maker's limit replaces the typical one at each end that was typed. */
 export function fixedBands(item: TemplateItem, answer: Answer, index: number): Bands {
   const { makersRule: rule } = item;
   const typed = makersLimitFor(item, answer, index);
-  if (!rule || isOpen(typed)) return item;
-  const decimals = decimalsOf(answer.figures[index] ?? null, item.decimals);
+  if (isOpen(typed) && !item.pass.strict && !item.failOutside.strict) return item;
+  const decimals = finestDecimals(answer.figures, item.decimals);
+  const typical = closedBands(item, decimals);
+  if (!rule) return typical;
   const past = (margin: number | null): Band =>
-    margin === null
-      ? OPEN_BAND
-      : mapBand(
-          typed,
-          (limit, outward) =>
-            limit + outward * (rule.as === 'percent' ? (Math.abs(limit) * margin) / 100 : margin),
-        );
-  const replace = (typical: Band, margin: number | null): Band => {
-    const { min, max } = snapBand(past(margin), decimals);
-    return {
-      min: typed.min === null ? typical.min : min,
-      max: typed.max === null ? typical.max : max,
-    };
-  };
+    snapBand(pastMaker(typed, rule.as, margin), decimals);
+  const replace = ({ min, max }: Band, under: number | null, over = under): Band => ({
+    min: typed.min === null ? min : past(under).min,
+    max: typed.max === null ? max : past(over).max,
+  });
   return {
-    pass: replace(item.pass, rule.advisoryPast),
-    failOutside: replace(item.failOutside, rule.failPast),
+    pass: replace(typical.pass, rule.advisoryPast, rule.advisoryOver),
+    failOutside: replace(typical.failOutside, rule.failPast),
   };
 }
 

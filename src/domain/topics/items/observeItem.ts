@@ -89,7 +89,7 @@ function observeMeasure(item: TemplateItem, answer: ItemEntry, others: OtherFigu
   };
   const shown =
     worst && isFault(grade)
-      ? figureFault(item, worst, fixedBands(item, answer, readings.indexOf(worst)))
+      ? figureFault(item, worst, fixedBands(item, answer, readings.indexOf(worst)), answer.figures)
       : null;
   return { grade, shown, observed };
 }

@@ -8,10 +8,15 @@ import {
   type FigureSource,
   type MakersRule,
 } from '../../templates/measureRules';
-import { itemBehind, rangeFormat, relationFormat } from '../../templates/ruleChoices';
+import {
+  itemBehind,
+  rangeFormat,
+  relationFormat,
+  type RuleFormat,
+} from '../../templates/ruleChoices';
 import type { TemplateItem } from '../../templates/template';
 import { byReading, limitText } from './figureWords';
-import { type Bands, passingBand } from './grade';
+import { type Bands, closedBands, passingBand } from './grade';
 
 type Say = (limit: number) => string;
 
@@ -55,7 +60,9 @@ function insideText({ min, max }: Band, say: Say): string {
 }
 
 /** "passes at 75% or higher, fails under 60%, and is otherwise an advisory" */
-function bandsText(bands: Bands, say: Say): string {
+function bandsText(stated: Bands, format: RuleFormat): string {
+  const say = inUnit(format);
+  const bands = closedBands(stated, format.decimals);
   const passing = passingBand(bands);
   const { min, max } = bands.failOutside;
   const fails = [min !== null && `under ${say(min)}`, max !== null && `over ${say(max)}`].filter(
@@ -75,7 +82,7 @@ function comparisonText(item: TemplateItem, comparison: Comparison, all: Templat
   const value = `${own} ${comparison.as === 'percent' ? 'as a percent of' : 'minus'} ${base}`;
   return isOpen(passingBand(comparison))
     ? `${value} ${boundsComparison(item) ? 'passes whenever it is valid' : 'has no limits yet, so it gives no result'}.`
-    : `${value} ${bandsText(comparison, inUnit(relationFormat(item, comparison.as)))}.`;
+    : `${value} ${bandsText(comparison, relationFormat(item, comparison.as))}.`;
 }
 
 /** Empty while one alternative has no range, since the condition then always holds. */
@@ -90,12 +97,13 @@ function conditionText(item: TemplateItem, { anyOf }: Condition, all: TemplateIt
 
 function makersText(item: TemplateItem, rule: MakersRule, hasTypical: boolean): string {
   const say = inUnit(relationFormat(item, rule.as));
-  const past = (margin: number): string => {
+  const past = (margin: number, over = margin): string => {
+    if (over !== margin) return `more than ${say(margin)} under it or ${say(over)} over it`;
     if (margin < 0) return `from ${say(-margin)} short of it`;
     return margin === 0 ? 'anywhere past it' : `more than ${say(margin)} past it`;
   };
   const results = [
-    rule.advisoryPast !== null && `is an advisory ${past(rule.advisoryPast)}`,
+    rule.advisoryPast !== null && `is an advisory ${past(rule.advisoryPast, rule.advisoryOver)}`,
     rule.failPast === null ? 'never fails by it' : `fails ${past(rule.failPast)}`,
   ].filter(Boolean);
   const each = rule.perReading && item.readings.length > 1 ? 'reading' : 'vehicle';
@@ -111,7 +119,7 @@ export function ruleLines(item: TemplateItem, all: TemplateItem[]): string[] {
   const unruled = !hasTypical && !comparison && !makersRule;
   return [
     unruled && 'With no limit, a figure is only recorded.',
-    hasTypical && `A figure ${bandsText(item, inUnit(item))}.`,
+    hasTypical && `A figure ${bandsText(item, item)}.`,
     comparison && comparisonText(item, comparison, all),
     makersRule && makersText(item, makersRule, hasTypical),
     comparison && (hasTypical || makersRule) && 'The worse result counts.',
@@ -131,5 +139,8 @@ export function ruleTags(item: TemplateItem, all: TemplateItem[]): string {
 }
 
 export function measureSummary(item: TemplateItem, all: TemplateItem[]): string {
-  return dotted(limitText(item, passingBand(item)), ruleTags(item, all)) || item.unit;
+  return (
+    dotted(limitText(item, passingBand(closedBands(item, item.decimals))), ruleTags(item, all)) ||
+    item.unit
+  );
 }

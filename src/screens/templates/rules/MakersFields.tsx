@@ -5,6 +5,7 @@ import { type MakersRule, makersRuleSchema } from '../../../domain/templates/mea
 import {
   FIRST_MARGINS,
   firstMakersRule,
+  patchMakersRule,
   relationFormat,
 } from '../../../domain/templates/ruleChoices';
 import { t } from '../../../i18n';
@@ -22,7 +23,7 @@ export function MakersFields({ item, onPatch }: ItemFieldsProps): ReactNode {
   if (!rule)
     return <AddRule label={title} onPress={() => onPatch({ makersRule: firstMakersRule(item) })} />;
   const patch = (fields: Partial<MakersRule>): void =>
-    onPatch({ makersRule: { ...rule, ...fields } });
+    onPatch({ makersRule: patchMakersRule(rule, fields) });
   return (
     <RuleFrame>
       <RulePart title={title} onRemove={() => onPatch({ makersRule: null })}>
