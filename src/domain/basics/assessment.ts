@@ -34,7 +34,7 @@ export interface Assessment<Result> {
 }
 
 export function noteOf({ remarks, fault }: Assessment<unknown>): string {
-  return remarks?.note ? printedNote(remarks, !!fault) : '';
+  return remarks ? printedNote(remarks, !!fault) : '';
 }
 
 export type Coverage = Record<'inspected' | 'total', number>;

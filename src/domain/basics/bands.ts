@@ -36,6 +36,7 @@ export function mapBand(
 
 /** Limits that print with these decimals, and admit exactly the same figures of that fineness. */
 export function snapBand({ min, max, strict }: LimitBand, decimals: number): Band {
+  if (min === null && max === null) return OPEN_BAND;
   const scale = 10 ** decimals;
   return mapBand({ min, max }, (limit, outward) => {
     const steps = roundTo(outward * limit * scale, 5);

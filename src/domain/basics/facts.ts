@@ -56,6 +56,11 @@ export function causeAgainst(appliesTo: AppliesTo, facts: Facts): Cause | null {
   return null;
 }
 
+export function isConditional(appliesTo: AppliesTo): boolean {
+  for (const fact in appliesTo) if (appliesTo[fact as Fact]) return true;
+  return false;
+}
+
 export function applies(appliesTo: AppliesTo, facts: Facts): boolean {
   return !causeAgainst(appliesTo, facts);
 }

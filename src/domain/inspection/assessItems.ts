@@ -18,11 +18,11 @@ export function assessItems(draft: Draft): Assessment<JudgedItem>[][] {
   return template.sections.map((section, place) => {
     const subjects = outlineOf(template).subjects[place] ?? [];
     const answers = subjects.map((subject) => entryOrBlank(entries, subject));
-    return keepItems<Assessment<JudgedItem>[]>(section, [...answers, figures], (outdated = []) =>
+    return keepItems<Assessment<JudgedItem>[]>(section, [...answers, figures], (outdated) =>
       section.items.map((item, index) => {
         const answer = answers[index]!;
         const others = figuresJudging(item, figures);
-        const before = outdated[index];
+        const before = outdated?.[index];
         return before?.result.answer === answer && sameFigures(before.result.others, others)
           ? before
           : assessItem(subjects[index]!, item, answer, others);

@@ -21,11 +21,24 @@ interface AssessedSection {
   leftOut: LeftOut[];
 }
 
-function marked(assessed: Assessed, mark: Partial<JudgedItem>): Assessed {
-  return { ...assessed, result: { ...assessed.result, ...mark } };
+function marked(assessed: Assessed, mark: JudgedItem['particulars']): Assessed {
+  const { result } = assessed;
+  return { ...assessed, result: { ...result, particulars: { ...result.particulars, ...mark } } };
 }
 
 const asRuledOut = remembered((assessed: Assessed) => marked(assessed, { ruledOut: true }));
+
+const faultedAmong = remembered((items: Assessed[]) => items.filter(({ fault }) => fault));
+
+/** A recounted item shares its result with the one that it replaces. */
+function withRecounted(items: Assessed[], recounted: Assessed[]): Assessed[] {
+  const counted = [...items];
+  for (const item of faultedAmong(items)) {
+    const again = recounted.find(({ result }) => result === item.result);
+    if (again) counted[items.indexOf(item)] = again;
+  }
+  return counted;
+}
 
 function listed(items: Assessed[], { standings }: Listing): Assessed[] {
   if (standings.size === 0) return items;
@@ -45,34 +58,28 @@ function assessOneOff(item: TemplateItem, entries: Entries): Assessed {
 }
 
 function itemCoverage(subjects: Assessed[]): Coverage {
-  const coverage = { inspected: 0, total: 0 };
+  let total = subjects.length;
+  let unanswered = 0;
   subjects.forEach(({ result: { outcome } }) => {
-    if (outcome === 'na') return;
-    coverage.total += 1;
-    if (outcome !== 'notInspected') coverage.inspected += 1;
+    if (outcome === 'na') total -= 1;
+    else if (outcome === 'notInspected') unanswered += 1;
   });
-  return coverage;
+  return { inspected: total - unanswered, total };
 }
 
-const faultedAmong = remembered((items: Assessed[]) => items.filter(({ fault }) => fault));
-
-/** The findings that may cost less, because another counts the same fault. By their definitions. */
+/** The findings that may cost less, because another counts the same fault. */
 function countedOnce(
   { sections }: Template,
   assessed: Assessed[][],
   corners: Assessment<BrakeResult>[],
-): Map<TemplateItem, Assessed> {
+): Assessed[] {
   const findings = joined(
     sections.map(({ weight }, index) =>
       faultedAmong(assessed[index] ?? []).map((item) => ({ item, weight })),
     ),
   );
   const linings = findings.filter(({ item }) => item.result.definition.padAxles.length > 0);
-  const counted = [
-    ...linings.map(({ item }) => countPadsOnce(item, corners)),
-    ...countTwinsOnce(findings),
-  ];
-  return new Map(counted.map((item) => [item.result.definition, item]));
+  return [...linings.map(({ item }) => countPadsOnce(item, corners)), ...countTwinsOnce(findings)];
 }
 
 const keepSection = keeper();
@@ -96,12 +103,9 @@ export function assessSections(
       .filter(({ sectionId }) => sectionId === section.id)
       .map(({ item }) => assessOneOff(item, entries));
 
-    const inputs = [items, listing, ...recounted.values(), ...oneOffs];
+    const inputs = [items, listing, ...recounted, ...oneOffs];
     return keepSection<AssessedSection>(section, inputs, (outdated) => {
-      const counted = items.map(
-        (item) => (item.fault && recounted.get(item.result.definition)) ?? item,
-      );
-      const subjects = listed(counted, listing).concat(oneOffs);
+      const subjects = listed(withRecounted(items, recounted), listing).concat(oneOffs);
       return {
         under: { sectionId: section.id },
         subjects: renewed(outdated?.subjects, subjects),

@@ -15,11 +15,11 @@ function hasPadFlag(brakes: BrakeResult[], axle: Axle, atLeast: Severity): boole
 
 /** At this severity: the axles that a brake finding counts, and what the others cost. */
 function waiver(
-  { observed, definition, grade: worst }: JudgedItem,
+  { particulars, definition, grade: worst }: JudgedItem,
   brakes: BrakeResult[],
   chosen: Severity,
 ): { axles: string; whole: boolean; penalty: number } {
-  const thin = (observed?.readings ?? [])
+  const thin = (particulars?.readings ?? [])
     .filter(({ grade }) => isFault(grade))
     .map(({ label, grade }) => {
       const severity = grade === worst ? chosen : 'minor';

@@ -1,3 +1,4 @@
+import { remembered } from '../basics/remembered';
 import { kindOf } from '../basics/subject';
 import {
   type BodyDrawingId,
@@ -51,7 +52,7 @@ export function paintedPanels(draft: Draft): readonly Panel[] {
 }
 
 /** The vehicle's own drawings. Each follows the facts until it has work on it, and then holds. */
-export function ownDrawings(draft: Draft): DrawingIds {
+export const ownDrawings = remembered((draft: Draft): DrawingIds => {
   const { entries, template } = draft;
   const held = [...entryOrBlank(entries, 'facts').drawings, ...traitsOf(template).firstDrawings];
   const worked = new Set(entriesOfKind(entries, 'pin').map(([, pin]) => pin.diagram));
@@ -62,7 +63,7 @@ export function ownDrawings(draft: Draft): DrawingIds {
     const holds = worked.has(diagram) || fitted.includes(fitting);
     return (holds && showing(diagram, held)) || fitting;
   }) as DrawingIds;
-}
+});
 
 /** The vehicle's own, then any other that still has a pin. */
 export function shownDrawings(draft: Draft): DrawingIds {

@@ -1,7 +1,7 @@
 import { type Assessment, type Coverage, coverageOf } from '../basics/assessment';
 import type { Limits } from '../basics/limits';
 import { keeper, remembered } from '../basics/remembered';
-import { idOf, type SubjectKind } from '../basics/subject';
+import { idOf, kindOf, type SubjectKind } from '../basics/subject';
 import { wallClock } from '../basics/text/dates';
 import { axleOf } from '../basics/wheels';
 import type { Panel } from '../drawings/panels';
@@ -50,11 +50,17 @@ export interface SubjectResults {
   code: CodeResult;
 }
 
-function photographed({ photos }: Draft, kind: SubjectKind): string[] {
-  const prefix = `${kind}:`;
-  return photos
-    .filter((photo) => photo.subject.startsWith(prefix) && !photo.deleted)
-    .map(({ subject }) => idOf(subject));
+/** Nearly every photo is an item's, so the subjects of the others are picked out once. */
+const photographedBesideItems = remembered((photos: Draft['photos']) =>
+  photos
+    .filter((photo) => !photo.subject.startsWith('item:') && !photo.deleted)
+    .map(({ subject }) => subject),
+);
+
+function photographed({ photos }: Draft, kind: Exclude<SubjectKind, 'item'>): string[] {
+  return photographedBesideItems(photos)
+    .filter((subject) => kindOf(subject) === kind)
+    .map(idOf);
 }
 
 /** For each kind: which subjects a draft has, and its topic's rules applied to their entries. */
@@ -141,9 +147,9 @@ const KINDS: {
   },
 
   scan(draft) {
-    const { entries, photos } = draft;
+    const { entries } = draft;
     const { odometerUnit } = entryOrBlank(entries, 'details');
-    const hasPhotos = photos.some(({ subject, deleted }) => subject === 'scan' && !deleted);
+    const hasPhotos = photographed(draft, 'scan').length > 0;
     const tooOld = factsOf(draft).modelYear === 'before1975';
     const subjects = [
       assessScan(entryOrBlank(entries, 'scan'), { odometerUnit, hasPhotos, tooOld }),

@@ -1,7 +1,7 @@
 import { keeper } from '../basics/remembered';
 import { SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import { roundTo, sum } from '../basics/text/numbers';
-import { type Draft, limitsOf, vehicleOf } from '../inspection/draft';
+import { type Draft, limitsOf, vehicleOf, withoutAnswers } from '../inspection/draft';
 import { paintDrawingOf, shownDrawings } from '../inspection/draftDrawings';
 import { entryOrBlank, findEntry } from '../inspection/entries';
 import { assessKind, type SubjectResults } from '../inspection/subjectKinds';
@@ -39,7 +39,8 @@ const keepSection = keeper();
 
 export function buildReport(draft: Draft, settings: Settings): Report {
   const { template, entries } = draft;
-  const paintDrawing = paintDrawingOf(draft);
+  const unanswered = withoutAnswers(draft);
+  const paintDrawing = paintDrawingOf(unanswered);
   const limits = limitsOf(draft, settings);
   const sheet = new ScoreSheet(draft, limits);
   for (const kind of SUBJECT_KINDS)
@@ -62,7 +63,7 @@ export function buildReport(draft: Draft, settings: Settings): Report {
     templateName: template.name,
     vehicleClass: template.vehicleClass,
     limits,
-    drawings: shownDrawings(draft),
+    drawings: shownDrawings(unanswered),
     inspector: { name: name.trim(), credentials: credentials.trim() },
     business: correction?.business ?? businessOf(settings),
     vehicle: vehicleOf(draft),

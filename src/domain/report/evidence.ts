@@ -24,24 +24,23 @@ const NONE_ABSENT: string[] = [];
 /** Spelled out, since most items are bare checks, and with no JIT a literal's constants cost nothing. */
 const joinItem: Joiner<JudgedItem> = (assessment, sectionTitle, photos, finding) => {
   const { result } = assessment;
-  const { definition } = result;
+  const { definition, answer, particulars } = result;
   const bare: DraftItem = {
     subject: assessment.subject,
     title: assessment.title,
     sectionTitle,
-    note: noteOf(assessment),
+    note: answer.note && noteOf(assessment),
     photos,
     finding,
     kind: definition.kind,
     definition,
-    answer: result.answer,
+    answer,
     others: result.others,
     grade: result.grade,
     outcome: result.outcome,
-    skipReason: result.skipReason,
     penalties: assessment.fault?.penalties ?? definition.penalty,
-    oneOff: result.oneOff,
-    ruledOut: result.ruledOut,
+    skipReason: '',
+    oneOff: false,
     inspectorsCall: false,
     readings: NO_FIGURE,
     absentReadings: NONE_ABSENT,
@@ -54,7 +53,7 @@ const joinItem: Joiner<JudgedItem> = (assessment, sectionTitle, photos, finding)
     makersLimit: null,
     partlyChecked: false,
   };
-  return result.observed ? Object.assign(bare, result.observed) : bare;
+  return particulars ? Object.assign(bare, particulars) : bare;
 };
 
 /** Makes a subject of the Report from its assessment and its evidence. */

@@ -25,7 +25,8 @@ function whatIsWrong(fault: Cause, wholeNote: string, offered: string[]): string
   const asides = fault.defects ? offered.filter((phrase) => !DEFECT_SEVERITIES[phrase]) : [];
   const note = withoutQuickNotes(wholeNote, asides);
   const defects = fault.defects?.length ? fault.defects : null;
-  const tapped = (defects ?? quickNotesIn(note, offered)).slice(0, 2).map(midSentence).join(', ');
+  const phrases = defects ?? quickNotesIn(note, offered);
+  const tapped = phrases.length > 0 ? phrases.slice(0, 2).map(midSentence).join(', ') : '';
   if (fault.problem && !defects && !fault.raised) return both(fault.problem, '; ', tapped);
   const said = tapped || midSentence(excerpt(note));
   if (fault.problem) return both(said, '; ', fault.problem);

@@ -1,5 +1,5 @@
 import { type Assessment, noteOf } from '../basics/assessment';
-import { joined, renewed, sameElements } from '../basics/lists';
+import { renewed, sameElements } from '../basics/lists';
 import { keeper } from '../basics/remembered';
 import type { Draft } from '../inspection/draft';
 import { type Album, albumOf } from './album';
@@ -7,7 +7,6 @@ import { joinerFor } from './evidence';
 import type { Evidence, Finding, ReportPhoto } from './finding';
 import { headline } from './headline';
 import { inPrintOrder } from './printOrder';
-import { byRank } from './ranking';
 import type { Charge, Filed, ScoreLine, ScoreSheet } from './scoreSheet';
 
 interface NumberedGroup {
@@ -23,6 +22,7 @@ interface NumberedGroup {
 interface NumberedSheet {
   /** Worst first. */
   findings: Finding[];
+  byFault: Map<Assessment<unknown>, Finding>;
   photos: ReportPhoto[];
   /** As they were filed. */
   groups: NumberedGroup[];
@@ -65,57 +65,53 @@ function numberGroup(
   return { inputs, subjects, evidence: renewed(outdated?.evidence, evidence), photos: numbered };
 }
 
-const keepFinding = keeper();
-
 function findingOf(
-  { faulted, sectionId, severity, penalty, points }: Charge,
-  { title: sectionTitle, weight }: ScoreLine,
+  { faulted, severity, penalty, points }: Charge,
+  { id: sectionId, title: sectionTitle, weight }: ScoreLine,
   number: number,
   photos: ReportPhoto[],
+  before: Finding | undefined,
 ): Finding {
-  const inputs = [number, photos, sectionId, sectionTitle, penalty, weight];
-  return keepFinding<Finding>(faulted, inputs, (outdated) => {
-    const { subject, fault, remarks } = faulted;
-    const note = noteOf(faulted);
-    return {
-      number,
-      subject,
-      title: outdated?.title ?? headline(faulted, fault, note),
-      detail: fault.detail,
-      note,
-      sectionId,
-      sectionTitle,
-      severity,
-      advisory: fault.advisory ?? false,
-      penalty,
-      weight,
-      points,
-      estimate: remarks?.estimate ?? null,
-      photos,
-    };
-  });
+  const holds = before?.number === number && before.photos === photos;
+  // The fault and the frozen template settle all the rest.
+  if (holds && before.penalty === penalty && before.sectionTitle === sectionTitle) return before;
+  const { subject, fault, remarks } = faulted;
+  const note = noteOf(faulted);
+  return {
+    number,
+    subject,
+    title: before?.title ?? headline(faulted, fault, note),
+    detail: fault.detail,
+    note,
+    sectionId,
+    sectionTitle,
+    severity,
+    advisory: fault.advisory ?? false,
+    penalty,
+    weight,
+    points,
+    estimate: remarks?.estimate ?? null,
+    photos,
+  };
 }
 
 function numberAll(sheet: ScoreSheet, album: Album, outdated?: NumberedSheet): NumberedSheet {
-  const ranked = joined(sheet.filed.map(({ charges }) => charges)).sort(byRank);
-  const numbered: NumberedSheet = { findings: [], photos: [], groups: [] };
-  const findings = new Map<Assessment<unknown>, Finding>();
-  for (const { line, groups } of inPrintOrder(sheet)) {
-    ranked.forEach((charge, rank) => {
-      if (charge.sectionId !== line?.id) return;
-      const { subject, title } = charge.faulted;
-      const photos = album(subject, numbered.photos.length + 1, title, line.title);
-      const finding = findingOf(charge, line, rank + 1, photos);
-      findings.set(charge.faulted, finding);
-      numbered.findings[rank] = finding;
-      numbered.photos.push(...photos);
+  const numbered: NumberedSheet = { findings: [], byFault: new Map(), photos: [], groups: [] };
+  const { findings, byFault, photos, groups } = numbered;
+  for (const chapter of inPrintOrder(sheet)) {
+    chapter.findings.forEach(({ charge, line, number }) => {
+      const { faulted } = charge;
+      const own = album(faulted.subject, photos.length + 1, faulted.title, line.title);
+      const finding = findingOf(charge, line, number, own, outdated?.byFault.get(faulted));
+      findings[number - 1] = finding;
+      byFault.set(faulted, finding);
+      photos.push(...own);
     });
-    for (const filed of groups) {
+    for (const filed of chapter.groups) {
       const place = sheet.filed.indexOf(filed);
-      const first = numbered.photos.length + 1;
-      const group = numberGroup(filed, findings, album, first, outdated?.groups[place]);
-      numbered.groups[place] = group;
-      numbered.photos.push(...group.photos);
+      const group = numberGroup(filed, byFault, album, photos.length + 1, outdated?.groups[place]);
+      groups[place] = group;
+      photos.push(...group.photos);
     }
   }
   return numbered;

@@ -35,7 +35,7 @@ export interface LeftOutItem {
 type Faulted = Assessment<unknown> & { fault: Fault };
 
 /** What a fault costs, before it is numbered and worded. */
-export interface Charge extends Pick<Finding, 'sectionId' | 'severity' | 'penalty' | 'points'> {
+export interface Charge extends Pick<Finding, 'severity' | 'penalty' | 'points'> {
   faulted: Faulted;
 }
 
@@ -62,8 +62,18 @@ function blankLine({
   role,
   weight,
 }: Pick<ScoreLine, 'id' | 'title' | 'role' | 'weight'>): ScoreLine {
-  const totals = { inspected: 0, total: 0, findingCount: 0, penalties: 0, points: 0 };
-  return { id, title, role, weight, worst: null, ...totals };
+  return {
+    id,
+    title,
+    role,
+    weight,
+    worst: null,
+    inspected: 0,
+    total: 0,
+    findingCount: 0,
+    penalties: 0,
+    points: 0,
+  };
 }
 
 function isFaulted(assessment: Assessment<unknown>): assessment is Faulted {
@@ -72,16 +82,12 @@ function isFaulted(assessment: Assessment<unknown>): assessment is Faulted {
 
 const keepCharges = keeper();
 
-function chargesOf(
-  subjects: Assessment<unknown>[],
-  { id: sectionId, weight }: ScoreLine,
-  limits: Limits,
-): Charge[] {
-  return keepCharges(subjects, [sectionId, weight, limits], () =>
+function chargesOf(subjects: Assessment<unknown>[], weight: number, limits: Limits): Charge[] {
+  return keepCharges(subjects, [weight, limits], () =>
     subjects.filter(isFaulted).map((faulted) => {
       const { severity, penalties = limits.penalties } = faulted.fault;
       const penalty = penalties[severity];
-      return { faulted, sectionId, severity, penalty, points: weigh(penalty, weight) };
+      return { faulted, severity, penalty, points: weigh(penalty, weight) };
     }),
   );
 }
@@ -97,8 +103,9 @@ export class ScoreSheet {
     draft: Draft,
     private readonly limits: Limits,
   ) {
+    const facts = factsOf(draft);
     this.lines = draft.template.sections.map((section) =>
-      blankLine({ ...section, title: titleFor(section, factsOf(draft)) }),
+      blankLine({ ...section, title: titleFor(section, facts) }),
     );
   }
 
@@ -113,7 +120,7 @@ export class ScoreSheet {
     if (subjects.length > 0) this.filled.add(line);
     line.inspected += coverage?.inspected ?? 0;
     line.total += coverage?.total ?? 0;
-    const charges = chargesOf(subjects, line, this.limits);
+    const charges = chargesOf(subjects, line.weight, this.limits);
     for (const { penalty, severity } of charges) {
       line.findingCount += 1;
       line.penalties = roundTo(line.penalties + penalty, 4);

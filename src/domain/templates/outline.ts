@@ -1,3 +1,4 @@
+import { isConditional } from '../basics/facts';
 import { remembered } from '../basics/remembered';
 import type { Subject } from '../basics/subject';
 import type { Template, TemplateItem } from './template';
@@ -17,7 +18,7 @@ export const outlineOf = remembered(({ sections }: Template): Outline => {
   const subjects = sections.map(({ items }) =>
     items.map((item) => {
       if (item.kind === 'measure') measures.push(item);
-      if (Object.keys(item.appliesTo).length > 0) conditional.push(item);
+      if (isConditional(item.appliesTo)) conditional.push(item);
       return `item:${item.id}` as const;
     }),
   );

@@ -48,7 +48,7 @@ export function formatNumber(value: number, decimals?: number): string {
 export const MOST_DECIMALS = 6;
 
 /** As many decimals as the figure has, and at least `fewest`. */
-export function decimalsOf(value: number | null, fewest: number): number {
+function decimalsOf(value: number | null, fewest: number): number {
   if (value === null || roundTo(value, fewest) === value) return fewest;
   const [, fraction = ''] = String(Number(value.toFixed(MOST_DECIMALS))).split('.');
   return Math.max(fewest, fraction.length);

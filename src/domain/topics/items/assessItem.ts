@@ -21,15 +21,17 @@ export const OUTCOME_NAMES: Record<Outcome, string> = {
   notInspected: 'Not inspected',
 };
 
-interface Verdict {
+/** What prints of an item. Nothing that the inspector withdrew is in it. */
+export interface ItemResult extends Omit<Observed, 'needs'> {
+  kind: TemplateItem['kind'];
   outcome: Outcome;
   /** Empty unless it was not inspected. */
   skipReason: string;
   oneOff: boolean;
 }
 
-/** What the controls of a draft's item edit. */
-interface Editable {
+/** A draft's item also carries what its controls edit. */
+export interface DraftItemResult extends ItemResult, Observed {
   definition: TemplateItem;
   answer: ItemEntry;
   /** What its figures or fluid state give by themselves. */
@@ -38,21 +40,17 @@ interface Editable {
   others: OtherFigures;
   /** The vehicle's facts rule it out, and it is listed only for the work that it holds. */
   ruledOut?: boolean;
-}
-
-/** What prints of an item. Nothing that the inspector withdrew is in it. */
-export interface ItemResult extends Verdict, Omit<Observed, 'needs'> {
-  kind: TemplateItem['kind'];
-}
-
-export interface DraftItemResult extends ItemResult, Observed, Editable {
   /** What each severity would cost, less anything that another finding already counts. */
   penalties: Penalties;
 }
 
-/** An item as the rules leave it. The Report fills in the blanks of what was not observed. */
-export interface JudgedItem extends Verdict, Editable {
-  observed: Partial<Observed> | undefined;
+/** An item as the rules leave it. The Report fills in the rest. */
+export interface JudgedItem extends Pick<
+  DraftItemResult,
+  'definition' | 'answer' | 'others' | 'grade' | 'outcome'
+> {
+  /** Whatever it has beyond a bare, answered check. */
+  particulars: Partial<DraftItemResult> | undefined;
 }
 
 export function presentReadings({
@@ -93,16 +91,16 @@ export function assessItem(
 ): Assessment<JudgedItem> {
   const observation = observeItem(item, answer, others);
   const grade = observation?.grade ?? null;
+  const observed = observation?.observed;
   const outcome = answer.result ?? grade ?? 'notInspected';
   const result: JudgedItem = {
     definition: item,
     answer,
     others,
-    observed: observation?.observed,
     grade,
     outcome,
-    skipReason: outcome === 'notInspected' ? skipReasonOf(answer) : '',
-    oneOff: false,
+    particulars:
+      outcome === 'notInspected' ? { skipReason: skipReasonOf(answer), ...observed } : observed,
   };
   return {
     subject,

@@ -7,7 +7,7 @@ import type { TemplateItem } from '../../templates/template';
 import { type Bands, gradeFigure, isFault } from './grade';
 import { lookUp, type Obstacle, otherFigureOf, type OtherFigures } from './otherFigures';
 
-interface Compared {
+export interface Compared {
   /** The comparison's limits, in the figure's own unit. */
   bands?: Bands;
   /** The other figure, in that unit too. */

@@ -19,9 +19,10 @@ function faultWords(
   fixed: Bands,
   figures: Figures,
 ): [string, string] {
-  const [end, outward] = overshoot(reading) < 0 ? (['min', -1] as const) : (['max', 1] as const);
+  const beyond = overshoot(reading);
+  const end = beyond < 0 ? 'min' : 'max';
   // A working that shows nothing wrong would make a puzzling headline.
-  const fixedDecides = overshoot(reading, fixed) === overshoot(reading);
+  const fixedDecides = overshoot(reading, fixed) === beyond;
   // The buyer reads the maker's figure beside it, so a distance is from that and not from a margin.
   const makers = fixedDecides ? reading.makersLimit[end] : null;
   const limit = makers ?? namedEnds(asFineAs(item, figures), reading)[end] ?? 0;
@@ -33,7 +34,7 @@ function faultWords(
           WORD_OR_COUNT.test(item.unit) ? `the limit of ${amount}` : `the ${amount} limit`,
         ]
       : ['the maker’s limit', `the maker’s ${amount}`];
-  const past = roundTo(outward * ((reading.figure ?? 0) - limit), 6);
+  const past = roundTo((beyond < 0 ? -1 : 1) * ((reading.figure ?? 0) - limit), 6);
   const distance = figureText(item, Math.abs(past));
   // A vent "9 °F below the air" would read as good news.
   const only = reading.working.includes(end === 'min' ? ' above ' : ' below ') ? 'only ' : '';

@@ -8,10 +8,15 @@ import {
   snapBand,
 } from '../../basics/bands';
 import { finestDecimals } from '../../basics/text/numbers';
-import { boundsComparison, type Relation, type Requirement } from '../../templates/measureRules';
+import {
+  boundsComparison,
+  type Condition,
+  type Relation,
+  type Requirement,
+} from '../../templates/measureRules';
 import { readingsOf } from '../../templates/ruleChoices';
 import type { TemplateItem } from '../../templates/template';
-import { compareFigure } from './compareFigure';
+import { type Compared, compareFigure } from './compareFigure';
 import {
   type Bands,
   closedBands,
@@ -75,49 +80,48 @@ export function fixedBands(item: TemplateItem, answer: Answer, index: number): B
   };
 }
 
+/** The first of the item's conditions that this reading breaks. */
 function brokenCondition(
-  item: TemplateItem,
-  figureOf: (source: Requirement['figure']) => number | null,
-): Obstacle | null {
-  const broken = item.validWhen.find(({ anyOf }) =>
+  { validWhen }: TemplateItem,
+  own: number,
+  compared: number | undefined,
+  others: OtherFigures,
+  index: number,
+): Condition | undefined {
+  if (validWhen.length === 0) return undefined;
+  const figureOf = (source: Requirement['figure']): number | null | undefined => {
+    if (source.kind === 'own') return own;
+    if (source.kind === 'compared') return compared;
+    return source.kind === 'modelYear' ? others.modelYear : lookUp(source, index, others)?.figure;
+  };
+  return validWhen.find(({ anyOf }) =>
     anyOf.every(({ figure: source, range }) => {
-      const figure = figureOf(source);
+      const figure = figureOf(source) ?? null;
       return figure !== null && !isInside(figure, range);
     }),
   );
-  return broken ? { reason: broken.otherwise } : null;
 }
 
-function gradeReading(
+interface Judgement {
+  grade: Grade | null;
+  /** Those that held for it. */
+  bands: Bands;
+  obstacle?: Obstacle;
+}
+
+function judgeReading(
   item: TemplateItem,
   answer: Answer,
   others: OtherFigures,
   index: number,
-): { reading: GradedReading; obstacle?: Obstacle } {
+  compared: Compared | null,
+): Judgement {
   const figure = answer.figures[index] ?? null;
-  const compared = compareFigure(item, answer.figures, index, others);
   const bands = tightest(fixedBands(item, answer, index), compared?.bands);
-  const gradedAs = (grade: Grade | null, { pass, failOutside } = bands): GradedReading => ({
-    label: item.readings[index] ?? '',
-    figure,
-    grade,
-    working: compared?.working ?? '',
-    base: compared?.base ?? null,
-    makersLimit: makersLimitFor(item, answer, index),
-    pass,
-    failOutside,
-  });
-  if (figure === null) return { reading: gradedAs(null) };
-  if (item.reference) return { reading: gradedAs('reference', NO_BANDS) };
-
-  const invalid = brokenCondition(item, (source) => {
-    if (source.kind === 'own') return figure;
-    if (source.kind === 'compared') return compared?.value ?? null;
-    return source.kind === 'modelYear'
-      ? (others.modelYear ?? null)
-      : (lookUp(source, index, others)?.figure ?? null);
-  });
-  if (invalid) return { reading: gradedAs('ungraded', NO_BANDS), obstacle: invalid };
+  if (figure === null) return { grade: null, bands };
+  if (item.reference) return { grade: 'reference', bands: NO_BANDS };
+  const broken = brokenCondition(item, figure, compared?.value, others, index);
+  if (broken) return { grade: 'ungraded', bands: NO_BANDS, obstacle: { reason: broken.otherwise } };
 
   const grade = gradeFigure(bands, figure);
   const awaitsMaker = grade === 'recorded' && item.makersRule && !compared;
@@ -125,9 +129,9 @@ function gradeReading(
     ? { reason: 'Needs the maker’s limit', needs: `item:${item.id}` }
     : compared?.obstacle;
   // A fixed limit can fault a figure by itself, but only every test together can pass it.
-  if (obstacle) return { reading: gradedAs(isFault(grade) ? grade : 'ungraded'), obstacle };
+  if (obstacle) return { grade: isFault(grade) ? grade : 'ungraded', bands, obstacle };
   const withinCondition = compared && grade === 'recorded' && boundsComparison(item);
-  return { reading: gradedAs(withinCondition ? 'pass' : grade) };
+  return { grade: withinCondition ? 'pass' : grade, bands };
 }
 
 export function worseReading(
@@ -147,11 +151,21 @@ export function gradeMeasure(
   answer: Answer,
   others: OtherFigures,
 ): GradedMeasure {
-  const graded = readingsOf(item).map((_, index) => gradeReading(item, answer, others, index));
-  const readings = graded.map(({ reading }) => reading);
-  return {
-    readings,
-    worst: readings.reduce(worseReading, null),
-    obstacle: graded.find(({ obstacle }) => obstacle)?.obstacle ?? null,
-  };
+  let first: Obstacle | undefined;
+  const readings = readingsOf(item).map((label, index): GradedReading => {
+    const compared = compareFigure(item, answer.figures, index, others);
+    const { grade, bands, obstacle } = judgeReading(item, answer, others, index, compared);
+    first ??= obstacle;
+    return {
+      label,
+      figure: answer.figures[index] ?? null,
+      grade,
+      working: compared?.working ?? '',
+      base: compared?.base ?? null,
+      makersLimit: makersLimitFor(item, answer, index),
+      pass: bands.pass,
+      failOutside: bands.failOutside,
+    };
+  });
+  return { readings, worst: readings.reduce(worseReading, null), obstacle: first ?? null };
 }
