@@ -1,6 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Subject } from '../src/domain/basics/subject';
 import type { Edit } from '../src/domain/inspection/edits';
@@ -10,6 +9,7 @@ import { addPhoto } from '../src/storage/photos/addPhoto';
 import type { Storage } from '../src/storage/storage';
 import { settings, smallTemplate } from './drafts';
 import { type NodeServices, nodeServices } from './nodeServices';
+import { scratchFolder } from './scratchFolder';
 
 const cleanUps: (() => unknown)[] = [];
 
@@ -19,7 +19,7 @@ afterEach(async () => {
 
 /** An empty phone, removed after the test. */
 export function testServices(): NodeServices {
-  const root = mkdtempSync(join(tmpdir(), 'treadmark-'));
+  const root = scratchFolder();
   cleanUps.push(() => rmSync(root, { recursive: true, force: true, maxRetries: 5 }));
   return nodeServices(root);
 }
