@@ -2,10 +2,14 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 
+// Compilers and tests make short-lived objects, which a larger young heap collects less often.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 /** Jest runs on the core that the build leaves idle, and reports after the browser tests. */
 async function runTests(): Promise<void> {
-  const browser = spawn('npm run test:browser', { shell: true, stdio: 'inherit' });
-  const jest = spawn('npm run test:jest', { shell: true, stdio: ['ignore', 'inherit', 'pipe'] });
+  const how = { shell: true, env: { ...process.env, NODE_OPTIONS } };
+  const browser = spawn('npm run test:browser', { ...how, stdio: 'inherit' });
+  const jest = spawn('npm run test:jest', { ...how, stdio: ['ignore', 'inherit', 'pipe'] });
   const [report] = await Promise.all([
     text(jest.stderr),
     once(jest, 'exit'),

@@ -23,7 +23,11 @@ export const test = base.extend<
     { scope: 'worker' },
   ],
   warmBrowser: [
-    ({ browser, appUrl }, provide) => provide(new WarmBrowser(browser, appUrl)),
+    async ({ appUrl }, provide) => {
+      const browser = new WarmBrowser(appUrl);
+      await provide(browser);
+      await browser.close();
+    },
     { scope: 'worker' },
   ],
   page: ({ warmBrowser, hasTouch, permissions, viewport }, provide) =>

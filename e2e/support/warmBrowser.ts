@@ -1,4 +1,13 @@
-import { type Browser, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  chromium,
+  expect,
+  type Page,
+} from '@playwright/test';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { scratchFolder } from '../../test/scratchFolder';
 
 type Phone = Pick<BrowserContextOptions, 'hasTouch' | 'permissions' | 'viewport'>;
 
@@ -24,14 +33,17 @@ async function wipe(idleTab: Page) {
 export class WarmBrowser {
   /** By `hasTouch`, which is fixed when a context is made. */
   private readonly idleTabs = new Map<boolean, Page>();
+  private readonly contexts: BrowserContext[] = [];
+  private readonly profiles = scratchFolder();
 
-  constructor(
-    private readonly browser: Browser,
-    private readonly appUrl: string,
-  ) {}
+  constructor(private readonly appUrl: string) {}
 
+  /** With no profile, each page that SQLite reads or writes would be a call to another process. */
   private async openIdleTab(hasTouch: boolean) {
-    const tab = await (await this.browser.newContext({ hasTouch })).newPage();
+    const profile = await mkdtemp(join(this.profiles, 'profile-'));
+    const context = await chromium.launchPersistentContext(profile, { hasTouch });
+    this.contexts.push(context);
+    const [tab] = context.pages();
     await tab.goto(new URL('idle.html', this.appUrl).href);
     return tab;
   }
@@ -54,5 +66,10 @@ export class WarmBrowser {
     for (const page of context.pages()) if (page !== idleTab) await page.close();
     await wipe(idleTab);
     this.idleTabs.set(hasTouch, idleTab);
+  }
+
+  async close() {
+    await Promise.all(this.contexts.map((context) => context.close()));
+    await rm(this.profiles, { recursive: true, force: true, maxRetries: 5 });
   }
 }
