@@ -1,24 +1,25 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 import type { Databases, Query, SqlValue } from '../services/database';
 import { DATABASE_NAME, databaseFiles, refuseIfCutShort, removeLog } from './databaseFiles';
 import { emptyFileAt, fileAt, folderAt, phoneFiles } from './files';
 
-const TRANSACTION_STEP = /^(BEGIN|COMMIT|ROLLBACK)\b/;
+/** These are few and run at every tap. Kept prepared, each is one call to the native side, not three. */
+const WRITE = /^\s*(BEGIN|COMMIT|INSERT|UPDATE|DELETE)\b/;
 
+/** Closing the database finalizes the statements that were kept. */
 export function queryOn(database: SQLiteDatabase): Query {
+  const idle = new Map<string, SQLiteStatement>();
   return async <Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> => {
-    if (TRANSACTION_STEP.test(sql)) {
-      // One call to the native side, where a prepared statement takes four.
-      await database.execAsync(sql);
-      return [];
-    }
-    const statement = await database.prepareAsync(sql);
+    const statement = idle.get(sql) ?? (await database.prepareAsync(sql));
+    idle.delete(sql);
     try {
       const result = await statement.executeAsync<Row>(params);
-      return await result.getAllAsync();
+      const rows = await result.getAllAsync();
+      if (WRITE.test(sql)) idle.set(sql, statement);
+      return rows;
     } finally {
       // Finalizing a failed statement fails again, and would hide the first error's message.
-      await statement.finalizeAsync().catch(() => undefined);
+      if (!idle.has(sql)) await statement.finalizeAsync().catch(() => undefined);
     }
   };
 }

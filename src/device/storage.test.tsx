@@ -172,11 +172,17 @@ describe('databases', () => {
     expect(namesIn('Documents/data-1')).toEqual(['treadmark.db']);
   });
 
-  it('keeps the reason that a statement was refused', async () => {
+  it('keeps the reason that a write was refused, and takes that write again', async () => {
     const { query, close } = await phoneDatabases.open('data-1');
     await query('CREATE TABLE notes (note NOT NULL)');
-    await expect(query('INSERT INTO notes VALUES (?)', [null])).rejects.toThrow('NOT NULL');
-    expect(await query('SELECT * FROM notes')).toEqual([]);
+    const add = (note) => query('INSERT INTO notes VALUES (?)', [note]);
+    await add('first');
+    await expect(add(null)).rejects.toThrow('NOT NULL');
+    await add('second');
+    await add('third');
+    expect(await query('SELECT group_concat(note) AS notes FROM notes')).toEqual([
+      { notes: 'first,second,third' },
+    ]);
     await close();
   });
 });
