@@ -19,9 +19,10 @@ void i18n.init({
 const translate = i18n.getFixedT('en');
 const fixedWords = new Map<ParseKeys, string>();
 
-/** Words with nothing to fill in are looked up once, since a row asks for a dozen at each drawing. */
+/** Only a count changes which words a key has, so the rest are looked up once. A row asks for a dozen. */
 export const t = ((key: ParseKeys, options?: TOptions) => {
-  if (options) return translate(key, options);
-  if (!fixedWords.has(key)) fixedWords.set(key, translate(key));
-  return fixedWords.get(key);
+  if (options?.count !== undefined || options?.returnObjects) return translate(key, options);
+  const words = fixedWords.get(key) ?? translate(key, { skipInterpolation: true });
+  fixedWords.set(key, words);
+  return options ? i18n.services.interpolator.interpolate(words, options, 'en', {}) : words;
 }) as typeof translate;
