@@ -30,8 +30,8 @@ export function EvidenceStrip({ evidence, noteOnly, onPress }: Props): ReactNode
   if (!hasWork(evidence)) return null;
   return (
     <View style={styles.strip}>
-      {photos.slice(0, MOST_THUMBNAILS).map((photo) => (
-        <Thumbnail key={photo.id} photo={photo} />
+      {photos.slice(0, MOST_THUMBNAILS).map((photo, index) => (
+        <Thumbnail key={photo.id} photo={photo} index={index} />
       ))}
       {finding && photos.length === 0 && !locked && (
         <Touch edge="primary" style={[layout.centered, styles.addPhoto]} onPress={openCamera}>

@@ -55,7 +55,12 @@ export function PhotoShelf({ evidence: { subject, photos } }: { evidence: Eviden
       )}
       <View style={layout.wrap}>
         {[...shown].reverse().map((photo) => (
-          <Thumbnail key={photo.id} photo={photo} style={styles.tile} />
+          <Thumbnail
+            key={photo.id}
+            photo={photo}
+            index={photos.indexOf(photo)}
+            style={styles.tile}
+          />
         ))}
         {!locked && (
           <>

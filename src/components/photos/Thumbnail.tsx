@@ -10,17 +10,24 @@ import { PhotoImage } from './PhotoImage';
 
 interface Props {
   photo: ReportPhoto;
+  /** Among its subject's photos. The report's number for it shifts with every new finding. */
+  index?: number;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Opens the viewer. */
-export const Thumbnail = memo(function Thumbnail({ photo, disabled, style }: Props): ReactNode {
+export const Thumbnail = memo(function Thumbnail({
+  photo,
+  index = 0,
+  disabled,
+  style,
+}: Props): ReactNode {
   const navigation = useStack();
   const { inspectionId } = useOpenInspection();
   return (
     <Touch
-      aria-label={t('photos.photoOf', { number: photo.number, title: photo.subjectTitle })}
+      aria-label={t('photos.photoOf', { number: index + 1, title: photo.subjectTitle })}
       ground="fill"
       disabled={disabled}
       style={[styles.thumbnail, style]}

@@ -69,7 +69,12 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
           <>
             <View style={layout.row}>
               {photos.slice(-LATEST_SHOWN).map((photo) => (
-                <Thumbnail key={photo.id} photo={photo} disabled={saving} />
+                <Thumbnail
+                  key={photo.id}
+                  photo={photo}
+                  index={photos.indexOf(photo)}
+                  disabled={saving}
+                />
               ))}
               <Text {...live} color="muted" style={layout.fill}>
                 {status()}

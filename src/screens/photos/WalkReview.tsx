@@ -26,8 +26,8 @@ function Row({ evidence, focused }: { evidence: Evidence; focused: boolean }): R
         )}
       </View>
       <View style={[layout.badges, styles.photos]}>
-        {evidence.photos.map((photo) => (
-          <Thumbnail key={photo.id} photo={photo} style={styles.thumbnail} />
+        {evidence.photos.map((photo, index) => (
+          <Thumbnail key={photo.id} photo={photo} index={index} style={styles.thumbnail} />
         ))}
       </View>
       {!locked && <CameraButton evidence={evidence} />}

@@ -41,8 +41,8 @@ function QuestionCard({ question, onPress }: CardProps): ReactNode {
         />
         {photos.length > 0 && (
           <View style={[layout.wrap, styles.photos]}>
-            {photos.map((photo) => (
-              <Thumbnail key={photo.id} photo={photo} />
+            {photos.map((photo, index) => (
+              <Thumbnail key={photo.id} photo={photo} index={index} />
             ))}
           </View>
         )}

@@ -50,8 +50,8 @@ export const SignedItemRow = memo(function SignedItemRow({
       </Touch>
       {photos.length > 0 && (
         <View style={layout.wrap}>
-          {shown.map((photo) => (
-            <Thumbnail key={photo.id} photo={photo} style={styles.photo} />
+          {shown.map((photo, index) => (
+            <Thumbnail key={photo.id} photo={photo} index={index} style={styles.photo} />
           ))}
         </View>
       )}
