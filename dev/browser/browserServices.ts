@@ -7,6 +7,7 @@ import { browserDatabases } from './database';
 import { browserFiles } from './files';
 import { browserImages } from './images';
 import { reportMovedViews } from './layoutEvents';
+import { addSetNativeProps, keepFocusOnTaps } from './nativeViews';
 import { browserPrinter } from './printer';
 import { browserSharing } from './sharing';
 import { browserVehicleLookup } from './vehicleLookup';
@@ -25,6 +26,8 @@ export function browserServices(): Services {
   // Otherwise lists draw further rows only when the browser is idle, which it may not say for long.
   InteractionManager.setDeadline(8);
   reportMovedViews();
+  addSetNativeProps();
+  keepFocusOnTaps();
   installBarcodeReader();
   return {
     databases: browserDatabases,

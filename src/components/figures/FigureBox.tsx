@@ -63,16 +63,17 @@ export function FigureBox({
   const shown = typed?.replace('-', '−') ?? figure;
   const { tint, ink } = tone && !active ? TONES[tone] : locked ? LOCKED : PLAIN;
   const restingEdge = locked ? tint : tone ? ink : 'outline';
+  const outline = useKeptInView(active && !offered, shown);
   const long = shown.length > LONGEST_LARGE;
   return (
     <Touch
-      ref={useKeptInView(active && !offered, shown)}
       aria-label={`${label}: ${shown ? withUnit(prefix + shown, unit) : t('figures.blank')}`}
       ground={tint}
       edge={active ? 'primary' : restingEdge}
       style={[styles.box, active && styles.active, narrow && styles.narrow, style]}
       onPress={() => pad.open(fieldId)}
     >
+      {active && <View ref={outline} collapsable={false} style={StyleSheet.absoluteFill} />}
       {shown !== '' && (
         <Text
           variant={long ? 'bodyStrong' : 'figure'}

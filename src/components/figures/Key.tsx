@@ -40,6 +40,7 @@ export function Key({
       ground={ground}
       disabled={disabled}
       repeats={repeats}
+      stays
       style={[layout.centered, layout.raised, styles.key, { flex: span }]}
       onPress={() => {
         buzz();

@@ -1,11 +1,11 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHandler } from '../../hooks/useHandler';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { buzz } from '../haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { ChoicesStay, Touch } from './Touch';
 
 interface Props {
   label: string;
@@ -21,6 +21,7 @@ const Chip = memo(function Chip({ phrase, on, onToggle }: ChipProps): ReactNode 
     <Touch
       role="checkbox"
       aria-checked={on}
+      stays={use(ChoicesStay)}
       ground={on ? 'primaryTint' : 'surface'}
       edge={on ? 'primary' : 'outline'}
       style={styles.chip}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useHandler } from '../../hooks/useHandler';
 import type { ColorName } from '../../theme/colors';
@@ -7,7 +7,7 @@ import { type Tone, toneColors } from '../../theme/tones';
 import { buzz } from '../haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { ChoicesStay, Touch } from './Touch';
 
 export interface Choice<Value> {
   value: Value;
@@ -74,6 +74,7 @@ const Option = memo(function Option({
     <Touch
       role="radio"
       aria-checked={checked}
+      stays={use(ChoicesStay)}
       ground={ground}
       edge={look === 'outlined' ? 'outline' : ground}
       style={[layout.centered, styles.choice, { minWidth: inThirds ? '30%' : leastWidth(label) }]}

@@ -33,9 +33,9 @@ const IconFace = memo(function IconFace({
       disabled={disabled}
       ground={ground}
       repeats={repeats}
-      style={[layout.centered, styles.button, disabled && styles.disabled]}
+      style={[layout.centered, styles.button]}
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={color} faded={disabled} />
     </Touch>
   );
 });
@@ -46,5 +46,4 @@ export function IconButton(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.field },
-  disabled: { opacity: 0.35 },
 });

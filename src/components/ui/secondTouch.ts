@@ -29,6 +29,8 @@ interface Tap {
   /** Tells a repeating key from whatever takes its place. */
   key?: string;
   repeats?: Repeats;
+  /** It stays under the finger, and so turns a second touch away with no shield. */
+  stays?: boolean;
   /** The spot ends at the control's edges, so that its neighbors are never held up. */
   control?: { getBoundingClientRect(): Box };
   liftedAt?: number;
@@ -38,7 +40,7 @@ interface Tap {
 export const shieldedSpot = createStore<Box | null>(() => null);
 
 let touch: TouchDown | null = null;
-let last: { key?: string; spot: Box; at: number; heardAt: number } | null = null;
+let last: { key?: string; stays?: boolean; spot: Box; at: number; heardAt: number } | null = null;
 let lowering: ReturnType<typeof setTimeout> | undefined;
 
 function shield(spot: Box, ms: number): void {
@@ -66,7 +68,7 @@ export function noteTouch(down: TouchDown | null): void {
 }
 
 /** False for a second touch. A press with no touch behind it, as from a keyboard, always counts. */
-export function takeTap({ key, repeats, control, liftedAt }: Tap = {}): boolean {
+export function takeTap({ key, repeats, stays, control, liftedAt }: Tap = {}): boolean {
   const down = touch;
   touch = null;
   if (!down) return true;
@@ -74,8 +76,8 @@ export function takeTap({ key, repeats, control, liftedAt }: Tap = {}): boolean 
   const wait = key === last?.key ? ownWait : SECOND_TOUCH_MS;
   if (last && isOn(last.spot, down) && Math.abs(down.timestamp - last.at) < wait) return false;
   const spot = spotAround(down, control?.getBoundingClientRect());
-  last = { key, spot, at: liftedAt ?? down.timestamp, heardAt: performance.now() };
-  shield(spot, isOn(spot, down) ? ownWait : 0);
+  last = { key, stays, spot, at: liftedAt ?? down.timestamp, heardAt: performance.now() };
+  shield(spot, isOn(spot, down) && !stays ? ownWait : 0);
   return true;
 }
 
@@ -85,7 +87,8 @@ export function takePress(event: GestureResponderEvent | undefined, tap?: Tap): 
   return takeTap({ ...tap, control: event?.currentTarget, liftedAt });
 }
 
-/** Once a repeating key has gone, its spot is shielded like any other. */
+/** Once a repeating key has gone, its spot is shielded like any other. Rows may move into its room. */
 export function noteKeyGone(key: string): void {
-  if (last?.key === key) shield(last.spot, last.heardAt + SECOND_TOUCH_MS - performance.now());
+  if (last?.key === key || last?.stays)
+    shield(last.spot, last.heardAt + SECOND_TOUCH_MS - performance.now());
 }

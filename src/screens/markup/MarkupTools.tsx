@@ -72,7 +72,7 @@ export function MarkupTools({
           ground="fill"
           disabled={!onUndo}
           style={[layout.centered, styles.tool]}
-          onPress={onUndo}
+          onPress={() => onUndo?.()}
         >
           <ToolFace icon="undo" label={t('common.undo')} ink={onUndo ? 'text' : 'outline'} />
         </Touch>
