@@ -1,11 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, use } from 'react';
+import { Activity, type ReactNode, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
-import { useColors } from '../../providers/theme';
+import { usePaints } from '../../providers/theme';
 import { layout, SPACE } from '../../theme/layout';
 import { InSheet } from '../frame/inSheet';
 import { Dialog } from '../ui/Dialog';
@@ -55,53 +55,24 @@ export function FigurePad(props: Props): ReactNode {
   );
 }
 
-function DockedPad({ fields, whenClosed }: Props): ReactNode {
+/** Above the keys. Only this part follows the typing. */
+function TypingBar({ field }: { field: FigureField }): ReactNode {
   const pad = usePad();
-  const colors = useColors();
-  const { fieldId, typed, restart, refusal, question } = useStore(pad.state);
-  const field = fields.find(({ id }) => id === fieldId);
-  if (!field) return whenClosed;
-
-  const next = fieldBeside(fields, field, 1);
-  const hasPrevious = fieldBeside(fields, field, -1) !== undefined;
-
+  const { typed, restart, refusal, question } = useStore(pad.state);
   return (
-    <View
-      role="group"
-      aria-label={t('figures.pad')}
-      style={[styles.pad, { backgroundColor: colors.surface, borderColor: colors.line }]}
-    >
-      <View style={[layout.column, styles.bar]}>
-        <KeyCatcher
-          aria-label={t('figures.typeHere', { label: field.label })}
-          value={restart === '' ? '' : (typed ?? '')}
-          onChangeText={(text) => pad.type(text)}
-          onKeyPress={(event) => {
-            if (event.nativeEvent.key !== 'Backspace' || restart !== '') return;
-            event.preventDefault();
-            pad.backspace();
-          }}
-          onSubmitEditing={() => pad.step(1)}
-        />
-        <PadCaption field={field} text={typed ?? field.text} refusal={refusal} />
-        <IconButton
-          icon="keyboard-close-outline"
-          label={t('figures.hide')}
-          onPress={() => pad.leave()}
-        />
-      </View>
-      <KeyBed>
-        {field.grid ? (
-          <GridKeys field={field} pages={field.grid} hasPrevious={hasPrevious} hasNext={!!next} />
-        ) : (
-          <NumberKeys
-            isCode={field.isCode}
-            signed={field.signed}
-            hasPrevious={hasPrevious}
-            nextLabel={next?.shortLabel ?? next?.label}
-          />
-        )}
-      </KeyBed>
+    <>
+      <KeyCatcher
+        aria-label={t('figures.typeHere', { label: field.label })}
+        value={restart === '' ? '' : (typed ?? '')}
+        onChangeText={(text) => pad.type(text)}
+        onKeyPress={(event) => {
+          if (event.nativeEvent.key !== 'Backspace' || restart !== '') return;
+          event.preventDefault();
+          pad.backspace();
+        }}
+        onSubmitEditing={() => pad.step(1)}
+      />
+      <PadCaption field={field} text={typed ?? field.text} refusal={refusal} />
       {question && (
         <Dialog
           title={t('figures.unusualTitle')}
@@ -111,7 +82,57 @@ function DockedPad({ fields, whenClosed }: Props): ReactNode {
           action={{ label: t('figures.keep'), onPress: question.keep }}
         />
       )}
-    </View>
+    </>
+  );
+}
+
+function Keys({ fields, field }: Pick<Props, 'fields'> & { field: FigureField }): ReactNode {
+  const next = fieldBeside(fields, field, 1);
+  const hasPrevious = fieldBeside(fields, field, -1) !== undefined;
+  return field.grid ? (
+    <GridKeys field={field} pages={field.grid} hasPrevious={hasPrevious} hasNext={!!next} />
+  ) : (
+    <NumberKeys
+      isCode={field.isCode}
+      signed={field.signed}
+      hasPrevious={hasPrevious}
+      nextLabel={next?.shortLabel ?? next?.label}
+    />
+  );
+}
+
+/** While it is closed, the first field's keys wait hidden, so that opening has little to draw. */
+function DockedPad({ fields, whenClosed }: Props): ReactNode {
+  const pad = usePad();
+  const { ground, edge } = usePaints();
+  const fieldId = useStore(pad.state, (state) => state.fieldId);
+  const field = fields.find(({ id }) => id === fieldId);
+  const keyed = field ?? fields[0];
+  return (
+    <>
+      {!field && whenClosed}
+      {keyed && (
+        <Activity mode={field ? 'visible' : 'hidden'}>
+          <View
+            role="group"
+            aria-label={t('figures.pad')}
+            style={[styles.pad, ground.surface, edge.line]}
+          >
+            <View style={[layout.column, styles.bar]}>
+              {field && <TypingBar field={field} />}
+              <IconButton
+                icon="keyboard-close-outline"
+                label={t('figures.hide')}
+                onPress={() => pad.leave()}
+              />
+            </View>
+            <KeyBed>
+              <Keys fields={fields} field={keyed} />
+            </KeyBed>
+          </View>
+        </Activity>
+      )}
+    </>
   );
 }
 
