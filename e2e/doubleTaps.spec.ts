@@ -54,8 +54,7 @@ test('on the pad only the same repeating key takes a second touch, and its neigh
   await app.figure('Left front, outer').click();
   await doubleTap(key('7'), 150);
   await expect(app.figure('Left front, center')).toHaveAccessibleName(/blank$/);
-  await key('6').click();
-  await key('6').click();
+  await app.press('66');
   await expect(wheel(app, 'Left front')).toContainText('7 · 6 · 6');
   await app.back();
 

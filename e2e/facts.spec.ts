@@ -21,7 +21,7 @@ test('offline, three taps fit the list to an electric car, and items can be brou
 
   await app.openSection('Fluids');
   await expect(app.group('Engine oil')).toBeHidden();
-  await app.tapAtEnd(LEFT_OUT);
+  await app.tap(LEFT_OUT);
   await app.tap(/^Engine oil Bring back/);
   await expect(app.group('Engine oil')).toBeVisible();
   await app.tap('Undo');

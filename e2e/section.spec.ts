@@ -81,7 +81,7 @@ test('remaining checks pass with Undo, and the rest can be skipped with a reason
   await app.tap('Undo');
   await expect(chosen(app, MOUNTS)).toHaveCount(0);
 
-  await app.tapAtEnd('Skip the rest');
+  await app.tap('Skip the rest');
   await app.dialog.getByRole('checkbox', { name: 'Seller refused' }).click();
   await app.tap('Save reason');
   await expect(app.group(MOUNTS)).toContainText('Not inspected: Seller refused');
@@ -89,7 +89,7 @@ test('remaining checks pass with Undo, and the rest can be skipped with a reason
 });
 
 test('a one-off item takes a figure and is found by name from another section', async ({ app }) => {
-  await app.tapAtEnd('Add an item');
+  await app.tap('Add an item');
   await app.tap('Add');
   await expect(app.dialog).toContainText('Give the item a name.');
   await app.field('What to inspect').fill('Winch current');
@@ -150,4 +150,39 @@ test('an item is found again, and +/− turns the sign of its saved figure', asy
   await expect(app.figure(trim)).toContainText('−12.0');
   await app.enterFigure(trim, '-7');
   await expect(app.figure(trim)).toContainText('−7.0');
+});
+
+test('a control dims while it is pressed, also when the finger slides off', async ({ app }) => {
+  const pass = app.option('Pass', app.group(MOUNTS));
+  await pass.hover();
+  await app.page.mouse.down();
+  await expect(pass).toHaveCSS('opacity', '0.65');
+  await app.heading('Engine bay').hover();
+  await app.page.mouse.up();
+  await expect(pass).toHaveCSS('opacity', '1');
+  await expect(pass).not.toBeChecked();
+});
+
+test('a long section is drawn as it scrolls, and Find reaches any item', async ({ app }) => {
+  await app.tap('Add an item');
+  await app.dialog.getByRole('textbox').fill('Extra');
+  await app.tap('Add', app.dialog);
+  await app.sql(
+    `WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < 40)
+     INSERT INTO entries SELECT inspection_id, key || n, json_set(entry,
+       '$.item.id', (entry ->> '$.item.id') || n, '$.item.label', 'Extra ' || n, '$.item.order', 100 + n)
+     FROM entries, numbers WHERE key LIKE 'added:%'`,
+  );
+  await app.relaunch();
+  await expect(app.group(MOUNTS)).toBeVisible();
+  await expect(app.group('Extra 40')).toHaveCount(0);
+  await app.group(MOUNTS).hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 3000);
+    await expect(app.button('Add an item')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await expect(app.page.getByRole('group', { name: /^Extra/ })).toHaveCount(41);
+
+  await app.findItem('Extra 33');
+  await expect(app.group('Extra 33')).toBeInViewport({ ratio: 1 });
 });

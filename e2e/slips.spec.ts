@@ -114,7 +114,7 @@ test('a figure is saved as it was typed or pasted', async ({ app }) => {
   await app.tap('Done');
 
   await app.openSection('Engine bay');
-  await app.tapAtEnd('Add an item');
+  await app.tap('Add an item');
   await app.field('What to inspect').fill('Runout');
   await app.option('Measure').click();
   await app.field('Unit').fill('in');

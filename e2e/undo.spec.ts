@@ -47,7 +47,7 @@ test('Undo covers and moves no control, and outlasts the pad, a sheet and a dial
   await app.tap('Done');
 
   await app.tap('Pass remaining checks');
-  await app.tapAtEnd('Skip the rest');
+  await app.tap('Skip the rest');
   await expect(app.dialog).toBeVisible();
   await page.clock.fastForward(60_000);
   await app.tap('Undo');

@@ -8,7 +8,7 @@ const showSection = (app: Inspector, title: string) =>
   app.page.getByRole('tab', { name: title }).click();
 
 async function skipTheRest(app: Inspector) {
-  await app.tapAtEnd('Skip the rest');
+  await app.tap('Skip the rest');
   await app.dialog.getByRole('checkbox', { name: 'Seller refused' }).click();
   await app.tap('Save reason');
 }

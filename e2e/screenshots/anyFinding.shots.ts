@@ -34,7 +34,7 @@ test('the overview after cords, a bad hose and a refused drive', async ({ app })
   await app.text(/% covered/).scrollIntoViewIfNeeded();
   await shoot(app, 'overview-section-safety');
   await app.openSection('Test drive');
-  await app.tapAtEnd('Skip the rest');
+  await app.tap('Skip the rest');
   await app.dialog.getByRole('checkbox', { name: 'Seller refused' }).click();
   await app.tap('Save reason');
   await expect(app.page.getByRole('tab', { name: /Test drive.*Skipped/ })).toBeVisible();

@@ -15,7 +15,7 @@ async function startAt(app: Inspector, section: string) {
 }
 
 async function describeItem(app: Inspector, label: string, kind: string) {
-  await app.tapAtEnd('Add an item');
+  await app.tap('Add an item');
   await app.field('What to inspect').fill(label);
   await app.option(kind).click();
 }
@@ -81,7 +81,7 @@ test('each kind of item', async ({ app }) => {
   await app.tap('OK, clean', app.group('Engine oil'));
   await app.option('Contaminated', app.group('Coolant')).click();
   await shoot(app, 'section-fluids');
-  await app.tapAtEnd('Skip the rest');
+  await app.tap('Skip the rest');
   await shoot(app, 'section-skip');
   await app.tap('Cancel');
   await describeItem(app, 'Oil change sticker', 'Text');

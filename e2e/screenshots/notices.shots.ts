@@ -33,6 +33,6 @@ test('Undo in each frame', async ({ app }) => {
   await app.tap('Done');
 
   await app.tap('Pass remaining checks');
-  await app.tapAtEnd('Skip the rest');
+  await app.tap('Skip the rest');
   await shoot(app, 'undo-under-dialog');
 });

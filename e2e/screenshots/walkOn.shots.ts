@@ -6,7 +6,7 @@ test('moving on from a finished section', async ({ app }) => {
   await app.openSection('Fluids');
   await app.tap('OK, clean', app.group('Engine oil'));
   await shoot(app, 'walk-sound-fluid');
-  await app.tapAtEnd('Skip the rest');
+  await app.tap('Skip the rest');
   await app.tap('Not on this vehicle: set N/A');
   await app.tap('Next section');
   await shoot(app, 'walk-caution');

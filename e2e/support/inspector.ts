@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 export const CIVIC = '2HGFC2F61KH541938';
 export const MODEL_3 = '5YJ3E1EB4MF912345';
@@ -14,8 +15,11 @@ export function startsWith(text: string) {
   return new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}`);
 }
 
+const SECOND_TOUCH_MS = 300;
+
 /** What an inspector does in the app, as steps. */
 export class Inspector {
+  private lastTap = { name: '' as string | RegExp, at: 0 };
   /** Page and console errors that the test did not expect. Any left at its end fail it. */
   readonly errors: string[] = [];
 
@@ -28,11 +32,6 @@ export class Inspector {
         if (location.href === 'about:blank') return;
         for (const [name, value] of Object.entries(initial))
           localStorage[`knob:${name}`] ??= JSON.stringify(value);
-        addEventListener(
-          'pointerdown',
-          () => (sessionStorage.taps = Number(sessionStorage.taps ?? 0) + 1),
-          true,
-        );
       },
       { plan: 'lifetime', ...knobs },
     );
@@ -68,9 +67,13 @@ export class Inspector {
   }
 
   async countTaps(steps: () => Promise<unknown>) {
-    await this.page.evaluate(() => (sessionStorage.taps = 0));
+    const tally = await this.page.evaluateHandle(() => {
+      const counted = { taps: 0 };
+      addEventListener('pointerdown', () => counted.taps++, true);
+      return counted;
+    });
     await steps();
-    return this.page.evaluate(() => Number(sessionStorage.taps));
+    return tally.evaluate(({ taps }) => taps);
   }
 
   button(name: string | RegExp, within: Page | Locator = this.page) {
@@ -78,21 +81,15 @@ export class Inspector {
   }
 
   tap(name: string | RegExp, within?: Locator) {
-    return this.button(name, within).click();
+    return this.click(this.button(name, within), name);
   }
 
-  /** For a button under a list, which moves down for as long as scrolling draws further rows. */
-  async tapAtEnd(name: string | RegExp) {
-    await this.button(name).evaluate(async (button: HTMLElement) => {
-      // Turns of the page's own loop, so that a busy machine slows them as it slows the list.
-      for (let stillTurns = 0; stillTurns < 4; stillTurns++) {
-        button.scrollIntoView();
-        const { top } = button.getBoundingClientRect();
-        await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 50)));
-        if (button.getBoundingClientRect().top !== top) stillTurns = 0;
-      }
-    });
-    await this.tap(name);
+  /** The same name may be on the same spot, where a second touch would do nothing. */
+  private async click(control: Locator, name: string | RegExp) {
+    if (name === this.lastTap.name)
+      await sleep(Math.max(0, this.lastTap.at + SECOND_TOUCH_MS - Date.now()));
+    await control.click();
+    this.lastTap = { name, at: Date.now() };
   }
 
   option(name: string | RegExp, within: Page | Locator = this.page) {
@@ -163,7 +160,7 @@ export class Inspector {
   }
 
   answer(item: string, result: string) {
-    return this.option(result, this.group(item)).click();
+    return this.click(this.option(result, this.group(item)), result);
   }
 
   async openItem(item: string) {
@@ -187,11 +184,8 @@ export class Inspector {
     await this.tap('Hide the number pad');
   }
 
-  /** In a browser a list reads its place 100 ms after a scroll, and a covered one reads 0. */
-  async openCamera(title: string) {
-    await this.button(`Photograph ${title}`).scrollIntoViewIfNeeded();
-    await this.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 150)));
-    await this.tap(`Photograph ${title}`);
+  openCamera(title: string) {
+    return this.tap(`Photograph ${title}`);
   }
 
   async photograph(title: string, shots = 1) {

@@ -16,7 +16,12 @@ type Select<Selected> = (inspection: Inspection) => Selected;
 export class InspectionWatch<Selected> {
   private readonly cache: QueryCache;
   private readonly hash: string;
-  private last?: { inspection: Inspection; select: Select<Selected>; selected: Selected };
+  private last?: {
+    inspection: Inspection;
+    select: Select<Selected>;
+    fresh: Selected;
+    selected: Selected;
+  };
 
   constructor(client: QueryClient, id: string) {
     this.cache = client.getQueryCache();
@@ -31,8 +36,11 @@ export class InspectionWatch<Selected> {
     if (!inspection) {
       this.last = undefined;
     } else if (this.last?.inspection !== inspection || this.last.select !== select) {
-      const selected = replaceEqualDeep(this.last?.selected, select(inspection));
-      this.last = { inspection, select, selected };
+      const fresh = select(inspection);
+      const { last } = this;
+      const selected =
+        last && last.fresh === fresh ? last.selected : replaceEqualDeep(last?.selected, fresh);
+      this.last = { inspection, select, fresh, selected };
     }
     return this.last?.selected ?? null;
   }

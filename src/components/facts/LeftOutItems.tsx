@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { bringBack } from '../../domain/inspection/itemEdits';
 import type { LeftOutItem } from '../../domain/report/scoreSheet';
@@ -31,7 +31,11 @@ export function BringBackLabel(): ReactNode {
 }
 
 /** The items that do not apply, of one section or of all. A tap brings one back. */
-export function LeftOutItems({ sectionId }: { sectionId?: string }): ReactNode {
+export const LeftOutItems = memo(function LeftOutItems({
+  sectionId,
+}: {
+  sectionId?: string;
+}): ReactNode {
   const colors = useColors();
   const { locked } = useOpenInspection();
   const onBringBack = useBringBack();
@@ -67,7 +71,7 @@ export function LeftOutItems({ sectionId }: { sectionId?: string }): ReactNode {
       {expanded && list}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { paddingHorizontal: SPACE.gutter, borderRadius: RADIUS.card },

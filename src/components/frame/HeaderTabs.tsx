@@ -9,7 +9,7 @@ interface Tab<Value> {
   value: Value;
   label: string;
   icon?: IconName;
-  count?: string;
+  count?: ReactNode;
 }
 
 interface TabOptions<Value> {

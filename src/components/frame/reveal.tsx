@@ -1,9 +1,11 @@
 import {
   createContext,
   type ReactNode,
+  type Ref,
   type RefObject,
   use,
   useEffect,
+  useImperativeHandle,
   useRef,
   useState,
 } from 'react';
@@ -11,13 +13,12 @@ import { type ScrollViewProps, View } from 'react-native';
 import { layout, SPACE } from '../../theme/layout';
 
 /** Keeps the field being typed in clear of the number pad or the keyboard. */
-class Revealer {
+export class Revealer {
   private frame: View | null = null;
   private target: View | null = null;
   private offset = 0;
-  private latestTurn = 0;
 
-  constructor(private readonly scrollTo: (offset: number) => void) {}
+  constructor(readonly scrollTo: (offset: number) => void) {}
 
   readonly scrollProps: ScrollViewProps = {
     onScroll: (event) => (this.offset = event.nativeEvent.contentOffset.y),
@@ -31,19 +32,28 @@ class Revealer {
   };
 
   readonly reveal = (): void => {
-    // Measuring takes time, so an earlier turn's figures may be from before a scroll.
-    const turn = ++this.latestTurn;
-    this.target?.measureInWindow((_x, top, _width, height) => {
-      this.frame?.measureInWindow((_frameX, frameTop, _frameWidth, frameHeight) => {
-        const roomAbove = top - frameTop - SPACE.gutter;
-        const hiddenBelow = top + height + SPACE.gutter - frameTop - frameHeight;
-        const shift = Math.min(roomAbove, Math.max(0, hiddenBelow));
-        if (turn !== this.latestTurn || Math.abs(shift) < 1) return;
-        this.offset = Math.max(0, this.offset + shift);
-        this.scrollTo(this.offset);
-      });
-    });
+    if (!this.target || !this.frame) return;
+    const target = this.target.getBoundingClientRect();
+    const frame = this.frame.getBoundingClientRect();
+    const roomAbove = target.top - frame.top - SPACE.gutter;
+    const hiddenBelow = target.bottom + SPACE.gutter - frame.bottom;
+    const shift = Math.min(roomAbove, Math.max(0, hiddenBelow));
+    if (Math.abs(shift) < 1) return;
+    this.offset = Math.max(0, this.offset + shift);
+    this.scrollTo(this.offset);
   };
+
+  showsSomeOf(view: View): boolean {
+    const { top, bottom } = view.getBoundingClientRect();
+    const frame = this.frame?.getBoundingClientRect();
+    return !frame || (bottom > frame.top && top < frame.bottom);
+  }
+
+  showAtTop(view?: View | null): void {
+    if (!view || !this.frame) return;
+    const below = view.getBoundingClientRect().top - this.frame.getBoundingClientRect().top;
+    this.scrollTo(Math.max(0, this.offset + below - SPACE.gap));
+  }
 
   grab(fromY: number): (toY: number) => void {
     const { offset } = this;
@@ -66,10 +76,12 @@ interface Props {
   scrollTo: (offset: number) => void;
   /** Renders the scroll view or list, with these props on it. */
   children: (scrollProps: ScrollViewProps) => ReactNode;
+  ref?: Ref<Revealer>;
 }
 
-export function RevealArea({ scrollTo, children }: Props): ReactNode {
+export function RevealArea({ scrollTo, children, ref }: Props): ReactNode {
   const [revealer] = useState(() => new Revealer(scrollTo));
+  useImperativeHandle(ref, () => revealer, [revealer]);
   const { setFrame, reveal, scrollProps } = revealer;
   return (
     <View ref={setFrame} collapsable={false} onLayout={reveal} style={layout.fill}>

@@ -1,29 +1,20 @@
-import {
-  memo,
-  type ReactNode,
-  type Ref,
-  useCallback,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-} from 'react';
-import { FlatList, type ListRenderItem, type ViewToken } from 'react-native';
-import { RevealArea } from '../../components/frame/reveal';
-import { cardList } from '../../components/ui/cardList';
+import { memo, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Revealer } from '../../components/frame/reveal';
+import { ScrollBody } from '../../components/frame/ScrollBody';
 import { Text } from '../../components/ui/Text';
+import { ChoicesStay } from '../../components/ui/Touch';
 import type { Subject } from '../../domain/basics/subject';
-import { isDraftItem, type ReportSection } from '../../domain/report/report';
+import type { ReportSection } from '../../domain/report/report';
 import { useOpenInspection } from '../../hooks/useInspection';
 import { t } from '../../i18n';
-import { SPACE } from '../../theme/layout';
-import { ItemRow } from './ItemRow';
-import { Hairline, type RowPlace } from './RowFrame';
+import { usePaints } from '../../providers/theme';
+import { layout, RADIUS, SPACE } from '../../theme/layout';
+import { ListedRow } from './ListedRow';
 import { SectionEnd } from './SectionEnd';
 import { SectionLead } from './SectionLead';
-import { SignedItemRow } from './SignedItemRow';
+import { useDrawnRows } from './useDrawnRows';
 import { type SectionHead, useSection } from './useSection';
-
-const SPACING = { ...cardList(), ItemSeparatorComponent: Hairline };
 
 export interface ItemListHandle {
   /** Scrolls to the row unless some of it is in sight already. */
@@ -40,26 +31,9 @@ interface Props {
   ref: Ref<ItemListHandle>;
 }
 
-const ROW_DRAWING_MS = 60;
-/** Spread, because FlatList's TypeScript types leave this prop out. */
-const REDRAW_CHANGED_ROWS_ONLY = { strictMode: true };
-
 function subjectsOf({ items }: ReportSection): Subject[] {
   return items.map(({ subject }) => subject);
 }
-
-type RowProps = RowPlace & Pick<Props, 'onOpen'> & { sectionId: string; subject: Subject };
-
-/** Each row reads its own item, so an answer never redraws the list. */
-const Row = memo(function Row({ sectionId, subject, onOpen, ...place }: RowProps): ReactNode {
-  const item = useSection(sectionId, ({ items }) => items.find((one) => one.subject === subject));
-  if (!item) return null;
-  return isDraftItem(item) ? (
-    <ItemRow item={item} onOpen={onOpen} {...place} />
-  ) : (
-    <SignedItemRow item={item} {...place} />
-  );
-});
 
 export const ItemList = memo(function ItemList({
   section,
@@ -69,72 +43,61 @@ export const ItemList = memo(function ItemList({
   ref,
 }: Props): ReactNode {
   const { locked } = useOpenInspection();
-  const list = useRef<FlatList<Subject>>(null);
+  const { ground } = usePaints();
+  const page = useRef<Revealer>(null);
+  const [views] = useState(() => new Map<Subject, View | null>());
   const subjects = useSection(section.id, subjectsOf) ?? [];
-  const inSight = useRef<ViewToken[]>([]);
-  const scrollToRow = useCallback((index: number) => {
-    list.current?.scrollToIndex({ index, animated: false, viewOffset: SPACE.gap });
-  }, []);
-  const noteInSight = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    inSight.current = viewableItems;
-  }, []);
-  const lastIndex = subjects.length - 1;
-  const renderItem = useCallback<ListRenderItem<Subject>>(
-    ({ item, index }) => (
-      <Row
-        sectionId={section.id}
-        subject={item}
-        first={index === 0}
-        last={index === lastIndex}
-        onOpen={onOpen}
-      />
-    ),
-    [section.id, onOpen, lastIndex],
-  );
+  // A row to scroll to once it is drawn.
+  const [sought, setSought] = useState(focus);
+  const start = sought ? subjects.indexOf(sought) : 0;
+  const [count, drawMore] = useDrawnRows(subjects.length, start);
+  const showSought = (): void => {
+    if (sought && start > 0) page.current?.showAtTop(views.get(sought));
+    setSought(undefined);
+  };
 
   useImperativeHandle(ref, () => ({
-    showTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    showTop: () => page.current?.scrollTo(0),
     bringIntoView(subject) {
-      const index = subjects.indexOf(subject);
-      if (index >= 0 && !inSight.current.some((row) => row.index === index)) scrollToRow(index);
+      const view = views.get(subject);
+      if (!view) setSought(subject);
+      else if (!page.current?.showsSomeOf(view)) page.current?.showAtTop(view);
     },
   }));
-  const focusIndex = focus ? subjects.indexOf(focus) : -1;
-  useEffect(() => {
-    if (focusIndex > 0) scrollToRow(focusIndex);
-  }, [focusIndex, scrollToRow]);
 
+  const rows = subjects
+    .slice(0, count)
+    .map((subject, index) => (
+      <ListedRow
+        key={subject}
+        sectionId={section.id}
+        subject={subject}
+        first={index === 0}
+        views={views}
+        onLayout={subject === sought ? showSought : undefined}
+        onOpen={onOpen}
+      />
+    ));
   return (
-    <RevealArea scrollTo={(offset) => list.current?.scrollToOffset({ offset, animated: false })}>
-      {(scrollProps) => (
-        <FlatList
-          {...scrollProps}
-          {...REDRAW_CHANGED_ROWS_ONLY}
-          ref={list}
-          data={subjects}
-          keyExtractor={String}
-          renderItem={renderItem}
-          initialNumToRender={6}
-          windowSize={5}
-          // Small batches, so that a tap never waits long behind rows being drawn out of sight.
-          maxToRenderPerBatch={3}
-          removeClippedSubviews={false}
-          {...SPACING}
-          onViewableItemsChanged={noteInSight}
-          onScrollToIndexFailed={({ index, averageItemLength }) => {
-            // The row is not drawn yet: get near it, so that it will be.
-            list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-            setTimeout(() => scrollToRow(index), ROW_DRAWING_MS);
-          }}
-          ListHeaderComponent={<SectionLead section={section} offersPad={offersPad} />}
-          ListEmptyComponent={
-            <Text color="muted" centered>
-              {t('section.empty')}
-            </Text>
-          }
-          ListFooterComponent={locked ? null : <SectionEnd section={section} />}
-        />
+    <ScrollBody ref={page} onNearEnd={drawMore}>
+      <SectionLead section={section} offersPad={offersPad} />
+      {rows.length > 0 ? (
+        // Alone in a row, the card is measured once. In a column, a browser lays out every item twice.
+        <View style={layout.row}>
+          <View style={[layout.fill, styles.card, ground.surface]}>
+            <ChoicesStay value>{rows}</ChoicesStay>
+          </View>
+        </View>
+      ) : (
+        <Text color="muted" centered>
+          {t('section.empty')}
+        </Text>
       )}
-    </RevealArea>
+      {!locked && count === subjects.length && <SectionEnd section={section} />}
+    </ScrollBody>
   );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACE.gutter, borderRadius: RADIUS.card },
 });

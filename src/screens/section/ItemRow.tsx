@@ -1,6 +1,5 @@
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { usePad } from '../../components/figures/padController';
 import { EvidenceStrip } from '../../components/findings/EvidenceStrip';
 import { QuickNotes } from '../../components/findings/QuickNotes';
@@ -17,6 +16,7 @@ import { isUnanswered } from '../../domain/topics/items/assessItem';
 import { isMarkedUnchecked } from '../../domain/topics/items/fluids';
 import { passingBand } from '../../domain/topics/items/grade';
 import { useEdit } from '../../hooks/useEdit';
+import { useHandler } from '../../hooks/useHandler';
 import { layout, SPACE } from '../../theme/layout';
 import { TYPE } from '../../theme/typography';
 import {
@@ -37,45 +37,67 @@ interface Props extends RowPlace {
   onOpen: (subject: Subject) => void;
 }
 
-/** A new finding renumbers all those after it, and a row does not show that number. */
-function looksSame(before: Props, after: Props): boolean {
-  if (before.onOpen !== after.onOpen || before.first !== after.first || before.last !== after.last)
-    return false;
-  return (
-    before.item === after.item ||
-    (shallow({ ...before.item, finding: null }, { ...after.item, finding: null }) &&
-      shallow({ ...before.item.finding, number: 0 }, { ...after.item.finding, number: 0 }))
-  );
+interface LabelProps {
+  title: string;
+  caption: string;
+  /** Above the caption, for a measure that has a working. */
+  worked?: DraftItem;
+  /** A measure's limits are never cut short. */
+  whole: boolean;
+  mayWait: boolean;
+  slim: boolean;
+  onPress: () => void;
 }
 
-export const ItemRow = memo(function ItemRow({ item, onOpen, first, last }: Props): ReactNode {
+const RowLabel = memo(function RowLabel({
+  title,
+  caption,
+  worked,
+  whole,
+  mayWait,
+  slim,
+  onPress,
+}: LabelProps): ReactNode {
+  return (
+    <Touch style={[layout.fill, styles.label, !slim && styles.reach]} onPress={onPress}>
+      <Text variant="item">{title}</Text>
+      {(caption !== '' || mayWait) && (
+        <Text
+          variant="meta"
+          color="muted"
+          numberOfLines={whole ? undefined : 2}
+          style={mayWait && styles.roomForWorking}
+        >
+          {worked && <Working item={worked} />}
+          {worked && caption ? `\n${caption}` : caption}
+        </Text>
+      )}
+    </Touch>
+  );
+});
+
+export function ItemRow({ item, onOpen, ...place }: Props): ReactNode {
   const pad = usePad();
   const edit = useEdit();
   const { kind, readings, quickNotes, reference, comparison, makersRule } = item.definition;
-  const open = (): boolean => pad.leave(() => onOpen(item.subject));
+  const open = useHandler(() => pad.leave(() => onOpen(item.subject)));
   // Once offered, the quick notes stay, so that choosing one does not collapse the row.
   const [offersNotes, setOffersNotes] = useState(false);
   if (!offersNotes && item.finding && item.note === '') setOffersNotes(true);
-  const caption = rowCaption(item);
   const mayWait =
     comparison !== null || (makersRule !== null && isOpen(passingBand(item.definition)));
   return (
-    <RowFrame title={item.title} first={first} last={last} slim={reference}>
+    <RowFrame title={item.title} slim={reference} {...place}>
       <View style={[layout.row, styles.heading]}>
-        <Touch style={[layout.fill, styles.label, !reference && styles.reach]} onPress={open}>
-          <Text variant="item">{item.title}</Text>
-          {(caption !== '' || mayWait) && (
-            <Text
-              variant="meta"
-              color="muted"
-              numberOfLines={kind === 'measure' && (item.grade || limitOf(item)) ? undefined : 2}
-              style={mayWait && styles.roomForWorking}
-            >
-              {item.working !== '' && <Working item={item} />}
-              {item.working && caption ? `\n${caption}` : caption}
-            </Text>
-          )}
-        </Touch>
+        <RowLabel
+          title={item.title}
+          caption={rowCaption(item)}
+          worked={item.working === '' ? undefined : item}
+          whole={kind === 'measure' && !!(item.grade || limitOf(item))}
+          mayWait={mayWait}
+          slim={reference}
+          onPress={open}
+        />
         {kind === 'measure' && readings.length === 0 && (
           <ItemFigure item={item} style={styles.figure} />
         )}
@@ -103,7 +125,7 @@ export const ItemRow = memo(function ItemRow({ item, onOpen, first, last }: Prop
       {item.finding && offersNotes && <QuickNotes evidence={item} phrases={quickNotes} />}
     </RowFrame>
   );
-}, looksSame);
+}
 
 const styles = StyleSheet.create({
   // A wide figure drops under the label rather than break its words.

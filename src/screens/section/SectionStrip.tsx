@@ -12,6 +12,7 @@ import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { describeProgress } from '../../i18n/describeProgress';
 import { RADIUS, SPACE } from '../../theme/layout';
+import { useSection } from './useSection';
 
 interface Props {
   sectionId: string;
@@ -21,24 +22,26 @@ interface Props {
 /** How much of the previous tab stays in sight, where the chosen one leaves room. */
 const LEAD_IN = 56;
 
-const tabOf = remembered((section: ReportSection) => ({
-  value: section.id,
-  label: section.title,
-  count: describeProgress(sectionProgress(section)),
-}));
+const progressOf = remembered((section: ReportSection) =>
+  describeProgress(sectionProgress(section)),
+);
 
-type TabsProps = Props & { onPlaced: (sectionId: string, place: LayoutRectangle) => void };
-
-/** Follows the counts by itself, so that an answer does not redraw the scroller around it. */
-function SectionTabs({ sectionId, ...handlers }: TabsProps): ReactNode {
-  const tabs = useReport(({ sections }) => sections.map((section) => tabOf(section)));
-  return <HeaderTabs tabs={tabs} chosen={sectionId} {...handlers} />;
+/** Follows the answers by itself, so that they redraw nothing else of the strip. */
+function SectionCount({ sectionId }: Pick<Props, 'sectionId'>): ReactNode {
+  return useSection(sectionId, progressOf);
 }
+
+const tabOf = remembered(({ id, title }: Pick<ReportSection, 'id' | 'title'>) => ({
+  value: id,
+  label: title,
+  count: <SectionCount sectionId={id} />,
+}));
 
 export const SectionStrip = memo(function SectionStrip({ sectionId, onChoose }: Props): ReactNode {
   const navigation = useStack();
   const pad = usePad();
   const { inspectionId } = useOpenInspection();
+  const heads = useReport(({ sections }) => sections.map(({ id, title }) => ({ id, title })));
   const choose = useCallback((id: string) => pad.leave(() => onChoose(id)), [pad, onChoose]);
 
   const scroller = useRef<ScrollView>(null);
@@ -69,7 +72,12 @@ export const SectionStrip = memo(function SectionStrip({ sectionId, onChoose }: 
           showChosen();
         }}
       >
-        <SectionTabs sectionId={sectionId} onChoose={choose} onPlaced={notePlace} />
+        <HeaderTabs
+          tabs={heads.map((head) => tabOf(head))}
+          chosen={sectionId}
+          onChoose={choose}
+          onPlaced={notePlace}
+        />
       </ScrollView>
       <IconButton
         icon="magnify"

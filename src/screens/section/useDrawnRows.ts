@@ -1,0 +1,32 @@
+import { startTransition, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { TARGET } from '../../theme/layout';
+
+const BATCH = 6;
+const BETWEEN_BATCHES_MS = 30;
+/** More than any starting section has, so that there neither a tap nor a flick waits for a row. */
+const LEAST_AHEAD = 18;
+
+/**
+ * How many of a list's rows to draw: at once as far as a batch from `start`, then more in the
+ * background. They stay drawn, where a FlatList would draw and drop rows whenever the pad resizes it.
+ */
+export function useDrawnRows(total: number, start: number): [count: number, drawMore: () => void] {
+  // However slim they are, they must overfill the window, since only a scroll asks for more.
+  const ahead = Math.max(LEAST_AHEAD, Math.ceil(useWindowDimensions().height / TARGET.least));
+  const [drawn, setDrawn] = useState(BATCH);
+  const [reached, setReached] = useState(0);
+  if (reached < start) setReached(start);
+  if (drawn < start + BATCH) setDrawn(start + BATCH);
+  // A whole list stays whole when it gains a row.
+  else if (drawn >= total && drawn < Infinity) setDrawn(Infinity);
+
+  const isDrawing = drawn < reached + ahead;
+  useEffect(() => {
+    if (!isDrawing) return;
+    const drawBatch = (): void => startTransition(() => setDrawn(drawn + BATCH));
+    const timer = setTimeout(drawBatch, BETWEEN_BATCHES_MS);
+    return () => clearTimeout(timer);
+  }, [drawn, isDrawing]);
+  return [Math.min(total, drawn), () => !isDrawing && drawn < total && setReached(drawn)];
+}
