@@ -175,7 +175,6 @@ export const report = {
     noReason: 'No reason given',
     noScan: 'No code scan',
     noRecalls: 'Recalls unknown',
-    inPart: 'in part',
     checkedInPart_one: '{{count}} item checked only in part',
     checkedInPart_other: '{{count}} items checked only in part',
     counted: 'Counted as inspected',

@@ -7,7 +7,7 @@ import { gapReason } from '../../../i18n/describeGap';
 import type { Content } from '../content';
 import { glyph } from '../front/glyphs';
 import { strip } from '../front/pieces';
-import type { Html } from '../html';
+import { type Html, html } from '../html';
 import { type Blocks, bookmarked, chapter, namesUnder, under, whole } from '../parts/blocks';
 import { icon } from '../parts/icons';
 import { shorten, shortList } from '../parts/shorten';
@@ -64,16 +64,22 @@ export function gapsInBrief(content: Content): Html {
       return withReason(name, others.length > 0 ? '' : reason);
     });
   const room = TWO_LINES - unknown.length;
-  const names = [
-    ...(shorten(items.join('; '), room).cut ? counts : items),
-    ...inPart.map((title) => withReason(title, t('report.gaps.inPart'))),
-  ];
-  const title = dotted(
-    unknown,
-    items.length > 0 && t('finish.notInspected', { count: items.length }),
-    inPart.length > 0 && t('report.gaps.checkedInPart', { count: inPart.length }),
+  const unseen = dotted(unknown, t('finish.notInspected', { count: items.length }));
+  const unseenIn = (letters: number): string =>
+    shortList(shorten(items.join('; '), letters).cut ? counts : items, letters);
+  if (inPart.length === 0) return strip(glyph('unseen'), `${unseen}:`, unseenIn(room));
+
+  const partly = `${t('report.gaps.checkedInPart', { count: inPart.length })}:`;
+  if (items.length === 0) {
+    return strip(glyph('unseen'), dotted(unknown, partly), shortList(inPart, room));
+  }
+  // Each count is followed by its own list. A crowded page has one line, and keeps both counts.
+  const names = shortList(inPart, room / 3);
+  return strip(
+    glyph('unseen'),
+    html`${unseen}<span class="if-room">:</span>`,
+    html`<span class="if-room">${unseenIn(room - names.length)}</span> · <b>${partly}</b> ${names}`,
   );
-  return strip(glyph('unseen'), `${title}:`, shortList(names, room));
 }
 
 /** One list for each reason. */

@@ -18,7 +18,7 @@ export function majorTopline(title: Part, aside: Part, ruled = true): Html {
 }
 
 /** Two grey lines at most, for the foot of page 1. */
-export function strip(sign: Html, title: string, detail: Part = ''): Html {
+export function strip(sign: Html, title: Part, detail: Part = ''): Html {
   return html`<div class="strip line">
     <span class="muted">${sign}</span>
     <p class="grow two-lines"><b>${title}</b> ${detail}</p>

@@ -34,6 +34,7 @@ export const FRONT_STYLES = new Html(`<style>
 .particulars b { color: ${color.navy}; font-size: 16px; line-height: 22px; font-weight: 700 }
 
 .crowded .two-lines { -webkit-line-clamp: 1 }
+.crowded .if-room { display: none }
 .crowded .letterhead { min-height: 0; padding-top: 4px; padding-bottom: 4px }
 .crowded .notice { margin-top: 3px; padding: 2px 12px; border-radius: 7px; line-height: 16px }
 .crowded .notice svg { margin-top: 0 }
