@@ -13,6 +13,12 @@ test('the business is set and corrected, and outlasts a restart and the sample',
 }) => {
   await openSettings(app, 'Add your business');
   await app.field('Business name').fill('Own Auto');
+  for (const exit of ['Done', 'Back']) {
+    await app.field('Email').fill(`own@${exit}`);
+    await expect(app.text(/^Check the address/)).toBeHidden();
+    await app.tap(exit);
+    await expect(app.text(/^Check the address/)).toBeVisible();
+  }
   await app.field('Email').fill('own@example');
   await app.field('Phone').fill('(614) 555-0100');
   await expect(app.text(/^Check the address/)).toBeVisible();

@@ -69,6 +69,9 @@ test('a non-standard VIN is not looked up until year, make and model are typed',
   await app.field('Year').fill('67');
   await app.field('Make').fill(' ford');
   await expect(app.group('Year')).toContainText('four digits');
+  await app.field('Year').fill('196');
+  await app.tap('Done');
+  await expect(app.group('Year')).toContainText('four digits');
   await app.field('Year').fill('1967');
   await app.field('Model').fill('Mustang');
   await app.tap('Done');

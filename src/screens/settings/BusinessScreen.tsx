@@ -9,6 +9,7 @@ import { Card } from '../../components/ui/Card';
 import { Heading } from '../../components/ui/Heading';
 import { TextField } from '../../components/ui/TextField';
 import { isDoubtfulEmail, STANDARD_TERMS, termsOf } from '../../domain/settings/business';
+import { useHeldProblem } from '../../hooks/useHeldProblem';
 import { useLogo } from '../../hooks/useLogo';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import { t } from '../../i18n';
@@ -53,13 +54,14 @@ function EmailField(): ReactNode {
   const { businessEmail } = useSettings();
   const change = useChangeSettings();
   const [typing, setTyping] = useState(false);
+  const endTyping = (): void => setTyping(false);
+  const problem = isDoubtfulEmail(businessEmail) ? t('settings.business.emailFormat') : undefined;
+  const error = useHeldProblem(problem, typing, endTyping);
   return (
     <TextField
       label={t('settings.business.email')}
       value={businessEmail}
-      error={
-        !typing && isDoubtfulEmail(businessEmail) ? t('settings.business.emailFormat') : undefined
-      }
+      error={error}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"
@@ -68,7 +70,7 @@ function EmailField(): ReactNode {
         setTyping(true);
         change({ businessEmail: email.trim() });
       }}
-      onBlur={() => setTyping(false)}
+      onBlur={endTyping}
     />
   );
 }

@@ -12,6 +12,7 @@ import type { LatestField } from '../../domain/report/latestLookups';
 import { AFTER_SIGNING } from '../../domain/report/reportAddendum';
 import { VEHICLE_FIELDS, type VehicleField } from '../../domain/topics/vehicle/vehicleEntries';
 import { useEdit } from '../../hooks/useEdit';
+import { useHeldProblem } from '../../hooks/useHeldProblem';
 import { useFacts, useOpenInspection } from '../../hooks/useInspection';
 import { useLookups } from '../../hooks/useLookups';
 import { t } from '../../i18n';
@@ -30,7 +31,10 @@ function Field({ field, value, origin, fallback, unsearchable }: FieldProps): Re
   // Held until the field is left, or the fetched value would spring back into an emptied one.
   const [typing, setTyping] = useState<string | null>(null);
   const label = vehicleFieldName(field, useFacts());
-  const badYear = field === 'year' && origin === 'edited' && unsearchable && typing === null;
+  const badYear = field === 'year' && origin === 'edited' && unsearchable;
+  const endTyping = (): void => setTyping(null);
+  const problem = badYear ? t('vehicle.yearFormat') : undefined;
+  const error = useHeldProblem(problem, typing !== null, endTyping);
   return (
     <View role="group" aria-label={label}>
       <LockableField
@@ -38,7 +42,7 @@ function Field({ field, value, origin, fallback, unsearchable }: FieldProps): Re
         value={typing ?? value}
         placeholder={fallback || (origin === 'pending' ? t('vehicle.waiting') : undefined)}
         aside={<OriginBadge origin={origin} />}
-        error={badYear ? t('vehicle.yearFormat') : undefined}
+        error={error}
         inputMode={field === 'year' ? 'numeric' : 'text'}
         autoCapitalize="words"
         autoCorrect={false}
@@ -46,7 +50,7 @@ function Field({ field, value, origin, fallback, unsearchable }: FieldProps): Re
           setTyping(text);
           edit(overrideField(field, text));
         }}
-        onBlur={() => setTyping(null)}
+        onBlur={endTyping}
       />
       {!locked && origin === 'vin' && unsearchable && (
         <Text variant="meta" color="muted" style={styles.hint}>
@@ -61,7 +65,7 @@ function Field({ field, value, origin, fallback, unsearchable }: FieldProps): Re
           label={t('vehicle.reset', { value: fallback })}
           style={styles.reset}
           onPress={() => {
-            setTyping(null);
+            endTyping();
             edit(overrideField(field, ''));
           }}
         />
