@@ -11,6 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
 import { FindingGrade } from './FindingGrade';
+import { Waiver } from './Waiver';
 
 interface Props {
   evidence: Evidence;
@@ -50,6 +51,7 @@ export function EvidenceStrip({ evidence, noteOnly, onPress }: Props): ReactNode
           <Text variant="meta" color="muted" numberOfLines={2}>
             {(noteOnly ? note : wordsUnderName(evidence)) || t('findings.noNote')}
           </Text>
+          <Waiver finding={finding} />
         </View>
         <Icon name="chevron-right" color="muted" />
       </Touch>

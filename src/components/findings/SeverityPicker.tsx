@@ -12,7 +12,8 @@ import { Badge } from '../ui/Badge';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Heading } from '../ui/Heading';
 import { Text } from '../ui/Text';
-import { findingBadge, SEVERITY_LOOKS } from './looks';
+import { findingBadge, pointsCost, SEVERITY_LOOKS } from './looks';
+import { Waiver } from './Waiver';
 
 interface Props {
   evidence: Evidence;
@@ -28,9 +29,12 @@ export function SeverityPicker({ evidence, penalties: own, onChoose }: Props): R
   if (useOpenInspection().locked) {
     return (
       finding && (
-        <View style={layout.row}>
-          <Badge {...findingBadge(finding)} />
-          <Text variant="metaStrong">{formatPoints(finding.points)}</Text>
+        <View style={layout.stack}>
+          <View style={layout.row}>
+            <Badge {...findingBadge(finding)} />
+            <Text variant="metaStrong">{pointsCost(finding.points)}</Text>
+          </View>
+          <Waiver finding={finding} />
         </View>
       )
     );
@@ -53,6 +57,7 @@ export function SeverityPicker({ evidence, penalties: own, onChoose }: Props): R
           tone: SEVERITY_LOOKS[value].tone,
         }))}
       />
+      <Waiver finding={finding} />
     </View>
   );
 }

@@ -79,7 +79,11 @@ export function statusBadge({ signed, corrects, replaced }: Standing): BadgeProp
       };
 }
 
+export function pointsCost(points: number): string {
+  return points > 0 ? formatPoints(points) : t('findings.noPoints');
+}
+
 /** "−7.5 · $280" */
 export function findingCost({ points, estimate }: Finding): string {
-  return dotted(formatPoints(points), estimate !== null && formatDollars(estimate));
+  return dotted(pointsCost(points), estimate !== null && formatDollars(estimate));
 }

@@ -1,6 +1,7 @@
 import type { Assessment } from '../basics/assessment';
 import { keeper } from '../basics/remembered';
 import { isWorse, type Penalties, SEVERITIES, type Severity, worstOf } from '../basics/severity';
+import { withWaiver } from '../basics/waiver';
 import { type Axle, AXLE_BRAKES } from '../basics/wheels';
 import type { JudgedItem } from '../topics/items/assessItem';
 import { isFault } from '../topics/items/grade';
@@ -49,9 +50,10 @@ export function countPadsOnce(
       SEVERITIES.map((severity) => [severity, waiver(result, brakes, severity).penalty]),
     ) as Penalties;
     const { axles, whole } = waiver(result, brakes, fault.severity);
-    const waived = whole ? 'No points' : `No points for the ${axles} lining`;
+    const waived = whole ? '' : `the ${axles} lining`;
     const parts = brakes.some(({ type }) => type === 'drum') ? 'linings' : 'pads';
-    const why = axles && ` ${waived}: the ${axles} ${parts} already count in a brake finding.`;
-    return { ...item, fault: { ...fault, detail: fault.detail + why, penalties } };
+    const why = `the ${axles} ${parts} already count in a brake finding`;
+    const detail = axles ? withWaiver(fault.detail, why, waived) : fault.detail;
+    return { ...item, fault: { ...fault, detail, penalties } };
   });
 }

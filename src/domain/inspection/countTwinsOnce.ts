@@ -1,7 +1,7 @@
 import type { Assessment } from '../basics/assessment';
 import { keeper } from '../basics/remembered';
 import { type Penalties, SEVERITIES, type Severity } from '../basics/severity';
-import { both } from '../basics/text/phrases';
+import { withWaiver } from '../basics/waiver';
 import type { JudgedItem } from '../topics/items/assessItem';
 
 /** An item that is a finding, with its section's weight. */
@@ -33,10 +33,10 @@ function besideTwin(own: Weighed, twin: Weighed): Assessment<JudgedItem> {
         isWaived(severity) ? 0 : definition.penalty[severity],
       ]),
     ) as Penalties;
-    const why = isWaived(fault.severity)
-      ? `No points: this fault already counts under “${twin.item.title}”.`
-      : '';
-    return { ...item, fault: { ...fault, detail: both(fault.detail, ' ', why), penalties } };
+    const detail = isWaived(fault.severity)
+      ? withWaiver(fault.detail, `this fault already counts under “${twin.item.title}”`)
+      : fault.detail;
+    return { ...item, fault: { ...fault, detail, penalties } };
   });
 }
 

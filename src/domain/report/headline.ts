@@ -1,7 +1,7 @@
 import type { Assessment, Fault } from '../basics/assessment';
 import { DEFECT_SEVERITIES } from '../basics/defects';
 import { quickNotesIn, withoutQuickNotes } from '../basics/remarks';
-import { both, midSentence } from '../basics/text/phrases';
+import { both, midSentence, sentenceStart } from '../basics/text/phrases';
 import type { Evidence, Finding } from './finding';
 
 type Cause = Omit<Fault, 'severity' | 'detail'>;
@@ -74,9 +74,7 @@ export function beyondHeadline({ title }: Pick<Finding, 'title'>, text: string):
 /** The headline and the rest of the note, for a place where the subject is already named. */
 export function wordsUnderName({ title, note, finding }: Evidence): string {
   if (!finding) return note;
-  const wrong = finding.title
-    .replace(lead(title), '')
-    .replace(/^./u, (first) => first.toUpperCase());
+  const wrong = sentenceStart(finding.title.replace(lead(title), ''));
   const rest = beyondHeadline(finding, note);
   // A headline that cut the note short would only repeat its start.
   return wrong.endsWith('…') ? note : `${wrong}. ${rest}`.trim();

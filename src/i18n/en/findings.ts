@@ -16,6 +16,7 @@ export const findings = {
   recommendation: RECOMMENDATION_NAMES,
   severityLabel: 'Severity',
   pointsAtWeight: 'Points off at weight ×{{weight}}',
+  noPoints: 'No points',
   noSeverity: 'Choose one to make this a finding.',
   clearSeverity: 'Not a finding',
   lapsed: {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OUTCOME_LOOKS, SEVERITY_LOOKS } from '../../components/findings/looks';
+import { OUTCOME_LOOKS, pointsCost, SEVERITY_LOOKS } from '../../components/findings/looks';
 import { SECTION_ICONS } from '../../components/templates/icons';
 import { Badge } from '../../components/ui/Badge';
 import { RowCard } from '../../components/ui/Card';
@@ -9,7 +9,6 @@ import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
-import { formatPoints } from '../../domain/basics/text/numbers';
 import { dotted } from '../../domain/basics/text/phrases';
 import { type SectionProgress, sectionProgress } from '../../domain/report/sectionProgress';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
@@ -63,7 +62,7 @@ export function SectionList(): ReactNode {
             onPress={() => navigation.navigate('Section', { inspectionId, sectionId: id })}
             trailing={
               <>
-                {worst && <Badge {...SEVERITY_LOOKS[worst]} label={formatPoints(points)} />}
+                {worst && <Badge {...SEVERITY_LOOKS[worst]} label={pointsCost(points)} />}
                 <Progress {...progress} />
               </>
             }

@@ -1,12 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findingBadge, findingCost, outcomeBadge } from '../../components/findings/looks';
+import { Waiver } from '../../components/findings/Waiver';
 import { Thumbnail } from '../../components/photos/Thumbnail';
 import { Badge } from '../../components/ui/Badge';
 import { ShowMore, useBatches } from '../../components/ui/ShowMore';
 import { Text } from '../../components/ui/Text';
 import { Touch } from '../../components/ui/Touch';
 import { dotted } from '../../domain/basics/text/phrases';
+import { splitWaiver } from '../../domain/basics/waiver';
 import { limitOf, measuredOf } from '../../domain/report/itemTexts';
 import type { ReportItem } from '../../domain/report/report';
 import { useLockedNotice } from '../../hooks/useEdit';
@@ -26,6 +28,7 @@ export const SignedItemRow = memo(function SignedItemRow({
   const { finding, photos, note } = item;
   const measured = measuredOf(item);
   const { shown, next, showMore } = useBatches(photos, PHOTOS_AT_FIRST);
+  const { detail } = splitWaiver(finding?.detail ?? '');
   const context = dotted(
     item.whyUngraded,
     limitOf(item),
@@ -58,10 +61,11 @@ export const SignedItemRow = memo(function SignedItemRow({
       {next.length > 0 && <ShowMore count={next.length} onPress={showMore} />}
       {(finding || note !== '') && (
         <View style={layout.spread}>
-          <Text style={layout.fill}>{note || (item.kind === 'measure' && finding?.detail)}</Text>
+          <Text style={layout.fill}>{note || (item.kind === 'measure' && detail)}</Text>
           {finding && <Text variant="metaStrong">{findingCost(finding)}</Text>}
         </View>
       )}
+      <Waiver finding={finding} />
     </RowFrame>
   );
 });

@@ -22,3 +22,7 @@ export function midSentence(text: string): string {
   const capital = /^(?:\p{Lu}(?=\p{Ll}+(?!\p{L}))|A(?= ))/u.exec(text)?.[0];
   return capital ? capital.toLowerCase() + text.slice(capital.length) : text;
 }
+
+export function sentenceStart(text: string): string {
+  return text.replace(/^./u, (first) => first.toUpperCase());
+}

@@ -44,7 +44,7 @@ function costFacts({ penalty, weight, points, estimate }: Finding): Part[] {
   const sum = `${formatNumber(penalty)} × ${formatNumber(weight)} = ${formatNumber(points)}`;
   return [
     estimate !== null && fact(t('report.columns.estimate'), formatDollars(estimate)),
-    fact(t('report.findings.pointsOff'), sum),
+    fact(t('report.findings.pointsOff'), points > 0 ? sum : t('findings.noPoints')),
   ];
 }
 
