@@ -39,8 +39,9 @@ export async function openPreferences(database: Database, queue: WriteQueue): Pr
   const stored = await readPreferences(database);
   const preferences = createStore(() => stored);
 
+  const names = preferencesSchema.keyof().options;
   preferences.subscribe((values, before) => {
-    for (const name of preferencesSchema.keyof().options) {
+    for (const name of names) {
       if (values[name] === before[name]) continue;
       queue.put(
         `preference/${name}`,
