@@ -186,3 +186,20 @@ test('a long section is drawn as it scrolls, and Find reaches any item', async (
   await app.findItem('Extra 33');
   await expect(app.group('Extra 33')).toBeInViewport({ ratio: 1 });
 });
+
+test('a box that was scrolled away comes back when typed in, and not before', async ({ app }) => {
+  await app.figure(BATTERY).click();
+  await app.press('1');
+  const leftOut = app.button(/items? do(es)?n’t apply/);
+  await leftOut.click();
+  await expect(leftOut).toHaveAttribute('aria-expanded', 'true');
+  await app.page.waitForTimeout(300);
+  await expect(leftOut).toBeInViewport();
+  await app.press('2');
+  await expect(app.figure(BATTERY)).toBeInViewport({ ratio: 1 });
+});
+
+test('a keyboard answers too', async ({ app }) => {
+  await app.option('Fail', app.group(MOUNTS)).press('Enter');
+  await expect(chosen(app, MOUNTS)).toContainText('Fail');
+});

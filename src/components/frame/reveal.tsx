@@ -17,12 +17,16 @@ export class Revealer {
   private frame: View | null = null;
   private target: View | null = null;
   private offset = 0;
+  private scrolledAway = false;
 
   constructor(readonly scrollTo: (offset: number) => void) {}
 
   readonly scrollProps: ScrollViewProps = {
-    onScroll: (event) => (this.offset = event.nativeEvent.contentOffset.y),
-    onContentSizeChange: () => this.reveal(),
+    onScroll: (event) => {
+      this.offset = event.nativeEvent.contentOffset.y;
+      this.scrolledAway = !!this.target && !this.showsSomeOf(this.target);
+    },
+    onContentSizeChange: () => this.noteResize(),
     scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',
   };
@@ -31,7 +35,13 @@ export class Revealer {
     this.frame = frame;
   };
 
-  readonly reveal = (): void => {
+  /** A field keeps the focus while other rows are answered, and must not pull the page back. */
+  readonly noteResize = (): void => {
+    if (!this.scrolledAway) this.reveal();
+  };
+
+  private readonly reveal = (): void => {
+    this.scrolledAway = false;
     if (!this.target || !this.frame) return;
     const target = this.target.getBoundingClientRect();
     const frame = this.frame.getBoundingClientRect();
@@ -82,9 +92,9 @@ interface Props {
 export function RevealArea({ scrollTo, children, ref }: Props): ReactNode {
   const [revealer] = useState(() => new Revealer(scrollTo));
   useImperativeHandle(ref, () => revealer, [revealer]);
-  const { setFrame, reveal, scrollProps } = revealer;
+  const { setFrame, noteResize, scrollProps } = revealer;
   return (
-    <View ref={setFrame} collapsable={false} onLayout={reveal} style={layout.fill}>
+    <View ref={setFrame} collapsable={false} onLayout={noteResize} style={layout.fill}>
       <RevealerContext value={revealer}>{children(scrollProps)}</RevealerContext>
     </View>
   );

@@ -56,7 +56,6 @@ export function TextField({
   const pad = use(PadProvider);
   const [focused, setFocused] = useState(false);
   const [tooLong, setTooLong] = useState(false);
-  const frame = useKeptInView(focused);
 
   // The saved value comes back trimmed, which must not eat the space that was just typed.
   const [text, setText] = useState(value);
@@ -75,6 +74,7 @@ export function TextField({
   };
 
   const problem = tooLong ? t('common.tooLong', { most: formatNumber(limit) }) : error;
+  const frame = useKeptInView(focused, text);
   const edge = problem ? colors.fail : focused ? colors.primary : colors.outline;
   return (
     <View ref={frame} collapsable={false} style={[styles.field, style]}>

@@ -85,7 +85,7 @@ export function takeTap({ key, repeats, stays, control, liftedAt }: Tap = {}): b
 
 /** `takeTap` for a control's `onPress`. The wait runs from when the finger lifted. */
 export function takePress(event: GestureResponderEvent | undefined, tap?: Tap): boolean {
-  const liftedAt = event?.nativeEvent.timestamp ?? event?.timeStamp;
+  const liftedAt = event?.nativeEvent?.timestamp ?? event?.timeStamp;
   return takeTap({ ...tap, control: event?.currentTarget, liftedAt });
 }
 
