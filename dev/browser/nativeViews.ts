@@ -1,14 +1,20 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
+type Style = Record<string, number | string | Record<string, number | string>[]>;
 
-/** In react-native-web, StyleSheet is also the function that turns styles into CSS. */
-const toCss = StyleSheet as unknown as (styles: ViewStyle[]) => [classes: string, inline?: object];
+const UNITLESS = /^(opacity|flex|zIndex|scale)/;
+
+function toCss(name: string, value: Style[string]): string {
+  if (!Array.isArray(value))
+    return typeof value === 'number' && !UNITLESS.test(name) ? `${value}px` : `${value ?? ''}`;
+  const transforms = value.flatMap((transform) => Object.entries(transform));
+  return transforms.map(([step, by]) => `${step}(${toCss(step, by)})`).join(' ');
+}
 
 /** react-native-web has dropped `setNativeProps`. Reanimated uses it too, once it is there. */
 export function addSetNativeProps(): void {
   Object.assign(HTMLElement.prototype, {
-    setNativeProps(this: HTMLElement, { style }: { style: ViewStyle }): void {
-      const [, inline] = toCss([style]);
-      Object.assign(this.style, inline);
+    setNativeProps(this: HTMLElement, { style = {} }: { style?: Style }): void {
+      for (const [name, value] of Object.entries(style))
+        Reflect.set(this.style, name, toCss(name, value));
     },
   });
 }

@@ -38,7 +38,12 @@ function leastWidth(label: string): number {
   return Math.max(TARGET.least, letters * LETTER_WIDTH * PixelRatio.getFontScale() + edges);
 }
 
-const OUTLINED = { ground: 'surface', ink: 'text' } as const;
+const UNCHOSEN = {
+  outlined: { ground: 'surface', ink: 'text' },
+  receded: { ground: 'fill', ink: 'text' },
+} as const;
+/** Fading the whole option spares drawing its icon and word again in another ink. */
+const RECEDED_OPACITY = 0.78;
 
 interface OptionProps extends Choice<string | number> {
   look: 'outlined' | 'chosen' | 'receded';
@@ -57,8 +62,7 @@ const Option = memo(function Option({
   onChoose,
 }: OptionProps): ReactNode {
   const checked = look === 'chosen';
-  const { ground, ink } =
-    look === 'outlined' ? OUTLINED : toneColors(checked ? tone : 'neutral', checked);
+  const { ground, ink } = checked ? toneColors(tone, true) : UNCHOSEN[look];
   const tick = checked && <Icon name="check-bold" size={14} color={ink} />;
   const name = (
     <Text
@@ -76,6 +80,7 @@ const Option = memo(function Option({
       aria-checked={checked}
       stays={use(ChoicesStay)}
       ground={ground}
+      opacity={look === 'receded' ? RECEDED_OPACITY : 1}
       edge={look === 'outlined' ? 'outline' : ground}
       style={[layout.centered, styles.choice, { minWidth: inThirds ? '30%' : leastWidth(label) }]}
       onPress={() => {

@@ -10,7 +10,6 @@ interface Props {
   name: IconName;
   size?: (typeof SIZES)[number];
   color?: ColorName;
-  faded?: boolean;
 }
 
 const SIZES = [14, 16, 18, 20, 22, 24, 28, 32, 48, 72] as const;
@@ -19,18 +18,9 @@ const SIZES = [14, 16, 18, 20, 22, 24, 28, 32, 48, 72] as const;
  * Decorative: the word or label beside it carries the meaning. The font is loaded at launch, so a
  * glyph needs none of the library's components that wait for it.
  */
-export const Icon = memo(function Icon({
-  name,
-  size = 24,
-  color = 'text',
-  faded,
-}: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 24, color = 'text' }: Props): ReactNode {
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[glyphs[size], usePaints().ink[color], faded && styles.faded]}
-    >
+    <Text aria-hidden allowFontScaling={false} style={[glyphs[size], usePaints().ink[color]]}>
       {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
     </Text>
   );
@@ -42,4 +32,3 @@ const glyphs = StyleSheet.create(
     SIZES.map((fontSize) => [fontSize, { fontFamily, fontSize, userSelect: 'none' as const }]),
   ),
 );
-const styles = StyleSheet.create({ faded: { opacity: 0.35 } });

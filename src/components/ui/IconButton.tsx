@@ -17,6 +17,8 @@ interface Props {
   repeats?: Repeats;
 }
 
+const DISABLED_OPACITY = 0.35;
+
 const IconFace = memo(function IconFace({
   icon,
   label,
@@ -32,10 +34,11 @@ const IconFace = memo(function IconFace({
       onPress={() => onPress()}
       disabled={disabled}
       ground={ground}
+      opacity={disabled ? DISABLED_OPACITY : 1}
       repeats={repeats}
       style={[layout.centered, styles.button]}
     >
-      <Icon name={icon} color={color} faded={disabled} />
+      <Icon name={icon} color={color} />
     </Touch>
   );
 });

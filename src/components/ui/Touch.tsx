@@ -1,13 +1,11 @@
-import { createContext, type ReactNode, useId, useLayoutEffect, useState } from 'react';
+import { createContext, type ReactNode, useId, useLayoutEffect, useRef } from 'react';
 import {
   type GestureResponderEvent,
   StyleSheet,
   TouchableWithoutFeedback,
-  type TouchableWithoutFeedbackProps,
   View,
   type ViewProps,
 } from 'react-native';
-import { useHandler } from '../../hooks/useHandler';
 import { usePaints } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
 import { TARGET } from '../../theme/layout';
@@ -18,6 +16,8 @@ interface Props extends ViewProps {
   disabled?: boolean;
   ground?: ColorName;
   edge?: ColorName;
+  /** At rest. Never in `style`, since lifting the finger restores this one. */
+  opacity?: number;
   /** For a key that is pressed twice on purpose. */
   repeats?: Repeats;
   /** Its press neither moves it nor opens a screen or sheet over it. */
@@ -29,22 +29,11 @@ export const ChoicesStay = createContext(false);
 
 const PRESSED_OPACITY = 0.65;
 
-/** Dims the view itself. `Pressable` keeps that in state, which costs a tap two more drawings. */
-function createDimmer(): Pick<TouchableWithoutFeedbackProps, 'onPressIn' | 'onPressOut'> {
-  let pressed: GestureResponderEvent['currentTarget'] | undefined;
-  return {
-    onPressIn({ currentTarget }) {
-      pressed = currentTarget;
-      pressed.setNativeProps({ style: { opacity: PRESSED_OPACITY } });
-    },
-    onPressOut: () => pressed?.setNativeProps({ style: { opacity: 1 } }),
-  };
-}
-
 /** Anything that can be tapped: big enough for a glove, deaf to its bounce, dimmed while pressed. */
 export function Touch({
   ground,
   edge,
+  opacity = 1,
   repeats,
   stays,
   style,
@@ -53,14 +42,22 @@ export function Touch({
   ...rest
 }: Props): ReactNode {
   const paints = usePaints();
-  const [dimmer] = useState(createDimmer);
   const key = useId();
   useLayoutEffect(() => repeats && (() => noteKeyGone(key)), [key, repeats]);
-  const press = useHandler(
-    (event: GestureResponderEvent) => takePress(event, { key, repeats, stays }) && onPress?.(event),
-  );
+  // The view is dimmed directly. `Pressable` keeps that in state, which costs two more drawings.
+  const pressed = useRef<GestureResponderEvent['currentTarget']>(null);
+  const fade = (to: number): void => pressed.current?.setNativeProps({ style: { opacity: to } });
   return (
-    <TouchableWithoutFeedback {...dimmer} delayPressIn={0} disabled={disabled} onPress={press}>
+    <TouchableWithoutFeedback
+      delayPressIn={0}
+      disabled={disabled}
+      onPressIn={({ currentTarget }) => {
+        pressed.current = currentTarget;
+        fade(PRESSED_OPACITY * opacity);
+      }}
+      onPressOut={() => fade(opacity)}
+      onPress={(event) => takePress(event, { key, repeats, stays }) && onPress?.(event)}
+    >
       <View
         role="button"
         style={[
@@ -68,6 +65,7 @@ export function Touch({
           edge && styles.edged,
           edge && paints.edge[edge],
           ground && paints.ground[ground],
+          opacity < 1 && { opacity },
           style,
         ]}
         {...rest}

@@ -41,7 +41,8 @@ function waitingIn({ items }: ReportSection): Waiting {
   };
 }
 
-export function SectionBar({
+/** The only part of the bar that follows the answers. */
+function PassRemaining({
   section,
   isLast,
   justMovedOn,
@@ -50,9 +51,7 @@ export function SectionBar({
   onShowTools,
 }: Props): ReactNode {
   const pad = usePad();
-  const navigation = useStack();
   const { fontScale } = useWindowDimensions();
-  const { inspectionId, locked } = useOpenInspection();
   const editWithUndo = useUndoableEdit();
   const { anyWaits, canPass, onlyChecksWait } = useSection(section.id, waitingIn) ?? {};
   const readItems = useReadItems(section.id);
@@ -77,6 +76,26 @@ export function SectionBar({
     }
   };
   return (
+    <Button
+      compact
+      look="tint"
+      tone="pass"
+      grow={1}
+      icon="check-all"
+      label={t(canPass ? pass : noneToPass)}
+      disabled={!canPass || justMovedOn}
+      style={{ flexBasis: PASS_WIDTH * fontScale }}
+      onPress={passRemaining}
+    />
+  );
+}
+
+export function SectionBar(props: Props): ReactNode {
+  const { section, isLast, onMoveOn } = props;
+  const navigation = useStack();
+  const { inspectionId, locked } = useOpenInspection();
+  const readItems = useReadItems(section.id);
+  return (
     <BottomBar>
       {locked ? (
         <Button
@@ -86,24 +105,14 @@ export function SectionBar({
           onPress={() => navigation.navigate('Exports', { inspectionId })}
         />
       ) : (
-        <Button
-          compact
-          look="tint"
-          tone="pass"
-          grow={1}
-          icon="check-all"
-          label={t(canPass ? pass : noneToPass)}
-          disabled={!canPass || justMovedOn}
-          style={{ flexBasis: PASS_WIDTH * fontScale }}
-          onPress={passRemaining}
-        />
+        <PassRemaining {...props} />
       )}
       <Button
         compact={!locked}
         grow={1}
         trailingIcon="arrow-right"
         label={t(!isLast ? 'section.nextSection' : locked ? 'overview.signoff' : 'overview.finish')}
-        onPress={() => onMoveOn(anyWaits ? 'unfinished' : 'finished')}
+        onPress={() => onMoveOn(readItems().some(isWaiting) ? 'unfinished' : 'finished')}
       />
     </BottomBar>
   );
