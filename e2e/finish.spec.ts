@@ -221,7 +221,7 @@ test('each check leads to its remedy, and leaves the list once it is met', async
     await expect(app.heading(screen)).toBeVisible();
     await app.back();
   }
-  await context.setOffline(false);
+  await app.reconnect();
   await app.tap('No odometer reading');
   await app.press('88200');
   await app.back();

@@ -17,7 +17,7 @@ test('acceptance 3: offline the VIN gives year, region and maker, and the rest f
   await expect(app.text(/North America/)).toBeVisible();
   await expect(app.group('Model')).toContainText('pending');
 
-  await context.setOffline(false);
+  await app.reconnect();
   await expect(app.field('Model')).toHaveValue('Civic');
   await expect(app.group('Model')).toContainText('fetched');
   await app.back();

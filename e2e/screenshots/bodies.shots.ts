@@ -85,7 +85,7 @@ test('a lookup that answers after the first pin', async ({ app }) => {
   await app.tap('Add by panel');
   await app.tap('Hood');
   await describePin(app, 'Dent');
-  await app.page.context().setOffline(false);
+  await app.reconnect();
   await expect(app.button('Change the drawing')).toBeVisible();
   await shoot(app, 'diagram-other-drawing');
   await app.tap('Change the drawing');

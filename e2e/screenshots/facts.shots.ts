@@ -42,7 +42,7 @@ test('facts with no signal, and a late lookup', async ({ app, context }) => {
   await shoot(app, 'facts-assumed');
   await app.tap('Done');
   await app.openSection('Charging');
-  await context.setOffline(false);
+  await app.reconnect();
   await app.tap(LEFT_OUT);
   await shoot(app, 'facts-section-gone');
 });

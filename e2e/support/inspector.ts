@@ -49,6 +49,15 @@ export class Inspector {
     await this.page.reload();
   }
 
+  /** Chromium's offline mode says "online" a moment before its requests go through again. */
+  async reconnect() {
+    await this.turnKnob('online', false);
+    await this.page.context().setOffline(false);
+    // A round trip to its network process.
+    await this.page.context().cookies();
+    await this.turnKnob('online', true);
+  }
+
   turnKnob(name: string, value: unknown) {
     return this.page.evaluate(
       ([key, json]) => {
