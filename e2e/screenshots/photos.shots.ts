@@ -5,7 +5,7 @@ test('the walk around a car', async ({ app }) => {
   await app.start();
   await shoot(app, 'overview-photos-next');
   await app.tap('Continue: Photos');
-  for (const taken of ['Photo 1 of Left front', 'Photo 2 of Right front']) {
+  for (const taken of ['Photo 1 of Left front', 'Photo 1 of Right front']) {
     await app.tap('Take photo');
     await expect(app.button(taken)).toBeEnabled();
   }
