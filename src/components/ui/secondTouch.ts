@@ -40,12 +40,12 @@ interface Tap {
 export const shieldedSpot = createStore<Box | null>(() => null);
 
 let touch: TouchDown | null = null;
-let last: { key?: string; stays?: boolean; spot(): Box; at: number; heardAt: number } | null = null;
+let last: { key?: string; stays?: boolean; spot: Box; at: number; heardAt: number } | null = null;
 let lowering: ReturnType<typeof setTimeout> | undefined;
 
-function shield(spot: () => Box, ms: number): void {
+function shield(spot: Box, ms: number): void {
   clearTimeout(lowering);
-  shieldedSpot.setState(ms > 0 ? spot() : null, true);
+  shieldedSpot.setState(ms > 0 ? spot : null, true);
   if (ms > 0) lowering = setTimeout(() => shieldedSpot.setState(null, true), ms);
 }
 
@@ -74,12 +74,10 @@ export function takeTap({ key, repeats, stays, control, liftedAt }: Tap = {}): b
   if (!down) return true;
   const ownWait = repeats ? REPEAT_MS[repeats] : SECOND_TOUCH_MS;
   const wait = key === last?.key ? ownWait : SECOND_TOUCH_MS;
-  if (last && Math.abs(down.timestamp - last.at) < wait && isOn(last.spot(), down)) return false;
-  // Measured when it is first needed, which for a control that stays is seldom.
-  let measured: Box | undefined;
-  const spot = (): Box => (measured ??= spotAround(down, control?.getBoundingClientRect()));
+  if (last && Math.abs(down.timestamp - last.at) < wait && isOn(last.spot, down)) return false;
+  const spot = spotAround(down, control?.getBoundingClientRect());
   last = { key, stays, spot, at: liftedAt ?? down.timestamp, heardAt: performance.now() };
-  shield(spot, !stays && isOn(spot(), down) ? ownWait : 0);
+  shield(spot, !stays && isOn(spot, down) ? ownWait : 0);
   return true;
 }
 
