@@ -53,7 +53,7 @@ const HeaderTab = memo(function HeaderTab({
   );
 });
 
-interface Props<Value> extends TabOptions<NoInfer<Value>> {
+export interface HeaderTabsProps<Value> extends TabOptions<NoInfer<Value>> {
   tabs: Tab<Value>[];
   chosen: Value;
 }
@@ -62,7 +62,7 @@ export function HeaderTabs<Value extends string>({
   tabs,
   chosen,
   ...options
-}: Props<Value>): ReactNode {
+}: HeaderTabsProps<Value>): ReactNode {
   return (
     <View role="tablist" style={styles.tabs}>
       {tabs.map((tab) => (

@@ -1,12 +1,12 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useMeasuredSize } from '../../components/diagrams/useMeasuredSize';
 import { useVehicleDrawing } from '../../components/diagrams/useVehicleDrawing';
 import { BottomBar } from '../../components/frame/BottomBar';
 import { DoneButton } from '../../components/frame/DoneButton';
-import { HeaderTabs } from '../../components/frame/HeaderTabs';
 import { InspectionScreen } from '../../components/frame/InspectionScreen';
 import { ScrollBody } from '../../components/frame/ScrollBody';
+import { ScrollingTabs } from '../../components/frame/ScrollingTabs';
 import { buzz } from '../../components/haptics';
 import { Button } from '../../components/ui/Button';
 import type { Subject } from '../../domain/basics/subject';
@@ -84,23 +84,15 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
       strip={
         drawings.length > 1 &&
         !(short && sheetPin) && (
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.tabs}
-          >
-            <View style={styles.tabs}>
-              <HeaderTabs
-                chosen={shown}
-                onChoose={setTab}
-                tabs={drawings.map((value) => ({
-                  value,
-                  label: drawingName(value, drawings),
-                  count: String(pinsOn({ pins }, value).length),
-                }))}
-              />
-            </View>
-          </ScrollView>
+          <ScrollingTabs
+            chosen={shown}
+            onChoose={setTab}
+            tabs={drawings.map((value) => ({
+              value,
+              label: drawingName(value, drawings),
+              count: String(pinsOn({ pins }, value).length),
+            }))}
+          />
         )
       }
       footer={
@@ -153,5 +145,3 @@ export function DiagramScreen({ navigation, route }: ScreenProps<'Diagram'>): Re
     </InspectionScreen>
   );
 }
-
-const styles = StyleSheet.create({ tabs: { flexGrow: 1 } });

@@ -1,26 +1,22 @@
-import { memo, type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
+import { memo, type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { usePad } from '../../components/figures/padController';
-import { HeaderTabs } from '../../components/frame/HeaderTabs';
+import { ScrollingTabs } from '../../components/frame/ScrollingTabs';
 import { IconButton } from '../../components/ui/IconButton';
 import { remembered } from '../../domain/basics/remembered';
 import type { ReportSection } from '../../domain/report/report';
 import { sectionProgress } from '../../domain/report/sectionProgress';
-import { useHandler } from '../../hooks/useHandler';
 import { useOpenInspection, useReport } from '../../hooks/useInspection';
 import { useStack } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { describeProgress } from '../../i18n/describeProgress';
-import { RADIUS, SPACE } from '../../theme/layout';
+import { SPACE } from '../../theme/layout';
 import { useSection } from './useSection';
 
 interface Props {
   sectionId: string;
   onChoose: (sectionId: string) => void;
 }
-
-/** How much of the previous tab stays in sight, where the chosen one leaves room. */
-const LEAD_IN = 56;
 
 const progressOf = remembered((section: ReportSection) =>
   describeProgress(sectionProgress(section)),
@@ -44,41 +40,9 @@ export const SectionStrip = memo(function SectionStrip({ sectionId, onChoose }: 
   const heads = useReport(({ sections }) => sections.map(({ id, title }) => ({ id, title })));
   const choose = useCallback((id: string) => pad.leave(() => onChoose(id)), [pad, onChoose]);
 
-  const scroller = useRef<ScrollView>(null);
-  const stripWidth = useRef(0);
-  const places = useRef(new Map<string, LayoutRectangle>());
-  const showChosen = useCallback(() => {
-    const place = places.current.get(sectionId);
-    if (!place) return;
-    const leadIn = Math.min(LEAD_IN, Math.max(0, stripWidth.current - place.width));
-    scroller.current?.scrollTo({ x: Math.max(0, place.x - leadIn), animated: false });
-  }, [sectionId]);
-  const notePlace = useHandler((id: string, place: LayoutRectangle) => {
-    places.current.set(id, place);
-    if (id === sectionId) showChosen();
-  });
-  useEffect(showChosen, [showChosen]);
-
   return (
     <View style={styles.strip}>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.tabs}
-        onLayout={({ nativeEvent }) => {
-          stripWidth.current = nativeEvent.layout.width;
-          showChosen();
-        }}
-      >
-        <HeaderTabs
-          tabs={heads.map((head) => tabOf(head))}
-          chosen={sectionId}
-          onChoose={choose}
-          onPlaced={notePlace}
-        />
-      </ScrollView>
+      <ScrollingTabs tabs={heads.map((head) => tabOf(head))} chosen={sectionId} onChoose={choose} />
       <IconButton
         icon="magnify"
         color="onHeader"
@@ -92,5 +56,4 @@ export const SectionStrip = memo(function SectionStrip({ sectionId, onChoose }: 
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: SPACE.gap },
-  tabs: { borderRadius: RADIUS.card },
 });
