@@ -87,4 +87,10 @@ test('a sound fluid is one tap, and the pad follows only where the caution stays
   await app.button('Next section').click({ trial: true });
   await expect(app.heading('Cold start')).toBeVisible();
   await expect(pad).toBeHidden();
+
+  await showSection(app, 'Underside');
+  await app.tap('Pass remaining and go on');
+  await app.press('4');
+  await expect(app.button('Undo')).toBeVisible();
+  await expect(app.button(/^Vent temperature, full cold: 4/)).toBeInViewport({ ratio: 0.99 });
 });

@@ -2,6 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { t } from '../../i18n';
+import { SPACE } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Key, useKeyHeight, WordKey } from './Key';
@@ -95,11 +96,20 @@ export const NumberKeys = memo(function NumberKeys({
           <PreviousKey enabled={hasPrevious} />
         </View>
         <Key label={t('figures.next')} ground="primary" onPress={() => pad.step(1)}>
-          <Icon name={nextLabel ? 'arrow-down' : 'check-bold'} color="on" />
-          <Text variant="title" color="on" maxFontSizeMultiplier={1.3}>
-            {t('figures.next')}
-          </Text>
-          <Text variant="meta" color="on" centered numberOfLines={2} style={styles.nextLabel}>
+          <View style={styles.next}>
+            <Text variant="title" color="on" maxFontSizeMultiplier={1.1}>
+              {t('figures.next')}
+            </Text>
+            <Icon name={nextLabel ? 'arrow-down' : 'check-bold'} size={18} color="on" />
+          </View>
+          <Text
+            variant="meta"
+            color="on"
+            centered
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+            style={styles.nextLabel}
+          >
             {nextLabel ?? t('figures.last')}
           </Text>
         </Key>
@@ -113,5 +123,6 @@ const styles = StyleSheet.create({
   digits: { flex: 3, gap: GAP },
   actions: { flex: 1, gap: GAP },
   row: { flexDirection: 'row', gap: GAP },
-  nextLabel: { alignSelf: 'stretch', paddingHorizontal: 2 },
+  next: { flexDirection: 'row', alignItems: 'center' },
+  nextLabel: { alignSelf: 'stretch', paddingHorizontal: SPACE.tight },
 });

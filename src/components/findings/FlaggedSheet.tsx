@@ -73,7 +73,6 @@ export function FlaggedSheet({ flagged, subtitle, quickNotes, onClose }: Props):
           <Button
             compact
             look="tint"
-            tone="neutral"
             icon="eraser"
             label={t('findings.clearSeverity')}
             onPress={() => choose(null)}

@@ -12,7 +12,8 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   look?: 'solid' | 'tint' | 'plain';
-  tone?: Tone;
+  /** Neutral is how a disabled button looks. */
+  tone?: Exclude<Tone, 'neutral'>;
   icon?: IconName;
   trailingIcon?: IconName;
   /** Smaller text, for long labels and secondary actions. */

@@ -45,6 +45,13 @@ const UNCHOSEN = {
 /** Fading the whole option spares drawing its icon and word again in another ink. */
 const RECEDED_OPACITY = 0.78;
 
+/** A tick on a chosen fault would read as a pass. */
+const FAULT_MARKS: Partial<Record<Tone, IconName>> = {
+  advisory: 'alert',
+  fail: 'close-circle',
+  safety: 'alert-octagon',
+};
+
 interface OptionProps extends Choice<string | number> {
   look: 'outlined' | 'chosen' | 'receded';
   inThirds?: boolean;
@@ -63,7 +70,7 @@ const Option = memo(function Option({
 }: OptionProps): ReactNode {
   const checked = look === 'chosen';
   const { ground, ink } = checked ? toneColors(tone, true) : UNCHOSEN[look];
-  const tick = checked && <Icon name="check-bold" size={14} color={ink} />;
+  const tick = checked && <Icon name={FAULT_MARKS[tone] ?? 'check-bold'} size={14} color={ink} />;
   const name = (
     <Text
       variant="metaStrong"

@@ -130,7 +130,6 @@ export function ItemSheet({ section, item, onShow }: Props): ReactNode {
         <Button
           compact
           look="tint"
-          tone="neutral"
           icon="eraser"
           label={t('section.clearResult')}
           onPress={() => edit(chooseResult(definition, null))}

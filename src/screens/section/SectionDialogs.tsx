@@ -89,7 +89,6 @@ export function SkipRestDialog({ count, onSkip, onClose }: SkipRestProps): React
       <Button
         compact
         look="tint"
-        tone="neutral"
         icon="minus"
         label={t('section.allNotApplicable')}
         onPress={() => skip(null)}
