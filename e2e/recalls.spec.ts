@@ -18,7 +18,7 @@ async function relaunchOnList(app: Inspector) {
 
 test('an unmatched name is chosen and changed, offline and after signing', async ({ app }) => {
   await app.start('EV', BOLT);
-  await expect(recallsTile(app)).toContainText('No match');
+  await expect(recallsTile(app)).toContainText('Unknown');
   await app.tap('Finish');
   await app.tap(/Recalls: the model name was not matched/);
   await expect(app.text('Model name not matched · 1 campaign under similar names')).toBeVisible();

@@ -4,7 +4,7 @@ import { shoot } from './shoot';
 
 test('a model name that is not matched', async ({ app }) => {
   await app.start('EV', BOLT);
-  await expect(recallsTile(app)).toContainText('No match');
+  await expect(recallsTile(app)).toContainText('Unknown');
   await recallsTile(app).scrollIntoViewIfNeeded();
   await shoot(app, 'recalls-unmatched-tile');
   await app.openTool('Recalls');

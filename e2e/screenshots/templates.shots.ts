@@ -14,6 +14,7 @@ test('editing a starting template', async ({ app }) => {
   await openRows(app, 'Battery voltage at rest');
   await shoot(app, 'template-item');
   await openRows(app, 'Fail limits');
+  await expect(app.text(/^Fails at 12\sV or less/)).toBeVisible();
   await app.field('Max').fill('11');
   await shoot(app, 'template-item-limits');
   await app.tap('Close this item');

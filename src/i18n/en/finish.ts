@@ -5,7 +5,7 @@ export const finish = {
   nothingRecorded: 'Nothing recorded yet',
   breakdown: 'Score breakdown',
   checkFirst: 'Check before signing',
-  notBlocking: 'None blocks signing',
+  notBlocking: 'Optional',
   nothingToCheck: 'Nothing to check before signing',
   notInspected_one: '{{count}} item not inspected',
   notInspected_other: '{{count}} items not inspected',

@@ -26,7 +26,7 @@ export const recalls = {
     notLookedUp: 'No lookup',
     pending: 'pending',
     failed: 'failed',
-    unmatched: 'No match',
+    unmatched: 'Unknown',
     noneFound: '0 found',
     found: '{{count}} found',
     similar: '{{count}} similar',

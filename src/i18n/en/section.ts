@@ -33,6 +33,7 @@ export const section = {
     hint: 'From this vehicle’s label, part or manual.',
     typed: 'Maker’s limit, typed by the inspector: {{limit}}',
     notEntered: 'Maker’s figure not entered',
+    toPass: 'To pass: {{limit}}',
     gradedBy: 'By the maker’s limit',
     backwards:
       'The minimum, {{min}}, can’t be above the maximum, {{max}}. Change or clear the other one first.',

@@ -172,7 +172,8 @@ export const templates = {
   makerGives: 'What the inspector copies from the vehicle’s label or manual',
   gives: { min: 'Min', max: 'Max', range: 'Range', target: 'Target' },
   perReading: 'One for each reading',
-  marginsDetail: 'How far past it each result starts. 0 is at once, and empty is never.',
+  marginsDetail:
+    'How far past the maker’s limit each result starts. Type 0 to start right past it. Leave a field empty to never give that result.',
   lostRules_one: '{{names}} lost a comparison or condition',
   lostRules_other: '{{names}} each lost a comparison or condition',
   andMore: '{{named}} and {{more}} more',

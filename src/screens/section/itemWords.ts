@@ -22,6 +22,13 @@ export function makersNote({ makersLimit: limit, readings }: ReportItem): string
   return onFallback ? t('section.makers.notEntered') : '';
 }
 
+/** A margin sets what passes apart from the maker's limit, and the row shows both. */
+function passingNote(item: DraftItem): string {
+  const limit = limitOf(item);
+  const differs = limit && item.makersLimit && item.makersLimit !== limit;
+  return differs ? t('section.makers.toPass', { limit }) : limit;
+}
+
 function measureCaption(item: DraftItem): string {
   const { definition, outcome } = item;
   if (definition.reference) return outcome === 'na' ? t('findings.outcome.na') : '';
@@ -30,7 +37,7 @@ function measureCaption(item: DraftItem): string {
   if (outcome === 'ungraded') return ungradedNote(item);
   const limitToCome = definition.comparison ?? definition.makersRule;
   return (
-    dotted(ungradedNote(item), limitOf(item)) ||
+    dotted(ungradedNote(item), passingNote(item)) ||
     (limitToCome ? definition.hint : t('section.noLimit'))
   );
 }

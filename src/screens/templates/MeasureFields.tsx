@@ -19,6 +19,7 @@ import {
   whereNeverFails,
 } from '../../domain/templates/typedMeasure';
 import { failLimitText } from '../../domain/topics/items/figureWords';
+import { closedBands } from '../../domain/topics/items/grade';
 import { ruleLines, ruleTags } from '../../domain/topics/items/ruleWords';
 import { t } from '../../i18n';
 import { layout } from '../../theme/layout';
@@ -88,7 +89,7 @@ export function MeasureFields({ warning, ...props }: Props): ReactNode {
       <Disclosure
         title={t(item.reference ? 'templates.moreOfReference' : 'templates.moreLimits')}
         summary={dotted(
-          failLimitText(item, item),
+          failLimitText(item, closedBands(item, item.decimals)),
           t('templates.decimalCount', { count: item.decimals }),
           item.readings.join(', '),
         )}

@@ -48,7 +48,7 @@ export function summarizePaint(panels: { microns: number | null }[], limits: Lim
   const median = medianOf(readings, limits);
   const notice =
     median !== null && median > limits.thickPaintMicrons
-      ? `The median is over ${limits.thickPaintMicrons} µm, thicker than typical factory paint. A full respray shows no outliers.`
+      ? `The median is over ${limits.thickPaintMicrons} µm, thicker than typical factory paint. A full respray can leave every panel thick.`
       : '';
   return { median, measuredCount: readings.length, notice };
 }
