@@ -67,7 +67,8 @@ test('backup and restore', async ({ app }) => {
   await app.tap('Choose a folder');
   await expect(app.heading('Backing up')).toBeVisible();
   await shoot(app, 'backup-running');
-  await app.tap('Cancel');
+  // The crawler may have pressed it already.
+  await app.button('Cancel').evaluateAll(([cancel]: HTMLElement[]) => cancel?.click());
   await app.turnKnob('disk', 'sound');
   const { bytes } = await app.receive('Choose a folder');
   await expect(app.heading('Backup saved')).toBeVisible();
