@@ -14,7 +14,7 @@ const WIDE_WINDOW = 900;
 const CSS = `
   textarea { field-sizing: content }
   /* A browser scrolls hidden overflow to reach a focused control, which would shift a sheet. */
-  .phone div:has([role=dialog]) { overflow: clip }
+  #sheet, #sheet div:has([role=dialog]) { overflow: clip }
   .phone input, .phone textarea { outline: none }
   .preview, .phone { display: flex; flex: 1; min-width: 0 }
   .preview.wide { align-items: center; justify-content: center; gap: 32px; background: #dfe3e8 }

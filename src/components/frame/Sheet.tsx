@@ -80,7 +80,7 @@ export function Sheet({
   usePreventRemove(true, close);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.clipped]}>
+    <View id="sheet" style={[StyleSheet.absoluteFill, styles.clipped]}>
       <Pressable
         role="button"
         aria-label={t('common.close')}
