@@ -12,6 +12,11 @@ export const HEAT_FILLS: Record<HeatBand, string> = {
   outlier: lightColors.amber,
 };
 
+/** The length of each dash, and of each gap, in a partial score's broken ring. */
+export function ringDash(circumference: number): number {
+  return circumference / 40;
+}
+
 /** The PDF's palette too. */
 export const lightDrawing: DrawingPalette = {
   ...HEAT_FILLS,

@@ -6,6 +6,7 @@ import { formatScore } from '../../domain/basics/text/numbers';
 import { isPartialScore } from '../../domain/report/coverage';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
+import { ringDash } from '../../theme/drawing';
 import { layout } from '../../theme/layout';
 import { Text } from '../ui/Text';
 
@@ -15,8 +16,6 @@ interface Props {
   large?: boolean;
   caption?: string;
 }
-
-const DASHES = 20;
 
 /** Blue, since the score is not the recommendation. A partial score's ring is broken and empty. */
 export function ScoreRing({ score, coverage, large, caption }: Props): ReactNode {
@@ -37,7 +36,7 @@ export function ScoreRing({ score, coverage, large, caption }: Props): ReactNode
     ? (['figure', 'title'] as const)
     : (['item', 'bodyStrong'] as const);
   const around = 2 * Math.PI * ring.r;
-  const dash = around / DASHES / 2;
+  const dash = ringDash(around);
   return (
     <View
       accessible

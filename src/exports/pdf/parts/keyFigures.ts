@@ -3,13 +3,13 @@ import { isPartialScore } from '../../../domain/report/coverage';
 import { estimateOf, type Finding } from '../../../domain/report/finding';
 import type { Report } from '../../../domain/report/report';
 import { t } from '../../../i18n';
+import { ringDash } from '../../../theme/drawing';
 import { printColors } from '../../../theme/print';
 import { type Html, html } from '../html';
 import { DASH } from './blocks';
 
 const RADIUS = 42;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const DASHES = 20;
 
 /** In SVG, which prints even where a printer drops backgrounds. A partial score's is broken. */
 export function scoreRing(report: Report, size = 88): Html {
@@ -21,7 +21,7 @@ export function scoreRing(report: Report, size = 88): Html {
     r="${RADIUS}"
     stroke="${outline}"
     stroke-width="3"
-    stroke-dasharray="${CIRCUMFERENCE / DASHES / 2}"
+    stroke-dasharray="${ringDash(CIRCUMFERENCE)}"
   />`;
   const arc = html`<circle
     r="${RADIUS}"
