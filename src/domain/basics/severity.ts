@@ -17,6 +17,10 @@ export type Penalties = z.infer<typeof penaltiesSchema>;
 
 export const DEFAULT_PENALTIES: Penalties = { minor: 2, moderate: 5, major: 10, safety: 20 };
 
+export function penaltiesBy(penaltyOf: (severity: Severity) => number): Penalties {
+  return Object.fromEntries(SEVERITIES.map((one) => [one, penaltyOf(one)])) as Penalties;
+}
+
 export function isWorse(severity: Severity, than: Severity): boolean {
   return SEVERITIES.indexOf(severity) > SEVERITIES.indexOf(than);
 }

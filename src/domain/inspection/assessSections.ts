@@ -1,13 +1,12 @@
 import type { Assessment, Coverage } from '../basics/assessment';
-import { joined, renewed } from '../basics/lists';
+import { renewed } from '../basics/lists';
 import { keeper, remembered } from '../basics/remembered';
-import type { Template, TemplateItem } from '../templates/template';
+import type { TemplateItem } from '../templates/template';
 import type { BrakeResult } from '../topics/brakes/assessBrake';
 import { assessItem, type JudgedItem } from '../topics/items/assessItem';
 import { NO_OTHER_FIGURES } from '../topics/items/otherFigures';
 import { assessItems } from './assessItems';
-import { countPadsOnce } from './countPadsOnce';
-import { countTwinsOnce } from './countTwinsOnce';
+import { countedOnce } from './countedOnce';
 import type { Draft } from './draft';
 import { type Entries, entriesOfKind, entryOrBlank } from './entries';
 import { type LeftOut, type Listing, listingOf } from './listedItems';
@@ -27,18 +26,6 @@ function marked(assessed: Assessed, mark: JudgedItem['particulars']): Assessed {
 }
 
 const asRuledOut = remembered((assessed: Assessed) => marked(assessed, { ruledOut: true }));
-
-const faultedAmong = remembered((items: Assessed[]) => items.filter(({ fault }) => fault));
-
-/** A recounted item shares its result with the one that it replaces. */
-function withRecounted(items: Assessed[], recounted: Assessed[]): Assessed[] {
-  const counted = [...items];
-  for (const item of faultedAmong(items)) {
-    const again = recounted.find(({ result }) => result === item.result);
-    if (again) counted[items.indexOf(item)] = again;
-  }
-  return counted;
-}
 
 function listed(items: Assessed[], { standings }: Listing): Assessed[] {
   if (standings.size === 0) return items;
@@ -67,21 +54,6 @@ function itemCoverage(subjects: Assessed[]): Coverage {
   return { inspected: total - unanswered, total };
 }
 
-/** The findings that may cost less, because another counts the same fault. */
-function countedOnce(
-  { sections }: Template,
-  assessed: Assessed[][],
-  corners: Assessment<BrakeResult>[],
-): Assessed[] {
-  const findings = joined(
-    sections.map(({ weight }, index) =>
-      faultedAmong(assessed[index] ?? []).map((item) => ({ item, weight })),
-    ),
-  );
-  const linings = findings.filter(({ item }) => item.result.definition.padAxles.length > 0);
-  return [...linings.map(({ item }) => countPadsOnce(item, corners)), ...countTwinsOnce(findings)];
-}
-
 const keepSection = keeper();
 
 /** A section stays the same object until something that bears on it changes. */
@@ -90,8 +62,7 @@ export function assessSections(
   corners: Assessment<BrakeResult>[],
 ): AssessedSection[] {
   const { template, entries } = draft;
-  const assessed = assessItems(draft);
-  const recounted = countedOnce(template, assessed, corners);
+  const assessed = countedOnce(template, assessItems(draft), corners);
   const listing = listingOf(draft);
   const added = entriesOfKind(entries, 'added')
     .map(([, oneOff]) => oneOff)
@@ -103,9 +74,9 @@ export function assessSections(
       .filter(({ sectionId }) => sectionId === section.id)
       .map(({ item }) => assessOneOff(item, entries));
 
-    const inputs = [items, listing, ...recounted, ...oneOffs];
+    const inputs = [items, listing, ...oneOffs];
     return keepSection<AssessedSection>(section, inputs, (outdated) => {
-      const subjects = listed(withRecounted(items, recounted), listing).concat(oneOffs);
+      const subjects = listed(items, listing).concat(oneOffs);
       return {
         under: { sectionId: section.id },
         subjects: renewed(outdated?.subjects, subjects),

@@ -1,6 +1,6 @@
 import type { Assessment } from '../basics/assessment';
 import { keeper } from '../basics/remembered';
-import { isWorse, type Penalties, SEVERITIES, type Severity, worstOf } from '../basics/severity';
+import { isWorse, penaltiesBy, type Severity, worstOf } from '../basics/severity';
 import { withWaiver } from '../basics/waiver';
 import { type Axle, AXLE_BRAKES } from '../basics/wheels';
 import type { JudgedItem } from '../topics/items/assessItem';
@@ -46,9 +46,7 @@ export function countPadsOnce(
   if (!fault) return item;
   return keepCounted(item, [corners], () => {
     const brakes = corners.map((corner) => corner.result);
-    const penalties = Object.fromEntries(
-      SEVERITIES.map((severity) => [severity, waiver(result, brakes, severity).penalty]),
-    ) as Penalties;
+    const penalties = penaltiesBy((severity) => waiver(result, brakes, severity).penalty);
     const { axles, whole } = waiver(result, brakes, fault.severity);
     const waived = whole ? '' : `the ${axles} lining`;
     const parts = brakes.some(({ type }) => type === 'drum') ? 'linings' : 'pads';

@@ -1,6 +1,6 @@
 import type { Assessment } from '../basics/assessment';
 import { keeper } from '../basics/remembered';
-import { type Penalties, SEVERITIES, type Severity } from '../basics/severity';
+import { penaltiesBy, type Severity } from '../basics/severity';
 import { withWaiver } from '../basics/waiver';
 import type { JudgedItem } from '../topics/items/assessItem';
 
@@ -27,12 +27,9 @@ function besideTwin(own: Weighed, twin: Weighed): Assessment<JudgedItem> {
     // Where they cost the same, it is the figure that gives way.
     const isWaived = (severity: Severity): boolean =>
       definition.sameFaultAs ? cost(own, severity) <= cost(twin) : cost(own, severity) < cost(twin);
-    const penalties = Object.fromEntries(
-      SEVERITIES.map((severity) => [
-        severity,
-        isWaived(severity) ? 0 : definition.penalty[severity],
-      ]),
-    ) as Penalties;
+    const penalties = penaltiesBy((severity) =>
+      isWaived(severity) ? 0 : definition.penalty[severity],
+    );
     const detail = isWaived(fault.severity)
       ? withWaiver(fault.detail, `this fault already counts under “${twin.item.title}”`)
       : fault.detail;

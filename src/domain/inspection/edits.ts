@@ -2,7 +2,7 @@ import { kindOf, type Subject } from '../basics/subject';
 import type { Photo } from '../topics/photos/photo';
 import type { Addendum } from '../topics/recalls/recallsEntry';
 import type { Draft } from './draft';
-import { type Entry, type EntryKey, entryOrBlank, type FindingSubject } from './entries';
+import { copyOf, type Entry, type EntryKey, entryOrBlank, type FindingSubject } from './entries';
 import type { JobChange } from './lookupJobs';
 
 /** One row to write. A null entry deletes its row. */
@@ -17,7 +17,7 @@ export type Edit = (draft: Draft) => Change[];
 
 export function applyChanges(draft: Draft, changes: Change[]): Draft {
   if (changes.length === 0) return draft;
-  const entries = { ...draft.entries };
+  const entries = copyOf(draft.entries);
   let { photos } = draft;
   for (const change of changes) {
     if (change.kind === 'photo') {

@@ -4,7 +4,7 @@ import { keeper, remembered } from '../basics/remembered';
 import type { Subject } from '../basics/subject';
 import { outlineOf } from '../templates/outline';
 import { itemsOf, type Template, type TemplateItem } from '../templates/template';
-import type { Draft } from './draft';
+import { type Draft, withoutAnswers } from './draft';
 import { entriesOfKind, findEntry } from './entries';
 import { factsOf } from './vehicleFacts';
 
@@ -43,11 +43,11 @@ function ownStanding({ entries, photos }: Draft, id: string, beingTyped: string[
 /** By item id. An item that is not among them applies. */
 type Standings = Map<string, Standing>;
 
-function standingsOf(draft: Draft): Standings {
+function standingsOf(draft: Draft, facts: Facts): Standings {
   const { compared, ruledOutBy } = sortedOf(draft.template);
   const beingTyped = entriesOfKind(draft.entries, 'pending').map(([fieldId]) => fieldId);
   const standings = new Map(
-    ruledOutBy(factsOf(draft)).map(({ id }) => [id, ownStanding(draft, id, beingTyped)]),
+    ruledOutBy(facts).map(({ id }) => [id, ownStanding(draft, id, beingTyped)]),
   );
   // A listed measure brings along the figure that it is compared with, and that one its own.
   const listSource = (item: TemplateItem): void => {
@@ -98,8 +98,8 @@ const keepListing = keeper();
 /** Where the template's items stand on this draft's list: the same object until one moves. */
 export function listingOf(draft: Draft): Listing {
   const { template } = draft;
-  const facts = factsOf(draft);
-  const standings = standingsOf(draft);
+  const facts = factsOf(withoutAnswers(draft));
+  const standings = standingsOf(draft, facts);
   return keepListing(template, [facts, ...standings.keys(), ...standings.values()], () => ({
     standings,
     leftOut: leftOutBySection(template, facts, standings),

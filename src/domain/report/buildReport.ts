@@ -1,17 +1,15 @@
+import type { Limits } from '../basics/limits';
 import { keeper } from '../basics/remembered';
 import { SUBJECT_KINDS, type SubjectKind } from '../basics/subject';
 import { roundTo, sum } from '../basics/text/numbers';
-import { type Draft, limitsOf, vehicleOf, withoutAnswers } from '../inspection/draft';
-import { paintDrawingOf, shownDrawings } from '../inspection/draftDrawings';
-import { entryOrBlank, findEntry } from '../inspection/entries';
-import { assessKind, type SubjectResults } from '../inspection/subjectKinds';
-import { printedFactsOf } from '../inspection/vehicleFacts';
-import { businessOf } from '../settings/business';
+import { type Draft, limitsOf, withoutAnswers } from '../inspection/draft';
+import { paintDrawingOf } from '../inspection/draftDrawings';
+import { assessKind, type SubjectGroup, type SubjectResults } from '../inspection/subjectKinds';
 import type { Settings } from '../settings/settings';
 import { summarizePaint } from '../topics/paint/assessPaint';
-import { reportRecalls } from '../topics/recalls/reportRecalls';
 import { estimateOf, type Evidence, type Finding } from './finding';
 import { numberSheet } from './numbering';
+import { particularsOf } from './particulars';
 import type { DraftItem, Report, ReportPin, ReportScan } from './report';
 import { reportCorrection } from './reportCorrection';
 import { ScoreSheet } from './scoreSheet';
@@ -36,64 +34,66 @@ function totals({ lines }: ScoreSheet, findings: Finding[]): Totals {
 }
 
 const keepSection = keeper();
+const keepPaint = keeper();
 
-export function buildReport(draft: Draft, settings: Settings): Report {
-  const { template, entries } = draft;
-  const unanswered = withoutAnswers(draft);
-  const paintDrawing = paintDrawingOf(unanswered);
-  const limits = limitsOf(draft, settings);
+function paintOf(draft: Draft, panels: InReport['panel'][], limits: Limits): Report['paint'] {
+  const drawing = paintDrawingOf(draft);
+  if (!drawing || panels.length === 0) return null;
+  return keepPaint(panels, [drawing, limits], () => ({
+    drawing,
+    ...summarizePaint(panels, limits),
+    panels,
+  }));
+}
+
+/** The draft has no answers in it: they come apart, assessed. */
+function assemble(draft: Draft, answers: SubjectGroup<unknown>[], settings: Settings): Report {
+  const particulars = particularsOf(draft, settings);
+  const { limits } = particulars;
   const sheet = new ScoreSheet(draft, limits);
   for (const kind of SUBJECT_KINDS)
-    for (const group of assessKind(kind, draft, limits)) sheet.file(kind, group);
+    for (const group of kind === 'item' ? answers : assessKind(kind, draft, limits))
+      sheet.file(kind, group);
   const { findings, photos, groups } = numberSheet(sheet, draft);
-  const filed = <Kind extends SubjectKind>(kind: Kind): InReport[Kind][][] =>
-    groups
-      .filter((_, place) => sheet.filed[place]?.kind === kind)
-      .map(({ evidence }) => evidence as InReport[Kind][]);
-  const itemsBySection = filed('item');
-  const panels = filed('panel').flat();
-  const correction = findEntry(entries, 'correction');
-  const { name, credentials } = correction?.inspector ?? {
-    name: settings.inspectorName,
-    credentials: settings.inspectorCredentials,
+  // Only items have more than one group: one for each section.
+  const filed = <Kind extends SubjectKind>(kind: Kind, place = 0): InReport[Kind][] => {
+    const first = sheet.filed.findIndex((group) => group.kind === kind);
+    return (groups[first + place]?.evidence ?? []) as InReport[Kind][];
   };
   const report: Report = {
-    inspectionId: draft.id,
-    createdAt: draft.createdAt,
-    templateName: template.name,
-    vehicleClass: template.vehicleClass,
-    limits,
-    drawings: shownDrawings(unanswered),
-    inspector: { name: name.trim(), credentials: credentials.trim() },
-    business: correction?.business ?? businessOf(settings),
-    vehicle: vehicleOf(draft),
-    facts: printedFactsOf(draft),
-    views: filed('view').flat(),
-    questions: filed('question').flat(),
-    sections: template.sections.flatMap(({ id, icon }, index) => {
+    ...particulars,
+    views: filed('view'),
+    questions: filed('question'),
+    sections: draft.template.sections.flatMap(({ id, icon }, index) => {
       const line = sheet.lineFor({ sectionId: id });
-      const items = itemsBySection[index] ?? [];
+      const items = filed('item', index);
       if (sheet.isEmptied(line)) return [];
       return keepSection(items, [icon, ...Object.values(line)], () => ({ ...line, icon, items }));
     }),
     leftOut: sheet.leftOut,
-    tires: filed('tire').flat(),
-    brakes: filed('brake').flat(),
-    paint:
-      paintDrawing && panels.length > 0
-        ? { drawing: paintDrawing, ...summarizePaint(panels, limits), panels }
-        : null,
-    pins: filed('pin').flat() as ReportPin[],
-    scan: filed('scan').flat()[0] as ReportScan,
-    codes: filed('code').flat(),
-    recalls: reportRecalls(entryOrBlank(entries, 'recalls')),
+    tires: filed('tire'),
+    brakes: filed('brake'),
+    paint: paintOf(draft, filed('panel'), limits),
+    pins: filed('pin') as ReportPin[],
+    scan: filed('scan')[0] as ReportScan,
+    codes: filed('code'),
     findings,
     photos,
     breakdown: sheet.lines.filter((line) => !sheet.isEmptied(line)),
     ...totals(sheet, findings),
-    signoff: entryOrBlank(entries, 'signoff'),
     correction: null,
   };
-  report.correction = reportCorrection(entries, report);
+  report.correction = reportCorrection(draft.entries, report);
   return report;
+}
+
+const keepReport = keeper();
+
+/** The same object for as long as nothing that counts has changed, as while digits are typed. */
+export function buildReport(draft: Draft, settings: Settings): Report {
+  const rest = withoutAnswers(draft);
+  const answers = assessKind('item', draft, limitsOf(rest, settings));
+  return keepReport(draft.template, [rest, settings, ...answers], () =>
+    assemble(rest, answers, settings),
+  );
 }

@@ -109,6 +109,15 @@ it('rebuilds only what an answer touched', () => {
   ).toEqual([]);
 });
 
+it('stays the same Report while digits are typed, until the figure counts', () => {
+  const measure = itemsOf(sedan).find(({ label }) => label === 'Battery voltage at rest');
+  const draft = draftWith([], sedan);
+  const before = buildReport(draft, settings);
+  const after = (change) => buildReport(settle(draft, change, settings).draft, settings);
+  expect(after(putEntry(`pending:item:${measure.id}/0`, { text: '11' }))).toBe(before);
+  expect(after(recordFigure(measure, 0, 11)).findings).toHaveLength(1);
+});
+
 it('keeps the items around one that joins the list, a one-off and a thin lining among them', () => {
   const lining = itemsOf(sedan).find(({ padAxles }) => padAxles.length > 0);
   const { id } = sedan.sections.find(({ items }) => items.includes(lining));
