@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { Appearance } from './components/frame/Appearance';
 import { ErrorBoundary } from './components/frame/ErrorBoundary';
 import { Button } from './components/ui/Button';
@@ -10,7 +11,7 @@ import { Busy, EmptyState } from './components/ui/EmptyState';
 import { failureKind } from './domain/basics/failures';
 import { usePlanChecks } from './hooks/usePlan';
 import { useSession } from './hooks/useSession';
-import { useSettings } from './hooks/useSettings';
+import { SettingsProvider } from './hooks/useSettings';
 import { t } from './i18n';
 import { describeError } from './i18n/describeError';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -37,14 +38,17 @@ function Greeting({ toast }: { toast: Toast }): null {
 
 function OpenApp({ children }: { children: ReactNode }): ReactNode {
   const { preferences } = useStorage();
+  const settings = useStore(preferences, (values) => values.settings);
   usePlanChecks();
   return (
-    <Appearance appearance={useSettings().appearance}>
-      <ErrorBoundary onRestart={() => preferences.setState({ openScreens: [] })}>
-        <RootNavigator />
-      </ErrorBoundary>
-      {children}
-    </Appearance>
+    <SettingsProvider value={settings}>
+      <Appearance appearance={settings.appearance}>
+        <ErrorBoundary onRestart={() => preferences.setState({ openScreens: [] })}>
+          <RootNavigator />
+        </ErrorBoundary>
+        {children}
+      </Appearance>
+    </SettingsProvider>
   );
 }
 

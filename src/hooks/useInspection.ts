@@ -49,16 +49,24 @@ export function useFailsFingerprint(id: string, enabled: boolean): boolean {
 
 const UNWATCHED = () => () => undefined;
 
+function useSelection<Part, Selected>(
+  id: string,
+  partOf: (inspection: Inspection) => Part,
+  select: (part: NonNullable<Part>) => Selected,
+): Selected | null {
+  const client = useQueryClient();
+  const watch = useMemo(() => new InspectionWatch<Part, Selected>(client, id), [client, id]);
+  // Screens under the top one catch up when they return, so a tap never pays for them.
+  const subscribe = useIsFocused() ? watch.subscribe : UNWATCHED;
+  return useSyncExternalStore(subscribe, () => watch.read(partOf, select));
+}
+
 /** Null until it is loaded, and once it is deleted. */
 export function useCachedInspection<Selected>(
   id: string,
   select: (inspection: Inspection) => Selected,
 ): Selected | null {
-  const client = useQueryClient();
-  const watch = useMemo(() => new InspectionWatch<Selected>(client, id), [client, id]);
-  // Screens under the top one catch up when they return, so a tap never pays for them.
-  const subscribe = useIsFocused() ? watch.subscribe : UNWATCHED;
-  return useSyncExternalStore(subscribe, () => watch.read(select));
+  return useSelection(id, (whole) => whole, select);
 }
 
 /** Parts of the result that did not change keep their identity, so memoised rows stay put. */
@@ -66,10 +74,19 @@ export function useInspection<Selected>(select: (inspection: Inspection) => Sele
   return useCachedInspection(useOpenInspection().inspectionId, select) as Selected;
 }
 
+/** As `useReport`, but `select` runs only when the part that `find` returns is another object. */
+export function useReportPart<Part, Selected>(
+  find: (report: Report) => Part,
+  select: (part: NonNullable<Part>) => Selected,
+): Selected | null {
+  const settings = useSettings();
+  const { inspectionId } = useOpenInspection();
+  return useSelection(inspectionId, (open) => find(reportOf(open, settings)), select);
+}
+
 /** Select only what the component shows: it redraws when that changes. */
 export function useReport<Selected>(select: (report: Report) => Selected): Selected {
-  const settings = useSettings();
-  return useInspection((inspection) => select(reportOf(inspection, settings)));
+  return useReportPart((whole) => whole, select) as Selected;
 }
 
 /** For what a press needs and nothing shows, so that its changes redraw nothing. */

@@ -1,11 +1,10 @@
 import { useCallback } from 'react';
-import { useStore } from 'zustand';
 import type { Settings } from '../domain/settings/settings';
+import { requiredContext } from '../providers/requiredContext';
 import { useStorage } from '../providers/services';
 
-export function useSettings(): Settings {
-  return useStore(useStorage().preferences, (values) => values.settings);
-}
+/** A context, since every row reads them, and their store also changes with every answer. */
+export const [SettingsProvider, useSettings] = requiredContext<Settings>('settings');
 
 export function useChangeSettings(): (patch: Partial<Settings>) => void {
   const { preferences } = useStorage();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Evidence, hasWork } from '../../domain/report/finding';
 import { wordsUnderName } from '../../domain/report/headline';
@@ -23,12 +23,19 @@ interface Props {
 
 const MOST_THUMBNAILS = 2;
 
-/** A subject's finding, note and first photos in one line. With none of them it draws nothing. */
-export function EvidenceStrip({ evidence, noteOnly, onPress }: Props): ReactNode {
-  const { subject, title, finding, note, photos } = evidence;
+type FaceProps = Pick<Evidence, 'subject' | 'title' | 'finding' | 'photos'> &
+  Pick<Props, 'onPress'> & { words: string };
+
+const StripFace = memo(function StripFace({
+  subject,
+  title,
+  finding,
+  photos,
+  words,
+  onPress,
+}: FaceProps): ReactNode {
   const openCamera = useOpenCamera(subject);
   const { locked } = useOpenInspection();
-  if (!hasWork(evidence)) return null;
   return (
     <View style={styles.strip}>
       {photos.slice(0, MOST_THUMBNAILS).map((photo, index) => (
@@ -49,7 +56,7 @@ export function EvidenceStrip({ evidence, noteOnly, onPress }: Props): ReactNode
         <View style={[layout.fill, styles.words]}>
           {finding && <FindingGrade finding={finding} />}
           <Text variant="meta" color="muted" numberOfLines={2}>
-            {(noteOnly ? note : wordsUnderName(evidence)) || t('findings.noNote')}
+            {words || t('findings.noNote')}
           </Text>
           <Waiver finding={finding} />
         </View>
@@ -57,6 +64,14 @@ export function EvidenceStrip({ evidence, noteOnly, onPress }: Props): ReactNode
       </Touch>
     </View>
   );
+});
+
+/** A subject's finding, note and first photos in one line. With none of them it draws nothing. */
+export function EvidenceStrip({ evidence, noteOnly, onPress }: Props): ReactNode {
+  if (!hasWork(evidence)) return null;
+  const { subject, title, finding, note, photos } = evidence;
+  const words = noteOnly ? note : wordsUnderName(evidence);
+  return <StripFace {...{ subject, title, finding, photos, words, onPress }} />;
 }
 
 const styles = StyleSheet.create({

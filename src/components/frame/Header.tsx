@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStack } from '../../hooks/useStack';
@@ -44,7 +44,10 @@ export function HeaderBar({ leading, title, subtitle, action, strip }: BarProps)
   );
 }
 
-export function Header({ backIcon = 'arrow-left', ...bar }: HeaderProps): ReactNode {
+export const Header = memo(function Header({
+  backIcon = 'arrow-left',
+  ...bar
+}: HeaderProps): ReactNode {
   const leave = useStack().goBack;
   const focused = useIsFocused();
   const label = t(backIcon === 'close' ? 'common.close' : 'common.back');
@@ -57,7 +60,7 @@ export function Header({ backIcon = 'arrow-left', ...bar }: HeaderProps): ReactN
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

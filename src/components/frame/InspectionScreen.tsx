@@ -15,11 +15,13 @@ interface Props extends ScreenFrame {
   onFigureFocus?: (fieldId: string) => void;
 }
 
+const RUNNING_SCORE = <ScorePill />;
+
 /** A screen of an open inspection: the running score above, and the number pad below. */
 export function InspectionScreen({
   figures = [],
   onFigureFocus,
-  action = <ScorePill />,
+  action = RUNNING_SCORE,
   footer,
   ...frame
 }: Props): ReactNode {

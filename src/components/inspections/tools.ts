@@ -42,7 +42,12 @@ function wheelsBadge(wheels: ReportWheel[]): BadgeProps {
   );
 }
 
-export function toolsOf({ tires, brakes, paint, pins }: Report): Tool[] {
+export function toolsOf({
+  tires,
+  brakes,
+  paint,
+  pins,
+}: Pick<Report, 'tires' | 'brakes' | 'paint' | 'pins'>): Tool[] {
   const fitted = tires.filter(({ notFitted }) => !notFitted);
   const onlyOutliers = paint?.panels.every((panel) => !panel.finding || outlierFlag(panel));
   const pinLabel = (count: number): string => t('overview.pins', { count });

@@ -37,7 +37,7 @@ interface Props extends RowPlace {
   onOpen: (subject: Subject) => void;
 }
 
-interface LabelProps {
+interface HeadingProps {
   title: string;
   caption: string;
   /** Above the caption, for a measure that has a working. */
@@ -47,9 +47,10 @@ interface LabelProps {
   mayWait: boolean;
   slim: boolean;
   onPress: () => void;
+  beside: ReactNode;
 }
 
-const RowLabel = memo(function RowLabel({
+const RowHeading = memo(function RowHeading({
   title,
   caption,
   worked,
@@ -57,24 +58,42 @@ const RowLabel = memo(function RowLabel({
   mayWait,
   slim,
   onPress,
-}: LabelProps): ReactNode {
+  beside,
+}: HeadingProps): ReactNode {
   return (
-    <Touch style={[layout.fill, styles.label, !slim && styles.reach]} onPress={onPress}>
-      <Text variant="item">{title}</Text>
-      {(caption !== '' || mayWait) && (
-        <Text
-          variant="meta"
-          color="muted"
-          numberOfLines={whole ? undefined : 2}
-          style={mayWait && styles.roomForWorking}
-        >
-          {worked && <Working item={worked} />}
-          {worked && caption ? `\n${caption}` : caption}
-        </Text>
-      )}
-    </Touch>
+    <View style={[layout.row, styles.heading]}>
+      <Touch style={[layout.fill, styles.label, !slim && styles.reach]} onPress={onPress}>
+        <Text variant="item">{title}</Text>
+        {(caption !== '' || mayWait) && (
+          <Text
+            variant="meta"
+            color="muted"
+            numberOfLines={whole ? undefined : 2}
+            style={mayWait && styles.roomForWorking}
+          >
+            {worked && <Working item={worked} />}
+            {worked && caption ? `\n${caption}` : caption}
+          </Text>
+        )}
+      </Touch>
+      {beside}
+    </View>
   );
 });
+
+function besideLabel(item: DraftItem): ReactNode {
+  const { kind, readings } = item.definition;
+  if (kind === 'measure')
+    return readings.length === 0 && <ItemFigure item={item} style={styles.figure} />;
+  return (
+    kind === 'fluid' && (
+      <>
+        <SoundFluidButton item={item} />
+        <CameraButton evidence={item} />
+      </>
+    )
+  );
+}
 
 export function ItemRow({ item, onOpen, ...place }: Props): ReactNode {
   const pad = usePad();
@@ -88,22 +107,16 @@ export function ItemRow({ item, onOpen, ...place }: Props): ReactNode {
     comparison !== null || (makersRule !== null && isOpen(passingBand(item.definition)));
   return (
     <RowFrame title={item.title} slim={reference} {...place}>
-      <View style={[layout.row, styles.heading]}>
-        <RowLabel
-          title={item.title}
-          caption={rowCaption(item)}
-          worked={item.working === '' ? undefined : item}
-          whole={kind === 'measure' && !!(item.grade || limitOf(item))}
-          mayWait={mayWait}
-          slim={reference}
-          onPress={open}
-        />
-        {kind === 'measure' && readings.length === 0 && (
-          <ItemFigure item={item} style={styles.figure} />
-        )}
-        {kind === 'fluid' && <SoundFluidButton item={item} />}
-        {kind === 'fluid' && <CameraButton evidence={item} />}
-      </View>
+      <RowHeading
+        title={item.title}
+        caption={rowCaption(item)}
+        worked={item.working === '' ? undefined : item}
+        whole={kind === 'measure' && !!(item.grade || limitOf(item))}
+        mayWait={mayWait}
+        slim={reference}
+        onPress={open}
+        beside={besideLabel(item)}
+      />
       <Caution text={item.definition.caution} />
       {kind === 'measure' && readings.length > 0 && <LabelledReadings item={item} />}
       {kind === 'text' && <TextAnswer item={item} />}

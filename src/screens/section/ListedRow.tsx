@@ -1,12 +1,12 @@
 import { memo, type ReactNode, useCallback } from 'react';
 import type { View } from 'react-native';
-import { remembered } from '../../domain/basics/remembered';
 import type { Subject } from '../../domain/basics/subject';
 import { isDraftItem, type ReportItem } from '../../domain/report/report';
+import { useReportPart } from '../../hooks/useInspection';
 import { ItemRow } from './ItemRow';
 import type { RowPlace } from './RowFrame';
 import { SignedItemRow } from './SignedItemRow';
-import { useSection } from './useSection';
+import { sectionOf } from './useSection';
 
 interface Props extends Omit<RowPlace, 'viewRef'> {
   sectionId: string;
@@ -17,11 +17,13 @@ interface Props extends Omit<RowPlace, 'viewRef'> {
 }
 
 /** A new finding renumbers the later findings and photos, and a row shows neither number. */
-const unnumbered = remembered((item: ReportItem): ReportItem => ({
-  ...item,
-  finding: item.finding && { ...item.finding, number: 0, photos: [] },
-  photos: item.photos.map((photo) => ({ ...photo, number: 0 })),
-}));
+function unnumbered(item: ReportItem): ReportItem {
+  return {
+    ...item,
+    finding: item.finding && { ...item.finding, number: 0, photos: [] },
+    photos: item.photos.map((photo) => ({ ...photo, number: 0 })),
+  };
+}
 
 /** Each row reads its own item, so an answer never redraws the list. */
 export const ListedRow = memo(function ListedRow({
@@ -35,10 +37,10 @@ export const ListedRow = memo(function ListedRow({
     (view: View | null) => void views.set(subject, view),
     [views, subject],
   );
-  const item = useSection(sectionId, ({ items }) => {
-    const listed = items.find((one) => one.subject === subject);
-    return listed && unnumbered(listed);
-  });
+  const item = useReportPart(
+    (report) => sectionOf(report, sectionId)?.items.find((one) => one.subject === subject),
+    unnumbered,
+  );
   if (!item) return null;
   return isDraftItem(item) ? (
     <ItemRow item={item} onOpen={onOpen} viewRef={viewRef} {...place} />

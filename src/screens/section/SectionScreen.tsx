@@ -6,44 +6,32 @@ import {
   useRef,
   useState,
 } from 'react';
-import { InspectionScreen } from '../../components/frame/InspectionScreen';
-import { remembered } from '../../domain/basics/remembered';
 import type { Subject } from '../../domain/basics/subject';
 import { formatDate } from '../../domain/basics/text/dates';
 import { dotted } from '../../domain/basics/text/phrases';
-import {
-  type DraftItem,
-  isDraftItem,
-  type Report,
-  type ReportSection,
-} from '../../domain/report/report';
+import { isDraftItem, type Report, type ReportSection } from '../../domain/report/report';
 import { useReport, useSignedAt } from '../../hooks/useInspection';
 import { useSaveFailure } from '../../hooks/useSaveFailure';
 import type { ScreenProps } from '../../hooks/useStack';
 import { t } from '../../i18n';
 import { answering } from '../../providers/answering';
-import { itemFigureFields } from './itemFigures';
 import { ItemList, type ItemListHandle } from './ItemList';
 import { ItemSheet } from './ItemSheet';
 import { LeftOutSection } from './LeftOutSection';
-import { makersFields } from './makersFigures';
 import { type Departure, SectionBar } from './SectionBar';
+import { SectionFrame } from './SectionFrame';
 import { SectionPager } from './SectionPager';
 import { SectionStrip } from './SectionStrip';
 import { useJustMovedOn } from './useJustMovedOn';
 import type { SectionHead } from './useSection';
 
-/** All that the frame needs. The rows, the strip and the bar follow the answers by themselves. */
+/** All that the screen needs. The rows, the strip, the bar and the pad follow the answers by themselves. */
 interface Outline {
   section: SectionHead;
   next?: SectionHead;
-  measures: DraftItem[];
   /** Only while an item's sheet is up. */
   whole?: ReportSection;
 }
-
-/** A new finding renumbers other items' findings and photos, and the pad shows neither. */
-const forPad = remembered((item: DraftItem): DraftItem => ({ ...item, finding: null, photos: [] }));
 
 function headOf({ id, title, role, weight }: ReportSection): SectionHead {
   return { id, title, role, weight };
@@ -57,10 +45,6 @@ function outlineOf({ sections }: Report, sectionId: string, hasSheet: boolean): 
   return {
     section: headOf(whole),
     next: next && headOf(next),
-    measures: whole.items
-      .filter(({ kind }) => kind === 'measure')
-      .filter(isDraftItem)
-      .map(forPad),
     whole: hasSheet ? whole : undefined,
   };
 }
@@ -74,7 +58,7 @@ export function SectionScreen(props: ScreenProps<'Section'>): ReactNode {
 
 type Props = ScreenProps<'Section'> & Outline;
 
-function ListedSection({ navigation, route, section, next, measures, whole }: Props): ReactNode {
+function ListedSection({ navigation, route, section, next, whole }: Props): ReactNode {
   const { inspectionId, sectionId, focus, sheet } = route.params;
   const signedAt = useSignedAt();
   const saveFailure = useSaveFailure();
@@ -134,7 +118,8 @@ function ListedSection({ navigation, route, section, next, measures, whole }: Pr
     />
   );
   return (
-    <InspectionScreen
+    <SectionFrame
+      sectionId={sectionId}
       title={section.title}
       subtitle={
         signedAt
@@ -145,12 +130,9 @@ function ListedSection({ navigation, route, section, next, measures, whole }: Pr
             )
       }
       strip={<SectionStrip sectionId={sectionId} onChoose={showSection} />}
-      figures={measures.flatMap((item) => [...itemFigureFields(item), ...makersFields(item)])}
-      onFigureFocus={(fieldId) => {
-        const item = measures.find(({ subject }) => fieldId.startsWith(`${subject}/`));
-        if (!item) return;
-        list.current?.bringIntoView(item.subject);
-        answering.setState(item.subject);
+      onPadReaches={(subject) => {
+        list.current?.bringIntoView(subject);
+        answering.setState(subject);
       }}
       footer={
         <SectionBar
@@ -167,6 +149,6 @@ function ListedSection({ navigation, route, section, next, measures, whole }: Pr
       }
     >
       <SectionPager shown={listOf(section, focus)} next={next && listOf(next)} />
-    </InspectionScreen>
+    </SectionFrame>
   );
 }

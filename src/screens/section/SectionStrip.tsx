@@ -18,9 +18,9 @@ interface Props {
   onChoose: (sectionId: string) => void;
 }
 
-const progressOf = remembered((section: ReportSection) =>
-  describeProgress(sectionProgress(section)),
-);
+function progressOf(section: ReportSection): string {
+  return describeProgress(sectionProgress(section));
+}
 
 /** Follows the answers by itself, so that they redraw nothing else of the strip. */
 function SectionCount({ sectionId }: Pick<Props, 'sectionId'>): ReactNode {

@@ -14,7 +14,8 @@ export function SectionTools({ role }: { role: SectionRole }): ReactNode {
   const navigation = useStack();
   const pad = usePad();
   const { inspectionId } = useOpenInspection();
-  const tools = useReport((report) => toolsOf(report).filter((tool) => tool.role === role));
+  const surveys = useReport(({ tires, brakes, paint, pins }) => ({ tires, brakes, paint, pins }));
+  const tools = toolsOf(surveys).filter((tool) => tool.role === role);
   if (tools.length === 0) return null;
   return (
     <RowCard>
