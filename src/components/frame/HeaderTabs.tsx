@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { memo, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -10,14 +10,15 @@ interface Tab<Value> {
   label: string;
   icon?: IconName;
   count?: ReactNode;
+  /** Fills the tab, behind its words. */
+  backing?: ReactNode;
 }
 
 interface TabOptions<Value> {
   /** For tabs beside the title. On a phone, tabs that grow would take the title's room too. */
   snug?: boolean;
+  inStrip?: boolean;
   onChoose(value: Value): void;
-  /** Tells where each tab lies, for a strip that scrolls. */
-  onPlaced?(value: Value, place: LayoutRectangle): void;
 }
 
 const HeaderTab = memo(function HeaderTab({
@@ -25,10 +26,11 @@ const HeaderTab = memo(function HeaderTab({
   label,
   icon,
   count,
+  backing,
   selected,
   snug,
+  inStrip,
   onChoose,
-  onPlaced,
 }: Tab<string> & TabOptions<string> & { selected: boolean }): ReactNode {
   const ink = selected ? 'onHeaderChosen' : 'onHeader';
   return (
@@ -36,10 +38,10 @@ const HeaderTab = memo(function HeaderTab({
       role="tab"
       aria-selected={selected}
       ground={selected ? 'headerChosen' : 'headerChip'}
-      style={[layout.centered, styles.tab, !snug && styles.growing, onPlaced && styles.inStrip]}
-      onLayout={onPlaced && ((event) => onPlaced(value, event.nativeEvent.layout))}
+      style={[layout.centered, styles.tab, !snug && styles.growing, inStrip && styles.inStrip]}
       onPress={() => onChoose(value)}
     >
+      {backing}
       {icon && <Icon name={icon} size={20} color={ink} />}
       <Text variant="bodyStrong" color={ink} numberOfLines={1} style={styles.label}>
         {label}
@@ -56,15 +58,22 @@ const HeaderTab = memo(function HeaderTab({
 export interface HeaderTabsProps<Value> extends TabOptions<NoInfer<Value>> {
   tabs: Tab<Value>[];
   chosen: Value;
+  ref?: Ref<View>;
 }
 
 export function HeaderTabs<Value extends string>({
   tabs,
   chosen,
+  ref,
   ...options
 }: HeaderTabsProps<Value>): ReactNode {
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View
+      ref={ref}
+      role="tablist"
+      collapsable={false}
+      style={[styles.tabs, options.inStrip && styles.growing]}
+    >
       {tabs.map((tab) => (
         <HeaderTab key={tab.value} {...tab} {...options} selected={tab.value === chosen} />
       ))}

@@ -1,6 +1,5 @@
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
-import { useHandler } from '../../hooks/useHandler';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../theme/layout';
 import { HeaderTabs, type HeaderTabsProps } from './HeaderTabs';
 
@@ -8,25 +7,33 @@ import { HeaderTabs, type HeaderTabsProps } from './HeaderTabs';
 const LEAD_IN = 56;
 
 /** Header tabs that may not all fit. The chosen one is kept whole in sight. */
-export function ScrollingTabs<Value extends string>(
-  props: Pick<HeaderTabsProps<Value>, 'tabs' | 'chosen' | 'onChoose'>,
-): ReactNode {
-  const { chosen } = props;
+export function ScrollingTabs<Value extends string>({
+  tabs,
+  chosen,
+  onChoose,
+}: Pick<HeaderTabsProps<Value>, 'tabs' | 'chosen' | 'onChoose'>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const stripWidth = useRef(0);
-  const places = useRef(new Map<string, LayoutRectangle>());
+  const row = useRef<View>(null);
+  const chosenTab = useRef<View>(null);
   const showChosen = useCallback(() => {
-    const place = places.current.get(chosen);
-    if (!place) return;
-    const leadIn = Math.min(LEAD_IN, Math.max(0, stripWidth.current - place.width));
-    scroller.current?.scrollTo({ x: Math.max(0, place.x - leadIn), animated: false });
-  }, [chosen]);
-  const notePlace = useHandler((value: string, place: LayoutRectangle) => {
-    places.current.set(value, place);
-    if (value === chosen) showChosen();
-  });
-  useEffect(showChosen, [showChosen]);
+    if (!row.current || !chosenTab.current) return;
+    const { left, width } = chosenTab.current.getBoundingClientRect();
+    const leadIn = Math.min(LEAD_IN, Math.max(0, stripWidth.current - width));
+    const x = left - row.current.getBoundingClientRect().left - leadIn;
+    scroller.current?.scrollTo({ x: Math.max(0, x), animated: false });
+  }, []);
+  useEffect(showChosen, [showChosen, chosen, tabs.length]);
 
+  // Only this tab is measured, or one longer count would have every later tab report its place.
+  const backing = (
+    <View
+      ref={chosenTab}
+      collapsable={false}
+      onLayout={showChosen}
+      style={StyleSheet.absoluteFill}
+    />
+  );
   return (
     <ScrollView
       ref={scroller}
@@ -40,9 +47,13 @@ export function ScrollingTabs<Value extends string>(
         showChosen();
       }}
     >
-      <View style={styles.growing}>
-        <HeaderTabs {...props} onPlaced={notePlace} />
-      </View>
+      <HeaderTabs
+        ref={row}
+        inStrip
+        tabs={tabs.map((tab) => (tab.value === chosen ? { ...tab, backing } : tab))}
+        chosen={chosen}
+        onChoose={onChoose}
+      />
     </ScrollView>
   );
 }

@@ -26,7 +26,6 @@ export class Revealer {
       this.offset = event.nativeEvent.contentOffset.y;
       this.scrolledAway = !!this.target && !this.showsSomeOf(this.target);
     },
-    onContentSizeChange: () => this.noteResize(),
     scrollEventThrottle: 16,
     keyboardShouldPersistTaps: 'handled',
   };
@@ -100,11 +99,11 @@ export function RevealArea({ scrollTo, children, ref }: Props): ReactNode {
   );
 }
 
-/** While `active`, the view given this ref is scrolled into sight, and again for new `text`. */
-export function useKeptInView(active: boolean, text?: string): RefObject<View | null> {
+/** While `active`, the view given this ref is scrolled into sight, and again when what it `shows` changes. */
+export function useKeptInView(active: boolean, shows?: string): RefObject<View | null> {
   const revealer = use(RevealerContext);
   const view = useRef<View>(null);
-  useEffect(() => (active ? revealer?.follow(view.current) : undefined), [active, revealer, text]);
+  useEffect(() => (active ? revealer?.follow(view.current) : undefined), [active, revealer, shows]);
   return view;
 }
 

@@ -74,7 +74,7 @@ export function TextField({
   };
 
   const problem = tooLong ? t('common.tooLong', { most: formatNumber(limit) }) : error;
-  const frame = useKeptInView(focused, text);
+  const frame = useKeptInView(focused, `${text} ${problem}`);
   const edge = problem ? colors.fail : focused ? colors.primary : colors.outline;
   return (
     <View ref={frame} collapsable={false} style={[styles.field, style]}>
