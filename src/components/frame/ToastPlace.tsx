@@ -1,17 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, type ReactNode, use, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { t } from '../../i18n';
 import { useColors } from '../../providers/theme';
-import { type Toast, useToast } from '../../providers/toasts';
+import { useShownToast, useToast } from '../../providers/toasts';
 import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touch } from '../ui/Touch';
-
-export const ShownToast = createContext<Toast | null>(null);
 
 /** From back to front. A `part` is a sheet, or a screen's content that docks keys of its own. */
 const LAYERS = { app: 0, screen: 1, part: 2, dialog: 3 };
@@ -39,7 +37,7 @@ function useIsForemost(layer: Props['layer']): boolean {
  * notice then takes its room from the first, and neither covers nor moves a control.
  */
 export function ToastPlace({ layer, atBottom, style }: Props): ReactNode {
-  const toast = use(ShownToast);
+  const toast = useStore(useShownToast());
   const show = useToast();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
