@@ -47,15 +47,10 @@ export function FigureBox({
   const pad = usePad();
   const colors = useColors();
   const { locked } = useOpenInspection();
-  const offered = useStore(pad.state, (state) =>
-    state.fieldId === fieldId ? state.offered : null,
-  );
-  const active = offered !== null;
-  const typed = useStore(pad.state, (state) => (state.fieldId === fieldId ? state.typed : null));
-  const willBeReplaced = useStore(
-    pad.state,
-    (state) => state.fieldId === fieldId && state.restart !== null,
-  );
+  const onPad = useStore(pad.state, (state) => (state.fieldId === fieldId ? state : null));
+  const active = onPad !== null;
+  const { offered, typed = null, restart = null } = onPad ?? {};
+  const willBeReplaced = restart !== null;
   // Pasted text may bring a unit of its own.
   const bare = !/[^-−\d\s.,]/.test(typed ?? '');
   const prefix = bare ? ownPrefix : '';

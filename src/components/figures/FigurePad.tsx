@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { Activity, type ReactNode, use } from 'react';
+import { type ReactNode, use, useDeferredValue, useLayoutEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -11,6 +11,7 @@ import { InSheet } from '../frame/inSheet';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
 import { KeyCatcher } from '../ui/KeyCatcher';
+import { noteKeyGone } from '../ui/secondTouch';
 import { fieldBeside, type FigureField } from './figureField';
 import { GridKeys } from './GridKeys';
 import { KeyBed, useKeyHeight } from './Key';
@@ -55,23 +56,13 @@ export function FigurePad(props: Props): ReactNode {
   );
 }
 
-/** Above the keys. Only this part follows the typing. */
+/** Above the keys, which do not follow the typing themselves. */
 function TypingBar({ field }: { field: FigureField }): ReactNode {
   const pad = usePad();
-  const { typed, restart, refusal, question } = useStore(pad.state);
+  const { typed, refusal, question } = useStore(pad.state);
+  useLayoutEffect(() => noteKeyGone, []);
   return (
     <>
-      <KeyCatcher
-        aria-label={t('figures.typeHere', { label: field.label })}
-        value={restart === '' ? '' : (typed ?? '')}
-        onChangeText={(text) => pad.type(text)}
-        onKeyPress={(event) => {
-          if (event.nativeEvent.key !== 'Backspace' || restart !== '') return;
-          event.preventDefault();
-          pad.backspace();
-        }}
-        onSubmitEditing={() => pad.step(1)}
-      />
       <PadCaption field={field} text={typed ?? field.text} refusal={refusal} />
       {question && (
         <Dialog
@@ -83,6 +74,24 @@ function TypingBar({ field }: { field: FigureField }): ReactNode {
         />
       )}
     </>
+  );
+}
+
+function HardwareKeys({ field }: { field: FigureField }): ReactNode {
+  const pad = usePad();
+  const { typed, restart } = useStore(pad.state);
+  return (
+    <KeyCatcher
+      aria-label={t('figures.typeHere', { label: field.label })}
+      value={restart === '' ? '' : (typed ?? '')}
+      onChangeText={(text) => pad.type(text)}
+      onKeyPress={(event) => {
+        if (event.nativeEvent.key !== 'Backspace' || restart !== '') return;
+        event.preventDefault();
+        pad.backspace();
+      }}
+      onSubmitEditing={() => pad.step(1)}
+    />
   );
 }
 
@@ -101,42 +110,44 @@ function Keys({ fields, field }: Pick<Props, 'fields'> & { field: FigureField })
   );
 }
 
-/** While it is closed, the first field's keys wait hidden, so that opening has little to draw. */
+/** The bar and the keys hide in turn and stay mounted, so that swapping them has little to draw. */
 function DockedPad({ fields, whenClosed }: Props): ReactNode {
   const pad = usePad();
   const { ground, edge } = usePaints();
   const fieldId = useStore(pad.state, (state) => state.fieldId);
   const field = fields.find(({ id }) => id === fieldId);
-  const keyed = field ?? fields[0];
+  // The screen is drawn first, and then the first field's keys.
+  const prepared = useDeferredValue(fields.length > 0, false);
+  const keyed = field ?? (prepared && fields[0]);
   return (
     <>
-      {!field && whenClosed}
+      <View style={field && styles.hidden}>{whenClosed}</View>
       {keyed && (
-        <Activity mode={field ? 'visible' : 'hidden'}>
-          <View
-            role="group"
-            aria-label={t('figures.pad')}
-            style={[styles.pad, ground.surface, edge.line]}
-          >
-            <View style={[layout.column, styles.bar]}>
-              {field && <TypingBar field={field} />}
-              <IconButton
-                icon="keyboard-close-outline"
-                label={t('figures.hide')}
-                onPress={() => pad.leave()}
-              />
-            </View>
-            <KeyBed>
-              <Keys fields={fields} field={keyed} />
-            </KeyBed>
+        <View
+          role="group"
+          aria-label={t('figures.pad')}
+          style={[styles.pad, ground.surface, edge.line, !field && styles.hidden]}
+        >
+          <View style={[layout.column, styles.bar]}>
+            {field && <TypingBar field={field} />}
+            <IconButton
+              icon="keyboard-close-outline"
+              label={t('figures.hide')}
+              onPress={() => pad.leave()}
+            />
           </View>
-        </Activity>
+          <KeyBed>
+            <Keys fields={fields} field={keyed} />
+          </KeyBed>
+          {field && <HardwareKeys field={field} />}
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   pad: { borderTopWidth: 1 },
   bar: {
     flexDirection: 'row',

@@ -70,6 +70,28 @@ const TypingKeys = memo(function TypingKeys({
   );
 });
 
+const BackKeys = memo(function BackKeys({ hasPrevious }: Pick<Props, 'hasPrevious'>): ReactNode {
+  const pad = usePad();
+  const row = useRowStyle();
+  return (
+    <>
+      <View style={row}>
+        <Key
+          label={t('figures.backspace')}
+          repeats="atOnce"
+          ground="quietKey"
+          onPress={() => pad.backspace()}
+        >
+          <Icon name="backspace-outline" />
+        </Key>
+      </View>
+      <View style={row}>
+        <PreviousKey enabled={hasPrevious} />
+      </View>
+    </>
+  );
+});
+
 export const NumberKeys = memo(function NumberKeys({
   isCode,
   signed,
@@ -77,24 +99,11 @@ export const NumberKeys = memo(function NumberKeys({
   nextLabel,
 }: Props): ReactNode {
   const pad = usePad();
-  const row = useRowStyle();
   return (
     <View style={styles.keys}>
       <TypingKeys isCode={isCode} signed={signed} />
       <View style={styles.actions}>
-        <View style={row}>
-          <Key
-            label={t('figures.backspace')}
-            repeats="atOnce"
-            ground="quietKey"
-            onPress={() => pad.backspace()}
-          >
-            <Icon name="backspace-outline" />
-          </Key>
-        </View>
-        <View style={row}>
-          <PreviousKey enabled={hasPrevious} />
-        </View>
+        <BackKeys hasPrevious={hasPrevious} />
         <Key label={t('figures.next')} ground="primary" onPress={() => pad.step(1)}>
           <View style={styles.next}>
             <Text variant="title" color="on" maxFontSizeMultiplier={1.1}>

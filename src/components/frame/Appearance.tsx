@@ -1,10 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider, Portal } from 'react-native-paper';
 import type { Settings } from '../../domain/settings/settings';
 import { ColorsProvider } from '../../providers/theme';
 import { darkColors, lightColors } from '../../theme/colors';
-import { layout } from '../../theme/layout';
 import { paperTheme } from '../../theme/libraryThemes';
 import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
@@ -24,15 +23,13 @@ export function Appearance({ appearance, children }: Props): ReactNode {
   return (
     <ColorsProvider value={colors}>
       <PaperThemeProvider theme={theme}>
-        <View style={[layout.fill, { backgroundColor: colors.bg }]}>
-          <TapShield>
-            <ToastHost>
-              <Portal.Host>
-                <UnderDialogs>{children}</UnderDialogs>
-              </Portal.Host>
-            </ToastHost>
-          </TapShield>
-        </View>
+        <TapShield style={{ backgroundColor: colors.bg }}>
+          <ToastHost>
+            <Portal.Host>
+              <UnderDialogs>{children}</UnderDialogs>
+            </Portal.Host>
+          </ToastHost>
+        </TapShield>
       </PaperThemeProvider>
     </ColorsProvider>
   );

@@ -22,6 +22,8 @@ export interface ButtonProps {
   busy?: boolean;
   /** Shares the width of a row, such as the bottom bar. A larger number takes more of it. */
   grow?: number;
+  /** As for `Touch`. */
+  stays?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +38,7 @@ const ButtonFace = memo(function ButtonFace({
   disabled,
   busy,
   grow,
+  stays,
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
@@ -46,6 +49,7 @@ const ButtonFace = memo(function ButtonFace({
     <Touch
       onPress={() => onPress()}
       disabled={disabled || busy}
+      stays={stays}
       aria-busy={busy}
       ground={look === 'plain' ? undefined : ground}
       style={[

@@ -15,7 +15,9 @@ export function Fab({ label, onPress }: { label: string; onPress: () => void }):
     <FAB
       icon={plus}
       label={label}
-      onPress={(event) => takePress(event) && onPress()}
+      onPress={(event) =>
+        takePress(event, { control: event?.currentTarget.getBoundingClientRect() }) && onPress()
+      }
       style={styles.fab}
     />
   );

@@ -5,7 +5,9 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 export function KeyCatcher(props: TextInputProps): ReactNode {
   const input = useRef<TextInput>(null);
   // Tapping an on-screen key can take the focus away, and every such tap redraws this.
-  useEffect(() => input.current?.focus());
+  useEffect(() => {
+    if (!input.current?.isFocused()) input.current?.focus();
+  });
   return (
     <TextInput
       ref={input}

@@ -9,7 +9,7 @@ import {
 import { usePaints } from '../../providers/theme';
 import type { ColorName } from '../../theme/colors';
 import { TARGET } from '../../theme/layout';
-import { noteKeyGone, type Repeats, takePress } from './secondTouch';
+import { type Box, noteKeyGone, type Repeats, takePress } from './secondTouch';
 
 interface Props extends ViewProps {
   onPress?: (event: GestureResponderEvent) => void;
@@ -46,6 +46,7 @@ export function Touch({
   useLayoutEffect(() => repeats && (() => noteKeyGone(key)), [key, repeats]);
   // The view is dimmed directly. `Pressable` keeps that in state, which costs two more drawings.
   const pressed = useRef<GestureResponderEvent['currentTarget']>(null);
+  const box = useRef<Box>(undefined);
   const fade = (to: number): void => pressed.current?.setNativeProps({ style: { opacity: to } });
   return (
     <TouchableWithoutFeedback
@@ -53,10 +54,13 @@ export function Touch({
       disabled={disabled}
       onPressIn={({ currentTarget }) => {
         pressed.current = currentTarget;
+        box.current = currentTarget.getBoundingClientRect();
         fade(PRESSED_OPACITY * opacity);
       }}
       onPressOut={() => fade(opacity)}
-      onPress={(event) => takePress(event, { key, repeats, stays }) && onPress?.(event)}
+      onPress={(event) =>
+        takePress(event, { key, repeats, stays, control: box.current }) && onPress?.(event)
+      }
     >
       <View
         role="button"

@@ -18,7 +18,7 @@ interface TouchDown {
   timestamp: number;
 }
 
-interface Box {
+export interface Box {
   left: number;
   top: number;
   right: number;
@@ -32,7 +32,7 @@ interface Tap {
   /** It stays under the finger, and so turns a second touch away with no shield. */
   stays?: boolean;
   /** The spot ends at the control's edges, so that its neighbors are never held up. */
-  control?: { getBoundingClientRect(): Box };
+  control?: Box;
   liftedAt?: number;
 }
 
@@ -75,7 +75,7 @@ export function takeTap({ key, repeats, stays, control, liftedAt }: Tap = {}): b
   const ownWait = repeats ? REPEAT_MS[repeats] : SECOND_TOUCH_MS;
   const wait = key === last?.key ? ownWait : SECOND_TOUCH_MS;
   if (last && Math.abs(down.timestamp - last.at) < wait && isOn(last.spot, down)) return false;
-  const spot = spotAround(down, control?.getBoundingClientRect());
+  const spot = spotAround(down, control);
   last = { key, stays, spot, at: liftedAt ?? down.timestamp, heardAt: performance.now() };
   shield(spot, !stays && isOn(spot, down) ? ownWait : 0);
   return true;
@@ -84,11 +84,11 @@ export function takeTap({ key, repeats, stays, control, liftedAt }: Tap = {}): b
 /** `takeTap` for a control's `onPress`. The wait runs from when the finger lifted. */
 export function takePress(event: GestureResponderEvent | undefined, tap?: Tap): boolean {
   const liftedAt = event?.nativeEvent?.timestamp ?? event?.timeStamp;
-  return takeTap({ ...tap, control: event?.currentTarget, liftedAt });
+  return takeTap({ ...tap, liftedAt });
 }
 
-/** Once a repeating key has gone, its spot is shielded like any other. Rows may move into its room. */
-export function noteKeyGone(key: string): void {
-  if (last?.key === key || last?.stays)
+/** Once a key or the whole pad has gone, the spot is shielded like any other. Rows may move there. */
+export function noteKeyGone(key?: string): void {
+  if (last && (last.stays || last.key === key))
     shield(last.spot, last.heardAt + SECOND_TOUCH_MS - performance.now());
 }

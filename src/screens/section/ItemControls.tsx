@@ -126,6 +126,7 @@ export function SoundFluidButton({ item }: Props): ReactNode {
       {isUnanswered(item) ? (
         <Touch
           edge="outline"
+          stays
           style={[layout.centered, styles.sound]}
           onPress={() => pad.leave(record)}
         >

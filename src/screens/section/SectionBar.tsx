@@ -81,6 +81,7 @@ function PassRemaining({
       look="tint"
       tone="pass"
       grow={1}
+      stays={!movesOn}
       icon="check-all"
       label={t(canPass ? pass : noneToPass)}
       disabled={!canPass || justMovedOn}
