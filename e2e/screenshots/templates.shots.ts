@@ -136,3 +136,13 @@ test('surveys, and when an item applies', async ({ app }) => {
   await expect(app.group('Tools')).not.toContainText('Brakes');
   await shoot(app, 'overview-fewer-tools');
 });
+
+test('a long section, opened far down', async ({ app }) => {
+  await storeLongList(app, 70);
+  await app.start('Long list');
+  await app.openSection('Everything');
+  await app.findItem('Item 40');
+  await expect(app.group('Item 40')).toBeInViewport();
+  await app.button('Show earlier items').scrollIntoViewIfNeeded();
+  await shoot(app, 'section-earlier-items');
+});

@@ -81,6 +81,7 @@ export const section = {
   empty: 'This section has no items.',
   caution: 'Before you start',
   find: 'Find an item',
+  showEarlier: 'Show earlier items',
   findPlaceholder: 'Item or section name',
   nothingFound: 'No item by that name',
   nothingFoundDetail: 'Try a shorter word, or tap “Add an item” at the end of a section.',

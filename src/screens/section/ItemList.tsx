@@ -2,6 +2,7 @@ import { memo, type ReactNode, type Ref, useImperativeHandle, useRef, useState }
 import { StyleSheet, View } from 'react-native';
 import type { Revealer } from '../../components/frame/reveal';
 import { ScrollBody } from '../../components/frame/ScrollBody';
+import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { ChoicesStay } from '../../components/ui/Touch';
 import type { Subject } from '../../domain/basics/subject';
@@ -13,7 +14,7 @@ import { layout, RADIUS, SPACE } from '../../theme/layout';
 import { ListedRow } from './ListedRow';
 import { SectionEnd } from './SectionEnd';
 import { SectionLead } from './SectionLead';
-import { useDrawnRows } from './useDrawnRows';
+import { useDrawnRows, useFirstRow } from './useDrawnRows';
 import { type SectionHead, useSection } from './useSection';
 
 export interface ItemListHandle {
@@ -49,11 +50,16 @@ export const ItemList = memo(function ItemList({
   const subjects = useSection(section.id, subjectsOf) ?? [];
   // A row to scroll to once it is drawn.
   const [sought, setSought] = useState(focus);
-  const start = sought ? subjects.indexOf(sought) : 0;
+  const start = sought ? subjects.indexOf(sought) : -1;
+  const [first, drawEarlier] = useFirstRow(subjects.length, start);
   const [count, drawMore] = useDrawnRows(subjects.length, start);
   const showSought = (): void => {
     if (sought && start > 0) page.current?.showAtTop(views.get(sought));
     setSought(undefined);
+  };
+  const showEarlier = (): void => {
+    drawEarlier();
+    setSought(subjects[first - 1]);
   };
 
   useImperativeHandle(ref, () => ({
@@ -66,7 +72,7 @@ export const ItemList = memo(function ItemList({
   }));
 
   const rows = subjects
-    .slice(0, count)
+    .slice(first, count)
     .map((subject, index) => (
       <ListedRow
         key={subject}
@@ -81,6 +87,15 @@ export const ItemList = memo(function ItemList({
   return (
     <ScrollBody ref={page} onNearEnd={drawMore}>
       <SectionLead section={section} offersPad={offersPad} />
+      {first > 0 && (
+        <Button
+          compact
+          look="tint"
+          icon="chevron-up"
+          label={t('section.showEarlier')}
+          onPress={showEarlier}
+        />
+      )}
       {rows.length > 0 ? (
         // Alone in a row, the card is measured once. In a column, a browser lays out every item twice.
         <View style={layout.row}>

@@ -8,7 +8,22 @@ const BETWEEN_BATCHES_MS = 30;
 const LEAST_AHEAD = 18;
 
 /**
- * How many of a list's rows to draw: at once as far as a batch from `start`, then more in the
+ * The first row to draw, and the way to draw earlier ones. A list that opens far down starts a batch
+ * before the row that is `sought` (−1 for none), or it would have to draw every one above it.
+ */
+export function useFirstRow(
+  total: number,
+  sought: number,
+): [first: number, drawEarlier: () => void] {
+  const justBefore = (row: number): number => (row < LEAST_AHEAD + BATCH ? 0 : row - BATCH);
+  const [first, setFirst] = useState(justBefore(sought));
+  const needed = sought < 0 ? Math.max(0, total - 1) : sought;
+  if (needed < first) setFirst(justBefore(needed));
+  return [first, () => setFirst(Math.max(0, first - LEAST_AHEAD))];
+}
+
+/**
+ * How far down a list's rows to draw: at once as far as a batch from `start`, then more in the
  * background. They stay drawn, where a FlatList would draw and drop rows whenever the pad resizes it.
  */
 export function useDrawnRows(total: number, start: number): [count: number, drawMore: () => void] {

@@ -1,0 +1,23 @@
+import { storeLongList } from './support/templateSteps';
+import { expect, test } from './support/test';
+
+test('a long section opens at a far item, and every earlier one stays within reach', async ({
+  app,
+}) => {
+  await storeLongList(app, 70);
+  await app.start('Long list');
+  await app.openSection('Everything');
+  await app.findItem('Item 40');
+  await expect(app.group('Item 40')).toBeInViewport();
+  await expect(app.group('Item 1')).toHaveCount(0);
+
+  await app.tap('Show earlier items');
+  await expect(app.group('Item 33')).toBeInViewport();
+  await app.tap('Show earlier items');
+  await expect(app.group('Item 15')).toBeInViewport();
+  await expect(app.button('Show earlier items')).toHaveCount(0);
+  const titles = await app.page
+    .getByRole('group', { name: /^Item \d+$/ })
+    .evaluateAll((rows) => rows.map(({ ariaLabel }) => ariaLabel));
+  expect(titles.slice(0, 40)).toEqual(Array.from({ length: 40 }, (_, at) => `Item ${at + 1}`));
+});
