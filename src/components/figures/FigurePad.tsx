@@ -39,8 +39,9 @@ function LeaveOnBack(): null {
   const pad = usePad();
   const navigation = useStack();
   const inSheet = use(InSheet);
-  const isTyping = useStore(pad.state, ({ typed }) => typed !== null);
-  usePreventRemove(isTyping && !inSheet, ({ data }) =>
+  // For a whole run of figures, since the navigator looks through every screen when this changes.
+  const inUse = useStore(pad.state, ({ fieldId, offered }) => fieldId !== null && !offered);
+  usePreventRemove(inUse && !inSheet, ({ data }) =>
     pad.leave(() => navigation.dispatch(data.action)),
   );
   return null;
