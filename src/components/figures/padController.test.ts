@@ -37,6 +37,8 @@ function padOn(first: number | null, format: FigureFormat = {}) {
     '±': () => pad.flipSign(),
     /** Next, and Fix it if asked. */
     F: () => pad.leave() || (pad.state.getState().question && pad.retype()),
+    '>': () => pad.leave(),
+    K: () => pad.state.getState().question?.keep(),
     /** Next, and Keep it if asked. */
     N: () => pad.leave() || pad.state.getState().question?.keep(),
   };
@@ -71,6 +73,14 @@ it.each([
   const pad = padOn(first, { decimals });
   pad.press(keys);
   expect(pad.saved()).toBe(expected);
+});
+
+it('takes no keys from a keyboard while a figure is in question', () => {
+  const pad = padOn(null, { decimals: 2 });
+  pad.press('126><.6');
+  expect(pad.shown()).toBe('126');
+  pad.press('K');
+  expect(pad.saved()).toBe(126);
 });
 
 it('saves what was shown after any keys, or refuses it and keeps the figure from before', () => {

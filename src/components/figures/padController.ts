@@ -63,7 +63,8 @@ export class PadController {
 
   type(text: string): void {
     const field = this.field();
-    if (!field) return;
+    // A keyboard reaches the pad even behind the question.
+    if (!field || this.state.getState().question) return;
     // Takes up an offer.
     this.open(field.id);
     if (text.length > LONGEST_TYPED) {
