@@ -2,6 +2,8 @@ import { chooseType, describePin, picture, tapAt } from './support/drawings';
 import type { Inspector } from './support/inspector';
 import { expect, test } from './support/test';
 
+const SHEET_LIP = 24;
+
 async function expectPinAt(app: Inspector, x: number, y: number) {
   await expect(async () => {
     const drawing = (await picture(app, 'Body drawing').boundingBox())!;
@@ -36,6 +38,11 @@ test('a dragged pin is where it was dropped, after a reload and at another width
 
   // A tap that wobbles opens the pin and leaves it where it is.
   await app.drag(picture(app, 'Body drawing'), [0.86, 0.6], [0.88, 0.6]);
+  await expect(app.button('Done', app.dialog)).toBeInViewport({ ratio: 1 });
+  await expect(async () => {
+    const pin = (await app.page.locator('[aria-label^="Pin 1: "]').first().boundingBox())!;
+    expect(pin.y + pin.height / 2).toBeLessThan((await app.dialog.boundingBox())!.y - SHEET_LIP);
+  }).toPass({ timeout: 5000 });
   await app.tap('Done', app.dialog);
   await expectPinAt(app, 0.86, 0.6);
 });

@@ -203,3 +203,14 @@ test('a keyboard answers too', async ({ app }) => {
   await app.option('Fail', app.group(MOUNTS)).press('Enter');
   await expect(chosen(app, MOUNTS)).toContainText('Fail');
 });
+
+test('the chosen tab stays whole when an earlier one grows', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.tap('Skip the rest');
+  await app.tap(/N\/A|not applicable/i, app.dialog);
+  const last = app.page.getByRole('tab', { name: /^Hot recheck/ });
+  await last.click();
+  await app.tap('Undo');
+  await expect(app.page.getByRole('tab', { name: /^Engine bay 0\// })).toBeAttached();
+  await expect(last).toBeInViewport({ ratio: 0.99 });
+});

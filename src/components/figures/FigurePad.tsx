@@ -57,13 +57,24 @@ export function FigurePad(props: Props): ReactNode {
   );
 }
 
-/** Above the keys, which do not follow the typing themselves. */
+/** Above the keys. Only this part follows the typing. */
 function TypingBar({ field }: { field: FigureField }): ReactNode {
   const pad = usePad();
-  const { typed, refusal, question } = useStore(pad.state);
+  const { typed, restart, refusal, question } = useStore(pad.state);
   useLayoutEffect(() => noteKeyGone, []);
   return (
     <>
+      <KeyCatcher
+        aria-label={t('figures.typeHere', { label: field.label })}
+        value={restart === '' ? '' : (typed ?? '')}
+        onChangeText={(text) => pad.type(text)}
+        onKeyPress={(event) => {
+          if (event.nativeEvent.key !== 'Backspace' || restart !== '') return;
+          event.preventDefault();
+          pad.backspace();
+        }}
+        onSubmitEditing={() => pad.step(1)}
+      />
       <PadCaption field={field} text={typed ?? field.text} refusal={refusal} />
       {question && (
         <Dialog
@@ -75,24 +86,6 @@ function TypingBar({ field }: { field: FigureField }): ReactNode {
         />
       )}
     </>
-  );
-}
-
-function HardwareKeys({ field }: { field: FigureField }): ReactNode {
-  const pad = usePad();
-  const { typed, restart } = useStore(pad.state);
-  return (
-    <KeyCatcher
-      aria-label={t('figures.typeHere', { label: field.label })}
-      value={restart === '' ? '' : (typed ?? '')}
-      onChangeText={(text) => pad.type(text)}
-      onKeyPress={(event) => {
-        if (event.nativeEvent.key !== 'Backspace' || restart !== '') return;
-        event.preventDefault();
-        pad.backspace();
-      }}
-      onSubmitEditing={() => pad.step(1)}
-    />
   );
 }
 
@@ -122,7 +115,7 @@ function DockedPad({ fields, whenClosed }: Props): ReactNode {
   const keyed = field ?? (prepared && fields[0]);
   return (
     <>
-      <View style={field && styles.hidden}>{whenClosed}</View>
+      <View style={field ? styles.hidden : styles.unboxed}>{whenClosed}</View>
       {keyed && (
         <View
           role="group"
@@ -140,7 +133,6 @@ function DockedPad({ fields, whenClosed }: Props): ReactNode {
           <KeyBed>
             <Keys fields={fields} field={keyed} />
           </KeyBed>
-          {field && <HardwareKeys field={field} />}
         </View>
       )}
     </>
@@ -149,6 +141,7 @@ function DockedPad({ fields, whenClosed }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
+  unboxed: { display: 'contents' },
   pad: { borderTopWidth: 1 },
   bar: {
     flexDirection: 'row',

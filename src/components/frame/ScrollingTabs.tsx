@@ -23,17 +23,10 @@ export function ScrollingTabs<Value extends string>({
     const x = left - row.current.getBoundingClientRect().left - leadIn;
     scroller.current?.scrollTo({ x: Math.max(0, x), animated: false });
   }, []);
-  useEffect(showChosen, [showChosen, chosen, tabs.length]);
+  useEffect(showChosen, [showChosen, chosen]);
 
   // Only this tab is measured, or one longer count would have every later tab report its place.
-  const backing = (
-    <View
-      ref={chosenTab}
-      collapsable={false}
-      onLayout={showChosen}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  const backing = <View ref={chosenTab} collapsable={false} style={StyleSheet.absoluteFill} />;
   return (
     <ScrollView
       ref={scroller}
@@ -42,6 +35,7 @@ export function ScrollingTabs<Value extends string>({
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.growing}
+      onContentSizeChange={showChosen}
       onLayout={({ nativeEvent }) => {
         stripWidth.current = nativeEvent.layout.width;
         showChosen();

@@ -12,6 +12,15 @@ import {
 import { type ScrollViewProps, View } from 'react-native';
 import { layout, SPACE } from '../../theme/layout';
 
+type Span = Record<'top' | 'bottom', number>;
+
+/** The least scrolling that shows all of the target, or its top if it is too tall. */
+function shiftToShow(target: Span, frame: Span): number {
+  const roomAbove = target.top - frame.top - SPACE.gutter;
+  const hiddenBelow = target.bottom + SPACE.gutter - frame.bottom;
+  return Math.min(roomAbove, Math.max(0, hiddenBelow));
+}
+
 /** Keeps the field being typed in clear of the number pad or the keyboard. */
 export class Revealer {
   private frame: View | null = null;
@@ -42,11 +51,10 @@ export class Revealer {
   private readonly reveal = (): void => {
     this.scrolledAway = false;
     if (!this.target || !this.frame) return;
-    const target = this.target.getBoundingClientRect();
-    const frame = this.frame.getBoundingClientRect();
-    const roomAbove = target.top - frame.top - SPACE.gutter;
-    const hiddenBelow = target.bottom + SPACE.gutter - frame.bottom;
-    const shift = Math.min(roomAbove, Math.max(0, hiddenBelow));
+    const shift = shiftToShow(
+      this.target.getBoundingClientRect(),
+      this.frame.getBoundingClientRect(),
+    );
     if (Math.abs(shift) < 1) return;
     this.offset = Math.max(0, this.offset + shift);
     this.scrollTo(this.offset);
@@ -58,10 +66,16 @@ export class Revealer {
     return !frame || (bottom > frame.top && top < frame.bottom);
   }
 
+  /** Goes further if the field being typed in lies low in that view. */
   showAtTop(view?: View | null): void {
     if (!view || !this.frame) return;
-    const below = view.getBoundingClientRect().top - this.frame.getBoundingClientRect().top;
-    this.scrollTo(Math.max(0, this.offset + below - SPACE.gap));
+    const { top, bottom } = view.getBoundingClientRect();
+    const frame = this.frame.getBoundingClientRect();
+    const shift = top - frame.top - SPACE.gap;
+    const moved = { top: frame.top + shift, bottom: frame.bottom + shift };
+    const target = this.target?.getBoundingClientRect();
+    const inside = target && target.top >= top && target.bottom <= bottom;
+    this.scrollTo(Math.max(0, this.offset + shift + (inside ? shiftToShow(target, moved) : 0)));
   }
 
   grab(fromY: number): (toY: number) => void {
