@@ -47,6 +47,7 @@ test('exports of an empty draft', async ({ app }) => {
     treadmark.storage.inspections.edit(inspectionId, ({ entries }) => [
       { kind: 'entry', key: 'details', entry: { ...entries.details, clientName } },
     ]);
+    return treadmark.storage.queue.flush();
   }, id);
   await app.turnKnob('disk', 'full');
   await app.tap('Share full report');
