@@ -87,10 +87,26 @@ test('a sound fluid is one tap, and the pad follows only where the caution stays
   await app.button('Next section').click({ trial: true });
   await expect(app.heading('Cold start')).toBeVisible();
   await expect(pad).toBeHidden();
+});
 
-  await showSection(app, 'Underside');
-  await app.tap('Pass remaining and go on');
+test('on a small phone the pad follows only where its box shows above Undo', async ({ app }) => {
+  const pad = app.group('Number pad');
+  const box = app.button(/^Vent temperature, full cold: /);
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await app.start();
+  await app.openSection('Underside');
+  await app.tap(PASS_ON);
+  await expect(pad).toBeVisible();
+  await expect(box).toBeInViewport({ ratio: 0.99 });
+  await app.tap('Undo');
+
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.tap(PASS_ON);
+  await expect(app.heading('Cabin')).toBeVisible();
+  await app.button('Next section').click({ trial: true });
+  await expect(pad).toBeHidden();
+  await box.click();
   await app.press('4');
   await expect(app.button('Undo')).toBeVisible();
-  await expect(app.button(/^Vent temperature, full cold: 4/)).toBeInViewport({ ratio: 0.99 });
+  await expect(box).toBeInViewport({ ratio: 0.99 });
 });

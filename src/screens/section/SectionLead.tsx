@@ -9,8 +9,8 @@ import { SectionCaution } from './SectionCaution';
 import { SectionTools } from './SectionTools';
 import { type SectionHead, useReadItems } from './useSection';
 
-/** For an Undo notice, and the top of the first row. */
-const ROOM_ABOVE_PAD = 2 * TARGET.main;
+/** For an Undo notice, and the first row as far as its figure's box. */
+const ROOM_ABOVE_PAD = 3 * TARGET.least;
 
 interface Props {
   section: SectionHead;
