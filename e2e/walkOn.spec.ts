@@ -108,5 +108,5 @@ test('on a small phone the pad follows only where its box shows above Undo', asy
   await box.click();
   await app.press('4');
   await expect(app.button('Undo')).toBeVisible();
-  await expect(box).toBeInViewport({ ratio: 0.99 });
+  await expect(app.button(/^Vent temperature, full cold: 4/)).toBeInViewport({ ratio: 0.99 });
 });
